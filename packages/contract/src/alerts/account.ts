@@ -1,0 +1,3 @@
+import type { AlertCatalog } from './definition'
+
+export const accountAlerts = {} satisfies AlertCatalog

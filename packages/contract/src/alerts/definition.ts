@@ -1,0 +1,17 @@
+import type { Wording } from '../core/language'
+
+export const notificationKinds = [
+  'txn',
+  'follow',
+  'like',
+  'comment',
+  'message',
+  'security',
+] as const
+export type NotificationKind = (typeof notificationKinds)[number]
+
+/**
+ * An alert's sentence, with `{name}` and `{amount}`, and the app path that it opens, with `{id}`.
+ * Only the event's name is stored, so alerts follow a change of language or a deleted name.
+ */
+export type AlertCatalog = Record<string, Wording & { kind: NotificationKind; path: string }>

@@ -1,0 +1,48 @@
+import { type Language, say, type Wording } from './language'
+
+const problems = {
+  invalid: { en: 'This value is not valid.', fr: 'Cette valeur n’est pas valide.' },
+  required: { en: 'This is required.', fr: 'Ce champ est obligatoire.' },
+  too_long: { en: 'Use at most {max} characters.', fr: 'Utilisez {max} caractères au plus.' },
+  phone_invalid: {
+    en: 'Enter a mobile number from one of the eight XOF countries.',
+    fr: 'Saisissez un numéro mobile d’un des huit pays de la zone XOF.',
+  },
+  phone_length: {
+    en: 'Mobile numbers in this country have {digits} digits.',
+    fr: 'Dans ce pays, les numéros mobiles ont {digits} chiffres.',
+  },
+  phone_not_mobile: {
+    en: 'This is not a mobile number. Check its first digits.',
+    fr: 'Ce n’est pas un numéro mobile. Vérifiez les premiers chiffres.',
+  },
+  digits: { en: 'Enter {count} digits.', fr: 'Saisissez {count} chiffres.' },
+  handle_format: {
+    en: 'Use 3 to 20 letters (a–z), digits or _.',
+    fr: 'Utilisez 3 à 20 lettres (a–z), chiffres ou _.',
+  },
+  interests_few: {
+    en: 'Pick at least {min} interests.',
+    fr: 'Choisissez au moins {min} centres d’intérêt.',
+  },
+  amount_format: {
+    en: 'Enter whole francs, such as 2,500.',
+    fr: 'Saisissez un montant en francs entiers, par exemple 2 500.',
+  },
+} satisfies Record<string, Wording>
+
+export type ProblemName = keyof typeof problems
+
+/** A zod message that can be translated later, by the form or by the server. */
+export function problem(name: ProblemName, values: Record<string, number> = {}): string {
+  return `${name} ${JSON.stringify(values)}`
+}
+
+/** Translates a message made by `problem`. Zod's own messages become a general sentence. */
+export function describeProblem(message: string, language: Language): string {
+  const [name = '', values = '{}'] = message.split(' ')
+  if (Object.hasOwn(problems, name)) {
+    return say(problems[name as ProblemName], language, JSON.parse(values))
+  }
+  return say(message.endsWith('undefined') ? problems.required : problems.invalid, language)
+}

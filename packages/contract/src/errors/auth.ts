@@ -1,0 +1,55 @@
+import type { ErrorCatalog } from './definition'
+
+export const authErrors = {
+  wrong_code: {
+    status: 400,
+    en: 'That code is not right. Check the SMS and try again.',
+    fr: 'Ce code est incorrect. Vérifiez le SMS et réessayez.',
+  },
+  code_expired: {
+    status: 400,
+    en: 'That code no longer works. Ask for a new one.',
+    fr: 'Ce code n’est plus valable. Demandez-en un nouveau.',
+  },
+  sms_unavailable: {
+    status: 503,
+    en: 'We could not send the SMS. Please try again.',
+    fr: 'Nous n’avons pas pu envoyer le SMS. Veuillez réessayer.',
+  },
+  profile_required: {
+    status: 403,
+    en: 'Finish your profile first.',
+    fr: 'Complétez d’abord votre profil.',
+  },
+  account_suspended: {
+    status: 403,
+    en: 'Your account is suspended.',
+    fr: 'Votre compte est suspendu.',
+  },
+  handle_taken: { status: 409, en: 'This handle is taken.', fr: 'Ce pseudo est déjà pris.' },
+  pin_required: {
+    status: 403,
+    en: 'Set your wallet PIN first.',
+    fr: 'Choisissez d’abord votre code PIN.',
+  },
+  pin_already_set: {
+    status: 409,
+    en: 'You already have a PIN. You can change it in Settings.',
+    fr: 'Vous avez déjà un code PIN. Vous pouvez le changer dans les réglages.',
+  },
+  wrong_pin: {
+    status: 403,
+    en: 'Wrong PIN. Tries left: {triesLeft}.',
+    fr: 'Code PIN incorrect. Essais restants : {triesLeft}.',
+  },
+  pin_locked: {
+    status: 423,
+    en: 'Too many wrong PINs. Sending is locked for 30 minutes.',
+    fr: 'Trop de codes PIN erronés. Les envois sont bloqués pendant 30 minutes.',
+  },
+  outgoing_on_hold: {
+    status: 423,
+    en: 'Your PIN was reset, so money can leave your wallet again after 24 hours.',
+    fr: 'Votre code PIN a été réinitialisé : les sorties d’argent reprendront après 24 heures.',
+  },
+} satisfies ErrorCatalog

@@ -1,0 +1,43 @@
+import { z } from 'zod'
+import { type Language, say } from '../core/language'
+import { accountErrors } from './account'
+import { authErrors } from './auth'
+import { chatErrors } from './chat'
+import { generalErrors } from './general'
+import { mediaErrors } from './media'
+import { moneyErrors } from './money'
+import { peopleErrors } from './people'
+import { postsErrors } from './posts'
+import { supportErrors } from './support'
+import { transfersErrors } from './transfers'
+
+const errors = {
+  ...generalErrors,
+  ...authErrors,
+  ...accountErrors,
+  ...moneyErrors,
+  ...transfersErrors,
+  ...peopleErrors,
+  ...mediaErrors,
+  ...postsErrors,
+  ...chatErrors,
+  ...supportErrors,
+}
+
+export type ErrorCode = keyof typeof errors
+export type ErrorDetails = Record<string, unknown>
+
+export const refusalSchema = z.object({
+  code: z.enum(Object.keys(errors) as ErrorCode[]),
+  message: z.string(),
+  details: z.record(z.string(), z.unknown()).optional(),
+})
+export type RefusalBody = z.infer<typeof refusalSchema>
+
+export function statusOf(code: ErrorCode): number {
+  return errors[code].status
+}
+
+export function describeError(code: ErrorCode, language: Language, details?: ErrorDetails): string {
+  return say(errors[code], language, details)
+}

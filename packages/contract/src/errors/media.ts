@@ -1,0 +1,3 @@
+import type { ErrorCatalog } from './definition'
+
+export const mediaErrors = {} satisfies ErrorCatalog

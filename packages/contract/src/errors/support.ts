@@ -1,0 +1,3 @@
+import type { ErrorCatalog } from './definition'
+
+export const supportErrors = {} satisfies ErrorCatalog

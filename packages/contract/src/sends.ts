@@ -1,0 +1,63 @@
+import { z } from 'zod'
+import { defineRoute, idParams, idSchema, pageOf, timeSchema } from './core/route'
+import { personSchema, pinSchema } from './member'
+import { textSchema } from './rules/text'
+import { amountSchema, transactionSchema } from './transaction'
+
+export const maxNoteLength = 100
+export const noteSchema = textSchema(maxNoteLength)
+
+/** Paying the same person the same amount again within this time asks first. */
+export const repeatWindowSeconds = 120
+
+/** Counting stops here, so that a payee's card costs the same however long the history. */
+export const maxCountedPayments = 100
+
+export const payeeSchema = personSchema.extend({
+  relation: z.enum(['friend', 'following', 'follower', 'none']),
+  timesPaid: z.int(),
+  lastPaidAt: timeSchema.nullable(),
+  /** Amounts paid to them within the repeat window. */
+  justPaid: z.array(z.int()),
+})
+export type Payee = z.infer<typeof payeeSchema>
+
+export const sendRoutes = {
+  send: defineRoute({
+    method: 'POST',
+    path: '/sends',
+    summary: 'Send money to a member, with no fee',
+    isIdempotent: true,
+    body: z.object({
+      recipientId: idSchema,
+      amount: amountSchema,
+      note: noteSchema.nullish(),
+      pin: pinSchema,
+    }),
+    reply: transactionSchema,
+    status: 201,
+  }),
+  sendBack: defineRoute({
+    method: 'POST',
+    path: '/transactions/:id/send-back',
+    summary: 'Return a receipt to its sender, once and in full',
+    isIdempotent: true,
+    params: idParams,
+    body: z.object({ pin: pinSchema }),
+    reply: transactionSchema,
+    status: 201,
+  }),
+  contacts: defineRoute({
+    method: 'GET',
+    path: '/payees',
+    summary: 'Recent payees, then friends, then people followed',
+    reply: pageOf(payeeSchema),
+  }),
+  payee: defineRoute({
+    method: 'GET',
+    path: '/payees/:id',
+    summary: 'What to show about a recipient before paying them',
+    params: idParams,
+    reply: payeeSchema,
+  }),
+}

@@ -1,0 +1,30 @@
+import { z } from 'zod'
+import { refusalSchema } from './errors'
+import { notificationSchema } from './notifications'
+import { transactionSchema } from './transaction'
+import { walletSchema } from './wallet'
+
+export const socketPath = '/ws'
+
+/** The session is not valid, so reconnecting with the same token will not help. */
+export const unauthenticatedCloseCode = 4401
+
+export const clientFrameSchema = z.discriminatedUnion('type', [
+  z.object({
+    type: z.literal('auth'),
+    token: z.string().max(200),
+  }),
+  z.object({ type: z.literal('ping') }),
+])
+export type ClientFrame = z.infer<typeof clientFrameSchema>
+
+export const serverFrameSchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('ready') }),
+  z.object({ type: z.literal('pong') }),
+  refusalSchema.extend({ type: z.literal('error') }),
+  z.object({ type: z.literal('txn.status'), transaction: transactionSchema, wallet: walletSchema }),
+  z.object({ type: z.literal('notification.new'), notification: notificationSchema }),
+])
+export type ServerFrame = z.infer<typeof serverFrameSchema>
+
+export type FrameOf<Type extends ServerFrame['type']> = Extract<ServerFrame, { type: Type }>

@@ -1,0 +1,101 @@
+import { z } from 'zod'
+import { problem } from './core/problems'
+import { idSchema, timeSchema } from './core/route'
+import { personSchema } from './member'
+
+/** Any whole number: limits are checked later, so that each has its own refusal code. */
+export const amountSchema = z.int(problem('amount_format'))
+
+export const transactionTypeSchema = z.enum(['deposit', 'send', 'receipt', 'withdrawal'])
+export type TransactionType = z.infer<typeof transactionTypeSchema>
+
+const statusSchema = z.enum(['pending', 'processing', 'completed', 'failed', 'reversed'])
+export type TransactionStatus = z.infer<typeof statusSchema>
+
+export const methodKindSchema = z.enum(['mtn', 'moov', 'orange', 'card'])
+export type MethodKind = z.infer<typeof methodKindSchema>
+
+export const methodNames = {
+  mtn: { en: 'MTN MoMo', fr: 'MTN MoMo' },
+  moov: { en: 'Moov Money', fr: 'Moov Money' },
+  orange: { en: 'Orange Money', fr: 'Orange Money' },
+  card: { en: 'Card', fr: 'Carte' },
+} as const
+
+const stepSchema = z.enum([
+  'requested',
+  'debited',
+  'submitted',
+  'accepted',
+  'completed',
+  'failed',
+  'reversed',
+])
+export type TimelineStep = z.infer<typeof stepSchema>
+
+export const failureReasonSchema = z.enum([
+  'declined',
+  'expired',
+  'low_funds',
+  'operator_limit',
+  'account_unavailable',
+  'wrong_code',
+  'provider_error',
+  'support_decision',
+])
+export type FailureReason = z.infer<typeof failureReasonSchema>
+
+/** What the member must do for a top-up to go on. */
+export const nextStepSchema = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('approve') }),
+  z.object({ kind: z.literal('page'), url: z.string() }),
+  z.object({ kind: z.literal('code') }),
+])
+export type NextStep = z.infer<typeof nextStepSchema>
+
+export const disputeStateSchema = z.enum(['open', 'resolved', 'dismissed'])
+export type DisputeState = z.infer<typeof disputeStateSchema>
+
+export const transactionSchema = z.object({
+  id: idSchema,
+  userId: idSchema,
+  type: transactionTypeSchema,
+  status: statusSchema,
+  amount: z.int(),
+  fee: z.literal(0),
+  /** Short, for reading out to support. A send and its receipt share it. */
+  reference: z.string(),
+  /** The `Idempotency-Key` that made it; null on a receipt. */
+  attemptKey: idSchema.nullable(),
+  counterpartyUserId: idSchema.nullable(),
+  counterparty: personSchema.nullable(),
+  /** The other half of a send and receipt pair. */
+  pairId: idSchema.nullable(),
+  /** On a send-back: the receipt that it returns. */
+  refundOfId: idSchema.nullable(),
+  isRefunded: z.boolean(),
+  methodId: idSchema.nullable(),
+  method: z.object({ kind: methodKindSchema, lastDigits: z.string() }).nullable(),
+  note: z.string().nullable(),
+  providerRef: z.string().nullable(),
+  nextStep: nextStepSchema.nullable(),
+  failureReason: failureReasonSchema.nullable(),
+  disputeState: disputeStateSchema.nullable(),
+  balanceAfter: z.int().nullable(),
+  timeline: z.array(z.object({ step: stepSchema, at: timeSchema })),
+  /** When the provider was last asked about it. */
+  checkedAt: timeSchema.nullable(),
+  createdAt: timeSchema,
+  completedAt: timeSchema.nullable(),
+  /** Rises with each change. Keep the highest, whether it came by socket or by REST. */
+  version: z.int(),
+})
+export type Transaction = z.infer<typeof transactionSchema>
+
+export function isUnderWay({ status }: { status: TransactionStatus }): boolean {
+  return status === 'pending' || status === 'processing'
+}
+
+export function isOutgoing({ type }: { type: TransactionType }): boolean {
+  return type === 'send' || type === 'withdrawal'
+}

@@ -1,0 +1,85 @@
+import { z } from 'zod'
+import { defineRoute, idParams, idSchema, pageOf, pageQuery, timeSchema } from './core/route'
+import { transactionSchema, transactionTypeSchema } from './transaction'
+
+export const chartDays = 30
+
+export const walletSchema = z.object({
+  balance: z.int(),
+  spentToday: z.int(),
+  /** What may still go out today under the daily limit. */
+  remainingToday: z.int(),
+  /** What may still come in under the balance cap. */
+  room: z.int(),
+  pinLockedUntil: timeSchema.nullable(),
+  outgoingHeldUntil: timeSchema.nullable(),
+  version: z.int(),
+  updatedAt: timeSchema,
+  /** The server's time when it read these figures. Countdowns run from it. */
+  asOf: timeSchema,
+})
+export type Wallet = z.infer<typeof walletSchema>
+
+const dayOrTime = z
+  .union([z.iso.date(), z.iso.datetime({ offset: true })])
+  .refine((text) => text >= '1970' && text < '9999')
+
+/** A bare date means that whole day in UTC+0. Both ends are included. */
+export const historyFilter = z.object({
+  type: transactionTypeSchema.optional(),
+  from: dayOrTime.optional(),
+  to: dayOrTime.optional(),
+})
+export type HistoryFilter = z.infer<typeof historyFilter>
+
+const keyParams = z.object({ key: idSchema })
+
+export const walletRoutes = {
+  wallet: defineRoute({
+    method: 'GET',
+    path: '/wallet',
+    summary: 'Balance, today’s spending and what the limits still allow',
+    reply: walletSchema,
+  }),
+  spending: defineRoute({
+    method: 'GET',
+    path: '/wallet/spending',
+    summary: 'Completed outgoing totals for the last 30 days, oldest first',
+    reply: pageOf(z.object({ day: z.iso.date(), total: z.int() })),
+  }),
+  history: defineRoute({
+    method: 'GET',
+    path: '/transactions',
+    summary: 'One’s transactions, newest first',
+    query: pageQuery.extend(historyFilter.shape),
+    reply: pageOf(transactionSchema),
+  }),
+  underWay: defineRoute({
+    method: 'GET',
+    path: '/transactions/under-way',
+    summary: 'One’s pending and processing transactions, newest first',
+    reply: pageOf(transactionSchema),
+  }),
+  transaction: defineRoute({
+    method: 'GET',
+    path: '/transactions/:id',
+    summary: 'One transaction with its timeline',
+    params: idParams,
+    reply: transactionSchema,
+  }),
+  attempt: defineRoute({
+    method: 'GET',
+    path: '/attempts/:key',
+    summary: 'The transaction made with an idempotency key',
+    params: keyParams,
+    reply: transactionSchema,
+  }),
+  cancelAttempt: defineRoute({
+    method: 'POST',
+    path: '/attempts/:key/cancel',
+    summary: 'Close an unused key for good, or learn that it already paid',
+    access: 'session',
+    params: keyParams,
+    reply: z.object({ transaction: transactionSchema.nullable() }),
+  }),
+}
