@@ -1,0 +1,159 @@
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"token_hash" text NOT NULL,
+	"device" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "sessions_tokenHash_unique" UNIQUE("token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "sms_codes" (
+	"subject_hash" text PRIMARY KEY NOT NULL,
+	"code_hash" text NOT NULL,
+	"tries" integer NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "cancelled_attempts" (
+	"user_id" uuid NOT NULL,
+	"attempt_key" uuid NOT NULL,
+	CONSTRAINT "cancelled_attempts_user_id_attempt_key_pk" PRIMARY KEY("user_id","attempt_key")
+);
+--> statement-breakpoint
+CREATE TABLE "ledger_entries" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "ledger_entries_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"transaction_id" uuid NOT NULL,
+	"wallet_id" uuid,
+	"house_account" text,
+	"delta" integer NOT NULL,
+	"balance_after" integer,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "ledger_entries_one_account" CHECK (("ledger_entries"."wallet_id" is null) <> ("ledger_entries"."house_account" is null))
+);
+--> statement-breakpoint
+CREATE TABLE "transactions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"status" text NOT NULL,
+	"amount" integer NOT NULL,
+	"reference" text NOT NULL,
+	"attempt_key" uuid,
+	"counterparty_id" uuid,
+	"pair_id" uuid,
+	"refund_of_id" uuid,
+	"is_refunded" boolean NOT NULL,
+	"method_id" uuid,
+	"method_kind" text,
+	"method_last_digits" text,
+	"provider_id" text,
+	"provider_ref" text,
+	"sealed_note" text,
+	"next_step" json,
+	"failure_reason" text,
+	"dispute_state" text,
+	"balance_after" integer,
+	"timeline" json NOT NULL,
+	"checked_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"completed_at" timestamp (3) with time zone,
+	"version" integer NOT NULL,
+	CONSTRAINT "transactions_amount_positive" CHECK ("transactions"."amount" > 0)
+);
+--> statement-breakpoint
+CREATE TABLE "wallets" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"balance" integer DEFAULT 0 NOT NULL,
+	"reserved" integer DEFAULT 0 NOT NULL,
+	"spent_by_day" json DEFAULT '{}'::json NOT NULL,
+	"leaving_by_day" json DEFAULT '{}'::json NOT NULL,
+	"pin_hash" text,
+	"pin_fail_count" integer DEFAULT 0 NOT NULL,
+	"pin_locked_until" timestamp (3) with time zone,
+	"outgoing_held_until" timestamp (3) with time zone,
+	"version" integer DEFAULT 0 NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "wallets_not_negative" CHECK ("wallets"."balance" >= 0 and "wallets"."reserved" >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "notifications" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"event" text NOT NULL,
+	"ref_id" uuid NOT NULL,
+	"actor_id" uuid,
+	"amount" integer,
+	"once_key" text,
+	"is_read" boolean NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "notifications_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "blocks" (
+	"blocker_id" uuid NOT NULL,
+	"blocked_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "blocks_blocker_id_blocked_id_pk" PRIMARY KEY("blocker_id","blocked_id")
+);
+--> statement-breakpoint
+CREATE TABLE "follows" (
+	"follower_id" uuid NOT NULL,
+	"followee_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "follows_follower_id_followee_id_pk" PRIMARY KEY("follower_id","followee_id"),
+	CONSTRAINT "follows_not_self" CHECK ("follows"."follower_id" <> "follows"."followee_id")
+);
+--> statement-breakpoint
+CREATE TABLE "job_turns" (
+	"name" text PRIMARY KEY NOT NULL,
+	"due_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "quotas" (
+	"key" text PRIMARY KEY NOT NULL,
+	"used" integer NOT NULL,
+	"resets_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "stamps" (
+	"name" text PRIMARY KEY NOT NULL,
+	"value" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"phone" text,
+	"handle" text,
+	"display_name" text DEFAULT '' NOT NULL,
+	"folded_name" text DEFAULT '' NOT NULL,
+	"bio" text DEFAULT '' NOT NULL,
+	"avatar_key" uuid,
+	"interest_mask" integer DEFAULT 0 NOT NULL,
+	"status" text DEFAULT 'active' NOT NULL,
+	"theme" text DEFAULT 'system' NOT NULL,
+	"language" text DEFAULT 'en' NOT NULL,
+	"muted_kinds" text[] DEFAULT '{}' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "users_phone_unique" UNIQUE("phone"),
+	CONSTRAINT "users_handle_unique" UNIQUE("handle"),
+	CONSTRAINT "users_handle_format" CHECK ("users"."handle" ~ '^[a-z0-9_]{3,20}$')
+);
+--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cancelled_attempts" ADD CONSTRAINT "cancelled_attempts_user_id_wallets_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."wallets"("user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "wallets" ADD CONSTRAINT "wallets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "follows" ADD CONSTRAINT "follows_follower_id_users_id_fk" FOREIGN KEY ("follower_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "follows" ADD CONSTRAINT "follows_followee_id_users_id_fk" FOREIGN KEY ("followee_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "transactions_one_per_key" ON "transactions" USING btree ("user_id","attempt_key") WHERE "transactions"."attempt_key" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "transactions_one_refund" ON "transactions" USING btree ("refund_of_id") WHERE "transactions"."refund_of_id" is not null;--> statement-breakpoint
+CREATE INDEX "transactions_history" ON "transactions" USING btree ("user_id","type","created_at","id");--> statement-breakpoint
+CREATE INDEX "transactions_payees" ON "transactions" USING btree ("user_id","counterparty_id","created_at") WHERE "transactions"."type" = 'send';--> statement-breakpoint
+CREATE INDEX "transactions_under_way" ON "transactions" USING btree ("user_id") WHERE "transactions"."status" in ('pending', 'processing');--> statement-breakpoint
+CREATE INDEX "transactions_reference" ON "transactions" USING btree ("reference") WHERE "transactions"."type" <> 'receipt';--> statement-breakpoint
+CREATE UNIQUE INDEX "notifications_once" ON "notifications" USING btree ("user_id","once_key") WHERE "notifications"."once_key" is not null;--> statement-breakpoint
+CREATE INDEX "blocks_blocked_id_blocker_id_index" ON "blocks" USING btree ("blocked_id","blocker_id");--> statement-breakpoint
+CREATE INDEX "follows_followee_id_created_at_follower_id_index" ON "follows" USING btree ("followee_id","created_at","follower_id");--> statement-breakpoint
+CREATE INDEX "quotas_resets_at_index" ON "quotas" USING btree ("resets_at");

@@ -1,0 +1,7 @@
+export { bulk } from './bulk'
+export { openEmbedded } from './embedded'
+export { isUnavailable, violates } from './errors'
+export type { Database, Db, Statement } from './handle'
+export { connectPostgres } from './postgres'
+export { prepared } from './prepared'
+export * from './schema'

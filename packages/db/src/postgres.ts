@@ -1,0 +1,64 @@
+import { drizzle } from 'drizzle-orm/node-postgres'
+import { migrate } from 'drizzle-orm/node-postgres/migrator'
+import pg from 'pg'
+import { createHandle, createTransactionHandle, type Database, type Db, ormOptions } from './handle'
+import { migrationsFolder } from './migrations'
+
+const maxConnections = 16
+const migrationLockId = 7_301
+
+export function connectPostgres(url: string): Database {
+  const pool = new pg.Pool({
+    connectionString: url,
+    max: maxConnections,
+    connectionTimeoutMillis: 5_000,
+    // Lets a caller send several statements before the first answer; they still run in order.
+    pipeline: true,
+    // JIT compiling costs more than any of our queries takes to run.
+    options: '-c jit=off',
+  })
+  // A lost connection also fails its query, which is where it is handled. Unheard, it would crash.
+  pool.on('error', () => undefined)
+  pool.on('connect', (client) => client.on('error', () => undefined))
+
+  const handles = new WeakMap<pg.PoolClient, Db>()
+
+  function runOn(client: pg.Pool | pg.PoolClient): Db['run'] {
+    return async (statement, values) => (await client.query({ ...statement, values })).rows
+  }
+
+  async function atomically<Result>(work: (tx: Db) => Promise<Result>): Promise<Result> {
+    const client = await pool.connect()
+    const tx =
+      handles.get(client) ?? createTransactionHandle(drizzle(client, ormOptions), runOn(client))
+    handles.set(client, tx)
+    try {
+      const [, result] = await Promise.all([client.query('begin'), work(tx)])
+      // PostgreSQL answers COMMIT with ROLLBACK, and no error, once a statement has failed.
+      const { command } = await client.query('commit')
+      if (command !== 'COMMIT') throw new Error('The transaction was rolled back')
+      client.release()
+      return result
+    } catch (error) {
+      await client.query('rollback').then(
+        () => client.release(),
+        (broken: Error) => client.release(broken),
+      )
+      throw error
+    }
+  }
+
+  return Object.assign(createHandle(drizzle(pool, ormOptions), runOn(pool), atomically), {
+    async migrate(): Promise<void> {
+      const client = await pool.connect()
+      try {
+        // Nodes that start together take turns. Closing the connection frees the lock.
+        await client.query('select pg_advisory_lock($1)', [migrationLockId])
+        await migrate(drizzle(client), { migrationsFolder })
+      } finally {
+        client.release(true)
+      }
+    },
+    close: (): Promise<void> => pool.end(),
+  })
+}

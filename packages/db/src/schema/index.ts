@@ -1,0 +1,6 @@
+export * from './auth'
+export * from './ledger'
+export * from './notifications'
+export * from './people'
+export * from './system'
+export * from './users'

@@ -1,0 +1,141 @@
+import type {
+  DisputeState,
+  FailureReason,
+  MethodKind,
+  NextStep,
+  Transaction,
+  TransactionStatus,
+  TransactionType,
+} from '@snp/contract'
+import { sql } from 'drizzle-orm'
+import {
+  bigint,
+  boolean,
+  check,
+  index,
+  integer,
+  json,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core'
+import { time } from './columns'
+import { users } from './users'
+
+/** XOF by the UTC day on which the transactions were made. */
+export type DayTotals = Record<string, number>
+
+/** Everything that a payment decision needs sits in this row, so one lock covers it all. */
+export const wallets = pgTable(
+  'wallets',
+  {
+    userId: uuid()
+      .primaryKey()
+      .references(() => users.id),
+    balance: integer().notNull().default(0),
+    /** Room kept under the cap for pending top-ups and processing withdrawals. */
+    reserved: integer().notNull().default(0),
+    spentByDay: json().$type<DayTotals>().notNull().default({}),
+    /** Withdrawals still processing: they count against the daily limit, not as spending. */
+    leavingByDay: json().$type<DayTotals>().notNull().default({}),
+    pinHash: text(),
+    pinFailCount: integer().notNull().default(0),
+    pinLockedUntil: time(),
+    outgoingHeldUntil: time(),
+    version: integer().notNull().default(0),
+    updatedAt: time().notNull(),
+  },
+  (table) => [check('wallets_not_negative', sql`${table.balance} >= 0 and ${table.reserved} >= 0`)],
+)
+
+/** References from this table and the next are checked per statement: see the guards migration. */
+export const transactions = pgTable(
+  'transactions',
+  {
+    id: uuid().primaryKey(),
+    userId: uuid().notNull(),
+    type: text().$type<TransactionType>().notNull(),
+    status: text().$type<TransactionStatus>().notNull(),
+    amount: integer().notNull(),
+    reference: text().notNull(),
+    attemptKey: uuid(),
+    counterpartyId: uuid(),
+    pairId: uuid(),
+    refundOfId: uuid(),
+    isRefunded: boolean().notNull(),
+    methodId: uuid(),
+    methodKind: text().$type<MethodKind>(),
+    methodLastDigits: text(),
+    /** Names the clearing account on the other side of a deposit or withdrawal. */
+    providerId: text(),
+    providerRef: text(),
+    sealedNote: text(),
+    nextStep: json().$type<NextStep>(),
+    failureReason: text().$type<FailureReason>(),
+    disputeState: text().$type<DisputeState>(),
+    balanceAfter: integer(),
+    timeline: json().$type<Transaction['timeline']>().notNull(),
+    checkedAt: time(),
+    createdAt: time().notNull(),
+    completedAt: time(),
+    version: integer().notNull(),
+  },
+  (table) => [
+    check('transactions_amount_positive', sql`${table.amount} > 0`),
+    uniqueIndex('transactions_one_per_key')
+      .on(table.userId, table.attemptKey)
+      .where(sql`${table.attemptKey} is not null`),
+    uniqueIndex('transactions_one_refund')
+      .on(table.refundOfId)
+      .where(sql`${table.refundOfId} is not null`),
+    index('transactions_history').on(table.userId, table.type, table.createdAt, table.id),
+    index('transactions_payees')
+      .on(table.userId, table.counterpartyId, table.createdAt)
+      .where(sql`${table.type} = 'send'`),
+    index('transactions_under_way')
+      .on(table.userId)
+      .where(sql`${table.status} in ('pending', 'processing')`),
+    index('transactions_reference').on(table.reference).where(sql`${table.type} <> 'receipt'`),
+  ],
+)
+
+/**
+ * Append-only. An entry is on a member's wallet or on a house account (`clearing:<provider>`,
+ * `suspense`). A house account's balance is the sum of its entries, so it has no row to queue on.
+ */
+export const ledgerEntries = pgTable(
+  'ledger_entries',
+  {
+    id: bigint({ mode: 'number' }).primaryKey().generatedAlwaysAsIdentity(),
+    transactionId: uuid().notNull(),
+    walletId: uuid(),
+    houseAccount: text(),
+    delta: integer().notNull(),
+    balanceAfter: integer(),
+    createdAt: time().notNull(),
+  },
+  (table) => [
+    check(
+      'ledger_entries_one_account',
+      sql`(${table.walletId} is null) <> (${table.houseAccount} is null)`,
+    ),
+  ],
+)
+
+/** Keys that a member closed, so that a delayed request cannot pay later. */
+export const cancelledAttempts = pgTable(
+  'cancelled_attempts',
+  {
+    userId: uuid()
+      .notNull()
+      .references(() => wallets.userId),
+    attemptKey: uuid().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.attemptKey] })],
+)
+
+export type WalletRow = typeof wallets.$inferSelect
+export type TransactionRow = typeof transactions.$inferSelect
+export type EntryRow = typeof ledgerEntries.$inferInsert

@@ -1,0 +1,29 @@
+import type { AlertEvent } from '@snp/contract'
+import { sql } from 'drizzle-orm'
+import { boolean, integer, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core'
+import { time } from './columns'
+
+export const notifications = pgTable(
+  'notifications',
+  {
+    userId: uuid().notNull(),
+    /** Time-ordered, so the primary key also serves the list. */
+    id: uuid().notNull(),
+    event: text().$type<AlertEvent>().notNull(),
+    refId: uuid().notNull(),
+    actorId: uuid(),
+    amount: integer(),
+    /** Alerts with the same key are raised once. */
+    onceKey: text(),
+    isRead: boolean().notNull(),
+    createdAt: time().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.userId, table.id] }),
+    uniqueIndex('notifications_once')
+      .on(table.userId, table.onceKey)
+      .where(sql`${table.onceKey} is not null`),
+  ],
+)
+
+export type NotificationRow = typeof notifications.$inferSelect

@@ -1,0 +1,29 @@
+import type { Language, Me, NotificationKind, ThemeChoice } from '@snp/contract'
+import { sql } from 'drizzle-orm'
+import { check, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core'
+import { time } from './columns'
+
+export const users = pgTable(
+  'users',
+  {
+    id: uuid().primaryKey(),
+    /** Null once the account is deleted. */
+    phone: text().unique(),
+    /** Null until the profile is made, and once the account is deleted. */
+    handle: text().unique(),
+    displayName: text().notNull().default(''),
+    /** The display name as search compares it. */
+    foldedName: text().notNull().default(''),
+    bio: text().notNull().default(''),
+    avatarKey: uuid(),
+    interestMask: integer().notNull().default(0),
+    status: text().$type<Me['status']>().notNull().default('active'),
+    theme: text().$type<ThemeChoice>().notNull().default('system'),
+    language: text().$type<Language>().notNull().default('en'),
+    mutedKinds: text().array().$type<NotificationKind[]>().notNull().default([]),
+    createdAt: time().notNull(),
+  },
+  (table) => [check('users_handle_format', sql`${table.handle} ~ '^[a-z0-9_]{3,20}$'`)],
+)
+
+export type UserRow = typeof users.$inferSelect

@@ -1,0 +1,2 @@
+export type * from './provider'
+export type * from './sms'
