@@ -1,0 +1,10 @@
+const name = 'StartupProblem'
+
+/** Something that the person at the terminal can fix. It prints as its message, with no stack. */
+export function startupProblem(message: string): Error {
+  return Object.assign(new Error(message), { name })
+}
+
+export function isStartupProblem(error: unknown): error is Error {
+  return error instanceof Error && error.name === name
+}

@@ -1,0 +1,87 @@
+import { type Language, say, type Wording } from '@snp/contract'
+import { smsCodes } from '@snp/db'
+import { and, eq, gt, lt, lte, sql } from 'drizzle-orm'
+import { day, hour, minute, secondsAfter } from '../core/clock'
+import type { Deps } from '../core/deps'
+import { spendQuota } from '../core/quota'
+import { refuse } from '../core/refusal'
+
+const codeLifeSeconds = 5 * minute
+const maxTries = 5
+const codeRates = {
+  numberHourly: { max: 10, perSeconds: hour },
+  numberDaily: { max: 20, perSeconds: day },
+  // A whole mobile carrier can sit behind one address.
+  address: { max: 2_000, perSeconds: hour },
+}
+
+const smsTexts = {
+  signIn: {
+    en: 'SNP sign-in code: {code}. Never share it.',
+    fr: 'Code de connexion SNP : {code}. Ne le partagez jamais.',
+  },
+  resetPin: {
+    en: 'SNP code to reset your PIN: {code}. Never share it.',
+    fr: 'Code SNP pour changer votre PIN : {code}. Ne le partagez jamais.',
+  },
+} satisfies Record<string, Wording>
+
+/** A code works only for the purpose that it was sent for. */
+export interface CodeSubject {
+  purpose: keyof typeof smsTexts
+  phone: string
+}
+
+export async function sendCode(
+  deps: Deps,
+  { purpose, phone }: CodeSubject,
+  { language, address }: { language: Language; address: string },
+): Promise<void> {
+  const { db, vault, clock, sms, log } = deps
+  await spendQuota(deps, `codes-hourly ${phone}`, codeRates.numberHourly)
+  await spendQuota(deps, `codes-daily ${phone}`, codeRates.numberDaily)
+  await spendQuota(deps, `codes-from ${address}`, codeRates.address)
+
+  const code = deps.makeCode()
+  const subjectHash = vault.digest(purpose, phone)
+  const fresh = {
+    codeHash: vault.digest(subjectHash, code),
+    tries: 0,
+    expiresAt: secondsAfter(clock.now(), codeLifeSeconds),
+  }
+  await db
+    .insert(smsCodes)
+    .values({ subjectHash, ...fresh })
+    .onConflictDoUpdate({ target: smsCodes.subjectHash, set: fresh })
+  await sms.send(phone, say(smsTexts[purpose], language, { code })).catch((error: unknown) => {
+    log.error({ err: error }, 'SMS not sent')
+    throw refuse('sms_unavailable')
+  })
+}
+
+/** Uses the code up, or refuses. One statement counts the try, so racing guesses get five. */
+export async function redeemCode(
+  { db, vault, clock }: Deps,
+  { purpose, phone }: CodeSubject,
+  code: string,
+): Promise<void> {
+  const subjectHash = vault.digest(purpose, phone)
+  const isRight = sql<boolean>`${smsCodes.codeHash} = ${vault.digest(subjectHash, code)}`
+  const [attempt] = await db
+    .update(smsCodes)
+    .set({ tries: sql`case when ${isRight} then ${maxTries} else ${smsCodes.tries} + 1 end` })
+    .where(
+      and(
+        eq(smsCodes.subjectHash, subjectHash),
+        gt(smsCodes.expiresAt, clock.now()),
+        lt(smsCodes.tries, maxTries),
+      ),
+    )
+    .returning({ isRight })
+  if (!attempt) throw refuse('code_expired')
+  if (!attempt.isRight) throw refuse('wrong_code')
+}
+
+export async function sweepCodes({ db, clock }: Deps): Promise<void> {
+  await db.delete(smsCodes).where(lte(smsCodes.expiresAt, clock.now()))
+}

@@ -1,0 +1,70 @@
+import { createHash, randomBytes } from 'node:crypto'
+import type { Language, Me } from '@snp/contract'
+import { type Db, type Statement, sessions } from '@snp/db'
+import DataLoader from 'dataloader'
+import type { SQL } from 'drizzle-orm'
+import { v7 as uuid } from 'uuid'
+import type { Deps } from '../core/deps'
+
+export interface Caller {
+  id: string
+  sessionId: string
+  status: Me['status']
+  hasProfile: boolean
+  language: Language
+}
+
+export type FindCaller = (token: string | undefined) => Promise<Caller | null>
+
+const findCallers: Statement = {
+  name: 'find_callers',
+  text: `select s.token_hash as "tokenHash", s.id as "sessionId", u.id, u.status, u.language,
+           u.handle is not null as "hasProfile"
+         from sessions s join users u on u.id = s.user_id
+         where s.token_hash = any($1::text[]) and u.status <> 'deleted'`,
+}
+
+export function createToken(): string {
+  return randomBytes(32).toString('base64url')
+}
+
+/** A token has 256 random bits, so a fast hash with no key is enough. */
+export function hashToken(token: string): string {
+  return createHash('sha256').update(token).digest('base64url')
+}
+
+/** Requests that arrive together share one query. Nothing is cached, so revoking is immediate. */
+export function createCallerFinder(db: Db): FindCaller {
+  const loader = new DataLoader<string, Caller | null>(
+    async (hashes) => {
+      const rows = await db.run<Caller & { tokenHash: string }>(findCallers, [hashes])
+      const byHash = new Map(rows.map((row) => [row.tokenHash, row]))
+      return hashes.map((hash) => byHash.get(hash) ?? null)
+    },
+    { cache: false, batchScheduleFn: setImmediate },
+  )
+  return async (token) => (token ? loader.load(hashToken(token)) : null)
+}
+
+export async function startSession(
+  { db, clock }: Deps,
+  userId: string,
+  device: string,
+): Promise<{ id: string; token: string }> {
+  const session = { id: uuid(), token: createToken() }
+  await db.insert(sessions).values({
+    id: session.id,
+    userId,
+    tokenHash: hashToken(session.token),
+    device,
+    createdAt: clock.now(),
+  })
+  return session
+}
+
+/** Ends the matching sessions and closes their sockets. Returns how many there were. */
+export async function endSessions({ db, live }: Deps, which: SQL): Promise<number> {
+  const ended = await db.delete(sessions).where(which).returning()
+  live.publish(ended.map(({ id, userId }) => ({ memberId: userId, endedSessionId: id })))
+  return ended.length
+}

@@ -1,0 +1,21 @@
+import type { Db } from '@snp/db'
+import type { Provider, SmsGateway } from '@snp/providers'
+import type { Logger } from 'pino'
+import type { LiveBus } from '../live/bus'
+import type { Clock } from './clock'
+import type { Vault } from './vault'
+
+/** What the server is made of. Each mode, and each test, passes its own. */
+export interface Deps {
+  mode: 'demo' | 'serve'
+  db: Db
+  clock: Clock
+  vault: Vault
+  live: LiveBus
+  log: Logger
+  sms: SmsGateway
+  /** Makes the six digits that an SMS carries. */
+  makeCode(): string
+  providers: Provider[]
+  isRateLimited: boolean
+}

@@ -1,0 +1,79 @@
+import { jobTurns } from '@snp/db'
+import { lte } from 'drizzle-orm'
+import { secondsAfter } from './clock'
+import type { Deps } from './deps'
+
+export interface Job {
+  name: string
+  /** One node runs it this often. Without it, every node runs it each tick: it leases its rows. */
+  everySeconds?: number
+  run(): Promise<unknown>
+}
+
+export interface Scheduler {
+  add(job: Job): void
+  start(): void
+  /** Runs whatever is due now and waits for it, as after a move of the clock. */
+  runDue(): Promise<void>
+  stop(): Promise<void>
+}
+
+const tickMs = 1000
+
+export function createScheduler({ db, clock, log }: Deps): Scheduler {
+  const jobs: Job[] = []
+  const running = new Map<Job, Promise<void>>()
+  const nextLookAt = new Map<Job, Date>()
+  let timer: NodeJS.Timeout | undefined
+
+  async function takeTurn(job: Job): Promise<boolean> {
+    const now = clock.now()
+    if (job.everySeconds === undefined) return true
+    if (now < (nextLookAt.get(job) ?? now)) return false
+    const dueAt = secondsAfter(now, job.everySeconds)
+    const taken = await db
+      .insert(jobTurns)
+      .values({ name: job.name, dueAt })
+      .onConflictDoUpdate({
+        target: jobTurns.name,
+        set: { dueAt },
+        setWhere: lte(jobTurns.dueAt, now),
+      })
+      .returning()
+    nextLookAt.set(job, taken.length > 0 ? dueAt : secondsAfter(now, job.everySeconds / 10))
+    return taken.length > 0
+  }
+
+  async function run(job: Job): Promise<void> {
+    try {
+      if (await takeTurn(job)) await job.run()
+    } catch (error) {
+      log.error({ err: error, job: job.name }, 'job failed')
+    }
+  }
+
+  function tick(): void {
+    for (const job of jobs.filter((candidate) => !running.has(candidate))) {
+      running.set(
+        job,
+        run(job).finally(() => running.delete(job)),
+      )
+    }
+  }
+
+  return {
+    add: (job) => void jobs.push(job),
+    start() {
+      timer = setInterval(tick, tickMs)
+    },
+    async runDue() {
+      await Promise.all(running.values())
+      tick()
+      await Promise.all(running.values())
+    },
+    async stop() {
+      clearInterval(timer)
+      await Promise.all(running.values())
+    },
+  }
+}

@@ -1,0 +1,15 @@
+import { registerAuth } from './auth/routes'
+import type { Domain } from './core/domain'
+import { registerMe } from './me/routes'
+import { registerNotifications } from './notifications/routes'
+import { registerSends } from './sends/routes'
+import { registerWallet } from './wallet/routes'
+
+/** What every mode serves. */
+export const domains: Domain[] = [
+  registerAuth,
+  registerMe,
+  registerNotifications,
+  registerSends,
+  registerWallet,
+]

@@ -1,0 +1,8 @@
+export type { Deps } from './core/deps'
+export type { Api } from './core/domain'
+export { claimStamp } from './core/stamps'
+export { createDemoDeps } from './demo/deps'
+export { samplePin } from './demo/members'
+export { featuredSamples, seedSamples } from './demo/seed'
+export { buildDemoServer } from './demo/server'
+export { serveSinglePage } from './http/single-page'

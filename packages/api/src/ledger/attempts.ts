@@ -1,0 +1,66 @@
+import type { Transaction } from '@snp/contract'
+import { bulk, type Statement, type TransactionRow, transactions } from '@snp/db'
+import { refuse } from '../core/refusal'
+import { type Books, viewTransaction } from './books'
+
+/** One try at a payment, named by its member's idempotency key. */
+export interface Attempt {
+  userId: string
+  key: string
+}
+
+/** What each key already led to, by `attemptId`. Keys that are still free are absent. */
+export type AttemptLog = Map<string, Transaction | 'cancelled'>
+
+/** What must be the same for a repeated key to count as the same payment. */
+export type Terms = Pick<Transaction, 'type' | 'amount'> &
+  Partial<Pick<Transaction, 'counterpartyUserId' | 'methodId' | 'note' | 'refundOfId'>>
+
+const asked = 'unnest($1::uuid[], $2::uuid[]) as asked(user_id, attempt_key)'
+
+// "offset 0" keeps these as one index probe per key, whatever the planner thinks of the tables.
+const findMade: Statement = {
+  name: 'find_made_attempts',
+  text: `select made.* from ${asked}, lateral (
+           select ${bulk(transactions).fields} from transactions
+           where user_id = asked.user_id and attempt_key = asked.attempt_key offset 0) made`,
+}
+
+const findCancelled: Statement = {
+  name: 'find_cancelled_attempts',
+  text: `select asked.user_id as "userId", asked.attempt_key as key from ${asked}, lateral (
+           select from cancelled_attempts
+           where user_id = asked.user_id and attempt_key = asked.attempt_key offset 0) cancelled`,
+}
+
+export function attemptId({ userId, key }: Attempt): string {
+  return `${userId} ${key}`
+}
+
+/** Call it with the members' wallets locked: that is what makes a key pay at most once. */
+export async function readAttempts(books: Books, attempts: Attempt[]): Promise<AttemptLog> {
+  const { tx } = books
+  const values = [attempts.map(({ userId }) => userId), attempts.map(({ key }) => key)]
+  const [made, cancelled] = await Promise.all([
+    tx.run<TransactionRow>(findMade, values),
+    tx.run<Attempt>(findCancelled, values),
+  ])
+  const log: AttemptLog = new Map(cancelled.map((attempt) => [attemptId(attempt), 'cancelled']))
+  for (const row of made) {
+    log.set(
+      attemptId({ userId: row.userId, key: row.attemptKey ?? '' }),
+      viewTransaction(books, row),
+    )
+  }
+  return log
+}
+
+/** The transaction that this key already made, or null when the key is free. */
+export function findReplay(log: AttemptLog, attempt: Attempt, terms: Terms): Transaction | null {
+  const earlier = log.get(attemptId(attempt))
+  if (!earlier) return null
+  if (earlier === 'cancelled') throw refuse('attempt_cancelled')
+  const names = Object.keys(terms) as (keyof Terms)[]
+  if (names.some((name) => earlier[name] !== terms[name])) throw refuse('idempotency_key_reused')
+  return earlier
+}

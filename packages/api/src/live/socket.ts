@@ -1,0 +1,114 @@
+import websocket from '@fastify/websocket'
+import {
+  type ClientFrame,
+  clientFrameSchema,
+  type Language,
+  type ServerFrame,
+  socketPath,
+  unauthenticatedCloseCode,
+} from '@snp/contract'
+import type { FastifyInstance } from 'fastify'
+import type { WebSocket } from 'ws'
+import type { Caller, FindCaller } from '../auth/sessions'
+import type { Deps } from '../core/deps'
+import { isRefusal, refuse } from '../core/refusal'
+import { toRefusalBody } from '../http/errors'
+import { createHub, sendFrame } from './hub'
+
+export interface FrameCall<Frame> {
+  frame: Frame
+  /** As at the socket's sign-in: read the member's present status where it matters. */
+  caller: Caller
+  answer(frame: ServerFrame): void
+}
+
+export type OnFrame = <Type extends ClientFrame['type']>(
+  type: Type,
+  handle: (call: FrameCall<Extract<ClientFrame, { type: Type }>>) => Promise<void> | void,
+) => void
+
+type FrameHandler = (call: FrameCall<ClientFrame>) => Promise<void> | void
+
+const maxFrameBytes = 256 * 1024
+const maxWaitingFrames = 500
+const signInWithinMs = 10_000
+const heartbeatMs = 45_000
+
+function readFrame(text: string): ClientFrame {
+  try {
+    return clientFrameSchema.parse(JSON.parse(text))
+  } catch {
+    throw refuse('invalid_request')
+  }
+}
+
+/** Ends sockets whose phone has gone without a word, which is the usual way on a weak network. */
+function dropSilentSockets(app: FastifyInstance): void {
+  const awaitingPong = new WeakSet<WebSocket>()
+  const timer = setInterval(() => {
+    for (const socket of app.websocketServer.clients) {
+      if (awaitingPong.has(socket)) {
+        socket.terminate()
+        continue
+      }
+      awaitingPong.add(socket)
+      socket.once('pong', () => awaitingPong.delete(socket)).ping()
+    }
+  }, heartbeatMs)
+  app.addHook('onClose', async () => clearInterval(timer))
+}
+
+export async function serveSocket(
+  app: FastifyInstance,
+  { live, log }: Deps,
+  findCaller: FindCaller,
+): Promise<OnFrame> {
+  await app.register(websocket, { options: { maxPayload: maxFrameBytes } })
+  dropSilentSockets(app)
+  const join = createHub(live)
+  const handlers = new Map<string, FrameHandler>([
+    ['ping', ({ answer }) => answer({ type: 'pong' })],
+  ])
+
+  app.get(socketPath, { websocket: true, schema: { hide: true } }, (socket) => {
+    const answer = (frame: ServerFrame): void => sendFrame(socket, frame)
+    const deadline = setTimeout(() => socket.terminate(), signInWithinMs).unref()
+    let caller: Caller | null = null
+    let turn = Promise.resolve()
+    let waitingFrames = 0
+
+    async function signIn(frame: ClientFrame): Promise<void> {
+      caller = frame.type === 'auth' ? await findCaller(frame.token) : null
+      if (!caller) throw refuse('unauthenticated')
+      if (socket.readyState !== socket.OPEN) return
+      clearTimeout(deadline)
+      join(caller, socket)
+      answer({ type: 'ready' })
+    }
+
+    async function receive(text: string): Promise<void> {
+      if (socket.readyState !== socket.OPEN) return
+      const frame = readFrame(text)
+      if (caller) await handlers.get(frame.type)?.({ frame, caller, answer })
+      else await signIn(frame)
+    }
+
+    function report(error: unknown, language: Language): void {
+      if (!isRefusal(error)) log.error({ err: error }, 'frame failed')
+      answer({ type: 'error', ...toRefusalBody(error, language) })
+      // A fault of ours during sign-in must not tell the phone that its session is over.
+      if (!caller) socket.close(isRefusal(error) ? unauthenticatedCloseCode : 1011)
+    }
+
+    // One frame at a time, so that messages are stored in the order they were sent.
+    socket.on('message', (data) => {
+      if (++waitingFrames > maxWaitingFrames) return socket.terminate()
+      turn = turn
+        .then(() => receive(String(data)))
+        .catch((error: unknown) => report(error, caller?.language ?? 'en'))
+        .finally(() => waitingFrames--)
+    })
+  })
+
+  return (type, handle) => void handlers.set(type, handle as FrameHandler)
+}

@@ -1,0 +1,51 @@
+import {
+  foldText,
+  fromInterestMask,
+  type Me,
+  type ProfileForm,
+  toInterestMask,
+} from '@snp/contract'
+import { type Db, users, violates, wallets } from '@snp/db'
+import { and, eq } from 'drizzle-orm'
+import type { Deps } from '../core/deps'
+import { found, refuse } from '../core/refusal'
+import { toPerson } from '../people/person'
+
+export async function readMe(db: Db, id: string): Promise<Me> {
+  const [row] = await db
+    .select({ user: users, pinHash: wallets.pinHash })
+    .from(users)
+    .innerJoin(wallets, eq(wallets.userId, users.id))
+    .where(eq(users.id, id))
+  const { user, pinHash } = found(row)
+  return {
+    ...toPerson(user),
+    phone: user.phone ?? '',
+    bio: user.bio,
+    interests: fromInterestMask(user.interestMask),
+    status: user.status,
+    theme: user.theme,
+    language: user.language,
+    hasProfile: user.handle !== null,
+    hasPin: pinHash !== null,
+    createdAt: user.createdAt.toISOString(),
+  }
+}
+
+export async function saveProfile({ db }: Deps, id: string, form: ProfileForm): Promise<void> {
+  const saved = await db
+    .update(users)
+    .set({
+      handle: form.handle,
+      displayName: form.displayName,
+      foldedName: foldText(form.displayName),
+      bio: form.bio,
+      interestMask: toInterestMask(form.interests),
+    })
+    .where(and(eq(users.id, id), eq(users.status, 'active')))
+    .returning({ id: users.id })
+    .catch((error: unknown) => {
+      throw violates(error, 'users_handle_unique') ? refuse('handle_taken') : error
+    })
+  if (saved.length === 0) throw refuse('account_suspended')
+}

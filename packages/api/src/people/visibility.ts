@@ -1,0 +1,27 @@
+import { users } from '@snp/db'
+import { type SQL, type SQLWrapper, sql } from 'drizzle-orm'
+
+/** A member's id, as a value or as a column. */
+type MemberId = string | SQLWrapper
+
+export function isBlockedEitherWay(one: MemberId, other: MemberId): SQL<boolean> {
+  return sql`(exists (select from blocks b where b.blocker_id = ${one} and b.blocked_id = ${other})
+    or exists (select from blocks b where b.blocker_id = ${other} and b.blocked_id = ${one}))`
+}
+
+export function isFollowing(follower: MemberId, followee: MemberId): SQL<boolean> {
+  return sql`exists (select from follows f
+    where f.follower_id = ${follower} and f.followee_id = ${followee})`
+}
+
+/**
+ * The one rule for whether a viewer may see, message or pay a member: the member is active, has
+ * a profile, and neither has blocked the other. `member` is `users` or an alias of it.
+ */
+export function isVisibleTo(
+  viewer: MemberId,
+  member: Record<'id' | 'status' | 'handle', SQLWrapper> = users,
+): SQL<boolean> {
+  return sql`(${member.status} = 'active' and ${member.handle} is not null
+    and not ${isBlockedEitherWay(viewer, member.id)})`
+}

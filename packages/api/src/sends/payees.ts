@@ -1,0 +1,73 @@
+import { maxCountedPayments, type Payee, repeatWindowSeconds } from '@snp/contract'
+import { users } from '@snp/db'
+import { and, eq, ne, type SQL, sql } from 'drizzle-orm'
+import { secondsAfter } from '../core/clock'
+import type { Deps } from '../core/deps'
+import { found } from '../core/refusal'
+import { personColumns, toPerson } from '../people/person'
+import { isFollowing, isVisibleTo } from '../people/visibility'
+
+const maxContacts = 100
+/** Bounds on what is scanned for contacts, so that a long history or list costs no more. */
+const scanned = { sends: 200, follows: 1_000 }
+
+function relationOf(isFollowed: boolean, followsPayer: boolean): Payee['relation'] {
+  if (isFollowed) return followsPayer ? 'friend' : 'following'
+  return followsPayer ? 'follower' : 'none'
+}
+
+async function readPayees({ db, clock }: Deps, payerId: string, which: SQL): Promise<Payee[]> {
+  const repeatSince = secondsAfter(clock.now(), -repeatWindowSeconds).toISOString()
+  const isFollowed = isFollowing(payerId, users.id)
+  const followsPayer = isFollowing(users.id, payerId)
+  const rows = await db
+    .select({
+      person: personColumns,
+      isFollowed,
+      followsPayer,
+      timesPaid: sql<number>`paid.times`,
+      lastPaidAt: sql`paid.last_at`.mapWith(users.createdAt),
+      justPaid: sql<number[] | null>`paid.recent`,
+    })
+    .from(users)
+    .crossJoinLateral(
+      sql`(select count(*)::int as times, max(created_at) as last_at,
+             array_agg(amount) filter (where created_at > ${repeatSince}) as recent
+           from (select created_at, amount from transactions
+                 where user_id = ${payerId} and counterparty_id = ${users.id} and type = 'send'
+                 order by created_at desc limit ${maxCountedPayments}) latest) paid`,
+    )
+    .where(and(which, ne(users.id, payerId), isVisibleTo(payerId)))
+    .orderBy(
+      sql`paid.last_at desc nulls last`,
+      sql`${isFollowed} and ${followsPayer} desc`,
+      users.foldedName,
+    )
+    .limit(maxContacts)
+  return rows.map((row) => ({
+    ...toPerson(row.person),
+    relation: relationOf(row.isFollowed, row.followsPayer),
+    timesPaid: row.timesPaid,
+    lastPaidAt: row.timesPaid > 0 ? row.lastPaidAt.toISOString() : null,
+    justPaid: row.justPaid ?? [],
+  }))
+}
+
+export async function readPayee(deps: Deps, payerId: string, payeeId: string): Promise<Payee> {
+  const [payee] = await readPayees(deps, payerId, eq(users.id, payeeId))
+  return found(payee)
+}
+
+export function readContacts(deps: Deps, payerId: string): Promise<Payee[]> {
+  return readPayees(
+    deps,
+    payerId,
+    sql`${users.id} = any(array(
+      (select counterparty_id from transactions where user_id = ${payerId} and type = 'send'
+       order by created_at desc limit ${scanned.sends})
+      union
+      (select followee_id
+       from (select followee_id from follows where follower_id = ${payerId} limit ${scanned.follows}) mine
+       order by ${isFollowing(sql`mine.followee_id`, payerId)} desc limit ${maxContacts})))`,
+  )
+}

@@ -1,0 +1,85 @@
+import { randomInt, randomUUID } from 'node:crypto'
+import { once } from 'node:events'
+import { WebSocket } from 'ws'
+
+export const pin = '1234'
+
+/** Calls the API over real HTTP, as an outside client would. */
+export function createClient(url: string, token?: string) {
+  async function call(method: string, path: string, body?: unknown, headers = {}) {
+    const isForm = body instanceof FormData
+    const response = await fetch(url + path, {
+      method,
+      headers: {
+        ...(token && { authorization: `Bearer ${token}` }),
+        ...(!isForm && { 'content-type': 'application/json' }),
+        ...headers,
+      },
+      body: isForm ? body : JSON.stringify(body),
+    })
+    const bytes = Buffer.from(await response.arrayBuffer())
+    const isJson = response.headers.get('content-type')?.includes('json') && bytes.length > 0
+    const reply = isJson ? JSON.parse(bytes.toString()) : undefined
+    return { status: response.status, headers: response.headers, body: reply, bytes }
+  }
+
+  return {
+    call,
+    get: (path: string, headers = {}) => call('GET', path, undefined, headers),
+    post: (path: string, body?: unknown, headers = {}) => call('POST', path, body, headers),
+    put: (path: string, body?: unknown) => call('PUT', path, body),
+    delete: (path: string, body?: unknown) => call('DELETE', path, body),
+    /** A money route, with a fresh idempotency key unless one is given. */
+    pay: (path: string, body: unknown, key: string = randomUUID()) =>
+      call('POST', path, body, { 'idempotency-key': key }),
+  }
+}
+
+/** Opens a signed-in socket. `frames` fills as they arrive: wait for one with `expect.poll`. */
+export async function openSocket(url: string, token: string) {
+  const socket = new WebSocket(`${url.replace('http', 'ws')}/ws`)
+  const frames = []
+  socket.on('message', (data) => frames.push(JSON.parse(String(data))))
+  const closed = new Promise((resolve) => socket.once('close', resolve))
+  await once(socket, 'open')
+  const send = (frame: unknown) => socket.send(JSON.stringify(frame))
+  send({ type: 'auth', token })
+  await once(socket, 'message')
+  const ofType = (type: string) => frames.filter((frame) => frame.type === type)
+  return { socket, frames, ofType, send, closed, close: () => socket.close() }
+}
+
+/** An MTN number in Côte d'Ivoire. It never ends in 99, which the stand-in provider fails. */
+export function randomPhone() {
+  return `+22505${String(randomInt(10_000_000)).padStart(7, '0')}${randomInt(9)}`
+}
+
+export async function signIn(url: string, phone = randomPhone()) {
+  const anonymous = createClient(url)
+  await anonymous.post('/auth/otp', { phone })
+  const { body } = await anonymous.post('/auth/verify', { phone, code: '123456' })
+  return { ...createClient(url, body.token), phone, token: body.token, isNew: body.isNew }
+}
+
+/** Signs up a member with a profile and a PIN, on any demo server. */
+export async function signUp(url: string, profile = {}) {
+  const client = await signIn(url)
+  const { body: me } = await client.put('/me/profile', {
+    handle: `m${client.phone.slice(4)}`,
+    displayName: 'Test Member',
+    interests: ['music', 'football', 'cooking'],
+    ...profile,
+  })
+  await client.post('/me/pin', { pin })
+  return {
+    ...client,
+    id: me.id,
+    handle: me.handle,
+    displayName: me.displayName,
+    listen: () => openSocket(url, client.token),
+    wallet: async () => (await client.get('/wallet')).body,
+    balance: async () => (await client.get('/wallet')).body.balance,
+    send: (to: { id: string }, amount: number, extra = {}, key?: string) =>
+      client.pay('/sends', { recipientId: to.id, amount, pin, ...extra }, key),
+  }
+}

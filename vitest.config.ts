@@ -1,0 +1,29 @@
+import { defineConfig } from 'vitest/config'
+
+const serverTests = ['packages/api/test/**/*.test.ts', 'apps/server/test/**/*.test.ts']
+const shared = { testTimeout: 120_000, hookTimeout: 120_000, expect: { poll: { timeout: 20_000 } } }
+
+export default defineConfig({
+  test: {
+    projects: [
+      {
+        test: {
+          ...shared,
+          name: 'unit',
+          include: ['packages/{contract,providers}/test/**/*.test.ts', ...serverTests],
+          exclude: ['**/*.system.test.ts'],
+          globalSetup: 'packages/api/test/support/embedded-template.ts',
+        },
+      },
+      {
+        // The same tests on real PostgreSQL, where races are real, and those that need programs.
+        test: {
+          ...shared,
+          name: 'postgres',
+          include: serverTests,
+          globalSetup: 'packages/api/test/support/postgres-template.ts',
+        },
+      },
+    ],
+  },
+})
