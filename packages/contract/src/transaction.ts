@@ -53,6 +53,8 @@ export const nextStepSchema = z.discriminatedUnion('kind', [
 ])
 export type NextStep = z.infer<typeof nextStepSchema>
 
+export const nextStepKindSchema = z.enum(['approve', 'page', 'code'])
+
 export const disputeStateSchema = z.enum(['open', 'resolved', 'dismissed'])
 export type DisputeState = z.infer<typeof disputeStateSchema>
 

@@ -54,6 +54,14 @@ export const walletRoutes = {
     query: pageQuery.extend(historyFilter.shape),
     reply: pageOf(transactionSchema),
   }),
+  statement: defineRoute({
+    method: 'GET',
+    path: '/transactions/statement',
+    summary: 'The same history as CSV text, written for spreadsheets in the caller’s language',
+    query: historyFilter,
+    reply: z.string(),
+    rate: { max: 10, perSeconds: 60 },
+  }),
   underWay: defineRoute({
     method: 'GET',
     path: '/transactions/under-way',

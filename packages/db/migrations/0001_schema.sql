@@ -14,6 +14,17 @@ CREATE TABLE "sms_codes" (
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "disputes" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"transaction_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"reason" text NOT NULL,
+	"sealed_message" text,
+	"state" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"closed_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "cancelled_attempts" (
 	"user_id" uuid NOT NULL,
 	"attempt_key" uuid NOT NULL,
@@ -76,6 +87,29 @@ CREATE TABLE "wallets" (
 	CONSTRAINT "wallets_not_negative" CHECK ("wallets"."balance" >= 0 and "wallets"."reserved" >= 0)
 );
 --> statement-breakpoint
+CREATE TABLE "linked_methods" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"card_provider_id" text,
+	"card_brand" text,
+	"sealed_account" text NOT NULL,
+	"account_digest" text NOT NULL,
+	"last_digits" text NOT NULL,
+	"sealed_holder_name" text NOT NULL,
+	"is_verified" boolean NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "method_drafts" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"sealed_facts" text NOT NULL,
+	"method_id" uuid,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "notifications" (
 	"user_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -104,6 +138,20 @@ CREATE TABLE "follows" (
 	CONSTRAINT "follows_not_self" CHECK ("follows"."follower_id" <> "follows"."followee_id")
 );
 --> statement-breakpoint
+CREATE TABLE "stand_in_orders" (
+	"reference" uuid PRIMARY KEY NOT NULL,
+	"provider_id" text NOT NULL,
+	"sealed_request" text,
+	"sealed_ending" text,
+	"ends_at" timestamp (3) with time zone,
+	"call_back_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "stand_in_scripts" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"script" json NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "job_turns" (
 	"name" text PRIMARY KEY NOT NULL,
 	"due_at" timestamp (3) with time zone NOT NULL
@@ -118,6 +166,27 @@ CREATE TABLE "quotas" (
 CREATE TABLE "stamps" (
 	"name" text PRIMARY KEY NOT NULL,
 	"value" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "transfers" (
+	"transaction_id" uuid PRIMARY KEY NOT NULL,
+	"provider_id" text NOT NULL,
+	"reference" uuid NOT NULL,
+	"sealed_account" text NOT NULL,
+	"account_digest" text NOT NULL,
+	"sealed_memo" text,
+	"sealed_code" text,
+	"alias_digest" text,
+	"submissions" integer DEFAULT 0 NOT NULL,
+	"verdict" text,
+	"doubt" text,
+	"closed_at" timestamp (3) with time zone,
+	"is_closed_by_hand" boolean DEFAULT false NOT NULL,
+	"suspense" integer DEFAULT 0 NOT NULL,
+	"due_at" timestamp (3) with time zone,
+	"leased_until" timestamp (3) with time zone,
+	"is_hinted" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "transfers_reference_unique" UNIQUE("reference")
 );
 --> statement-breakpoint
 CREATE TABLE "users" (
@@ -140,20 +209,34 @@ CREATE TABLE "users" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "disputes" ADD CONSTRAINT "disputes_transaction_id_transactions_id_fk" FOREIGN KEY ("transaction_id") REFERENCES "public"."transactions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "disputes" ADD CONSTRAINT "disputes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cancelled_attempts" ADD CONSTRAINT "cancelled_attempts_user_id_wallets_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."wallets"("user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "wallets" ADD CONSTRAINT "wallets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "linked_methods" ADD CONSTRAINT "linked_methods_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "method_drafts" ADD CONSTRAINT "method_drafts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "follows" ADD CONSTRAINT "follows_follower_id_users_id_fk" FOREIGN KEY ("follower_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "follows" ADD CONSTRAINT "follows_followee_id_users_id_fk" FOREIGN KEY ("followee_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "transfers" ADD CONSTRAINT "transfers_transaction_id_transactions_id_fk" FOREIGN KEY ("transaction_id") REFERENCES "public"."transactions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "disputes_one_open" ON "disputes" USING btree ("transaction_id") WHERE "disputes"."state" = 'open';--> statement-breakpoint
+CREATE INDEX "disputes_queue" ON "disputes" USING btree ("state","created_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "transactions_one_per_key" ON "transactions" USING btree ("user_id","attempt_key") WHERE "transactions"."attempt_key" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "transactions_one_refund" ON "transactions" USING btree ("refund_of_id") WHERE "transactions"."refund_of_id" is not null;--> statement-breakpoint
 CREATE INDEX "transactions_history" ON "transactions" USING btree ("user_id","type","created_at","id");--> statement-breakpoint
 CREATE INDEX "transactions_payees" ON "transactions" USING btree ("user_id","counterparty_id","created_at") WHERE "transactions"."type" = 'send';--> statement-breakpoint
 CREATE INDEX "transactions_under_way" ON "transactions" USING btree ("user_id") WHERE "transactions"."status" in ('pending', 'processing');--> statement-breakpoint
 CREATE INDEX "transactions_reference" ON "transactions" USING btree ("reference") WHERE "transactions"."type" <> 'receipt';--> statement-breakpoint
+CREATE UNIQUE INDEX "linked_methods_once" ON "linked_methods" USING btree ("user_id","account_digest");--> statement-breakpoint
+CREATE INDEX "method_drafts_expires_at_index" ON "method_drafts" USING btree ("expires_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_once" ON "notifications" USING btree ("user_id","once_key") WHERE "notifications"."once_key" is not null;--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_blocker_id_index" ON "blocks" USING btree ("blocked_id","blocker_id");--> statement-breakpoint
 CREATE INDEX "follows_followee_id_created_at_follower_id_index" ON "follows" USING btree ("followee_id","created_at","follower_id");--> statement-breakpoint
-CREATE INDEX "quotas_resets_at_index" ON "quotas" USING btree ("resets_at");
+CREATE INDEX "stand_in_orders_call_back_at_index" ON "stand_in_orders" USING btree ("call_back_at") WHERE "stand_in_orders"."call_back_at" is not null;--> statement-breakpoint
+CREATE INDEX "quotas_resets_at_index" ON "quotas" USING btree ("resets_at");--> statement-breakpoint
+CREATE INDEX "transfers_due" ON "transfers" USING btree ("provider_id","due_at") WHERE "transfers"."due_at" is not null;--> statement-breakpoint
+CREATE INDEX "transfers_unanswered" ON "transfers" USING btree ("account_digest") WHERE "transfers"."verdict" is null and "transfers"."closed_at" is null;--> statement-breakpoint
+CREATE INDEX "transfers_alias" ON "transfers" USING btree ("alias_digest") WHERE "transfers"."alias_digest" is not null;--> statement-breakpoint
+CREATE INDEX "transfers_in_suspense" ON "transfers" USING btree ("transaction_id") WHERE "transfers"."suspense" <> 0;

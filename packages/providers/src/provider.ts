@@ -47,6 +47,34 @@ export interface CallbackRequest {
   body: unknown
 }
 
+/** One visit to a card provider's hosted form. */
+export type CardForm = Pick<Order, 'reference' | 'language' | 'returnUrl' | 'memo'>
+
+export interface Card {
+  /** Reusable: it is the `account` of later orders. */
+  token: string
+  brand: string
+  last4: string
+  holderName: string
+}
+
+/** A form that was left open or abandoned stays `pending`. */
+export type CardFormReport =
+  | { state: 'linked'; card: Card }
+  | { state: 'failed'; reason: FailureReason }
+  | { state: 'pending' }
+  | { state: 'unknown'; cause: string }
+
+export interface CardForms {
+  open(
+    form: CardForm,
+  ): Promise<
+    | { state: 'opened'; pageUrl: string; memo?: Record<string, string> }
+    | { state: 'unknown'; cause: string }
+  >
+  check(form: CardForm): Promise<CardFormReport>
+}
+
 /** An operator in some countries. It knows wire formats only, and reports rather than throws. */
 export interface Provider {
   /** Stable: it names the clearing account and the callback address. */
@@ -60,6 +88,10 @@ export interface Provider {
   refusesRepeats: boolean
   /** Absent where the operator has no look-up. */
   lookUpHolder?(msisdn: string): Promise<Holder>
+  /** Present on a card provider. */
+  cardForms?: CardForms
+  /** The same provider as one member meets it. The stand-in plays a part for each. */
+  forMember?(memberId: string): Promise<Provider>
   submit(order: Order): Promise<Report>
   check(order: Order): Promise<Report>
   /** The reference or alias that a callback is about. It is a hint to `check`, nothing more. */

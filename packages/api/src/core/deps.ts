@@ -17,5 +17,7 @@ export interface Deps {
   /** Makes the six digits that an SMS carries. */
   makeCode(): string
   providers: Provider[]
+  /** Where providers reach this server, with no final slash. Empty in a demo: paths stay relative. */
+  publicUrl: string
   isRateLimited: boolean
 }

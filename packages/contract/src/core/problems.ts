@@ -25,6 +25,10 @@ const problems = {
     en: 'Pick at least {min} interests.',
     fr: 'Choisissez au moins {min} centres d’intérêt.',
   },
+  operator_code: {
+    en: 'Enter the 4 to 8 digits that your operator gave you.',
+    fr: 'Saisissez les 4 à 8 chiffres donnés par votre opérateur.',
+  },
   amount_format: {
     en: 'Enter whole francs, such as 2,500.',
     fr: 'Saisissez un montant en francs entiers, par exemple 2 500.',
