@@ -1,2 +1,2 @@
 export type * from './provider'
-export type * from './sms'
+export type * from './sms/gateway'

@@ -1,0 +1,137 @@
+import { createCipheriv, randomUUID } from 'node:crypto'
+import { z } from 'zod'
+import type { Holder, Order, Report } from '../provider'
+import { defineProvider, failed, holderNamed, type RealProvider, unknown } from '../shared/adapter'
+import { fault } from '../shared/fault'
+import { echoOf, labelOf, shorten, withoutPlus } from '../shared/formats'
+import { codeSchema, optionalCodeSchema, readReply } from '../shared/replies'
+import { secureAddressSchema } from '../shared/settings'
+import { createWire, type WireOptions } from '../shared/wire'
+import { failures, refusals, statuses } from './benin-statuses'
+import { readEnvelope, writeEnvelope } from './soap'
+
+export const moovBeninSettingsSchema = z.object({
+  URL: secureAddressSchema.default('https://apimarchand.moov-africa.bj'),
+  USERNAME: z.string(),
+  PASSWORD: z.string(),
+  ENCRYPTION_KEY: z.string().regex(/^[ -~]{32}$/, 'must be the 32 characters that Moov gave'),
+})
+type Settings = z.infer<typeof moovBeninSettingsSchema>
+
+const answerSchema = z.object({
+  status: codeSchema,
+  referenceid: optionalCodeSchema,
+  transactionid: optionalCodeSchema,
+  firstname: z.string().optional(),
+  lastname: z.string().optional(),
+  subscriberstatus: z.string().optional(),
+})
+type Answer = z.infer<typeof answerSchema>
+
+/** The zero IV is Moov's rule. The result is a fixed secret, like a password. */
+function tokenOf({ USERNAME, PASSWORD, ENCRYPTION_KEY }: Settings): string {
+  const cipher = createCipheriv('aes-256-cbc', ENCRYPTION_KEY, Buffer.alloc(16))
+  const encrypted = [cipher.update(`0:${USERNAME}:${PASSWORD}`), cipher.final()]
+  return Buffer.concat(encrypted).toString('base64')
+}
+
+function verdictOf(order: Order, { status }: Answer, reasons: typeof failures): Report {
+  if (status === statuses.done) return { state: 'succeeded' }
+  if (status === statuses.pending) return { state: 'pending' }
+  const reason = reasons.get(status)
+  return reason ? failed(order, reason) : unknown(`status ${status}`)
+}
+
+export function createMoovBenin(settings: Settings, options: WireOptions): RealProvider {
+  const id = 'moov-bj'
+  const wire = createWire(id, options)
+  const token = tokenOf(settings)
+
+  async function call(operation: string, children: object): Promise<Answer> {
+    const reply = await wire({
+      operation,
+      method: 'POST',
+      url: `${settings.URL}/com.tlc.merchant.api/UssdPush`,
+      headers: { 'Content-Type': 'application/xml; charset=utf-8', Accept: '*/*' },
+      data: writeEnvelope(operation, { token, ...children }),
+    })
+    return readReply(reply, answerSchema, (xml) => readEnvelope(operation, xml))
+  }
+
+  function push(order: Order): Promise<Answer> {
+    return call('PushWithPending', {
+      msisdn: withoutPlus(order.account),
+      message: labelOf(order),
+      amount: order.amount,
+      externaldata1: shorten(order.reference),
+      externaldata2: '',
+      fee: 0,
+    })
+  }
+
+  function transfer(order: Order): Promise<Answer> {
+    return call('transferFlooz', {
+      request: {
+        destination: withoutPlus(order.account),
+        amount: order.amount,
+        referenceid: shorten(order.reference),
+        walletid: 0,
+        extendeddata: labelOf(order),
+      },
+    })
+  }
+
+  function askStatus(transid: string): Promise<Answer> {
+    return call('getTransactionStatus', { request: { transid } })
+  }
+
+  async function submit(order: Order): Promise<Report> {
+    const answer = await (order.direction === 'collect' ? push(order) : transfer(order))
+    const { referenceid, transactionid } = answer
+    return {
+      ...verdictOf(order, answer, refusals),
+      providerRef: transactionid ?? referenceid,
+      memo: referenceid ? { referenceid } : undefined,
+    }
+  }
+
+  async function check(order: Order): Promise<Report> {
+    // A payout is filed under our reference, and a push only under Moov's.
+    const ours = order.direction === 'payout' ? shorten(order.reference) : undefined
+    const asked = order.memo.referenceid ?? ours
+    if (!asked) return unknown('Moov’s reference for the push never arrived: see its statement')
+    const answer = await askStatus(asked)
+    const echo = { reference: echoOf(order, asked, answer.referenceid) }
+    return { ...verdictOf(order, answer, failures), echo }
+  }
+
+  async function lookUpHolder(msisdn: string): Promise<Holder> {
+    const answer = await call('getMobileAccountStatus', {
+      request: { msisdn: withoutPlus(msisdn) },
+    })
+    if (refusals.get(answer.status) === 'account_unavailable') return { state: 'missing' }
+    if (answer.status !== statuses.done) return unknown(`look-up: status ${answer.status}`)
+    if (answer.subscriberstatus !== 'ACTIVE') return { state: 'missing' }
+    return holderNamed(answer.firstname, answer.lastname)
+  }
+
+  async function probe(): Promise<void> {
+    const { status } = await askStatus(shorten(randomUUID()))
+    if (status !== statuses.unknownTransaction)
+      throw fault(`getTransactionStatus: status ${status}`)
+  }
+
+  return defineProvider({
+    id,
+    kind: 'moov',
+    countries: ['BJ'],
+    nextStep: 'approve',
+    canPayOut: true,
+    refusesRepeats: false,
+    submit,
+    check,
+    lookUpHolder,
+    readCallback: () => null,
+    probes: { 'user name, password and key': probe },
+  })
+}

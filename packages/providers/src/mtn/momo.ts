@@ -1,0 +1,145 @@
+import { randomUUID } from 'node:crypto'
+import { z } from 'zod'
+import type { Holder, Order, Report } from '../provider'
+import { defineProvider, failed, holderNamed, type RealProvider, unknown } from '../shared/adapter'
+import { fault } from '../shared/fault'
+import { labelOf, withoutPlus } from '../shared/formats'
+import {
+  amountSchema,
+  codeSchema,
+  fieldOf,
+  optionalCodeSchema,
+  parseJson,
+  readReply,
+  unexpected,
+} from '../shared/replies'
+import { createWire, type Reply, type WireOptions } from '../shared/wire'
+import { connectProduct, type MtnCountry, type MtnSettings } from './product'
+import { failures, refusals } from './reasons'
+
+const forms = {
+  collect: { path: 'requesttopay', party: 'payer' },
+  payout: { path: 'transfer', party: 'payee' },
+}
+
+const statusSchema = z.object({
+  status: codeSchema,
+  amount: amountSchema.optional(),
+  currency: codeSchema.optional(),
+  externalId: codeSchema.optional(),
+  financialTransactionId: optionalCodeSchema,
+  // The specification has an object here, and production a string.
+  reason: z
+    .preprocess((reason) => fieldOf(reason, 'code') ?? reason, optionalCodeSchema)
+    .optional(),
+})
+const activeSchema = z.union([
+  z.boolean(),
+  z.object({ result: z.boolean() }).transform(({ result }) => result),
+])
+const nameSchema = z.object({ given_name: z.string().nullish(), family_name: z.string().nullish() })
+
+function errorCodeOf(reply: Reply): string | undefined {
+  return fieldOf(parseJson(reply.text), 'code')
+}
+
+function isUnknownToMtn(reply: Reply): boolean {
+  return reply.status === 404 && errorCodeOf(reply) === 'RESOURCE_NOT_FOUND'
+}
+
+function reportOf(order: Order, reply: Reply): Report {
+  const { status, reason, amount, currency, ...ids } = readReply(reply, statusSchema)
+  const facts = {
+    providerRef: ids.financialTransactionId,
+    echo: { reference: ids.externalId, amount, currency },
+  }
+  if (status === 'SUCCESSFUL') return { ...facts, state: 'succeeded' }
+  if (status === 'PENDING' || status === 'CREATED') return { ...facts, state: 'pending' }
+  if (status !== 'FAILED') return unknown(`status: ${status}`)
+  return { ...facts, ...failed(order, failures.get(reason) ?? 'provider_error') }
+}
+
+export function createMtn(
+  country: MtnCountry,
+  { URL, COLLECTION, DISBURSEMENT }: MtnSettings,
+  options: WireOptions,
+): RealProvider {
+  const id = `mtn-${country.toLowerCase()}`
+  const wire = createWire(id, options)
+  const collection = connectProduct(wire, country, `${URL}/collection`, COLLECTION)
+  const disbursement =
+    DISBURSEMENT && connectProduct(wire, country, `${URL}/disbursement`, DISBURSEMENT)
+
+  function productFor(direction: Order['direction']): typeof wire {
+    const product = direction === 'collect' ? collection : disbursement
+    if (!product) throw fault('disbursement is not set up')
+    return product
+  }
+
+  function askStatus(direction: Order['direction'], reference: string): Promise<Reply> {
+    const url = `${forms[direction].path}/${reference}`
+    return productFor(direction)({ operation: 'status', url })
+  }
+
+  async function submit(order: Order): Promise<Report> {
+    const { path, party } = forms[order.direction]
+    const reply = await productFor(order.direction)({
+      operation: path,
+      method: 'POST',
+      url: path,
+      headers: { 'X-Reference-Id': order.reference, 'X-Callback-Url': order.callbackUrl },
+      data: {
+        amount: String(order.amount),
+        currency: 'XOF',
+        externalId: order.reference,
+        [party]: { partyIdType: 'MSISDN', partyId: withoutPlus(order.account) },
+        payerMessage: labelOf(order),
+        payeeNote: labelOf(order),
+      },
+    })
+    if (reply.status === 202) return { state: 'pending' }
+
+    const code = errorCodeOf(reply)
+    if (code) options.log.warn({ peer: id, code }, 'order not accepted')
+    // This may be a repeat of a try that did arrive, so MTN's record outranks its refusal.
+    const record = await askStatus(order.direction, order.reference)
+    if (!isUnknownToMtn(record)) return reportOf(order, record)
+    const reason = refusals.get(code) ?? (reply.status === 400 ? 'provider_error' : undefined)
+    if (!reason) throw unexpected(reply)
+    return failed(order, reason)
+  }
+
+  async function lookUpHolder(msisdn: string): Promise<Holder> {
+    const number = withoutPlus(msisdn)
+    const [active, name] = await Promise.all([
+      collection({ operation: 'active', url: `accountholder/msisdn/${number}/active` }),
+      collection({ operation: 'name', url: `accountholder/MSISDN/${number}/basicuserinfo` }),
+    ])
+    if (isUnknownToMtn(active) || !readReply(active, activeSchema)) return { state: 'missing' }
+    const { given_name, family_name } = readReply(name, nameSchema)
+    return holderNamed(given_name, family_name)
+  }
+
+  async function probe(direction: Order['direction']): Promise<void> {
+    const reply = await askStatus(direction, randomUUID())
+    if (isUnknownToMtn(reply)) return
+    throw fault(`status: HTTP ${reply.status} ${errorCodeOf(reply) ?? 'with no code'}`)
+  }
+
+  return defineProvider({
+    id,
+    kind: 'mtn',
+    countries: [country],
+    nextStep: 'approve',
+    canPayOut: disbursement !== undefined,
+    refusesRepeats: true,
+    submit,
+    check: async (order) => reportOf(order, await askStatus(order.direction, order.reference)),
+    lookUpHolder,
+    readCallback: ({ body }) => fieldOf(body, 'externalId') ?? null,
+    probes: {
+      'collection keys': () => probe('collect'),
+      ...(disbursement && { 'disbursement keys': () => probe('payout') }),
+    },
+  })
+}

@@ -1,0 +1,51 @@
+import axios, { type AxiosRequestConfig, isAxiosError } from 'axios'
+import { fault } from './fault'
+
+export interface WireOptions {
+  log: Record<'debug' | 'warn', (fields: object, message: string) => void>
+  /** Starts the time limit of one whole call, from connecting to the last byte. */
+  startDeadline(): AbortSignal
+}
+
+export interface Call
+  extends Pick<AxiosRequestConfig, 'method' | 'url' | 'params' | 'data' | 'auth'> {
+  /** Names the call in logs, which hold no address, header or body: those carry secrets. */
+  operation: string
+  headers?: Record<string, string>
+}
+
+export interface Reply {
+  operation: string
+  status: number
+  text: string
+}
+
+/** Makes one call, once. Any HTTP status is a reply; no reply is a fault. */
+export type Wire = (call: Call) => Promise<Reply>
+
+const maxReplyBytes = 1024 * 1024
+const neverConnected = ['ECONNREFUSED', 'ENOTFOUND', 'EAI_AGAIN']
+
+const http = axios.create({
+  responseType: 'text',
+  validateStatus: null,
+  maxContentLength: maxReplyBytes,
+  // A redirect would repeat a payment, with its credentials, at an address that nobody set.
+  maxRedirects: 0,
+  proxy: false,
+})
+
+export function createWire(peer: string, { log, startDeadline }: WireOptions): Wire {
+  return async ({ operation, ...request }) => {
+    const signal = startDeadline()
+    try {
+      const { status, data } = await http.request<string>({ ...request, signal })
+      log[status >= 500 ? 'warn' : 'debug']({ peer, operation, status }, 'call answered')
+      return { operation, status, text: data }
+    } catch (error) {
+      const code = signal.aborted ? 'timed out' : (isAxiosError(error) && error.code) || 'no reply'
+      log.warn({ peer, operation, code }, 'call failed')
+      throw fault(`${operation}: ${code}`, { isUnsent: neverConnected.includes(code) })
+    }
+  }
+}

@@ -1,0 +1,47 @@
+import { z } from 'zod'
+import type { Probes } from '../shared/adapter'
+import { fault } from '../shared/fault'
+import { addressSchema } from '../shared/settings'
+import { createWire, type WireOptions } from '../shared/wire'
+import type { SmsGateway } from './gateway'
+
+export const kannelSettingsSchema = z.object({
+  URL: addressSchema,
+  USERNAME: z.string(),
+  PASSWORD: z.string(),
+  SENDER: z
+    .string()
+    .regex(/^(\+?\d{3,15}|[A-Za-z0-9 ]{1,11})$/, 'must be a number, or 11 letters at most'),
+})
+
+/** Characters of the GSM alphabet, in which an SMS holds 160. Any other needs UCS-2, and 70. */
+const gsmText = /^[\n A-Za-z0-9!"#$%&'()*+,\-./:;<=>?@_àäèéìñòöùüÉÇ]*$/
+
+export function createKannel(
+  settings: z.infer<typeof kannelSettingsSchema>,
+  options: WireOptions,
+): SmsGateway & { probes: Probes } {
+  const wire = createWire('kannel', options)
+
+  async function call(fields: Record<string, string>, expectedStatus: number): Promise<void> {
+    const { status } = await wire({
+      operation: 'sendsms',
+      url: `${settings.URL}/cgi-bin/sendsms`,
+      params: new URLSearchParams({
+        username: settings.USERNAME,
+        password: settings.PASSWORD,
+        ...fields,
+      }),
+    })
+    if (status !== expectedStatus) throw fault(`sendsms: HTTP ${status}`)
+  }
+
+  return {
+    send(phone, text) {
+      const coding = gsmText.test(text) ? '0' : '2'
+      return call({ from: settings.SENDER, to: phone, text, coding, charset: 'UTF-8' }, 202)
+    },
+    // Kannel checks the password (403) before it misses the recipient (400).
+    probes: { 'user name and password': () => call({}, 400) },
+  }
+}
