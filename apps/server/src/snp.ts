@@ -1,13 +1,21 @@
 #!/usr/bin/env node
 import { Command } from 'commander'
-import { demoCommand } from './commands/demo'
 import { isStartupProblem } from './problem'
 
-const program = new Command('snp')
-  .description('Social Network Payments: the server and its tools')
-  .addCommand(demoCommand)
+/** Only the command that runs is loaded, so stand-ins and real operators never share a process. */
+const commands = new Map<string, () => Promise<Command>>([
+  ['demo', async () => (await import('./commands/demo')).demoCommand],
+  ['serve', async () => (await import('./commands/serve')).serveCommand],
+  ['migrate', async () => (await import('./commands/migrate')).migrateCommand],
+  ['keys', async () => (await import('./commands/keys')).keysCommand],
+  ['providers', async () => (await import('./commands/providers')).providersCommand],
+])
+
+const program = new Command('snp').description('Social Network Payments: the server and its tools')
+const named = commands.get(process.argv[2] ?? '')
 
 try {
+  for (const load of named ? [named] : commands.values()) program.addCommand(await load())
   await program.parseAsync()
 } catch (error) {
   console.error(isStartupProblem(error) ? error.message : error)
