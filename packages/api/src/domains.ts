@@ -1,6 +1,7 @@
 import { registerAuth } from './auth/routes'
 import type { Domain } from './core/domain'
 import { registerMe } from './me/routes'
+import { registerMedia } from './media/routes'
 import { registerNotifications } from './notifications/routes'
 import { registerSends } from './sends/routes'
 import { registerWallet } from './wallet/routes'
@@ -9,6 +10,7 @@ import { registerWallet } from './wallet/routes'
 export const domains: Domain[] = [
   registerAuth,
   registerMe,
+  registerMedia,
   registerNotifications,
   registerSends,
   registerWallet,

@@ -33,6 +33,7 @@ export async function buildServer(deps: Deps, extras: Domain[] = []): Promise<Ap
     route: createRouter(app, findCaller),
     onFrame: await serveSocket(app, deps, findCaller),
     scheduler: createScheduler(deps),
+    mediaRules: {},
   }
   app.addHook('onClose', api.scheduler.stop)
   api.scheduler.add({ name: 'sweep-quotas', everySeconds: hour, run: () => sweepQuotas(deps) })

@@ -2,6 +2,7 @@ import type { Db } from '@snp/db'
 import type { Provider, SmsGateway } from '@snp/providers'
 import type { Logger } from 'pino'
 import type { LiveBus } from '../live/bus'
+import type { FileStore } from '../media/store/file-store'
 import type { Clock } from './clock'
 import type { Vault } from './vault'
 
@@ -13,6 +14,9 @@ export interface Deps {
   vault: Vault
   live: LiveBus
   log: Logger
+  files: FileStore
+  /** Without it, videos have no poster and no small copy. */
+  hasFfmpeg: boolean
   sms: SmsGateway
   /** Makes the six digits that an SMS carries. */
   makeCode(): string

@@ -1,6 +1,7 @@
 import type { FastifyInstance } from 'fastify'
 import type { AddRoute } from '../http/router'
 import type { OnFrame } from '../live/socket'
+import type { MediaRules } from '../media/access'
 import type { Deps } from './deps'
 import type { Scheduler } from './scheduler'
 
@@ -10,6 +11,7 @@ export interface Api {
   route: AddRoute
   onFrame: OnFrame
   scheduler: Scheduler
+  mediaRules: MediaRules
   /** For what is not a JSON route of the contract: files, pages, providers' callbacks. */
   app: FastifyInstance
 }

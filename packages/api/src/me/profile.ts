@@ -9,6 +9,7 @@ import { type Db, users, violates, wallets } from '@snp/db'
 import { and, eq } from 'drizzle-orm'
 import type { Deps } from '../core/deps'
 import { found, refuse } from '../core/refusal'
+import { setAvatar } from '../media/avatar'
 import { toPerson } from '../people/person'
 
 export async function readMe(db: Db, id: string): Promise<Me> {
@@ -32,7 +33,11 @@ export async function readMe(db: Db, id: string): Promise<Me> {
   }
 }
 
-export async function saveProfile({ db }: Deps, id: string, form: ProfileForm): Promise<void> {
+export function saveProfile({ db }: Deps, id: string, form: ProfileForm): Promise<void> {
+  return db.atomically((tx) => writeProfile(tx, id, form))
+}
+
+async function writeProfile(db: Db, id: string, form: ProfileForm): Promise<void> {
   const saved = await db
     .update(users)
     .set({
@@ -43,9 +48,12 @@ export async function saveProfile({ db }: Deps, id: string, form: ProfileForm): 
       interestMask: toInterestMask(form.interests),
     })
     .where(and(eq(users.id, id), eq(users.status, 'active')))
-    .returning({ id: users.id })
+    .returning({ avatarKey: users.avatarKey })
     .catch((error: unknown) => {
       throw violates(error, 'users_handle_unique') ? refuse('handle_taken') : error
     })
   if (saved.length === 0) throw refuse('account_suspended')
+  if (form.avatarKey !== undefined && form.avatarKey !== saved[0]?.avatarKey) {
+    await setAvatar(db, id, form.avatarKey)
+  }
 }

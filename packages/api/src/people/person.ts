@@ -1,4 +1,4 @@
-import type { Person } from '@snp/contract'
+import { mediaPath, type Person } from '@snp/contract'
 import { type UserRow, users } from '@snp/db'
 
 /** Select these wherever a row shows a member, and pass the result to `toPerson`. */
@@ -12,5 +12,5 @@ export const personColumns = {
 export type PersonRow = Pick<UserRow, keyof typeof personColumns>
 
 export function toPerson({ id, handle, displayName, avatarKey }: PersonRow): Person {
-  return { id, handle: handle ?? '', displayName, avatarUrl: avatarKey && `/media/${avatarKey}` }
+  return { id, handle: handle ?? '', displayName, avatarUrl: avatarKey && mediaPath(avatarKey) }
 }

@@ -1,4 +1,5 @@
 export * from './client'
 export * from './database'
+export * from './media'
 export * from './postgres'
 export * from './server'

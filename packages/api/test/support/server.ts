@@ -1,3 +1,6 @@
+import { mkdtemp, rm } from 'node:fs/promises'
+import { tmpdir } from 'node:os'
+import { join } from 'node:path'
 import { pino } from 'pino'
 import { afterAll } from 'vitest'
 import { createDemoDeps, type DemoDeps } from '../../src/demo/deps'
@@ -13,18 +16,25 @@ import { openTestDatabase } from './database'
 export async function startServer(overrides: Partial<DemoDeps> = {}) {
   const db = await openTestDatabase()
   const log = pino({ level: 'error' })
-  const deps = { ...(await createDemoDeps({ db, log, isRateLimited: false })), ...overrides }
+  const dataDir = await mkdtemp(join(tmpdir(), 'snp-data-'))
+  const deps = {
+    ...(await createDemoDeps({ db, log, dataDir, isRateLimited: false })),
+    hasFfmpeg: false,
+    ...overrides,
+  }
   const api = await buildDemoServer(deps)
   const url = await api.app.listen({ host: '127.0.0.1', port: 0 })
   afterAll(async () => {
     await api.app.close()
     await db.close()
+    await rm(dataDir, { recursive: true })
   })
 
   return {
     url,
     db,
     deps,
+    dataDir,
     api,
     anonymous: createClient(url),
     async member({ balance = 0, ...profile }: Record<string, unknown> & { balance?: number } = {}) {

@@ -1,3 +1,55 @@
 import type { ErrorCatalog } from './definition'
 
-export const mediaErrors = {} satisfies ErrorCatalog
+export const mediaErrors = {
+  media_missing: {
+    status: 400,
+    en: 'No file arrived. Send it as the multipart field "file".',
+    fr: 'Aucun fichier reçu. Envoyez-le dans le champ multipart « file ».',
+  },
+  media_empty: { status: 422, en: 'This file is empty.', fr: 'Ce fichier est vide.' },
+  media_unsupported: {
+    status: 415,
+    en: 'This is not a photo or video that we can show. Use JPEG, PNG, WebP, MP4, MOV or WebM.',
+    fr: 'Ce n’est pas une photo ou une vidéo lisible. Utilisez JPEG, PNG, WebP, MP4, MOV ou WebM.',
+  },
+  media_heic: {
+    status: 415,
+    en: 'This photo is in HEIC format. Save it as JPEG, then try again.',
+    fr: 'Cette photo est au format HEIC. Enregistrez-la en JPEG, puis réessayez.',
+  },
+  voice_unsupported: {
+    status: 415,
+    en: 'This is not a voice note that we can play. Use M4A, WebM or Ogg.',
+    fr: 'Ce n’est pas un message vocal lisible. Utilisez M4A, WebM ou Ogg.',
+  },
+  media_damaged: {
+    status: 422,
+    en: 'This file is damaged or cut short. Choose it again, or pick another.',
+    fr: 'Ce fichier est endommagé ou incomplet. Choisissez-le à nouveau, ou prenez-en un autre.',
+  },
+  media_too_large: {
+    status: 413,
+    en: 'This file is too large. The limit is {megabytes} MB.',
+    fr: 'Ce fichier est trop volumineux. La limite est de {megabytes} Mo.',
+  },
+  media_too_long: {
+    status: 422,
+    en: 'This recording is too long. The limit is {seconds} seconds.',
+    fr: 'Cet enregistrement est trop long. La limite est de {seconds} secondes.',
+  },
+  media_too_many_pixels: {
+    status: 422,
+    en: 'This has too many pixels. The limit is {megapixels} megapixels.',
+    fr: 'La définition est trop élevée. La limite est de {megapixels} mégapixels.',
+  },
+  media_unavailable: {
+    status: 422,
+    en: 'This upload has expired or is already in use. Upload it again.',
+    fr: 'Ce fichier a expiré ou est déjà utilisé. Envoyez-le à nouveau.',
+  },
+  media_wrong_type: {
+    status: 422,
+    en: 'This kind of file cannot be used here.',
+    fr: 'Ce type de fichier ne peut pas être utilisé ici.',
+  },
+} satisfies ErrorCatalog

@@ -1,6 +1,7 @@
 export * from './auth'
 export * from './disputes'
 export * from './ledger'
+export * from './media'
 export * from './methods'
 export * from './notifications'
 export * from './people'

@@ -1,0 +1,26 @@
+import { media } from '@snp/db'
+import { and, eq, gt, inArray, lte } from 'drizzle-orm'
+import type { Deps } from '../core/deps'
+import { released, releaseWhere } from './ownership'
+import { allVariants, storedName } from './variants'
+
+const batchSize = 200
+
+/** Removes released media and uploads that were never attached: the files, then the row. */
+export async function sweepMedia({ db, files, clock }: Deps): Promise<void> {
+  // Releasing first settles any race with a late attach.
+  await releaseWhere(db, and(gt(media.purgeAt, released), lte(media.purgeAt, clock.now())))
+  for (;;) {
+    const rows = await db
+      .select({ key: media.key })
+      .from(media)
+      .where(eq(media.purgeAt, released))
+      .limit(batchSize)
+    if (rows.length === 0) return
+    const keys = rows.map(({ key }) => key)
+    for (const key of keys) {
+      await Promise.all(allVariants.map((variant) => files.remove(storedName(key, variant))))
+    }
+    await db.delete(media).where(inArray(media.key, keys))
+  }
+}

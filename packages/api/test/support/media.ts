@@ -1,0 +1,32 @@
+import { readdir, readFile } from 'node:fs/promises'
+import sharp from 'sharp'
+import type { createClient } from './client'
+
+type Client = ReturnType<typeof createClient>
+
+/** Test patterns and tones. Those that are not too long carry a location and the title "Cocody". */
+export function readFixture(name: string) {
+  return readFile(new URL(`../fixtures/${name}`, import.meta.url))
+}
+
+export function drawPhoto(width = 64, height = 48, background = '#c86432') {
+  return sharp({ create: { width, height, channels: 3, background } }).jpeg()
+}
+
+/** Always names the file photo.jpg unless told otherwise, since only the bytes may count. */
+export function upload(member: Client, bytes: Uint8Array, query = '', name = 'photo.jpg') {
+  const form = new FormData()
+  form.set('file', new Blob([new Uint8Array(bytes)], { type: 'image/jpeg' }), name)
+  return member.post(`/media${query}`, form)
+}
+
+/** Uploads a small photo and returns its key. */
+export async function uploadPhoto(member: Client): Promise<string> {
+  return (await upload(member, await drawPhoto().toBuffer())).body.key
+}
+
+/** The names of all files under a server's data directory, scratch files included. */
+export async function listFiles(dataDir: string) {
+  const entries = await readdir(dataDir, { recursive: true, withFileTypes: true })
+  return entries.filter((entry) => entry.isFile()).map(({ name }) => name)
+}
