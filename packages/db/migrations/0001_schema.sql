@@ -87,6 +87,28 @@ CREATE TABLE "wallets" (
 	CONSTRAINT "wallets_not_negative" CHECK ("wallets"."balance" >= 0 and "wallets"."reserved" >= 0)
 );
 --> statement-breakpoint
+CREATE TABLE "media" (
+	"key" uuid PRIMARY KEY NOT NULL,
+	"uploader_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"width" integer DEFAULT 0 NOT NULL,
+	"height" integer DEFAULT 0 NOT NULL,
+	"duration_sec" integer,
+	"size_bytes" integer NOT NULL,
+	"variants" jsonb NOT NULL,
+	"placeholder" text,
+	"alt_text" text DEFAULT '' NOT NULL,
+	"file_name" text,
+	"owner_type" text,
+	"owner_id" uuid,
+	"position" integer DEFAULT 0 NOT NULL,
+	"purge_at" timestamp (3) with time zone,
+	"compact_at" timestamp (3) with time zone,
+	"compact_attempts" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "media_owned_or_swept" CHECK (("media"."owner_id" is null) <> ("media"."purge_at" is null))
+);
+--> statement-breakpoint
 CREATE TABLE "linked_methods" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -108,28 +130,6 @@ CREATE TABLE "method_drafts" (
 	"sealed_facts" text NOT NULL,
 	"method_id" uuid,
 	"expires_at" timestamp (3) with time zone NOT NULL
-);
---> statement-breakpoint
-CREATE TABLE "media" (
-	"key" uuid PRIMARY KEY NOT NULL,
-	"uploader_id" uuid NOT NULL,
-	"type" text NOT NULL,
-	"width" integer DEFAULT 0 NOT NULL,
-	"height" integer DEFAULT 0 NOT NULL,
-	"duration_sec" integer,
-	"size_bytes" integer NOT NULL,
-	"variants" jsonb NOT NULL,
-	"placeholder" text,
-	"alt_text" text DEFAULT '' NOT NULL,
-	"file_name" text,
-	"owner_type" text,
-	"owner_id" uuid,
-	"position" integer DEFAULT 0 NOT NULL,
-	"purge_at" timestamp (3) with time zone,
-	"compact_at" timestamp (3) with time zone,
-	"compact_attempts" integer DEFAULT 0 NOT NULL,
-	"created_at" timestamp (3) with time zone NOT NULL,
-	CONSTRAINT "media_owned_or_swept" CHECK (("media"."owner_id" is null) <> ("media"."purge_at" is null))
 );
 --> statement-breakpoint
 CREATE TABLE "notifications" (
@@ -235,9 +235,9 @@ ALTER TABLE "disputes" ADD CONSTRAINT "disputes_transaction_id_transactions_id_f
 ALTER TABLE "disputes" ADD CONSTRAINT "disputes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cancelled_attempts" ADD CONSTRAINT "cancelled_attempts_user_id_wallets_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."wallets"("user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "wallets" ADD CONSTRAINT "wallets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media" ADD CONSTRAINT "media_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "linked_methods" ADD CONSTRAINT "linked_methods_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "method_drafts" ADD CONSTRAINT "method_drafts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "media" ADD CONSTRAINT "media_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "follows" ADD CONSTRAINT "follows_follower_id_users_id_fk" FOREIGN KEY ("follower_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -252,12 +252,12 @@ CREATE INDEX "transactions_history" ON "transactions" USING btree ("user_id","ty
 CREATE INDEX "transactions_payees" ON "transactions" USING btree ("user_id","counterparty_id","created_at") WHERE "transactions"."type" = 'send';--> statement-breakpoint
 CREATE INDEX "transactions_under_way" ON "transactions" USING btree ("user_id") WHERE "transactions"."status" in ('pending', 'processing');--> statement-breakpoint
 CREATE INDEX "transactions_reference" ON "transactions" USING btree ("reference") WHERE "transactions"."type" <> 'receipt';--> statement-breakpoint
-CREATE UNIQUE INDEX "linked_methods_once" ON "linked_methods" USING btree ("user_id","account_digest");--> statement-breakpoint
-CREATE INDEX "method_drafts_expires_at_index" ON "method_drafts" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "media_owner_id_position_index" ON "media" USING btree ("owner_id","position");--> statement-breakpoint
 CREATE INDEX "media_uploader_id_index" ON "media" USING btree ("uploader_id");--> statement-breakpoint
 CREATE INDEX "media_purge_at_index" ON "media" USING btree ("purge_at") WHERE "media"."purge_at" is not null;--> statement-breakpoint
 CREATE INDEX "media_compact_at_index" ON "media" USING btree ("compact_at") WHERE "media"."compact_at" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "linked_methods_once" ON "linked_methods" USING btree ("user_id","account_digest");--> statement-breakpoint
+CREATE INDEX "method_drafts_expires_at_index" ON "method_drafts" USING btree ("expires_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_once" ON "notifications" USING btree ("user_id","once_key") WHERE "notifications"."once_key" is not null;--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_blocker_id_index" ON "blocks" USING btree ("blocked_id","blocker_id");--> statement-breakpoint
 CREATE INDEX "follows_followee_id_created_at_follower_id_index" ON "follows" USING btree ("followee_id","created_at","follower_id");--> statement-breakpoint

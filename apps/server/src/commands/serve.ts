@@ -3,7 +3,7 @@ import { connectPostgres } from '@snp/db'
 import { Command } from 'commander'
 import { prepareFor } from '../database'
 import { listen } from '../listen'
-import { portOption } from '../options'
+import { dataDirOption, portOption } from '../options'
 import { createServeDeps } from '../serve/deps'
 import { readEnvironment } from '../serve/environment'
 import { settingsSchema } from '../serve/settings'
@@ -11,13 +11,14 @@ import { settingsSchema } from '../serve/settings'
 interface ServeFlags {
   port: number
   host: string
+  dataDir: string
 }
 
-async function runServe({ port, host }: ServeFlags): Promise<void> {
+async function runServe({ port, host, dataDir }: ServeFlags): Promise<void> {
   const settings = readEnvironment(settingsSchema, process.env)
   const db = connectPostgres(settings.DATABASE_URL)
   await prepareFor(db, 'serve')
-  const deps = await createServeDeps(settings, db)
+  const deps = await createServeDeps(settings, db, dataDir)
   const openPort = await listen(await buildServer(deps), db, { host, port })
 
   const operators = deps.providers.map(({ id }) => id).join(', ')
@@ -28,5 +29,6 @@ async function runServe({ port, host }: ServeFlags): Promise<void> {
 export const serveCommand = new Command('serve')
   .description('run with real money: PostgreSQL, real operators and codes by SMS')
   .addOption(portOption)
+  .addOption(dataDirOption)
   .option('--host <address>', 'address to listen on', '127.0.0.1')
   .action(runServe)

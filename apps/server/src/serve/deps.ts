@@ -4,10 +4,11 @@ import type { Db } from '@snp/db'
 import { pino } from 'pino'
 import { startupProblem } from '../problem'
 import { createGateways } from './gateways'
+import { openMedia } from './media'
 import type { Settings } from './settings'
 
 /** The parts of a server that holds real money. */
-export async function createServeDeps(settings: Settings, db: Db): Promise<Deps> {
+export async function createServeDeps(settings: Settings, db: Db, dataDir: string): Promise<Deps> {
   const keys = { encryption: settings.ENCRYPTION_KEYS, hashing: settings.HASHING_KEY }
   if (!(await holdsRightKeys(db, keys))) {
     throw startupProblem(
@@ -25,6 +26,7 @@ export async function createServeDeps(settings: Settings, db: Db): Promise<Deps>
     makeCode: () => String(randomInt(1_000_000)).padStart(6, '0'),
     publicUrl: settings.PUBLIC_URL,
     isRateLimited: true,
+    ...(await openMedia(settings.S3, dataDir)),
     ...createGateways(settings, log),
   }
 }

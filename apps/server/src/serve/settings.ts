@@ -1,5 +1,6 @@
 import { kannelSettingsSchema, operatorSettings, secureAddressSchema } from '@snp/providers/real'
 import { z } from 'zod'
+import { s3SettingsSchema } from './media'
 
 const keyPattern = '[0-9a-f]{64}'
 const namedKeyPattern = `[\\w-]{1,16}:${keyPattern}`
@@ -36,6 +37,7 @@ export const settingsSchema = z.object({
   LOG_LEVEL: z
     .enum(['debug', 'info', 'warn', 'error'], 'must be debug, info, warn or error')
     .default('info'),
+  S3: s3SettingsSchema.optional(),
   KANNEL: kannelSettingsSchema,
   ...operatorSettings,
 })
