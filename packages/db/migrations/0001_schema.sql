@@ -25,6 +25,17 @@ CREATE TABLE "disputes" (
 	"closed_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "feed_orders" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"post_ids" uuid[] NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "popular_posts" (
+	"post_id" uuid PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "cancelled_attempts" (
 	"user_id" uuid NOT NULL,
 	"attempt_key" uuid NOT NULL,
@@ -160,6 +171,47 @@ CREATE TABLE "follows" (
 	CONSTRAINT "follows_not_self" CHECK ("follows"."follower_id" <> "follows"."followee_id")
 );
 --> statement-breakpoint
+CREATE TABLE "comments" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"post_id" uuid NOT NULL,
+	"author_id" uuid NOT NULL,
+	"status" text DEFAULT 'visible' NOT NULL,
+	"client_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"text" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "likes" (
+	"post_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "likes_user_id_post_id_pk" PRIMARY KEY("user_id","post_id")
+);
+--> statement-breakpoint
+CREATE TABLE "posts" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"author_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"audience" text DEFAULT 'everyone' NOT NULL,
+	"status" text DEFAULT 'visible' NOT NULL,
+	"like_count" integer DEFAULT 0 NOT NULL,
+	"comment_count" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"edited_at" timestamp (3) with time zone,
+	"expires_at" timestamp (3) with time zone,
+	"client_id" uuid,
+	"caption" text DEFAULT '' NOT NULL,
+	CONSTRAINT "posts_stories_expire" CHECK (("posts"."kind" = 'story') = ("posts"."expires_at" is not null)),
+	CONSTRAINT "posts_counts" CHECK ("posts"."like_count" >= 0 and "posts"."comment_count" >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "story_views" (
+	"post_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "story_views_user_id_post_id_pk" PRIMARY KEY("user_id","post_id")
+);
+--> statement-breakpoint
 CREATE TABLE "stand_in_orders" (
 	"reference" uuid PRIMARY KEY NOT NULL,
 	"provider_id" text NOT NULL,
@@ -242,10 +294,18 @@ ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY 
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "follows" ADD CONSTRAINT "follows_follower_id_users_id_fk" FOREIGN KEY ("follower_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "follows" ADD CONSTRAINT "follows_followee_id_users_id_fk" FOREIGN KEY ("followee_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "comments" ADD CONSTRAINT "comments_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "comments" ADD CONSTRAINT "comments_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "likes" ADD CONSTRAINT "likes_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "likes" ADD CONSTRAINT "likes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "posts" ADD CONSTRAINT "posts_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "story_views" ADD CONSTRAINT "story_views_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "story_views" ADD CONSTRAINT "story_views_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "transfers" ADD CONSTRAINT "transfers_transaction_id_transactions_id_fk" FOREIGN KEY ("transaction_id") REFERENCES "public"."transactions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "disputes_one_open" ON "disputes" USING btree ("transaction_id") WHERE "disputes"."state" = 'open';--> statement-breakpoint
 CREATE INDEX "disputes_queue" ON "disputes" USING btree ("state","created_at","id");--> statement-breakpoint
+CREATE INDEX "feed_orders_user_id_created_at_index" ON "feed_orders" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "transactions_one_per_key" ON "transactions" USING btree ("user_id","attempt_key") WHERE "transactions"."attempt_key" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "transactions_one_refund" ON "transactions" USING btree ("refund_of_id") WHERE "transactions"."refund_of_id" is not null;--> statement-breakpoint
 CREATE INDEX "transactions_history" ON "transactions" USING btree ("user_id","type","created_at","id");--> statement-breakpoint
@@ -261,6 +321,14 @@ CREATE INDEX "method_drafts_expires_at_index" ON "method_drafts" USING btree ("e
 CREATE UNIQUE INDEX "notifications_once" ON "notifications" USING btree ("user_id","once_key") WHERE "notifications"."once_key" is not null;--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_blocker_id_index" ON "blocks" USING btree ("blocked_id","blocker_id");--> statement-breakpoint
 CREATE INDEX "follows_followee_id_created_at_follower_id_index" ON "follows" USING btree ("followee_id","created_at","follower_id");--> statement-breakpoint
+CREATE INDEX "comments_post_id_created_at_id_index" ON "comments" USING btree ("post_id","created_at","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "comments_once" ON "comments" USING btree ("author_id","client_id");--> statement-breakpoint
+CREATE INDEX "likes_post_id_created_at_user_id_index" ON "likes" USING btree ("post_id","created_at","user_id");--> statement-breakpoint
+CREATE INDEX "posts_author_id_kind_created_at_id_index" ON "posts" USING btree ("author_id","kind","created_at","id");--> statement-breakpoint
+CREATE INDEX "posts_newest_public" ON "posts" USING btree ("created_at") WHERE "posts"."kind" = 'post' and "posts"."status" = 'visible' and "posts"."audience" = 'everyone';--> statement-breakpoint
+CREATE INDEX "posts_stories_kept" ON "posts" USING btree ("expires_at") WHERE "posts"."kind" = 'story' and "posts"."status" <> 'deleted';--> statement-breakpoint
+CREATE UNIQUE INDEX "posts_once" ON "posts" USING btree ("author_id","client_id") WHERE "posts"."client_id" is not null;--> statement-breakpoint
+CREATE INDEX "story_views_post_id_created_at_user_id_index" ON "story_views" USING btree ("post_id","created_at","user_id");--> statement-breakpoint
 CREATE INDEX "stand_in_orders_call_back_at_index" ON "stand_in_orders" USING btree ("call_back_at") WHERE "stand_in_orders"."call_back_at" is not null;--> statement-breakpoint
 CREATE INDEX "quotas_resets_at_index" ON "quotas" USING btree ("resets_at");--> statement-breakpoint
 CREATE INDEX "transfers_due" ON "transfers" USING btree ("provider_id","due_at") WHERE "transfers"."due_at" is not null;--> statement-breakpoint

@@ -50,3 +50,9 @@ create trigger transactions_checked after insert on transactions
 --> statement-breakpoint
 -- Free space on each page lets a balance change without touching the index.
 alter table wallets set (fillfactor = 50);
+--> statement-breakpoint
+-- A feed's order is made again after a crash, so reading a feed need not wait for the disk.
+alter table feed_orders set unlogged;
+--> statement-breakpoint
+-- Ids do not compress.
+alter table feed_orders alter column post_ids set storage external;
