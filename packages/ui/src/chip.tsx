@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react'
+import { ScrollView } from 'react-native'
+import { type Glyph, Icon } from './icon'
+import { Row } from './layout'
+import { Text } from './text'
+import { metrics } from './theme/config'
+import { Touch } from './touch'
+
+interface ChipProps {
+  label: string
+  icon?: Glyph
+  /** Without it, the chip is a plain tag. */
+  onPress?(): unknown
+  isSelected?: boolean
+  isDisabled?: boolean
+  /** `checkbox` for several of many, `radio` for one of many. */
+  role?: 'button' | 'checkbox' | 'radio'
+}
+
+export function Chip({ label, icon, onPress, isSelected, isDisabled, role = 'button' }: ChipProps): ReactNode {
+  const tone = isSelected ? 'accent' : 'color'
+  const face = (
+    <Row
+      minHeight={onPress ? 34 : 28}
+      paddingHorizontal={10}
+      gap={6}
+      justifyContent='center'
+      borderRadius={9}
+      borderWidth={1}
+      borderColor={isSelected ? '$accent' : '$outline'}
+      backgroundColor={isSelected ? '$halo' : 'transparent'}
+    >
+      {icon && <Icon of={icon} size={14} tone={tone} />}
+      <Text kind='caption' tone={tone} flexShrink={1}>
+        {label}
+      </Text>
+    </Row>
+  )
+  if (!onPress) return face
+  return (
+    <Touch role={role} aria-checked={role === 'button' ? undefined : Boolean(isSelected)} disabled={isDisabled} onPress={() => onPress()}>
+      {face}
+    </Touch>
+  )
+}
+
+/** One line of chips that scrolls sideways, out to the screen's edges. */
+export function ChipStrip({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps='handled'
+      style={{ flexGrow: 0, flexShrink: 0, marginHorizontal: -metrics.gutter }}
+      contentContainerStyle={{ gap: 8, paddingHorizontal: metrics.gutter, alignItems: 'center' }}
+    >
+      {children}
+    </ScrollView>
+  )
+}

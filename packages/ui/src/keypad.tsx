@@ -1,0 +1,51 @@
+import Delete from 'lucide-react-native/icons/delete'
+import type { ReactNode } from 'react'
+import { useWindowDimensions } from 'react-native'
+import { haptic } from './haptics'
+import { Icon } from './icon'
+import { useLabels } from './labels'
+import { Column, Row } from './layout'
+import { Text } from './text'
+import { Touch } from './touch'
+
+interface KeypadProps {
+  onDigits(digits: string): void
+  onErase(): void
+  /** The bottom-left key, such as "000". */
+  extraKey?: string
+  isDisabled?: boolean
+}
+
+export function Keypad({ onDigits, onErase, extraKey = '', isDisabled }: KeypadProps): ReactNode {
+  const labels = useLabels()
+  const style = { flex: 1, alignItems: 'center', height: useWindowDimensions().height < 700 ? 44 : 56 } as const
+
+  function renderKey(digits: string): ReactNode {
+    if (!digits) return <Column key='gap' flex={1} />
+    const press = (): void => {
+      haptic('tap')
+      onDigits(digits)
+    }
+    return (
+      <Touch key={digits} disabled={isDisabled} style={style} onPress={press}>
+        <Text fontSize={26} lineHeight={32} maxFontSizeMultiplier={1.2} userSelect='none'>
+          {digits}
+        </Text>
+      </Touch>
+    )
+  }
+
+  return (
+    <Column>
+      {['123', '456', '789'].map((line) => (
+        <Row key={line}>{[...line].map(renderKey)}</Row>
+      ))}
+      <Row>
+        {[extraKey, '0'].map(renderKey)}
+        <Touch aria-label={labels.erase} disabled={isDisabled} style={style} onPress={onErase}>
+          <Icon of={Delete} size={24} />
+        </Touch>
+      </Row>
+    </Column>
+  )
+}

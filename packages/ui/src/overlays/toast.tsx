@@ -1,0 +1,73 @@
+import X from 'lucide-react-native/icons/x'
+import { type ReactNode, useEffect } from 'react'
+import { AccessibilityInfo } from 'react-native'
+import Animated, { FadeInUp } from 'react-native-reanimated'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { create } from 'zustand'
+import { IconButton } from '../button'
+import { type Glyph, Icon } from '../icon'
+import { useLabels } from '../labels'
+import { Column, Row } from '../layout'
+import { Text } from '../text'
+import { metrics } from '../theme/config'
+import type { Tone } from '../theme/palettes'
+import { Touch } from '../touch'
+
+interface Toast {
+  text: string
+  icon: Glyph
+  tone?: Tone
+  onPress?(): void
+}
+
+const visibleMs = 5_000
+
+const useToast = create<{ toast: Toast | null }>(() => ({ toast: null }))
+
+export function hideToast(): void {
+  useToast.setState({ toast: null })
+}
+
+/** Shows a line at the top of any screen for a few seconds, and reads it out. */
+export function showToast(toast: Toast): void {
+  useToast.setState({ toast })
+  AccessibilityInfo.announceForAccessibility(toast.text)
+}
+
+export function ToastHost(): ReactNode {
+  const { toast } = useToast()
+  const labels = useLabels()
+  // Below the header, so that its buttons stay within reach.
+  const top = useSafeAreaInsets().top + metrics.headerHeight
+  useEffect(() => {
+    if (!toast) return
+    const timer = setTimeout(hideToast, visibleMs)
+    return () => clearTimeout(timer)
+  }, [toast])
+
+  return (
+    <Column role='status' position='absolute' top={top} left={8} right={8}>
+      {toast && (
+        <Animated.View key={toast.text} entering={FadeInUp}>
+          <Row borderRadius={18} borderWidth={1} borderColor='$outline' backgroundColor='$sheet' boxShadow='0 6px 20px rgba(0, 0, 0, 0.25)'>
+            <Touch
+              style={{ flex: 1 }}
+              onPress={() => {
+                hideToast()
+                toast.onPress?.()
+              }}
+            >
+              <Row gap={10} paddingLeft={14} paddingVertical={12}>
+                <Icon of={toast.icon} tone={toast.tone ?? 'accent'} />
+                <Text kind='captionStrong' flex={1}>
+                  {toast.text}
+                </Text>
+              </Row>
+            </Touch>
+            <IconButton icon={X} tone='muted' label={labels.close} onPress={hideToast} />
+          </Row>
+        </Animated.View>
+      )}
+    </Column>
+  )
+}

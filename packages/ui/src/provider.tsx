@@ -1,0 +1,40 @@
+import { PortalProvider } from '@gorhom/portal'
+import { TamaguiProvider, Theme } from '@tamagui/core'
+import { useFonts } from 'expo-font'
+import type { ReactNode } from 'react'
+import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context'
+import { type Labels, LabelsContext } from './labels'
+import { DialogHost } from './overlays/dialogs'
+import { ToastHost } from './overlays/toast'
+import { tamaguiConfig } from './theme/config'
+import { fontFiles } from './theme/font-files'
+import { palettes, type Scheme } from './theme/palettes'
+
+interface UiProviderProps {
+  scheme: Scheme
+  labels: Labels
+  children: ReactNode
+}
+
+/** On a tablet or in a wide browser window, the app keeps a phone's proportions. */
+export const maxAppWidth = 520
+
+export function UiProvider({ scheme, labels, children }: UiProviderProps): ReactNode {
+  const [hasFonts, fontError] = useFonts(fontFiles)
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics} style={{ backgroundColor: palettes[scheme].background }}>
+      <GestureHandlerRootView style={{ flex: 1, width: '100%', maxWidth: maxAppWidth, alignSelf: 'center', overflow: 'hidden' }}>
+        <TamaguiProvider config={tamaguiConfig} defaultTheme={scheme}>
+          <Theme name={scheme}>
+            <LabelsContext value={labels}>
+              <PortalProvider>{(hasFonts || fontError) && children}</PortalProvider>
+              <DialogHost />
+              <ToastHost />
+            </LabelsContext>
+          </Theme>
+        </TamaguiProvider>
+      </GestureHandlerRootView>
+    </SafeAreaProvider>
+  )
+}

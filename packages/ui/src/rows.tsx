@@ -1,0 +1,112 @@
+import type { ReactNode } from 'react'
+import { Switch } from 'react-native'
+import { type Glyph, Icon } from './icon'
+import { Column, Row } from './layout'
+import { Text } from './text'
+import { usePalette } from './theme/config'
+import type { Tone } from './theme/palettes'
+import { Touch } from './touch'
+
+interface ListRowProps {
+  title: string
+  tone?: Tone
+  /** One muted line; pass a `Meta` to give it an icon or a tone. */
+  detail?: ReactNode
+  leading?: ReactNode
+  /** Part of the row: an amount, a time, a chevron. */
+  trailing?: ReactNode
+  /** A control of its own, outside the row's tap area. */
+  action?: ReactNode
+  onPress?(): unknown
+  titleLines?: number
+}
+
+/** The flat row of every list: a bold title over one muted line. */
+export function ListRow({ title, tone, detail, leading, trailing, action, onPress, titleLines = 1 }: ListRowProps): ReactNode {
+  const face = (
+    <Row gap={12} paddingVertical={9} minHeight={52} flexGrow={1} flexShrink={1}>
+      {leading}
+      <Column flex={1} gap={1}>
+        <Text kind='strong' tone={tone} numberOfLines={titleLines}>
+          {title}
+        </Text>
+        {typeof detail === 'string' ? <Meta text={detail} /> : detail}
+      </Column>
+      {trailing}
+    </Row>
+  )
+  return (
+    <Row gap={8}>
+      {onPress ? (
+        <Touch onPress={() => onPress()} style={{ flex: 1 }}>
+          {face}
+        </Touch>
+      ) : (
+        face
+      )}
+      {action}
+    </Row>
+  )
+}
+
+interface MetaProps {
+  text: string
+  icon?: Glyph
+  tone?: Tone
+  lines?: number
+}
+
+export function Meta({ text, icon, tone = 'muted', lines = 1 }: MetaProps): ReactNode {
+  return (
+    <Row gap={5}>
+      {icon && <Icon of={icon} size={14} tone={tone} />}
+      <Text kind='caption' tone={tone} numberOfLines={lines} flexShrink={1}>
+        {text}
+      </Text>
+    </Row>
+  )
+}
+
+/** A small upper-case label over a group, with an optional link at its end. */
+export function SectionLabel({ label, action }: { label: string; action?: ReactNode }): ReactNode {
+  return (
+    <Row minHeight={32} justifyContent='space-between' gap={8}>
+      <Text role='heading' aria-level={2} kind='label' tone='muted' flexShrink={1}>
+        {label}
+      </Text>
+      {action}
+    </Row>
+  )
+}
+
+/** A line of a receipt. */
+export function Fact({ label, value }: { label: string; value: string }): ReactNode {
+  return (
+    <Row gap={16} paddingVertical={11} alignItems='flex-start' borderBottomWidth={1} borderColor='$line'>
+      <Text tone='muted'>{label}</Text>
+      <Text flex={1} textAlign='right' userSelect='text'>
+        {value}
+      </Text>
+    </Row>
+  )
+}
+
+interface ToggleRowProps {
+  title: string
+  detail?: ReactNode
+  isOn: boolean
+  /** Without it, the switch is locked. */
+  onChange?(isOn: boolean): void
+}
+
+export function ToggleRow({ title, detail, isOn, onChange }: ToggleRowProps): ReactNode {
+  const { accent, outline } = usePalette()
+  return (
+    <ListRow
+      title={title}
+      titleLines={2}
+      detail={detail}
+      action={<Switch aria-label={title} value={isOn} disabled={!onChange} onValueChange={onChange} trackColor={{ true: accent, false: outline }} />}
+    />
+  )
+}

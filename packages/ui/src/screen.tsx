@@ -1,0 +1,88 @@
+import { createContext, type ReactNode, useContext, useMemo, useState } from 'react'
+import { KeyboardAvoidingView, ScrollView } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { Column, Row } from './layout'
+import { Glass } from './surfaces'
+import { Text } from './text'
+import { metrics } from './theme/config'
+
+/** How much of the content's top and bottom lies under the header and the bars. */
+export const ScreenInsetsContext = createContext({ top: 0, bottom: 0 })
+
+/** The height that floats over the bottom of each screen inside it, such as the tab bar's. */
+export const FloatingBarContext = createContext(0)
+
+export interface ScreenProps {
+  title: string
+  subtitle?: string
+  left?: ReactNode
+  right?: ReactNode
+  /** Stays under the header while the content scrolls: a notice, a search field. */
+  pinned?: ReactNode
+  /** Stays at the bottom, above the keyboard. */
+  footer?: ReactNode
+  /** `scroll` pads and scrolls the children; `list` is for one `List`; `fill` only clears the bars. */
+  layout?: 'scroll' | 'list' | 'fill'
+  children: ReactNode
+}
+
+export function Screen({ title, subtitle, left, right, pinned, footer, layout = 'scroll', children }: ScreenProps): ReactNode {
+  const safe = useSafeAreaInsets()
+  const [top, setTop] = useState(safe.top + metrics.headerHeight)
+  const barsHeight = safe.bottom + useContext(FloatingBarContext)
+  const bottom = footer ? 0 : barsHeight
+  const insets = useMemo(() => ({ top, bottom }), [top, bottom])
+
+  return (
+    <Column flex={1} backgroundColor='$background'>
+      <Column position='absolute' zIndex={1} top={0} left={0} right={0} paddingTop={safe.top} onLayout={(event) => setTop(event.nativeEvent.layout.height)}>
+        <Glass tint='glass' />
+        <Row minHeight={metrics.headerHeight} paddingHorizontal={8}>
+          <Row flexGrow={1} flexBasis={0} minWidth={metrics.touchTarget}>
+            {left}
+          </Row>
+          <Column alignItems='center' maxWidth='62%' flexShrink={1}>
+            <Text role='heading' aria-level={1} kind='strong' fontSize={17} numberOfLines={1}>
+              {title}
+            </Text>
+            {subtitle && (
+              <Text kind='small' tone='muted' numberOfLines={1}>
+                {subtitle}
+              </Text>
+            )}
+          </Column>
+          <Row flexGrow={1} flexBasis={0} minWidth={metrics.touchTarget} justifyContent='flex-end'>
+            {right}
+          </Row>
+        </Row>
+        {pinned && (
+          <Column paddingHorizontal={metrics.gutter} paddingBottom={6} gap={6}>
+            {pinned}
+          </Column>
+        )}
+      </Column>
+      {/* Android draws edge to edge, so it no longer resizes for the keyboard either. */}
+      <KeyboardAvoidingView behavior='padding' keyboardVerticalOffset={-safe.bottom} style={{ flex: 1 }}>
+        {layout === 'scroll' && (
+          <ScrollView
+            keyboardShouldPersistTaps='handled'
+            contentContainerStyle={{ flexGrow: 1, gap: 16, paddingTop: top + 8, paddingBottom: bottom + metrics.gutter, paddingHorizontal: metrics.gutter }}
+          >
+            {children}
+          </ScrollView>
+        )}
+        {layout === 'list' && <ScreenInsetsContext value={insets}>{children}</ScreenInsetsContext>}
+        {layout === 'fill' && (
+          <Column flex={1} paddingTop={top} paddingBottom={bottom}>
+            {children}
+          </Column>
+        )}
+        {footer && (
+          <Column gap={8} paddingHorizontal={metrics.gutter} paddingTop={8} paddingBottom={barsHeight + 12}>
+            {footer}
+          </Column>
+        )}
+      </KeyboardAvoidingView>
+    </Column>
+  )
+}

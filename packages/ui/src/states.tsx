@@ -1,0 +1,113 @@
+import { type ReactNode, useEffect } from 'react'
+import { ActivityIndicator, type DimensionValue } from 'react-native'
+import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated'
+import { type Glyph, Icon, IconDisc } from './icon'
+import { useLabels } from './labels'
+import { Column, Row } from './layout'
+import { Text } from './text'
+import { usePalette } from './theme/config'
+import type { Tone } from './theme/palettes'
+
+/** Fades its content in and out. Reanimated holds it still when motion is reduced. */
+export function Pulse({ children }: { children: ReactNode }): ReactNode {
+  const opacity = useSharedValue(1)
+  useEffect(() => opacity.set(withRepeat(withTiming(0.45, { duration: 800 }), -1, true)), [opacity])
+  const style = useAnimatedStyle(() => ({ opacity: opacity.get() }))
+  return <Animated.View style={style}>{children}</Animated.View>
+}
+
+interface BoneProps {
+  width?: DimensionValue
+  height: number
+  radius?: number
+}
+
+/** One grey shape of a skeleton. */
+export function Bone({ width = '100%', height, radius = 8 }: BoneProps): ReactNode {
+  return <Column style={{ width }} height={height} borderRadius={radius} backgroundColor='$control' />
+}
+
+export function Skeleton({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <Column role='progressbar' aria-label={useLabels().loading}>
+      <Pulse>{children}</Pulse>
+    </Column>
+  )
+}
+
+export function RowsSkeleton({ count = 6 }: { count?: number }): ReactNode {
+  return (
+    <Skeleton>
+      {[...Array(count).keys()].map((position) => (
+        <Row key={position} gap={12} paddingVertical={9}>
+          <Bone width={44} height={44} radius={22} />
+          <Column flex={1} gap={8}>
+            <Bone width='55%' height={14} />
+            <Bone width='35%' height={12} />
+          </Column>
+        </Row>
+      ))}
+    </Skeleton>
+  )
+}
+
+export function Spinner({ tone = 'muted' }: { tone?: Tone }): ReactNode {
+  return <ActivityIndicator aria-label={useLabels().loading} color={usePalette()[tone]} />
+}
+
+/** `value` runs from 0 to 1. */
+export function ProgressBar({ value, label }: { value: number; label: string }): ReactNode {
+  const percent = Math.round(value * 100)
+  return (
+    <Column role='progressbar' aria-label={label} aria-valuenow={percent} aria-valuemin={0} aria-valuemax={100} height={4} borderRadius={2} overflow='hidden' backgroundColor='$outline'>
+      <Column height={4} width={`${percent}%`} backgroundColor='$accent' />
+    </Column>
+  )
+}
+
+interface EmptyStateProps {
+  icon: Glyph
+  title: string
+  body?: string
+  /** What to do next: small buttons or chips. */
+  children?: ReactNode
+}
+
+export function EmptyState({ icon, title, body, children }: EmptyStateProps): ReactNode {
+  return (
+    <Column alignItems='center' gap={10} paddingVertical={32} paddingHorizontal={16}>
+      <IconDisc of={icon} size={56} tone='accent' />
+      <Text kind='heading' textAlign='center'>
+        {title}
+      </Text>
+      {body && (
+        <Text tone='muted' textAlign='center'>
+          {body}
+        </Text>
+      )}
+      <Row flexWrap='wrap' justifyContent='center' columnGap={8}>
+        {children}
+      </Row>
+    </Column>
+  )
+}
+
+interface NoticeProps {
+  icon: Glyph
+  text: string
+  tone?: Tone
+  action?: ReactNode
+}
+
+/** A line that the member should not miss: offline, a warning, a lock. */
+export function Notice({ icon, text, tone = 'color', action }: NoticeProps): ReactNode {
+  return (
+    <Row gap={10} paddingHorizontal={12} paddingVertical={action ? 2 : 10} borderRadius={12} backgroundColor='$control'>
+      <Icon of={icon} size={18} tone={tone} />
+      <Text aria-live='polite' kind='caption' tone={tone} flex={1} paddingVertical={action ? 8 : 0}>
+        {text}
+      </Text>
+      {action}
+    </Row>
+  )
+}

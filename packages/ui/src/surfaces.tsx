@@ -1,0 +1,31 @@
+import { BlurView } from 'expo-blur'
+import { LinearGradient } from 'expo-linear-gradient'
+import type { ReactNode } from 'react'
+import { Platform, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native'
+import { usePalette, useScheme } from './theme/config'
+import { brand } from './theme/palettes'
+
+interface GradientProps {
+  style?: StyleProp<ViewStyle>
+  children?: ReactNode
+}
+
+/** The lime-to-cyan fill. Text on it takes the `onAccent` tone. */
+export function Gradient({ style, children }: GradientProps): ReactNode {
+  return (
+    <LinearGradient colors={[brand.lime, brand.cyan]} start={[0, 0.3]} end={[1, 0.7]} style={style}>
+      {children}
+    </LinearGradient>
+  )
+}
+
+/** Fills its parent with a translucent ground. Android skips the blur, which slows cheap phones. */
+export function Glass({ tint }: { tint: 'glass' | 'pill' }): ReactNode {
+  const scheme = useScheme()
+  return (
+    <>
+      {Platform.OS !== 'android' && <BlurView intensity={50} tint={scheme === 'dark' ? 'systemUltraThinMaterialDark' : 'light'} style={StyleSheet.absoluteFill} />}
+      <View style={[StyleSheet.absoluteFill, { backgroundColor: usePalette()[tint] }]} />
+    </>
+  )
+}
