@@ -32,10 +32,23 @@ export function Avatar({ name, seed, source, size = 44 }: AvatarProps): ReactNod
       justifyContent='center'
       backgroundColor={avatarColors[hash % avatarColors.length]}
     >
-      <Text kind='strong' tone='onMedia' fontSize={Math.round(size * 0.36)} lineHeight={size} maxFontSizeMultiplier={1}>
+      <Text
+        kind='strong'
+        tone='onMedia'
+        fontSize={Math.round(size * 0.36)}
+        lineHeight={size}
+        maxFontSizeMultiplier={1}
+      >
         {initialsOf(name)}
       </Text>
-      {source && <Image source={source} recyclingKey={seed} accessibilityLabel='' style={StyleSheet.absoluteFill} />}
+      {source && (
+        <Image
+          source={source}
+          recyclingKey={seed}
+          accessibilityLabel=''
+          style={StyleSheet.absoluteFill}
+        />
+      )}
     </Column>
   )
 }

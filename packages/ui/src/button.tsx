@@ -31,7 +31,17 @@ interface ButtonProps {
   spokenLabel?: string
 }
 
-export function Button({ label, onPress, kind = 'primary', icon, isSmall, isWide, isLoading, isDisabled, spokenLabel }: ButtonProps): ReactNode {
+export function Button({
+  label,
+  onPress,
+  kind = 'primary',
+  icon,
+  isSmall,
+  isWide,
+  isLoading,
+  isDisabled,
+  spokenLabel,
+}: ButtonProps): ReactNode {
   const tone = tones[kind]
   const color = usePalette()[tone]
   const isLink = kind === 'link'
@@ -57,8 +67,18 @@ export function Button({ label, onPress, kind = 'primary', icon, isSmall, isWide
         backgroundColor={isLink || kind === 'primary' ? 'transparent' : '$control'}
       >
         {kind === 'primary' && <Gradient style={StyleSheet.absoluteFill} />}
-        {isLoading ? <ActivityIndicator aria-hidden color={color} /> : icon && <Icon of={icon} tone={tone} size={18} />}
-        <Text kind={isSmall ? 'captionStrong' : 'strong'} tone={tone} textAlign='center' flexShrink={1} position='relative'>
+        {isLoading ? (
+          <ActivityIndicator aria-hidden color={color} />
+        ) : (
+          icon && <Icon of={icon} tone={tone} size={18} />
+        )}
+        <Text
+          kind={isSmall ? 'captionStrong' : 'strong'}
+          tone={tone}
+          textAlign='center'
+          flexShrink={1}
+          position='relative'
+        >
           {label}
         </Text>
       </Row>
@@ -77,9 +97,22 @@ interface IconButtonProps {
   badge?: number
 }
 
-export function IconButton({ icon, label, onPress, tone, isPrimary, isDisabled, badge }: IconButtonProps): ReactNode {
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  tone,
+  isPrimary,
+  isDisabled,
+  badge,
+}: IconButtonProps): ReactNode {
   return (
-    <Touch aria-label={label} disabled={isDisabled} onPress={() => onPress()} style={{ alignItems: 'center' }}>
+    <Touch
+      aria-label={label}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={{ alignItems: 'center' }}
+    >
       {isPrimary && <Gradient style={[StyleSheet.absoluteFill, { borderRadius: 22 }]} />}
       <Icon of={icon} size={22} tone={isPrimary ? 'onAccent' : tone} />
       <Column position='absolute' top={2} right={0}>
@@ -93,7 +126,14 @@ export function IconButton({ icon, label, onPress, tone, isPrimary, isDisabled, 
 export function Badge({ count = 0 }: { count?: number }): ReactNode {
   if (count === 0) return null
   return (
-    <Row minWidth={18} paddingHorizontal={5} paddingVertical={1} borderRadius={10} justifyContent='center' backgroundColor='$accent'>
+    <Row
+      minWidth={18}
+      paddingHorizontal={5}
+      paddingVertical={1}
+      borderRadius={10}
+      justifyContent='center'
+      backgroundColor='$accent'
+    >
       <Text kind='small' fontFamily='$strong' color='$background'>
         {count > 99 ? '99+' : count}
       </Text>

@@ -17,7 +17,14 @@ interface ChipProps {
   role?: 'button' | 'checkbox' | 'radio'
 }
 
-export function Chip({ label, icon, onPress, isSelected, isDisabled, role = 'button' }: ChipProps): ReactNode {
+export function Chip({
+  label,
+  icon,
+  onPress,
+  isSelected,
+  isDisabled,
+  role = 'button',
+}: ChipProps): ReactNode {
   const tone = isSelected ? 'accent' : 'color'
   const face = (
     <Row
@@ -38,7 +45,12 @@ export function Chip({ label, icon, onPress, isSelected, isDisabled, role = 'but
   )
   if (!onPress) return face
   return (
-    <Touch role={role} aria-checked={role === 'button' ? undefined : Boolean(isSelected)} disabled={isDisabled} onPress={() => onPress()}>
+    <Touch
+      role={role}
+      aria-checked={role === 'button' ? undefined : Boolean(isSelected)}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+    >
       {face}
     </Touch>
   )

@@ -44,10 +44,23 @@ export function Input({ label, style, ...props }: InputProps): ReactNode {
 }
 
 /** Says what is wrong, beside what it is about, and is read out when it appears. */
-export function ErrorText({ children, isCentred }: { children?: string | null; isCentred?: boolean }): ReactNode {
+export function ErrorText({
+  children,
+  isCentred,
+}: {
+  children?: string | null
+  isCentred?: boolean
+}): ReactNode {
   if (!children) return null
   return (
-    <Text role='alert' aria-live='polite' kind='caption' tone='danger' flexShrink={1} textAlign={isCentred ? 'center' : 'left'}>
+    <Text
+      role='alert'
+      aria-live='polite'
+      kind='caption'
+      tone='danger'
+      flexShrink={1}
+      textAlign={isCentred ? 'center' : 'left'}
+    >
       {children}
     </Text>
   )
@@ -76,7 +89,15 @@ export function Field({ error, hint, counter, leading, onBlur, ...input }: Field
           </Text>
         )}
       </Row>
-      <Row gap={8} paddingHorizontal={14} paddingVertical={3} borderRadius={14} borderWidth={1} borderColor={error ? '$danger' : restingBorder} backgroundColor='$control'>
+      <Row
+        gap={8}
+        paddingHorizontal={14}
+        paddingVertical={3}
+        borderRadius={14}
+        borderWidth={1}
+        borderColor={error ? '$danger' : restingBorder}
+        backgroundColor='$control'
+      >
         {leading}
         <Input
           {...input}
@@ -102,7 +123,15 @@ export function SearchField(props: InputProps): ReactNode {
   return (
     <Row gap={8} paddingHorizontal={14} borderRadius={22} backgroundColor='$control'>
       <Icon of={Search} size={18} tone='muted' />
-      <Input placeholder={props.label} autoCapitalize='none' autoCorrect={false} returnKeyType='search' clearButtonMode='while-editing' {...props} style={{ flex: 1 }} />
+      <Input
+        placeholder={props.label}
+        autoCapitalize='none'
+        autoCorrect={false}
+        returnKeyType='search'
+        clearButtonMode='while-editing'
+        {...props}
+        style={{ flex: 1 }}
+      />
     </Row>
   )
 }

@@ -26,7 +26,14 @@ export function Icon({ of: Shape, size = 20, tone = 'color', isFilled }: IconPro
 /** An icon on a disc, where a row about a person would have their avatar. */
 export function IconDisc({ size = 44, ...icon }: IconProps): ReactNode {
   return (
-    <Column width={size} height={size} borderRadius={size} backgroundColor='$control' alignItems='center' justifyContent='center'>
+    <Column
+      width={size}
+      height={size}
+      borderRadius={size}
+      backgroundColor='$control'
+      alignItems='center'
+      justifyContent='center'
+    >
       <Icon size={Math.round(size * 0.45)} {...icon} />
     </Column>
   )

@@ -18,7 +18,11 @@ interface KeypadProps {
 
 export function Keypad({ onDigits, onErase, extraKey = '', isDisabled }: KeypadProps): ReactNode {
   const labels = useLabels()
-  const style = { flex: 1, alignItems: 'center', height: useWindowDimensions().height < 700 ? 44 : 56 } as const
+  const style = {
+    flex: 1,
+    alignItems: 'center',
+    height: useWindowDimensions().height < 700 ? 44 : 56,
+  } as const
 
   function renderKey(digits: string): ReactNode {
     if (!digits) return <Column key='gap' flex={1} />

@@ -8,7 +8,12 @@ export interface Labels {
   loading: string
 }
 
-export const LabelsContext = createContext<Labels>({ close: '', cancel: '', erase: '', loading: '' })
+export const LabelsContext = createContext<Labels>({
+  close: '',
+  cancel: '',
+  erase: '',
+  loading: '',
+})
 
 export function useLabels(): Labels {
   return useContext(LabelsContext)

@@ -23,8 +23,19 @@ export const maxAppWidth = 520
 export function UiProvider({ scheme, labels, children }: UiProviderProps): ReactNode {
   const [hasFonts, fontError] = useFonts(fontFiles)
   return (
-    <SafeAreaProvider initialMetrics={initialWindowMetrics} style={{ backgroundColor: palettes[scheme].background }}>
-      <GestureHandlerRootView style={{ flex: 1, width: '100%', maxWidth: maxAppWidth, alignSelf: 'center', overflow: 'hidden' }}>
+    <SafeAreaProvider
+      initialMetrics={initialWindowMetrics}
+      style={{ backgroundColor: palettes[scheme].background }}
+    >
+      <GestureHandlerRootView
+        style={{
+          flex: 1,
+          width: '100%',
+          maxWidth: maxAppWidth,
+          alignSelf: 'center',
+          overflow: 'hidden',
+        }}
+      >
         <TamaguiProvider config={tamaguiConfig} defaultTheme={scheme}>
           <Theme name={scheme}>
             <LabelsContext value={labels}>

@@ -22,7 +22,16 @@ interface ListRowProps {
 }
 
 /** The flat row of every list: a bold title over one muted line. */
-export function ListRow({ title, tone, detail, leading, trailing, action, onPress, titleLines = 1 }: ListRowProps): ReactNode {
+export function ListRow({
+  title,
+  tone,
+  detail,
+  leading,
+  trailing,
+  action,
+  onPress,
+  titleLines = 1,
+}: ListRowProps): ReactNode {
   const face = (
     <Row gap={12} paddingVertical={9} minHeight={52} flexGrow={1} flexShrink={1}>
       {leading}
@@ -82,7 +91,13 @@ export function SectionLabel({ label, action }: { label: string; action?: ReactN
 /** A line of a receipt. */
 export function Fact({ label, value }: { label: string; value: string }): ReactNode {
   return (
-    <Row gap={16} paddingVertical={11} alignItems='flex-start' borderBottomWidth={1} borderColor='$line'>
+    <Row
+      gap={16}
+      paddingVertical={11}
+      alignItems='flex-start'
+      borderBottomWidth={1}
+      borderColor='$line'
+    >
       <Text tone='muted'>{label}</Text>
       <Text flex={1} textAlign='right' userSelect='text'>
         {value}
@@ -106,7 +121,15 @@ export function ToggleRow({ title, detail, isOn, onChange }: ToggleRowProps): Re
       title={title}
       titleLines={2}
       detail={detail}
-      action={<Switch aria-label={title} value={isOn} disabled={!onChange} onValueChange={onChange} trackColor={{ true: accent, false: outline }} />}
+      action={
+        <Switch
+          aria-label={title}
+          value={isOn}
+          disabled={!onChange}
+          onValueChange={onChange}
+          trackColor={{ true: accent, false: outline }}
+        />
+      }
     />
   )
 }

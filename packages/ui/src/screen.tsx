@@ -26,7 +26,16 @@ export interface ScreenProps {
   children: ReactNode
 }
 
-export function Screen({ title, subtitle, left, right, pinned, footer, layout = 'scroll', children }: ScreenProps): ReactNode {
+export function Screen({
+  title,
+  subtitle,
+  left,
+  right,
+  pinned,
+  footer,
+  layout = 'scroll',
+  children,
+}: ScreenProps): ReactNode {
   const safe = useSafeAreaInsets()
   const [top, setTop] = useState(safe.top + metrics.headerHeight)
   const barsHeight = safe.bottom + useContext(FloatingBarContext)
@@ -35,7 +44,15 @@ export function Screen({ title, subtitle, left, right, pinned, footer, layout = 
 
   return (
     <Column flex={1} backgroundColor='$background'>
-      <Column position='absolute' zIndex={1} top={0} left={0} right={0} paddingTop={safe.top} onLayout={(event) => setTop(event.nativeEvent.layout.height)}>
+      <Column
+        position='absolute'
+        zIndex={1}
+        top={0}
+        left={0}
+        right={0}
+        paddingTop={safe.top}
+        onLayout={(event) => setTop(event.nativeEvent.layout.height)}
+      >
         <Glass tint='glass' />
         <Row minHeight={metrics.headerHeight} paddingHorizontal={8}>
           <Row flexGrow={1} flexBasis={0} minWidth={metrics.touchTarget}>
@@ -62,11 +79,21 @@ export function Screen({ title, subtitle, left, right, pinned, footer, layout = 
         )}
       </Column>
       {/* Android draws edge to edge, so it no longer resizes for the keyboard either. */}
-      <KeyboardAvoidingView behavior='padding' keyboardVerticalOffset={-safe.bottom} style={{ flex: 1 }}>
+      <KeyboardAvoidingView
+        behavior='padding'
+        keyboardVerticalOffset={-safe.bottom}
+        style={{ flex: 1 }}
+      >
         {layout === 'scroll' && (
           <ScrollView
             keyboardShouldPersistTaps='handled'
-            contentContainerStyle={{ flexGrow: 1, gap: 16, paddingTop: top + 8, paddingBottom: bottom + metrics.gutter, paddingHorizontal: metrics.gutter }}
+            contentContainerStyle={{
+              flexGrow: 1,
+              gap: 16,
+              paddingTop: top + 8,
+              paddingBottom: bottom + metrics.gutter,
+              paddingHorizontal: metrics.gutter,
+            }}
           >
             {children}
           </ScrollView>
@@ -78,7 +105,12 @@ export function Screen({ title, subtitle, left, right, pinned, footer, layout = 
           </Column>
         )}
         {footer && (
-          <Column gap={8} paddingHorizontal={metrics.gutter} paddingTop={8} paddingBottom={barsHeight + 12}>
+          <Column
+            gap={8}
+            paddingHorizontal={metrics.gutter}
+            paddingTop={8}
+            paddingBottom={barsHeight + 12}
+          >
             {footer}
           </Column>
         )}

@@ -1,6 +1,11 @@
 import { type ReactNode, useEffect } from 'react'
 import { ActivityIndicator, type DimensionValue } from 'react-native'
-import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated'
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from 'react-native-reanimated'
 import { type Glyph, Icon, IconDisc } from './icon'
 import { useLabels } from './labels'
 import { Column, Row } from './layout'
@@ -24,7 +29,9 @@ interface BoneProps {
 
 /** One grey shape of a skeleton. */
 export function Bone({ width = '100%', height, radius = 8 }: BoneProps): ReactNode {
-  return <Column style={{ width }} height={height} borderRadius={radius} backgroundColor='$control' />
+  return (
+    <Column style={{ width }} height={height} borderRadius={radius} backgroundColor='$control' />
+  )
 }
 
 export function Skeleton({ children }: { children: ReactNode }): ReactNode {
@@ -59,7 +66,17 @@ export function Spinner({ tone = 'muted' }: { tone?: Tone }): ReactNode {
 export function ProgressBar({ value, label }: { value: number; label: string }): ReactNode {
   const percent = Math.round(value * 100)
   return (
-    <Column role='progressbar' aria-label={label} aria-valuenow={percent} aria-valuemin={0} aria-valuemax={100} height={4} borderRadius={2} overflow='hidden' backgroundColor='$outline'>
+    <Column
+      role='progressbar'
+      aria-label={label}
+      aria-valuenow={percent}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      height={4}
+      borderRadius={2}
+      overflow='hidden'
+      backgroundColor='$outline'
+    >
       <Column height={4} width={`${percent}%`} backgroundColor='$accent' />
     </Column>
   )
@@ -102,7 +119,13 @@ interface NoticeProps {
 /** A line that the member should not miss: offline, a warning, a lock. */
 export function Notice({ icon, text, tone = 'color', action }: NoticeProps): ReactNode {
   return (
-    <Row gap={10} paddingHorizontal={12} paddingVertical={action ? 2 : 10} borderRadius={12} backgroundColor='$control'>
+    <Row
+      gap={10}
+      paddingHorizontal={12}
+      paddingVertical={action ? 2 : 10}
+      borderRadius={12}
+      backgroundColor='$control'
+    >
       <Icon of={icon} size={18} tone={tone} />
       <Text aria-live='polite' kind='caption' tone={tone} flex={1} paddingVertical={action ? 8 : 0}>
         {text}

@@ -24,7 +24,13 @@ export function Glass({ tint }: { tint: 'glass' | 'pill' }): ReactNode {
   const scheme = useScheme()
   return (
     <>
-      {Platform.OS !== 'android' && <BlurView intensity={50} tint={scheme === 'dark' ? 'systemUltraThinMaterialDark' : 'light'} style={StyleSheet.absoluteFill} />}
+      {Platform.OS !== 'android' && (
+        <BlurView
+          intensity={50}
+          tint={scheme === 'dark' ? 'systemUltraThinMaterialDark' : 'light'}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
       <View style={[StyleSheet.absoluteFill, { backgroundColor: usePalette()[tint] }]} />
     </>
   )

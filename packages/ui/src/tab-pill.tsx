@@ -9,7 +9,12 @@ import { Touch } from './touch'
 
 export function TabPill({ children }: { children: ReactNode }): ReactNode {
   return (
-    <Row role='navigation' height={metrics.tabBarHeight} borderRadius={metrics.tabBarHeight} overflow='hidden'>
+    <Row
+      role='navigation'
+      height={metrics.tabBarHeight}
+      borderRadius={metrics.tabBarHeight}
+      overflow='hidden'
+    >
       <Glass tint='pill' />
       {children}
     </Row>
@@ -42,7 +47,16 @@ export function TabButton({ icon, label, isActive, badge, onPress }: TabButtonPr
           <Badge count={badge} />
         </Column>
       </Column>
-      {isActive && <Column position='absolute' bottom={9} width={4} height={4} borderRadius={2} backgroundColor='$accent' />}
+      {isActive && (
+        <Column
+          position='absolute'
+          bottom={9}
+          width={4}
+          height={4}
+          borderRadius={2}
+          backgroundColor='$accent'
+        />
+      )}
     </Touch>
   )
 }

@@ -23,7 +23,8 @@ interface Question {
   isDestructive?: boolean
 }
 
-type Dialog = { title: string; items: MenuItem[] } | (Question & { answer(isConfirmed: boolean): void })
+type Dialog =
+  { title: string; items: MenuItem[] } | (Question & { answer(isConfirmed: boolean): void })
 
 const useDialog = create<{ dialog: Dialog | null }>(() => ({ dialog: null }))
 

@@ -1,4 +1,7 @@
-import BottomSheet, { type BottomSheetBackgroundProps, BottomSheetScrollView } from '@gorhom/bottom-sheet'
+import BottomSheet, {
+  type BottomSheetBackgroundProps,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet'
 import { Portal } from '@gorhom/portal'
 import ArrowLeft from 'lucide-react-native/icons/arrow-left'
 import X from 'lucide-react-native/icons/x'
@@ -20,7 +23,9 @@ const spring = { damping: 80, stiffness: 700, mass: 2, overshootClamping: true }
 // The library's own ground and handle carry English labels for screen readers.
 function Ground({ style }: BottomSheetBackgroundProps): ReactNode {
   const backgroundColor = usePalette().sheet
-  return <View style={[style, { borderTopLeftRadius: 20, borderTopRightRadius: 20, backgroundColor }]} />
+  return (
+    <View style={[style, { borderTopLeftRadius: 20, borderTopRightRadius: 20, backgroundColor }]} />
+  )
 }
 
 function Handle(): ReactNode {
@@ -44,7 +49,14 @@ export interface SheetFrameProps {
 }
 
 /** A bottom sheet over a dimmed ground, for a route of its own. Elsewhere use `Sheet`. */
-export function SheetFrame({ label, onClose, back, isTall, isSticky, children }: SheetFrameProps): ReactNode {
+export function SheetFrame({
+  label,
+  onClose,
+  back,
+  isTall,
+  isSticky,
+  children,
+}: SheetFrameProps): ReactNode {
   const safe = useSafeAreaInsets()
   const labels = useLabels()
   const maxHeight = useWindowDimensions().height - safe.top - 8
@@ -52,7 +64,12 @@ export function SheetFrame({ label, onClose, back, isTall, isSticky, children }:
 
   return (
     <View role='dialog' aria-modal aria-label={label} style={StyleSheet.absoluteFill}>
-      <Pressable aria-hidden tabIndex={-1} onPress={isSticky ? undefined : onClose} style={[StyleSheet.absoluteFill, { backgroundColor: '#000000A6' }]} />
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={isSticky ? undefined : onClose}
+        style={[StyleSheet.absoluteFill, { backgroundColor: '#000000A6' }]}
+      />
       <BottomSheet
         accessible={false}
         accessibilityRole={null}
@@ -71,7 +88,11 @@ export function SheetFrame({ label, onClose, back, isTall, isSticky, children }:
       >
         <BottomSheetScrollView
           keyboardShouldPersistTaps='handled'
-          contentContainerStyle={{ flexGrow: isTall ? 1 : 0, paddingHorizontal: metrics.gutter, paddingBottom: safe.bottom + metrics.gutter }}
+          contentContainerStyle={{
+            flexGrow: isTall ? 1 : 0,
+            paddingHorizontal: metrics.gutter,
+            paddingBottom: safe.bottom + metrics.gutter,
+          }}
         >
           <Row marginRight={-10} marginLeft={back ? -10 : 0}>
             {back && <IconButton icon={ArrowLeft} tone='muted' {...back} />}

@@ -49,7 +49,13 @@ export function ToastHost(): ReactNode {
     <Column role='status' position='absolute' top={top} left={8} right={8}>
       {toast && (
         <Animated.View key={toast.text} entering={FadeInUp}>
-          <Row borderRadius={18} borderWidth={1} borderColor='$outline' backgroundColor='$sheet' boxShadow='0 6px 20px rgba(0, 0, 0, 0.25)'>
+          <Row
+            borderRadius={18}
+            borderWidth={1}
+            borderColor='$outline'
+            backgroundColor='$sheet'
+            boxShadow='0 6px 20px rgba(0, 0, 0, 0.25)'
+          >
             <Touch
               style={{ flex: 1 }}
               onPress={() => {

@@ -18,7 +18,12 @@ export const tamaguiConfig = createTamagui({
     strong: createFont({ family: fontFamilies.strong, size }),
     heading: createFont({ family: fontFamilies.heading, size }),
   },
-  settings: { defaultFont: 'body', disableSSR: true, styleCompat: 'react-native', defaultPosition: 'relative' },
+  settings: {
+    defaultFont: 'body',
+    disableSSR: true,
+    styleCompat: 'react-native',
+    defaultPosition: 'relative',
+  },
 })
 
 type AppConfig = typeof tamaguiConfig

@@ -45,4 +45,12 @@ export type Scheme = keyof typeof palettes
 export type Tone = 'color' | 'muted' | 'accent' | 'positive' | 'danger' | 'onAccent' | 'onMedia'
 
 /** Behind initials. White text keeps AA contrast on each. */
-export const avatarColors = ['#2F6580', '#80492F', '#7F2F80', '#2B7539', '#4A2F80', '#75672A', '#802F49']
+export const avatarColors = [
+  '#2F6580',
+  '#80492F',
+  '#7F2F80',
+  '#2B7539',
+  '#4A2F80',
+  '#75672A',
+  '#802F49',
+]

@@ -1,0 +1,4 @@
+import { App } from '@snp/app'
+import { registerRootComponent } from 'expo'
+
+registerRootComponent(App)

@@ -1,0 +1,33 @@
+import { Touch } from '@snp/ui'
+import type { ReactNode } from 'react'
+import { useMe } from '../features/profile/me'
+import { useStrings } from '../i18n/strings'
+import { go } from '../navigation/go'
+import type { TabRoutes } from '../navigation/routes'
+import { navigationStrings } from '../navigation/strings'
+import { Page, type PageProps } from './page'
+import { PersonAvatar } from './person-avatar'
+
+/** A tab's screen: one's own avatar on the left, the bell on the right. */
+export function TabPage({
+  tab,
+  ...page
+}: Omit<PageProps, 'title'> & { tab: keyof TabRoutes }): ReactNode {
+  const t = useStrings(navigationStrings)
+  const me = useMe()
+  return (
+    <Page
+      title={t(tab)}
+      left={
+        <Touch
+          aria-label={t('myProfile')}
+          style={{ alignItems: 'center' }}
+          onPress={() => go('Profile', { id: me.id })}
+        >
+          <PersonAvatar person={me} size={30} />
+        </Touch>
+      }
+      {...page}
+    />
+  )
+}

@@ -1,0 +1,15 @@
+import type { Me } from '@snp/contract'
+import type { ReactNode } from 'react'
+import { commonStrings } from '../../i18n/common'
+import { useStrings } from '../../i18n/strings'
+import { signOut } from '../../services/session'
+import { ProfileForm } from '../profile/profile-form'
+import { onboardingStrings } from './strings'
+
+export function ProfileSetupScreen({ me }: { me: Me }): ReactNode {
+  const t = useStrings(onboardingStrings)
+  const common = useStrings(commonStrings)
+  return (
+    <ProfileForm me={me} title={t('profileTitle')} action={common('continue')} onBack={signOut} />
+  )
+}

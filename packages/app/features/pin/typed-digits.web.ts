@@ -1,0 +1,14 @@
+import { useEffect } from 'react'
+
+/** Lets a real keyboard work a keypad, unless a text field has the focus. */
+export function useTypedDigits(onDigit: (digit: string) => void, onErase: () => void): void {
+  useEffect(() => {
+    const onKey = ({ key, target }: KeyboardEvent): void => {
+      if (target instanceof HTMLInputElement || target instanceof HTMLTextAreaElement) return
+      if (/^\d$/.test(key)) onDigit(key)
+      if (key === 'Backspace') onErase()
+    }
+    document.addEventListener('keydown', onKey)
+    return () => document.removeEventListener('keydown', onKey)
+  }, [onDigit, onErase])
+}

@@ -1,0 +1,125 @@
+import { zodResolver } from '@hookform/resolvers/zod'
+import {
+  type Interest,
+  interestIds,
+  interestLabels,
+  type Me,
+  memberRoutes,
+  profileFormSchema,
+  profileLimits,
+} from '@snp/contract'
+import { Button, Chip, Column, ErrorText, Row, SectionLabel, Text } from '@snp/ui'
+import Check from 'lucide-react-native/icons/check'
+import type { ReactNode } from 'react'
+import { useController, useForm } from 'react-hook-form'
+import { describeFieldError, FormField } from '../../components/form-field'
+import { Page, type PageProps } from '../../components/page'
+import { defineStrings, useLanguage, useStrings } from '../../i18n/strings'
+import { call, isRefusedWith, messageOf } from '../../services/http'
+import { updateMe } from './me'
+
+const strings = defineStrings('profile-form', {
+  name: { en: 'Name', fr: 'Nom' },
+  handle: { en: 'Handle', fr: 'Pseudo' },
+  handleHint: {
+    en: 'People find and pay you by it.',
+    fr: 'Il sert à vous trouver et à vous payer.',
+  },
+  bio: { en: 'Bio', fr: 'Bio' },
+  interests: { en: 'Interests: pick at least {min}', fr: 'Centres d’intérêt : au moins {min}' },
+})
+
+interface ProfileFormProps extends Omit<PageProps, 'children' | 'footer'> {
+  me: Me
+  action: string
+  onSaved?(): void
+}
+
+/** The whole screen for making or editing one's profile. */
+export function ProfileForm({ me, action, onSaved, ...page }: ProfileFormProps): ReactNode {
+  const t = useStrings(strings)
+  const language = useLanguage()
+  const { control, handleSubmit, setError, formState } = useForm({
+    resolver: zodResolver(profileFormSchema),
+    defaultValues: {
+      handle: me.handle,
+      displayName: me.displayName,
+      bio: me.bio,
+      interests: me.interests,
+    },
+    mode: 'onTouched',
+  })
+  const { field: interests } = useController({ control, name: 'interests' })
+  const { errors, isSubmitting } = formState
+
+  const save = handleSubmit(async (body) => {
+    try {
+      updateMe(await call(memberRoutes.saveProfile, { body }))
+      onSaved?.()
+    } catch (error) {
+      setError(isRefusedWith(error, 'handle_taken') ? 'handle' : 'root', {
+        type: 'server',
+        message: messageOf(error),
+      })
+    }
+  })
+
+  function toggle(interest: Interest): void {
+    const others = interests.value.filter((each) => each !== interest)
+    interests.onChange(others.length < interests.value.length ? others : [...others, interest])
+  }
+
+  return (
+    <Page
+      {...page}
+      footer={
+        <>
+          <ErrorText isCentred>{describeFieldError(errors.root ?? errors.interests)}</ErrorText>
+          <Button label={action} isLoading={isSubmitting} onPress={save} />
+        </>
+      }
+    >
+      <FormField
+        control={control}
+        name='displayName'
+        label={t('name')}
+        autoComplete='name'
+        autoCapitalize='words'
+      />
+      <FormField
+        control={control}
+        name='handle'
+        label={t('handle')}
+        hint={t('handleHint')}
+        leading={<Text tone='muted'>@</Text>}
+        autoCapitalize='none'
+        autoCorrect={false}
+      />
+      <FormField
+        control={control}
+        name='bio'
+        label={t('bio')}
+        maxCharacters={profileLimits.bio}
+        multiline
+      />
+      <Column>
+        <SectionLabel label={t('interests', { min: profileLimits.minInterests })} />
+        <Row flexWrap='wrap' columnGap={8}>
+          {interestIds.map((id) => {
+            const isSelected = interests.value.includes(id)
+            return (
+              <Chip
+                key={id}
+                role='checkbox'
+                label={interestLabels[id][language]}
+                icon={isSelected ? Check : undefined}
+                isSelected={isSelected}
+                onPress={() => toggle(id)}
+              />
+            )
+          })}
+        </Row>
+      </Column>
+    </Page>
+  )
+}

@@ -1,0 +1,142 @@
+import {
+  type HistoryFilter,
+  isUnderWay,
+  type Page,
+  type Transaction,
+  type Wallet,
+  walletRoutes,
+} from '@snp/contract'
+import {
+  infiniteQueryOptions,
+  queryOptions,
+  replaceEqualDeep,
+  type UseInfiniteQueryResult,
+  type UseQueryResult,
+  useInfiniteQuery,
+  useQuery,
+} from '@tanstack/react-query'
+import { keptOffline, queryClient } from '../../provider/query/client'
+import { byCursor, mapPages, type Pages } from '../../provider/query/pages'
+import { call } from '../../services/http'
+import { useFrame } from '../../services/socket'
+import { useConnection } from '../../stores/connection'
+import { syncClock } from '../../stores/server'
+import { matchesFilter, mergeNewer, noteHeard } from './heard'
+
+const pollWithoutSocketMs = 3_000
+
+/** A slow reply must not undo a newer socket event. */
+function keepNewest(kept: unknown, arrived: unknown): unknown {
+  const versionOf = (data: unknown): number =>
+    (data as { version: number } | undefined)?.version ?? -1
+  return versionOf(kept) > versionOf(arrived) ? kept : replaceEqualDeep(kept, arrived)
+}
+
+export const walletQuery = queryOptions({
+  queryKey: ['wallet'],
+  async queryFn(): Promise<Wallet> {
+    const wallet = await call(walletRoutes.wallet)
+    syncClock(wallet.asOf)
+    return wallet
+  },
+  structuralSharing: keepNewest,
+  ...keptOffline,
+})
+
+export const spendingQuery = queryOptions({
+  queryKey: ['spending'],
+  queryFn: () => call(walletRoutes.spending),
+})
+
+function withHeard(
+  pages: Pages<Transaction> | undefined,
+  filter: HistoryFilter,
+): Pages<Transaction> | undefined {
+  return mapPages(pages, (items, index) => {
+    const isWholeList = pages?.pages[0]?.nextCursor === null
+    const oldest = isWholeList ? '' : (items.at(-1)?.createdAt ?? '')
+    return mergeNewer(
+      items,
+      (heard) => index === 0 && heard.createdAt >= oldest && matchesFilter(heard, filter),
+    )
+  })
+}
+
+function stillUnderWay(page: Page<Transaction>): Page<Transaction> {
+  return { ...page, items: mergeNewer(page.items, () => true).filter(isUnderWay) }
+}
+
+export function useHistory(filter: HistoryFilter = {}): UseInfiniteQueryResult<Pages<Transaction>> {
+  const isWhole = Object.values(filter).every((value) => value === undefined)
+  const options = infiniteQueryOptions({
+    queryKey: ['history', filter],
+    queryFn: ({ pageParam: cursor }) =>
+      call(walletRoutes.history, { query: { ...filter, cursor } }),
+    structuralSharing: (kept, arrived) =>
+      replaceEqualDeep(kept, withHeard(arrived as Pages<Transaction>, filter)),
+    ...byCursor,
+    ...(isWhole && keptOffline),
+  })
+  return useInfiniteQuery(options) as UseInfiniteQueryResult<Pages<Transaction>>
+}
+
+export function useUnderWay(): Transaction[] {
+  const isLive = useConnection((connection) => connection.isLive)
+  const { data } = useQuery({
+    queryKey: ['under-way'],
+    queryFn: () => call(walletRoutes.underWay),
+    structuralSharing: (kept, arrived) =>
+      replaceEqualDeep(kept, stillUnderWay(arrived as Page<Transaction>)),
+    refetchInterval: ({ state }) =>
+      !isLive && Boolean(state.data?.items.length) && pollWithoutSocketMs * 3,
+    ...keptOffline,
+  })
+  return data?.items ?? []
+}
+
+function findInHistory(id: string): Transaction | undefined {
+  const lists = queryClient.getQueriesData<Pages<Transaction>>({ queryKey: ['history'] })
+  return lists
+    .flatMap(([, list]) => list?.pages.flatMap((page) => page.items) ?? [])
+    .find((each) => each.id === id)
+}
+
+/** One transaction, kept current by the socket, or by polling while the socket is down. */
+export function useTransaction(id: string): UseQueryResult<Transaction> {
+  const isLive = useConnection((connection) => connection.isLive)
+  return useQuery({
+    queryKey: ['transaction', id],
+    async queryFn() {
+      const transaction = await call(walletRoutes.transaction, { params: { id } })
+      acceptTransaction(transaction)
+      return transaction
+    },
+    initialData: () => findInHistory(id),
+    initialDataUpdatedAt: 0,
+    structuralSharing: keepNewest,
+    refetchInterval: ({ state }) =>
+      !isLive && state.data !== undefined && isUnderWay(state.data) && pollWithoutSocketMs,
+  })
+}
+
+/** Puts a transaction from any source into every list and screen that shows it. */
+export function acceptTransaction(transaction: Transaction, wallet?: Wallet): void {
+  if (wallet)
+    queryClient.setQueryData(walletQuery.queryKey, (kept) => keepNewest(kept, wallet) as Wallet)
+  if (!noteHeard(transaction)) return
+
+  queryClient.setQueryData(['transaction', transaction.id], (kept) => keepNewest(kept, transaction))
+  queryClient.setQueryData<Page<Transaction>>(['under-way'], (page) => page && stillUnderWay(page))
+  for (const [key, pages] of queryClient.getQueriesData<Pages<Transaction>>({
+    queryKey: ['history'],
+  })) {
+    queryClient.setQueryData(key, withHeard(pages, key[1] as HistoryFilter))
+  }
+  if (!wallet) void queryClient.invalidateQueries(walletQuery)
+  void queryClient.invalidateQueries(spendingQuery)
+  void queryClient.invalidateQueries({ queryKey: ['payees'], refetchType: 'none' })
+}
+
+export function useLiveWallet(): void {
+  useFrame('txn.status', ({ transaction, wallet }) => acceptTransaction(transaction, wallet))
+}

@@ -1,0 +1,77 @@
+// Hermes has no Intl.PluralRules, which i18next needs.
+import 'intl-pluralrules'
+import {
+  formatNumber,
+  type Language,
+  languageSchema,
+  pickLanguage,
+  type Wording,
+} from '@snp/contract'
+import i18next from 'i18next'
+import { initReactI18next, useTranslation } from 'react-i18next'
+
+/** A feature's sentences. A key ending in `_one` and `_other` is chosen by `count`. */
+export interface Strings<Key extends string> {
+  namespace: string
+  table: Record<Key, Wording>
+}
+
+type BaseKey<Key> = Key extends `${infer Base}_${'one' | 'other'}` ? Base : Key
+type Values = Record<string, string | number>
+
+export type Translate<Key extends string> = (key: BaseKey<Key>, values?: Values) => string
+
+void i18next.use(initReactI18next).init({
+  lng: 'en',
+  resources: {},
+  initAsync: false,
+  keySeparator: false,
+  interpolation: { escapeValue: false, prefix: '{', suffix: '}' },
+})
+
+export function defineStrings<Key extends string>(
+  namespace: string,
+  table: Record<Key, Wording>,
+): Strings<Key> {
+  for (const language of languageSchema.options) {
+    const sentences = Object.entries<Wording>(table).map(([key, wording]) => [
+      key,
+      wording[language],
+    ])
+    i18next.addResourceBundle(language, namespace, Object.fromEntries(sentences))
+  }
+  return { namespace, table }
+}
+
+export function currentLanguage(): Language {
+  return pickLanguage([i18next.language])
+}
+
+export function setLanguage(language: Language): void {
+  void i18next.changeLanguage(language)
+}
+
+export function useLanguage(): Language {
+  return pickLanguage([useTranslation().i18n.language])
+}
+
+/** Outside components. Numbers in `values` are grouped as the language does it. */
+export function translate<Key extends string>(
+  { namespace }: Strings<Key>,
+  key: BaseKey<Key>,
+  values: Values = {},
+): string {
+  const replace = Object.fromEntries(
+    Object.entries(values).map(([name, value]) => [
+      name,
+      typeof value === 'number' ? formatNumber(value, currentLanguage()) : value,
+    ]),
+  )
+  const count = typeof values.count === 'number' ? values.count : undefined
+  return i18next.t(key, { ns: namespace, count, replace })
+}
+
+export function useStrings<Key extends string>(strings: Strings<Key>): Translate<Key> {
+  useLanguage()
+  return (key, values) => translate(strings, key, values)
+}

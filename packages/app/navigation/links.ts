@@ -1,0 +1,62 @@
+import {
+  findFocusedRoute,
+  getStateFromPath,
+  type LinkingOptions,
+  StackActions,
+} from '@react-navigation/native'
+import * as Linking from 'expo-linking'
+import { Platform } from 'react-native'
+import { serverUrl } from '../services/http'
+import { navigationRef } from './go'
+import type { Routes } from './routes'
+
+/** The web build lives under this path of the server, so shared links do too. */
+const webBase = 'app'
+
+let paths: NonNullable<LinkingOptions<Routes>['config']>['screens'] = {}
+
+/** Given the paths rather than importing them, since the screens themselves import this file. */
+export function createLinking(screenPaths: typeof paths): LinkingOptions<Routes> {
+  paths = screenPaths
+  return {
+    prefixes: [Linking.createURL('/'), `${serverUrl}/${webBase}`],
+    config: {
+      path: Platform.OS === 'web' ? webBase : undefined,
+      initialRouteName: 'Tabs',
+      screens: paths,
+    },
+  }
+}
+
+function routeAt(path: string): ReturnType<typeof findFocusedRoute> {
+  const state = getStateFromPath(path, { screens: paths })
+  return state && findFocusedRoute(state)
+}
+
+/** Opens an app path such as `transactions/<id>`. False when no screen has it. */
+export function openPath(path: string): boolean {
+  const route = routeAt(path)
+  if (route && !isShowing(path)) navigationRef.dispatch(StackActions.push(route.name, route.params))
+  return route !== undefined
+}
+
+export function isShowing(path: string): boolean {
+  const target = routeAt(path)
+  const current = navigationRef.isReady() ? navigationRef.getCurrentRoute() : undefined
+  const params: Record<string, unknown> = { ...current?.params }
+  return (
+    target?.name === current?.name &&
+    Object.entries(target?.params ?? {}).every(([name, value]) => params[name] === value)
+  )
+}
+
+/** A link to share. It opens in any browser, and in the app when scanned there. */
+export function linkTo(path: string): string {
+  return `${serverUrl}/${webBase}/${path}`
+}
+
+/** The app path in a link made by `linkTo`, or null for a link to anywhere else. */
+export function pathOfLink(link: string): string | null {
+  const prefix = [linkTo(''), 'snp://'].find((start) => link.startsWith(start))
+  return prefix ? link.slice(prefix.length) : null
+}

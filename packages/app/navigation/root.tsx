@@ -1,0 +1,71 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native'
+import { createNativeStackNavigator } from '@react-navigation/native-stack'
+import { Column, usePalette, useScheme } from '@snp/ui'
+import type { ComponentType, ReactNode } from 'react'
+import { Loaded } from '../components/loaded'
+import { ProfileSetupScreen } from '../features/onboarding/profile-setup-screen'
+import { SetPinScreen } from '../features/onboarding/set-pin-screen'
+import { SignIn } from '../features/onboarding/sign-in'
+import { useMeQuery } from '../features/profile/me'
+import { Live } from '../provider/live'
+import { useSession } from '../stores/session'
+import { navigationRef } from './go'
+import { createLinking } from './links'
+import type { Routes } from './routes'
+import { screens } from './screens'
+import { Tabs } from './tab-bar'
+import { tabs } from './tabs'
+
+const Stack = createNativeStackNavigator<Routes>()
+
+const linking = createLinking({
+  Tabs: { screens: Object.fromEntries(tabs.map(({ name, path }) => [name, path])) },
+  ...Object.fromEntries(Object.entries(screens).map(([name, { path }]) => [name, path])),
+})
+
+/** Mounted only after sign-in, so a link that opened the app is followed then. */
+function MemberNavigation(): ReactNode {
+  const base = useScheme() === 'dark' ? DarkTheme : DefaultTheme
+  const theme = { ...base, colors: { ...base.colors, background: usePalette().background } }
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      linking={linking}
+      theme={theme}
+      documentTitle={{ enabled: false }}
+    >
+      <Live />
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name='Tabs' component={Tabs} />
+        {Object.entries(screens).map(([name, { component, options }]) => (
+          <Stack.Screen
+            key={name}
+            name={name as keyof Routes}
+            component={component as ComponentType}
+            options={options}
+          />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  )
+}
+
+function SignedIn(): ReactNode {
+  const query = useMeQuery()
+  if (!query.data) {
+    return (
+      <Column flex={1} justifyContent='center' padding={16}>
+        <Loaded query={query}>{() => null}</Loaded>
+      </Column>
+    )
+  }
+  if (!query.data.hasProfile) return <ProfileSetupScreen me={query.data} />
+  if (!query.data.hasPin) return <SetPinScreen />
+  return <MemberNavigation />
+}
+
+export function Root(): ReactNode {
+  const { session, isReady } = useSession()
+  if (!isReady) return null
+  return session ? <SignedIn key={session.token} /> : <SignIn />
+}

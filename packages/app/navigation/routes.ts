@@ -1,0 +1,44 @@
+import type { NavigatorScreenParams } from '@react-navigation/native'
+import type { NativeStackScreenProps } from '@react-navigation/native-stack'
+
+export type TabRoutes = {
+  Feed: undefined
+  Discover: undefined
+  Chats: undefined
+  Wallet: undefined
+}
+
+/** Every screen and what it is opened with. A link can set any of these, so they are all text. */
+export type Routes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined
+
+  // Money
+  Send:
+    | { to?: string; amount?: string; note?: string; requestId?: string; refundOfId?: string }
+    | undefined
+  TopUp: { amount?: string } | undefined
+  Withdraw: undefined
+  Transaction: { id: string }
+  History: undefined
+  Methods: undefined
+
+  // People
+  Profile: { id: string }
+  EditProfile: undefined
+
+  // Posts
+  Post: { id: string }
+
+  // Composer
+  Composer: { kind: 'post' | 'story' }
+
+  // Chat and alerts
+  Conversation: { userId: string }
+  Notifications: undefined
+
+  // Settings
+  Settings: undefined
+  ForgotPin: undefined
+}
+
+export type RouteProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>

@@ -1,0 +1,12 @@
+import { defineStrings } from '../i18n/strings'
+
+export const navigationStrings = defineStrings('navigation', {
+  Feed: { en: 'Feed', fr: 'Fil' },
+  Discover: { en: 'Discover', fr: 'Découvrir' },
+  Chats: { en: 'Chats', fr: 'Discussions' },
+  Wallet: { en: 'Wallet', fr: 'Portefeuille' },
+  create: { en: 'New', fr: 'Nouveau' },
+  post: { en: 'Post', fr: 'Publication' },
+  story: { en: 'Story', fr: 'Story' },
+  myProfile: { en: 'My profile', fr: 'Mon profil' },
+})

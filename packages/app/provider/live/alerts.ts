@@ -1,0 +1,26 @@
+import { alertPath, describeAlert } from '@snp/contract'
+import { haptic, showToast } from '@snp/ui'
+import Bell from 'lucide-react-native/icons/bell'
+import Wallet from 'lucide-react-native/icons/wallet'
+import { useEffect } from 'react'
+import { currentLanguage } from '../../i18n/strings'
+import { isShowing, openPath } from '../../navigation/links'
+import { pushService } from '../../services/push'
+
+/** Shows each alert over whatever screen is open, unless that screen is its target. */
+export function useAlertToasts(): void {
+  useEffect(() => {
+    // Alerts still come by the socket if this fails, and it is tried again at the next start.
+    pushService.register().catch(() => undefined)
+    return pushService.onMessage((alert) => {
+      const path = alertPath(alert)
+      if (isShowing(path)) return
+      if (alert.kind === 'txn') haptic('success')
+      showToast({
+        text: describeAlert(alert, currentLanguage()),
+        icon: alert.kind === 'txn' ? Wallet : Bell,
+        onPress: () => openPath(path),
+      })
+    })
+  }, [])
+}

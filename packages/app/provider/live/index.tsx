@@ -1,0 +1,20 @@
+import { type ReactNode, useEffect } from 'react'
+import { usePreferenceSync } from '../../features/profile/me'
+import { useLiveWallet } from '../../features/wallet/queries'
+import { keepSocketOpen } from '../../services/socket'
+import { useSession } from '../../stores/session'
+import { useAlertToasts } from './alerts'
+
+/** What runs for as long as a member is signed in, whatever the screen. */
+export function Live(): ReactNode {
+  const token = useSession((state) => state.session?.token ?? null)
+  useEffect(() => {
+    keepSocketOpen(token)
+    return () => keepSocketOpen(null)
+  }, [token])
+
+  usePreferenceSync()
+  useAlertToasts()
+  useLiveWallet()
+  return null
+}

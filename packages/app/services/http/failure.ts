@@ -1,0 +1,30 @@
+import { describeError, type ErrorCode, type RefusalBody } from '@snp/contract'
+import { isAxiosError } from 'axios'
+import { commonStrings } from '../../i18n/common'
+import { currentLanguage, translate } from '../../i18n/strings'
+
+/** The server's own answer to a failed call. Null when there was none, or it came from a proxy. */
+export function refusalOf(error: unknown): RefusalBody | null {
+  const body: unknown = isAxiosError(error) ? error.response?.data : null
+  const isOurs = typeof body === 'object' && body !== null && 'code' in body && 'message' in body
+  return isOurs ? (body as RefusalBody) : null
+}
+
+export function isRefusedWith(error: unknown, code: ErrorCode): boolean {
+  return refusalOf(error)?.code === code
+}
+
+/** The server certainly did not act on the request. After any other failure, it may have. */
+export function isDefiniteRefusal(error: unknown): boolean {
+  return refusalOf(error) !== null && isAxiosError(error) && (error.response?.status ?? 500) < 500
+}
+
+export function isUnreachable(error: unknown): boolean {
+  return isAxiosError(error) && refusalOf(error) === null
+}
+
+/** What to tell the member about a failed call. */
+export function messageOf(error: unknown): string {
+  if (isUnreachable(error)) return translate(commonStrings, 'offline')
+  return refusalOf(error)?.message ?? describeError('internal', currentLanguage())
+}

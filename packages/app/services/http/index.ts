@@ -1,0 +1,66 @@
+import { fillPath, type Route, type RouteInput, type RouteReply } from '@snp/contract'
+import axios, { CanceledError } from 'axios'
+import { currentLanguage } from '../../i18n/strings'
+import { useConnection } from '../../stores/connection'
+import { useSession } from '../../stores/session'
+import { isRefusedWith, isUnreachable } from './failure'
+import { serverUrl } from './server-url'
+
+export * from './failure'
+export { serverUrl }
+
+const http = axios.create({ baseURL: serverUrl, timeout: 20_000 })
+
+interface CallOptions {
+  signal?: AbortSignal
+  /** For the one call that is made before the session is stored. */
+  token?: string
+}
+
+type CallArguments<R extends Route> =
+  object extends RouteInput<R>
+    ? [input?: RouteInput<R>, options?: CallOptions]
+    : [input: RouteInput<R>, options?: CallOptions]
+
+/** For requests that do not go through `call`: uploads, pictures, downloads. */
+export function requestHeaders(
+  token = useSession.getState().session?.token,
+): Record<string, string> {
+  return {
+    'Accept-Language': currentLanguage(),
+    ...(token && { Authorization: `Bearer ${token}` }),
+  }
+}
+
+/** Calls a route of the contract. */
+export async function call<R extends Route>(
+  route: R,
+  ...[input, options]: CallArguments<R>
+): Promise<RouteReply<R>> {
+  const { params, query, body, key } = (input ?? {}) as Record<string, unknown>
+  const { session } = useSession.getState()
+  const isSameSession = (): boolean => useSession.getState().session === session
+  try {
+    const { data } = await http.request<RouteReply<R>>({
+      method: route.method,
+      url: fillPath(route, params),
+      params: query,
+      data: body,
+      signal: options?.signal,
+      headers: {
+        ...requestHeaders(options?.token),
+        'Content-Type': 'application/json',
+        'Idempotency-Key': key as string | undefined,
+      },
+    })
+    useConnection.setState({ isServerReachable: true })
+    // A late reply must not reach the caches of whoever signed in next.
+    if (route.access !== 'public' && !isSameSession()) throw new CanceledError()
+    return data
+  } catch (error) {
+    if (!axios.isCancel(error)) useConnection.setState({ isServerReachable: !isUnreachable(error) })
+    if (isRefusedWith(error, 'unauthenticated') && isSameSession())
+      useSession.setState({ isRevoked: true })
+    throw error
+  }
+}

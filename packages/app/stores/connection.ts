@@ -1,0 +1,23 @@
+import { create } from 'zustand'
+
+interface Connection {
+  hasNetwork: boolean
+  /** False from a request that got no answer until the next answer of any kind. */
+  isServerReachable: boolean
+  /** The socket is signed in, so changes arrive as they happen. */
+  isLive: boolean
+}
+
+export const useConnection = create<Connection>(() => ({
+  hasNetwork: true,
+  isServerReachable: true,
+  isLive: false,
+}))
+
+export function isOffline({ hasNetwork, isServerReachable }: Connection): boolean {
+  return !hasNetwork || !isServerReachable
+}
+
+export function useIsOffline(): boolean {
+  return useConnection(isOffline)
+}

@@ -1,0 +1,27 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import type { Country, Language, ThemeChoice } from '@snp/contract'
+import { create } from 'zustand'
+import { createJSONStorage, persist } from 'zustand/middleware'
+
+interface Preferences {
+  theme: ThemeChoice
+  language: Language | 'system'
+  country: Country | null
+  isBalanceHidden: boolean
+}
+
+const defaults: Preferences = {
+  theme: 'system',
+  language: 'system',
+  country: null,
+  isBalanceHidden: false,
+}
+
+/** This phone's choices. They outlast a sign-out. */
+export const usePreferences = create(
+  persist(() => defaults, {
+    name: 'preferences',
+    storage: createJSONStorage(() => AsyncStorage),
+    skipHydration: true,
+  }),
+)
