@@ -1,12 +1,7 @@
 import { countCharacters, describeProblem } from '@snp/contract'
 import { Field, type FieldProps } from '@snp/ui'
 import type { ReactNode } from 'react'
-import {
-  type Control,
-  type FieldValues,
-  type Path,
-  useController,
-} from 'react-hook-form'
+import { type Control, type FieldValues, type Path, useController } from 'react-hook-form'
 import { currentLanguage } from '../i18n/strings'
 
 /** An error's sentence. One set with the type `server` is already in the member's language. */

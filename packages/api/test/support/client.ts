@@ -61,8 +61,27 @@ export async function signIn(url: string, phone = randomPhone()) {
   return { ...createClient(url, body.token), phone, token: body.token, isNew: body.isNew }
 }
 
+type Client = Awaited<ReturnType<typeof signIn>>
+
+/** Links the member's own MTN number. Returns the method's id. */
+export async function linkOwnNumber(client: Client) {
+  const { body: lookup } = await client.post('/methods/lookup', {
+    kind: 'mtn',
+    msisdn: client.phone,
+  })
+  return (await client.post('/methods', { lookupId: lookup.lookupId })).body.id
+}
+
+/** Tops up through the stand-in, which it leaves set to succeed at once. */
+async function topUp(client: Client, amount: number) {
+  await client.post('/stand-in/provider', { outcome: 'SUCCESSFUL' })
+  let { body } = await client.pay('/topups', { methodId: await linkOwnNumber(client), amount })
+  while (body.status === 'pending') ({ body } = await client.get(`/transactions/${body.id}`))
+  if (body.status !== 'completed') throw new Error(`No top-up: ${JSON.stringify(body)}`)
+}
+
 /** Signs up a member with a profile and a PIN, on any demo server. */
-export async function signUp(url: string, profile = {}) {
+export async function signUp(url: string, { balance = 0, ...profile } = {}) {
   const client = await signIn(url)
   const { body: me } = await client.put('/me/profile', {
     handle: `m${client.phone.slice(4)}`,
@@ -71,6 +90,7 @@ export async function signUp(url: string, profile = {}) {
     ...profile,
   })
   await client.post('/me/pin', { pin })
+  if (balance > 0) await topUp(client, balance)
   return {
     ...client,
     id: me.id,

@@ -1,0 +1,15 @@
+import { forgetSession } from '@snp/app/services/session'
+import { cleanupAsync, configure } from '@testing-library/react-native'
+
+configure({ asyncUtilTimeout: 30_000 })
+
+// Replies and frames from the real server arrive when they will, not inside act().
+const { error: logError } = console
+jest.spyOn(console, 'error').mockImplementation((message, ...rest) => {
+  if (!String(message).includes('act(')) logError(message, ...rest)
+})
+
+afterEach(async () => {
+  await cleanupAsync()
+  await forgetSession()
+})

@@ -1,0 +1,38 @@
+// Stand-ins for what only a phone has. Screens, stores, HTTP and the socket are the real ones.
+require('react-native-gesture-handler/jestSetup')
+require('@shopify/flash-list/jestSetup')
+
+globalThis.WebSocket = require('ws').WebSocket
+
+jest.mock('@snp/app/services/http/server-url', () => ({ serverUrl: process.env.TEST_SERVER_URL }))
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+)
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+)
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+)
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...require('@gorhom/bottom-sheet/mock'),
+}))
+jest.mock('expo-font', () => ({ useFonts: () => [true, null] }))
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  createURL: (path) => `snp:/${path}`,
+}))
+jest.mock('expo-localization', () => {
+  const locales = [{ languageTag: 'en-CI', regionCode: 'CI' }]
+  return { getLocales: () => locales, useLocales: () => locales }
+})
+jest.mock('expo-secure-store', () => {
+  const items = new Map()
+  return {
+    getItemAsync: async (key) => items.get(key) ?? null,
+    setItemAsync: async (key, value) => void items.set(key, value),
+    deleteItemAsync: async (key) => void items.delete(key),
+  }
+})

@@ -1,0 +1,86 @@
+import AxeBuilder from '@axe-core/playwright'
+import { type BrowserContextOptions, test as base, expect, type Page } from '@playwright/test'
+import { signUp } from '@snp/api/testing/client'
+import { createPostgresDatabase } from '@snp/api/testing/postgres'
+import { launchDemo } from '@snp/server/testing'
+
+export { expect }
+
+type Member = Awaited<ReturnType<typeof signUp>>
+type Server = Awaited<ReturnType<typeof launchDemo>>
+
+interface Fixtures {
+  /** Signs a member up through the API, and tops their wallet up if given a balance. */
+  member(profile?: Record<string, unknown> & { balance?: number }): Promise<Member>
+  /** Opens the app on a phone of its own, signed in unless `member` is null. */
+  openApp(
+    member: Pick<Member, 'id' | 'token'> | null,
+    path?: string,
+    options?: BrowserContextOptions,
+  ): Promise<Page>
+}
+
+export const test = base.extend<Fixtures, { server: Server; isSeeded: boolean }>({
+  isSeeded: [false, { scope: 'worker', option: true }],
+
+  // One for each worker, whose tests run in turn: so a test may move its clock.
+  server: [
+    async ({ isSeeded }, use) => {
+      const database = await createPostgresDatabase()
+      const server = await launchDemo({ isSeeded, databaseUrl: database.url })
+      await use(server)
+      await server.stop()
+      await database.drop()
+    },
+    { scope: 'worker', timeout: 120_000 },
+  ],
+
+  member: ({ server }, use) => use((profile) => signUp(server.url, profile)),
+
+  async openApp({ browser, server }, use) {
+    const pages: Page[] = []
+    const crashes: string[] = []
+    await use(async (member, path = '', options = {}) => {
+      const context = await browser.newContext({
+        viewport: { width: 390, height: 844 },
+        locale: 'en-GB',
+        reducedMotion: 'reduce',
+        ...options,
+      })
+      const page = await context.newPage()
+      pages.push(page)
+      page.on('pageerror', (error) => crashes.push(error.stack ?? error.message))
+      if (member) {
+        await page.goto(`${server.url}/health`)
+        const session = JSON.stringify({ token: member.token, memberId: member.id })
+        await page.evaluate((value) => sessionStorage.setItem('session', value), session)
+      }
+      await page.goto(`${server.url}/app/${path}`)
+      return page
+    })
+    await Promise.all(pages.map((page) => page.context().close()))
+    expect(crashes).toEqual([])
+  },
+})
+
+export function button(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true })
+}
+
+/** Text on the screen now. Screens further down the stack keep theirs, hidden. */
+export function shown(page: Page, text: string | RegExp) {
+  return page.getByText(text, { exact: true }).filter({ visible: true }).last()
+}
+
+export async function tapDigits(page: Page, digits: string) {
+  for (const digit of digits) await button(page, digit).click()
+}
+
+export async function expectAccessible(page: Page) {
+  const { violations } = await new AxeBuilder({ page })
+    .withTags(['wcag2a', 'wcag2aa', 'wcag21aa'])
+    .analyze()
+  expect(
+    violations.map(({ id, nodes }) => `${id}: ${nodes.map(({ html }) => html).join(' | ')}`),
+  ).toEqual([])
+}
