@@ -1,3 +1,4 @@
+import { registerAccount } from './account/routes'
 import { registerAuth } from './auth/routes'
 import type { Domain } from './core/domain'
 import { registerMe } from './me/routes'
@@ -8,6 +9,7 @@ import { registerWallet } from './wallet/routes'
 
 /** What every mode serves. */
 export const domains: Domain[] = [
+  registerAccount,
   registerAuth,
   registerMe,
   registerMedia,

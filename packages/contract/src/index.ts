@@ -1,3 +1,4 @@
+export * from './account'
 export * from './alerts'
 export * from './auth'
 export * from './core/language'

@@ -1,6 +1,7 @@
 import { authRoutes } from '@snp/contract'
 import { sessions } from '@snp/db'
 import { eq } from 'drizzle-orm'
+import { announceSignIn } from '../account/devices'
 import { hour } from '../core/clock'
 import type { Api } from '../core/domain'
 import { openAccount } from './accounts'
@@ -15,7 +16,8 @@ export function registerAuth({ deps, route, scheduler }: Api): void {
   route(authRoutes.verifyCode, async ({ body: { phone, code, device }, language }) => {
     await redeemCode(deps, { purpose: 'signIn', phone }, code)
     const user = await openAccount(deps, phone, language)
-    const { token } = await startSession(deps, user.id, device)
+    const { id, token } = await startSession(deps, user.id, device)
+    await announceSignIn(deps, user.id, id)
     return { token, isNew: user.handle === null }
   })
 

@@ -1,10 +1,12 @@
 import { createHash, randomBytes } from 'node:crypto'
 import type { Language, Me } from '@snp/contract'
-import { type Db, type Statement, sessions } from '@snp/db'
+import { type Db, type SessionRow, type Statement, sessions } from '@snp/db'
 import DataLoader from 'dataloader'
-import type { SQL } from 'drizzle-orm'
+import { eq, type SQL } from 'drizzle-orm'
 import { v7 as uuid } from 'uuid'
 import type { Deps } from '../core/deps'
+import { refuse } from '../core/refusal'
+import type { LiveEvent } from '../live/bus'
 
 export interface Caller {
   id: string
@@ -62,9 +64,19 @@ export async function startSession(
   return session
 }
 
-/** Ends the matching sessions and closes their sockets. Returns how many there were. */
-export async function endSessions({ db, live }: Deps, which: SQL): Promise<number> {
+/** Read again under the wallet's lock, it also tells of a revocation of a moment ago. */
+export async function readOwnSession(db: Db, caller: Caller): Promise<SessionRow> {
+  const [session] = await db.select().from(sessions).where(eq(sessions.id, caller.sessionId))
+  if (!session) throw refuse('unauthenticated')
+  return session
+}
+
+/** Deletes the matching sessions. Publish what it returns after the commit, to close their sockets. */
+export async function removeSessions(db: Db, which: SQL): Promise<LiveEvent[]> {
   const ended = await db.delete(sessions).where(which).returning()
-  live.publish(ended.map(({ id, userId }) => ({ memberId: userId, endedSessionId: id })))
-  return ended.length
+  return ended.map(({ id, userId }) => ({ memberId: userId, endedSessionId: id }))
+}
+
+export async function endSessions({ db, live }: Deps, which: SQL): Promise<void> {
+  live.publish(await removeSessions(db, which))
 }

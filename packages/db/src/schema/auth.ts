@@ -23,3 +23,5 @@ export const smsCodes = pgTable('sms_codes', {
   tries: integer().notNull(),
   expiresAt: time().notNull(),
 })
+
+export type SessionRow = typeof sessions.$inferSelect

@@ -1,0 +1,43 @@
+import { checkDeletion } from '@snp/contract'
+import { erasures, sessions, users } from '@snp/db'
+import { eq } from 'drizzle-orm'
+import { removeSessions } from '../auth/sessions'
+import type { Deps } from '../core/deps'
+import { refuse } from '../core/refusal'
+import { walletOf } from '../ledger/books'
+import { requireOpenAccount } from '../ledger/limits'
+import { requirePin, updatePinState } from '../ledger/pin'
+import { toWallet } from '../ledger/views'
+import { writeBooks } from '../ledger/write'
+
+const anonymous: Partial<typeof users.$inferInsert> = {
+  status: 'deleted',
+  phone: null,
+  handle: null,
+  displayName: '',
+  foldedName: '',
+  bio: '',
+  avatarKey: null,
+  interestMask: 0,
+}
+
+/**
+ * Under the wallet's lock, a payment has either arrived, and stops this, or will find the account
+ * closed. The member vanishes in this commit; the erasure job removes what they made.
+ */
+export function deleteAccount(deps: Deps, userId: string, pin: string): Promise<void> {
+  return writeBooks(deps, [userId], async (books) => {
+    const { tx, now, changes } = books
+    requireOpenAccount(books, userId)
+    requirePin(books, userId, pin)
+    const wallet = walletOf(books, userId)
+    // Every pending top-up and processing withdrawal reserves room.
+    const obstacle = checkDeletion(toWallet(wallet, now), wallet.reserved > 0)
+    if (obstacle) throw refuse(obstacle)
+
+    await tx.update(users).set(anonymous).where(eq(users.id, userId))
+    await tx.insert(erasures).values({ userId, deletedAt: now, dueAt: now })
+    updatePinState(books, userId, { pinHash: null })
+    changes.events.push(...(await removeSessions(tx, eq(sessions.userId, userId))))
+  })
+}

@@ -1,0 +1,58 @@
+import { type DeviceSession, maxPageSize } from '@snp/contract'
+import { type Db, sessions } from '@snp/db'
+import { and, desc, eq, inArray } from 'drizzle-orm'
+import { type Caller, endSessions, readOwnSession, removeSessions } from '../auth/sessions'
+import type { Deps } from '../core/deps'
+import { refuse } from '../core/refusal'
+import { requirePin } from '../ledger/pin'
+import { writeBooks } from '../ledger/write'
+import { raiseAlert } from '../notifications/raise'
+import { canCancel, findPendingReset } from './pin-reset'
+
+/** At 20 codes a day, pushing a member's own phone off the list takes days of alerts. */
+const maxSessions = maxPageSize
+
+export async function listSessions(
+  db: Db,
+  { id: userId, sessionId }: Pick<Caller, 'id' | 'sessionId'>,
+): Promise<DeviceSession[]> {
+  const rows = await db
+    .select()
+    .from(sessions)
+    .where(eq(sessions.userId, userId))
+    .orderBy(desc(sessions.createdAt), desc(sessions.id))
+  return rows.map(({ id, device, createdAt }) => ({
+    id,
+    device,
+    createdAt: createdAt.toISOString(),
+    isCurrent: id === sessionId,
+  }))
+}
+
+/** Tells the member's other devices, and ends the oldest sessions past the limit. */
+export async function announceSignIn(deps: Deps, userId: string, sessionId: string): Promise<void> {
+  const { db, clock, live } = deps
+  const all = await listSessions(db, { id: userId, sessionId })
+  if (all.length < 2) return
+  live.publish(
+    await raiseAlert(db, clock.now(), { userId, event: 'session.started', refId: sessionId }),
+  )
+  const surplusIds = all.slice(maxSessions).map(({ id }) => id)
+  if (surplusIds.length > 0) await endSessions(deps, inArray(sessions.id, surplusIds))
+}
+
+export function revokeSession(deps: Deps, caller: Caller, id: string, pin: string): Promise<void> {
+  return writeBooks(deps, [caller.id], async (books) => {
+    const { tx, now, changes } = books
+    const own = await readOwnSession(tx, caller)
+    const isTarget = and(eq(sessions.id, id), eq(sessions.userId, caller.id))
+    const [target] = await tx.select().from(sessions).where(isTarget)
+    const reset = await findPendingReset(tx, caller.id, now)
+    // Whoever reset the PIN knows it, and may hold more sessions than the one that asked.
+    if (reset && target && (!canCancel(own, reset) || target.createdAt < own.createdAt)) {
+      throw refuse('pin_reset_pending', { until: reset.heldUntil.toISOString() })
+    }
+    requirePin(books, caller.id, pin)
+    if (target) changes.events.push(...(await removeSessions(tx, eq(sessions.id, target.id))))
+  })
+}

@@ -1,0 +1,36 @@
+import { boolean, index, pgTable, text, uuid } from 'drizzle-orm/pg-core'
+import { time } from './columns'
+import { users } from './users'
+
+/** A forgotten PIN's replacement, while it can still be cancelled. Change it under the wallet's lock. */
+export const pinResets = pgTable(
+  'pin_resets',
+  {
+    userId: uuid()
+      .primaryKey()
+      .references(() => users.id),
+    earlierPinHash: text().notNull(),
+    /** The asking session is copied, so that signing it out hides nothing. */
+    askerSince: time().notNull(),
+    askerDevice: text().notNull(),
+    askedAt: time().notNull(),
+    heldUntil: time().notNull(),
+    isSmsSent: boolean().notNull(),
+  },
+  (table) => [index().on(table.heldUntil)],
+)
+
+/** Deleted members whose traces are still to be removed. */
+export const erasures = pgTable(
+  'erasures',
+  {
+    userId: uuid()
+      .primaryKey()
+      .references(() => users.id),
+    deletedAt: time().notNull(),
+    dueAt: time().notNull(),
+  },
+  (table) => [index().on(table.dueAt)],
+)
+
+export type PinResetRow = typeof pinResets.$inferSelect
