@@ -4,6 +4,8 @@ import type { Domain } from './core/domain'
 import { registerMe } from './me/routes'
 import { registerMedia } from './media/routes'
 import { registerNotifications } from './notifications/routes'
+import { registerPeople } from './people/routes'
+import { registerReports } from './reports/routes'
 import { registerSends } from './sends/routes'
 import { registerWallet } from './wallet/routes'
 
@@ -14,6 +16,8 @@ export const domains: Domain[] = [
   registerMe,
   registerMedia,
   registerNotifications,
+  registerPeople,
+  registerReports,
   registerSends,
   registerWallet,
 ]

@@ -1,6 +1,8 @@
 import { z } from 'zod'
 import { refusalSchema } from './errors'
 import { notificationSchema } from './notifications'
+import { peopleFrames } from './people'
+import { requestFrames } from './requests'
 import { transactionSchema } from './transaction'
 import { walletSchema } from './wallet'
 
@@ -21,6 +23,8 @@ export type ClientFrame = z.infer<typeof clientFrameSchema>
 export const serverFrameSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('ready') }),
   z.object({ type: z.literal('pong') }),
+  ...peopleFrames,
+  ...requestFrames,
   refusalSchema.extend({ type: z.literal('error') }),
   z.object({ type: z.literal('txn.status'), transaction: transactionSchema, wallet: walletSchema }),
   z.object({ type: z.literal('notification.new'), notification: notificationSchema }),

@@ -179,12 +179,32 @@ CREATE TABLE "blocks" (
 	CONSTRAINT "blocks_blocker_id_blocked_id_pk" PRIMARY KEY("blocker_id","blocked_id")
 );
 --> statement-breakpoint
+CREATE TABLE "dismissals" (
+	"user_id" uuid NOT NULL,
+	"dismissed_id" uuid NOT NULL,
+	CONSTRAINT "dismissals_user_id_dismissed_id_pk" PRIMARY KEY("user_id","dismissed_id")
+);
+--> statement-breakpoint
 CREATE TABLE "follows" (
 	"follower_id" uuid NOT NULL,
 	"followee_id" uuid NOT NULL,
+	"is_mutual" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "follows_follower_id_followee_id_pk" PRIMARY KEY("follower_id","followee_id"),
 	CONSTRAINT "follows_not_self" CHECK ("follows"."follower_id" <> "follows"."followee_id")
+);
+--> statement-breakpoint
+CREATE TABLE "search_terms" (
+	"user_id" uuid NOT NULL,
+	"term" text NOT NULL,
+	CONSTRAINT "search_terms_user_id_term_pk" PRIMARY KEY("user_id","term")
+);
+--> statement-breakpoint
+CREATE TABLE "suggestion_lists" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"member_ids" uuid[] NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "comments" (
@@ -226,6 +246,34 @@ CREATE TABLE "story_views" (
 	"user_id" uuid NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "story_views_user_id_post_id_pk" PRIMARY KEY("user_id","post_id")
+);
+--> statement-breakpoint
+CREATE TABLE "reports" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"target_type" text NOT NULL,
+	"target_id" uuid NOT NULL,
+	"target_user_id" uuid NOT NULL,
+	"reporter_id" uuid NOT NULL,
+	"reason" text NOT NULL,
+	"details" text DEFAULT '' NOT NULL,
+	"state" text DEFAULT 'open' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"closed_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "money_requests" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"requester_id" uuid NOT NULL,
+	"payer_id" uuid NOT NULL,
+	"attempt_key" uuid NOT NULL,
+	"amount" integer NOT NULL,
+	"sealed_note" text,
+	"status" text NOT NULL,
+	"send_id" uuid,
+	"receipt_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "money_requests_paid" CHECK (("money_requests"."status" = 'paid') = ("money_requests"."send_id" is not null))
 );
 --> statement-breakpoint
 CREATE TABLE "stand_in_orders" (
@@ -292,6 +340,10 @@ CREATE TABLE "users" (
 	"theme" text DEFAULT 'system' NOT NULL,
 	"language" text DEFAULT 'en' NOT NULL,
 	"muted_kinds" text[] DEFAULT '{}' NOT NULL,
+	"follower_count" integer DEFAULT 0 NOT NULL,
+	"following_count" integer DEFAULT 0 NOT NULL,
+	"friend_count" integer DEFAULT 0 NOT NULL,
+	"active_at" timestamp (3) with time zone DEFAULT 'epoch' NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "users_phone_unique" UNIQUE("phone"),
 	CONSTRAINT "users_handle_unique" UNIQUE("handle"),
@@ -310,6 +362,8 @@ ALTER TABLE "linked_methods" ADD CONSTRAINT "linked_methods_user_id_users_id_fk"
 ALTER TABLE "method_drafts" ADD CONSTRAINT "method_drafts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "dismissals" ADD CONSTRAINT "dismissals_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "dismissals" ADD CONSTRAINT "dismissals_dismissed_id_users_id_fk" FOREIGN KEY ("dismissed_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "follows" ADD CONSTRAINT "follows_follower_id_users_id_fk" FOREIGN KEY ("follower_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "follows" ADD CONSTRAINT "follows_followee_id_users_id_fk" FOREIGN KEY ("followee_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "comments" ADD CONSTRAINT "comments_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -319,6 +373,10 @@ ALTER TABLE "likes" ADD CONSTRAINT "likes_user_id_users_id_fk" FOREIGN KEY ("use
 ALTER TABLE "posts" ADD CONSTRAINT "posts_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "story_views" ADD CONSTRAINT "story_views_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "story_views" ADD CONSTRAINT "story_views_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_target_user_id_users_id_fk" FOREIGN KEY ("target_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "money_requests" ADD CONSTRAINT "money_requests_requester_id_users_id_fk" FOREIGN KEY ("requester_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "money_requests" ADD CONSTRAINT "money_requests_payer_id_users_id_fk" FOREIGN KEY ("payer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "transfers" ADD CONSTRAINT "transfers_transaction_id_transactions_id_fk" FOREIGN KEY ("transaction_id") REFERENCES "public"."transactions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "erasures_due_at_index" ON "erasures" USING btree ("due_at");--> statement-breakpoint
 CREATE INDEX "pin_resets_held_until_index" ON "pin_resets" USING btree ("held_until");--> statement-breakpoint
@@ -340,7 +398,12 @@ CREATE UNIQUE INDEX "linked_methods_once" ON "linked_methods" USING btree ("user
 CREATE INDEX "method_drafts_expires_at_index" ON "method_drafts" USING btree ("expires_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_once" ON "notifications" USING btree ("user_id","once_key") WHERE "notifications"."once_key" is not null;--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_blocker_id_index" ON "blocks" USING btree ("blocked_id","blocker_id");--> statement-breakpoint
-CREATE INDEX "follows_followee_id_created_at_follower_id_index" ON "follows" USING btree ("followee_id","created_at","follower_id");--> statement-breakpoint
+CREATE INDEX "dismissals_dismissed_id_index" ON "dismissals" USING btree ("dismissed_id");--> statement-breakpoint
+CREATE INDEX "follows_followers" ON "follows" USING btree ("followee_id","created_at","follower_id");--> statement-breakpoint
+CREATE INDEX "follows_following" ON "follows" USING btree ("follower_id","created_at","followee_id");--> statement-breakpoint
+CREATE INDEX "follows_friends" ON "follows" USING btree ("follower_id","created_at","followee_id") WHERE "follows"."is_mutual";--> statement-breakpoint
+CREATE INDEX "search_terms_term_user_id_index" ON "search_terms" USING btree ("term","user_id");--> statement-breakpoint
+CREATE INDEX "suggestion_lists_created_at_index" ON "suggestion_lists" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "comments_post_id_created_at_id_index" ON "comments" USING btree ("post_id","created_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "comments_once" ON "comments" USING btree ("author_id","client_id");--> statement-breakpoint
 CREATE INDEX "likes_post_id_created_at_user_id_index" ON "likes" USING btree ("post_id","created_at","user_id");--> statement-breakpoint
@@ -349,9 +412,16 @@ CREATE INDEX "posts_newest_public" ON "posts" USING btree ("created_at") WHERE "
 CREATE INDEX "posts_stories_kept" ON "posts" USING btree ("expires_at") WHERE "posts"."kind" = 'story' and "posts"."status" <> 'deleted';--> statement-breakpoint
 CREATE UNIQUE INDEX "posts_once" ON "posts" USING btree ("author_id","client_id") WHERE "posts"."client_id" is not null;--> statement-breakpoint
 CREATE INDEX "story_views_post_id_created_at_user_id_index" ON "story_views" USING btree ("post_id","created_at","user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "reports_one_open" ON "reports" USING btree ("target_id","reporter_id") WHERE "reports"."state" = 'open';--> statement-breakpoint
+CREATE INDEX "reports_queue" ON "reports" USING btree ("state","created_at","id");--> statement-breakpoint
+CREATE INDEX "reports_by_reporter" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "money_requests_one_per_key" ON "money_requests" USING btree ("requester_id","attempt_key");--> statement-breakpoint
+CREATE INDEX "money_requests_made" ON "money_requests" USING btree ("requester_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "money_requests_received" ON "money_requests" USING btree ("payer_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "stand_in_orders_call_back_at_index" ON "stand_in_orders" USING btree ("call_back_at") WHERE "stand_in_orders"."call_back_at" is not null;--> statement-breakpoint
 CREATE INDEX "quotas_resets_at_index" ON "quotas" USING btree ("resets_at");--> statement-breakpoint
 CREATE INDEX "transfers_due" ON "transfers" USING btree ("provider_id","due_at") WHERE "transfers"."due_at" is not null;--> statement-breakpoint
 CREATE INDEX "transfers_unanswered" ON "transfers" USING btree ("account_digest") WHERE "transfers"."verdict" is null and "transfers"."closed_at" is null;--> statement-breakpoint
 CREATE INDEX "transfers_alias" ON "transfers" USING btree ("alias_digest") WHERE "transfers"."alias_digest" is not null;--> statement-breakpoint
-CREATE INDEX "transfers_in_suspense" ON "transfers" USING btree ("transaction_id") WHERE "transfers"."suspense" <> 0;
+CREATE INDEX "transfers_in_suspense" ON "transfers" USING btree ("transaction_id") WHERE "transfers"."suspense" <> 0;--> statement-breakpoint
+CREATE INDEX "users_recently_active" ON "users" USING btree ("active_at","id","interest_mask");

@@ -56,3 +56,31 @@ alter table feed_orders set unlogged;
 --> statement-breakpoint
 -- Ids do not compress.
 alter table feed_orders alter column post_ids set storage external;
+--> statement-breakpoint
+-- Byte order makes "starts with" one range of the index, whatever the database's locale.
+alter table search_terms alter term type text collate "C";
+--> statement-breakpoint
+-- The handle and its parts, the name starting from each of its words, and any two of its first
+-- four words. Words are joined with nothing, as they are in a query.
+create function search_terms_of(handle text, folded_name text) returns setof text
+language sql immutable strict as $$
+  with name as (select (array_remove(regexp_split_to_array(folded_name, '[ .,-]+'), ''))[:8] as words)
+  select distinct left(term, 60) from (
+    select handle as term
+    union all select unnest(string_to_array(handle, '_'))
+    union all select array_to_string(words[start:] || words[:start - 1], '')
+      from name, generate_subscripts(words, 1) as start
+    union all select one || other
+      from name, unnest(words[:4]) as one, unnest(words[:4]) as other where one <> other
+  ) terms where term <> ''
+$$;
+--> statement-breakpoint
+create function index_member() returns trigger language plpgsql as $$
+begin
+  delete from search_terms where user_id = new.id;
+  insert into search_terms (user_id, term) select new.id, search_terms_of(new.handle, new.folded_name);
+  return null;
+end $$;
+--> statement-breakpoint
+create trigger users_indexed after insert or update of handle, folded_name on users
+  for each row execute function index_member();

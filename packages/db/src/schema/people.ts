@@ -1,39 +1,80 @@
-import { sql } from 'drizzle-orm'
-import { check, index, pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core'
+import { type NotNull, sql } from 'drizzle-orm'
+import {
+  boolean,
+  check,
+  index,
+  type PgUUIDBuilderInitial,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core'
 import { time } from './columns'
 import { users } from './users'
+
+/** A required reference to a member. */
+export function memberId(): NotNull<PgUUIDBuilderInitial<''>> {
+  return uuid()
+    .notNull()
+    .references(() => users.id)
+}
 
 export const follows = pgTable(
   'follows',
   {
-    followerId: uuid()
-      .notNull()
-      .references(() => users.id),
-    followeeId: uuid()
-      .notNull()
-      .references(() => users.id),
+    followerId: memberId(),
+    followeeId: memberId(),
+    /** True on both rows of a friendship, so that friends are read without a join. */
+    isMutual: boolean().notNull().default(false),
     createdAt: time().notNull(),
   },
   (table) => [
     primaryKey({ columns: [table.followerId, table.followeeId] }),
-    index().on(table.followeeId, table.createdAt, table.followerId),
+    index('follows_followers').on(table.followeeId, table.createdAt, table.followerId),
+    index('follows_following').on(table.followerId, table.createdAt, table.followeeId),
+    index('follows_friends')
+      .on(table.followerId, table.createdAt, table.followeeId)
+      .where(sql`${table.isMutual}`),
     check('follows_not_self', sql`${table.followerId} <> ${table.followeeId}`),
   ],
 )
 
 export const blocks = pgTable(
   'blocks',
-  {
-    blockerId: uuid()
-      .notNull()
-      .references(() => users.id),
-    blockedId: uuid()
-      .notNull()
-      .references(() => users.id),
-    createdAt: time().notNull(),
-  },
+  { blockerId: memberId(), blockedId: memberId(), createdAt: time().notNull() },
   (table) => [
     primaryKey({ columns: [table.blockerId, table.blockedId] }),
     index().on(table.blockedId, table.blockerId),
+  ],
+)
+
+export const dismissals = pgTable(
+  'dismissals',
+  { userId: memberId(), dismissedId: memberId() },
+  (table) => [
+    primaryKey({ columns: [table.userId, table.dismissedId] }),
+    index().on(table.dismissedId),
+  ],
+)
+
+/** The order in which suggestions were ranked, so that any node pages them without repeats. */
+export const suggestionLists = pgTable(
+  'suggestion_lists',
+  {
+    id: uuid().primaryKey(),
+    userId: uuid().notNull(),
+    memberIds: uuid().array().notNull(),
+    createdAt: time().notNull(),
+  },
+  (table) => [index().on(table.createdAt)],
+)
+
+/** What a search must be the start of to find a member. A trigger on `users` fills it. */
+export const searchTerms = pgTable(
+  'search_terms',
+  { userId: uuid().notNull(), term: text().notNull() },
+  (table) => [
+    primaryKey({ columns: [table.userId, table.term] }),
+    index().on(table.term, table.userId),
   ],
 )

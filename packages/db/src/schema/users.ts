@@ -1,6 +1,6 @@
 import type { Language, Me, NotificationKind, ThemeChoice } from '@snp/contract'
 import { sql } from 'drizzle-orm'
-import { check, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core'
+import { check, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core'
 import { time } from './columns'
 
 export const users = pgTable(
@@ -21,9 +21,17 @@ export const users = pgTable(
     theme: text().$type<ThemeChoice>().notNull().default('system'),
     language: text().$type<Language>().notNull().default('en'),
     mutedKinds: text().array().$type<NotificationKind[]>().notNull().default([]),
+    followerCount: integer().notNull().default(0),
+    followingCount: integer().notNull().default(0),
+    friendCount: integer().notNull().default(0),
+    /** When they last opened the app or saved their profile, to the hour. */
+    activeAt: time().notNull().default(sql`'epoch'`),
     createdAt: time().notNull(),
   },
-  (table) => [check('users_handle_format', sql`${table.handle} ~ '^[a-z0-9_]{3,20}$'`)],
+  (table) => [
+    index('users_recently_active').on(table.activeAt, table.id, table.interestMask),
+    check('users_handle_format', sql`${table.handle} ~ '^[a-z0-9_]{3,20}$'`),
+  ],
 )
 
 export type UserRow = typeof users.$inferSelect

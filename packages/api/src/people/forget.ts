@@ -1,0 +1,46 @@
+import { blocks, type Db, dismissals, moneyRequests, suggestionLists } from '@snp/db'
+import { eq, or, sql } from 'drizzle-orm'
+import { lockMembers } from './members'
+
+/** Members locked at a time, so that a star's departure holds nobody up for long. */
+const batchSize = 500
+
+/** Ends the member's follows with some others, and says whether there were any. */
+async function unlinkBatch(tx: Db, id: string): Promise<boolean> {
+  const linked = await tx.rows<{ id: string }>(sql`
+    select followee_id as id from follows where follower_id = ${id}
+    union all select follower_id from follows where followee_id = ${id} limit ${batchSize}`)
+  if (linked.length === 0) return false
+  const otherIds = linked.map((other) => other.id)
+  const others = sql`any(${sql.param(otherIds)}::uuid[])`
+  await lockMembers(tx, [id, ...otherIds])
+  await tx.rows(sql`
+    with ended as (
+      delete from follows
+      where (follower_id = ${id} and followee_id = ${others})
+         or (followee_id = ${id} and follower_id = ${others})
+      returning *),
+    lost as (
+      select id, sum(following) as following, sum(followers) as followers, sum(friends) as friends
+      from ended, lateral (values (follower_id, 1, 0, is_mutual::int), (followee_id, 0, 1, 0))
+        as side(id, following, followers, friends)
+      group by id)
+    update users set following_count = following_count - lost.following,
+      follower_count = follower_count - lost.followers, friend_count = friend_count - lost.friends
+    from lost where users.id = lost.id`)
+  return true
+}
+
+/**
+ * Removes a departed member's follows, blocks, dismissals and money requests, and corrects the
+ * counts of others. Safe to repeat. Call it once the deletion is committed: it works in batches.
+ */
+export async function forgetSocialTraces(db: Db, id: string): Promise<void> {
+  while (await db.atomically((tx) => unlinkBatch(tx, id)));
+  await db.delete(blocks).where(or(eq(blocks.blockerId, id), eq(blocks.blockedId, id)))
+  await db.delete(dismissals).where(or(eq(dismissals.userId, id), eq(dismissals.dismissedId, id)))
+  await db.delete(suggestionLists).where(eq(suggestionLists.userId, id))
+  await db
+    .delete(moneyRequests)
+    .where(or(eq(moneyRequests.requesterId, id), eq(moneyRequests.payerId, id)))
+}

@@ -1,0 +1,12 @@
+import type { ReportTargetType } from '@snp/contract'
+import type { Deps } from '../core/deps'
+import { findMemberId } from '../people/members'
+
+/** Gives the member who answers for the target, or nothing if the reporter may not see it. */
+type FindAuthor = (deps: Deps, reporterId: string, targetId: string) => Promise<string | undefined>
+
+/** Each domain adds the things of its own that can be reported. */
+export const reportTargets: Partial<Record<ReportTargetType, FindAuthor>> = {
+  // Not subject to blocks: a cheat must not escape a report by blocking their victim.
+  user: ({ db }, _, targetId) => findMemberId(db, targetId),
+}

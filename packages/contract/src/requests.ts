@@ -1,0 +1,86 @@
+import { z } from 'zod'
+import {
+  defineRoute,
+  idParams,
+  idSchema,
+  pageOf,
+  pageQuery,
+  type Rate,
+  timeSchema,
+} from './core/route'
+import { personSchema, pinSchema } from './member'
+import { noteSchema } from './sends'
+import { amountSchema, transactionSchema } from './transaction'
+
+export const requestLimits = { openPerFriend: 3, lifeDays: 14 } as const
+export const requestRate: Rate = { max: 100, perSeconds: 86_400 }
+
+/** A request for money, as one of its two members sees it. */
+export const moneyRequestSchema = z.object({
+  id: idSchema,
+  /** `incoming` when the caller is the one asked to pay. */
+  direction: z.enum(['incoming', 'outgoing']),
+  counterparty: personSchema,
+  amount: z.int(),
+  note: z.string().nullable(),
+  status: z.enum(['open', 'paid', 'declined', 'cancelled', 'expired']),
+  /** The caller's own send or receipt, once paid. */
+  transactionId: idSchema.nullable(),
+  createdAt: timeSchema,
+  expiresAt: timeSchema,
+})
+export type MoneyRequest = z.infer<typeof moneyRequestSchema>
+
+export const requestFrames = [
+  z.object({ type: z.literal('request.status'), request: moneyRequestSchema }),
+] as const
+
+export const requestRoutes = {
+  create: defineRoute({
+    method: 'POST',
+    path: '/requests',
+    summary: 'Ask a friend for money',
+    isIdempotent: true,
+    body: z.object({ payerId: idSchema, amount: amountSchema, note: noteSchema.nullish() }),
+    reply: moneyRequestSchema,
+    status: 201,
+  }),
+  list: defineRoute({
+    method: 'GET',
+    path: '/requests',
+    summary: 'Requests made and received, newest first',
+    query: pageQuery.extend({ status: z.literal('open').optional() }),
+    reply: pageOf(moneyRequestSchema),
+  }),
+  read: defineRoute({
+    method: 'GET',
+    path: '/requests/:id',
+    summary: 'One request',
+    params: idParams,
+    reply: moneyRequestSchema,
+  }),
+  pay: defineRoute({
+    method: 'POST',
+    path: '/requests/:id/pay',
+    summary: 'Pay a request, once and in full',
+    isIdempotent: true,
+    params: idParams,
+    body: z.object({ pin: pinSchema }),
+    reply: transactionSchema,
+    status: 201,
+  }),
+  decline: defineRoute({
+    method: 'POST',
+    path: '/requests/:id/decline',
+    summary: 'Decline a request that one received',
+    params: idParams,
+    reply: moneyRequestSchema,
+  }),
+  cancel: defineRoute({
+    method: 'POST',
+    path: '/requests/:id/cancel',
+    summary: 'Cancel a request that one made',
+    params: idParams,
+    reply: moneyRequestSchema,
+  }),
+}

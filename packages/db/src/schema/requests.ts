@@ -1,0 +1,30 @@
+import { sql } from 'drizzle-orm'
+import { check, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core'
+import { time } from './columns'
+import { memberId } from './people'
+
+export const moneyRequests = pgTable(
+  'money_requests',
+  {
+    id: uuid().primaryKey(),
+    requesterId: memberId(),
+    payerId: memberId(),
+    attemptKey: uuid().notNull(),
+    amount: integer().notNull(),
+    sealedNote: text(),
+    /** An open request past `expiresAt` is expired, with no job to wait for. */
+    status: text().$type<'open' | 'paid' | 'declined' | 'cancelled'>().notNull(),
+    sendId: uuid(),
+    receiptId: uuid(),
+    createdAt: time().notNull(),
+    expiresAt: time().notNull(),
+  },
+  (table) => [
+    uniqueIndex('money_requests_one_per_key').on(table.requesterId, table.attemptKey),
+    index('money_requests_made').on(table.requesterId, table.createdAt, table.id),
+    index('money_requests_received').on(table.payerId, table.createdAt, table.id),
+    check('money_requests_paid', sql`(${table.status} = 'paid') = (${table.sendId} is not null)`),
+  ],
+)
+
+export type MoneyRequestRow = typeof moneyRequests.$inferSelect
