@@ -1,8 +1,9 @@
-import { createReadStream } from 'node:fs'
-import { rm, stat } from 'node:fs/promises'
+import { openAsBlob } from 'node:fs'
+import { rm } from 'node:fs/promises'
 import { resolve } from 'node:path'
-import type { Readable } from 'node:stream'
-import { NoSuchKey, S3 } from '@aws-sdk/client-s3'
+import { Readable } from 'node:stream'
+import type { ReadableStream } from 'node:stream/web'
+import { AwsClient } from 'aws4fetch'
 import type { FileStore } from './file-store'
 
 export interface S3Settings {
@@ -13,48 +14,38 @@ export interface S3Settings {
   secretAccessKey: string
 }
 
+const retries = 3
+
+async function expectSuccess(response: Response): Promise<Response> {
+  if (response.ok) return response
+  const code = /<Code>(\w+)<\/Code>/.exec(await response.text())?.[1] ?? ''
+  throw new Error(`The file store answered ${response.status} ${code}`)
+}
+
 /** A bucket on an S3-compatible server, which several nodes share. `dataDir` holds only scratch. */
 export function createS3Store(settings: S3Settings, dataDir: string): FileStore {
-  const { endpoint, region, bucket, accessKeyId, secretAccessKey } = settings
-  const client = new S3({
-    endpoint,
-    region,
-    credentials: { accessKeyId, secretAccessKey },
-    forcePathStyle: true,
-    // Trailing checksums are Amazon's own addition, which not every compatible server reads.
-    requestChecksumCalculation: 'WHEN_REQUIRED',
-    responseChecksumValidation: 'WHEN_REQUIRED',
-    requestHandler: {
-      connectionTimeout: 10_000,
-      socketTimeout: 120_000,
-      // Each viewer on a slow network holds a socket for as long as they download.
-      httpAgent: { maxSockets: 2_000 },
-      httpsAgent: { maxSockets: 2_000 },
-    },
-  })
+  const { endpoint, bucket, ...signing } = settings
+  const client = new AwsClient({ ...signing, service: 's3', retries })
+  // To be able to follow a redirect, fetch would keep a copy of the whole body in memory.
+  const call = (name: string, init: RequestInit): Promise<Response> =>
+    client.fetch(`${endpoint}/${bucket}/${name}`, { ...init, redirect: 'error' })
 
   return {
     scratchDir: resolve(dataDir, 'scratch'),
     async put(name, path) {
-      const { size } = await stat(path)
-      const body = createReadStream(path)
-      await client
-        .putObject({ Bucket: bucket, Key: name, Body: body, ContentLength: size })
-        .finally(() => body.destroy())
+      await call(name, { method: 'PUT', body: await openAsBlob(path) }).then(expectSuccess)
       await rm(path)
     },
     async read(name, range) {
-      const bytes = range && `bytes=${range.start}-${range.end}`
-      try {
-        const { Body } = await client.getObject({ Bucket: bucket, Key: name, Range: bytes })
-        return Body as Readable
-      } catch (error) {
-        if (error instanceof NoSuchKey) return null
-        throw error
-      }
+      const response = await call(name, {
+        headers: range ? { range: `bytes=${range.start}-${range.end}` } : {},
+      })
+      if (response.status === 404) return response.text().then(() => null)
+      const { body } = await expectSuccess(response)
+      return Readable.fromWeb(body as ReadableStream)
     },
     async remove(name) {
-      await client.deleteObject({ Bucket: bucket, Key: name })
+      await call(name, { method: 'DELETE' }).then(expectSuccess)
     },
   }
 }
