@@ -39,7 +39,14 @@ export async function startObjectStore() {
   await writeFile(join(folder, 's3.json'), JSON.stringify({ identities: [identity] }))
 
   const flags = [
-    ['server', '-s3', '-dir=.', '-s3.config=s3.json', '-master.telemetry=false'],
+    [
+      'server',
+      '-s3',
+      '-dir=.',
+      '-s3.config=s3.json',
+      '-master.peers=none',
+      '-master.telemetry=false',
+    ],
     ['-ip=127.0.0.1', '-ip.bind=127.0.0.1', '-s3.ip.bind=127.0.0.1', '-s3.port.iceberg=0'],
     [`-filer.localSocket=${folder}/filer.sock`, `-s3.localSocket=${folder}/s3.sock`],
     ['-master.volumeSizeLimitMB=64', '-volume.max=20', '-volume.minFreeSpace=0'],
