@@ -1,0 +1,7 @@
+export { freePorts, startKannel } from './kannel'
+export { startMoovBenin } from './moov-benin'
+export { startMoovBurkina } from './moov-burkina'
+export { startMtn } from './mtn'
+export { holder, type Simulator } from './operator'
+export { startOrangeWebPayment } from './orange-web-payment'
+export { sonatelCode, startSonatel } from './sonatel'
