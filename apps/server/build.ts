@@ -1,15 +1,6 @@
 import { cp, rm } from 'node:fs/promises'
-import { build, type Plugin } from 'esbuild'
-
-/** Bundles the workspace's own packages, and leaves the others to node_modules. */
-const externalPackages: Plugin = {
-  name: 'external-packages',
-  setup(bundler) {
-    bundler.onResolve({ filter: /^[^./]/ }, ({ path, kind }) =>
-      path.startsWith('@snp/') || kind === 'entry-point' ? undefined : { external: true },
-    )
-  },
-}
+import { build } from 'esbuild'
+import { externalPackages } from './external-packages'
 
 await rm('dist', { recursive: true, force: true })
 await build({

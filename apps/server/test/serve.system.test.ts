@@ -1,0 +1,139 @@
+import { mkdtemp, rm } from 'node:fs/promises'
+import { tmpdir } from 'node:os'
+import { join } from 'node:path'
+import { createClient, createPostgresDatabase, randomPhone } from '@snp/api/testing'
+import { connectPostgres } from '@snp/db'
+import { createKannel } from '@snp/providers/real'
+import { freePorts, startKannel } from '@snp/providers/testing'
+import { pino } from 'pino'
+import { afterAll, describe, expect, onTestFinished, test } from 'vitest'
+import { prepareFor } from '../src/database'
+import { generateKeys, runCommand, startServe } from './support/cli'
+import { startOperators } from './support/operators'
+
+const kannel = await startKannel()
+afterAll(kannel.close)
+const { simulators, environment } = await startOperators()
+const database = await createPostgresDatabase()
+const dataDir = await mkdtemp(join(tmpdir(), 'snp-serve-'))
+const [port] = await freePorts(1)
+const url = `http://127.0.0.1:${port}`
+const env = {
+  DATABASE_URL: database.url,
+  PUBLIC_URL: url,
+  LOG_LEVEL: 'debug',
+  ...(await generateKeys()),
+  ...kannel.environment,
+  ...environment,
+}
+const anyPort = ['--port', '0', '--data-dir', dataDir]
+const server = await startServe(['--port', String(port), '--data-dir', dataDir], env)
+afterAll(async () => {
+  await server.stop()
+  await database.drop()
+  await rm(dataDir, { recursive: true })
+})
+const anonymous = createClient(url)
+
+async function smsTo(phone) {
+  const find = () => kannel.messages.findLast(({ to }) => to === phone)
+  await expect.poll(find).toBeDefined()
+  return find()
+}
+
+async function signIn(phone) {
+  const [code] = (await smsTo(phone)).text.match(/\d{6}/)
+  const { body } = await anonymous.post('/auth/verify', { phone, code })
+  return createClient(url, body.token)
+}
+
+describe('sign-in codes through Kannel', () => {
+  test('a member signs in with the code that the SMS centre received, in their language', async () => {
+    const phone = randomPhone()
+    await anonymous.post('/auth/otp', { phone }, { 'accept-language': 'fr' })
+    const { from, text } = await smsTo(phone)
+    expect(from).toBe('SNP')
+    expect(text).toMatch(/^Code de connexion SNP : \d{6}\. Ne le partagez jamais\.$/)
+    const [code] = text.match(/\d{6}/)
+    const wrong = code === '123456' ? '654321' : '123456'
+    expect((await anonymous.post('/auth/verify', { phone, code: wrong })).body.code).toBe('wrong_code')
+    expect((await (await signIn(phone)).get('/me')).status).toBe(200)
+  })
+
+  test('a gateway that is down gives a clear error, and the next try works', async () => {
+    const phone = randomPhone()
+    const { status, body } = await kannel.whileDown(() => anonymous.post('/auth/otp', { phone }))
+    expect([status, body.message]).toEqual([503, 'We could not send the SMS. Please try again.'])
+    await anonymous.post('/auth/otp', { phone })
+    expect((await (await signIn(phone)).get('/me')).status).toBe(200)
+    expect(server.output()).toContain('SMS not sent')
+    expect(server.output()).not.toMatch(new RegExp(`secret|${phone.slice(1)}`))
+  })
+
+  test.each(['Réinitialisé à 9h & 100% sûr + l’accès', 'Réinitialisé à 9h & 100% + dès'])(
+    '"%s" arrives unchanged',
+    async (text) => {
+      const { KANNEL_URL: URL, KANNEL_USERNAME: USERNAME, KANNEL_PASSWORD: PASSWORD } = env
+      const options = { log: pino({ enabled: false }), startDeadline: () => AbortSignal.timeout(60_000) }
+      const phone = randomPhone()
+      await createKannel({ URL, USERNAME, PASSWORD, SENDER: 'SNP' }, options).send(phone, text)
+      expect((await smsTo(phone)).text).toBe(text)
+    },
+  )
+})
+
+describe('serve', () => {
+  test('has no stand-in controls', async () => {
+    const { body } = await anonymous.get('/openapi.json')
+    expect(Object.keys(body.paths).filter((path) => path.includes('stand-in'))).toEqual([])
+    expect((await anonymous.post('/stand-in/clock', { advanceSeconds: 1 })).status).toBe(404)
+    expect((await anonymous.get('/health')).body.mode).toBe('serve')
+  })
+
+  test('and demo refuse each other’s database', async () => {
+    const play = await createPostgresDatabase()
+    onTestFinished(play.drop)
+    const db = connectPostgres(play.url)
+    await prepareFor(db, 'demo').finally(db.close)
+    const refusal = { code: 1, output: expect.stringContaining('Play money and real money never mix') }
+    expect(await runCommand(['serve', ...anyPort], { ...env, DATABASE_URL: play.url })).toEqual(refusal)
+    expect(await runCommand(['demo', ...anyPort], env)).toEqual(refusal)
+  })
+
+  test('refuses keys other than the database’s, and takes a new one in front of the old', async () => {
+    const { ENCRYPTION_KEYS, HASHING_KEY } = await generateKeys()
+    const refusal = { code: 1, output: expect.stringContaining('used with other keys') }
+    expect(await runCommand(['serve', ...anyPort], { ...env, HASHING_KEY })).toEqual(refusal)
+    expect(await runCommand(['serve', ...anyPort], { ...env, ENCRYPTION_KEYS })).toEqual(refusal)
+    const rotated = await startServe(anyPort, { ...env, ENCRYPTION_KEYS: `${ENCRYPTION_KEYS},${env.ENCRYPTION_KEYS}` })
+    expect(await rotated.stop()).toEqual([0, null])
+  })
+})
+
+test('migrate needs only the database, and can be repeated', async () => {
+  expect(await runCommand(['migrate'], { DATABASE_URL: database.url })).toEqual({
+    code: 0,
+    output: 'The database is up to date.\n',
+  })
+})
+
+describe('providers check', () => {
+  const linesOf = ({ output }) => output.trim().split('\n').map((line) => line.split(/ +/, 2).join(' '))
+  const subjects = 'mtn-ci mtn-ci mtn-bj mtn-bj orange-ci orange-ml orange-sn orange-sn moov-bj moov-bf kannel'.split(' ')
+
+  test('passes right credentials, and asks no account for money', async () => {
+    const result = await runCommand(['providers', 'check'], env)
+    expect(linesOf(result)).toEqual(subjects.map((subject) => `ok ${subject}`))
+    expect(result.code).toBe(0)
+    const charged = Object.values(simulators).flatMap(({ payments }) => payments.filter(({ msisdn }) => msisdn))
+    expect(charged).toEqual([])
+  })
+
+  test('names every wrong credential', async () => {
+    const spoiled = Object.entries(env).map(([name, value]) => [name, value.replace('secret', 'wrong')])
+    const result = await runCommand(['providers', 'check'], Object.fromEntries(spoiled))
+    expect(linesOf(result)).toEqual(subjects.map((subject) => `FAILED ${subject}`))
+    expect(result.output).toContain('FAILED  kannel user name and password: sendsms: HTTP 403')
+    expect(result.code).toBe(1)
+  })
+})

@@ -1,0 +1,103 @@
+import { dirname, join } from 'node:path'
+import { fileURLToPath } from 'node:url'
+import { build } from 'esbuild'
+import { pino } from 'pino'
+import { describe, expect, test } from 'vitest'
+import { externalPackages } from '../external-packages'
+import { readEnvironment } from '../src/serve/environment'
+import { createGateways } from '../src/serve/gateways'
+import { settingsSchema } from '../src/serve/settings'
+
+const required = {
+  DATABASE_URL: 'postgres://127.0.0.1/snp',
+  PUBLIC_URL: 'https://wallet.example',
+  ENCRYPTION_KEYS: `a:${'1'.repeat(64)}`,
+  HASHING_KEY: '2'.repeat(64),
+  KANNEL_URL: 'http://127.0.0.1:13013',
+  KANNEL_USERNAME: 'snp',
+  KANNEL_PASSWORD: 'secret',
+  KANNEL_SENDER: 'SNP',
+}
+const collection = {
+  MTN_BJ_COLLECTION_SUBSCRIPTION_KEY: 's',
+  MTN_BJ_COLLECTION_API_USER: 'u',
+  MTN_BJ_COLLECTION_API_KEY: 'k',
+}
+const read = (env) => readEnvironment(settingsSchema, { ...required, ...env })
+const providersOf = (env) => createGateways(read(env), pino({ enabled: false })).providers
+
+function problemsOf(env) {
+  try {
+    return read(env)
+  } catch (error) {
+    return error.message.split('\n  ').slice(1)
+  }
+}
+
+describe('settings', () => {
+  test('everything missing or wrong is named at once, and no value is shown', () => {
+    const env = { DATABASE_URL: ' ', HASHING_KEY: 'hunter2', KANNEL_URL: undefined, MOOV_BF_USERNAME: 'u' }
+    expect(problemsOf(env)).toEqual([
+      'DATABASE_URL is not set',
+      'HASHING_KEY must be a key from "snp keys"',
+      'KANNEL_URL is not set',
+      'MOOV_BF_URL is not set',
+      'MOOV_BF_PASSWORD is not set',
+    ])
+  })
+
+  test.each([
+    [{ PUBLIC_URL: 'http://wallet.example' }, 'PUBLIC_URL must be an https address'],
+    [{ PUBLIC_URL: 'wallet.example' }, 'PUBLIC_URL must be an http or https address'],
+    [{ PUBLIC_URL: 'https://wallet.example/api' }, 'PUBLIC_URL must have no path'],
+    [{ ...collection, MTN_BJ_URL: 'http://mtn.example' }, 'MTN_BJ_URL must be an https address'],
+    [{ ENCRYPTION_KEYS: `a:${'1'.repeat(64)},a:${'3'.repeat(64)}` }, 'ENCRYPTION_KEYS repeats an id'],
+  ])('%j is refused', (env, problem) => {
+    expect(problemsOf(env)).toEqual([problem])
+  })
+
+  test('values are read as people paste them', () => {
+    const settings = read({
+      PUBLIC_URL: ' https://wallet.example/\r',
+      ENCRYPTION_KEYS: `new:${'A'.repeat(64)}, ${required.ENCRYPTION_KEYS}`,
+    })
+    expect(settings.PUBLIC_URL).toBe('https://wallet.example')
+    expect(settings.ENCRYPTION_KEYS.map(({ id, key }) => [id, key.length])).toEqual([['new', 32], ['a', 32]])
+  })
+
+  test('an operator is offered only where it is set up, and pays out only with the keys for it', () => {
+    expect(providersOf({ MTN_CI_COLLECTION_API_KEY: '' })).toEqual([])
+    expect(providersOf(collection)).toMatchObject([{ id: 'mtn-bj', countries: ['BJ'], canPayOut: false }])
+  })
+})
+
+test('demo loads no real adapter, and serve no stand-in', async () => {
+  const serverDir = join(dirname(fileURLToPath(import.meta.url)), '..')
+  const { metafile } = await build({
+    absWorkingDir: serverDir,
+    entryPoints: ['src/snp.ts'],
+    outdir: 'unused',
+    bundle: true,
+    splitting: true,
+    format: 'esm',
+    platform: 'node',
+    write: false,
+    metafile: true,
+    plugins: [externalPackages],
+  })
+  const sourcesOf = (chunk) => [
+    ...Object.keys(chunk.inputs),
+    ...chunk.imports
+      .filter(({ kind, external }) => kind === 'import-statement' && !external)
+      .flatMap(({ path }) => sourcesOf(metafile.outputs[path])),
+  ]
+  const loadedBy = (command) =>
+    ['src/snp.ts', `src/commands/${command}.ts`]
+      .flatMap((entry) => sourcesOf(Object.values(metafile.outputs).find(({ entryPoint }) => entryPoint === entry)))
+  const isReal = (source) => /providers\/src\/(mtn|orange|moov|sms)\//.test(source)
+  const isPlay = (source) => /api\/src\/demo\/|(api|providers)\/src\/.*stand-in/.test(source)
+
+  expect(loadedBy('demo').filter(isReal)).toEqual([])
+  expect(loadedBy('serve').filter(isPlay)).toEqual([])
+  expect(loadedBy('demo').some(isPlay) && loadedBy('serve').some(isReal)).toBe(true)
+})

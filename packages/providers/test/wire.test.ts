@@ -1,0 +1,181 @@
+import { once } from 'node:events'
+import { createServer } from 'node:http'
+import fc from 'fast-check'
+import { afterAll, afterEach, beforeEach, describe, expect, test, vi } from 'vitest'
+import { createMoovBenin } from '../src/moov/benin'
+import { createMoovBurkina } from '../src/moov/burkina'
+import { readEnvelope } from '../src/moov/soap'
+import { createMtn } from '../src/mtn/momo'
+import { createSonatel } from '../src/orange/sonatel'
+import { shorten } from '../src/shared/formats'
+import { withToken } from '../src/shared/token'
+import { createWire } from '../src/shared/wire'
+import { freePorts } from './simulators'
+import { moovBeninReply } from './simulators/moov-benin'
+
+// Replies that the simulators never give, from a server that says what each test scripts.
+let script: (request) => [number, unknown, object?] | undefined
+let tokensGiven = 0
+const server = createServer((request, response) => {
+  const isToken = request.url.includes('token')
+  const reply = isToken ? [200, { access_token: `t${++tokensGiven}`, expires_in: 100 }] : script(request)
+  if (!reply) return
+  const [status, body, headers] = reply
+  response.writeHead(status, { connection: 'close', ...headers })
+  response.end(typeof body === 'string' ? body : JSON.stringify(body))
+})
+await once(server.listen(0, '127.0.0.1'), 'listening')
+const url = `http://127.0.0.1:${server.address().port}`
+afterAll(() => server.close().closeAllConnections())
+beforeEach(() => {
+  tokensGiven = 0
+})
+afterEach(() => vi.useRealTimers())
+
+const options = { log: { debug() {}, warn() {} }, startDeadline: () => AbortSignal.timeout(60_000) }
+const reference = '3f2b8c1e-7a44-4d0b-9c55-0e6f1a2b3c4d'
+const orderOf = (direction, memo = {}) => ({
+  reference,
+  direction,
+  amount: 5000,
+  account: '+2290195000001',
+  language: 'fr',
+  callbackUrl: url,
+  returnUrl: url,
+  memo,
+})
+const [topUp, payout] = [orderOf('collect', { referenceid: 'R1' }), orderOf('payout')]
+
+const keys = { SUBSCRIPTION_KEY: 's', API_USER: 'u', API_KEY: 'k' }
+const login = { USERNAME: 'u', PASSWORD: 'p', ENCRYPTION_KEY: 'k'.repeat(32) }
+const mtnAt = (URL) => createMtn('BJ', { URL, COLLECTION: keys, DISBURSEMENT: keys }, options)
+const beninAt = (URL) => createMoovBenin({ URL, ...login }, options)
+const burkina = createMoovBurkina({ URL: url, ...login }, options)
+const sonatel = createSonatel({ URL: url, CLIENT_ID: 'c', CLIENT_SECRET: 's' }, options)
+
+describe('calls', () => {
+  const wire = createWire('test', options)
+  const call = { operation: 'pay', url }
+
+  test('one that is never answered ends at its deadline, and may have arrived', async () => {
+    script = () => undefined
+    const hasty = createWire('test', { ...options, startDeadline: () => AbortSignal.timeout(50) })
+    await expect(hasty(call)).rejects.toMatchObject({ message: 'pay: timed out', isUnsent: false })
+  })
+
+  test('a redirect is not followed, and an endless reply is not read', async () => {
+    script = () => [307, '', { location: `${url}/token` }]
+    expect((await wire(call)).status).toBe(307)
+    script = () => [200, 'x'.repeat(2 * 1024 * 1024)]
+    await expect(wire(call)).rejects.toMatchObject({ isUnsent: false })
+  })
+
+  test('callers share a token until it is old or refused', async () => {
+    vi.useFakeTimers({ toFake: ['Date'] })
+    const authorized = withToken(wire, { operation: 'token', url: `${url}/token` })
+    const burst = () => Promise.all(Array.from({ length: 10 }, () => authorized(call)))
+    script = () => [200, '']
+    await burst()
+    await burst()
+    expect(tokensGiven).toBe(1)
+    vi.setSystemTime(Date.now() + 90_000)
+    await burst()
+    expect(tokensGiven).toBe(2)
+    script = ({ headers }) => [headers.authorization === 'Bearer t2' ? 401 : 200, '']
+    expect((await burst()).map(({ status }) => status)).toEqual(Array(10).fill(200))
+    expect(tokensGiven).toBe(3)
+  })
+
+  test('a refused connection fails an order, unless an earlier try may have arrived', async () => {
+    const closed = `http://127.0.0.1:${(await freePorts(1))[0]}`
+    expect(await beninAt(closed).submit(payout)).toEqual({ state: 'failed', reason: 'provider_error' })
+    expect((await beninAt(closed).check(payout)).state).toBe('unknown')
+    expect((await mtnAt(closed).submit(payout)).state).toBe('unknown')
+  })
+})
+
+describe('verdicts', () => {
+  test.each([
+    [[500, { code: 'INVALID_CURRENCY' }], [404, { code: 'RESOURCE_NOT_FOUND' }], 'failed'],
+    [[500, { code: 'NOT_ENOUGH_FUNDS' }], [200, { status: 'SUCCESSFUL' }], 'succeeded'],
+    [[500, { code: 'NOT_ALLOWED' }], [404, '<html>Not Found</html>'], 'unknown'],
+    [[500, { code: 'INTERNAL_PROCESSING_ERROR' }], [404, { code: 'RESOURCE_NOT_FOUND' }], 'unknown'],
+    [[409, { code: 'RESOURCE_ALREADY_EXIST' }], [404, { code: 'RESOURCE_NOT_FOUND' }], 'unknown'],
+    [[409, {}], [200, { status: 'CREATED' }], 'pending'],
+    [[409, {}], [200, { status: 'FAILED', reason: 'NEVER_SEEN_BEFORE' }], 'failed'],
+    [[409, {}], [200, { status: 'ON_HOLD' }], 'unknown'],
+  ])('MTN answers a payout with %j and its status with %j: %s', async (posted, read, state) => {
+    script = ({ method }) => (method === 'POST' ? posted : read)
+    expect((await mtnAt(url).submit(payout)).state).toBe(state)
+  })
+
+  test('our own lack of funds is not put down to the member', async () => {
+    script = () => [200, { status: 'FAILED', reason: 'NOT_ENOUGH_FUNDS' }]
+    expect((await mtnAt(url).check(topUp)).reason).toBe('low_funds')
+    expect((await mtnAt(url).check(payout)).reason).toBe('provider_error')
+  })
+
+  test.each([1, 2, 3, 4, 91, 94, 98, 99, -1])(
+    'Moov Benin’s status %i, given to a query, says nothing of the payout',
+    async (status) => {
+      script = () => [200, moovBeninReply('getTransactionStatus', 'response', { status })]
+      expect(await beninAt(url).check(payout)).toEqual({ state: 'unknown', cause: `status ${status}`, echo: {} })
+    },
+  )
+
+  test('Moov Burkina’s failed search ends a top-up, and never refunds a payout', async () => {
+    script = () => [200, { status: 12 }]
+    expect((await burkina.check(topUp)).state).toBe('failed')
+    expect((await burkina.check(payout)).state).toBe('unknown')
+  })
+
+  test('a reply about another payment names that payment', async () => {
+    script = () => [200, { status: '0', 'request-id': 'other' }]
+    expect((await burkina.check(topUp)).echo.reference).toBe('other')
+  })
+
+  test('Sonatel’s search counts only our reference, and a success outranks a failure', async () => {
+    const found = (...rows) => {
+      script = () => [200, rows.map(([status, named = reference]) => ({ status, reference: named }))]
+      return sonatel.check(payout).then(({ state }) => state)
+    }
+    expect(await found(['SUCCESS', 'other'])).toBe('unknown')
+    expect(await found(['FAILED'], ['SUCCESS'])).toBe('succeeded')
+    expect(await found(['FAILED'], ['ACCEPTED'])).toBe('pending')
+    expect(await found(['FAILED'])).toBe('failed')
+  })
+})
+
+describe('formats', () => {
+  test('a short reference keeps the whole UUID', () => {
+    fc.assert(
+      fc.property(fc.uuid(), (uuid) => {
+        const short = shorten(uuid)
+        const value = [...short].reduce((sum, digit) => sum * 36n + BigInt(Number.parseInt(digit, 36)), 0n)
+        expect(short).toMatch(/^[0-9a-z]{25}$/)
+        expect(value.toString(16).padStart(32, '0')).toBe(uuid.replaceAll('-', ''))
+      }),
+      { seed: 7 },
+    )
+  })
+
+  test('a SOAP reply that is cut short is never read: status 100 must not become 10', () => {
+    const xml = moovBeninReply('Push', 'return', { referenceid: '007', status: 100 })
+    expect(readEnvelope('Push', xml)).toEqual({ referenceid: '007', status: '100' })
+    for (let length = 0; length < xml.length; length++) {
+      expect(readEnvelope('Push', xml.slice(0, length))).toBeUndefined()
+    }
+  })
+
+  test('no stray reply settles a payout', async () => {
+    const providers = [mtnAt(url), beninAt(url), burkina, sonatel]
+    const body = fc.oneof(fc.json(), fc.string())
+    await fc.assert(
+      fc.asyncProperty(fc.constantFrom(200, 404, 500, 502), body, async (status, text) => {
+        script = () => [status, text]
+        for (const provider of providers) expect((await provider.check(payout)).state).toBe('unknown')
+      }),
+      { seed: 7, numRuns: 40 },
+    )
+  })
+})
