@@ -56,7 +56,9 @@ describe('sign-in codes through Kannel', () => {
     expect(text).toMatch(/^Code de connexion SNP : \d{6}\. Ne le partagez jamais\.$/)
     const [code] = text.match(/\d{6}/)
     const wrong = code === '123456' ? '654321' : '123456'
-    expect((await anonymous.post('/auth/verify', { phone, code: wrong })).body.code).toBe('wrong_code')
+    expect((await anonymous.post('/auth/verify', { phone, code: wrong })).body.code).toBe(
+      'wrong_code',
+    )
     expect((await (await signIn(phone)).get('/me')).status).toBe(200)
   })
 
@@ -74,7 +76,10 @@ describe('sign-in codes through Kannel', () => {
     '"%s" arrives unchanged',
     async (text) => {
       const { KANNEL_URL: URL, KANNEL_USERNAME: USERNAME, KANNEL_PASSWORD: PASSWORD } = env
-      const options = { log: pino({ enabled: false }), startDeadline: () => AbortSignal.timeout(60_000) }
+      const options = {
+        log: pino({ enabled: false }),
+        startDeadline: () => AbortSignal.timeout(60_000),
+      }
       const phone = randomPhone()
       await createKannel({ URL, USERNAME, PASSWORD, SENDER: 'SNP' }, options).send(phone, text)
       expect((await smsTo(phone)).text).toBe(text)
@@ -95,8 +100,13 @@ describe('serve', () => {
     onTestFinished(play.drop)
     const db = connectPostgres(play.url)
     await prepareFor(db, 'demo').finally(db.close)
-    const refusal = { code: 1, output: expect.stringContaining('Play money and real money never mix') }
-    expect(await runCommand(['serve', ...anyPort], { ...env, DATABASE_URL: play.url })).toEqual(refusal)
+    const refusal = {
+      code: 1,
+      output: expect.stringContaining('Play money and real money never mix'),
+    }
+    expect(await runCommand(['serve', ...anyPort], { ...env, DATABASE_URL: play.url })).toEqual(
+      refusal,
+    )
     expect(await runCommand(['demo', ...anyPort], env)).toEqual(refusal)
   })
 
@@ -105,7 +115,10 @@ describe('serve', () => {
     const refusal = { code: 1, output: expect.stringContaining('used with other keys') }
     expect(await runCommand(['serve', ...anyPort], { ...env, HASHING_KEY })).toEqual(refusal)
     expect(await runCommand(['serve', ...anyPort], { ...env, ENCRYPTION_KEYS })).toEqual(refusal)
-    const rotated = await startServe(anyPort, { ...env, ENCRYPTION_KEYS: `${ENCRYPTION_KEYS},${env.ENCRYPTION_KEYS}` })
+    const rotated = await startServe(anyPort, {
+      ...env,
+      ENCRYPTION_KEYS: `${ENCRYPTION_KEYS},${env.ENCRYPTION_KEYS}`,
+    })
     expect(await rotated.stop()).toEqual([0, null])
   })
 })
@@ -118,19 +131,31 @@ test('migrate needs only the database, and can be repeated', async () => {
 })
 
 describe('providers check', () => {
-  const linesOf = ({ output }) => output.trim().split('\n').map((line) => line.split(/ +/, 2).join(' '))
-  const subjects = 'mtn-ci mtn-ci mtn-bj mtn-bj orange-ci orange-ml orange-sn orange-sn moov-bj moov-bf kannel'.split(' ')
+  const linesOf = ({ output }) =>
+    output
+      .trim()
+      .split('\n')
+      .map((line) => line.split(/ +/, 2).join(' '))
+  const subjects =
+    'mtn-ci mtn-ci mtn-bj mtn-bj orange-ci orange-ml orange-sn orange-sn moov-bj moov-bf kannel'.split(
+      ' ',
+    )
 
   test('passes right credentials, and asks no account for money', async () => {
     const result = await runCommand(['providers', 'check'], env)
     expect(linesOf(result)).toEqual(subjects.map((subject) => `ok ${subject}`))
     expect(result.code).toBe(0)
-    const charged = Object.values(simulators).flatMap(({ payments }) => payments.filter(({ msisdn }) => msisdn))
+    const charged = Object.values(simulators).flatMap(({ payments }) =>
+      payments.filter(({ msisdn }) => msisdn),
+    )
     expect(charged).toEqual([])
   })
 
   test('names every wrong credential', async () => {
-    const spoiled = Object.entries(env).map(([name, value]) => [name, value.replace('secret', 'wrong')])
+    const spoiled = Object.entries(env).map(([name, value]) => [
+      name,
+      value.replace('secret', 'wrong'),
+    ])
     const result = await runCommand(['providers', 'check'], Object.fromEntries(spoiled))
     expect(linesOf(result)).toEqual(subjects.map((subject) => `FAILED ${subject}`))
     expect(result.output).toContain('FAILED  kannel user name and password: sendsms: HTTP 403')

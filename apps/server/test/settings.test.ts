@@ -36,7 +36,12 @@ function problemsOf(env) {
 
 describe('settings', () => {
   test('everything missing or wrong is named at once, and no value is shown', () => {
-    const env = { DATABASE_URL: ' ', HASHING_KEY: 'hunter2', KANNEL_URL: undefined, MOOV_BF_USERNAME: 'u' }
+    const env = {
+      DATABASE_URL: ' ',
+      HASHING_KEY: 'hunter2',
+      KANNEL_URL: undefined,
+      MOOV_BF_USERNAME: 'u',
+    }
     expect(problemsOf(env)).toEqual([
       'DATABASE_URL is not set',
       'HASHING_KEY must be a key from "snp keys"',
@@ -51,7 +56,10 @@ describe('settings', () => {
     [{ PUBLIC_URL: 'wallet.example' }, 'PUBLIC_URL must be an http or https address'],
     [{ PUBLIC_URL: 'https://wallet.example/api' }, 'PUBLIC_URL must have no path'],
     [{ ...collection, MTN_BJ_URL: 'http://mtn.example' }, 'MTN_BJ_URL must be an https address'],
-    [{ ENCRYPTION_KEYS: `a:${'1'.repeat(64)},a:${'3'.repeat(64)}` }, 'ENCRYPTION_KEYS repeats an id'],
+    [
+      { ENCRYPTION_KEYS: `a:${'1'.repeat(64)},a:${'3'.repeat(64)}` },
+      'ENCRYPTION_KEYS repeats an id',
+    ],
   ])('%j is refused', (env, problem) => {
     expect(problemsOf(env)).toEqual([problem])
   })
@@ -62,12 +70,17 @@ describe('settings', () => {
       ENCRYPTION_KEYS: `new:${'A'.repeat(64)}, ${required.ENCRYPTION_KEYS}`,
     })
     expect(settings.PUBLIC_URL).toBe('https://wallet.example')
-    expect(settings.ENCRYPTION_KEYS.map(({ id, key }) => [id, key.length])).toEqual([['new', 32], ['a', 32]])
+    expect(settings.ENCRYPTION_KEYS.map(({ id, key }) => [id, key.length])).toEqual([
+      ['new', 32],
+      ['a', 32],
+    ])
   })
 
   test('an operator is offered only where it is set up, and pays out only with the keys for it', () => {
     expect(providersOf({ MTN_CI_COLLECTION_API_KEY: '' })).toEqual([])
-    expect(providersOf(collection)).toMatchObject([{ id: 'mtn-bj', countries: ['BJ'], canPayOut: false }])
+    expect(providersOf(collection)).toMatchObject([
+      { id: 'mtn-bj', countries: ['BJ'], canPayOut: false },
+    ])
   })
 })
 
@@ -92,8 +105,9 @@ test('demo loads no real adapter, and serve no stand-in', async () => {
       .flatMap(({ path }) => sourcesOf(metafile.outputs[path])),
   ]
   const loadedBy = (command) =>
-    ['src/snp.ts', `src/commands/${command}.ts`]
-      .flatMap((entry) => sourcesOf(Object.values(metafile.outputs).find(({ entryPoint }) => entryPoint === entry)))
+    ['src/snp.ts', `src/commands/${command}.ts`].flatMap((entry) =>
+      sourcesOf(Object.values(metafile.outputs).find(({ entryPoint }) => entryPoint === entry)),
+    )
   const isReal = (source) => /providers\/src\/(mtn|orange|moov|sms)\//.test(source)
   const isPlay = (source) => /api\/src\/demo\/|(api|providers)\/src\/.*stand-in/.test(source)
 

@@ -18,7 +18,9 @@ let script: (request) => [number, unknown, object?] | undefined
 let tokensGiven = 0
 const server = createServer((request, response) => {
   const isToken = request.url.includes('token')
-  const reply = isToken ? [200, { access_token: `t${++tokensGiven}`, expires_in: 100 }] : script(request)
+  const reply = isToken
+    ? [200, { access_token: `t${++tokensGiven}`, expires_in: 100 }]
+    : script(request)
   if (!reply) return
   const [status, body, headers] = reply
   response.writeHead(status, { connection: 'close', ...headers })
@@ -88,7 +90,10 @@ describe('calls', () => {
 
   test('a refused connection fails an order, unless an earlier try may have arrived', async () => {
     const closed = `http://127.0.0.1:${(await freePorts(1))[0]}`
-    expect(await beninAt(closed).submit(payout)).toEqual({ state: 'failed', reason: 'provider_error' })
+    expect(await beninAt(closed).submit(payout)).toEqual({
+      state: 'failed',
+      reason: 'provider_error',
+    })
     expect((await beninAt(closed).check(payout)).state).toBe('unknown')
     expect((await mtnAt(closed).submit(payout)).state).toBe('unknown')
   })
@@ -99,7 +104,11 @@ describe('verdicts', () => {
     [[500, { code: 'INVALID_CURRENCY' }], [404, { code: 'RESOURCE_NOT_FOUND' }], 'failed'],
     [[500, { code: 'NOT_ENOUGH_FUNDS' }], [200, { status: 'SUCCESSFUL' }], 'succeeded'],
     [[500, { code: 'NOT_ALLOWED' }], [404, '<html>Not Found</html>'], 'unknown'],
-    [[500, { code: 'INTERNAL_PROCESSING_ERROR' }], [404, { code: 'RESOURCE_NOT_FOUND' }], 'unknown'],
+    [
+      [500, { code: 'INTERNAL_PROCESSING_ERROR' }],
+      [404, { code: 'RESOURCE_NOT_FOUND' }],
+      'unknown',
+    ],
     [[409, { code: 'RESOURCE_ALREADY_EXIST' }], [404, { code: 'RESOURCE_NOT_FOUND' }], 'unknown'],
     [[409, {}], [200, { status: 'CREATED' }], 'pending'],
     [[409, {}], [200, { status: 'FAILED', reason: 'NEVER_SEEN_BEFORE' }], 'failed'],
@@ -119,7 +128,11 @@ describe('verdicts', () => {
     'Moov Benin’s status %i, given to a query, says nothing of the payout',
     async (status) => {
       script = () => [200, moovBeninReply('getTransactionStatus', 'response', { status })]
-      expect(await beninAt(url).check(payout)).toEqual({ state: 'unknown', cause: `status ${status}`, echo: {} })
+      expect(await beninAt(url).check(payout)).toEqual({
+        state: 'unknown',
+        cause: `status ${status}`,
+        echo: {},
+      })
     },
   )
 
@@ -136,7 +149,10 @@ describe('verdicts', () => {
 
   test('Sonatel’s search counts only our reference, and a success outranks a failure', async () => {
     const found = (...rows) => {
-      script = () => [200, rows.map(([status, named = reference]) => ({ status, reference: named }))]
+      script = () => [
+        200,
+        rows.map(([status, named = reference]) => ({ status, reference: named })),
+      ]
       return sonatel.check(payout).then(({ state }) => state)
     }
     expect(await found(['SUCCESS', 'other'])).toBe('unknown')
@@ -151,7 +167,10 @@ describe('formats', () => {
     fc.assert(
       fc.property(fc.uuid(), (uuid) => {
         const short = shorten(uuid)
-        const value = [...short].reduce((sum, digit) => sum * 36n + BigInt(Number.parseInt(digit, 36)), 0n)
+        const value = [...short].reduce(
+          (sum, digit) => sum * 36n + BigInt(Number.parseInt(digit, 36)),
+          0n,
+        )
         expect(short).toMatch(/^[0-9a-z]{25}$/)
         expect(value.toString(16).padStart(32, '0')).toBe(uuid.replaceAll('-', ''))
       }),
@@ -173,7 +192,8 @@ describe('formats', () => {
     await fc.assert(
       fc.asyncProperty(fc.constantFrom(200, 404, 500, 502), body, async (status, text) => {
         script = () => [status, text]
-        for (const provider of providers) expect((await provider.check(payout)).state).toBe('unknown')
+        for (const provider of providers)
+          expect((await provider.check(payout)).state).toBe('unknown')
       }),
       { seed: 7, numRuns: 40 },
     )

@@ -6,7 +6,9 @@ const entry = fileURLToPath(new URL('../../dist/bin/snp.js', import.meta.url))
 
 /** Starts the built command with only the given settings. */
 function launch(args: string[], env: object) {
-  const child = spawn(process.execPath, [entry, ...args], { env: { PATH: process.env.PATH, ...env } })
+  const child = spawn(process.execPath, [entry, ...args], {
+    env: { PATH: process.env.PATH, ...env },
+  })
   const run = { child, output: '', closed: once(child, 'close') }
   for (const stream of [child.stdout, child.stderr]) {
     stream.setEncoding('utf8').on('data', (text) => {
@@ -25,7 +27,12 @@ export async function runCommand(args: string[], env = {}) {
 /** Fresh keys, as environment variables. */
 export async function generateKeys() {
   const { output } = await runCommand(['keys'])
-  return Object.fromEntries(output.trim().split('\n').map((line) => line.split('=')))
+  return Object.fromEntries(
+    output
+      .trim()
+      .split('\n')
+      .map((line) => line.split('=')),
+  )
 }
 
 /** Runs `serve` until it listens, and rejects with its output if it ends first. */

@@ -1,5 +1,6 @@
 import XMLBuilder from 'fast-xml-builder'
 import { XMLParser } from 'fast-xml-parser'
+import { SyntaxValidator } from 'fast-xml-validator'
 import { z } from 'zod'
 
 const builder = new XMLBuilder({ ignoreAttributes: false })
@@ -8,6 +9,16 @@ const parser = new XMLParser({ removeNSPrefix: true, parseTagValue: false })
 
 const elementSchema = z.record(z.string(), z.unknown())
 const envelopeSchema = z.object({ Envelope: z.object({ Body: elementSchema }) })
+
+function parseXml(xml: string): unknown {
+  try {
+    // The parser alone is lenient, and would read a status 100 that was cut short as 10.
+    SyntaxValidator.validate(xml)
+    return parser.parse(xml)
+  } catch {
+    return undefined
+  }
+}
 
 export function writeEnvelope(operation: string, children: object): string {
   return builder.build({
@@ -22,7 +33,7 @@ export function writeEnvelope(operation: string, children: object): string {
 
 /** The fields of the operation's reply, whose wrapper's name varies. Nothing for a SOAP fault. */
 export function readEnvelope(operation: string, xml: string): unknown {
-  const body = envelopeSchema.safeParse(parser.parse(xml, true)).data?.Envelope.Body
+  const body = envelopeSchema.safeParse(parseXml(xml)).data?.Envelope.Body
   const response = elementSchema.safeParse(body?.[`${operation}Response`]).data
   return response?.return ?? response?.result ?? response?.response
 }

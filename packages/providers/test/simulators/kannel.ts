@@ -44,10 +44,13 @@ concatenation = true
 
 /** The fake centre prints `<from to text words>`, or `<from to ucs-2 url-encoded bytes>`. */
 function readMessage(line: string) {
-  const [, from, to, coding, content] = line.match(/Got message \d+: <(\S+) (\S+) (\S+) (.*)>$/) ?? []
+  const [, from, to, coding, content] =
+    line.match(/Got message \d+: <(\S+) (\S+) (\S+) (.*)>$/) ?? []
   if (!content) return []
   if (coding !== 'ucs-2') return [{ from, to, text: content }]
-  const bytes = content.replaceAll('+', ' ').replace(/%(..)/g, (_, hex) => String.fromCharCode(Number.parseInt(hex, 16)))
+  const bytes = content
+    .replaceAll('+', ' ')
+    .replace(/%(..)/g, (_, hex) => String.fromCharCode(Number.parseInt(hex, 16)))
   return [{ from, to, text: Buffer.from(bytes, 'latin1').swap16().toString('utf16le') }]
 }
 

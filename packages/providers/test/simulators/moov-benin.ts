@@ -10,14 +10,21 @@ const statuses = { pending: 100, succeeded: 0, declined: 92, expired: 92 }
 
 const parser = new XMLParser({ ignoreAttributes: false, parseTagValue: false })
 const msisdn = z.string().regex(/^22901\d{8}$/)
-const amount = z.string().regex(/^[1-9]\d*$/).transform(Number)
+const amount = z
+  .string()
+  .regex(/^[1-9]\d*$/)
+  .transform(Number)
 const text = z.string()
-const inRequest = (shape) => z.strictObject({ request: z.strictObject(shape) }).transform(({ request }) => request)
+const inRequest = (shape) =>
+  z.strictObject({ request: z.strictObject(shape) }).transform(({ request }) => request)
 
 function isTokenRight(token) {
   const decipher = createDecipheriv('aes-256-cbc', key, Buffer.alloc(16))
   try {
-    return decipher.update(token, 'base64', 'utf8') + decipher.final('utf8') === '0:merchant:merchant-secret'
+    return (
+      decipher.update(token, 'base64', 'utf8') + decipher.final('utf8') ===
+      '0:merchant:merchant-secret'
+    )
   } catch {
     return false
   }
@@ -36,7 +43,10 @@ export function startMoovBenin() {
     function accept(direction, reference, msisdn, amount) {
       if (!hasAccount(msisdn)) return { status: 555 }
       const payment = books.accept({ direction, reference, msisdn, amount })
-      const ids = { referenceid: filedUnder(payment), ...(direction === 'payout' && { transactionid: payment.id }) }
+      const ids = {
+        referenceid: filedUnder(payment),
+        ...(direction === 'payout' && { transactionid: payment.id }),
+      }
       return { ...ids, status: statuses[payment.outcome] }
     }
 
@@ -44,13 +54,26 @@ export function startMoovBenin() {
       PushWithPending: {
         kind: 'order',
         wrapper: 'result',
-        schema: z.strictObject({ msisdn, message: text, amount, externaldata1: text, externaldata2: text, fee: z.literal('0') }),
+        schema: z.strictObject({
+          msisdn,
+          message: text,
+          amount,
+          externaldata1: text,
+          externaldata2: text,
+          fee: z.literal('0'),
+        }),
         run: (push) => accept('collect', push.externaldata1, push.msisdn, push.amount),
       },
       transferFlooz: {
         kind: 'order',
         wrapper: 'return',
-        schema: inRequest({ destination: msisdn, amount, referenceid: text.min(1), walletid: z.literal('0'), extendeddata: text }),
+        schema: inRequest({
+          destination: msisdn,
+          amount,
+          referenceid: text.min(1),
+          walletid: z.literal('0'),
+          extendeddata: text,
+        }),
         run: (payout) => accept('payout', payout.referenceid, payout.destination, payout.amount),
       },
       getTransactionStatus: {
@@ -59,7 +82,9 @@ export function startMoovBenin() {
         schema: inRequest({ transid: text.min(1) }),
         run({ transid }) {
           const payment = books.payments.find((candidate) => filedUnder(candidate) === transid)
-          return payment ? { referenceid: transid, status: statuses[payment.outcome] } : { status: 94 }
+          return payment
+            ? { referenceid: transid, status: statuses[payment.outcome] }
+            : { status: 94 }
         },
       },
       getMobileAccountStatus: {
@@ -68,16 +93,25 @@ export function startMoovBenin() {
         schema: inRequest({ msisdn }),
         run: (query) =>
           hasAccount(query.msisdn)
-            ? { status: 0, firstname: holder.firstName, lastname: holder.lastName, subscriberstatus: 'ACTIVE' }
+            ? {
+                status: 0,
+                firstname: holder.firstName,
+                lastname: holder.lastName,
+                subscriberstatus: 'ACTIVE',
+              }
             : { status: 555 },
       },
     }
 
     function route({ line, headers, body }) {
       z.literal('POST /com.tlc.merchant.api/UssdPush').parse(line)
-      z.string().regex(/^application\/(soap\+)?xml/).parse(headers['content-type'])
+      z.string()
+        .regex(/^application\/(soap\+)?xml/)
+        .parse(headers['content-type'])
       const envelope = parser.parse(body)['soapenv:Envelope']
-      z.object({ '@_xmlns:soapenv': z.literal(soap), '@_xmlns:api': z.literal(api) }).parse(envelope)
+      z.object({ '@_xmlns:soapenv': z.literal(soap), '@_xmlns:api': z.literal(api) }).parse(
+        envelope,
+      )
       const [[qualifiedName, element]] = Object.entries(envelope['soapenv:Body'])
       z.literal('token').parse(Object.keys(element)[0])
       const [, name] = qualifiedName.match(/^api:(\w+)$/)
@@ -94,7 +128,12 @@ export function startMoovBenin() {
 
     return {
       route,
-      settings: (url) => ({ URL: url, USERNAME: 'merchant', PASSWORD: 'merchant-secret', ENCRYPTION_KEY: key }),
+      settings: (url) => ({
+        URL: url,
+        USERNAME: 'merchant',
+        PASSWORD: 'merchant-secret',
+        ENCRYPTION_KEY: key,
+      }),
     }
   })
 }

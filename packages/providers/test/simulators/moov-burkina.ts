@@ -29,8 +29,16 @@ export function startMoovBurkina() {
 
     function subscriber({ destination }) {
       if (!hasAccount(destination)) return { status: '12' }
-      const details = { msisdn: destination, status: 'ACTIVE', firstname: holder.firstName, lastname: holder.lastName }
-      return { status: '0', 'extended-data': { data: { 'subscriber-details': JSON.stringify(details) } } }
+      const details = {
+        msisdn: destination,
+        status: 'ACTIVE',
+        firstname: holder.firstName,
+        lastname: holder.lastName,
+      }
+      return {
+        status: '0',
+        'extended-data': { data: { 'subscriber-details': JSON.stringify(details) } },
+      }
     }
 
     const commands = {
@@ -46,7 +54,8 @@ export function startMoovBurkina() {
       return {
         kind,
         answer() {
-          if (request.headers.authorization !== basic('merchant', 'merchant-secret')) return { status: 401 }
+          if (request.headers.authorization !== basic('merchant', 'merchant-secret'))
+            return { status: 401 }
           const body = schema.parse(request.json())
           return { status: 200, body: { 'request-id': body['request-id'], ...run(body) } }
         },

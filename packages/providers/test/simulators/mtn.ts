@@ -33,7 +33,10 @@ function describe({ id, reference, amount, outcome }: Payment) {
 export function startMtn(country: keyof typeof countries = 'CI') {
   const { target, msisdn } = countries[country]
   const message = z.string().regex(/^[A-Za-z0-9 ]{1,160}$/)
-  const party = z.strictObject({ partyIdType: z.literal('MSISDN'), partyId: z.string().regex(msisdn) })
+  const party = z.strictObject({
+    partyIdType: z.literal('MSISDN'),
+    partyId: z.string().regex(msisdn),
+  })
 
   return startOperator((books) => {
     function order(request, product) {
@@ -63,12 +66,18 @@ export function startMtn(country: keyof typeof countries = 'CI') {
 
     function status(reference, product) {
       const payment = books.find(reference)
-      return payment?.direction === product.direction ? { status: 200, body: describe(payment) } : notFound
+      return payment?.direction === product.direction
+        ? { status: 200, body: describe(payment) }
+        : notFound
     }
 
     function token({ headers }, name) {
       if (headers.authorization !== basic(`${name}-user`, `${name}-secret`)) return { status: 401 }
-      const body = { access_token: books.issueToken(name), token_type: 'access_token', expires_in: 3600 }
+      const body = {
+        access_token: books.issueToken(name),
+        token_type: 'access_token',
+        expires_in: 3600,
+      }
       return { status: 200, body }
     }
 
@@ -79,7 +88,8 @@ export function startMtn(country: keyof typeof countries = 'CI') {
       const guard = (kind, answer) => ({
         kind,
         answer() {
-          if (headers['ocp-apim-subscription-key'] !== `${name}-subscription`) return { status: 401 }
+          if (headers['ocp-apim-subscription-key'] !== `${name}-subscription`)
+            return { status: 401 }
           if (kind === 'token') return answer()
           if (!books.isAuthorized(headers, name)) return { status: 401 }
           const isTargeted = headers['x-target-environment'] === target
@@ -93,7 +103,8 @@ export function startMtn(country: keyof typeof countries = 'CI') {
       const [, reference] = line.match(`^GET v1_0/${product.path}/(.+)$`) ?? []
       if (reference) return guard('status', () => status(reference, product))
       const [, active] = line.match(/^GET v1_0\/accountholder\/msisdn\/(\d+)\/active$/) ?? []
-      if (active) return guard('holder', () => ({ status: 200, body: { result: hasAccount(active) } }))
+      if (active)
+        return guard('holder', () => ({ status: 200, body: { result: hasAccount(active) } }))
       const [, named] = line.match(/^GET v1_0\/accountholder\/MSISDN\/(\d+)\/basicuserinfo$/)
       const body = { given_name: holder.firstName, family_name: holder.lastName }
       return guard('holder', () => (hasAccount(named) ? { status: 200, body } : notFound))

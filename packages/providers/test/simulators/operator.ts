@@ -31,7 +31,11 @@ export const basic = (user: string, password: string) =>
 
 const brokenReplies = {
   'http-500': { status: 500, body: { code: 'INTERNAL_PROCESSING_ERROR', message: 'Error' } },
-  'html-page': { status: 200, type: 'text/html', body: '<html><body>Request Rejected</body></html>' },
+  'html-page': {
+    status: 200,
+    type: 'text/html',
+    body: '<html><body>Request Rejected</body></html>',
+  },
 }
 
 /** What an operator knows, and the controls that a test has over it. */
@@ -146,7 +150,10 @@ export async function startOperator(createDialect: (books: Books) => Dialect) {
     /** Tells the server about a payment, truly or not. Returns the HTTP status. */
     async callBack(payment: Payment, address = payment.callbackUrl) {
       if (new URL(address).hostname !== '127.0.0.1') throw new Error('Callbacks stay on loopback')
-      const { method, body, headers } = dialect.callback?.(payment) ?? { method: 'POST', body: payment }
+      const { method, body, headers } = dialect.callback?.(payment) ?? {
+        method: 'POST',
+        body: payment,
+      }
       const reply = await fetch(address, {
         method,
         headers: { 'content-type': 'application/json', ...headers },

@@ -2,7 +2,12 @@ import { z } from 'zod'
 import { basic, startOperator } from './operator'
 
 const base = '/orange-money-webpay/xx/v1'
-const statuses = { pending: 'INITIATED', succeeded: 'SUCCESS', declined: 'FAILED', expired: 'EXPIRED' }
+const statuses = {
+  pending: 'INITIATED',
+  succeeded: 'SUCCESS',
+  declined: 'FAILED',
+  expired: 'EXPIRED',
+}
 
 const shortText = z.string().min(1).max(30)
 const address = z.url().max(120)

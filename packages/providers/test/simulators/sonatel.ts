@@ -6,7 +6,12 @@ import { hasAccount, holder, type Payment, startOperator } from './operator'
 export const sonatelCode = '654321'
 
 const wallet = '/api/eWallet/v1'
-const statuses = { pending: 'ACCEPTED', succeeded: 'SUCCESS', declined: 'REJECTED', expired: 'CANCELLED' }
+const statuses = {
+  pending: 'ACCEPTED',
+  succeeded: 'SUCCESS',
+  declined: 'REJECTED',
+  expired: 'CANCELLED',
+}
 
 const number = z.string().regex(/^7\d{8}$/)
 const customer = z.strictObject({ idType: z.literal('MSISDN'), id: number })
@@ -26,7 +31,10 @@ const cashInSchema = z.strictObject({
   receiveNotification: z.boolean(),
 })
 
-const problem = (code, detail) => ({ status: 400, body: { title: 'Bad Request', status: '400', code, detail } })
+const problem = (code, detail) => ({
+  status: 400,
+  body: { title: 'Bad Request', status: '400', code, detail },
+})
 const noAccount = problem('2000', 'Customer account does not exist')
 const summarize = ({ id, reference, outcome }: Payment) => ({
   reference,
@@ -47,7 +55,12 @@ export function startSonatel() {
   return startOperator((books) => {
     function accept(direction, { reference, customer, amount }) {
       if (!hasAccount(customer.id)) return noAccount
-      const payment = books.accept({ reference, direction, msisdn: customer.id, amount: amount.value })
+      const payment = books.accept({
+        reference,
+        direction,
+        msisdn: customer.id,
+        amount: amount.value,
+      })
       return { status: 200, body: summarize(payment) }
     }
 
@@ -60,7 +73,9 @@ export function startSonatel() {
 
     function pay(request) {
       const order = paymentSchema.parse(request.json())
-      return order.customer.otp === sonatelCode ? accept('collect', order) : problem('4004', 'Invalid OTP')
+      return order.customer.otp === sonatelCode
+        ? accept('collect', order)
+        : problem('4004', 'Invalid OTP')
     }
 
     function cashIn(request) {
@@ -73,12 +88,17 @@ export function startSonatel() {
       const { reference } = z.strictObject({ reference: z.string() }).parse(query)
       const body = books.payments
         .filter((payment) => payment.reference === reference)
-        .map((payment) => ({ ...summarize(payment), amount: { value: payment.amount, unit: 'XOF' } }))
+        .map((payment) => ({
+          ...summarize(payment),
+          amount: { value: payment.amount, unit: 'XOF' },
+        }))
       return { status: 200, body }
     }
 
     function account({ query }) {
-      const { msisdn } = z.strictObject({ msisdn: number, type: z.literal('customer') }).parse(query)
+      const { msisdn } = z
+        .strictObject({ msisdn: number, type: z.literal('customer') })
+        .parse(query)
       const body = { ...holder, barred: false, suspended: false }
       return hasAccount(msisdn) ? { status: 200, body } : noAccount
     }
@@ -86,7 +106,10 @@ export function startSonatel() {
     const key = publicKey.export({ format: 'der', type: 'spki' }).toString('base64')
     const routes = {
       'POST /oauth/v1/token': ['token', token],
-      'GET /api/account/v1/publicKeys': ['holder', () => ({ status: 200, body: { key, keyId: '1' } })],
+      'GET /api/account/v1/publicKeys': [
+        'holder',
+        () => ({ status: 200, body: { key, keyId: '1' } }),
+      ],
       [`POST ${wallet}/payments/onestep`]: ['order', pay],
       [`POST ${wallet}/cashins`]: ['order', cashIn],
       [`GET ${wallet}/transactions`]: ['status', search],
