@@ -1,5 +1,6 @@
 import { registerAccount } from './account/routes'
 import { registerAuth } from './auth/routes'
+import { registerChat } from './chat/routes'
 import type { Domain } from './core/domain'
 import { registerMe } from './me/routes'
 import { registerMedia } from './media/routes'
@@ -13,6 +14,7 @@ import { registerWallet } from './wallet/routes'
 export const domains: Domain[] = [
   registerAccount,
   registerAuth,
+  registerChat,
   registerMe,
   registerMedia,
   registerNotifications,

@@ -1,6 +1,7 @@
 export * from './account'
 export * from './alerts'
 export * from './auth'
+export * from './chat'
 export * from './core/language'
 export * from './core/problems'
 export * from './core/route'

@@ -1,7 +1,7 @@
 import { z } from 'zod'
-import { type AlertEvent, alerts, notificationKinds } from './alerts'
+import { type AlertEvent, alerts, type NotificationKind, notificationKinds } from './alerts'
 import { type Language, say } from './core/language'
-import { defineRoute, idSchema, pageOf, pageQuery, timeSchema } from './core/route'
+import { defineRoute, idParams, idSchema, pageOf, pageQuery, timeSchema } from './core/route'
 import { type Person, personSchema } from './member'
 
 export const notificationSchema = z.object({
@@ -36,6 +36,26 @@ export function alertPath({ event, refId }: Pick<Notification, 'event' | 'refId'
   return alerts[event].path.replace('{id}', refId)
 }
 
+/** Alerts about a member's money and account. Neither a setting nor a block hides them. */
+export function isAlwaysOn(kind: NotificationKind): boolean {
+  return kind === 'txn' || kind === 'security'
+}
+
+/** Counting stops here, and a badge then reads "99+". */
+export const maxUnreadCount = 100
+
+export const unreadSchema = z.object({ count: z.int() })
+
+const alertSettingsSchema = z.object({
+  mutedKinds: z.array(z.enum(notificationKinds)).max(notificationKinds.length),
+})
+
+const deviceSchema = z.object({
+  platform: z.enum(['ios', 'android']),
+  token: z.string().regex(/^[!-~]{8,1000}$/),
+})
+export type Device = z.infer<typeof deviceSchema>
+
 export const notificationRoutes = {
   list: defineRoute({
     method: 'GET',
@@ -43,5 +63,49 @@ export const notificationRoutes = {
     summary: 'One’s alerts, newest first',
     query: pageQuery,
     reply: pageOf(notificationSchema),
+  }),
+  unread: defineRoute({
+    method: 'GET',
+    path: '/notifications/unread',
+    summary: `How many of the ${maxUnreadCount} newest alerts are unread`,
+    reply: unreadSchema,
+  }),
+  markRead: defineRoute({
+    method: 'PUT',
+    path: '/notifications/:id/read',
+    summary: 'Mark one alert as read',
+    access: 'session',
+    params: idParams,
+  }),
+  markAllRead: defineRoute({
+    method: 'PUT',
+    path: '/notifications/read',
+    summary: 'Mark an alert and all older ones as read',
+    access: 'session',
+    body: z.object({ upToId: idSchema }),
+    rate: { max: 60, perSeconds: 60 },
+  }),
+  settings: defineRoute({
+    method: 'GET',
+    path: '/notifications/settings',
+    summary: 'The kinds of alert that are turned off',
+    reply: alertSettingsSchema,
+  }),
+  saveSettings: defineRoute({
+    method: 'PUT',
+    path: '/notifications/settings',
+    summary: 'Choose the kinds of alert that are turned off',
+    access: 'session',
+    body: alertSettingsSchema,
+    reply: alertSettingsSchema,
+  }),
+  registerDevice: defineRoute({
+    method: 'POST',
+    path: '/devices',
+    summary: 'Register this session’s device token',
+    access: 'session',
+    body: deviceSchema,
+    reply: deviceSchema.extend({ userId: idSchema, endpointId: idSchema }),
+    status: 201,
   }),
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod'
+import { chatClientFrames, chatServerFrames } from './chat'
 import { refusalSchema } from './errors'
 import { notificationSchema } from './notifications'
 import { peopleFrames } from './people'
@@ -11,12 +12,16 @@ export const socketPath = '/ws'
 /** The session is not valid, so reconnecting with the same token will not help. */
 export const unauthenticatedCloseCode = 4401
 
+/** Frames of any type, from all of a member's sockets on one node. */
+export const framesPerMinute = 1_200
+
 export const clientFrameSchema = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('auth'),
     token: z.string().max(200),
   }),
   z.object({ type: z.literal('ping') }),
+  ...chatClientFrames,
 ])
 export type ClientFrame = z.infer<typeof clientFrameSchema>
 
@@ -28,6 +33,7 @@ export const serverFrameSchema = z.discriminatedUnion('type', [
   refusalSchema.extend({ type: z.literal('error') }),
   z.object({ type: z.literal('txn.status'), transaction: transactionSchema, wallet: walletSchema }),
   z.object({ type: z.literal('notification.new'), notification: notificationSchema }),
+  ...chatServerFrames,
 ])
 export type ServerFrame = z.infer<typeof serverFrameSchema>
 

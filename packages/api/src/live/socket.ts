@@ -2,6 +2,7 @@ import websocket from '@fastify/websocket'
 import {
   type ClientFrame,
   clientFrameSchema,
+  framesPerMinute,
   type Language,
   type ServerFrame,
   socketPath,
@@ -60,17 +61,18 @@ function dropSilentSockets(app: FastifyInstance): void {
 
 export async function serveSocket(
   app: FastifyInstance,
-  { live, log }: Deps,
+  { live, log, isRateLimited }: Deps,
   findCaller: FindCaller,
 ): Promise<OnFrame> {
   await app.register(websocket, { options: { maxPayload: maxFrameBytes } })
   dropSilentSockets(app)
   const join = createHub(live)
+  const countFrame = isRateLimited ? app.createRateLimit({ max: framesPerMinute }) : null
   const handlers = new Map<string, FrameHandler>([
     ['ping', ({ answer }) => answer({ type: 'pong' })],
   ])
 
-  app.get(socketPath, { websocket: true, schema: { hide: true } }, (socket) => {
+  app.get(socketPath, { websocket: true, schema: { hide: true } }, (socket, request) => {
     const answer = (frame: ServerFrame): void => sendFrame(socket, frame)
     const deadline = setTimeout(() => socket.terminate(), signInWithinMs).unref()
     let caller: Caller | null = null
@@ -82,12 +84,15 @@ export async function serveSocket(
       if (!caller) throw refuse('unauthenticated')
       if (socket.readyState !== socket.OPEN) return
       clearTimeout(deadline)
+      request.caller = caller
       join(caller, socket)
       answer({ type: 'ready' })
     }
 
     async function receive(text: string): Promise<void> {
       if (socket.readyState !== socket.OPEN) return
+      const count = caller && (await countFrame?.(request))
+      if (count && !count.isAllowed && count.isExceeded) throw refuse('rate_limited')
       const frame = readFrame(text)
       if (caller) await handlers.get(frame.type)?.({ frame, caller, answer })
       else await signIn(frame)

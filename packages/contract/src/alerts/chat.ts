@@ -1,3 +1,10 @@
 import type { AlertCatalog } from './definition'
 
-export const chatAlerts = {} satisfies AlertCatalog
+export const chatAlerts = {
+  'message.received': {
+    kind: 'message',
+    path: 'chats/{id}',
+    en: '{name} sent you a message',
+    fr: '{name} vous a envoyé un message',
+  },
+} satisfies AlertCatalog

@@ -1,5 +1,6 @@
 export * from './account'
 export * from './auth'
+export * from './chat'
 export * from './disputes'
 export * from './feed'
 export * from './ledger'

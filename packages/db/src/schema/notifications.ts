@@ -1,6 +1,7 @@
-import type { AlertEvent } from '@snp/contract'
+import type { AlertEvent, Device } from '@snp/contract'
 import { sql } from 'drizzle-orm'
 import { boolean, integer, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core'
+import { sessions } from './auth'
 import { time } from './columns'
 
 export const notifications = pgTable(
@@ -27,3 +28,13 @@ export const notifications = pgTable(
 )
 
 export type NotificationRow = typeof notifications.$inferSelect
+
+/** One per session, and gone with it, so a phone that signed out is never a target. */
+export const devices = pgTable('devices', {
+  sessionId: uuid()
+    .primaryKey()
+    .references(() => sessions.id, { onDelete: 'cascade' }),
+  platform: text().$type<Device['platform']>().notNull(),
+  token: text().notNull().unique(),
+  createdAt: time().notNull(),
+})

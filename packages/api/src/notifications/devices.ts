@@ -1,0 +1,19 @@
+import type { Device } from '@snp/contract'
+import { devices } from '@snp/db'
+import { and, eq, ne } from 'drizzle-orm'
+import type { Deps } from '../core/deps'
+
+/** A token names one phone, so it moves to whichever session registered it last. */
+export async function saveDevice(
+  { db, clock }: Deps,
+  sessionId: string,
+  device: Device,
+): Promise<void> {
+  const row = { ...device, sessionId, createdAt: clock.now() }
+  await db.atomically(async (tx) => {
+    await tx
+      .delete(devices)
+      .where(and(eq(devices.sessionId, sessionId), ne(devices.token, device.token)))
+    await tx.insert(devices).values(row).onConflictDoUpdate({ target: devices.token, set: row })
+  })
+}
