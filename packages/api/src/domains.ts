@@ -2,12 +2,15 @@ import { registerAccount } from './account/routes'
 import { registerAuth } from './auth/routes'
 import { registerChat } from './chat/routes'
 import type { Domain } from './core/domain'
+import { registerDisputes } from './disputes/routes'
 import { registerMe } from './me/routes'
 import { registerMedia } from './media/routes'
+import { registerMethods } from './methods/routes'
 import { registerNotifications } from './notifications/routes'
 import { registerPeople } from './people/routes'
 import { registerReports } from './reports/routes'
 import { registerSends } from './sends/routes'
+import { registerTransfers } from './transfers/routes'
 import { registerWallet } from './wallet/routes'
 
 /** What every mode serves. */
@@ -15,11 +18,14 @@ export const domains: Domain[] = [
   registerAccount,
   registerAuth,
   registerChat,
+  registerDisputes,
   registerMe,
   registerMedia,
+  registerMethods,
   registerNotifications,
   registerPeople,
   registerReports,
   registerSends,
+  registerTransfers,
   registerWallet,
 ]

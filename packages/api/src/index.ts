@@ -1,3 +1,4 @@
+export { auditBooks } from './audit/audit'
 export type { Deps } from './core/deps'
 export type { Api } from './core/domain'
 export { holdsRightKeys } from './core/key-check'

@@ -319,7 +319,7 @@ CREATE TABLE "money_requests" (
 CREATE TABLE "stand_in_orders" (
 	"reference" uuid PRIMARY KEY NOT NULL,
 	"provider_id" text NOT NULL,
-	"sealed_request" text,
+	"sealed_request" text NOT NULL,
 	"sealed_ending" text,
 	"ends_at" timestamp (3) with time zone,
 	"call_back_at" timestamp (3) with time zone
@@ -422,7 +422,6 @@ ALTER TABLE "reports" ADD CONSTRAINT "reports_target_user_id_users_id_fk" FOREIG
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "money_requests" ADD CONSTRAINT "money_requests_requester_id_users_id_fk" FOREIGN KEY ("requester_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "money_requests" ADD CONSTRAINT "money_requests_payer_id_users_id_fk" FOREIGN KEY ("payer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "transfers" ADD CONSTRAINT "transfers_transaction_id_transactions_id_fk" FOREIGN KEY ("transaction_id") REFERENCES "public"."transactions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "erasures_due_at_index" ON "erasures" USING btree ("due_at");--> statement-breakpoint
 CREATE INDEX "pin_resets_held_until_index" ON "pin_resets" USING btree ("held_until");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint

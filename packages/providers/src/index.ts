@@ -1,2 +1,3 @@
 export type * from './provider'
 export type * from './sms/gateway'
+export * from './stand-in'

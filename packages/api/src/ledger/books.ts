@@ -134,6 +134,9 @@ export function changeTransaction(
   })
 }
 
+/** Holds what a provider moved but no wallet shows, until support has sorted it out. */
+export const suspenseAccount = 'suspense'
+
 export function clearingAccountOf(providerId: string): string {
   return `clearing:${providerId}`
 }

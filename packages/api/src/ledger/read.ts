@@ -10,3 +10,9 @@ export async function readTransactionRow(db: Db, id: string | null): Promise<Tra
     .where(eq(transactions.id, found(id)))
   return found(row)
 }
+
+/** Whose wallets to lock before changing a transaction: its owner's, then the counterparty's. */
+export async function partiesOf(db: Db, id: string): Promise<string[]> {
+  const { userId, counterpartyId } = await readTransactionRow(db, id)
+  return counterpartyId ? [userId, counterpartyId] : [userId]
+}

@@ -1,14 +1,14 @@
 import { chartDays, dayOf, type Transaction, walletRoutes } from '@snp/contract'
-import { cancelledAttempts, transactions, type WalletRow, wallets } from '@snp/db'
+import { transactions, type WalletRow, wallets } from '@snp/db'
 import { eq, sql } from 'drizzle-orm'
 import { day, secondsAfter } from '../core/clock'
 import type { Api } from '../core/domain'
 import { onlyPage } from '../core/paging'
 import { found } from '../core/refusal'
-import { readAttempts } from '../ledger/attempts'
+import { closeAttempt } from '../ledger/cancel'
 import { toWallet } from '../ledger/views'
-import { commitBooks } from '../ledger/write'
 import { readHistory, readTransactions } from './history'
+import { streamStatement } from './statement'
 
 export function registerWallet({ deps, route }: Api): void {
   const { db, clock } = deps
@@ -38,6 +38,15 @@ export function registerWallet({ deps, route }: Api): void {
 
   route(walletRoutes.history, ({ caller, query }) => readHistory(deps, caller.id, query))
 
+  route(walletRoutes.statement, async ({ caller, query, language, reply }) => {
+    const name = `statement-${dayOf(clock.now())}.csv`
+    reply
+      .type('text/csv; charset=utf-8')
+      .header('content-disposition', `attachment; filename="${name}"`)
+    // Fastify sends a stream as it is, and the caller reads it as the text that the contract names.
+    return streamStatement(deps, caller.id, query, language) as unknown as string
+  })
+
   route(walletRoutes.underWay, async ({ caller }) =>
     onlyPage(
       await readTransactions(
@@ -58,12 +67,7 @@ export function registerWallet({ deps, route }: Api): void {
   )
 
   route(walletRoutes.cancelAttempt, async ({ caller: { id: userId }, params: { key } }) => {
-    // Under the wallet's lock, a request with this key has either paid already or never will.
-    await commitBooks(deps, [userId], async (books) => {
-      const known = await readAttempts(books, [{ userId, key }])
-      if (known.size === 0)
-        await books.tx.insert(cancelledAttempts).values({ userId, attemptKey: key })
-    })
+    await closeAttempt(deps, { userId, key })
     return { transaction: await findByKey(userId, key) }
   })
 }

@@ -99,6 +99,11 @@ export async function signUp(url: string, { balance = 0, ...profile } = {}) {
     listen: () => openSocket(url, client.token),
     wallet: async () => (await client.get('/wallet')).body,
     balance: async () => (await client.get('/wallet')).body.balance,
+    /** Links a number, by default the member's own, and gives the method. */
+    async link(msisdn = client.phone, kind = 'mtn') {
+      const { body } = await client.post('/methods/lookup', { kind, msisdn })
+      return (await client.post('/methods', { lookupId: body.lookupId })).body
+    },
     send: (to: { id: string }, amount: number, extra = {}, key?: string) =>
       client.pay('/sends', { recipientId: to.id, amount, pin, ...extra }, key),
   }

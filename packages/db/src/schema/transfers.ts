@@ -1,15 +1,13 @@
 import { sql } from 'drizzle-orm'
 import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core'
 import { time } from './columns'
-import { transactions } from './ledger'
 
 /** The provider's side of a top-up or withdrawal. Each row is its own job. */
 export const transfers = pgTable(
   'transfers',
   {
-    transactionId: uuid()
-      .primaryKey()
-      .references(() => transactions.id),
+    /** No foreign key: the ledger writes the transaction last, in the same commit. */
+    transactionId: uuid().primaryKey(),
     providerId: text().notNull(),
     /** What the provider knows it by. */
     reference: uuid().notNull().unique(),
