@@ -1,6 +1,7 @@
 import { Touch } from '@snp/ui'
 import type { ReactNode } from 'react'
 import { useMe } from '../features/profile/me'
+import { useAccountNotice } from '../features/settings/account-notice'
 import { useStrings } from '../i18n/strings'
 import { go } from '../navigation/go'
 import type { TabRoutes } from '../navigation/routes'
@@ -11,10 +12,12 @@ import { PersonAvatar } from './person-avatar'
 /** A tab's screen: one's own avatar on the left, the bell on the right. */
 export function TabPage({
   tab,
+  pinned,
   ...page
 }: Omit<PageProps, 'title'> & { tab: keyof TabRoutes }): ReactNode {
   const t = useStrings(navigationStrings)
   const me = useMe()
+  const notice = useAccountNotice()
   return (
     <Page
       title={t(tab)}
@@ -26,6 +29,14 @@ export function TabPage({
         >
           <PersonAvatar person={me} size={30} />
         </Touch>
+      }
+      pinned={
+        (notice || pinned) && (
+          <>
+            {notice}
+            {pinned}
+          </>
+        )
       }
       {...page}
     />

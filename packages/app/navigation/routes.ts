@@ -39,6 +39,9 @@ export type Routes = {
   // Settings
   Settings: undefined
   ForgotPin: undefined
+  ChangePin: undefined
+  Devices: undefined
+  DeleteAccount: undefined
 }
 
 export type RouteProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>

@@ -1,5 +1,10 @@
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack'
 import type { ComponentType } from 'react'
+import { ChangePinScreen } from '../features/settings/change-pin-screen'
+import { DeleteAccountScreen } from '../features/settings/delete-account-screen'
+import { DevicesScreen } from '../features/settings/devices-screen'
+import { ForgotPinScreen } from '../features/settings/forgot-pin-screen'
+import { SettingsScreen } from '../features/settings/screen'
 import type { RouteProps, Routes } from './routes'
 
 type Screens = {
@@ -25,4 +30,9 @@ export const screens: Screens = {
   // Composer
   // Chat and alerts
   // Settings
+  Settings: { component: SettingsScreen, path: 'settings' },
+  ChangePin: { component: ChangePinScreen, path: 'settings/pin' },
+  ForgotPin: { component: ForgotPinScreen, path: 'settings/forgotten-pin' },
+  Devices: { component: DevicesScreen, path: 'settings/devices' },
+  DeleteAccount: { component: DeleteAccountScreen, path: 'settings/delete-account' },
 }

@@ -1,5 +1,6 @@
 import { type ReactNode, useEffect } from 'react'
 import { usePreferenceSync } from '../../features/profile/me'
+import { useLiveSecurity } from '../../features/settings/queries'
 import { useLiveWallet } from '../../features/wallet/queries'
 import { keepSocketOpen } from '../../services/socket'
 import { useSession } from '../../stores/session'
@@ -16,5 +17,6 @@ export function Live(): ReactNode {
   usePreferenceSync()
   useAlertToasts()
   useLiveWallet()
+  useLiveSecurity()
   return null
 }

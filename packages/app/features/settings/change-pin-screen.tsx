@@ -1,0 +1,44 @@
+import { memberRoutes } from '@snp/contract'
+import { Notice, Text } from '@snp/ui'
+import CircleAlert from 'lucide-react-native/icons/circle-alert'
+import { type ReactNode, useState } from 'react'
+import { Page } from '../../components/page'
+import { showDone } from '../../components/toasts'
+import { useStrings } from '../../i18n/strings'
+import { goBack } from '../../navigation/go'
+import { call, isDefiniteRefusal } from '../../services/http'
+import { AskPin } from '../pin/ask-pin'
+import { NewPin } from '../pin/new-pin'
+import { settingsStrings } from './strings'
+
+/** The current PIN comes last, so that a slip in it costs four taps and not twelve. */
+export function ChangePinScreen(): ReactNode {
+  const t = useStrings(settingsStrings)
+  const [newPin, setNewPin] = useState<string | null>(null)
+  const [isUnsure, setIsUnsure] = useState(false)
+
+  async function change(currentPin: string, pin: string): Promise<void> {
+    await call(memberRoutes.changePin, { body: { currentPin, pin } }).catch((error: unknown) => {
+      if (!isDefiniteRefusal(error)) setIsUnsure(true)
+      throw error
+    })
+    goBack()
+    showDone(t('pinChanged'))
+  }
+
+  return (
+    <Page title={t('changePin')}>
+      {isUnsure && <Notice icon={CircleAlert} text={t('changeUnsure')} />}
+      {newPin ? (
+        <AskPin prompt={t('currentPin')} onPin={(currentPin) => change(currentPin, newPin)} />
+      ) : (
+        <>
+          <Text tone='muted' textAlign='center'>
+            {t('newPinFirst')}
+          </Text>
+          <NewPin onComplete={setNewPin} />
+        </>
+      )}
+    </Page>
+  )
+}

@@ -1,0 +1,71 @@
+import { accountRoutes, type DeviceSession } from '@snp/contract'
+import { Button, Column, IconDisc, ListRow, Meta, Sheet, Text } from '@snp/ui'
+import { useQuery } from '@tanstack/react-query'
+import Check from 'lucide-react-native/icons/check'
+import Smartphone from 'lucide-react-native/icons/smartphone'
+import { type ReactNode, useState } from 'react'
+import { Loaded } from '../../components/loaded'
+import { Page } from '../../components/page'
+import { showDone } from '../../components/toasts'
+import { useStrings } from '../../i18n/strings'
+import { call } from '../../services/http'
+import { AskPin } from '../pin/ask-pin'
+import { formatDayAndClock, useAccountNotice } from './account-notice'
+import { sessionsQuery } from './queries'
+import { settingsStrings } from './strings'
+
+export function DevicesScreen(): ReactNode {
+  const t = useStrings(settingsStrings)
+  const sessions = useQuery(sessionsQuery)
+  const [target, setTarget] = useState<DeviceSession | null>(null)
+  const close = (): void => setTarget(null)
+  const nameOf = ({ device }: DeviceSession): string => device || t('unnamedDevice')
+
+  async function revoke(session: DeviceSession, pin: string): Promise<void> {
+    await call(accountRoutes.revokeSession, { params: { id: session.id }, body: { pin } })
+    await sessions.refetch()
+    close()
+    showDone(t('revoked', { device: nameOf(session) }))
+  }
+
+  function renderSession(session: DeviceSession): ReactNode {
+    const since = t('signedInAt', { time: formatDayAndClock(session.createdAt) })
+    return (
+      <ListRow
+        key={session.id}
+        title={nameOf(session)}
+        leading={<IconDisc of={Smartphone} />}
+        detail={
+          session.isCurrent ? (
+            <Meta icon={Check} tone='positive' text={t('thisDevice')} />
+          ) : (
+            <Meta text={since} lines={2} />
+          )
+        }
+        action={
+          !session.isCurrent && (
+            <Button
+              label={t('revoke')}
+              spokenLabel={t('revokeDevice', { device: nameOf(session) })}
+              kind='secondary'
+              isSmall
+              onPress={() => setTarget(session)}
+            />
+          )
+        }
+      />
+    )
+  }
+
+  return (
+    <Page title={t('devices')} pinned={useAccountNotice()}>
+      <Text tone='muted'>{t('devicesHelp')}</Text>
+      <Loaded query={sessions}>{({ items }) => <Column>{items.map(renderSession)}</Column>}</Loaded>
+      {target && (
+        <Sheet label={t('revokeDevice', { device: nameOf(target) })} onClose={close} isTall>
+          <AskPin onPin={(pin) => revoke(target, pin)} onForgot={close} />
+        </Sheet>
+      )}
+    </Page>
+  )
+}

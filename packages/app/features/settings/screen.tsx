@@ -1,0 +1,86 @@
+import { formatPhone } from '@snp/contract'
+import {
+  Column,
+  confirm,
+  type Glyph,
+  Icon,
+  IconDisc,
+  ListRow,
+  SectionLabel,
+  type Tone,
+} from '@snp/ui'
+import ChevronRight from 'lucide-react-native/icons/chevron-right'
+import CreditCard from 'lucide-react-native/icons/credit-card'
+import KeyRound from 'lucide-react-native/icons/key-round'
+import LifeBuoy from 'lucide-react-native/icons/life-buoy'
+import LogOut from 'lucide-react-native/icons/log-out'
+import Smartphone from 'lucide-react-native/icons/smartphone'
+import Trash from 'lucide-react-native/icons/trash'
+import type { ReactNode } from 'react'
+import { Page } from '../../components/page'
+import { commonStrings } from '../../i18n/common'
+import { useStrings } from '../../i18n/strings'
+import { go } from '../../navigation/go'
+import { signOut } from '../../services/session'
+import { useMe } from '../profile/me'
+import { useAccountNotice } from './account-notice'
+import { Appearance } from './appearance'
+import { settingsStrings } from './strings'
+
+interface EntryProps {
+  icon: Glyph
+  title: string
+  detail?: string
+  tone?: Tone
+  onPress(): unknown
+}
+
+function Entry({ icon, ...row }: EntryProps): ReactNode {
+  return (
+    <ListRow
+      {...row}
+      titleLines={2}
+      leading={<IconDisc of={icon} size={36} tone={row.tone} />}
+      trailing={<Icon of={ChevronRight} size={18} tone='muted' />}
+    />
+  )
+}
+
+export function SettingsScreen(): ReactNode {
+  const t = useStrings(settingsStrings)
+  const common = useStrings(commonStrings)
+  const me = useMe()
+
+  async function askToSignOut(): Promise<void> {
+    const title = common('signOut')
+    if (await confirm({ title, body: t('signOutBody'), action: title })) await signOut()
+  }
+
+  return (
+    <Page title={t('title')} pinned={useAccountNotice()}>
+      <Appearance />
+      <Column>
+        <SectionLabel label={t('security')} />
+        <Entry icon={CreditCard} title={t('methods')} onPress={() => go('Methods')} />
+        <Entry icon={KeyRound} title={t('changePin')} onPress={() => go('ChangePin')} />
+        <Entry icon={LifeBuoy} title={t('forgotPin')} onPress={() => go('ForgotPin')} />
+        <Entry icon={Smartphone} title={t('devices')} onPress={() => go('Devices')} />
+      </Column>
+      <Column>
+        <SectionLabel label={t('account')} />
+        <Entry
+          icon={LogOut}
+          title={common('signOut')}
+          detail={formatPhone(me.phone)}
+          onPress={askToSignOut}
+        />
+        <Entry
+          icon={Trash}
+          title={t('deleteAccount')}
+          tone='danger'
+          onPress={() => go('DeleteAccount')}
+        />
+      </Column>
+    </Page>
+  )
+}
