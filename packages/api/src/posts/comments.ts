@@ -1,0 +1,121 @@
+import type { NewComment, Page, PageQuery, PostComment } from '@snp/contract'
+import { comments, type Db, posts, users } from '@snp/db'
+import { and, desc, eq, or, type SQL, sql } from 'drizzle-orm'
+import { v7 as uuid } from 'uuid'
+import type { Deps } from '../core/deps'
+import { toPage } from '../core/paging'
+import { found } from '../core/refusal'
+import { raiseAlert } from '../notifications/raise'
+import { personColumns, toPerson } from '../people/person'
+import { isPast } from './read'
+import { findVisiblePost, isSelfOrVisibleTo, lockVisiblePost, type Viewer } from './visibility'
+
+async function selectComments(
+  db: Db,
+  viewerId: string,
+  which: SQL | undefined,
+  limit: number,
+): Promise<PostComment[]> {
+  const rows = await db
+    .select({ comment: comments, author: personColumns })
+    .from(comments)
+    .innerJoin(users, eq(users.id, comments.authorId))
+    .where(and(which, eq(comments.status, 'visible'), isSelfOrVisibleTo(viewerId)))
+    .orderBy(desc(comments.createdAt), desc(comments.id))
+    .limit(limit)
+  return rows.map(({ comment: { id, postId, authorId, text, createdAt }, author }) => ({
+    id,
+    postId,
+    authorId,
+    author: toPerson(author),
+    text,
+    createdAt: createdAt.toISOString(),
+  }))
+}
+
+export async function findVisibleComment(db: Db, viewer: Viewer, id: string): Promise<PostComment> {
+  const [comment] = await selectComments(db, viewer.id, eq(comments.id, id), 1)
+  await findVisiblePost(db, viewer, found(comment).postId)
+  return found(comment)
+}
+
+export async function readComments(
+  db: Db,
+  viewer: Viewer,
+  postId: string,
+  { cursor, limit }: PageQuery,
+): Promise<Page<PostComment>> {
+  await findVisiblePost(db, viewer, postId, 'post')
+  const which = and(eq(comments.postId, postId), isPast(cursor, comments.createdAt, comments.id))
+  return toPage(
+    await selectComments(db, viewer.id, which, limit + 1),
+    limit,
+    (comment) => [comment.createdAt, comment.id],
+    (comment) => comment,
+  )
+}
+
+/** Returns the new count. */
+export async function shiftCommentCount(tx: Db, postId: string, by: number): Promise<number> {
+  const [post] = await tx
+    .update(posts)
+    .set({ commentCount: sql`${posts.commentCount} + ${by}` })
+    .where(eq(posts.id, postId))
+    .returning({ commentCount: posts.commentCount })
+  return found(post).commentCount
+}
+
+export async function addComment(
+  { db, live }: Deps,
+  writer: Viewer,
+  postId: string,
+  { text, clientId = uuid() }: NewComment,
+): Promise<PostComment & { commentCount: number }> {
+  const { comment, events } = await db.atomically(async (tx) => {
+    const post = await lockVisiblePost(tx, writer, postId)
+    const added = await tx
+      .insert(comments)
+      .values({ id: uuid(), postId, authorId: writer.id, text, clientId, createdAt: writer.now })
+      .onConflictDoNothing()
+      .returning({ id: comments.id })
+    const commentCount = await shiftCommentCount(tx, postId, added.length)
+    const isThis = and(
+      eq(comments.authorId, writer.id),
+      eq(comments.clientId, clientId),
+      eq(comments.postId, postId),
+    )
+    const [stored] = await selectComments(tx, writer.id, isThis, 1)
+    const comment = { ...found(stored), commentCount }
+    if (added.length === 0) return { comment, events: [] }
+    const events = await raiseAlert(tx, writer.now, {
+      userId: post.authorId,
+      event: 'post.commented',
+      refId: postId,
+      actorId: writer.id,
+    })
+    return { comment, events }
+  })
+  live.publish(events)
+  return comment
+}
+
+/** Locks the post of a comment, whether or not anyone can still see it, and returns its id. */
+export async function lockPostOfComment(tx: Db, which: SQL | undefined): Promise<string | undefined> {
+  const [post] = await tx
+    .select({ id: posts.id })
+    .from(comments)
+    .innerJoin(posts, eq(posts.id, comments.postId))
+    .where(which)
+    .for('no key update', { of: posts })
+  return post?.id
+}
+
+/** Returns the post's new count. */
+export function deleteComment(db: Db, memberId: string, id: string): Promise<number> {
+  return db.atomically(async (tx) => {
+    const mayDelete = or(eq(comments.authorId, memberId), eq(posts.authorId, memberId))
+    const postId = found(await lockPostOfComment(tx, and(eq(comments.id, id), mayDelete)))
+    const [removed] = await tx.delete(comments).where(eq(comments.id, id)).returning()
+    return shiftCommentCount(tx, postId, removed?.status === 'visible' ? -1 : 0)
+  })
+}

@@ -1,0 +1,2 @@
+/** What other domains use. */
+export { hideComment, hidePost, removePostsOfMember } from './removal'

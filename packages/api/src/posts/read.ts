@@ -1,0 +1,99 @@
+import { fromInterestMask, type Page, type PageQuery, type Post } from '@snp/contract'
+import { type Db, likes, posts, users } from '@snp/db'
+import { and, desc, eq, type SQL, type SQLWrapper, sql } from 'drizzle-orm'
+import { readCursor, timeAndId, toPage } from '../core/paging'
+import { found } from '../core/refusal'
+import { readMediaOf } from '../media'
+import { personColumns, toPerson } from '../people/person'
+import { isFollowing } from '../people/visibility'
+import { isSelfOrVisibleTo, maySee, type Viewer } from './visibility'
+
+export function interestMaskOf(memberId: string): SQL<number> {
+  return sql`(select interest_mask from users me where me.id = ${memberId})`
+}
+
+/** The rows that come after a cursor in a list that runs from newest to oldest. */
+export function isPast(
+  cursor: string | undefined,
+  time: SQLWrapper,
+  id: SQLWrapper,
+): SQL | undefined {
+  const position = readCursor(timeAndId, cursor)
+  return position && sql`(${time}, ${id}) < (${position[0].toISOString()}, ${position[1]})`
+}
+
+/** Posts as one member sees them, newest first, in two queries. It applies no visibility rule. */
+export async function selectPosts(
+  db: Db,
+  viewerId: string,
+  which: SQL | undefined,
+  limit: number,
+): Promise<Post[]> {
+  const rows = await db
+    .select({
+      post: posts,
+      author: personColumns,
+      sharedMask: sql<number>`${users.interestMask} & ${interestMaskOf(viewerId)}`,
+      relation: sql<Post['relation']>`case when ${users.id} = ${viewerId} then 'self'
+        when not ${isFollowing(viewerId, users.id)} then 'none'
+        when ${isFollowing(users.id, viewerId)} then 'friend' else 'following' end`,
+      isLiked: sql<boolean>`exists (select from ${likes}
+        where ${likes.userId} = ${viewerId} and ${likes.postId} = ${posts.id})`,
+    })
+    .from(posts)
+    .innerJoin(users, eq(users.id, posts.authorId))
+    .where(which)
+    .orderBy(desc(posts.createdAt), desc(posts.id))
+    .limit(limit)
+  const ids = rows.map(({ post }) => post.id)
+  const mediaByPost = await readMediaOf(db, 'post', ids)
+  return rows.map(({ post: { clientId, ...post }, author, sharedMask, relation, isLiked }) => ({
+    ...post,
+    author: toPerson(author),
+    relation,
+    sharedInterests: fromInterestMask(sharedMask),
+    isLiked,
+    media: mediaByPost.get(post.id) ?? [],
+    createdAt: post.createdAt.toISOString(),
+    editedAt: post.editedAt?.toISOString() ?? null,
+    expiresAt: post.expiresAt?.toISOString() ?? null,
+  }))
+}
+
+/** Those of these posts that the viewer may see, in the order given. */
+export async function readPosts(db: Db, viewer: Viewer, ids: string[]): Promise<Post[]> {
+  if (ids.length === 0) return []
+  const which = and(sql`${posts.id} = any(${sql.param(ids)}::uuid[])`, maySee(viewer))
+  const visible = await selectPosts(db, viewer.id, which, ids.length)
+  const byId = new Map(visible.map((post) => [post.id, post]))
+  return ids.flatMap((id) => byId.get(id) ?? [])
+}
+
+export async function readPost(db: Db, viewer: Viewer, id: string): Promise<Post> {
+  const [post] = await readPosts(db, viewer, [id])
+  return found(post)
+}
+
+export async function readPostsOfMember(
+  db: Db,
+  viewer: Viewer,
+  authorId: string,
+  { cursor, limit }: PageQuery,
+): Promise<Page<Post>> {
+  const [author] = await db
+    .select({ id: users.id })
+    .from(users)
+    .where(and(eq(users.id, authorId), isSelfOrVisibleTo(viewer.id)))
+  const which = and(
+    eq(posts.authorId, found(author).id),
+    eq(posts.kind, 'post'),
+    maySee(viewer),
+    isPast(cursor, posts.createdAt, posts.id),
+  )
+  return toPage(
+    await selectPosts(db, viewer.id, which, limit + 1),
+    limit,
+    (post) => [post.createdAt, post.id],
+    (post) => post,
+  )
+}

@@ -1,0 +1,43 @@
+import { comments, type Db, likes, posts, storyViews } from '@snp/db'
+import { and, eq, sql } from 'drizzle-orm'
+import { lockPostOfComment, shiftCommentCount } from './comments'
+import { erasePosts } from './write'
+
+/** Takes a post or story, and its media, out of every member's sight. Operators still see it. */
+export async function hidePost(tx: Db, id: string): Promise<void> {
+  await tx
+    .update(posts)
+    .set({ status: 'hidden' })
+    .where(and(eq(posts.id, id), eq(posts.status, 'visible')))
+}
+
+/** Like `hidePost`. Call it in a transaction. A comment that is already gone is left at that. */
+export async function hideComment(tx: Db, id: string): Promise<void> {
+  const postId = await lockPostOfComment(tx, eq(comments.id, id))
+  if (!postId) return
+  const hidden = await tx
+    .update(comments)
+    .set({ status: 'hidden' })
+    .where(and(eq(comments.id, id), eq(comments.status, 'visible')))
+    .returning({ id: comments.id })
+  await shiftCommentCount(tx, postId, -hidden.length)
+}
+
+/** Removes a member's posts, stories, comments, likes and views, and corrects others' counts. */
+export async function removePostsOfMember(tx: Db, memberId: string): Promise<void> {
+  // In order of id, so that two members who liked each other can leave at the same moment.
+  await tx.rows(sql`select from posts where id in (
+      select id from posts where author_id = ${memberId}
+      union select post_id from likes where user_id = ${memberId}
+      union select post_id from comments where author_id = ${memberId})
+    order by id for no key update`)
+  await erasePosts(tx, eq(posts.authorId, memberId))
+  await tx.rows(sql`with gone as (delete from ${likes} where user_id = ${memberId} returning post_id)
+    update posts set like_count = like_count - 1 from gone where posts.id = gone.post_id`)
+  await tx.rows(sql`with gone as (
+      delete from ${comments} where author_id = ${memberId} returning post_id, status)
+    update posts set comment_count = comment_count - tally.total
+    from (select post_id, count(*) as total from gone where status = 'visible' group by 1) tally
+    where posts.id = tally.post_id`)
+  await tx.delete(storyViews).where(eq(storyViews.userId, memberId))
+}

@@ -1,0 +1,56 @@
+import { type Db, type PostRow, posts, users } from '@snp/db'
+import { and, eq, type SQL, type SQLWrapper, sql } from 'drizzle-orm'
+import { found } from '../core/refusal'
+import { isFollowing, isVisibleTo } from '../people/visibility'
+
+/** Who is looking, and when: a story ends by the clock alone, with no job to wait for. */
+export interface Viewer {
+  id: string
+  now: Date
+}
+
+/** The post's own side of the rule, for a query that has already checked its author. */
+export function isOpenTo({ id, now }: Viewer): SQL {
+  return sql`(${posts.status} = 'visible'
+    and (${posts.expiresAt} is null or ${posts.expiresAt} > ${now.toISOString()})
+    and (${posts.audience} = 'everyone' or ${posts.authorId} = ${id}
+      or (${isFollowing(id, posts.authorId)} and ${isFollowing(posts.authorId, id)})))`
+}
+
+export function isSelfOrVisibleTo(viewerId: string): SQL {
+  return sql`(${users.id} = ${viewerId} or ${isVisibleTo(viewerId)})`
+}
+
+/** The one rule for seeing a post or story, in a query that joins `users` as its author. */
+export function maySee(viewer: Viewer): SQL {
+  return sql`(${isOpenTo(viewer)} and ${isSelfOrVisibleTo(viewer.id)})`
+}
+
+export function maySeePostWithId(viewer: Viewer, postId: SQLWrapper): SQL {
+  return sql`exists (select from ${posts} join ${users} on ${users.id} = ${posts.authorId}
+    where ${posts.id} = ${postId} and ${maySee(viewer)})`
+}
+
+function selectVisible(db: Db, viewer: Viewer, id: string, kind?: PostRow['kind']) {
+  return db
+    .select({ post: posts })
+    .from(posts)
+    .innerJoin(users, eq(users.id, posts.authorId))
+    .where(and(eq(posts.id, id), kind && eq(posts.kind, kind), maySee(viewer)))
+}
+
+export async function findVisiblePost(
+  db: Db,
+  viewer: Viewer,
+  id: string,
+  kind?: PostRow['kind'],
+): Promise<PostRow> {
+  const [row] = await selectVisible(db, viewer, id, kind)
+  return found(row).post
+}
+
+/** Every change to a post's likes or comments takes this lock first, so its counts stay exact. */
+export async function lockVisiblePost(tx: Db, viewer: Viewer, id: string): Promise<PostRow> {
+  const [row] = await selectVisible(tx, viewer, id, 'post').for('no key update', { of: posts })
+  return found(row).post
+}

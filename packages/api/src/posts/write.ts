@@ -1,0 +1,99 @@
+import { type NewPost, type Post, type PostKind, postLimits, type Rate } from '@snp/contract'
+import { comments, type Db, likes, posts, storyViews } from '@snp/db'
+import { and, eq, ne, type SQL, sql } from 'drizzle-orm'
+import { v7 as uuid } from 'uuid'
+import { day, hour, secondsAfter } from '../core/clock'
+import type { Deps } from '../core/deps'
+import { spendQuota } from '../core/quota'
+import { found, refuse } from '../core/refusal'
+import { attachMedia, releaseMedia } from '../media'
+import { readPost, selectPosts } from './read'
+import { lockVisiblePost, type Viewer } from './visibility'
+
+const dailyRates: Record<PostKind, Rate> = {
+  post: { max: 200, perSeconds: day },
+  story: { max: 100, perSeconds: day },
+}
+
+async function findMade(db: Db, authorId: string, which: SQL): Promise<Post | undefined> {
+  const [post] = await selectPosts(db, authorId, and(eq(posts.authorId, authorId), which), 1)
+  return post
+}
+
+/** `author.now` is the time of the post. */
+export async function createPost(deps: Deps, author: Viewer, draft: NewPost): Promise<Post> {
+  const { kind, caption, audience, clientId, mediaKeys, altTexts } = draft
+  const id = uuid()
+  const isThisDraft = clientId ? eq(posts.clientId, clientId) : eq(posts.id, id)
+  const earlier = clientId && (await findMade(deps.db, author.id, isThisDraft))
+  if (earlier) return earlier
+  if (!caption && mediaKeys.length === 0) throw refuse('post_empty')
+  await spendQuota(deps, `${kind} ${author.id}`, dailyRates[kind])
+
+  await deps.db.atomically(async (tx) => {
+    const added = await tx
+      .insert(posts)
+      .values({
+        id,
+        authorId: author.id,
+        kind,
+        caption,
+        audience,
+        clientId,
+        createdAt: author.now,
+        expiresAt: kind === 'story' ? secondsAfter(author.now, postLimits.storyHours * hour) : null,
+      })
+      .onConflictDoNothing()
+      .returning({ id: posts.id })
+    if (added.length === 0) return
+    const media = await attachMedia(tx, {
+      uploaderId: author.id,
+      ownerType: 'post',
+      ownerId: id,
+      keys: mediaKeys,
+      types: ['image', 'video'],
+      altTexts,
+    })
+    if (media.length > 1 && media.some(({ type }) => type === 'video')) {
+      throw refuse('video_not_alone')
+    }
+  })
+  return found(await findMade(deps.db, author.id, isThisDraft))
+}
+
+export function editCaption(db: Db, author: Viewer, id: string, caption: string): Promise<Post> {
+  return db.atomically(async (tx) => {
+    const before = await lockVisiblePost(tx, author, id)
+    if (before.authorId !== author.id) throw refuse('not_found')
+    if (caption !== before.caption) {
+      await tx.update(posts).set({ caption, editedAt: author.now }).where(eq(posts.id, id))
+    }
+    const post = await readPost(tx, author, id)
+    if (!caption && post.media.length === 0) throw refuse('post_empty')
+    return post
+  })
+}
+
+/** Empties posts, and removes their media, likes, comments and views. Returns how many. */
+export async function erasePosts(tx: Db, which: SQL | undefined): Promise<number> {
+  const erased = await tx
+    .update(posts)
+    .set({ status: 'deleted', caption: '', likeCount: 0, commentCount: 0 })
+    .where(and(which, ne(posts.status, 'deleted')))
+    .returning({ id: posts.id })
+  if (erased.length === 0) return 0
+  const ids = erased.map(({ id }) => id)
+  for (const table of [likes, comments, storyViews]) {
+    await tx.delete(table).where(sql`${table.postId} = any(${sql.param(ids)}::uuid[])`)
+  }
+  await releaseMedia(tx, 'post', sql`(select unnest(${sql.param(ids)}::uuid[]))`)
+  return erased.length
+}
+
+/** Safe to repeat. */
+export async function deletePost(db: Db, authorId: string, id: string): Promise<void> {
+  const isOwn = and(eq(posts.id, id), eq(posts.authorId, authorId))
+  const [post] = await db.select({ id: posts.id }).from(posts).where(isOwn)
+  found(post)
+  await db.atomically((tx) => erasePosts(tx, isOwn))
+}
