@@ -3,13 +3,16 @@ import { registerAuth } from './auth/routes'
 import { registerChat } from './chat/routes'
 import type { Domain } from './core/domain'
 import { registerDisputes } from './disputes/routes'
+import { registerFeed } from './feed/routes'
 import { registerMe } from './me/routes'
 import { registerMedia } from './media/routes'
 import { registerMethods } from './methods/routes'
 import { registerNotifications } from './notifications/routes'
 import { registerPeople } from './people/routes'
+import { registerPosts } from './posts/routes'
 import { registerReports } from './reports/routes'
 import { registerSends } from './sends/routes'
+import { registerStories } from './stories/routes'
 import { registerTransfers } from './transfers/routes'
 import { registerWallet } from './wallet/routes'
 
@@ -19,13 +22,16 @@ export const domains: Domain[] = [
   registerAuth,
   registerChat,
   registerDisputes,
+  registerFeed,
   registerMe,
   registerMedia,
   registerMethods,
   registerNotifications,
   registerPeople,
+  registerPosts,
   registerReports,
   registerSends,
   registerTransfers,
+  registerStories,
   registerWallet,
 ]

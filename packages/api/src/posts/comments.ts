@@ -100,7 +100,10 @@ export async function addComment(
 }
 
 /** Locks the post of a comment, whether or not anyone can still see it, and returns its id. */
-export async function lockPostOfComment(tx: Db, which: SQL | undefined): Promise<string | undefined> {
+export async function lockPostOfComment(
+  tx: Db,
+  which: SQL | undefined,
+): Promise<string | undefined> {
   const [post] = await tx
     .select({ id: posts.id })
     .from(comments)

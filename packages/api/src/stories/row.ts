@@ -34,8 +34,9 @@ export async function readStoriesRow(
       case when story.author_id = ${viewer.id} then 2
         when bool_and(coalesce(seen.created_at <= ${asOf}, false)) then 0 else 1 end as rank,
       round(date_part('epoch', max(story.created_at)) * 1000) as "latestMs",
-      json_agg(json_build_object('id', story.id, 'isSeen', seen.user_id is not null, 'viewCount',
-        case when story.author_id = ${viewer.id} then
+      json_agg(json_build_object('id', story.id,
+        'isSeen', seen.user_id is not null or story.author_id = ${viewer.id},
+        'viewCount', case when story.author_id = ${viewer.id} then
           (select count(*) from ${storyViews} join ${users} on ${users.id} = ${storyViews.userId}
            where ${storyViews.postId} = story.id and ${isSelfOrVisibleTo(viewer.id)}) end)
         order by story.created_at, story.id) as stories
