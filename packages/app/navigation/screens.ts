@@ -1,5 +1,6 @@
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack'
 import type { ComponentType } from 'react'
+import { NotificationsScreen } from '../features/notifications/screen'
 import { ChangePinScreen } from '../features/settings/change-pin-screen'
 import { DeleteAccountScreen } from '../features/settings/delete-account-screen'
 import { DevicesScreen } from '../features/settings/devices-screen'
@@ -29,6 +30,7 @@ export const screens: Screens = {
   // Posts
   // Composer
   // Chat and alerts
+  Notifications: { component: NotificationsScreen, path: 'notifications' },
   // Settings
   Settings: { component: SettingsScreen, path: 'settings' },
   ChangePin: { component: ChangePinScreen, path: 'settings/pin' },

@@ -3,8 +3,9 @@ import { haptic, showToast } from '@snp/ui'
 import Bell from 'lucide-react-native/icons/bell'
 import Wallet from 'lucide-react-native/icons/wallet'
 import { useEffect } from 'react'
+import { openAlert } from '../../features/notifications/open'
 import { currentLanguage } from '../../i18n/strings'
-import { isShowing, openPath } from '../../navigation/links'
+import { isShowing } from '../../navigation/links'
 import { pushService } from '../../services/push'
 
 /** Shows each alert over whatever screen is open, unless that screen is its target. */
@@ -19,7 +20,7 @@ export function useAlertToasts(): void {
       showToast({
         text: describeAlert(alert, currentLanguage()),
         icon: alert.kind === 'txn' ? Wallet : Bell,
-        onPress: () => openPath(path),
+        onPress: () => openAlert(alert),
       })
     })
   }, [])

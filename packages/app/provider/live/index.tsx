@@ -1,4 +1,5 @@
 import { type ReactNode, useEffect } from 'react'
+import { useLiveAlerts } from '../../features/notifications/queries'
 import { usePreferenceSync } from '../../features/profile/me'
 import { useLiveSecurity } from '../../features/settings/queries'
 import { useLiveWallet } from '../../features/wallet/queries'
@@ -16,6 +17,7 @@ export function Live(): ReactNode {
 
   usePreferenceSync()
   useAlertToasts()
+  useLiveAlerts()
   useLiveWallet()
   useLiveSecurity()
   return null

@@ -1,0 +1,56 @@
+import {
+  isAlwaysOn,
+  type NotificationKind,
+  notificationKinds,
+  notificationRoutes,
+} from '@snp/contract'
+import { Column, ToggleRow } from '@snp/ui'
+import { useMutation, useQuery } from '@tanstack/react-query'
+import type { ReactNode } from 'react'
+import { Loaded } from '../../components/loaded'
+import { showFailure } from '../../components/toasts'
+import { useStrings } from '../../i18n/strings'
+import { queryClient } from '../../provider/query/client'
+import { call } from '../../services/http'
+import { alertSettingsQuery } from './queries'
+import { notificationStrings } from './strings'
+
+/** One switch for each kind of alert. A switch that could not be saved goes back. */
+export function NotificationToggles(): ReactNode {
+  const t = useStrings(notificationStrings)
+  const settings = useQuery(alertSettingsQuery)
+  const saving = useMutation({
+    // One save at a time, so that the last tap wins.
+    scope: { id: 'alert-settings' },
+    mutationFn: (mutedKinds: NotificationKind[]) =>
+      call(notificationRoutes.saveSettings, { body: { mutedKinds } }),
+    async onSuccess(saved) {
+      await queryClient.cancelQueries(alertSettingsQuery)
+      queryClient.setQueryData(alertSettingsQuery.queryKey, saved)
+    },
+    onError: showFailure,
+  })
+
+  return (
+    <Loaded query={settings}>
+      {({ mutedKinds }) => {
+        const muted = saving.isPending ? saving.variables : mutedKinds
+        const turn = (kind: NotificationKind, isOn: boolean): void =>
+          saving.mutate(isOn ? muted.filter((each) => each !== kind) : [...muted, kind])
+        return (
+          <Column>
+            {notificationKinds.map((kind) => (
+              <ToggleRow
+                key={kind}
+                title={t(kind)}
+                detail={isAlwaysOn(kind) ? t('alwaysOn') : undefined}
+                isOn={!muted.includes(kind)}
+                onChange={isAlwaysOn(kind) ? undefined : (isOn) => turn(kind, isOn)}
+              />
+            ))}
+          </Column>
+        )
+      }}
+    </Loaded>
+  )
+}
