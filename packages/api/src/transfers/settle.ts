@@ -112,9 +112,9 @@ function bookSuspense(books: Books, { transaction, job }: Decision): void {
   job.suspense += delta
 }
 
-async function saveJob({ tx, now }: Books, decision: Decision): Promise<void> {
+async function saveJob({ tx }: Books, decision: Decision, dueAt: Date | null): Promise<void> {
   const { transactionId, sealedMemo, aliasDigest, verdict, doubt, ...job } = decision.job
-  const lookAt = nextLookAt(decision, now)?.toISOString() ?? null
+  const lookAt = dueAt?.toISOString() ?? null
   await tx
     .update(transfers)
     .set({
@@ -152,7 +152,9 @@ export async function settle(
     fail(decision, 'expired')
   }
   bookSuspense(books, decision)
-  await saveJob(books, decision)
+  const dueAt = nextLookAt(decision, books.now)
+  // An operator's word is checked at once, so that a mistake shows while they are still there.
+  await saveJob(books, decision, dueAt && finding.from === 'operator' ? books.now : dueAt)
 
   const { change, steps } = decision
   if (Object.keys(change).length === 0) return viewTransaction(books, transaction)

@@ -1,0 +1,116 @@
+import assert from 'node:assert/strict'
+import { wallets } from '@snp/db'
+import { sql } from 'drizzle-orm'
+import { auditBooks } from '../../src/audit/audit'
+import { toWallet } from '../../src/ledger/views'
+import { createDice } from './dice'
+import * as model from './model'
+import { createVillage } from './village'
+import { createWorld, fingerprintOf } from './world'
+
+const { day } = model
+const operationsPerTurn = 8
+const jumps = { 1: 10, 10: 25, 60: 15, 300: 20, 3600: 10, [day / 2]: 8, [day]: 10, [31 * day]: 2 }
+const crashedLeaseSeconds = 150
+
+async function compareWallets(world, members) {
+  const rows = new Map((await world.db.select().from(wallets)).map((row) => [row.userId, row]))
+  for (const member of members) {
+    const row = rows.get(member.id)
+    const { balance, remainingToday } = toWallet(row, new Date(world.now * 1000))
+    assert.deepEqual(
+      { balance, reserved: row.reserved, out: 1_000_000 - remainingToday },
+      {
+        balance: member.balance,
+        reserved: model.reservedOf(member),
+        out: model.outOn(member, world.now),
+      },
+    )
+  }
+}
+
+async function compareTransfers(world) {
+  const ids = `{${[...world.watched].map(({ id }) => id)}}`
+  const rows = await world.db.rows(
+    sql`select id, status from transactions where id = any(${ids}::uuid[])`,
+  )
+  const statuses = new Map(rows.map(({ id, status }) => [id, status]))
+  for (const transfer of world.watched) {
+    const { id, name, status, member, order, askedAt, crashedAt, madeAt } = transfer
+    assert.equal(statuses.get(id), status, `transfer ${name} is ${statuses.get(id)}, not ${status}`)
+    assert.ok(!(order?.times > 1), `transfer ${name} was paid twice`)
+    const patience = model.patienceFor(transfer, world.now)
+    if (patience && !(world.now - crashedAt < crashedLeaseSeconds)) {
+      assert.ok(world.now - askedAt < patience, `transfer ${name} was not polled in time`)
+      assert.ok(status !== 'pending' || world.now < madeAt + day, `top-up ${name} outlived its day`)
+    }
+    if (!patience) world.watched.delete(transfer)
+    member.mayArriveLate[status === 'failed' && !transfer.verdict ? 'add' : 'delete'](transfer)
+  }
+}
+
+/** Every franc that an operator said it moved is in a wallet or in suspense, and no other. */
+async function reconcile(world) {
+  const report = await auditBooks(world.db)
+  assert.deepEqual(report.faults, [])
+  assert.equal(report.transactions, world.transactionCount)
+  const expected = { suspense: 0, 'clearing:mtn': 0, 'clearing:orange': 0 }
+  for (const transfer of world.transfers.values()) {
+    const { verdict, order, status, type, amount, member, name } = transfer
+    assert.ok(!(order?.times > 1), `transfer ${name} was paid twice`)
+    const booked = status === 'completed' || status === 'processing' ? amount : 0
+    const moved = verdict === 'succeeded' ? order.amount : 0
+    expected[`clearing:${member.kind}`] -= verdict ? moved : booked * (type === 'deposit' ? 1 : -1)
+    expected.suspense += model.suspenseOf(transfer)
+    if (verdict === 'succeeded' && transfer.closedAt) world.count('late or contradicting success')
+  }
+  for (const [name, total] of Object.entries(expected))
+    assert.equal(report.accounts[name] ?? 0, total, name)
+  return report
+}
+
+/** Drives the real ledger and workers, and throws at the first difference from the model. */
+export async function simulate(
+  deps,
+  seed: string,
+  operations: number,
+  onProgress = (_: number) => {},
+) {
+  const world = createWorld(deps, seed)
+  const dice = createDice(seed, 'world')
+  const size = Math.min(400, Math.ceil(operations / 300))
+  const villages = await Promise.all(
+    Array.from({ length: size }, async (_, name) =>
+      createVillage(world, name, await world.addMembers(name)),
+    ),
+  )
+  const members = villages.flatMap((village) => village.members)
+
+  async function work(racers: Promise<void>[] = []) {
+    await Promise.all([...racers, world.drain()])
+    await world.drain()
+    assert.deepEqual(world.faults, [])
+    await compareTransfers(world)
+    await compareWallets(world, members)
+  }
+
+  for (let done = 0; done < operations; done += size * operationsPerTurn) {
+    await Promise.all(
+      villages.map(async (village) => {
+        for (let turn = 0; turn < operationsPerTurn; turn++) await village.act()
+      }),
+    )
+    await work(villages.map((village) => village.interfere()))
+    onProgress(done + size * operationsPerTurn)
+    world.advance(Number(dice.weighted(jumps)))
+    if (dice.chance(0.2)) world.restart()
+  }
+
+  world.isCalm = true
+  for (const seconds of [day, 20 * day]) {
+    world.advance(seconds)
+    await work()
+  }
+  const { transactions, accounts } = await reconcile(world)
+  return { fingerprint: fingerprintOf(members), transactions, accounts, counts: world.counts }
+}

@@ -1,0 +1,202 @@
+import assert from 'node:assert/strict'
+import { randomUUID } from 'node:crypto'
+import { keepRefusal } from '../../src/core/refusal'
+import { samplePin } from '../../src/demo/members'
+import { reverseSend } from '../../src/disputes/reverse-send'
+import { closeAttempt } from '../../src/ledger/cancel'
+import { writeBooks } from '../../src/ledger/write'
+import { sendBack } from '../../src/sends/send-back'
+import { noteHint } from '../../src/transfers/hints'
+import { openTransfer } from '../../src/transfers/open'
+import { readTransfer } from '../../src/transfers/read'
+import { recheckTransfer, settleByHand } from '../../src/transfers/support'
+import { createDice } from './dice'
+import * as model from './model'
+
+const remembered = 12
+const mix = {
+  send: 820,
+  replay: 50,
+  callback: 35,
+  topUp: 35,
+  withdraw: 25,
+  sendBack: 12,
+  reverse: 8,
+  byHand: 15,
+}
+
+/**
+ * A few members who pay only each other, one request at a time, so the model can predict every
+ * answer exactly. Many villages act at once, and so share batches, workers and connections.
+ */
+export function createVillage(world, name: number, members) {
+  const dice = createDice(world.seed, 'village', name)
+  const recent = { requests: [], sends: [], transfers: [] }
+  let serial = 0
+
+  function remember(list: unknown[], item: unknown) {
+    if (list.push(item) > remembered) list.shift()
+  }
+
+  function pickAmount(member) {
+    const edge = [
+      99,
+      100,
+      500_000,
+      500_001,
+      member.balance,
+      member.balance + 1,
+      model.roomOf(member),
+    ]
+    return dice.chance(0.15)
+      ? dice.pick(edge)
+      : dice.between(100, dice.pick([2_000, 30_000, 400_000]))
+  }
+
+  async function expectAnswer(expected, call: Promise<unknown>) {
+    const answer = await call.catch(keepRefusal)
+    const refusal = typeof expected === 'string' ? expected : undefined
+    assert.equal(
+      answer.refusal,
+      refusal,
+      `village ${name}, operation ${serial}: ${answer.refusal} for ${refusal}`,
+    )
+    world.count(refusal ?? 'accepted')
+    return answer
+  }
+
+  /** Gets one request through a bad network as the app would, and checks what it comes to. */
+  async function pay(member, isPinRight: boolean, predict, call) {
+    const attempt = { userId: member.id, key: randomUUID(), pin: isPinRight ? samplePin : '0000' }
+    const weights = { plain: 960, doubled: 20, replyLost: 10, requestLost: 10 }
+    const trouble = isPinRight ? dice.weighted(weights) : 'plain'
+    world.count(`request ${trouble}`)
+    let isCancelled = false
+    if (trouble.endsWith('Lost')) {
+      await assert.rejects(call(world.brokenNodes[trouble], attempt))
+      const cancels = dice.chance(0.5)
+      if (cancels) await closeAttempt(world.nodes[0].deps, attempt)
+      isCancelled = cancels && trouble === 'requestLost'
+      if (cancels && !isCancelled) return cancelAfterCommit(predict(), attempt, call)
+    }
+    const expected = isCancelled ? 'attempt_cancelled' : predict()
+    const nodes = trouble === 'doubled' ? world.nodes : [dice.pick(world.nodes)]
+    const answers = await Promise.all(
+      nodes.map((node) => expectAnswer(expected, call(node, attempt))),
+    )
+    assert.equal(answers[0].id, answers.at(-1).id, 'one key made two transactions')
+    await keep(expected, answers[0], attempt, call)
+  }
+
+  async function cancelAfterCommit(made, attempt, call) {
+    const expected = typeof made === 'string' ? 'attempt_cancelled' : made
+    await keep(expected, await expectAnswer(expected, call(world.nodes[0], attempt)), attempt, call)
+  }
+
+  async function keep(made, { id, pairId }, attempt, call) {
+    if (typeof made === 'string') return
+    Object.assign(made, { id, pairId, name: `${name}.${serial}` })
+    world.transactionCount += made.type === 'send' ? 2 : 1
+    remember(recent.requests, { id, again: (node) => call(node, { ...attempt, pin: '0000' }) })
+    remember(made.type === 'send' ? recent.sends : recent.transfers, made)
+    if (made.type === 'send') return
+    made.reference = (await readTransfer(world.db, id)).job.reference
+    world.transfers.set(made.reference, made)
+    world.watched.add(made)
+  }
+
+  function transfer(member, type: string, amount: number, isPinRight: boolean, predict) {
+    const { methodId } = member
+    return pay(member, isPinRight, predict, async ({ deps }, attempt) => {
+      return (await openTransfer(deps, { ...attempt, type, methodId, amount })).transaction
+    })
+  }
+
+  function send(from, to, amount: number, isPinRight: boolean) {
+    const predict = () => model.trySend(from, to, amount, isPinRight, world.now)
+    return pay(from, isPinRight, predict, (node, attempt) =>
+      node.send({ ...attempt, recipientId: to.id, amount, note: null }),
+    )
+  }
+
+  const actions = {
+    send: ({ member, amount, isPinRight }) => send(member, dice.pick(members), amount, isPinRight),
+    topUp: ({ member, amount }) =>
+      transfer(member, 'deposit', amount, true, () => model.tryTopUp(member, amount, world.now)),
+    withdraw: ({ member, amount, isPinRight }) =>
+      transfer(member, 'withdrawal', amount, isPinRight, () =>
+        model.tryWithdraw(member, amount, isPinRight, world.now),
+      ),
+    sendBack: ({ sent }) =>
+      pay(
+        sent.to,
+        true,
+        () => model.trySendBack(sent, world.now),
+        ({ deps }, attempt) => sendBack(deps, { ...attempt, receiptId: sent.pairId }),
+      ),
+    reverse: ({ sent, node }) =>
+      expectAnswer(
+        model.tryReverse(sent),
+        writeBooks(node.deps, [sent.from.id, sent.to.id], (books) => reverseSend(books, sent.id)),
+      ),
+    async replay({ node }) {
+      const { id, again } = dice.pick(recent.requests)
+      assert.equal((await again(node)).id, id, 'a replay made a new transaction')
+    },
+    callback: ({ moved, node }) =>
+      noteHint(node.deps, dice.chance(0.1) ? randomUUID() : moved.reference),
+    byHand({ member, moved, node }) {
+      const [stuck = moved] = member.underWay
+      const isPaid = dice.chance(0.5)
+      return expectAnswer(
+        model.trySettleByHand(stuck, isPaid, world.now),
+        writeBooks(node.deps, [stuck.member.id], (books) =>
+          settleByHand(books, stuck.id, isPaid ? 'completed' : 'failed'),
+        ),
+      )
+    },
+  }
+
+  return {
+    members,
+    async act() {
+      serial += 1
+      const member = dice.pick(members)
+      const [sent, moved] = [dice.pick(recent.sends), dice.pick(recent.transfers)]
+      const action = (!sent && 'send') || (!moved && 'topUp') || dice.weighted(mix)
+      // The first member is forgetful, so that the PIN lock is met too.
+      const isPinRight = !dice.chance(member === members[0] ? 0.4 : 0.01)
+      world.count(action)
+      await actions[action]({
+        member,
+        sent,
+        moved,
+        isPinRight,
+        amount: pickAmount(member),
+        node: dice.pick(world.nodes),
+      })
+    },
+    /** What races the workers: re-checks, duplicate callbacks, and a send that no settlement can change. */
+    async interfere() {
+      const moved = dice.pick(recent.transfers)
+      const [from, to] = [dice.pick(members), dice.pick(members)]
+      const late = [...to.mayArriveLate].reduce((sum, { amount }) => sum + amount, 0)
+      const isSure =
+        from.balance >= 100 &&
+        model.outOn(from, world.now) <= 999_900 &&
+        model.roomOf(to) - late >= 100
+      // Racing a first call to an operator that takes repeats would make the run depend on timing.
+      const races = moved && dice.chance(0.3) && (moved.askedAt || moved.member.kind === 'orange')
+      const race = async ({ deps }) => {
+        await noteHint(deps, moved.reference)
+        await recheckTransfer(deps, moved.id).catch((error) =>
+          assert.equal(error.message, 'simulated crash'),
+        )
+      }
+      await Promise.all([
+        isSure && send(from, to, 100, true),
+        ...(races ? world.nodes.map(race) : []),
+      ])
+    },
+  }
+}
