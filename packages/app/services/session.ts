@@ -7,6 +7,7 @@ import { usePreferences } from '../stores/preferences'
 import { useServer } from '../stores/server'
 import { type Session, useSession } from '../stores/session'
 import { call } from './http'
+import { dropKeptFiles } from './media/kept-files'
 import { secureStore } from './secure-store'
 
 const sessionKey = 'session'
@@ -52,6 +53,7 @@ export async function forgetSession(): Promise<void> {
   await Promise.all([
     secureStore.remove(sessionKey),
     wipeMemberStores(session.memberId),
+    dropKeptFiles(),
     Image.clearMemoryCache(),
     Image.clearDiskCache(),
   ])

@@ -36,3 +36,12 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: async (key) => void items.delete(key),
   }
 })
+jest.mock('expo-av', () => require('./av'))
+jest.mock('expo-file-system/legacy', () => require('./file-system'))
+jest.mock('expo-image-manipulator', () => require('./image-manipulator'))
+jest.mock('expo-image-picker', () => ({
+  ...jest.requireActual('expo-image-picker'),
+  requestCameraPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  launchCameraAsync: jest.fn(),
+  launchImageLibraryAsync: jest.fn(),
+}))

@@ -1,0 +1,7 @@
+const { View } = require('react-native')
+
+module.exports = {
+  Audio: { requestPermissionsAsync: jest.fn(async () => ({ granted: true })) },
+  ResizeMode: { COVER: 'cover', CONTAIN: 'contain' },
+  Video: View,
+}

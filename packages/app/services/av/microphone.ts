@@ -1,0 +1,5 @@
+import { Audio } from 'expo-av'
+
+export function requestMicrophone(): Promise<{ granted: boolean }> {
+  return Audio.requestPermissionsAsync()
+}

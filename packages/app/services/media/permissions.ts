@@ -1,0 +1,40 @@
+import { confirm, showToast } from '@snp/ui'
+import { requestCameraPermissionsAsync } from 'expo-image-picker'
+import CircleAlert from 'lucide-react-native/icons/circle-alert'
+import { Linking, Platform } from 'react-native'
+import { defineStrings, translate } from '../../i18n/strings'
+import { requestMicrophone } from '../av/microphone'
+
+const strings = defineStrings('permissions', {
+  camera: { en: 'The camera is off for this app', fr: 'L’appareil photo n’est pas autorisé' },
+  cameraHelp: {
+    en: 'Allow the camera in Settings to take photos and videos. You can still choose from your gallery.',
+    fr: 'Autorisez l’appareil photo dans les réglages pour prendre des photos et des vidéos. Votre galerie reste disponible.',
+  },
+  microphone: { en: 'The microphone is off for this app', fr: 'Le micro n’est pas autorisé' },
+  microphoneHelp: {
+    en: 'Allow the microphone in Settings to record sound. You can still write, and choose from your gallery and files.',
+    fr: 'Autorisez le micro dans les réglages pour enregistrer du son. Vous pouvez toujours écrire, et choisir dans votre galerie et vos fichiers.',
+  },
+  openSettings: { en: 'Open Settings', fr: 'Ouvrir les réglages' },
+})
+
+const requests = { camera: requestCameraPermissionsAsync, microphone: requestMicrophone }
+type Device = keyof typeof requests
+
+async function explain(device: Device): Promise<void> {
+  const body = translate(strings, `${device}Help`)
+  // A page cannot open its browser's settings.
+  if (Platform.OS === 'web') return showToast({ text: body, icon: CircleAlert })
+  const title = translate(strings, device)
+  if (await confirm({ title, body, action: translate(strings, 'openSettings') })) {
+    await Linking.openSettings()
+  }
+}
+
+/** Asks on first use. On a no, it explains and offers Settings. */
+export async function mayUse(device: Device): Promise<boolean> {
+  const { granted } = await requests[device]()
+  if (!granted) void explain(device)
+  return granted
+}
