@@ -1,7 +1,7 @@
 import { mkdtemp, rm } from 'node:fs/promises'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
-import { createClient, createPostgresDatabase, randomPhone } from '@snp/api/testing'
+import { createClient, createPostgresDatabase, pin, randomPhone } from '@snp/api/testing'
 import { connectPostgres } from '@snp/db'
 import { createKannel } from '@snp/providers/real'
 import { freePorts, startKannel } from '@snp/providers/testing'
@@ -88,6 +88,34 @@ describe('sign-in codes through Kannel', () => {
 })
 
 describe('serve', () => {
+  test('moves money in and out through an operator, given only settings', async () => {
+    const mtn = simulators['mtn-ci']
+    mtn.beforeReply = (payment) => mtn.callBack(Object.assign(payment, { outcome: 'succeeded' }))
+    const phone = `${randomPhone().slice(0, -1)}1`
+    await anonymous.post('/auth/otp', { phone })
+    const member = await signIn(phone)
+    const interests = ['music', 'tech', 'art']
+    await member.put('/me/profile', { handle: 'awa', displayName: 'Awa', interests })
+    await member.post('/me/pin', { pin })
+    const { lookupId } = (await member.post('/methods/lookup', { kind: 'mtn', msisdn: phone })).body
+    const methodId = (await member.post('/methods', { lookupId })).body.id
+
+    for (const [path, amount] of [
+      ['/topups', 5_000],
+      ['/withdrawals', 2_000],
+    ]) {
+      const { id } = (await member.pay(path, { methodId, amount, pin })).body
+      await expect
+        .poll(async () => (await member.get(`/transactions/${id}`)).body.status)
+        .toBe('completed')
+    }
+    expect((await member.get('/wallet')).body.balance).toBe(3_000)
+    expect(mtn.payments.splice(0).map(({ direction, amount }) => [direction, amount])).toEqual([
+      ['collect', 5_000],
+      ['payout', 2_000],
+    ])
+  })
+
   test('has no stand-in controls', async () => {
     const { body } = await anonymous.get('/openapi.json')
     expect(Object.keys(body.paths).filter((path) => path.includes('stand-in'))).toEqual([])

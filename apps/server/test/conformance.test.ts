@@ -1,0 +1,283 @@
+import { once } from 'node:events'
+import { auditBooks } from '@snp/api'
+import { pin } from '@snp/api/testing'
+import { holder } from '@snp/providers/testing'
+import { afterEach, describe, expect, test } from 'vitest'
+import { freshNumber, startConformanceServer } from './support/conformance'
+
+const server = await startConformanceServer()
+const { simulators, advance, customerOf } = server
+
+const mtn = {
+  paysOut: true,
+  hasNames: true,
+  callsBack: true,
+  echoesAmount: true,
+  repeats: true,
+  tellsExpiry: true,
+}
+const webPayment = { hasPage: true, callsBack: true, tellsExpiry: true }
+const adapters = Object.entries({
+  'mtn-ci': mtn,
+  'mtn-bj': mtn,
+  'orange-ci': webPayment,
+  'orange-ml': webPayment,
+  'orange-sn': { paysOut: true, hasNames: true, callsBack: true, echoesAmount: true },
+  'moov-bj': { paysOut: true, hasNames: true },
+  'moov-bf': { paysOut: true, hasNames: true },
+})
+
+// Each member starts with 10,000 XOF and moves 3,000.
+const topUp = {
+  name: 'top-up',
+  path: '/topups',
+  open: ['pending', 10_000],
+  done: ['completed', 13_000],
+  undone: ['failed', 10_000],
+}
+const withdrawal = {
+  name: 'withdrawal',
+  path: '/withdrawals',
+  open: ['processing', 7_000],
+  done: ['completed', 7_000],
+  undone: ['reversed', 10_000],
+}
+
+afterEach(async () => {
+  for (const simulator of Object.values(simulators)) {
+    expect(simulator.violations.splice(0)).toEqual([])
+    Object.assign(simulator, {
+      firstOutcome: 'pending',
+      nextMishap: undefined,
+      statusMishap: undefined,
+      beforeReply: undefined,
+    })
+  }
+  expect((await auditBooks(server.db)).faults).toEqual([])
+})
+
+/** Starts a transfer, and waits until the operator has been told. */
+async function begin(id, { path }, code?) {
+  const member = await customerOf(id)
+  const simulator = simulators[id]
+  const known = simulator.payments.length
+  simulator.events.once('silence', server.timeOutCalls)
+  const read = await member.order(path, code)
+  await advance()
+  simulator.events.removeAllListeners()
+  return {
+    member,
+    read,
+    payments: () => simulator.payments.slice(known),
+    standing: async () => [(await read()).status, await member.balance()],
+    /** The operator ends it, and the next poll comes. */
+    async end(outcome) {
+      simulator.payments[known].outcome = outcome
+      await advance(10)
+    },
+  }
+}
+
+describe.each(adapters)('%s', (id, traits) => {
+  const simulator = simulators[id]
+  const [kind] = id.split('-')
+  const when = (condition) => (condition ? test : () => undefined)
+
+  test('links a number under its holder’s name, where the operator gives one', async () => {
+    const { method } = await customerOf(id)
+    expect(method).toMatchObject({
+      holderName: traits.hasNames ? `${holder.firstName} ${holder.lastName}` : 'Typed Name',
+      isVerified: Boolean(traits.hasNames),
+      canPayOut: Boolean(traits.paysOut),
+    })
+  })
+
+  when(traits.hasNames)('refuses a number that has no account', async () => {
+    const member = await customerOf(id)
+    const { body } = await member.post('/methods/lookup', { kind, msisdn: freshNumber(id, '00') })
+    expect(body.code).toBe('holder_not_found')
+  })
+
+  when(!traits.paysOut)('refuses a withdrawal, and debits nothing', async () => {
+    const member = await customerOf(id)
+    const { status } = await member.pay('/withdrawals', {
+      methodId: member.method.id,
+      amount: 3_000,
+      pin,
+    })
+    expect([status, await member.balance()]).toEqual([422, 10_000])
+  })
+
+  describe.each(traits.paysOut ? [topUp, withdrawal] : [topUp])('$name', (flow) => {
+    const { open, done, undone } = flow
+    const isTopUp = flow === topUp
+
+    test('succeeds by polling when no callback comes', async () => {
+      const { member, read, payments, standing, end } = await begin(id, flow)
+      await advance(10)
+      expect(await standing()).toEqual(open)
+      const [payment] = payments()
+      expect(payment).toMatchObject({ amount: 3_000, direction: isTopUp ? 'collect' : 'payout' })
+      if (traits.hasPage)
+        expect((await read()).nextStep.url).toBe(`https://orange.invalid/pay/${payment.id}`)
+      else expect(member.msisdn.slice(-8)).toBe(payment.msisdn.slice(-8))
+      await end('succeeded')
+      expect(await standing()).toEqual(done)
+      expect((await read()).providerRef).toBe(payment.id)
+    })
+
+    test('is declined', async () => {
+      simulator.firstOutcome = 'declined'
+      const { read, standing } = await begin(id, flow)
+      await advance(10)
+      expect(await standing()).toEqual(undone)
+      expect((await read()).failureReason).toBe(
+        id === 'moov-bf' && !isTopUp ? 'provider_error' : 'declined',
+      )
+    })
+
+    when(isTopUp)('expires', async () => {
+      const { read, standing, end } = await begin(id, flow)
+      await end('expired')
+      expect(await standing()).toEqual(undone)
+      expect((await read()).failureReason).toBe(traits.tellsExpiry ? 'expired' : 'declined')
+    })
+
+    test.each(['silence', 'hang-up', 'http-500', 'html-page'])(
+      'is accepted, then answered with %s: it is never made twice',
+      async (mishap) => {
+        simulator.nextMishap = { kind: mishap, isAccepted: true }
+        const { read, payments, standing, end } = await begin(id, flow)
+        // A page that nobody was shown cannot be paid.
+        expect(await standing()).toEqual(traits.hasPage ? undone : open)
+        await advance(10)
+        await end(traits.hasPage ? 'expired' : 'succeeded')
+        const isUntraceable = id === 'moov-bj' && isTopUp
+        expect(await standing()).toEqual(traits.hasPage ? undone : isUntraceable ? open : done)
+        expect((await read()).nextStep?.url).toBeUndefined()
+        expect(payments()).toHaveLength(1)
+      },
+    )
+
+    when(!traits.hasPage)(
+      'meets a 500 before it is accepted: sent again only where repeats are refused',
+      async () => {
+        simulator.firstOutcome = 'succeeded'
+        simulator.nextMishap = { kind: 'http-500', isAccepted: false }
+        const { payments, standing } = await begin(id, flow)
+        await advance(10)
+        await advance(10)
+        expect(await standing()).toEqual(traits.repeats ? done : open)
+        expect(payments()).toHaveLength(traits.repeats ? 1 : 0)
+      },
+    )
+
+    test('waits out a status service that is down, and its repeats pay nothing twice', async () => {
+      if (traits.repeats) simulator.nextMishap = { kind: 'hang-up', isAccepted: true }
+      const ordersBefore = simulator.counts.order
+      const { payments, standing, end } = await begin(id, flow)
+      for (const mishap of ['http-500', 'html-page', 'hang-up']) {
+        simulator.statusMishap = mishap
+        await end('succeeded')
+        expect(await standing()).toEqual(open)
+      }
+      simulator.statusMishap = undefined
+      await advance(10)
+      expect(await standing()).toEqual(done)
+      expect(simulator.counts.order - ordersBefore).toBe(traits.repeats ? 4 : 1)
+      expect(payments()).toHaveLength(1)
+    })
+
+    when(kind !== 'moov')(
+      'outlives its token, before the order and before the status',
+      async () => {
+        const member = await customerOf(id)
+        const known = simulator.payments.length
+        simulator.expireTokens()
+        const read = await member.order(flow.path)
+        await advance()
+        expect(simulator.payments.slice(known)).toHaveLength(1)
+        simulator.payments[known].outcome = 'succeeded'
+        simulator.expireTokens()
+        await advance(10)
+        expect([(await read()).status, await member.balance()]).toEqual(done)
+      },
+    )
+
+    when(traits.echoesAmount)('is not booked on a reply with another amount', async () => {
+      const { payments, standing, end } = await begin(id, flow)
+      payments()[0].amount = 300
+      await end('succeeded')
+      expect(await standing()).toEqual(open)
+    })
+
+    test('ignores a forged callback', async () => {
+      const { payments, standing, end } = await begin(id, flow)
+      for (const outcome of ['succeeded', 'declined']) {
+        await simulator.callBack({ ...payments()[0], outcome }, `${server.url}/callbacks/${id}`)
+        await advance()
+        expect(await standing()).toEqual(open)
+      }
+      await end('succeeded')
+      expect(await standing()).toEqual(done)
+    })
+
+    const callBack = (payment) =>
+      simulator.callBack(payment, payment.callbackUrl ?? `${server.url}/callbacks/${id}`)
+
+    when(traits.callsBack)('settles once on repeated callbacks, with no poll', async () => {
+      const { payments, standing } = await begin(id, flow)
+      const payment = Object.assign(payments()[0], { outcome: 'succeeded' })
+      expect(await Promise.all([1, 2, 3].map(() => callBack(payment)))).toEqual([200, 200, 200])
+      // No job runs by itself here, so only the callback can have led to this.
+      await expect.poll(standing).toEqual(done)
+      await callBack(payment)
+      await advance(10)
+      expect(await standing()).toEqual(done)
+    })
+
+    when(traits.callsBack)('settles when the callback comes before the order’s reply', async () => {
+      simulator.beforeReply = (payment) => {
+        simulator.beforeReply = undefined
+        return callBack(Object.assign(payment, { outcome: 'succeeded' }))
+      }
+      const { standing } = await begin(id, flow)
+      // Orange's callback names a token that its reply has yet to give us.
+      if (traits.hasPage) await advance(10)
+      expect(await standing()).toEqual(done)
+    })
+  })
+})
+
+test('a wrong Orange code in Senegal fails the top-up and says why', async () => {
+  const { read, payments } = await begin('orange-sn', topUp, '111111')
+  expect(await read()).toMatchObject({ status: 'failed', failureReason: 'wrong_code' })
+  expect(payments()).toEqual([])
+})
+
+test('an operator that stalls holds up neither another operator nor sends', async () => {
+  const [stalled, other] = [await customerOf('moov-bf'), await customerOf('mtn-ci')]
+  simulators['moov-bf'].nextMishap = { kind: 'silence', isAccepted: true }
+  const silence = once(simulators['moov-bf'].events, 'silence')
+  const readStalled = await stalled.order('/withdrawals')
+  await silence
+
+  simulators['mtn-ci'].firstOutcome = 'succeeded'
+  simulators['mtn-ci'].beforeReply = simulators['mtn-ci'].callBack
+  await other.order('/topups')
+  await expect.poll(other.balance).toBe(13_000)
+  expect((await stalled.send(other, 500)).body.status).toBe('completed')
+  expect((await readStalled()).status).toBe('processing')
+  server.timeOutCalls()
+  await advance()
+})
+
+test('logs name failed calls, and hold no credential, number or name', async () => {
+  simulators['orange-sn'].nextMishap = { kind: 'hang-up', isAccepted: true }
+  const { member } = await begin('orange-sn', withdrawal)
+  const log = server.logLines.join('')
+  expect(log).toContain('"peer":"orange-sn","operation":"cashins","code":"ECONNRESET"')
+  expect(log).not.toMatch(
+    new RegExp(`secret|Bearer|Basic|${holder.firstName}|${member.msisdn.slice(4)}`),
+  )
+})
