@@ -65,6 +65,17 @@ describe('calls', () => {
     await expect(hasty(call)).rejects.toMatchObject({ message: 'pay: timed out', isUnsent: false })
   })
 
+  test('Moov is given time for the member to answer its prompt', async () => {
+    script = () => [500, '']
+    const startDeadline = vi.fn(options.startDeadline)
+    for (const create of [createMoovBenin, createMoovBurkina]) {
+      const moov = create({ URL: url, ...login }, { ...options, startDeadline })
+      await moov.submit(topUp)
+      await moov.check(topUp)
+    }
+    expect(startDeadline.mock.calls.flat()).toEqual([110_000, 20_000, 110_000, 20_000])
+  })
+
   test('a redirect is not followed, and an endless reply is not read', async () => {
     script = () => [307, '', { location: `${url}/token` }]
     expect((await wire(call)).status).toBe(307)

@@ -2,8 +2,6 @@ import { createKannel, createOperators, type RealProvider } from '@snp/providers
 import type { Logger } from 'pino'
 import type { Settings } from './settings'
 
-const timeoutsMs = { operator: 20_000, sms: 8_000 }
-
 export interface Gateways {
   providers: RealProvider[]
   sms: ReturnType<typeof createKannel>
@@ -14,15 +12,9 @@ export function createGateways(
   settings: Omit<Settings, 'DATABASE_URL' | 'ENCRYPTION_KEYS' | 'HASHING_KEY'>,
   log: Logger,
 ): Gateways {
+  const options = { log, startDeadline: AbortSignal.timeout }
   return {
-    providers: createOperators(settings, {
-      log,
-      publicUrl: settings.PUBLIC_URL,
-      startDeadline: () => AbortSignal.timeout(timeoutsMs.operator),
-    }),
-    sms: createKannel(settings.KANNEL, {
-      log,
-      startDeadline: () => AbortSignal.timeout(timeoutsMs.sms),
-    }),
+    providers: createOperators(settings, { ...options, publicUrl: settings.PUBLIC_URL }),
+    sms: createKannel(settings.KANNEL, options),
   }
 }

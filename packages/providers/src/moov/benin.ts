@@ -6,7 +6,7 @@ import { fault } from '../shared/fault'
 import { echoOf, labelOf, shorten, withoutPlus } from '../shared/formats'
 import { codeSchema, optionalCodeSchema, readReply } from '../shared/replies'
 import { secureAddressSchema } from '../shared/settings'
-import { createWire, type WireOptions } from '../shared/wire'
+import { createWire, timeoutsMs, type WireOptions } from '../shared/wire'
 import { failures, refusals, statuses } from './benin-statuses'
 import { readEnvelope, writeEnvelope } from './soap'
 
@@ -17,6 +17,8 @@ export const moovBeninSettingsSchema = z.object({
   ENCRYPTION_KEY: z.string().regex(/^[ -~]{32}$/, 'must be the 32 characters that Moov gave'),
 })
 type Settings = z.infer<typeof moovBeninSettingsSchema>
+
+const pushOperation = 'PushWithPending'
 
 const answerSchema = z.object({
   status: codeSchema,
@@ -50,6 +52,7 @@ export function createMoovBenin(settings: Settings, options: WireOptions): RealP
   async function call(operation: string, children: object): Promise<Answer> {
     const reply = await wire({
       operation,
+      timeoutMs: operation === pushOperation ? timeoutsMs.prompt : undefined,
       method: 'POST',
       url: `${settings.URL}/com.tlc.merchant.api/UssdPush`,
       headers: { 'Content-Type': 'application/xml; charset=utf-8', Accept: '*/*' },
@@ -59,7 +62,7 @@ export function createMoovBenin(settings: Settings, options: WireOptions): RealP
   }
 
   function push(order: Order): Promise<Answer> {
-    return call('PushWithPending', {
+    return call(pushOperation, {
       msisdn: withoutPlus(order.account),
       message: labelOf(order),
       amount: order.amount,

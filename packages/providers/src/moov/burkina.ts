@@ -6,7 +6,7 @@ import { fault } from '../shared/fault'
 import { echoOf, labelOf, shorten, withoutPlus } from '../shared/formats'
 import { codeSchema, optionalCodeSchema, parseJson, readReply } from '../shared/replies'
 import { secureAddressSchema } from '../shared/settings'
-import { createWire, type Reply, type WireOptions } from '../shared/wire'
+import { createWire, type Reply, timeoutsMs, type WireOptions } from '../shared/wire'
 
 /** Some of Moov's gateways have one address for every command, and some one for each. */
 export const moovBurkinaSettingsSchema = z.object({
@@ -18,6 +18,7 @@ export const moovBurkinaSettingsSchema = z.object({
   PASSWORD: z.string(),
 })
 
+const pushCommand = 'mror-transaction-ussd'
 const statuses = { done: '0', failed: '12', undecided: '15' }
 
 const answerSchema = z.object({
@@ -54,6 +55,7 @@ export function createMoovBurkina(
   function send(command: string, url: string | undefined, data: object): Promise<Reply> {
     return wire({
       operation: command,
+      timeoutMs: command === pushCommand ? timeoutsMs.prompt : undefined,
       method: 'POST',
       url: url ?? settings.URL,
       auth: { username: settings.USERNAME, password: settings.PASSWORD },
@@ -80,7 +82,7 @@ export function createMoovBurkina(
       'extended-data': {},
     }
     const reply = await (isPush
-      ? send('mror-transaction-ussd', settings.URL, { ...data, message: labelOf(order) })
+      ? send(pushCommand, settings.URL, { ...data, message: labelOf(order) })
       : send('transfer-api-transaction', settings.PAYOUT_URL, data))
     if (reply.status === 401) return failed(order, 'provider_error')
     const answer = readReply(reply, answerSchema)

@@ -4,7 +4,7 @@ import { fault } from './fault'
 export interface WireOptions {
   log: Record<'debug' | 'warn', (fields: object, message: string) => void>
   /** Starts the time limit of one whole call, from connecting to the last byte. */
-  startDeadline(): AbortSignal
+  startDeadline(timeoutMs: number): AbortSignal
 }
 
 export interface Call
@@ -12,6 +12,7 @@ export interface Call
   /** Names the call in logs, which hold no address, header or body: those carry secrets. */
   operation: string
   headers?: Record<string, string>
+  timeoutMs?: number
 }
 
 export interface Reply {
@@ -22,6 +23,14 @@ export interface Reply {
 
 /** Makes one call, once. Any HTTP status is a reply; no reply is a fault. */
 export type Wire = (call: Call) => Promise<Reply>
+
+export const timeoutsMs = {
+  usual: 20_000,
+  /** A member is waiting on the sign-in screen. */
+  sms: 8_000,
+  /** For an order that may be answered only once the member has dealt with the USSD prompt. */
+  prompt: 110_000,
+}
 
 const maxReplyBytes = 1024 * 1024
 const neverConnected = ['ECONNREFUSED', 'ENOTFOUND', 'EAI_AGAIN']
@@ -36,8 +45,8 @@ const http = axios.create({
 })
 
 export function createWire(peer: string, { log, startDeadline }: WireOptions): Wire {
-  return async ({ operation, ...request }) => {
-    const signal = startDeadline()
+  return async ({ operation, timeoutMs = timeoutsMs.usual, ...request }) => {
+    const signal = startDeadline(timeoutMs)
     try {
       const { status, data } = await http.request<string>({ ...request, signal })
       log[status >= 500 ? 'warn' : 'debug']({ peer, operation, status }, 'call answered')

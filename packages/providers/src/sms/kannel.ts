@@ -2,7 +2,7 @@ import { z } from 'zod'
 import type { Probes } from '../shared/adapter'
 import { fault } from '../shared/fault'
 import { addressSchema } from '../shared/settings'
-import { createWire, type WireOptions } from '../shared/wire'
+import { createWire, timeoutsMs, type WireOptions } from '../shared/wire'
 import type { SmsGateway } from './gateway'
 
 export const kannelSettingsSchema = z.object({
@@ -26,6 +26,7 @@ export function createKannel(
   async function call(fields: Record<string, string>, expectedStatus: number): Promise<void> {
     const { status } = await wire({
       operation: 'sendsms',
+      timeoutMs: timeoutsMs.sms,
       url: `${settings.URL}/cgi-bin/sendsms`,
       params: new URLSearchParams({
         username: settings.USERNAME,
