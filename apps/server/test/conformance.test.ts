@@ -126,6 +126,13 @@ describe.each(adapters)('%s', (id, traits) => {
       expect((await read()).providerRef).toBe(payment.id)
     })
 
+    test('succeeds at once', async () => {
+      simulator.firstOutcome = 'succeeded'
+      const { standing } = await begin(id, flow)
+      await advance(10)
+      expect(await standing()).toEqual(done)
+    })
+
     test('is declined', async () => {
       simulator.firstOutcome = 'declined'
       const { read, standing } = await begin(id, flow)

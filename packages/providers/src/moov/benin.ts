@@ -18,7 +18,11 @@ export const moovBeninSettingsSchema = z.object({
 })
 type Settings = z.infer<typeof moovBeninSettingsSchema>
 
-const pushOperation = 'PushWithPending'
+/**
+ * Answered once the member has accepted or refused. `PushWithPending` is not used: its pending
+ * reply may carry no reference, so a payment approved later could never be found.
+ */
+const pushOperation = 'Push'
 
 const answerSchema = z.object({
   status: codeSchema,

@@ -34,6 +34,6 @@ export function writeEnvelope(operation: string, children: object): string {
 /** The fields of the operation's reply, whose wrapper's name varies. Nothing for a SOAP fault. */
 export function readEnvelope(operation: string, xml: string): unknown {
   const body = envelopeSchema.safeParse(parseXml(xml)).data?.Envelope.Body
-  const response = elementSchema.safeParse(body?.[`${operation}Response`]).data
+  const response = elementSchema.safeParse(body?.[`${operation}Response`] ?? body?.[operation]).data
   return response?.return ?? response?.result ?? response?.response
 }

@@ -51,7 +51,7 @@ export function startMoovBenin() {
     }
 
     const operations = {
-      PushWithPending: {
+      Push: {
         kind: 'order',
         wrapper: 'result',
         schema: z.strictObject({
