@@ -27,6 +27,7 @@ smsbox-interface = 127.0.0.1
 group = smsc
 smsc = fake
 port = ${smsc}
+our-host = 127.0.0.1
 connect-allow-ip = 127.0.0.1
 
 group = smsbox
