@@ -11,6 +11,7 @@ import { registerNotifications } from './notifications/routes'
 import { registerPeople } from './people/routes'
 import { registerPosts } from './posts/routes'
 import { registerReports } from './reports/routes'
+import { registerRequests } from './requests/routes'
 import { registerSends } from './sends/routes'
 import { registerStories } from './stories/routes'
 import { registerTransfers } from './transfers/routes'
@@ -30,6 +31,7 @@ export const domains: Domain[] = [
   registerPeople,
   registerPosts,
   registerReports,
+  registerRequests,
   registerSends,
   registerTransfers,
   registerStories,

@@ -13,6 +13,7 @@ import { interestSchema } from './rules/interests'
 import { textSchema } from './rules/text'
 
 export const peopleLimits = { following: 5_000, searchLength: 60 } as const
+export const dismissRate: Rate = { max: 500, perSeconds: 86_400 }
 export const followRate: Rate = { max: 300, perSeconds: 3_600 }
 
 /** How the caller and another member follow each other. Both at once is a friendship. */

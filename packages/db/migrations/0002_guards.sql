@@ -65,7 +65,7 @@ alter table search_terms alter term type text collate "C";
 create function search_terms_of(handle text, folded_name text) returns setof text
 language sql immutable strict as $$
   with name as (select (array_remove(regexp_split_to_array(folded_name, '[ .,-]+'), ''))[:8] as words)
-  select distinct left(term, 60) from (
+  select distinct left(term, 40) from (
     select handle as term
     union all select unnest(string_to_array(handle, '_'))
     union all select array_to_string(words[start:] || words[:start - 1], '')

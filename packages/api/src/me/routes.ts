@@ -5,6 +5,7 @@ import type { Api } from '../core/domain'
 import { onlyPage } from '../core/paging'
 import { changePin, setFirstPin } from '../ledger/pin'
 import { writeBooks } from '../ledger/write'
+import { markActive } from '../people/members'
 import { readMe, saveProfile } from './profile'
 
 export function registerMe({ deps, route }: Api): void {
@@ -12,10 +13,14 @@ export function registerMe({ deps, route }: Api): void {
     onlyPage(interestIds.map((id) => ({ id, label: interestLabels[id][language] }))),
   )
 
-  route(memberRoutes.me, ({ caller }) => readMe(deps.db, caller.id))
+  route(memberRoutes.me, async ({ caller }) => {
+    await markActive(deps, caller.id)
+    return readMe(deps.db, caller.id)
+  })
 
   route(memberRoutes.saveProfile, async ({ caller, body }) => {
     await saveProfile(deps, caller.id, body)
+    await markActive(deps, caller.id)
     return readMe(deps.db, caller.id)
   })
 

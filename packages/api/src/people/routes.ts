@@ -1,12 +1,50 @@
-import { followRate, peopleRoutes } from '@snp/contract'
+import { dismissRate, followRate, interestIds, peopleRoutes, toInterestMask } from '@snp/contract'
+import { users } from '@snp/db'
+import { eq } from 'drizzle-orm'
+import { hour } from '../core/clock'
 import type { Api } from '../core/domain'
 import { spendQuota } from '../core/quota'
 import { block, readBlocked, unblock } from './blocks'
 import { changePair, follow, setRelation } from './follows'
+import { readPeopleList } from './lists'
 import { isHandleFree } from './members'
+import { readProfile } from './profile'
+import { searchPeople } from './search'
+import { toSearchText } from './search-terms'
+import { dismiss, readSuggestions, sweepSuggestionLists } from './suggestions'
 
-export function registerPeople({ deps, route }: Api): void {
+export function registerPeople({ deps, route, scheduler }: Api): void {
   const { db } = deps
+  scheduler.add({
+    name: 'sweep-suggestions',
+    everySeconds: hour,
+    run: () => sweepSuggestionLists(deps),
+  })
+
+  route(peopleRoutes.discover, ({ caller, query: { q = '', interest, ...page } }) => {
+    const text = toSearchText(q)
+    const interestMask = toInterestMask(interest ? [interest] : interestIds)
+    return text
+      ? searchPeople(db, caller.id, { ...page, interestMask, text })
+      : readSuggestions(deps, caller.id, { ...page, interestMask })
+  })
+
+  route(peopleRoutes.dismiss, async ({ caller, params }) => {
+    await spendQuota(deps, `dismiss ${caller.id}`, dismissRate)
+    await dismiss(db, caller.id, params.id)
+  })
+
+  route(peopleRoutes.profile, ({ caller, params }) =>
+    readProfile(db, caller.id, eq(users.id, params.id)),
+  )
+
+  route(peopleRoutes.profileByHandle, ({ caller, params }) =>
+    readProfile(db, caller.id, eq(users.handle, params.handle)),
+  )
+
+  route(peopleRoutes.list, ({ caller, params: { id, list }, query: { q = '', ...page } }) =>
+    readPeopleList(db, caller.id, { ...page, ownerId: id, list, text: toSearchText(q) }),
+  )
 
   route(peopleRoutes.checkHandle, async ({ caller, params }) => ({
     isAvailable: await isHandleFree(db, caller.id, params.handle),

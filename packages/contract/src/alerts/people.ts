@@ -1,6 +1,6 @@
 import type { AlertCatalog } from './definition'
 
-const profile = { kind: 'follow', path: 'users/{id}' } as const
+const profile = { kind: 'follow', path: 'people/{id}' } as const
 const request = { kind: 'txn', path: 'requests/{id}' } as const
 
 export const peopleAlerts = {

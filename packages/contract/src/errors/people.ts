@@ -11,6 +11,11 @@ export const peopleErrors = {
     en: 'You can follow at most {max} people. Unfollow someone first.',
     fr: 'Vous pouvez suivre {max} personnes au plus. Désabonnez-vous d’abord de quelqu’un.',
   },
+  suggestions_expired: {
+    status: 422,
+    en: 'These suggestions are out of date. Refresh the list.',
+    fr: 'Ces suggestions ne sont plus à jour. Actualisez la liste.',
+  },
   not_friends: {
     status: 422,
     en: 'You can request money only from a friend: someone you follow who follows you.',

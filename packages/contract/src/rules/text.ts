@@ -44,12 +44,29 @@ export function requiredTextSchema(max: number): z.ZodString {
   )
 }
 
+/** Letters of West African and French names that most keyboards lack, as people type them. */
+const plainLetters: Record<string, string> = {
+  ɛ: 'e',
+  ǝ: 'e',
+  ɔ: 'o',
+  ŋ: 'n',
+  ɲ: 'n',
+  ɓ: 'b',
+  ɗ: 'd',
+  ɖ: 'd',
+  ƙ: 'k',
+  ƴ: 'y',
+  œ: 'oe',
+  æ: 'ae',
+}
+
 /** The form in which names are compared: no case, accents or apostrophes. */
 export function foldText(text: string): string {
   return cleanText(text)
     .normalize('NFKD')
     .toLowerCase()
     .replace(/[\p{M}\p{Cf}'’‘ʼ`]/gu, '')
+    .replace(/[^ -~]/g, (letter) => plainLetters[letter] ?? letter)
     .replace(/\s+/g, ' ')
     .trim()
 }

@@ -1,0 +1,44 @@
+import { fromInterestMask, type PersonCard, type Relation } from '@snp/contract'
+import { users } from '@snp/db'
+import { type SQL, sql } from 'drizzle-orm'
+import { isFriendship } from './follows'
+import { type PersonRow, toPerson } from './person'
+import { isFollowing } from './visibility'
+
+export interface CardRow extends PersonRow, Relation {
+  sharedMask: number
+  mutualFriendCount: number
+}
+
+/** Whether an id is a friend of the viewer. Their friends are read once per query, not per row. */
+export function isFriendOf(viewerId: string, id: SQL): SQL<boolean> {
+  // "is true" keeps this a hashed set, which the planner would otherwise turn into a join.
+  return sql`(${id} in (select mine.followee_id from follows mine
+    join users friend on friend.id = mine.followee_id and friend.status = 'active'
+    where mine.follower_id = ${viewerId} and mine.is_mutual)) is true`
+}
+
+/** A select list over `users` that gives a `CardRow`. Nobody has things in common with themselves. */
+export function cardFields(viewerId: string): SQL {
+  return sql`users.id, users.handle, users.display_name as "displayName",
+    users.avatar_key as "avatarKey",
+    ${isFollowing(viewerId, users.id)} as "isFollowing",
+    ${isFollowing(users.id, viewerId)} as "followsYou",
+    case when users.id = ${viewerId} then 0 else
+      users.interest_mask & (select interest_mask from users me where me.id = ${viewerId})
+    end as "sharedMask",
+    (select count(*)::int from follows theirs
+     where theirs.follower_id = users.id and theirs.is_mutual and users.id <> ${viewerId}
+       and ${isFriendOf(viewerId, sql`theirs.followee_id`)}) as "mutualFriendCount"`
+}
+
+export function toCard(row: CardRow): PersonCard {
+  return {
+    ...toPerson(row),
+    isFollowing: row.isFollowing,
+    followsYou: row.followsYou,
+    isFriend: isFriendship(row),
+    sharedInterests: fromInterestMask(row.sharedMask),
+    mutualFriendCount: row.mutualFriendCount,
+  }
+}

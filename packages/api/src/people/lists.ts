@@ -1,0 +1,76 @@
+import type { Page, PageQuery, PeopleList, PersonCard } from '@snp/contract'
+import { type Db, users } from '@snp/db'
+import { and, eq, type SQL, sql } from 'drizzle-orm'
+import { readCursor, timeAndId, toPage } from '../core/paging'
+import { found } from '../core/refusal'
+import { type CardRow, cardFields, isFriendOf, toCard } from './cards'
+import { mayOpenProfile } from './profile'
+import { hasTermStarting, startsWith } from './search-terms'
+import { isVisibleTo } from './visibility'
+
+/** With more matches than this in the whole network, walking the list finds a page sooner. */
+const fewMatches = 2_000
+
+export interface ListSearch extends PageQuery {
+  ownerId: string
+  list: PeopleList
+  /** From `toSearchText`; empty for the whole list. */
+  text: string
+}
+
+async function countMatches(db: Db, text: string): Promise<number> {
+  const [row] = await db.rows<{ count: number }>(sql`select count(*)::int from (
+    select from search_terms where ${startsWith(sql`term`, text)} order by term limit ${fewMatches}) few`)
+  return row?.count ?? 0
+}
+
+/** The list's members as `(id, since)`, found from whichever side is smaller. */
+async function selectMembers(
+  db: Db,
+  viewerId: string,
+  { ownerId, list, text }: ListSearch,
+): Promise<SQL> {
+  const [owner, other] =
+    list === 'followers'
+      ? [sql`f.followee_id`, sql`f.follower_id`]
+      : [sql`f.follower_id`, sql`f.followee_id`]
+  const members = sql`select ${other} as id, f.created_at as since from follows f where ${and(
+    sql`${owner} = ${ownerId}`,
+    list.endsWith('friends') ? sql`f.is_mutual` : undefined,
+    list === 'mutual-friends' ? isFriendOf(viewerId, other) : undefined,
+  )}`
+  if (!text) return members
+  if ((await countMatches(db, text)) === fewMatches) {
+    return sql`${members} and ${hasTermStarting(other, text)}`
+  }
+  return sql`select member.* from (
+    select distinct user_id from search_terms where ${startsWith(sql`term`, text)}) hit,
+    lateral (${members} and ${other} = hit.user_id offset 0) member`
+}
+
+/** Newest first. */
+export async function readPeopleList(
+  db: Db,
+  viewerId: string,
+  search: ListSearch,
+): Promise<Page<PersonCard>> {
+  const { ownerId, cursor, limit } = search
+  const after = readCursor(timeAndId, cursor)
+  const [[owner], members] = await Promise.all([
+    db
+      .select({ id: users.id })
+      .from(users)
+      .where(and(eq(users.id, ownerId), mayOpenProfile(viewerId))),
+    selectMembers(db, viewerId, search),
+  ])
+  found(owner)
+  const rows = await db.rows<CardRow & { since: string }>(sql`
+    select to_json(page.since) as since, ${cardFields(viewerId)}
+    from (
+      select * from (${members}) member
+      where ${after ? sql`(since, id) < (${after[0].toISOString()}, ${after[1]})` : sql`true`}
+        and exists (select from users where users.id = member.id and ${isVisibleTo(viewerId)} offset 0)
+      order by since desc, id desc limit ${limit + 1}) page
+    join users on users.id = page.id order by page.since desc, page.id desc`)
+  return toPage(rows, limit, (row) => [row.since, row.id], toCard)
+}

@@ -1,0 +1,46 @@
+import { fromInterestMask, type Profile } from '@snp/contract'
+import { type Db, users } from '@snp/db'
+import { and, type SQL, sql } from 'drizzle-orm'
+import { found } from '../core/refusal'
+import { type CardRow, cardFields, isFriendOf, toCard } from './cards'
+import { type PersonRow, toPerson } from './person'
+import { isVisibleTo } from './visibility'
+
+const shownMutualFriends = 3
+
+type ProfileRow = CardRow &
+  Pick<Profile, 'bio' | 'followerCount' | 'followingCount' | 'friendCount' | 'createdAt'> & {
+    interestMask: number
+    mutualFriends: PersonRow[] | null
+  }
+
+/** A suspended member still sees their own profile. */
+export function mayOpenProfile(viewerId: string): SQL {
+  return sql`(${users.id} = ${viewerId} or ${isVisibleTo(viewerId)})`
+}
+
+export async function readProfile(db: Db, viewerId: string, which: SQL): Promise<Profile> {
+  const [match] = await db.rows<ProfileRow>(sql`
+    select ${cardFields(viewerId)}, bio, interest_mask as "interestMask",
+      follower_count as "followerCount", following_count as "followingCount",
+      friend_count as "friendCount", to_json(created_at) as "createdAt",
+      (select json_agg(mutual) from (
+         select other.id, other.handle, other.display_name as "displayName",
+           other.avatar_key as "avatarKey"
+         from follows theirs join users other on other.id = theirs.followee_id
+         where theirs.follower_id = users.id and theirs.is_mutual and users.id <> ${viewerId}
+           and ${isFriendOf(viewerId, sql`theirs.followee_id`)}
+         order by theirs.created_at desc limit ${shownMutualFriends}) mutual) as "mutualFriends"
+    from users where ${and(which, mayOpenProfile(viewerId))}`)
+  const row = found(match)
+  return {
+    ...toCard(row),
+    bio: row.bio,
+    interests: fromInterestMask(row.interestMask),
+    followerCount: row.followerCount,
+    followingCount: row.followingCount,
+    friendCount: row.friendCount,
+    mutualFriends: (row.mutualFriends ?? []).map(toPerson),
+    createdAt: new Date(row.createdAt).toISOString(),
+  }
+}

@@ -1,0 +1,83 @@
+import { idSchema, type Page, type PageQuery, type PersonCard } from '@snp/contract'
+import type { Db } from '@snp/db'
+import { type SQL, sql } from 'drizzle-orm'
+import { z } from 'zod'
+import { readCursor, toPage } from '../core/paging'
+import { type CardRow, cardFields, toCard } from './cards'
+import { correctionsOf, startsWith } from './search-terms'
+import { isVisibleTo } from './visibility'
+
+/** Only so many of the viewer's newest follows are lifted above other matches. */
+const closeFollows = 300
+/** A typo shows the first few matches of each thing that it may stand for. */
+const matchesPerCorrection = 50
+
+const tiers = { handle: 0, followed: 1, match: 2, typo: 3 } as const
+
+const positionSchema = z.tuple([z.int().min(0).max(3), z.string().regex(/^[^\0]*$/), idSchema])
+type Position = z.infer<typeof positionSchema>
+
+const start: Position = [-1, '', '00000000-0000-0000-0000-000000000000']
+
+export interface Search extends PageQuery {
+  /** From `toSearchText`. */
+  text: string
+  /** Members must have one of these interests. */
+  interestMask: number
+}
+
+/**
+ * The exact handle, then people followed, then other matches, then matches with one typo. Each
+ * tier walks the index of terms in order and stops at a page, however many members match.
+ */
+export async function searchPeople(
+  db: Db,
+  viewerId: string,
+  { text, interestMask, cursor, limit }: Search,
+): Promise<Page<PersonCard>> {
+  const [afterTier, afterTerm, afterId] = readCursor(positionSchema, cursor) ?? start
+  const corrections = sql`${sql.param(correctionsOf(text))}::text[]`
+
+  /** One tier's next rows among `terms`. A member stands at the first of their terms to match. */
+  function readTier(tier: number, terms: SQL, outranks: SQL): SQL {
+    const isResumed = tier === afterTier
+    return sql`select ${tier}::int as tier, hit.term, hit.user_id from ${terms} hit
+      where ${tier >= afterTier}
+        ${isResumed ? sql`and (hit.term, hit.user_id) > (${afterTerm}, ${afterId})` : sql``}
+        and not exists (select from search_terms own where own.user_id = hit.user_id and (${outranks}) offset 0)
+        and exists (select from users where users.id = hit.user_id and ${isVisibleTo(viewerId)}
+          and users.interest_mask & ${interestMask} <> 0
+          and (users.handle = ${text}) = ${tier === tiers.handle} offset 0)
+      order by hit.term, hit.user_id limit ${limit + 1}`
+  }
+
+  const isEarlierMatch = sql`own.term ^@ ${text} and own.term < hit.term`
+  const matching = startsWith(sql`term`, text)
+  const byHandle = sql`(select handle collate "C" as term, id as user_id from users where handle = ${text})`
+  const followed = sql`(select term, user_id from close, lateral (
+    select * from search_terms where user_id = close.id and ${matching} offset 0) terms)`
+  const others = sql`(select * from search_terms
+    where ${matching} and user_id not in (select id from close))`
+  const nearly = sql`(select terms.* from unnest(${corrections}) as correction, lateral (
+    select * from search_terms where ${startsWith(sql`term`, sql`correction`)}
+      and not term ^@ ${text} order by term, user_id limit ${matchesPerCorrection}) terms
+    where (select count(*) from direct) <= ${limit} order by term, user_id offset 0)`
+
+  const rows = await db.rows<CardRow & { tier: number; term: string }>(sql`
+    with close as (select followee_id as id from follows where follower_id = ${viewerId}
+                   order by created_at desc limit ${closeFollows}),
+    direct as (
+      (${readTier(tiers.handle, byHandle, sql`false`)})
+      union all (${readTier(tiers.followed, followed, isEarlierMatch)})
+      union all (${readTier(tiers.match, others, isEarlierMatch)})),
+    page as (
+      select * from direct union all (${readTier(
+        tiers.typo,
+        nearly,
+        sql`own.term ^@ ${text} or (own.term < hit.term and own.term ^@ any(${corrections}))`,
+      )})
+      order by tier, term, user_id limit ${limit + 1})
+    select page.tier, page.term, ${cardFields(viewerId)}
+    from page join users on users.id = page.user_id order by tier, term, user_id`)
+  return toPage(rows, limit, (row) => [row.tier, row.term, row.id], toCard)
+}
