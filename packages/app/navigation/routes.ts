@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native'
 import type { NativeStackScreenProps } from '@react-navigation/native-stack'
+import type { PeopleList, ReportTargetType } from '@snp/contract'
 
 export type TabRoutes = {
   Feed: undefined
@@ -23,8 +24,14 @@ export type Routes = {
   Methods: undefined
 
   // People
+  /** A member's id, or `@handle`. */
   Profile: { id: string }
   EditProfile: undefined
+  PeopleList: { id: string; list: PeopleList }
+  Report: { targetType: ReportTargetType; targetId: string }
+  RequestMoney: { from?: string } | undefined
+  MoneyRequest: { id: string }
+  MoneyRequests: undefined
 
   // Posts
   Post: { id: string }

@@ -1,6 +1,10 @@
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack'
 import type { ComponentType } from 'react'
 import { NotificationsScreen } from '../features/notifications/screen'
+import { PeopleListScreen } from '../features/people/list-screen'
+import { ReportScreen } from '../features/people/report-screen'
+import { EditProfileScreen } from '../features/profile/edit-screen'
+import { ProfileScreen } from '../features/profile/screen'
 import { ChangePinScreen } from '../features/settings/change-pin-screen'
 import { DeleteAccountScreen } from '../features/settings/delete-account-screen'
 import { DevicesScreen } from '../features/settings/devices-screen'
@@ -27,6 +31,10 @@ export const asSheet: NativeStackNavigationOptions = {
 export const screens: Screens = {
   // Money
   // People
+  Profile: { component: ProfileScreen, path: 'people/:id' },
+  EditProfile: { component: EditProfileScreen, path: 'profile/edit' },
+  PeopleList: { component: PeopleListScreen, path: 'people/:id/:list' },
+  Report: { component: ReportScreen, path: 'report/:targetType/:targetId', options: asSheet },
   // Posts
   // Composer
   // Chat and alerts

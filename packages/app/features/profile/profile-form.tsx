@@ -10,7 +10,7 @@ import {
 } from '@snp/contract'
 import { Button, Chip, Column, ErrorText, Row, SectionLabel, Text } from '@snp/ui'
 import Check from 'lucide-react-native/icons/check'
-import type { ReactNode } from 'react'
+import { type ReactNode, useEffect } from 'react'
 import { useController, useForm } from 'react-hook-form'
 import { describeFieldError, FormField } from '../../components/form-field'
 import { Page, type PageProps } from '../../components/page'
@@ -32,11 +32,18 @@ const strings = defineStrings('profile-form', {
 interface ProfileFormProps extends Omit<PageProps, 'children' | 'footer'> {
   me: Me
   action: string
+  onChanged?(hasChanges: boolean): void
   onSaved?(): void
 }
 
 /** The whole screen for making or editing one's profile. */
-export function ProfileForm({ me, action, onSaved, ...page }: ProfileFormProps): ReactNode {
+export function ProfileForm({
+  me,
+  action,
+  onChanged,
+  onSaved,
+  ...page
+}: ProfileFormProps): ReactNode {
   const t = useStrings(strings)
   const language = useLanguage()
   const { control, handleSubmit, setError, formState } = useForm({
@@ -50,7 +57,8 @@ export function ProfileForm({ me, action, onSaved, ...page }: ProfileFormProps):
     mode: 'onTouched',
   })
   const { field: interests } = useController({ control, name: 'interests' })
-  const { errors, isSubmitting } = formState
+  const { errors, isDirty, isSubmitting } = formState
+  useEffect(() => onChanged?.(isDirty), [isDirty, onChanged])
 
   const save = handleSubmit(async (body) => {
     try {

@@ -1,5 +1,6 @@
 import { type ReactNode, useEffect } from 'react'
 import { useLiveAlerts } from '../../features/notifications/queries'
+import { useLivePeople } from '../../features/people/actions'
 import { usePreferenceSync } from '../../features/profile/me'
 import { useLiveSecurity } from '../../features/settings/queries'
 import { useLiveWallet } from '../../features/wallet/queries'
@@ -17,6 +18,7 @@ export function Live(): ReactNode {
 
   usePreferenceSync()
   useAlertToasts()
+  useLivePeople()
   useLiveAlerts()
   useLiveWallet()
   useLiveSecurity()

@@ -1,0 +1,32 @@
+import { defineStrings } from '../../i18n/strings'
+
+export const profileStrings = defineStrings('profile', {
+  title: { en: 'Profile', fr: 'Profil' },
+  followers_one: { en: 'Follower', fr: 'Abonné' },
+  followers_other: { en: 'Followers', fr: 'Abonnés' },
+  following_one: { en: 'Following', fr: 'Abonnement' },
+  following_other: { en: 'Following', fr: 'Abonnements' },
+  friends_one: { en: 'Friend', fr: 'Ami' },
+  friends_other: { en: 'Friends', fr: 'Amis' },
+  mutual: { en: '{total}: {names}', fr: '{total} : {names}' },
+  shared_one: { en: '{count} interest in common', fr: '{count} centre d’intérêt en commun' },
+  shared_other: { en: '{count} interests in common', fr: '{count} centres d’intérêt en commun' },
+  interests: { en: 'Interests', fr: 'Centres d’intérêt' },
+  message: { en: 'Message', fr: 'Message' },
+  requestMoney: { en: 'Request money', fr: 'Demander de l’argent' },
+  edit: { en: 'Edit', fr: 'Modifier' },
+  editTitle: { en: 'Edit profile', fr: 'Modifier le profil' },
+  settings: { en: 'Settings', fr: 'Réglages' },
+  theme: { en: 'Theme', fr: 'Thème' },
+  system: { en: 'System', fr: 'Système' },
+  light: { en: 'Light', fr: 'Clair' },
+  dark: { en: 'Dark', fr: 'Sombre' },
+  current: { en: 'In use', fr: 'Utilisé' },
+  copyLink: { en: 'Copy profile link', fr: 'Copier le lien du profil' },
+  linkCopied: { en: 'Link copied', fr: 'Lien copié' },
+  discard: { en: 'Discard changes', fr: 'Abandonner les modifications' },
+  discardBody: {
+    en: 'Your changes have not been saved.',
+    fr: 'Vos modifications n’ont pas été enregistrées.',
+  },
+})
