@@ -1,0 +1,49 @@
+import { sql } from 'drizzle-orm'
+import { expect, test } from 'vitest'
+import { auditBooks } from '../src/audit/audit'
+import { checks } from '../src/audit/checks'
+import { startServer } from './support'
+import { payer } from './support/payer'
+
+const server = await startServer()
+const a = await payer(server, { outcome: 'PENDING' }, 10_000)
+await a.send(await server.member(), 2_500)
+await a.settle((await a.topUp(1_000)).body, 'SUCCESSFUL')
+await a.withdraw(3_000)
+await server.advance(0)
+
+test('sound books are clean, and their accounts sum to zero', async () => {
+  expect(await auditBooks(server.db)).toEqual({
+    isClean: true,
+    faults: [],
+    wallets: 2,
+    transactions: 5,
+    accounts: { wallets: 8_000, 'clearing:play-money': -10_000, 'clearing:stand-in-mtn': 2_000 },
+  })
+})
+
+const damages = {
+  zero_sum:
+    "update ledger_entries set delta = delta + 1 where house_account = 'clearing:play-money'",
+  balances: 'update wallets set balance = balance + 1',
+  balance_chains: 'update ledger_entries set balance_after = 1 where delta = 2500',
+  pairs: "update transactions set counterparty_id = user_id where type = 'receipt'",
+  refunds: "update transactions set is_refunded = true where type in ('send', 'receipt')",
+  statuses: "update transactions set status = 'failed' where provider_id = 'play-money'",
+  provider_verdicts: "update transfers set verdict = 'failed' where verdict = 'succeeded'",
+  forgotten_transfers: 'update transfers set due_at = null',
+  reserved_room: 'update wallets set reserved = 0',
+  day_totals: "update wallets set leaving_by_day = '{}'",
+}
+
+test.each(Object.keys(checks))('damage to %s is found, and named alone', async (check) => {
+  const damaged = server.db.atomically(async (tx) => {
+    await tx.rows(sql`set transaction isolation level repeatable read`)
+    // Turns off the triggers that would refuse the damage.
+    await tx.rows(sql`set local session_replication_role = replica`)
+    await tx.rows(sql.raw(damages[check]))
+    // Thrown, so that the damage is rolled back.
+    throw await auditBooks({ atomically: (work) => work(tx) })
+  })
+  await expect(damaged).rejects.toMatchObject({ isClean: false, faults: [{ check }] })
+})

@@ -1,0 +1,218 @@
+import { users } from '@snp/db'
+import { eq } from 'drizzle-orm'
+import { afterAll, describe, expect, test } from 'vitest'
+import { auditBooks } from '../src/audit/audit'
+import { writeBooks } from '../src/ledger/write'
+import { readTransfer } from '../src/transfers/read'
+import {
+  listStuckTransfers,
+  listSuspense,
+  recheckTransfer,
+  settleByHand,
+} from '../src/transfers/support'
+import { randomPhone, startServer } from './support'
+import { payer } from './support/payer'
+
+const day = 86_400
+const silence = { state: 'unknown', cause: 'timeout' }
+
+/** By number: what the operator answers, and the calls that it got. */
+const accounts = new Map()
+
+function scripted(kind) {
+  const call = (name) => async (order) => {
+    const account = accounts.get(order.account)
+    account.calls.push(name)
+    return account.answer
+  }
+  return {
+    id: kind,
+    kind,
+    countries: ['CI'],
+    nextStep: 'approve',
+    canPayOut: true,
+    refusesRepeats: false,
+    lookUpHolder: async () => ({ state: 'found', name: 'Test Holder' }),
+    submit: call('submit'),
+    check: call('check'),
+    readCallback: ({ body }) => body?.id ?? /<id>(.+)<\/id>/.exec(body)?.[1] ?? null,
+  }
+}
+
+let now = Date.UTC(2030, 0, 1)
+const clock = { now: () => new Date(now), advance: (seconds) => (now += seconds * 1000) }
+const server = await startServer({ clock, providers: [scripted('mtn'), scripted('orange')] })
+afterAll(async () => expect((await auditBooks(server.db)).faults).toEqual([]))
+
+/** A transfer of 3,000 whose first call has been answered. */
+async function started(act, answer, balance = 8_000) {
+  const member = await payer(server, {}, balance)
+  const account = { answer, calls: [] }
+  accounts.set(member.phone, account)
+  const { body } = await member[act](3_000)
+  await server.advance(0)
+  return {
+    member,
+    account,
+    id: body.id,
+    reference: (await readTransfer(server.db, body.id)).job.reference,
+    status: async () => (await member.read(body)).status,
+    byHand: (outcome) =>
+      writeBooks(server.deps, [member.id], (books) => settleByHand(books, body.id, outcome)),
+    listedIn: async (list) =>
+      (await list(server.deps, { limit: 100 })).find(({ job }) => job.transactionId === body.id),
+  }
+}
+
+test('a top-up is polled every 10 s for 5 minutes, every 5 minutes for a day, then daily for 30', async () => {
+  const { account, status } = await started('topUp', { state: 'pending' })
+  const checksAfter = async (seconds, times = 1) => {
+    const before = account.calls.length
+    for (let turn = 0; turn < times; turn++) await server.advance(seconds)
+    return account.calls.length - before
+  }
+  expect([await checksAfter(9), await checksAfter(1), await checksAfter(10, 29)]).toEqual([
+    0, 1, 29,
+  ])
+  expect([await checksAfter(299), await checksAfter(1), await checksAfter(day - 601)]).toEqual([
+    0, 1, 1,
+  ])
+  expect(await status()).toBe('pending')
+  expect([await checksAfter(1), await status()]).toEqual([1, 'failed'])
+  expect([await checksAfter(day - 1), await checksAfter(1), await checksAfter(day, 32)]).toEqual([
+    0, 1, 29,
+  ])
+})
+
+test('a payout that times out stays processing, shows as stuck, and is never sent twice', async () => {
+  const { member, account, status, listedIn, id } = await started('withdraw', silence)
+  await server.advance(899)
+  expect(await listedIn(listStuckTransfers)).toBeUndefined()
+  await server.advance(2 * day)
+  expect((await listedIn(listStuckTransfers)).job.doubt).toBe('timeout')
+  expect([await status(), await member.balance()]).toEqual(['processing', 5_000])
+
+  account.answer = { state: 'succeeded' }
+  expect(await recheckTransfer(server.deps, id)).toMatchObject({ status: 'completed' })
+  expect(account.calls.filter((call) => call === 'submit')).toHaveLength(1)
+})
+
+test.each([{ amount: 2_999 }, { currency: 'EUR' }, { reference: 'another' }])(
+  'a success about %o books nothing',
+  async (echo) => {
+    const { member, status } = await started('topUp', { state: 'succeeded', echo })
+    expect([await status(), await member.balance()]).toEqual(['pending', 8_000])
+  },
+)
+
+describe('a callback', () => {
+  const post = (body, type, method = 'POST', providerId = 'mtn') =>
+    fetch(`${server.url}/callbacks/${providerId}`, {
+      method,
+      body,
+      headers: { 'content-type': type },
+    })
+
+  test.each([
+    ['PUT', 'application/json', (id) => JSON.stringify({ id })],
+    ['POST', 'application/x-www-form-urlencoded', (id) => `id=${id}`],
+    ['POST', 'text/xml; charset=utf-8', (id) => `<done><id>${id}</id></done>`],
+    ['POST', 'application/json', () => JSON.stringify({ id: 'token-7' })],
+  ])('by %s in %s, with no status, has the provider asked', async (method, type, bodyOf) => {
+    const callbackAlias = bodyOf('').includes('token-7') ? 'token-7' : undefined
+    const { member, account, reference } = await started('topUp', {
+      state: 'pending',
+      callbackAlias,
+    })
+    account.answer = { state: 'succeeded' }
+    expect((await post(bodyOf(reference), type, method)).status).toBe(200)
+    await expect.poll(member.balance).toBe(11_000)
+  })
+
+  test('is not believed, and one from another provider is ignored', async () => {
+    const { account, reference, status } = await started('topUp', { state: 'pending' })
+    const claim = JSON.stringify({ id: reference, status: 'SUCCESSFUL' })
+    await post(claim, 'application/json', 'POST', 'orange')
+    await server.advance(0)
+    expect(account.calls).toEqual(['submit'])
+    await post(claim, 'application/json')
+    await server.advance(0)
+    expect([account.calls, await status()]).toEqual([['submit', 'check'], 'pending'])
+    expect((await post(claim, 'application/json', 'POST', 'nobody')).status).toBe(404)
+    expect((await post('x'.repeat(70_000), 'text/xml')).status).toBe(413)
+  })
+
+  test('that comes while a slow check is under way is not lost', async () => {
+    const { member, account, reference } = await started('topUp', { state: 'pending' })
+    const claim = () => post(JSON.stringify({ id: reference }), 'application/json')
+    let answerSlowly: (report: unknown) => void
+    account.answer = new Promise((resolve) => {
+      answerSlowly = resolve
+    })
+    await claim()
+    await expect.poll(() => account.calls).toHaveLength(2)
+    account.answer = { state: 'succeeded' }
+    await claim()
+    answerSlowly({ state: 'pending' })
+    await expect.poll(member.balance).toBe(11_000)
+  })
+})
+
+test('a provider that stalls holds no lock, and holds up no other provider', async () => {
+  const member = await payer(server, {}, 50_000)
+  const orange = await member.link(randomPhone().replace('+22505', '+22507'), 'orange')
+  let wakeUp: (report: unknown) => void
+  const stalled = {
+    calls: [],
+    answer: new Promise((resolve) => {
+      wakeUp = resolve
+    }),
+  }
+  accounts
+    .set(member.phone, stalled)
+    .set(orange.msisdn, { calls: [], answer: { state: 'succeeded' } })
+  for (let count = 0; count < 70; count++) await member.withdraw(100)
+  await expect.poll(() => stalled.calls).toHaveLength(64)
+
+  await member.topUp(7_000, { methodId: orange.id })
+  await expect.poll(member.balance).toBe(50_000)
+  wakeUp({ state: 'succeeded' })
+  await expect.poll(async () => (await member.wallet()).spentToday).toBe(7_000)
+})
+
+describe('the suspense account', () => {
+  test.each([
+    ['topUp', 'completed', 'failed', 11_000, -3_000],
+    ['topUp', 'failed', 'succeeded', 8_000, 3_000],
+    ['withdraw', 'completed', 'failed', 5_000, 3_000],
+    ['withdraw', 'failed', 'succeeded', 8_000, -3_000],
+    ['withdraw', 'completed', 'succeeded', 5_000, undefined],
+  ])(
+    'after a %s is %s by hand and the provider says %s',
+    async (act, outcome, state, balance, suspense) => {
+      const { member, account, byHand, listedIn, id } = await started(act, silence)
+      await byHand(outcome)
+      await expect(byHand(outcome)).rejects.toMatchObject({ refusal: 'already_settled' })
+      account.answer = { state, reason: 'declined' }
+      await server.advance(0)
+      expect((await listedIn(listSuspense))?.job.suspense).toBe(suspense)
+      await recheckTransfer(server.deps, id)
+      expect([await member.balance(), (await listedIn(listSuspense))?.job.suspense]).toEqual([
+        balance,
+        suspense,
+      ])
+    },
+  )
+
+  test('takes a late success whose wallet is gone', async () => {
+    const { member, account, listedIn } = await started('topUp', silence, 0)
+    await server.advance(day)
+    await server.db.update(users).set({ status: 'deleted' }).where(eq(users.id, member.id))
+    account.answer = { state: 'succeeded' }
+    await server.advance(day)
+    expect(await listedIn(listSuspense)).toMatchObject({
+      job: { suspense: 3_000 },
+      transaction: { status: 'failed' },
+    })
+  })
+})
