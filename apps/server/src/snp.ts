@@ -7,6 +7,7 @@ const commands = new Map<string, () => Promise<Command>>([
   ['demo', async () => (await import('./commands/demo')).demoCommand],
   ['serve', async () => (await import('./commands/serve')).serveCommand],
   ['migrate', async () => (await import('./commands/migrate')).migrateCommand],
+  ['audit', async () => (await import('./commands/audit')).auditCommand],
   ['keys', async () => (await import('./commands/keys')).keysCommand],
   ['providers', async () => (await import('./commands/providers')).providersCommand],
 ])

@@ -1,4 +1,5 @@
 import { existsSync } from 'node:fs'
+import { join } from 'node:path'
 import { auditBooks } from '@snp/api'
 import { formatNumber } from '@snp/contract'
 import { isUnavailable } from '@snp/db'
@@ -8,7 +9,7 @@ import { dataDirOption } from '../options'
 import { startupProblem } from '../problem'
 
 async function runAudit({ dataDir, json }: { dataDir: string; json?: true }): Promise<void> {
-  if (!process.env.DATABASE_URL && !existsSync(dataDir)) {
+  if (!process.env.DATABASE_URL && !existsSync(join(dataDir, 'database'))) {
     throw startupProblem(
       `There is no database in ${dataDir}. Pass --data-dir, or set DATABASE_URL.`,
     )
