@@ -1,5 +1,6 @@
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack'
 import type { ComponentType } from 'react'
+import { ComposerScreen } from '../features/composer/screen'
 import { NotificationsScreen } from '../features/notifications/screen'
 import { PeopleListScreen } from '../features/people/list-screen'
 import { ReportScreen } from '../features/people/report-screen'
@@ -37,6 +38,7 @@ export const screens: Screens = {
   Report: { component: ReportScreen, path: 'report/:targetType/:targetId', options: asSheet },
   // Posts
   // Composer
+  Composer: { component: ComposerScreen, path: 'new/:kind' },
   // Chat and alerts
   Notifications: { component: NotificationsScreen, path: 'notifications' },
   // Settings

@@ -1,4 +1,5 @@
 import { type ReactNode, useEffect } from 'react'
+import { usePostSending } from '../../features/composer/sending'
 import { useLiveAlerts } from '../../features/notifications/queries'
 import { useLivePeople } from '../../features/people/actions'
 import { usePreferenceSync } from '../../features/profile/me'
@@ -20,6 +21,7 @@ export function Live(): ReactNode {
   useAlertToasts()
   useLivePeople()
   useLiveAlerts()
+  usePostSending()
   useLiveWallet()
   useLiveSecurity()
   return null

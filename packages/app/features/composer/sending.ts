@@ -1,0 +1,87 @@
+import { isCancel } from 'axios'
+import { useEffect } from 'react'
+import { v4 as uuid } from 'uuid'
+import { showDone } from '../../components/toasts'
+import { translate } from '../../i18n/strings'
+import { isUnreachable, messageOf } from '../../services/http'
+import { useConnection } from '../../stores/connection'
+import { recoverLostPick } from './add-media'
+import { changeDraft, currentDraft, dropFiles, emptyDraft } from './draft'
+import {
+  changeOutgoing,
+  findOutgoing,
+  type Halt,
+  type Outgoing,
+  removeOutgoing,
+  useOutbox,
+} from './outbox'
+import { publish } from './publish'
+import { composerStrings } from './strings'
+
+let underWay: { clientId: string; stopper: AbortController } | null = null
+
+async function send({ clientId, kind, items }: Outgoing, signal: AbortSignal): Promise<void> {
+  try {
+    const post = await publish(clientId, signal)
+    if (!post) return
+    removeOutgoing(clientId)
+    dropFiles(items)
+    showDone(translate(composerStrings, `${kind}Shared`))
+  } catch (error) {
+    if (isCancel(error) || !findOutgoing(clientId)) return
+    const halt: Halt = isUnreachable(error)
+      ? { cause: 'interrupted' }
+      : { cause: 'failed', message: messageOf(error) }
+    changeOutgoing(clientId, (current) => ({ halt: current.halt ?? halt }))
+  }
+}
+
+/** One post and one file at a time: on a weak network, several at once all time out. */
+function sendNext(): void {
+  const next = useOutbox.getState().outgoing.find(({ halt }) => !halt)
+  if (underWay || !next) return
+  underWay = { clientId: next.clientId, stopper: new AbortController() }
+  void send(next, underWay.stopper.signal).finally(() => {
+    underWay = null
+    sendNext()
+  })
+}
+
+/** Moves the draft to the outbox. */
+export function shareDraft(): void {
+  const shared = { ...currentDraft(), clientId: uuid(), halt: null, isInDoubt: false }
+  useOutbox.setState(({ outgoing }) => ({ outgoing: [...outgoing, shared] }))
+  changeDraft({ ...emptyDraft, kind: shared.kind })
+  sendNext()
+}
+
+export function retry(clientId: string): void {
+  changeOutgoing(clientId, () => ({ halt: null }))
+  sendNext()
+}
+
+export function stop(clientId: string): void {
+  changeOutgoing(clientId, () => ({ halt: { cause: 'stopped' } }))
+  if (underWay?.clientId === clientId) underWay.stopper.abort()
+}
+
+/** Takes a post out of the outbox and returns it, unless it has gone out meanwhile. */
+export function withdraw(clientId: string): Outgoing | undefined {
+  const outgoing = findOutgoing(clientId)
+  stop(clientId)
+  removeOutgoing(clientId)
+  return outgoing
+}
+
+/** Keeps shared posts moving on any screen: after a restart, and each time the server is back. */
+export function usePostSending(): void {
+  const isLive = useConnection((connection) => connection.isLive)
+  useEffect(() => void recoverLostPick(), [])
+  useEffect(() => {
+    if (!isLive) return
+    for (const { clientId, halt } of useOutbox.getState().outgoing) {
+      if (halt?.cause === 'interrupted') retry(clientId)
+    }
+  }, [isLive])
+  useEffect(sendNext, [])
+}

@@ -1,0 +1,62 @@
+import { mediaLimits } from '@snp/contract'
+import { Column, Icon, type MenuItem, Row, showMenu, Text, Touch } from '@snp/ui'
+import Camera from 'lucide-react-native/icons/camera'
+import Images from 'lucide-react-native/icons/images'
+import Video from 'lucide-react-native/icons/video'
+import type { ReactNode } from 'react'
+import { translate, useStrings } from '../../i18n/strings'
+import type { PickOptions } from '../../services/media/pick'
+import { addMedia } from './add-media'
+import { composerStrings } from './strings'
+
+function sourcesOf(types: PickOptions['types']): MenuItem[] {
+  const gallery = {
+    label: translate(composerStrings, 'gallery'),
+    icon: Images,
+    onPress: () => addMedia({ from: 'gallery', types }),
+  }
+  const cameras = types.map((type) => ({
+    label: translate(composerStrings, type === 'images' ? 'takePhoto' : 'recordVideo'),
+    icon: type === 'images' ? Camera : Video,
+    onPress: () => addMedia({ from: 'camera', types: [type] }),
+  }))
+  return [gallery, ...cameras]
+}
+
+export function offerMorePhotos(): void {
+  showMenu(translate(composerStrings, 'addPhotos'), sourcesOf(['images']))
+}
+
+/** What a draft without media shows in their place. */
+export function Sources({ isDisabled }: { isDisabled: boolean }): ReactNode {
+  const t = useStrings(composerStrings)
+  return (
+    <Column gap={8}>
+      <Row gap={8} alignItems='stretch'>
+        {sourcesOf(['images', 'videos']).map(({ label, icon, onPress }) => (
+          <Touch key={label} disabled={isDisabled} onPress={() => onPress()} style={{ flex: 1 }}>
+            <Column
+              flexGrow={1}
+              minHeight={112}
+              gap={8}
+              paddingHorizontal={6}
+              paddingTop={26}
+              paddingBottom={10}
+              alignItems='center'
+              borderRadius={16}
+              backgroundColor='$control'
+            >
+              <Icon of={icon} size={28} tone='accent' />
+              <Text kind='captionStrong' textAlign='center'>
+                {label}
+              </Text>
+            </Column>
+          </Touch>
+        ))}
+      </Row>
+      <Text kind='caption' tone='muted'>
+        {t('mediaHint', { photos: mediaLimits.photosPerPost, seconds: mediaLimits.seconds.video })}
+      </Text>
+    </Column>
+  )
+}

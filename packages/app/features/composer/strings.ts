@@ -1,0 +1,88 @@
+import { defineStrings } from '../../i18n/strings'
+
+export const composerStrings = defineStrings('composer', {
+  postTitle: { en: 'New post', fr: 'Nouvelle publication' },
+  storyTitle: { en: 'New story', fr: 'Nouvelle story' },
+  draftSaved: { en: 'Draft saved', fr: 'Brouillon enregistré' },
+  kind: { en: 'Share as', fr: 'Partager comme' },
+  storyHint: { en: 'Gone after 24 hours', fr: 'Disparaît après 24 h' },
+  gallery: { en: 'Gallery', fr: 'Galerie' },
+  takePhoto: { en: 'Take a photo', fr: 'Prendre une photo' },
+  recordVideo: { en: 'Record a video', fr: 'Filmer' },
+  addPhotos: { en: 'Add photos', fr: 'Ajouter des photos' },
+  mediaHint: {
+    en: 'Up to {photos} photos, or one video of {seconds} seconds.',
+    fr: 'Jusqu’à {photos} photos, ou une vidéo de {seconds} secondes.',
+  },
+  preparing: { en: 'Preparing {position} of {total}', fr: 'Préparation : {position} sur {total}' },
+  tooManyPhotos: {
+    en: 'You can share {max} photos at a time. The others were left out.',
+    fr: 'Vous pouvez partager {max} photos à la fois. Les autres n’ont pas été ajoutées.',
+  },
+  videoAlone: {
+    en: 'A video goes on its own, so not everything was added.',
+    fr: 'Une vidéo se publie seule : tout n’a donc pas été ajouté.',
+  },
+  cannotOpen: {
+    en: 'This could not be opened. Try again, or pick another.',
+    fr: 'Ouverture impossible. Réessayez, ou choisissez un autre fichier.',
+  },
+  cannotKeep: {
+    en: 'This could not be saved on your phone. Free some space, then try again.',
+    fr: 'Enregistrement impossible sur votre téléphone. Libérez de l’espace, puis réessayez.',
+  },
+  photoOf: { en: 'Photo {position} of {total}', fr: 'Photo {position} sur {total}' },
+  fileGone: {
+    en: 'This file is no longer on your phone. Remove it, then add it again.',
+    fr: 'Ce fichier n’est plus sur votre téléphone. Retirez-le, puis ajoutez-le à nouveau.',
+  },
+  moveEarlier: { en: 'Move earlier', fr: 'Déplacer vers le début' },
+  moveLater: { en: 'Move later', fr: 'Déplacer vers la fin' },
+  remove: { en: 'Remove', fr: 'Retirer' },
+  describe: { en: 'Describe', fr: 'Décrire' },
+  description: { en: 'Description', fr: 'Description' },
+  descriptionHint: {
+    en: 'Read aloud to people who cannot see it.',
+    fr: 'Lue à voix haute aux personnes qui ne peuvent pas la voir.',
+  },
+  caption: { en: 'Caption', fr: 'Légende' },
+  captionPrompt: { en: 'What would you like to say?', fr: 'Que voulez-vous dire ?' },
+  audience: { en: 'Who can see it', fr: 'Qui peut la voir' },
+  everyone: { en: 'Everyone', fr: 'Tout le monde' },
+  friends: { en: 'Friends', fr: 'Amis' },
+  share: { en: 'Share', fr: 'Partager' },
+  outboxFull: {
+    en: '{max} posts are still waiting to be sent. Send or discard one first.',
+    fr: '{max} publications attendent déjà. Envoyez-en ou supprimez-en une d’abord.',
+  },
+  discard: { en: 'Discard', fr: 'Supprimer' },
+  discardDraft: { en: 'Discard draft', fr: 'Supprimer le brouillon' },
+  discardBody: {
+    en: 'Its caption, photos and video will be removed from the app.',
+    fr: 'Sa légende, ses photos et sa vidéo seront retirées de l’application.',
+  },
+  discardInDoubt: {
+    en: 'It may have been shared already. If so, it stays until you delete it there.',
+    fr: 'Elle a peut-être déjà été partagée. Si oui, elle reste visible jusqu’à ce que vous la supprimiez.',
+  },
+  edit: { en: 'Edit', fr: 'Modifier' },
+  replaceDraft: { en: 'Replace my draft', fr: 'Remplacer mon brouillon' },
+  replaceDraftBody: {
+    en: 'You have another draft. Editing this one discards it.',
+    fr: 'Vous avez un autre brouillon. Modifier celui-ci le supprimera.',
+  },
+  postSending: { en: 'Sharing your post', fr: 'Envoi de votre publication' },
+  storySending: { en: 'Sharing your story', fr: 'Envoi de votre story' },
+  postUnsent: { en: 'Your post is not shared yet', fr: 'Publication pas encore partagée' },
+  storyUnsent: { en: 'Your story is not shared yet', fr: 'Story pas encore partagée' },
+  unconfirmed: { en: 'Waiting for confirmation', fr: 'En attente de confirmation' },
+  postShared: { en: 'Your post is shared', fr: 'Votre publication est partagée' },
+  storyShared: { en: 'Your story is shared', fr: 'Votre story est partagée' },
+  filesSent: { en: '{sent} of {total} sent', fr: 'Envoi : {sent} sur {total}' },
+  interrupted: {
+    en: 'The connection was lost. What was sent is kept.',
+    fr: 'La connexion a été coupée. Ce qui a été envoyé est conservé.',
+  },
+  stopped: { en: 'You stopped it.', fr: 'Vous avez arrêté l’envoi.' },
+  stop: { en: 'Stop sending', fr: 'Arrêter l’envoi' },
+})

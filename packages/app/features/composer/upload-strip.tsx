@@ -1,0 +1,116 @@
+import {
+  Button,
+  Column,
+  confirm,
+  IconButton,
+  IconDisc,
+  ListRow,
+  Meta,
+  ProgressBar,
+  Row,
+} from '@snp/ui'
+import CircleAlert from 'lucide-react-native/icons/circle-alert'
+import Type from 'lucide-react-native/icons/type'
+import X from 'lucide-react-native/icons/x'
+import type { ReactNode } from 'react'
+import { commonStrings } from '../../i18n/common'
+import { translate, useStrings } from '../../i18n/strings'
+import { go } from '../../navigation/go'
+import { changeDraft, currentDraft, discardDraft, dropFiles, isBlank } from './draft'
+import { Thumbnail } from './local-preview'
+import { findOutgoing, type Halt, type Outgoing, useFileProgress, useOutbox } from './outbox'
+import { retry, stop, withdraw } from './sending'
+import { composerStrings } from './strings'
+
+async function discard({ clientId, isInDoubt }: Outgoing): Promise<void> {
+  const action = translate(composerStrings, 'discard')
+  const body = translate(composerStrings, isInDoubt ? 'discardInDoubt' : 'discardBody')
+  // Otherwise the network's return could share it while the question is open.
+  stop(clientId)
+  if (await confirm({ title: action, body, action, isDestructive: true })) {
+    dropFiles(withdraw(clientId)?.items ?? [])
+  }
+}
+
+async function edit({ clientId }: Outgoing): Promise<void> {
+  stop(clientId)
+  const action = translate(composerStrings, 'replaceDraft')
+  const body = translate(composerStrings, 'replaceDraftBody')
+  const question = { title: action, body, action, isDestructive: true }
+  if (!isBlank(currentDraft()) && !(await confirm(question))) return
+  const outgoing = findOutgoing(clientId)
+  if (!outgoing) return
+  const { kind, caption, audience, items } = outgoing
+  discardDraft()
+  changeDraft({ kind, caption, audience, items })
+  withdraw(clientId)
+  go('Composer', { kind })
+}
+
+function Lead({ items: [first] }: Pick<Outgoing, 'items'>): ReactNode {
+  return first ? <Thumbnail item={first} size={44} /> : <IconDisc of={Type} tone='muted' />
+}
+
+function Sending({ outgoing }: { outgoing: Outgoing }): ReactNode {
+  const t = useStrings(composerStrings)
+  const { clientId, kind, items, isInDoubt } = outgoing
+  const fraction = useFileProgress((file) => (file.clientId === clientId ? file.fraction : 0))
+  const sent = items.filter(({ key }) => key).length
+  const title = t(`${kind}Sending`)
+  return (
+    <Column paddingBottom={8}>
+      <ListRow
+        title={title}
+        leading={<Lead items={items} />}
+        detail={items.length > 1 ? t('filesSent', { sent, total: items.length }) : undefined}
+        action={
+          !isInDoubt && (
+            <IconButton icon={X} tone='muted' label={t('stop')} onPress={() => stop(clientId)} />
+          )
+        }
+      />
+      <ProgressBar label={title} value={items.length > 0 ? (sent + fraction) / items.length : 0} />
+    </Column>
+  )
+}
+
+function Halted({ outgoing, halt }: { outgoing: Outgoing; halt: Halt }): ReactNode {
+  const t = useStrings(composerStrings)
+  const common = useStrings(commonStrings)
+  const { clientId, kind, items, isInDoubt } = outgoing
+  return (
+    <Column aria-live='polite' paddingBottom={4}>
+      <ListRow
+        title={isInDoubt ? t('unconfirmed') : t(`${kind}Unsent`)}
+        titleLines={2}
+        leading={<Lead items={items} />}
+        detail={
+          <Meta
+            icon={CircleAlert}
+            tone={halt.cause === 'stopped' ? 'muted' : 'danger'}
+            text={halt.cause === 'failed' ? halt.message : t(halt.cause)}
+            lines={5}
+          />
+        }
+      />
+      <Row columnGap={8} flexWrap='wrap'>
+        <Button isSmall label={common('retry')} onPress={() => retry(clientId)} />
+        {!isInDoubt && (
+          <Button isSmall kind='secondary' label={t('edit')} onPress={() => edit(outgoing)} />
+        )}
+        <Button isSmall kind='danger' label={t('discard')} onPress={() => discard(outgoing)} />
+      </Row>
+    </Column>
+  )
+}
+
+/** The member's posts and stories that are on their way, or waiting for a decision. */
+export function UploadStrip(): ReactNode {
+  return useOutbox().outgoing.map((outgoing) =>
+    outgoing.halt ? (
+      <Halted key={outgoing.clientId} outgoing={outgoing} halt={outgoing.halt} />
+    ) : (
+      <Sending key={outgoing.clientId} outgoing={outgoing} />
+    ),
+  )
+}
