@@ -22,6 +22,11 @@ export type Routes = {
   Transaction: { id: string }
   History: undefined
   Methods: undefined
+  LinkNumber: undefined
+  LinkCard: undefined
+  Attempt: { key: string }
+  GetPaid: undefined
+  Scan: undefined
 
   // People
   /** A member's id, or `@handle`. */

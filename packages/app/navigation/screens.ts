@@ -1,16 +1,26 @@
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack'
 import type { ComponentType } from 'react'
 import { ComposerScreen } from '../features/composer/screen'
+import { ScanScreen } from '../features/get-paid/scan-screen'
+import { GetPaidScreen } from '../features/get-paid/screen'
+import { HistoryScreen } from '../features/history/screen'
+import { LinkCardScreen } from '../features/methods/link-card-screen'
+import { LinkNumberScreen } from '../features/methods/link-number-screen'
+import { MethodsScreen } from '../features/methods/screen'
 import { NotificationsScreen } from '../features/notifications/screen'
+import { AttemptScreen } from '../features/payment/attempt-screen'
 import { PeopleListScreen } from '../features/people/list-screen'
 import { ReportScreen } from '../features/people/report-screen'
 import { EditProfileScreen } from '../features/profile/edit-screen'
 import { ProfileScreen } from '../features/profile/screen'
+import { SendScreen } from '../features/send/screen'
 import { ChangePinScreen } from '../features/settings/change-pin-screen'
 import { DeleteAccountScreen } from '../features/settings/delete-account-screen'
 import { DevicesScreen } from '../features/settings/devices-screen'
 import { ForgotPinScreen } from '../features/settings/forgot-pin-screen'
 import { SettingsScreen } from '../features/settings/screen'
+import { TransactionScreen } from '../features/transaction/screen'
+import { TopUpScreen, WithdrawScreen } from '../features/transfers/screen'
 import type { RouteProps, Routes } from './routes'
 
 type Screens = {
@@ -31,6 +41,17 @@ export const asSheet: NativeStackNavigationOptions = {
 
 export const screens: Screens = {
   // Money
+  Send: { component: SendScreen, path: 'send', options: asSheet },
+  TopUp: { component: TopUpScreen, path: 'top-up', options: asSheet },
+  Withdraw: { component: WithdrawScreen, path: 'withdraw', options: asSheet },
+  Attempt: { component: AttemptScreen, path: 'attempts/:key' },
+  Transaction: { component: TransactionScreen, path: 'transactions/:id' },
+  History: { component: HistoryScreen, path: 'history' },
+  Methods: { component: MethodsScreen, path: 'methods' },
+  LinkNumber: { component: LinkNumberScreen, path: 'methods/number' },
+  LinkCard: { component: LinkCardScreen, path: 'methods/card' },
+  GetPaid: { component: GetPaidScreen, path: 'get-paid' },
+  Scan: { component: ScanScreen, path: 'scan' },
   // People
   Profile: { component: ProfileScreen, path: 'people/:id' },
   EditProfile: { component: EditProfileScreen, path: 'profile/edit' },

@@ -5,6 +5,7 @@ import CirclePlus from 'lucide-react-native/icons/circle-fading-plus'
 import ImageIcon from 'lucide-react-native/icons/image'
 import Plus from 'lucide-react-native/icons/plus'
 import type { ReactNode } from 'react'
+import { UnderWayPill, useUnderWayPillHeight } from '../features/transaction/under-way-pill'
 import { commonStrings } from '../i18n/common'
 import { translate, useStrings } from '../i18n/strings'
 import { go } from './go'
@@ -69,6 +70,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
       gap={8}
       pointerEvents='box-none'
     >
+      <UnderWayPill />
       <TabPill>
         {items.slice(0, middle)}
         <TabButton icon={Plus} label={t('create')} onPress={showCreateMenu} />
@@ -80,7 +82,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
 
 export function Tabs(): ReactNode {
   return (
-    <FloatingBarContext value={metrics.tabBarHeight + barMargin}>
+    <FloatingBarContext value={metrics.tabBarHeight + barMargin + useUnderWayPillHeight()}>
       <Navigator.Navigator
         screenOptions={{ headerShown: false }}
         tabBar={(props) => <TabBar {...props} />}

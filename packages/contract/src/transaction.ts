@@ -2,9 +2,16 @@ import { z } from 'zod'
 import { problem } from './core/problems'
 import { idSchema, timeSchema } from './core/route'
 import { personSchema } from './member'
+import { parseAmount } from './rules/amounts'
 
 /** Any whole number: limits are checked later, so that each has its own refusal code. */
 export const amountSchema = z.int(problem('amount_format'))
+
+/** An amount as a person typed or pasted it. */
+export const typedAmountSchema = z
+  .string()
+  .transform(parseAmount)
+  .pipe(z.number(problem('amount_format')))
 
 export const transactionTypeSchema = z.enum(['deposit', 'send', 'receipt', 'withdrawal'])
 export type TransactionType = z.infer<typeof transactionTypeSchema>

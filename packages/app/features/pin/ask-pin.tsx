@@ -14,6 +14,7 @@ import { pinStrings } from './strings'
 
 interface AskPinProps {
   prompt?: string
+  detail?: string
   /** Makes the call that takes the PIN. Whatever it rejects with is shown under the dots. */
   onPin(pin: string): Promise<unknown>
   /** Runs before the forgotten-PIN screen opens, for a sheet that would cover it. */
@@ -21,7 +22,7 @@ interface AskPinProps {
 }
 
 /** Asks for the wallet PIN, and counts a lock down by the server's clock. */
-export function AskPin({ prompt, onPin, onForgot }: AskPinProps): ReactNode {
+export function AskPin({ prompt, detail, onPin, onForgot }: AskPinProps): ReactNode {
   const t = useStrings(pinStrings)
   const wallet = useQuery(walletQuery)
   const isOffline = useIsOffline()
@@ -46,6 +47,7 @@ export function AskPin({ prompt, onPin, onForgot }: AskPinProps): ReactNode {
   return (
     <PinPad
       prompt={prompt ?? t('enter')}
+      detail={detail}
       error={error ? messageOf(error) : null}
       isBusy={isBusy}
       isDisabled={isLocked || isOffline}

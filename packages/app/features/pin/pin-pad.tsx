@@ -7,6 +7,8 @@ import { useTypedDigits } from './typed-digits'
 
 export interface PinPadProps {
   prompt: string
+  /** What the PIN will approve. */
+  detail?: string
   /** Called at the fourth digit. The pad forgets the PIN at once. */
   onComplete(pin: string): void
   error?: string | null
@@ -18,6 +20,7 @@ export interface PinPadProps {
 
 export function PinPad({
   prompt,
+  detail,
   onComplete,
   error,
   isBusy,
@@ -46,6 +49,11 @@ export function PinPad({
         <Text kind='heading' textAlign='center'>
           {prompt}
         </Text>
+        {detail && (
+          <Text tone='muted' textAlign='center'>
+            {detail}
+          </Text>
+        )}
         <Row height={24}>
           {isBusy ? (
             <Spinner tone='accent' />

@@ -1,17 +1,129 @@
-import { Text } from '@snp/ui'
+import { dayOf } from '@snp/contract'
+import {
+  Bone,
+  Button,
+  Chip,
+  ChipStrip,
+  Column,
+  EmptyState,
+  Row,
+  RowsSkeleton,
+  SectionLabel,
+  Skeleton,
+} from '@snp/ui'
 import { useQuery } from '@tanstack/react-query'
-import type { ReactNode } from 'react'
+import ArrowUp from 'lucide-react-native/icons/arrow-up'
+import CreditCard from 'lucide-react-native/icons/credit-card'
+import Plus from 'lucide-react-native/icons/plus'
+import QrCode from 'lucide-react-native/icons/qr-code'
+import ScanLine from 'lucide-react-native/icons/scan-line'
+import WalletIcon from 'lucide-react-native/icons/wallet'
+import { type ReactNode, useEffect } from 'react'
+import { useWindowDimensions } from 'react-native'
 import { Loaded } from '../../components/loaded'
 import { TabPage } from '../../components/tab-page'
-import { formatCount } from '../../i18n/format'
-import { walletQuery } from './queries'
+import { useStrings } from '../../i18n/strings'
+import { go } from '../../navigation/go'
+import { itemsOf } from '../../provider/query/pages'
+import { useIsOffline } from '../../stores/connection'
+import { useServerNow } from '../../stores/server'
+import { TransactionRow } from '../transaction/row'
+import { Balance } from './balance'
+import { useHistory, walletQuery } from './queries'
+import { walletStrings } from './strings'
+
+const latestCount = 5
+
+const balanceSkeleton = (
+  <Skeleton>
+    <Column gap={12} paddingTop={14}>
+      <Bone width={70} height={14} />
+      <Bone width={200} height={40} />
+      <Bone width={150} height={14} />
+    </Column>
+  </Skeleton>
+)
+
+function WalletActions(): ReactNode {
+  const t = useStrings(walletStrings)
+  const isDisabled = useIsOffline()
+  const hasRoomForIcons = useWindowDimensions().width >= 375
+  return (
+    <Column gap={8}>
+      <Row gap={8} flexWrap='wrap'>
+        <Button
+          label={t('topUp')}
+          icon={hasRoomForIcons ? Plus : undefined}
+          kind='secondary'
+          isWide
+          isDisabled={isDisabled}
+          onPress={() => go('TopUp')}
+        />
+        <Button
+          label={t('send')}
+          icon={hasRoomForIcons ? ArrowUp : undefined}
+          isWide
+          isDisabled={isDisabled}
+          onPress={() => go('Send')}
+        />
+        <Button
+          label={t('withdraw')}
+          kind='secondary'
+          isWide
+          isDisabled={isDisabled}
+          onPress={() => go('Withdraw')}
+        />
+      </Row>
+      <ChipStrip>
+        <Chip icon={QrCode} label={t('getPaid')} onPress={() => go('GetPaid')} />
+        <Chip
+          icon={ScanLine}
+          label={t('scan')}
+          isDisabled={isDisabled}
+          onPress={() => go('Scan')}
+        />
+        <Chip icon={CreditCard} label={t('methods')} onPress={() => go('Methods')} />
+      </ChipStrip>
+    </Column>
+  )
+}
 
 export function WalletScreen(): ReactNode {
+  const t = useStrings(walletStrings)
+  const isOffline = useIsOffline()
+  const wallet = useQuery(walletQuery)
+  const history = useHistory()
+  const today = dayOf(new Date(useServerNow(60_000)))
+  const isFromEarlierDay = wallet.data !== undefined && wallet.data.asOf < today
+  const { refetch } = wallet
+  useEffect(() => {
+    if (isFromEarlierDay) void refetch()
+  }, [isFromEarlierDay, refetch])
+
   return (
     <TabPage tab='Wallet' isMoney>
-      <Loaded query={useQuery(walletQuery)}>
-        {({ balance }) => <Text kind='display'>{formatCount(balance)}</Text>}
+      <Loaded query={wallet} skeleton={balanceSkeleton}>
+        {(data) => (
+          <Balance wallet={data} isCached={isOffline || isFromEarlierDay || wallet.isError} />
+        )}
       </Loaded>
+      <WalletActions />
+      <Column marginTop={-12}>
+        <SectionLabel
+          label={t('latest')}
+          action={<Button label={t('history')} kind='link' isSmall onPress={() => go('History')} />}
+        />
+        <Loaded query={history} skeleton={<RowsSkeleton count={latestCount} />}>
+          {(pages) => {
+            const latest = itemsOf(pages).slice(0, latestCount)
+            if (latest.length === 0)
+              return <EmptyState icon={WalletIcon} title={t('empty')} body={t('emptyHelp')} />
+            return latest.map((transaction) => (
+              <TransactionRow key={transaction.id} transaction={transaction} />
+            ))
+          }}
+        </Loaded>
+      </Column>
     </TabPage>
   )
 }

@@ -15,7 +15,9 @@ export function useAlertToasts(): void {
     pushService.register().catch(() => undefined)
     return pushService.onMessage((alert) => {
       const path = alertPath(alert)
-      if (isShowing(path)) return
+      // The end of a payment is always announced; its start shows as the pill over the tabs.
+      if (alert.kind === 'txn' ? /\.(pending|processing)$/.test(alert.event) : isShowing(path))
+        return
       if (alert.kind === 'txn') haptic('success')
       showToast({
         text: describeAlert(alert, currentLanguage()),

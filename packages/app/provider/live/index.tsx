@@ -1,6 +1,7 @@
 import { type ReactNode, useEffect } from 'react'
 import { usePostSending } from '../../features/composer/sending'
 import { useLiveAlerts } from '../../features/notifications/queries'
+import { useAttemptChecks } from '../../features/payment/attempts'
 import { useLivePeople } from '../../features/people/actions'
 import { usePreferenceSync } from '../../features/profile/me'
 import { useLiveSecurity } from '../../features/settings/queries'
@@ -24,5 +25,6 @@ export function Live(): ReactNode {
   usePostSending()
   useLiveWallet()
   useLiveSecurity()
+  useAttemptChecks()
   return null
 }

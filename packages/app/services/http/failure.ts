@@ -23,8 +23,16 @@ export function isUnreachable(error: unknown): boolean {
   return isAxiosError(error) && refusalOf(error) === null
 }
 
+const localFailureName = 'LocalFailure'
+
+/** A failure on the phone itself, with a sentence that `messageOf` shows as it is. */
+export function localFailure(message: string): Error {
+  return Object.assign(new Error(message), { name: localFailureName })
+}
+
 /** What to tell the member about a failed call. */
 export function messageOf(error: unknown): string {
+  if (error instanceof Error && error.name === localFailureName) return error.message
   if (isUnreachable(error)) return translate(commonStrings, 'offline')
   return refusalOf(error)?.message ?? describeError('internal', currentLanguage())
 }

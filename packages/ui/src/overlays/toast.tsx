@@ -1,12 +1,9 @@
-import X from 'lucide-react-native/icons/x'
 import { type ReactNode, useEffect } from 'react'
 import { AccessibilityInfo } from 'react-native'
 import Animated, { FadeInUp } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { create } from 'zustand'
-import { IconButton } from '../button'
 import { type Glyph, Icon } from '../icon'
-import { useLabels } from '../labels'
 import { Column, Row } from '../layout'
 import { Text } from '../text'
 import { metrics } from '../theme/config'
@@ -36,9 +33,9 @@ export function showToast(toast: Toast): void {
 
 export function ToastHost(): ReactNode {
   const { toast } = useToast()
-  const labels = useLabels()
-  // Below the header, so that its buttons stay within reach.
-  const top = useSafeAreaInsets().top + metrics.headerHeight
+  // Over the header's title only, so that it hides neither the content nor the buttons.
+  const top = useSafeAreaInsets().top + 4
+  const side = metrics.touchTarget + 8
   useEffect(() => {
     if (!toast) return
     const timer = setTimeout(hideToast, visibleMs)
@@ -46,7 +43,7 @@ export function ToastHost(): ReactNode {
   }, [toast])
 
   return (
-    <Column role='status' position='absolute' top={top} left={8} right={8}>
+    <Column role='status' position='absolute' top={top} left={side} right={side}>
       {toast && (
         <Animated.View key={toast.text} entering={FadeInUp}>
           <Row
@@ -63,14 +60,13 @@ export function ToastHost(): ReactNode {
                 toast.onPress?.()
               }}
             >
-              <Row gap={10} paddingLeft={14} paddingVertical={12}>
+              <Row gap={10} paddingHorizontal={12} paddingVertical={6}>
                 <Icon of={toast.icon} tone={toast.tone ?? 'accent'} />
                 <Text kind='captionStrong' flex={1}>
                   {toast.text}
                 </Text>
               </Row>
             </Touch>
-            <IconButton icon={X} tone='muted' label={labels.close} onPress={hideToast} />
           </Row>
         </Animated.View>
       )}

@@ -17,6 +17,7 @@ const dark = {
   danger: '#FF9A8F',
   onAccent: brand.ink as string,
   onMedia: '#FFFFFF',
+  lime: brand.lime as string,
 }
 
 export type Palette = typeof dark

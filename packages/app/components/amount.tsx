@@ -1,0 +1,28 @@
+import { Row, Text, type Tone } from '@snp/ui'
+import type { ReactNode } from 'react'
+
+interface AmountProps {
+  /** Already formatted, with its sign. */
+  text: string
+  tone?: Tone
+  isStruck?: boolean
+}
+
+/** The one large figure of a money screen. */
+export function Amount({ text, tone, isStruck }: AmountProps): ReactNode {
+  return (
+    <Row alignItems='baseline' columnGap={8} flexWrap='wrap'>
+      <Text
+        kind='display'
+        tone={tone}
+        maxFontSizeMultiplier={1.15}
+        textDecorationLine={isStruck ? 'line-through' : 'none'}
+      >
+        {text}
+      </Text>
+      <Text kind='strong' tone='muted' fontSize={18}>
+        XOF
+      </Text>
+    </Row>
+  )
+}

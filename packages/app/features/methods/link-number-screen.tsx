@@ -1,0 +1,108 @@
+import {
+  type Country,
+  countries,
+  countryOf,
+  describeProblem,
+  methodNames,
+  methodRoutes,
+  type OperatorKind,
+  operatorKindSchema,
+  readPhone,
+} from '@snp/contract'
+import {
+  Button,
+  Chip,
+  Column,
+  ErrorText,
+  Notice,
+  Row,
+  RowsSkeleton,
+  SectionLabel,
+  Text,
+} from '@snp/ui'
+import { useMutation, useQuery } from '@tanstack/react-query'
+import Info from 'lucide-react-native/icons/info'
+import { type ReactNode, useState } from 'react'
+import { Loaded } from '../../components/loaded'
+import { Page } from '../../components/page'
+import { PhoneField } from '../../components/phone-field'
+import { commonStrings } from '../../i18n/common'
+import { useLanguage, useStrings } from '../../i18n/strings'
+import { call, messageOf } from '../../services/http'
+import { useMe } from '../profile/me'
+import { ConfirmHolder } from './confirm-holder'
+import { methodOptionsQuery } from './queries'
+import { methodStrings } from './strings'
+
+export function LinkNumberScreen(): ReactNode {
+  const t = useStrings(methodStrings)
+  const common = useStrings(commonStrings)
+  const language = useLanguage()
+  const { phone } = useMe()
+  const ownCountry = countryOf(phone) ?? 'CI'
+  const [country, setCountry] = useState<Country>(ownCountry)
+  const [typed, setTyped] = useState(phone.replace(`+${countries[ownCountry].dialCode}`, ''))
+  const [kind, setKind] = useState<OperatorKind>()
+  const [hasTried, setHasTried] = useState(false)
+  const options = useQuery(methodOptionsQuery)
+  const lookUp = useMutation({
+    mutationFn: (body: { kind: OperatorKind; msisdn: string }) =>
+      call(methodRoutes.lookUp, { body }),
+  })
+
+  const reading = readPhone(typed, country)
+  const numberCountry = reading.e164 === null ? country : reading.country
+  const local = options.data?.filter((option) => option.countries.includes(numberCountry)) ?? []
+  const offered = operatorKindSchema.options.filter((each) =>
+    local.some((option) => option.kind === each),
+  )
+  const chosen = local.find((option) => option.kind === kind)
+
+  function submit(): void {
+    setHasTried(true)
+    if (kind && chosen && reading.e164 !== null) lookUp.mutate({ kind, msisdn: reading.e164 })
+  }
+
+  if (lookUp.isSuccess)
+    return <ConfirmHolder {...lookUp.variables} {...lookUp.data} onBack={lookUp.reset} />
+
+  const problem =
+    hasTried && reading.e164 === null ? describeProblem(reading.problem, language) : null
+  return (
+    <Page
+      title={t('numberTitle')}
+      isMoney
+      footer={<Button label={common('continue')} isLoading={lookUp.isPending} onPress={submit} />}
+    >
+      <Column>
+        <SectionLabel label={t('operator')} />
+        <Loaded query={options} skeleton={<RowsSkeleton count={1} />}>
+          {() => (
+            <Row role='radiogroup' aria-label={t('operator')} flexWrap='wrap' columnGap={8}>
+              {offered.map((each) => (
+                <Chip
+                  key={each}
+                  role='radio'
+                  label={methodNames[each][language]}
+                  isSelected={each === kind}
+                  onPress={() => setKind(each)}
+                />
+              ))}
+              {offered.length === 0 && <Text tone='muted'>{t('noOperator')}</Text>}
+            </Row>
+          )}
+        </Loaded>
+        <ErrorText>{hasTried && !chosen ? t('chooseOperator') : null}</ErrorText>
+      </Column>
+      <PhoneField
+        country={country}
+        onCountry={setCountry}
+        value={typed}
+        onChangeText={setTyped}
+        onSubmitEditing={submit}
+        error={problem ?? (lookUp.error && messageOf(lookUp.error))}
+      />
+      {chosen && !chosen.canPayOut && <Notice icon={Info} text={t('noPayout')} />}
+    </Page>
+  )
+}

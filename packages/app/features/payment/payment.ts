@@ -1,0 +1,31 @@
+import { requestRoutes, sendRoutes, type Transaction, transferRoutes } from '@snp/contract'
+import { call } from '../../services/http'
+
+/** What the member asked for. It is saved on the phone, so it never holds the PIN. */
+export type Payment = { amount: number; label: string } & (
+  | { kind: 'send'; recipientId: string; note: string }
+  | { kind: 'sendBack' | 'request'; id: string }
+  | { kind: 'topUp' | 'withdrawal'; methodId: string }
+)
+
+export function submitPayment(payment: Payment, key: string, pin: string): Promise<Transaction> {
+  const { amount } = payment
+  switch (payment.kind) {
+    case 'send':
+      return call(sendRoutes.send, {
+        key,
+        body: { recipientId: payment.recipientId, amount, note: payment.note, pin },
+      })
+    case 'sendBack':
+      return call(sendRoutes.sendBack, { key, params: { id: payment.id }, body: { pin } })
+    case 'request':
+      return call(requestRoutes.pay, { key, params: { id: payment.id }, body: { pin } })
+    case 'topUp':
+      return call(transferRoutes.topUp, { key, body: { methodId: payment.methodId, amount } })
+    case 'withdrawal':
+      return call(transferRoutes.withdraw, {
+        key,
+        body: { methodId: payment.methodId, amount, pin },
+      })
+  }
+}

@@ -1,0 +1,90 @@
+import { foldText, type Person } from '@snp/contract'
+import {
+  Column,
+  EmptyState,
+  IconButton,
+  Row,
+  RowsSkeleton,
+  SearchField,
+  SectionLabel,
+} from '@snp/ui'
+import ScanLine from 'lucide-react-native/icons/scan-line'
+import SearchX from 'lucide-react-native/icons/search-x'
+import Users from 'lucide-react-native/icons/users'
+import { type ReactNode, useState } from 'react'
+import { Keyboard } from 'react-native'
+import { useDebounce } from 'use-debounce'
+import { Loaded } from '../../components/loaded'
+import { useStrings } from '../../i18n/strings'
+import { goInstead } from '../../navigation/go'
+import { useMemberId } from '../../stores/session'
+import { PayeeRow } from './payee-row'
+import { useContacts, useMemberSearch } from './queries'
+import { sendStrings } from './strings'
+
+const maxContactsShown = 30
+
+export function RecipientStep({ onPick }: { onPick(id: string): void }): ReactNode {
+  const t = useStrings(sendStrings)
+  const myId = useMemberId()
+  const [typed, setTyped] = useState('')
+  const wanted = foldText(typed).replace(/^@/, '')
+  const contacts = useContacts()
+  const search = useMemberSearch(useDebounce(wanted, 250)[0])
+  const known = (contacts.data?.items ?? [])
+    .filter(({ handle, displayName }) => `${handle} ${foldText(displayName)}`.includes(wanted))
+    .slice(0, maxContactsShown)
+
+  function renderGroup(label: string, people: Person[]): ReactNode {
+    if (people.length === 0) return null
+    return (
+      <Column>
+        <SectionLabel label={label} />
+        {people.map((person) => (
+          <PayeeRow
+            key={person.id}
+            payee={person}
+            onPress={() => {
+              Keyboard.dismiss()
+              onPick(person.id)
+            }}
+          />
+        ))}
+      </Column>
+    )
+  }
+
+  function renderStrangers(found: Person[]): ReactNode {
+    const strangers = found.filter(
+      ({ id }) => id !== myId && !known.some((contact) => contact.id === id),
+    )
+    if (strangers.length + known.length === 0)
+      return <EmptyState icon={SearchX} title={t('nobody')} />
+    return renderGroup(t('others'), strangers)
+  }
+
+  return (
+    <Column gap={8}>
+      <Row gap={4}>
+        <Column flex={1}>
+          <SearchField label={t('search')} value={typed} onChangeText={setTyped} maxLength={60} />
+        </Column>
+        <IconButton icon={ScanLine} label={t('scan')} onPress={() => goInstead('Scan')} />
+      </Row>
+      {renderGroup(t('contacts'), known)}
+      {wanted ? (
+        <Loaded query={search} skeleton={<RowsSkeleton count={2} />}>
+          {({ items }) => renderStrangers(items)}
+        </Loaded>
+      ) : (
+        <Loaded query={contacts}>
+          {({ items }) =>
+            items.length === 0 && (
+              <EmptyState icon={Users} title={t('noContacts')} body={t('noContactsHelp')} />
+            )
+          }
+        </Loaded>
+      )}
+    </Column>
+  )
+}

@@ -1,0 +1,157 @@
+import { requestRoutes, type Wallet, walletRoutes } from '@snp/contract'
+import { EmptyState } from '@snp/ui'
+import { useQuery } from '@tanstack/react-query'
+import Ban from 'lucide-react-native/icons/ban'
+import { type ReactNode, useState } from 'react'
+import { Loaded } from '../../components/loaded'
+import { useStrings } from '../../i18n/strings'
+import type { RouteProps, Routes } from '../../navigation/routes'
+import { call } from '../../services/http'
+import { useMemberId } from '../../stores/session'
+import { type AmountEntry, AmountForm } from '../payment/amount-form'
+import { pay } from '../payment/attempts'
+import type { Payment } from '../payment/payment'
+import { PaymentSheet } from '../payment/payment-sheet'
+import { AskPin } from '../pin/ask-pin'
+import { PayeeRow } from './payee-row'
+import { usePayee } from './queries'
+import { RecipientStep } from './recipient-step'
+import { ReviewStep } from './review-step'
+import { sendStrings } from './strings'
+
+type Step = 'amount' | 'review' | 'pin'
+type SendParams = NonNullable<Routes['Send']>
+
+/** A send whose recipient and amount the server sets, so a link cannot misstate them. */
+interface FixedSend {
+  kind: 'sendBack' | 'request'
+  id: string
+}
+
+async function readFixedTerms({ kind, id }: FixedSend): Promise<AmountEntry & { to: string }> {
+  if (kind === 'sendBack') {
+    const { amount, counterpartyUserId } = await call(walletRoutes.transaction, { params: { id } })
+    return { to: counterpartyUserId ?? '', amount, note: '' }
+  }
+  const { amount, note, counterparty } = await call(requestRoutes.read, { params: { id } })
+  return { to: counterparty.id, amount, note: note ?? '' }
+}
+
+interface StepsProps {
+  to: string
+  step: Step
+  entry?: AmountEntry
+  initial?: SendParams
+  fixed?: FixedSend
+  sheet: { key: string; wallet: Wallet }
+  onStep(step: Step, entry: AmountEntry): void
+}
+
+function Steps({
+  to,
+  step,
+  entry,
+  initial,
+  fixed,
+  sheet: { key, wallet },
+  onStep,
+}: StepsProps): ReactNode {
+  const t = useStrings(sendStrings)
+  const query = usePayee(to)
+  if (to === useMemberId()) return <EmptyState icon={Ban} title={t('ownCode')} />
+
+  return (
+    <Loaded query={query}>
+      {(payee) => {
+        if (step === 'amount' || !entry) {
+          return (
+            <>
+              <PayeeRow payee={payee} />
+              <AmountForm
+                wallet={wallet}
+                initial={entry ?? initial}
+                hasNote
+                onContinue={(typed) => onStep('review', typed)}
+              />
+            </>
+          )
+        }
+        if (step === 'review') {
+          return (
+            <>
+              <PayeeRow payee={payee} />
+              <ReviewStep
+                payee={payee}
+                refetchPayee={query.refetch}
+                entry={entry}
+                wallet={wallet}
+                onConfirm={() => onStep('pin', entry)}
+              />
+            </>
+          )
+        }
+        const payment: Payment = {
+          ...entry,
+          label: payee.displayName,
+          ...(fixed ?? { kind: 'send', recipientId: to }),
+        }
+        return (
+          <AskPin
+            detail={t('sending', { amount: entry.amount, name: payee.displayName })}
+            onPin={(pin) => pay(key, payment, pin)}
+          />
+        )
+      }}
+    </Loaded>
+  )
+}
+
+function FixedSteps({
+  fixed,
+  ...steps
+}: Pick<StepsProps, 'step' | 'sheet' | 'onStep'> & { fixed: FixedSend }): ReactNode {
+  const terms = useQuery({ queryKey: ['fixed-send', fixed], queryFn: () => readFixedTerms(fixed) })
+  return (
+    <Loaded query={terms}>
+      {({ to, ...entry }) => <Steps to={to} entry={entry} fixed={fixed} {...steps} />}
+    </Loaded>
+  )
+}
+
+function fixedSendOf({ refundOfId, requestId }: SendParams): FixedSend | undefined {
+  if (refundOfId) return { kind: 'sendBack', id: refundOfId }
+  return requestId ? { kind: 'request', id: requestId } : undefined
+}
+
+export function SendScreen({ route: { params = {} } }: RouteProps<'Send'>): ReactNode {
+  const t = useStrings(sendStrings)
+  const fixed = fixedSendOf(params)
+  const firstStep = fixed ? 'review' : 'amount'
+  const [to, setTo] = useState(params.to)
+  const [{ step, entry }, setProgress] = useState<{ step: Step; entry?: AmountEntry }>({
+    step: firstStep,
+  })
+  const onStep = (next: Step, typed?: AmountEntry): void =>
+    setProgress({ step: next, entry: typed })
+
+  function stepBack(): void {
+    if (step === firstStep) setTo(undefined)
+    else onStep(step === 'pin' ? 'review' : 'amount', entry)
+  }
+
+  return (
+    <PaymentSheet
+      label={t(step === 'amount' ? 'sendTo' : 'review')}
+      isOutgoing
+      onBack={step !== firstStep || (to && !params.to) ? stepBack : undefined}
+    >
+      {(sheet) => {
+        if (fixed) return <FixedSteps fixed={fixed} step={step} sheet={sheet} onStep={onStep} />
+        if (!to) return <RecipientStep onPick={setTo} />
+        return (
+          <Steps to={to} step={step} entry={entry} initial={params} sheet={sheet} onStep={onStep} />
+        )
+      }}
+    </PaymentSheet>
+  )
+}

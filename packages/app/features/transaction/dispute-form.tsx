@@ -1,0 +1,72 @@
+import { zodResolver } from '@hookform/resolvers/zod'
+import {
+  disputeFormSchema,
+  disputeReasonSchema,
+  disputeRoutes,
+  maxDisputeMessageLength,
+  type Transaction,
+} from '@snp/contract'
+import { Button, Chip, Column, ErrorText, Row } from '@snp/ui'
+import type { ReactNode } from 'react'
+import { useController, useForm } from 'react-hook-form'
+import { FormField } from '../../components/form-field'
+import { useStrings } from '../../i18n/strings'
+import { call, messageOf } from '../../services/http'
+import { acceptTransaction } from '../wallet/queries'
+import { disputeStrings } from './strings'
+
+export function DisputeForm({
+  transaction,
+  onDone,
+}: {
+  transaction: Transaction
+  onDone(): void
+}): ReactNode {
+  const t = useStrings(disputeStrings)
+  const { control, handleSubmit, setError, formState } = useForm({
+    resolver: zodResolver(disputeFormSchema),
+  })
+  const { field: reason } = useController({ control, name: 'reason' })
+  const reasons = disputeReasonSchema.options.filter(
+    (each) => each !== 'wrong_recipient' || transaction.type !== 'deposit',
+  )
+
+  const submit = handleSubmit(async (body) => {
+    try {
+      acceptTransaction(await call(disputeRoutes.open, { params: { id: transaction.id }, body }))
+      onDone()
+    } catch (error) {
+      setError('root', { message: messageOf(error) })
+    }
+  })
+
+  return (
+    <Column gap={12}>
+      <Row role='radiogroup' flexWrap='wrap' columnGap={8}>
+        {reasons.map((each) => (
+          <Chip
+            key={each}
+            role='radio'
+            label={t(each)}
+            isSelected={reason.value === each}
+            onPress={() => reason.onChange(each)}
+          />
+        ))}
+      </Row>
+      <FormField
+        control={control}
+        name='message'
+        label={t('message')}
+        maxCharacters={maxDisputeMessageLength}
+        multiline
+      />
+      <ErrorText>{formState.errors.root?.message}</ErrorText>
+      <Button
+        label={t('submit')}
+        isDisabled={!reason.value}
+        isLoading={formState.isSubmitting}
+        onPress={submit}
+      />
+    </Column>
+  )
+}

@@ -1,0 +1,64 @@
+import { zodResolver } from '@hookform/resolvers/zod'
+import { type Transaction, transferRoutes } from '@snp/contract'
+import { Button, Column, Sheet } from '@snp/ui'
+import { type ReactNode, useState } from 'react'
+import { useForm } from 'react-hook-form'
+import { FormField } from '../../components/form-field'
+import { HostedPage } from '../../components/hosted-page'
+import { useStrings } from '../../i18n/strings'
+import { call, messageOf } from '../../services/http'
+import { acceptTransaction } from '../wallet/queries'
+import { otherSideOf } from './describe'
+import { transactionStrings } from './strings'
+
+function OperatorCode({ id }: { id: string }): ReactNode {
+  const t = useStrings(transactionStrings)
+  const { control, handleSubmit, setError, formState } = useForm({
+    resolver: zodResolver(transferRoutes.submitCode.body),
+    defaultValues: { code: '' },
+  })
+  const submit = handleSubmit((body) =>
+    call(transferRoutes.submitCode, { params: { id }, body }).then(
+      acceptTransaction,
+      (error: unknown) => setError('code', { type: 'server', message: messageOf(error) }),
+    ),
+  )
+  return (
+    <Column gap={12}>
+      <FormField
+        control={control}
+        name='code'
+        label={t('operatorCode')}
+        keyboardType='number-pad'
+        autoComplete='one-time-code'
+        onSubmitEditing={submit}
+      />
+      <Button label={t('submitCode')} isLoading={formState.isSubmitting} onPress={submit} />
+    </Column>
+  )
+}
+
+function ProviderPage({ url, title }: { url: string; title: string }): ReactNode {
+  const t = useStrings(transactionStrings)
+  const [isOpen, setIsOpen] = useState(false)
+  const close = (): void => setIsOpen(false)
+  return (
+    <>
+      <Button label={t('openPage')} onPress={() => setIsOpen(true)} />
+      {isOpen && (
+        <Sheet label={title} isTall isSticky onClose={close}>
+          <HostedPage url={url} title={title} onReturn={close} />
+        </Sheet>
+      )}
+    </>
+  )
+}
+
+/** What the member must do in the app for a top-up to go on, if anything. */
+export function NextStep({ transaction }: { transaction: Transaction }): ReactNode {
+  const { id, nextStep } = transaction
+  if (nextStep?.kind === 'code') return <OperatorCode id={id} />
+  if (nextStep?.kind === 'page')
+    return <ProviderPage url={nextStep.url} title={otherSideOf(transaction)} />
+  return null
+}

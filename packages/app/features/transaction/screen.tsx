@@ -1,0 +1,146 @@
+import { isUnderWay, type Transaction } from '@snp/contract'
+import { Button, Column, Fact, IconButton, metrics, Notice, Text, usePalette } from '@snp/ui'
+import CircleAlert from 'lucide-react-native/icons/circle-alert'
+import Share from 'lucide-react-native/icons/share'
+import { type ReactNode, type Ref, useRef } from 'react'
+import { View } from 'react-native'
+import { Loaded } from '../../components/loaded'
+import { Page } from '../../components/page'
+import { showFailure } from '../../components/toasts'
+import { commonStrings } from '../../i18n/common'
+import { formatCount } from '../../i18n/format'
+import { useStrings } from '../../i18n/strings'
+import { goBack, goToTab } from '../../navigation/go'
+import type { RouteProps } from '../../navigation/routes'
+import { sharePicture } from '../../services/share'
+import { useServer } from '../../stores/server'
+import { iconOfMethod } from '../methods/method-row'
+import { useTransaction } from '../wallet/queries'
+import { TransactionActions } from './actions'
+import { describeSituation, isUndone, signedAmountOf } from './describe'
+import { TransactionFacts } from './facts'
+import { Hero } from './hero'
+import { NextStep } from './next-step'
+import { statusIcons } from './row'
+import { failureStrings, transactionStrings } from './strings'
+import { Timeline } from './timeline'
+
+function Status({ transaction }: { transaction: Transaction }): ReactNode {
+  return (
+    <>
+      <Hero
+        icon={iconOfMethod(transaction.method?.kind)}
+        mood='waiting'
+        amount={formatCount(transaction.amount)}
+        {...describeSituation(transaction)}
+      />
+      <NextStep transaction={transaction} />
+      <Column padding={metrics.gutter}>
+        <Timeline transaction={transaction} />
+      </Column>
+      <Fact label={useStrings(transactionStrings)('reference')} value={transaction.reference} />
+    </>
+  )
+}
+
+/** `shared` is the part that goes into the picture: the balance stays out of it. */
+function Receipt({
+  transaction,
+  shared,
+}: {
+  transaction: Transaction
+  shared: Ref<View>
+}): ReactNode {
+  const t = useStrings(transactionStrings)
+  const reasons = useStrings(failureStrings)
+  const common = useStrings(commonStrings)
+  const backgroundColor = usePalette().background
+  const isDemo = useServer((server) => server.isDemo)
+  const { status, failureReason, balanceAfter } = transaction
+  const hasFailed = isUndone(transaction)
+  return (
+    <Column>
+      <View
+        ref={shared}
+        collapsable={false}
+        style={{
+          backgroundColor,
+          gap: 12,
+          marginHorizontal: -metrics.gutter,
+          paddingHorizontal: metrics.gutter,
+        }}
+      >
+        {isDemo && (
+          <Text kind='small' tone='muted' textAlign='center'>
+            {common('demo')}
+          </Text>
+        )}
+        <Hero
+          icon={statusIcons[status]}
+          mood={hasFailed ? 'undone' : 'done'}
+          amount={signedAmountOf(transaction)}
+          {...describeSituation(transaction)}
+        />
+        {hasFailed && failureReason && <Notice icon={CircleAlert} text={reasons(failureReason)} />}
+        <Timeline transaction={transaction} />
+        <TransactionFacts transaction={transaction} />
+      </View>
+      {balanceAfter !== null && (
+        <Fact label={t('balanceAfter')} value={`${formatCount(balanceAfter)} XOF`} />
+      )}
+    </Column>
+  )
+}
+
+/** Follows a payment live, and becomes its receipt when it ends. */
+export function TransactionScreen({ route }: RouteProps<'Transaction'>): ReactNode {
+  const t = useStrings(transactionStrings)
+  const common = useStrings(commonStrings)
+  const query = useTransaction(route.params.id)
+  const shared = useRef<View>(null)
+  const { data } = query
+  const isOpen = data !== undefined && isUnderWay(data)
+
+  return (
+    <Page
+      title={isOpen ? t(data.type === 'deposit' ? 'deposit' : 'withdrawal') : t('receiptTitle')}
+      isModal
+      isMoney={isOpen}
+      right={
+        data &&
+        !isOpen && (
+          <IconButton
+            icon={Share}
+            label={t('share')}
+            onPress={() => sharePicture(shared, `${data.reference}.png`).catch(showFailure)}
+          />
+        )
+      }
+      footer={
+        isOpen ? (
+          <>
+            <Text kind='caption' tone='muted' textAlign='center'>
+              {t('canLeave')}
+            </Text>
+            <Button label={t('toWallet')} kind='secondary' onPress={() => goToTab('Wallet')} />
+          </>
+        ) : (
+          <Button label={common('done')} onPress={goBack} />
+        )
+      }
+    >
+      <Loaded query={query}>
+        {(transaction) => (
+          <>
+            {isOpen ? (
+              <Status transaction={transaction} />
+            ) : (
+              <Receipt transaction={transaction} shared={shared} />
+            )}
+            <TransactionActions transaction={transaction} />
+          </>
+        )}
+      </Loaded>
+    </Page>
+  )
+}

@@ -1,0 +1,64 @@
+import { Column, Icon, metrics, Pulse, Row, Text, Touch } from '@snp/ui'
+import ChevronRight from 'lucide-react-native/icons/chevron-right'
+import type { ReactNode } from 'react'
+import { formatCount } from '../../i18n/format'
+import { useStrings } from '../../i18n/strings'
+import { go } from '../../navigation/go'
+import { useAttempts } from '../payment/attempts'
+import { paymentStrings } from '../payment/strings'
+import { useUnderWay } from '../wallet/queries'
+import { describeSituation } from './describe'
+import { transactionStrings } from './strings'
+
+/** An unanswered payment comes first, since it may need the member. */
+function usePill(): { text: string; open(): void } | null {
+  const t = useStrings(transactionStrings)
+  const paymentText = useStrings(paymentStrings)
+  const attempt = useAttempts(({ open }) => open[0])
+  const [latest, ...others] = useUnderWay()
+  if (attempt) {
+    return {
+      text: `${formatCount(attempt.payment.amount)} XOF · ${paymentText('checking')}`,
+      open: () => go('Attempt', { key: attempt.key }),
+    }
+  }
+  if (!latest) return null
+  return {
+    text:
+      others.length > 0
+        ? t('underWay', { count: others.length + 1 })
+        : `${formatCount(latest.amount)} XOF · ${describeSituation(latest).headline}`,
+    open: () => go('Transaction', { id: latest.id }),
+  }
+}
+
+export function useUnderWayPillHeight(): number {
+  return usePill() ? metrics.touchTarget + 8 : 0
+}
+
+/** Keeps a payment in sight on every tab until it ends. */
+export function UnderWayPill(): ReactNode {
+  const pill = usePill()
+  if (!pill) return null
+  return (
+    <Touch onPress={pill.open} style={{ alignSelf: 'center', maxWidth: '100%' }}>
+      <Row
+        gap={8}
+        paddingHorizontal={14}
+        paddingVertical={8}
+        borderRadius={20}
+        borderWidth={1}
+        borderColor='$accent'
+        backgroundColor='$sheet'
+      >
+        <Pulse>
+          <Column width={8} height={8} borderRadius={4} backgroundColor='$accent' />
+        </Pulse>
+        <Text kind='captionStrong' numberOfLines={1} flexShrink={1}>
+          {pill.text}
+        </Text>
+        <Icon of={ChevronRight} size={16} tone='muted' />
+      </Row>
+    </Touch>
+  )
+}

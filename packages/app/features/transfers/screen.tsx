@@ -1,0 +1,127 @@
+import { checkAmount, type ErrorCode, type LinkedMethod, type Wallet } from '@snp/contract'
+import { Column, Notice, RowsSkeleton } from '@snp/ui'
+import { useMutation, useQuery } from '@tanstack/react-query'
+import Info from 'lucide-react-native/icons/info'
+import { type ReactNode, useState } from 'react'
+import { Loaded } from '../../components/loaded'
+import { defineStrings, useStrings } from '../../i18n/strings'
+import type { RouteProps } from '../../navigation/routes'
+import { messageOf } from '../../services/http'
+import { LinkRows } from '../methods/link-rows'
+import { labelOfLinked, MethodRow } from '../methods/method-row'
+import { methodsQuery } from '../methods/queries'
+import { methodStrings } from '../methods/strings'
+import { AmountForm } from '../payment/amount-form'
+import { pay } from '../payment/attempts'
+import type { Payment } from '../payment/payment'
+import { PaymentSheet } from '../payment/payment-sheet'
+import { AskPin } from '../pin/ask-pin'
+
+const strings = defineStrings('transfers', {
+  topUpFrom: { en: 'Top up from', fr: 'Recharger depuis' },
+  withdrawTo: { en: 'Withdraw to', fr: 'Retirer vers' },
+  withdrawing: { en: '{amount} XOF to {name}', fr: '{amount} XOF vers {name}' },
+})
+
+function checkTopUp(amount: number, wallet: Wallet): ErrorCode | null {
+  return checkAmount(amount) ?? (amount > wallet.room ? 'balance_limit' : null)
+}
+
+function paymentOf(kind: 'topUp' | 'withdrawal', method: LinkedMethod, amount: number): Payment {
+  return { kind, methodId: method.id, amount, label: labelOfLinked(method) }
+}
+
+/** Offers only the methods that can do the job. */
+function MethodStep({
+  needs,
+  onPick,
+}: {
+  needs: 'canTopUp' | 'canPayOut'
+  onPick(method: LinkedMethod): void
+}): ReactNode {
+  return (
+    <Column>
+      <Loaded query={useQuery(methodsQuery)} skeleton={<RowsSkeleton count={2} />}>
+        {(methods) =>
+          methods
+            .filter((method) => method[needs])
+            .map((method) => (
+              <MethodRow key={method.id} method={method} onPress={() => onPick(method)} />
+            ))
+        }
+      </Loaded>
+      <LinkRows />
+    </Column>
+  )
+}
+
+export function TopUpScreen({ route }: RouteProps<'TopUp'>): ReactNode {
+  const t = useStrings(strings)
+  const methodText = useStrings(methodStrings)
+  const [method, setMethod] = useState<LinkedMethod>()
+  const topUp = useMutation({
+    mutationFn: ({ key, payment }: { key: string; payment: Payment }) => pay(key, payment),
+  })
+
+  return (
+    <PaymentSheet label={t('topUpFrom')} onBack={method && (() => setMethod(undefined))}>
+      {({ key, wallet }) =>
+        method ? (
+          <>
+            <MethodRow method={method} />
+            {!method.canPayOut && <Notice icon={Info} text={methodText('noPayout')} />}
+            <AmountForm
+              wallet={wallet}
+              initial={route.params}
+              check={checkTopUp}
+              isBusy={topUp.isPending}
+              failure={topUp.error && messageOf(topUp.error)}
+              onContinue={({ amount }) =>
+                topUp.mutate({ key, payment: paymentOf('topUp', method, amount) })
+              }
+            />
+          </>
+        ) : (
+          <MethodStep needs='canTopUp' onPick={setMethod} />
+        )
+      }
+    </PaymentSheet>
+  )
+}
+
+export function WithdrawScreen(): ReactNode {
+  const t = useStrings(strings)
+  const [method, setMethod] = useState<LinkedMethod>()
+  const [{ amount, isConfirming }, setEntry] = useState<{
+    amount?: number
+    isConfirming?: boolean
+  }>({})
+  const stepBack = (): void => (isConfirming ? setEntry({ amount }) : setMethod(undefined))
+
+  return (
+    <PaymentSheet label={t('withdrawTo')} isOutgoing onBack={method && stepBack}>
+      {({ key, wallet }) => {
+        if (!method) return <MethodStep needs='canPayOut' onPick={setMethod} />
+        if (isConfirming && amount) {
+          const payment = paymentOf('withdrawal', method, amount)
+          return (
+            <AskPin
+              detail={t('withdrawing', { amount, name: payment.label })}
+              onPin={(pin) => pay(key, payment, pin)}
+            />
+          )
+        }
+        return (
+          <>
+            <MethodRow method={method} />
+            <AmountForm
+              wallet={wallet}
+              initial={{ amount }}
+              onContinue={(entry) => setEntry({ amount: entry.amount, isConfirming: true })}
+            />
+          </>
+        )
+      }}
+    </PaymentSheet>
+  )
+}

@@ -1,0 +1,24 @@
+import { File, Paths } from 'expo-file-system'
+import * as Sharing from 'expo-sharing'
+import type { RefObject } from 'react'
+import { Share, type View } from 'react-native'
+import { captureRef } from 'react-native-view-shot'
+
+export async function sharePicture(view: RefObject<View | null>, name: string): Promise<void> {
+  const uri = await captureRef(view, { format: 'png' })
+  await Sharing.shareAsync(uri, { mimeType: 'image/png', UTI: 'public.png', dialogTitle: name })
+}
+
+export async function shareCsv(text: string, name: string): Promise<void> {
+  const file = new File(Paths.cache, name)
+  file.create({ overwrite: true })
+  file.write(text)
+  await Sharing.shareAsync(file.uri, {
+    mimeType: 'text/csv',
+    UTI: 'public.comma-separated-values-text',
+  })
+}
+
+export async function shareLink(link: string): Promise<void> {
+  await Share.share({ message: link })
+}
