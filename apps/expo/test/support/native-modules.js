@@ -45,3 +45,8 @@ jest.mock('expo-image-picker', () => ({
   launchCameraAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
 }))
+jest.mock('react-native-webview', () => ({ WebView: require('react-native').View }))
+jest.mock('expo-camera', () => {
+  const granted = [{ granted: true }, jest.fn(), jest.fn()]
+  return { CameraView: require('react-native').View, useCameraPermissions: () => granted }
+})
