@@ -40,6 +40,11 @@ export type Routes = {
 
   // Posts
   Post: { id: string }
+  PostMedia: { id: string; index: string }
+  EditCaption: { id: string }
+  Likes: { id: string }
+  Stories: { authorId: string }
+  StoryViewers: { id: string }
 
   // Composer
   Composer: { kind: 'post' | 'story' }

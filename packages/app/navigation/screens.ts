@@ -11,6 +11,10 @@ import { NotificationsScreen } from '../features/notifications/screen'
 import { AttemptScreen } from '../features/payment/attempt-screen'
 import { PeopleListScreen } from '../features/people/list-screen'
 import { ReportScreen } from '../features/people/report-screen'
+import { EditCaptionSheet } from '../features/posts/edit-caption-sheet'
+import { LikesScreen } from '../features/posts/likes-screen'
+import { PostMediaScreen } from '../features/posts/media-screen'
+import { PostScreen } from '../features/posts/screen'
 import { EditProfileScreen } from '../features/profile/edit-screen'
 import { ProfileScreen } from '../features/profile/screen'
 import { SendScreen } from '../features/send/screen'
@@ -19,6 +23,8 @@ import { DeleteAccountScreen } from '../features/settings/delete-account-screen'
 import { DevicesScreen } from '../features/settings/devices-screen'
 import { ForgotPinScreen } from '../features/settings/forgot-pin-screen'
 import { SettingsScreen } from '../features/settings/screen'
+import { StoriesScreen } from '../features/stories/screen'
+import { StoryViewersScreen } from '../features/stories/viewers-screen'
 import { TransactionScreen } from '../features/transaction/screen'
 import { TopUpScreen, WithdrawScreen } from '../features/transfers/screen'
 import type { RouteProps, Routes } from './routes'
@@ -58,6 +64,20 @@ export const screens: Screens = {
   PeopleList: { component: PeopleListScreen, path: 'people/:id/:list' },
   Report: { component: ReportScreen, path: 'report/:targetType/:targetId', options: asSheet },
   // Posts
+  Post: { component: PostScreen, path: 'posts/:id' },
+  PostMedia: {
+    component: PostMediaScreen,
+    path: 'posts/:id/media/:index',
+    options: { animation: 'fade' },
+  },
+  EditCaption: { component: EditCaptionSheet, path: 'posts/:id/edit', options: asSheet },
+  Likes: { component: LikesScreen, path: 'posts/:id/likes' },
+  Stories: {
+    component: StoriesScreen,
+    path: 'stories/of/:authorId',
+    options: { animation: 'fade', gestureEnabled: false },
+  },
+  StoryViewers: { component: StoryViewersScreen, path: 'stories/:id/viewers' },
   // Composer
   Composer: { component: ComposerScreen, path: 'new/:kind' },
   // Chat and alerts

@@ -1,6 +1,8 @@
 import type { Glyph } from '@snp/ui'
+import House from 'lucide-react-native/icons/house'
 import Wallet from 'lucide-react-native/icons/wallet'
 import type { ComponentType } from 'react'
+import { FeedScreen } from '../features/feed/screen'
 import { WalletScreen } from '../features/wallet/screen'
 import type { TabRoutes } from './routes'
 
@@ -14,7 +16,7 @@ export interface Tab {
 
 /** In the order of the bar; the app opens on the first. */
 export const tabs: Tab[] = [
-  // Feed
+  { name: 'Feed', path: '', icon: House, component: FeedScreen },
 
   // Discover
 

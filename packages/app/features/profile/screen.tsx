@@ -4,7 +4,9 @@ import { Loaded } from '../../components/loaded'
 import { Page } from '../../components/page'
 import { useStrings } from '../../i18n/strings'
 import type { RouteProps } from '../../navigation/routes'
+import { isRefusedWith } from '../../services/http'
 import { useProfile } from '../people/queries'
+import { PostGrid } from '../posts/grid'
 import { ProfileMenu } from './actions'
 import { ProfileHeader } from './header'
 import { profileStrings } from './strings'
@@ -26,10 +28,20 @@ export function ProfileScreen({ route }: RouteProps<'Profile'>): ReactNode {
   const t = useStrings(profileStrings)
   const query = useProfile(route.params.id)
   return (
-    <Page title={t('title')} right={query.data && <ProfileMenu profile={query.data} />}>
-      <Loaded query={query} skeleton={skeleton}>
-        {(profile) => <ProfileHeader profile={profile} />}
-      </Loaded>
+    <Page
+      title={t('title')}
+      layout='list'
+      right={query.data && <ProfileMenu profile={query.data} />}
+    >
+      <PostGrid
+        memberId={route.params.id}
+        isShown={Boolean(query.data) && !isRefusedWith(query.error, 'not_found')}
+        onRefresh={query.refetch}
+      >
+        <Loaded query={query} skeleton={skeleton}>
+          {(profile) => <ProfileHeader profile={profile} />}
+        </Loaded>
+      </PostGrid>
     </Page>
   )
 }

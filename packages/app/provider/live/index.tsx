@@ -3,6 +3,7 @@ import { usePostSending } from '../../features/composer/sending'
 import { useLiveAlerts } from '../../features/notifications/queries'
 import { useAttemptChecks } from '../../features/payment/attempts'
 import { useLivePeople } from '../../features/people/actions'
+import { useLivePosts } from '../../features/posts/changes'
 import { usePreferenceSync } from '../../features/profile/me'
 import { useLiveSecurity } from '../../features/settings/queries'
 import { useLiveWallet } from '../../features/wallet/queries'
@@ -23,6 +24,7 @@ export function Live(): ReactNode {
   useLivePeople()
   useLiveAlerts()
   usePostSending()
+  useLivePosts()
   useLiveWallet()
   useLiveSecurity()
   useAttemptChecks()

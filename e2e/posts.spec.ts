@@ -1,0 +1,282 @@
+import type { Page } from '@playwright/test'
+import { readFixture, upload, uploadPhoto } from '@snp/api/testing/media'
+import { publish } from '@snp/api/testing/posts'
+import { button, expect, expectAccessible, shown, test } from './support'
+
+/** Interests that no other test's members have, so that nothing of theirs is suggested. */
+const loner = { interests: ['heritage', 'languages', 'nature'] }
+
+async function follower(member, ...authors) {
+  const reader = await member({ ...loner, displayName: 'Koffi Yao' })
+  for (const { id } of authors) await reader.put(`/users/${id}/follow`)
+  return reader
+}
+
+function savedQueries(page: Page) {
+  return page.evaluate(
+    () => localStorage[Object.keys(localStorage).find((key) => key.endsWith('/queries'))] ?? '',
+  )
+}
+
+/** Starts the app again with the server out of reach, as a phone without a network would. */
+async function restartOffline(page: Page) {
+  await page.route(/^http:\/\/[^/]+\/(?!app\/)/, (route) => route.abort())
+  await page.routeWebSocket(/\/ws$/, (socket) => socket.close())
+  await page.reload()
+  await expect(shown(page, "You're offline")).toBeVisible()
+}
+
+test('check 8: a new member’s feed is empty and leads to Discover, until they follow', async ({
+  member,
+  openApp,
+}) => {
+  const awa = await member()
+  await publish(awa, { caption: 'Premier jour' })
+  const newcomer = await member()
+  const page = await openApp(newcomer)
+  await expect(shown(page, 'Follow people to fill your feed')).toBeVisible()
+  await expectAccessible(page)
+  await button(page, 'Discover people').click()
+  await expect(page).toHaveURL(/discover/)
+
+  await newcomer.put(`/users/${awa.id}/follow`)
+  await page.getByLabel('Feed', { exact: true }).click()
+  await expect(shown(page, 'Premier jour')).toBeVisible()
+})
+
+test('check 9: a story leaves the row after 25 hours', async ({ member, openApp }) => {
+  const awa = await member()
+  const page = await openApp(awa)
+  await button(page, 'Add to your story').click()
+  await page.getByLabel('Caption').fill('Au marché')
+  await button(page, /^(Share|Publish)/).click()
+  await expect(button(page, 'Watch your story')).toBeVisible()
+
+  await awa.post('/stand-in/clock', { advanceSeconds: 25 * 3_600 })
+  await page.reload()
+  await expect(button(page, 'Add to your story')).toBeVisible()
+  await expect(button(page, 'Watch your story')).toBeHidden()
+})
+
+test('a like shows the same on every screen, and the last tap wins', async ({
+  member,
+  openApp,
+}) => {
+  const awa = await member()
+  const post = await publish(awa, { mediaKeys: [await uploadPhoto(awa)] })
+  await awa.put(`/posts/${post.id}/like`)
+  const reader = await follower(member, awa)
+  const page = await openApp(reader)
+  await button(page, 'Photo 1 of 1').dblclick()
+  await expect(button(page, 'Unlike, 2 likes')).toBeVisible()
+  await expectAccessible(page)
+
+  await button(page, '0 comments').click()
+  await button(page, '2 likes').click()
+  await expect(shown(page, `@${awa.handle}`)).toBeVisible()
+  await button(page, 'Back').click()
+
+  let release: () => void
+  const slowNetwork = new Promise<void>((resolve) => {
+    release = resolve
+  })
+  await page.route('**/like', (route) => slowNetwork.then(() => route.continue()))
+  await button(page, /^(Unl|L)ike, /).click({ clickCount: 5 })
+  await expect(button(page, 'Like, 1 like')).toBeVisible()
+  release()
+  await expect.poll(async () => (await reader.get(`/posts/${post.id}`)).body.likeCount).toBe(1)
+  await button(page, 'Back').click()
+  await expect(button(page, 'Like, 1 like')).toBeVisible()
+})
+
+test('a comment whose reply is lost is kept, and sent once', async ({ member, openApp }) => {
+  const awa = await member()
+  const post = await publish(awa)
+  const page = await openApp(await follower(member, awa))
+  await button(page, '0 comments').click()
+  const box = page.getByLabel('Add a comment')
+  await box.fill('a'.repeat(501))
+  await expect(shown(page, 'Use at most 500 characters.')).toBeVisible()
+  await expect(button(page, 'Send comment')).toBeDisabled()
+
+  await box.fill('Très beau <b>!</b>')
+  await page.route('**/comments', (route) => route.fetch().then(() => route.abort()), { times: 1 })
+  await button(page, 'Send comment').click()
+  await expect(page.getByRole('alert')).toHaveText("You're offline")
+  await button(page, 'Send comment').click()
+  await expect(box).toHaveValue('')
+  await expect(shown(page, 'Très beau <b>!</b>')).toBeVisible()
+  expect((await awa.get(`/posts/${post.id}/comments`)).body.items).toHaveLength(1)
+  await expectAccessible(page)
+
+  await button(page, 'Back').click()
+  await button(page, '1 comment').click()
+  await button(page, 'Options for Koffi Yao’s comment').click()
+  await button(page, 'Delete comment').click()
+  await expect(shown(page, 'No comments yet. Write the first one.')).toBeVisible()
+  await button(page, 'Back').click()
+  await expect(button(page, '0 comments')).toBeVisible()
+})
+
+test('an author opens a post from their grid, edits it, looks closer and deletes it', async ({
+  member,
+  openApp,
+}) => {
+  const awa = await member()
+  const mediaKeys = [await uploadPhoto(awa), await uploadPhoto(awa)]
+  const post = await publish(awa, { caption: 'Avant', mediaKeys })
+  const page = await openApp(awa, `people/${awa.id}`)
+  await button(page, 'Post, Avant').click()
+  await button(page, 'Post options').click()
+  await button(page, 'Edit caption').click()
+  await page.getByRole('textbox', { name: 'Caption' }).fill('Après')
+  await button(page, 'Save').click()
+  await expect(shown(page, 'now · edited')).toBeVisible()
+
+  await button(page, '1/2, next photo').click()
+  await expect(button(page, '2/2, next photo')).toBeVisible()
+  await button(page, 'Photo 2 of 2').click()
+  await expect(page).toHaveURL(/media\/1$/)
+  await expect(button(page, '2/2, next photo')).toBeVisible()
+  const sharper = page.waitForRequest(`**/media/${mediaKeys[1]}?width=1440`)
+  await page.mouse.dblclick(195, 420)
+  await sharper
+  await button(page, 'Close').click()
+
+  await button(page, 'Back').click()
+  await button(page, 'Post, Après').click()
+  await button(page, 'Post options').click()
+  await button(page, 'Delete post').click()
+  await expect(shown(page, /cannot be undone/)).toBeVisible()
+  await button(page, 'Delete post').click()
+  await expect(shown(page, 'No posts yet')).toBeVisible()
+  expect((await awa.get(`/posts/${post.id}`)).status).toBe(404)
+})
+
+test('offline, the feed stays, without a blocked author or an ended story', async ({
+  member,
+  openApp,
+}) => {
+  const awa = await member({ displayName: 'Awa Koné' })
+  const pest = await member({ displayName: 'Pest' })
+  for (const author of [awa, pest]) {
+    await publish(author, { caption: `Par ${author.displayName}` })
+    await publish(author, { kind: 'story' })
+  }
+  const page = await openApp(await follower(member, awa, pest))
+  await expect.poll(() => savedQueries(page)).toContain('Par Pest')
+  await page.getByLabel('Post by Pest').getByLabel('Post options').click()
+  await button(page, 'Block Pest').click()
+  await button(page, 'Block').click()
+  await expect(shown(page, 'Par Pest')).toBeHidden()
+  await expect.poll(() => savedQueries(page)).not.toContain(pest.id)
+
+  await restartOffline(page)
+  await expect(shown(page, 'Par Awa Koné')).toBeVisible()
+  await expect(button(page, 'New story from Awa Koné')).toBeVisible()
+  await expect(page.getByText('Pest')).toHaveCount(0)
+
+  await page.clock.setSystemTime(Date.now() + 25 * 3_600_000)
+  await page.reload()
+  await expect(shown(page, 'Par Awa Koné')).toBeVisible()
+  await expect(button(page, 'New story from Awa Koné')).toBeHidden()
+})
+
+test('the feed pages to its end, and starts again when its order has lapsed', async ({
+  member,
+  openApp,
+}) => {
+  const awa = await member()
+  for (let number = 1; number <= 25; number++) await publish(awa, { caption: `Note ${number}` })
+  const page = await openApp(await follower(member, awa))
+  const scrollUntil = (isDone: () => boolean | Promise<boolean>) =>
+    expect.poll(() => page.mouse.wheel(0, 700).then(isDone), { intervals: [100] }).toBe(true)
+  await shown(page, 'Note 25').hover()
+  await scrollUntil(() => shown(page, 'Note 1').isVisible())
+
+  await publish(awa, { caption: 'Note 26' })
+  await page.reload()
+  await shown(page, 'Note 26').hover()
+  await awa.post('/stand-in/clock', { advanceSeconds: 7 * 3_600 })
+  let hasLapsed = false
+  page.on('response', (response) => {
+    hasLapsed ||= response.status() === 410
+  })
+  await scrollUntil(() => hasLapsed)
+  await scrollUntil(() => shown(page, 'Note 1').isVisible())
+})
+
+test('a video waits for a tap unless data is free, then plays muted', async ({
+  member,
+  openApp,
+}) => {
+  const awa = await member()
+  const { body: clip } = await upload(awa, await readFixture('clip.mp4'))
+  await publish(awa, { mediaKeys: [clip.key] })
+  const page = await openApp(await follower(member, awa))
+  const isPlayingMuted = () =>
+    page
+      .locator('video')
+      .evaluate((video: HTMLVideoElement) => video.currentTime > 0 && video.muted)
+  await expect(button(page, 'Play the video')).toBeVisible()
+  await expect(page.locator('video')).toHaveCount(0)
+  await button(page, 'Play the video').click()
+  await expect.poll(isPlayingMuted).toBe(true)
+
+  await page.addInitScript(() =>
+    Object.defineProperty(NetworkInformation.prototype, 'type', { value: 'wifi' }),
+  )
+  await page.reload()
+  await expect.poll(isPlayingMuted).toBe(true)
+  await button(page, '0 comments').click()
+  await expect(page.locator('video').first()).toHaveJSProperty('paused', true)
+})
+
+test('stories answer to time, taps, holds and swipes, and the author sees who watched', async ({
+  member,
+  openApp,
+}) => {
+  const fatou = await member({ displayName: 'Fatou Sow' })
+  const awa = await member({ displayName: 'Awa Koné' })
+  await publish(fatou, { kind: 'story', caption: 'Chez Fatou' })
+  for (const caption of ['Un', 'Deux', 'Trois']) await publish(awa, { kind: 'story', caption })
+  const page = await openApp(await follower(member, awa, fatou))
+  await expect(button(page, 'New story from Awa Koné')).toBeVisible()
+  const swipe = async (dx: number, dy: number) => {
+    await page.mouse.move(200, 400)
+    await page.mouse.down()
+    await page.mouse.move(200 + dx, 400 + dy, { steps: 3 })
+    await page.mouse.up()
+  }
+  await page.clock.install()
+  await page.clock.pauseAt(Date.now() + 60_000)
+  await button(page, 'New story from Awa Koné').click()
+  await expect(shown(page, 'Un')).toBeVisible()
+  await page.clock.fastForward(5_100)
+  await expect(shown(page, 'Deux')).toBeVisible()
+
+  await page.mouse.move(300, 400)
+  await page.mouse.down()
+  await page.clock.fastForward(20_000)
+  await expect(shown(page, 'Deux')).toBeVisible()
+  await page.mouse.move(100, 400)
+  await page.mouse.up()
+  await expect(shown(page, 'Chez Fatou')).toBeVisible()
+  await page.mouse.click(40, 400)
+  await expect(shown(page, 'Trois')).toBeVisible()
+  await swipe(0, 200)
+  await page.clock.resume()
+  await expect(button(page, 'Seen story from Awa Koné')).toBeVisible()
+
+  const own = await openApp(fatou)
+  await button(own, 'Watch your story').click()
+  await button(own, 'Pause').click()
+  await expectAccessible(own)
+  await button(own, '1 view').click()
+  await expect(shown(own, 'Koffi Yao')).toBeVisible()
+  await button(own, 'Back').click()
+  await button(own, 'Delete story').click()
+  await own.getByRole('dialog').getByRole('button', { name: 'Delete story' }).click()
+  await expect(button(own, 'Add to your story')).toBeVisible()
+  await expect(button(own, 'Watch your story')).toBeHidden()
+})

@@ -1,0 +1,65 @@
+import { zodResolver } from '@hookform/resolvers/zod'
+import { type Post, postLimits, postRoutes } from '@snp/contract'
+import { Button, Column, confirm, SheetFrame } from '@snp/ui'
+import type { ReactNode } from 'react'
+import { useForm } from 'react-hook-form'
+import { FormField } from '../../components/form-field'
+import { Loaded } from '../../components/loaded'
+import { commonStrings } from '../../i18n/common'
+import { useStrings } from '../../i18n/strings'
+import { goBack } from '../../navigation/go'
+import type { RouteProps } from '../../navigation/routes'
+import { messageOf } from '../../services/http'
+import { useLatest } from './latest'
+import { saveCaption, usePost } from './queries'
+import { postStrings } from './strings'
+
+function CaptionForm({ post }: { post: Post }): ReactNode {
+  const t = useStrings(postStrings)
+  const common = useStrings(commonStrings)
+  const { control, handleSubmit, setError, formState } = useForm({
+    resolver: zodResolver(postRoutes.editCaption.body),
+    defaultValues: { caption: useLatest(post).caption },
+    mode: 'onChange',
+  })
+  const { isDirty, isSubmitting } = formState
+
+  const save = handleSubmit((body) =>
+    saveCaption(post.id, body).then(goBack, (error) =>
+      setError('caption', { type: 'server', message: messageOf(error) }),
+    ),
+  )
+
+  async function close(): Promise<void> {
+    const question = { title: t('discardTitle'), body: t('discardBody'), action: t('discard') }
+    if (!isDirty || (await confirm({ ...question, isDestructive: true }))) goBack()
+  }
+
+  return (
+    <SheetFrame label={t('editCaption')} isSticky={isDirty} onClose={close}>
+      <Column gap={16}>
+        <FormField
+          control={control}
+          name='caption'
+          label={t('caption')}
+          maxCharacters={postLimits.caption}
+          multiline
+          autoFocus
+          style={{ height: 140 }}
+        />
+        <Button label={common('save')} isLoading={isSubmitting} onPress={save} />
+      </Column>
+    </SheetFrame>
+  )
+}
+
+export function EditCaptionSheet({ route }: RouteProps<'EditCaption'>): ReactNode {
+  const t = useStrings(postStrings)
+  const query = usePost(route.params.id)
+  if (query.data) return <CaptionForm post={query.data} />
+  return (
+    <SheetFrame label={t('editCaption')} onClose={goBack}>
+      <Loaded query={query}>{() => null}</Loaded>
+    </SheetFrame>
+  )
+}

@@ -1,0 +1,16 @@
+import { type LikeState, type Post, postRoutes } from '@snp/contract'
+import { createToggle } from '../../provider/query/toggle'
+import { call } from '../../services/http'
+import { notePostChange } from './latest'
+
+const liking = createToggle(async (id, isLiked) =>
+  notePostChange(id, await call(isLiked ? postRoutes.like : postRoutes.unlike, { params: { id } })),
+)
+
+export const setLiked = liking.set
+
+/** The heart and its count, a tap that is still on its way included. */
+export function useLikes(post: Post): LikeState {
+  const isLiked = liking.useWish(post.id) ?? post.isLiked
+  return { isLiked, likeCount: post.likeCount + Number(isLiked) - Number(post.isLiked) }
+}

@@ -1,0 +1,92 @@
+import type { Post } from '@snp/contract'
+import { Column, IconButton, Row, Spinner, Stage, useAppWidth } from '@snp/ui'
+import { StatusBar } from 'expo-status-bar'
+import X from 'lucide-react-native/icons/x'
+import { type ReactNode, useState } from 'react'
+import { useWindowDimensions } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { Loaded } from '../../components/loaded'
+import { MediaImage } from '../../components/media-image'
+import { MediaVideo } from '../../components/media-video'
+import { commonStrings } from '../../i18n/common'
+import { useStrings } from '../../i18n/strings'
+import { goBack } from '../../navigation/go'
+import type { RouteProps } from '../../navigation/routes'
+import { Pager } from './pager'
+import { usePost } from './queries'
+import { useIsWatched } from './watching'
+import { Zoomable } from './zoomable'
+
+/** A zoomed photo is laid out this much larger and scaled back, so that a sharper copy is fetched. */
+const detail = 2
+
+function WholeMedia({
+  post,
+  index,
+  height,
+}: {
+  post: Post
+  index: number
+  height: number
+}): ReactNode {
+  const frame = { width: useAppWidth(), height }
+  const isWatched = useIsWatched()
+  const [zoomedKey, setZoomedKey] = useState<string | null>(null)
+  const [first] = post.media
+  if (first?.type === 'video') {
+    return <MediaVideo media={first} {...frame} fit='contain' isPlaying={isWatched} hasControls />
+  }
+  return (
+    <Pager
+      photos={post.media}
+      {...frame}
+      firstIndex={post.media[index] ? index : 0}
+      isLocked={zoomedKey !== null}
+    >
+      {(photo) => {
+        const isZoomed = zoomedKey === photo.key
+        const size = isZoomed ? detail : 1
+        return (
+          <Zoomable
+            {...frame}
+            isZoomed={isZoomed}
+            onZoom={(isIn) => setZoomedKey(isIn ? photo.key : null)}
+          >
+            <Column {...frame} alignItems='center' justifyContent='center' scale={1 / size}>
+              <MediaImage
+                media={photo}
+                width={frame.width * size}
+                height={height * size}
+                fit='contain'
+              />
+            </Column>
+          </Zoomable>
+        )
+      }}
+    </Pager>
+  )
+}
+
+export function PostMediaScreen({ route: { params } }: RouteProps<'PostMedia'>): ReactNode {
+  const t = useStrings(commonStrings)
+  const safe = useSafeAreaInsets()
+  const height = useWindowDimensions().height - safe.top - safe.bottom
+  return (
+    <Stage>
+      <StatusBar style='light' />
+      <Column
+        marginTop={safe.top}
+        marginBottom={safe.bottom}
+        height={height}
+        justifyContent='center'
+      >
+        <Loaded query={usePost(params.id)} skeleton={<Spinner />}>
+          {(post) => <WholeMedia post={post} index={Number(params.index)} height={height} />}
+        </Loaded>
+        <Row position='absolute' top={4} left={8} borderRadius={22} backgroundColor='$glass'>
+          <IconButton icon={X} label={t('close')} onPress={goBack} />
+        </Row>
+      </Column>
+    </Stage>
+  )
+}

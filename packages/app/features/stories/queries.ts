@@ -1,0 +1,67 @@
+import { type Post, type Story, type StoryGroup, storyRoutes } from '@snp/contract'
+import { useInfiniteQuery } from '@tanstack/react-query'
+import { keptOffline, queryClient } from '../../provider/query/client'
+import { byCursor, itemsOf } from '../../provider/query/pages'
+import { call } from '../../services/http'
+import { useServerNow } from '../../stores/server'
+import { changeLists, type ListQuery } from '../posts/queries'
+
+const queryKey = ['stories']
+const pageSize = 12
+const expiryCheckMs = 10_000
+
+function rewrite(groups: StoryGroup[], change: (stories: Story[]) => Story[]): StoryGroup[] {
+  return groups
+    .map((group) => ({ ...group, stories: change(group.stories) }))
+    .filter(({ stories }) => stories.length > 0)
+}
+
+function changeStories(change: (stories: Story[]) => Story[]): Promise<void> {
+  return changeLists<StoryGroup>(queryKey, (groups) => rewrite(groups, change))
+}
+
+/** Stories end by the clock, so those kept on the phone end offline too. */
+export function useStories(): { groups: StoryGroup[]; query: ListQuery<StoryGroup> } {
+  const now = useServerNow(expiryCheckMs)
+  const query = useInfiniteQuery({
+    ...byCursor,
+    ...keptOffline,
+    queryKey,
+    queryFn: ({ pageParam: cursor, signal }) =>
+      call(storyRoutes.row, { query: { cursor, limit: pageSize } }, { signal }),
+  })
+  const groups = rewrite(itemsOf(query.data), (stories) =>
+    stories.filter(({ expiresAt }) => Date.parse(expiresAt ?? '') > now),
+  )
+  return { groups, query }
+}
+
+export function refreshStories({ isForced = true } = {}): Promise<void> {
+  return queryClient.refetchQueries(
+    { queryKey, stale: isForced ? undefined : true },
+    { cancelRefetch: isForced },
+  )
+}
+
+export async function addOwnStory(post: Post): Promise<void> {
+  await changeLists<StoryGroup>(queryKey, (groups, pageIndex) => {
+    if (pageIndex > 0) return groups
+    const own = groups.find(({ author }) => author.id === post.authorId)
+    const earlier = own?.stories.filter(({ id }) => id !== post.id) ?? []
+    const stories = [...earlier, { ...post, isSeen: true, viewCount: 0 }]
+    return [{ author: post.author, stories }, ...groups.filter((group) => group !== own)]
+  })
+  await refreshStories()
+}
+
+export function dropStories(isGone: (story: Post) => boolean): Promise<void> {
+  return changeStories((stories) => stories.filter((story) => !isGone(story)))
+}
+
+export function markSeen(id: string): void {
+  void changeStories((stories) =>
+    stories.map((story) => (story.id === id ? { ...story, isSeen: true } : story)),
+  )
+  // If this is lost, the ring only lights up again.
+  call(storyRoutes.markSeen, { params: { id } }).catch(() => undefined)
+}
