@@ -5,6 +5,7 @@ import { showDone } from '../../components/toasts'
 import { translate } from '../../i18n/strings'
 import { isUnreachable, messageOf } from '../../services/http'
 import { useConnection } from '../../stores/connection'
+import { showOwnPost } from '../posts/changes'
 import { recoverLostPick } from './add-media'
 import { changeDraft, currentDraft, dropFiles, emptyDraft } from './draft'
 import {
@@ -26,6 +27,7 @@ async function send({ clientId, kind, items }: Outgoing, signal: AbortSignal): P
     if (!post) return
     removeOutgoing(clientId)
     dropFiles(items)
+    showOwnPost(post)
     showDone(translate(composerStrings, `${kind}Shared`))
   } catch (error) {
     if (isCancel(error) || !findOutgoing(clientId)) return
