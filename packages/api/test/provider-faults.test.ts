@@ -23,7 +23,7 @@ function scripted(kind) {
   const call = (name) => async (order) => {
     const account = accounts.get(order.account)
     account.calls.push(name)
-    return account.answer
+    return account[name] ?? account.answer
   }
   return {
     id: kind,
@@ -31,7 +31,7 @@ function scripted(kind) {
     countries: ['CI'],
     nextStep: 'approve',
     canPayOut: true,
-    refusesRepeats: false,
+    refusesRepeats: kind === 'moov',
     lookUpHolder: async () => ({ state: 'found', name: 'Test Holder' }),
     submit: call('submit'),
     check: call('check'),
@@ -41,7 +41,7 @@ function scripted(kind) {
 
 let now = Date.UTC(2030, 0, 1)
 const clock = { now: () => new Date(now), advance: (seconds) => (now += seconds * 1000) }
-const server = await startServer({ clock, providers: [scripted('mtn'), scripted('orange')] })
+const server = await startServer({ clock, providers: ['mtn', 'orange', 'moov'].map(scripted) })
 afterAll(async () => expect((await auditBooks(server.db)).faults).toEqual([]))
 
 /** A transfer of 3,000 whose first call has been answered. */
@@ -95,6 +95,23 @@ test('a payout that times out stays processing, shows as stuck, and is never sen
   account.answer = { state: 'succeeded' }
   expect(await recheckTransfer(server.deps, id)).toMatchObject({ status: 'completed' })
   expect(account.calls.filter((call) => call === 'submit')).toHaveLength(1)
+})
+
+test('a payout is repeated where that is safe, and a refused repeat refunds nothing', async () => {
+  const member = await payer(server, {}, 8_000)
+  const moov = await member.link(randomPhone().replace('+22505', '+22501'), 'moov')
+  const account = { answer: silence, calls: [] }
+  accounts.set(moov.msisdn, account)
+  const { body } = await member.withdraw(3_000, { methodId: moov.id })
+  await server.advance(0)
+  account.submit = { state: 'failed', reason: 'provider_error' }
+  await server.advance(10)
+  expect(account.calls).toEqual(['submit', 'check', 'submit'])
+  expect(await member.read(body)).toMatchObject({ status: 'processing' })
+
+  account.answer = { state: 'succeeded' }
+  await server.advance(10)
+  expect(await member.wallet()).toMatchObject({ balance: 5_000, spentToday: 3_000 })
 })
 
 test.each([{ amount: 2_999 }, { currency: 'EUR' }, { reference: 'another' }])(
