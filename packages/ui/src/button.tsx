@@ -45,6 +45,7 @@ export function Button({
   const tone = tones[kind]
   const color = usePalette()[tone]
   const isLink = kind === 'link'
+  const padding = isWide ? 8 : 14
   return (
     <Touch
       aria-label={spokenLabel ?? label}
@@ -58,7 +59,7 @@ export function Button({
     >
       <Row
         minHeight={isSmall || isLink ? 36 : 52}
-        paddingHorizontal={isLink ? 0 : 14}
+        paddingHorizontal={isLink ? 0 : padding}
         paddingVertical={6}
         gap={6}
         justifyContent='center'
@@ -77,7 +78,6 @@ export function Button({
           tone={tone}
           textAlign='center'
           flexShrink={1}
-          position='relative'
         >
           {label}
         </Text>

@@ -1,10 +1,6 @@
 import { styled, View } from '@tamagui/core'
 
-export const Column = styled(View, { name: 'Column', flexDirection: 'column', minWidth: 0 })
+// "relative" is React Native's default but not the web's, where overlays would escape their parent.
+export const Column = styled(View, { name: 'Column', position: 'relative', minWidth: 0 })
 
-export const Row = styled(View, {
-  name: 'Row',
-  flexDirection: 'row',
-  alignItems: 'center',
-  minWidth: 0,
-})
+export const Row = styled(Column, { name: 'Row', flexDirection: 'row', alignItems: 'center' })

@@ -98,7 +98,9 @@ export function Fact({ label, value }: { label: string; value: string }): ReactN
       borderBottomWidth={1}
       borderColor='$line'
     >
-      <Text tone='muted'>{label}</Text>
+      <Text tone='muted' maxWidth='50%'>
+        {label}
+      </Text>
       <Text flex={1} textAlign='right' userSelect='text'>
         {value}
       </Text>

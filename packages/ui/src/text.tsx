@@ -4,6 +4,9 @@ export const Text = styled(BaseText, {
   name: 'Text',
   fontFamily: '$body',
   color: '$color',
+  position: 'relative',
+  // A browser centres the text inside a button.
+  textAlign: 'left',
   maxFontSizeMultiplier: 1.6,
   variants: {
     kind: {

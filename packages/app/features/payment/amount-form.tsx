@@ -23,6 +23,12 @@ import { paymentStrings } from './strings'
 const formSchema = z.object({ amount: typedAmountSchema, note: noteSchema })
 const quickAmounts = [1_000, 2_500, 5_000]
 
+/** An input cannot size itself to its text. Separators are narrower than digits. */
+function widthInEms(text: string): number {
+  const separators = text.replace(/[^\s,.]/g, '').length
+  return (text.length - separators) * 0.67 + separators * 0.3 + 0.08
+}
+
 export type AmountEntry = z.output<typeof formSchema>
 
 interface AmountFormProps {
@@ -98,7 +104,7 @@ export function AmountForm({
             height: 60,
             paddingVertical: 0,
             flexShrink: 1,
-            width: (Math.max(1, text.length) * 0.62 + 0.3) * fontSize,
+            width: widthInEms(text || '0') * fontSize,
           }}
         />
         <Text kind='strong' tone='muted' fontSize={18} paddingTop={16}>

@@ -17,7 +17,7 @@ export function PayeeRow({
   const facts = [`@${payee.handle}`]
   if ('timesPaid' in payee) {
     const count = payee.timesPaid
-    if (payee.relation !== 'none' || !onPress) facts.push(t(payee.relation))
+    if (payee.relation !== 'none' || (!onPress && count === 0)) facts.push(t(payee.relation))
     if (count > 0) facts.push(t(count < maxCountedPayments ? 'paid' : 'paidOften', { count }))
   }
   const lines = onPress ? 1 : 3

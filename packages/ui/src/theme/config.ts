@@ -22,7 +22,6 @@ export const tamaguiConfig = createTamagui({
     defaultFont: 'body',
     disableSSR: true,
     styleCompat: 'react-native',
-    defaultPosition: 'relative',
   },
 })
 
