@@ -15,6 +15,8 @@ const appsDir = dirname(fileURLToPath(import.meta.url)).replace(
 async function serveWebBuilds({ app }: Api): Promise<void> {
   const webApp = join(appsDir, 'expo/dist')
   if (existsSync(webApp)) await serveSinglePage(app, '/app', webApp)
+  const supportConsole = join(appsDir, 'console/dist')
+  if (existsSync(supportConsole)) await serveSinglePage(app, '/console', supportConsole)
   app.get('/', { schema: { hide: true } }, (_, reply) => reply.redirect('/app/'))
 }
 

@@ -8,6 +8,7 @@ const commands = new Map<string, () => Promise<Command>>([
   ['serve', async () => (await import('./commands/serve')).serveCommand],
   ['migrate', async () => (await import('./commands/migrate')).migrateCommand],
   ['audit', async () => (await import('./commands/audit')).auditCommand],
+  ['operator', async () => (await import('./commands/operator')).operatorCommand],
   ['keys', async () => (await import('./commands/keys')).keysCommand],
   ['providers', async () => (await import('./commands/providers')).providersCommand],
 ])

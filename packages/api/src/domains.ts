@@ -14,6 +14,7 @@ import { registerReports } from './reports/routes'
 import { registerRequests } from './requests/routes'
 import { registerSends } from './sends/routes'
 import { registerStories } from './stories/routes'
+import { registerSupport } from './support/routes'
 import { registerTransfers } from './transfers/routes'
 import { registerWallet } from './wallet/routes'
 
@@ -33,6 +34,7 @@ export const domains: Domain[] = [
   registerReports,
   registerRequests,
   registerSends,
+  registerSupport,
   registerTransfers,
   registerStories,
   registerWallet,

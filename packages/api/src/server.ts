@@ -30,7 +30,7 @@ export async function buildServer(deps: Deps, extras: Domain[] = []): Promise<Ap
   const api: Api = {
     app,
     deps,
-    route: createRouter(app, findCaller),
+    route: createRouter(app, deps, findCaller),
     onFrame: await serveSocket(app, deps, findCaller),
     scheduler: createScheduler(deps),
     mediaRules: {},

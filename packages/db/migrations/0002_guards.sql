@@ -84,3 +84,6 @@ end $$;
 --> statement-breakpoint
 create trigger users_indexed after insert or update of handle, folded_name on users
   for each row execute function index_member();
+--> statement-breakpoint
+create trigger operator_log_append_only before update or delete or truncate on operator_log
+  for each statement execute function refuse_change();

@@ -1,20 +1,15 @@
 import { randomInt } from 'node:crypto'
-import { createLocalBus, createVault, type Deps, holdsRightKeys } from '@snp/api'
+import { createLocalBus, createVault, type Deps } from '@snp/api'
 import type { Db } from '@snp/db'
 import { pino } from 'pino'
-import { startupProblem } from '../problem'
 import { createGateways } from './gateways'
+import { requireKeys } from './keys'
 import { openMedia } from './media'
 import type { Settings } from './settings'
 
 /** The parts of a server that holds real money. */
 export async function createServeDeps(settings: Settings, db: Db, dataDir: string): Promise<Deps> {
-  const keys = { encryption: settings.ENCRYPTION_KEYS, hashing: settings.HASHING_KEY }
-  if (!(await holdsRightKeys(db, keys))) {
-    throw startupProblem(
-      'This database was used with other keys. HASHING_KEY never changes, and ENCRYPTION_KEYS keeps every earlier key.',
-    )
-  }
+  const keys = await requireKeys(db, settings)
   const log = pino({ level: settings.LOG_LEVEL })
   return {
     mode: 'serve',

@@ -7,6 +7,7 @@ import { refuse } from '../core/refusal'
 import { readMe } from '../me/profile'
 import { deleteAccount } from './deletion'
 import { listSessions, revokeSession } from './devices'
+import { eraseDeletedMembers } from './erasure'
 import { cancelPinReset, readPinReset, resetPin } from './pin-reset'
 import { sendResetNotices, sweepResets } from './reset-notices'
 
@@ -40,6 +41,7 @@ export function registerAccount({ deps, route, scheduler }: Api): void {
 
   route(accountRoutes.deleteAccount, ({ caller, body }) => deleteAccount(deps, caller.id, body.pin))
 
+  scheduler.add({ name: 'erase-members', everySeconds: 10, run: () => eraseDeletedMembers(deps) })
   scheduler.add({
     name: 'pin-resets',
     everySeconds: minute,

@@ -20,6 +20,8 @@ export interface Deps {
   sms: SmsGateway
   /** Makes the six digits that an SMS carries. */
   makeCode(): string
+  /** Only a demo has it: a fixed code in place of its sample operators' authenticator. */
+  isSampleOperatorCode?(name: string, code: string): boolean
   providers: Provider[]
   /** Where providers reach this server, with no final slash. Empty in a demo: paths stay relative. */
   publicUrl: string

@@ -10,16 +10,20 @@ import {
 import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from 'fastify'
 import { z } from 'zod'
 import type { Caller, FindCaller } from '../auth/sessions'
+import type { Deps } from '../core/deps'
 import { refuse } from '../core/refusal'
+import { type Operator, requireOperator } from '../support/sign-in'
 
 declare module 'fastify' {
   interface FastifyRequest {
     caller: Caller | null
+    operator: Operator | null
   }
 }
 
 export type Call<R extends Route> = RouteRequest<R> & {
-  caller: R['access'] extends 'public' ? null : Caller
+  caller: R['access'] extends 'public' | 'operator' ? null : Caller
+  operator: R['access'] extends 'operator' ? Operator : null
   language: Language
   request: FastifyRequest
   reply: FastifyReply
@@ -64,11 +68,16 @@ function statusOf(route: Route): number {
 }
 
 /** Serves a route of the contract: its access rule, rate, validation and OpenAPI entry. */
-export function createRouter(app: FastifyInstance, findCaller: FindCaller): AddRoute {
+export function createRouter(app: FastifyInstance, deps: Deps, findCaller: FindCaller): AddRoute {
   app.decorateRequest('caller', null)
+  app.decorateRequest('operator', null)
 
   return <R extends Route>(route: R, handle: (call: Call<R>) => Promise<RouteReply<R>>) => {
     async function authenticate(request: FastifyRequest): Promise<void> {
+      if (route.access === 'operator') {
+        request.operator = await requireOperator(deps, bearerTokenOf(request))
+        return
+      }
       request.caller = await findCaller(bearerTokenOf(request))
       if (!request.caller) throw refuse('unauthenticated')
       if (route.method !== 'GET' && route.access !== 'session') requireActive(request.caller)
@@ -83,7 +92,7 @@ export function createRouter(app: FastifyInstance, findCaller: FindCaller): AddR
         : {},
       onRequest: route.access === 'public' ? [] : [authenticate],
       async handler(request, reply) {
-        const { params, query, body, caller, headers } = request
+        const { params, query, body, caller, operator, headers } = request
         const key = headers['idempotency-key']
         const call = {
           params,
@@ -91,6 +100,7 @@ export function createRouter(app: FastifyInstance, findCaller: FindCaller): AddR
           body,
           key,
           caller,
+          operator,
           request,
           reply,
           language: languageOf(request),

@@ -29,6 +29,10 @@ const problems = {
     en: 'Enter the 4 to 8 digits that your operator gave you.',
     fr: 'Saisissez les 4 à 8 chiffres donnés par votre opérateur.',
   },
+  reference_format: {
+    en: 'A reference has 8 letters and digits, such as 7KQ4-M2XD.',
+    fr: 'Une référence a 8 lettres et chiffres, par exemple 7KQ4-M2XD.',
+  },
   amount_format: {
     en: 'Enter whole francs, such as 2,500.',
     fr: 'Saisissez un montant en francs entiers, par exemple 2 500.',

@@ -12,9 +12,10 @@ export interface Route {
   summary: string
   /**
    * By default any session may read, and only an active member with a profile may write.
-   * `session` lets a newcomer or a suspended member write too.
+   * `session` lets a newcomer or a suspended member write too. `operator` takes an operator's
+   * token, and no member's.
    */
-  access?: 'public' | 'session'
+  access?: 'public' | 'session' | 'operator'
   /** Needs an `Idempotency-Key` header. */
   isIdempotent?: true
   params?: z.ZodType

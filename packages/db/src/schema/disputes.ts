@@ -23,6 +23,8 @@ export const disputes = pgTable(
   },
   (table) => [
     uniqueIndex('disputes_one_open').on(table.transactionId).where(sql`${table.state} = 'open'`),
+    index().on(table.transactionId),
+    index().on(table.userId),
     index('disputes_queue').on(table.state, table.createdAt, table.id),
   ],
 )

@@ -26,6 +26,7 @@ export const reports = pgTable(
       .where(sql`${table.state} = 'open'`),
     index('reports_queue').on(table.state, table.createdAt, table.id),
     index('reports_by_reporter').on(table.reporterId),
+    index('reports_by_author').on(table.targetUserId),
   ],
 )
 

@@ -30,6 +30,7 @@ export const users = pgTable(
   },
   (table) => [
     index('users_recently_active').on(table.activeAt, table.id, table.interestMask),
+    index('users_suspended').on(table.id).where(sql`${table.status} = 'suspended'`),
     check('users_handle_format', sql`${table.handle} ~ '^[a-z0-9_]{3,20}$'`),
   ],
 )

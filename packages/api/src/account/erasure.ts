@@ -1,0 +1,111 @@
+import {
+  disputes,
+  erasures,
+  linkedMethods,
+  methodDrafts,
+  pinResets,
+  reports,
+  sessions,
+  transactions,
+  transfers,
+} from '@snp/db'
+import { and, eq, inArray, isNotNull, lte, or, sql } from 'drizzle-orm'
+import { eraseChatsOf } from '../chat/erase'
+import { day, hour, minute, secondsAfter } from '../core/clock'
+import type { Deps } from '../core/deps'
+import { releaseMediaOfMember } from '../media'
+import { eraseAlertsOf } from '../notifications/erase'
+import { forgetSocialTraces } from '../people/forget'
+import { removePostsOfMember } from '../posts/removal'
+
+/**
+ * After the pass made at once: one for requests that were in flight at the deletion, and one when
+ * no provider can confirm a transfer late any more.
+ */
+const laterPassSeconds = [hour, 30 * day]
+const leaseSeconds = 10 * minute
+
+/** Transactions stay. Their notes go, on both halves where the member wrote them. */
+async function eraseNotes({ db }: Deps, userId: string): Promise<void> {
+  const isOwn = eq(transactions.userId, userId)
+  const receiptIds = db
+    .select({ id: transactions.pairId })
+    .from(transactions)
+    .where(and(isOwn, eq(transactions.type, 'send')))
+  for (const which of [isOwn, inArray(transactions.id, receiptIds)]) {
+    await db
+      .update(transactions)
+      .set({ sealedNote: null, version: sql`${transactions.version} + 1` })
+      .where(and(which, isNotNull(transactions.sealedNote)))
+  }
+}
+
+/** Asking a provider can take the number, so a transfer that may yet succeed keeps it, sealed. */
+async function eraseAccounts({ db, vault }: Deps, userId: string, isLast: boolean): Promise<void> {
+  await db.delete(linkedMethods).where(eq(linkedMethods.userId, userId))
+  await db.delete(methodDrafts).where(eq(methodDrafts.userId, userId))
+  const ownIds = db
+    .select({ id: transactions.id })
+    .from(transactions)
+    .where(eq(transactions.userId, userId))
+  await db
+    .update(transfers)
+    .set({ sealedAccount: vault.seal(''), accountDigest: '', sealedMemo: null })
+    .where(
+      and(
+        inArray(transfers.transactionId, ownIds),
+        isLast ? undefined : eq(transfers.verdict, 'succeeded'),
+      ),
+    )
+}
+
+/** Every step is safe to repeat, so a pass that is cut short simply runs again. */
+async function eraseTraces(deps: Deps, userId: string, isLast: boolean): Promise<void> {
+  const { db } = deps
+  await forgetSocialTraces(db, userId)
+  await db.atomically((tx) => removePostsOfMember(tx, userId))
+  await db.atomically((tx) => eraseChatsOf(tx, userId))
+  await releaseMediaOfMember(db, userId)
+  await eraseAlertsOf(db, userId)
+  await db.delete(sessions).where(eq(sessions.userId, userId))
+  await db.delete(pinResets).where(eq(pinResets.userId, userId))
+  await db
+    .delete(reports)
+    .where(or(eq(reports.reporterId, userId), eq(reports.targetUserId, userId)))
+  await db.update(disputes).set({ sealedMessage: null }).where(eq(disputes.userId, userId))
+  await eraseNotes(deps, userId)
+  await eraseAccounts(deps, userId, isLast)
+}
+
+async function leaseErasure({
+  db,
+  clock,
+}: Deps): Promise<typeof erasures.$inferSelect | undefined> {
+  const now = clock.now()
+  const next = db
+    .select({ userId: erasures.userId })
+    .from(erasures)
+    .where(lte(erasures.dueAt, now))
+    .limit(1)
+    .for('update', { skipLocked: true })
+  const [leased] = await db
+    .update(erasures)
+    .set({ dueAt: secondsAfter(now, leaseSeconds) })
+    .where(sql`${erasures.userId} = (${next})`)
+    .returning()
+  return leased
+}
+
+export async function eraseDeletedMembers(deps: Deps): Promise<void> {
+  const { db, clock } = deps
+  for (let job = await leaseErasure(deps); job; job = await leaseErasure(deps)) {
+    const { userId, deletedAt } = job
+    const dueAt = laterPassSeconds
+      .map((seconds) => secondsAfter(deletedAt, seconds))
+      .find((time) => time > clock.now())
+    await eraseTraces(deps, userId, dueAt === undefined)
+    const isThis = eq(erasures.userId, userId)
+    if (dueAt) await db.update(erasures).set({ dueAt }).where(isThis)
+    else await db.delete(erasures).where(isThis)
+  }
+}

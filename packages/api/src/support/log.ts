@@ -1,0 +1,49 @@
+import type { LogEntry, LoggedAction } from '@snp/contract/support'
+import { type Db, operatorLog, operators } from '@snp/db'
+import { desc, eq, type SQL } from 'drizzle-orm'
+import { v7 as uuid } from 'uuid'
+import type { Deps } from '../core/deps'
+import type { Books } from '../ledger/books'
+
+/** Where and when a line is written. Open books are one, so an action and its line commit together. */
+export type Pen = Pick<Books, 'tx' | 'now' | 'vault'>
+
+export function penOf({ clock, vault }: Pick<Deps, 'clock' | 'vault'>, tx: Db): Pen {
+  return { tx, now: clock.now(), vault }
+}
+
+export async function logAction(
+  { tx, now, vault }: Pen,
+  operatorId: string,
+  action: LoggedAction,
+  { targetId, reason }: { targetId?: string; reason?: string } = {},
+): Promise<void> {
+  // Sealed, since a reason often quotes a member's name, number or note.
+  const sealedReason = reason && vault.seal(reason)
+  await tx
+    .insert(operatorLog)
+    .values({ id: uuid(), operatorId, action, targetId, sealedReason, createdAt: now })
+}
+
+/** Newest first. */
+export async function readLog(
+  { db, vault }: Deps,
+  which: SQL | undefined,
+  limit: number,
+): Promise<LogEntry[]> {
+  const rows = await db
+    .select({ row: operatorLog, operatorName: operators.name })
+    .from(operatorLog)
+    .innerJoin(operators, eq(operators.id, operatorLog.operatorId))
+    .where(which)
+    .orderBy(desc(operatorLog.id))
+    .limit(limit)
+  return rows.map(({ row, operatorName }) => ({
+    id: row.id,
+    operatorName,
+    action: row.action,
+    targetId: row.targetId,
+    reason: row.sealedReason && vault.open(row.sealedReason),
+    at: row.createdAt.toISOString(),
+  }))
+}

@@ -1,0 +1,76 @@
+import { idSchema, maxPageSize, type Page, type PageQuery } from '@snp/contract'
+import { type CaseLine, type CaseQueue, maxQueueCount, type Overview } from '@snp/contract/support'
+import { type Db, reports, transactions, users } from '@snp/db'
+import { and, eq, gt, type SQL, sql, type Table } from 'drizzle-orm'
+import type { Deps } from '../core/deps'
+import { readCursor, toPage } from '../core/paging'
+import { found } from '../core/refusal'
+import { isStuck } from '../transfers/support'
+import { toMemberFile } from './members'
+import { isOpenReport } from './reports'
+
+/** Conditions on `transactions`. Each starts from a small index, never from the whole history. */
+function queuesAt(now: Date): Record<CaseQueue, SQL> {
+  const among = (ids: SQL): SQL => sql`${transactions.id} = any(array(${ids}))`
+  return {
+    disputes: among(sql`select transaction_id from disputes where state = 'open'`),
+    stuck: among(sql`select id from ${transactions} where ${isStuck(now)}`),
+    suspense: among(sql`select transaction_id from transfers where suspense <> 0`),
+    approvals: among(sql`select transaction_id from proposals where state = 'pending'`),
+  }
+}
+
+async function listCases(
+  db: Db,
+  which: SQL,
+  { cursor, limit }: PageQuery,
+): Promise<Page<CaseLine>> {
+  const afterId = readCursor(idSchema, cursor)
+  const rows = await db
+    .select({ row: transactions, owner: users })
+    .from(transactions)
+    .innerJoin(users, eq(users.id, transactions.userId))
+    .where(and(which, afterId ? gt(transactions.id, afterId) : undefined))
+    .orderBy(transactions.id)
+    .limit(limit + 1)
+  return toPage(
+    rows,
+    limit,
+    ({ row }) => row.id,
+    ({ row: { id, type, status, amount, reference, createdAt }, owner }) => ({
+      id,
+      type,
+      status,
+      amount,
+      reference,
+      createdAt: createdAt.toISOString(),
+      owner: toMemberFile(owner),
+    }),
+  )
+}
+
+export function listQueue(
+  { db, clock }: Deps,
+  queue: CaseQueue,
+  page: PageQuery,
+): Promise<Page<CaseLine>> {
+  return listCases(db, queuesAt(clock.now())[queue], page)
+}
+
+/** A receipt shares its send's reference, so the send stands for both. */
+export function lookUpReference(db: Db, reference: string): Promise<Page<CaseLine>> {
+  const which = sql`${transactions.reference} = ${reference} and ${transactions.type} <> 'receipt'`
+  return listCases(db, which, { limit: maxPageSize })
+}
+
+export async function countWaiting({ db, clock }: Deps): Promise<Overview['waiting']> {
+  const count = (table: Table, which: SQL): SQL =>
+    sql`(select count(*)::int from (select from ${table} where ${which} limit ${maxQueueCount}) few)`
+  const ofCases = Object.entries(queuesAt(clock.now())).map(
+    ([name, which]) => sql`${count(transactions, which)} as ${sql.identifier(name)}`,
+  )
+  const [counts] = await db.rows<Overview['waiting']>(
+    sql`select ${count(reports, isOpenReport)} as reports, ${sql.join(ofCases, sql`, `)}`,
+  )
+  return found(counts)
+}

@@ -1,0 +1,96 @@
+import { idSchema } from '@snp/contract'
+import { caseRoutes, moderationRoutes, operatorRoutes } from '@snp/contract/support'
+import { operatorLog } from '@snp/db'
+import { lt } from 'drizzle-orm'
+import type { Api } from '../core/domain'
+import { readCursor, toPage } from '../core/paging'
+import { writeBooks } from '../ledger/write'
+import { sendMedia } from '../media'
+import { readTransfer } from '../transfers/read'
+import { recheckTransfer } from '../transfers/support'
+import { decideDispute, readCase } from './cases'
+import { logAction, penOf, readLog } from './log'
+import { listSuspended, setMemberStatus } from './members'
+import { approveProposal, propose, rejectProposal } from './proposals'
+import { countWaiting, listQueue, lookUpReference } from './queues'
+import { decideReport, findReportedMedia, listReports } from './reports'
+import { signInOperator, signOutOperator } from './sign-in'
+
+function registerOperators({ deps, route }: Api): void {
+  route(operatorRoutes.signIn, ({ body, request }) => signInOperator(deps, body, request.ip))
+
+  route(operatorRoutes.signOut, ({ operator }) => signOutOperator(deps, operator))
+
+  route(operatorRoutes.overview, async ({ operator }) => ({
+    operatorName: operator.name,
+    waiting: await countWaiting(deps),
+  }))
+
+  route(operatorRoutes.log, async ({ query: { cursor, limit } }) => {
+    const beforeId = readCursor(idSchema, cursor)
+    const lines = await readLog(
+      deps,
+      beforeId ? lt(operatorLog.id, beforeId) : undefined,
+      limit + 1,
+    )
+    return toPage(
+      lines,
+      limit,
+      ({ id }) => id,
+      (line) => line,
+    )
+  })
+}
+
+function registerModeration({ deps, route }: Api): void {
+  route(moderationRoutes.reports, ({ query }) => listReports(deps.db, query))
+
+  route(moderationRoutes.decideReport, ({ operator, params, body }) =>
+    decideReport(deps, operator.id, params.id, body),
+  )
+
+  route(moderationRoutes.media, async ({ params, query, reply }) =>
+    sendMedia(deps, await findReportedMedia(deps.db, params.key), query, reply),
+  )
+
+  route(moderationRoutes.suspended, ({ query }) => listSuspended(deps.db, query))
+
+  route(moderationRoutes.setStatus, ({ operator, params: { id }, body }) =>
+    writeBooks(deps, [id], (books) => setMemberStatus(books, operator.id, id, body)),
+  )
+}
+
+function registerCases({ deps, route }: Api): void {
+  route(caseRoutes.queue, ({ params, query }) => listQueue(deps, params.queue, query))
+
+  route(caseRoutes.lookUp, ({ query }) => lookUpReference(deps.db, query.reference))
+
+  route(caseRoutes.read, ({ operator, params }) => readCase(deps, operator.id, params.id))
+
+  route(caseRoutes.recheck, async ({ operator, params, body: { reason } }) => {
+    const targetId = (await readTransfer(deps.db, params.id)).transaction.id
+    // First, since the provider's answer is booked in a commit of its own.
+    await logAction(penOf(deps, deps.db), operator.id, 'case.rechecked', { targetId, reason })
+    await recheckTransfer(deps, targetId)
+  })
+
+  route(caseRoutes.closeDispute, ({ operator, params, body }) =>
+    decideDispute(deps, operator.id, params.id, body),
+  )
+
+  route(caseRoutes.propose, async ({ operator, params, body }) => ({
+    id: await propose(deps, operator.id, params.id, body),
+  }))
+
+  route(caseRoutes.approve, ({ operator, params }) => approveProposal(deps, operator.id, params.id))
+
+  route(caseRoutes.reject, ({ operator, params, body }) =>
+    rejectProposal(deps, operator.id, params.id, body.reason),
+  )
+}
+
+export function registerSupport(api: Api): void {
+  registerOperators(api)
+  registerModeration(api)
+  registerCases(api)
+}

@@ -1,0 +1,4 @@
+/** An entry of its own, so that phones do not carry the console's routes. */
+export * from './cases'
+export * from './moderation'
+export * from './operators'

@@ -1,0 +1,75 @@
+import { z } from 'zod'
+import { defineRoute, idParams, idSchema, pageOf, pageQuery, timeSchema } from '../core/route'
+import { mediaParams, mediaQuery, mediaSchema } from '../media'
+import { meSchema, personSchema } from '../member'
+import { reportTargetTypes } from '../reports'
+import { reasonBody } from './operators'
+
+/** Operators see no phone numbers. */
+export const memberFileSchema = personSchema.extend({ status: meSchema.shape.status })
+export type MemberFile = z.infer<typeof memberFileSchema>
+
+const reportFileSchema = z.object({
+  id: idSchema,
+  targetType: z.enum(reportTargetTypes),
+  reason: z.string(),
+  details: z.string(),
+  reporter: memberFileSchema,
+  author: memberFileSchema,
+  /** A post's caption and media, a comment's text, or a member's bio and avatar. Null when gone. */
+  content: z.object({ text: z.string(), media: z.array(mediaSchema) }).nullable(),
+  createdAt: timeSchema,
+})
+export type ReportFile = z.infer<typeof reportFileSchema>
+
+const reportDecisionSchema = reasonBody.extend({
+  decision: z.enum(['hide', 'suspend', 'dismiss']),
+})
+export type ReportDecision = z.infer<typeof reportDecisionSchema>
+
+const statusChangeSchema = reasonBody.extend({ status: z.enum(['active', 'suspended']) })
+export type StatusChange = z.infer<typeof statusChangeSchema>
+
+export const moderationRoutes = {
+  reports: defineRoute({
+    method: 'GET',
+    path: '/support/reports',
+    summary: 'Open reports with what was reported, oldest first',
+    access: 'operator',
+    query: pageQuery,
+    reply: pageOf(reportFileSchema),
+  }),
+  decideReport: defineRoute({
+    method: 'POST',
+    path: '/support/reports/:id/decision',
+    summary: 'Close every open report of the same thing. Suspending also hides it',
+    access: 'operator',
+    params: idParams,
+    body: reportDecisionSchema,
+  }),
+  media: defineRoute({
+    method: 'GET',
+    path: '/support/media/:key',
+    summary: 'The bytes of a picture or video that an open report is about',
+    access: 'operator',
+    params: mediaParams,
+    query: mediaQuery.pick({ width: true }),
+    reply: z.unknown(),
+  }),
+  suspended: defineRoute({
+    method: 'GET',
+    path: '/support/suspended',
+    summary: 'Suspended members',
+    access: 'operator',
+    query: pageQuery,
+    reply: pageOf(memberFileSchema),
+  }),
+  setStatus: defineRoute({
+    method: 'PUT',
+    path: '/support/members/:id/status',
+    summary: 'Suspend a member, or lift their suspension. Safe to repeat',
+    access: 'operator',
+    params: idParams,
+    body: statusChangeSchema,
+  }),
+}
