@@ -330,6 +330,43 @@ CREATE TABLE "stand_in_scripts" (
 	"script" json NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "operator_log" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"operator_id" uuid NOT NULL,
+	"action" text NOT NULL,
+	"target_id" uuid,
+	"sealed_reason" text,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "operator_sessions" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"operator_id" uuid NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "operators" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"password_hash" text NOT NULL,
+	"sealed_totp_secret" text NOT NULL,
+	"last_totp_step" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"disabled_at" timestamp (3) with time zone,
+	CONSTRAINT "operators_name_unique" UNIQUE("name")
+);
+--> statement-breakpoint
+CREATE TABLE "proposals" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"transaction_id" uuid NOT NULL,
+	"action" text NOT NULL,
+	"sealed_reason" text NOT NULL,
+	"state" text NOT NULL,
+	"proposer_id" uuid NOT NULL,
+	"decider_id" uuid,
+	CONSTRAINT "proposals_two_operators" CHECK ("proposals"."state" <> 'approved' or ("proposals"."decider_id" <> "proposals"."proposer_id") is true)
+);
+--> statement-breakpoint
 CREATE TABLE "job_turns" (
 	"name" text PRIMARY KEY NOT NULL,
 	"due_at" timestamp (3) with time zone NOT NULL
@@ -422,6 +459,11 @@ ALTER TABLE "reports" ADD CONSTRAINT "reports_target_user_id_users_id_fk" FOREIG
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "money_requests" ADD CONSTRAINT "money_requests_requester_id_users_id_fk" FOREIGN KEY ("requester_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "money_requests" ADD CONSTRAINT "money_requests_payer_id_users_id_fk" FOREIGN KEY ("payer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "operator_log" ADD CONSTRAINT "operator_log_operator_id_operators_id_fk" FOREIGN KEY ("operator_id") REFERENCES "public"."operators"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "operator_sessions" ADD CONSTRAINT "operator_sessions_operator_id_operators_id_fk" FOREIGN KEY ("operator_id") REFERENCES "public"."operators"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "proposals" ADD CONSTRAINT "proposals_transaction_id_transactions_id_fk" FOREIGN KEY ("transaction_id") REFERENCES "public"."transactions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "proposals" ADD CONSTRAINT "proposals_proposer_id_operators_id_fk" FOREIGN KEY ("proposer_id") REFERENCES "public"."operators"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "proposals" ADD CONSTRAINT "proposals_decider_id_operators_id_fk" FOREIGN KEY ("decider_id") REFERENCES "public"."operators"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "erasures_due_at_index" ON "erasures" USING btree ("due_at");--> statement-breakpoint
 CREATE INDEX "pin_resets_held_until_index" ON "pin_resets" USING btree ("held_until");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
@@ -429,6 +471,8 @@ CREATE INDEX "inbox_rows_user_id_last_message_at_conversation_id_index" ON "inbo
 CREATE INDEX "inbox_rows_conversation_id_index" ON "inbox_rows" USING btree ("conversation_id");--> statement-breakpoint
 CREATE INDEX "inbox_rows_unread" ON "inbox_rows" USING btree ("user_id") WHERE "inbox_rows"."unread_count" > 0;--> statement-breakpoint
 CREATE UNIQUE INDEX "disputes_one_open" ON "disputes" USING btree ("transaction_id") WHERE "disputes"."state" = 'open';--> statement-breakpoint
+CREATE INDEX "disputes_transaction_id_index" ON "disputes" USING btree ("transaction_id");--> statement-breakpoint
+CREATE INDEX "disputes_user_id_index" ON "disputes" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "disputes_queue" ON "disputes" USING btree ("state","created_at","id");--> statement-breakpoint
 CREATE INDEX "feed_orders_user_id_created_at_index" ON "feed_orders" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "transactions_one_per_key" ON "transactions" USING btree ("user_id","attempt_key") WHERE "transactions"."attempt_key" is not null;--> statement-breakpoint
@@ -462,13 +506,17 @@ CREATE INDEX "story_views_post_id_created_at_user_id_index" ON "story_views" USI
 CREATE UNIQUE INDEX "reports_one_open" ON "reports" USING btree ("target_id","reporter_id") WHERE "reports"."state" = 'open';--> statement-breakpoint
 CREATE INDEX "reports_queue" ON "reports" USING btree ("state","created_at","id");--> statement-breakpoint
 CREATE INDEX "reports_by_reporter" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
+CREATE INDEX "reports_by_author" ON "reports" USING btree ("target_user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "money_requests_one_per_key" ON "money_requests" USING btree ("requester_id","attempt_key");--> statement-breakpoint
 CREATE INDEX "money_requests_made" ON "money_requests" USING btree ("requester_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "money_requests_received" ON "money_requests" USING btree ("payer_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "stand_in_orders_call_back_at_index" ON "stand_in_orders" USING btree ("call_back_at") WHERE "stand_in_orders"."call_back_at" is not null;--> statement-breakpoint
+CREATE INDEX "operator_log_target_id_id_index" ON "operator_log" USING btree ("target_id","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "proposals_one_pending" ON "proposals" USING btree ("transaction_id") WHERE "proposals"."state" = 'pending';--> statement-breakpoint
 CREATE INDEX "quotas_resets_at_index" ON "quotas" USING btree ("resets_at");--> statement-breakpoint
 CREATE INDEX "transfers_due" ON "transfers" USING btree ("provider_id","due_at") WHERE "transfers"."due_at" is not null;--> statement-breakpoint
 CREATE INDEX "transfers_unanswered" ON "transfers" USING btree ("account_digest") WHERE "transfers"."verdict" is null and "transfers"."closed_at" is null;--> statement-breakpoint
 CREATE INDEX "transfers_alias" ON "transfers" USING btree ("alias_digest") WHERE "transfers"."alias_digest" is not null;--> statement-breakpoint
 CREATE INDEX "transfers_in_suspense" ON "transfers" USING btree ("transaction_id") WHERE "transfers"."suspense" <> 0;--> statement-breakpoint
-CREATE INDEX "users_recently_active" ON "users" USING btree ("active_at","id","interest_mask");
+CREATE INDEX "users_recently_active" ON "users" USING btree ("active_at","id","interest_mask");--> statement-breakpoint
+CREATE INDEX "users_suspended" ON "users" USING btree ("id") WHERE "users"."status" = 'suspended';

@@ -1,0 +1,94 @@
+import { methodNames } from '@snp/contract'
+import { type CaseFile, caseRoutes } from '@snp/contract/support'
+import { useQuery } from '@tanstack/react-query'
+import type { ReactNode } from 'react'
+import { call } from '../api'
+import { Loaded } from '../parts/loaded'
+import { Member } from '../parts/member'
+import { Facts } from '../parts/table'
+import { formatAmount, formatMoment, language, t } from '../words/language'
+import { term } from '../words/terms'
+import { CaseActions, Dispute, Proposal } from './case-actions'
+import { renderLog } from './log'
+
+function Summary({ transaction, owner, counterparty }: CaseFile): ReactNode {
+  const { status, isRefunded, method, note, reference } = transaction
+  const isSentBack = isRefunded && status === 'completed'
+  return (
+    <Facts
+      of={[
+        [t('status'), isSentBack ? t('refunded') : term(status)],
+        [t('reference'), reference],
+        [t('member'), <Member key='owner' of={owner} />],
+        [t('otherParty'), counterparty && <Member of={counterparty} />],
+        [t('method'), method && `${methodNames[method.kind][language]} ··${method.lastDigits}`],
+        [t('note'), note],
+      ]}
+    />
+  )
+}
+
+function ProviderSide({ transaction, transfer }: CaseFile): ReactNode {
+  if (!transfer) return null
+  const { verdict, doubt, suspense } = transfer
+  const gap = t(suspense > 0 ? 'surplus' : 'shortfall', {
+    amount: formatAmount(Math.abs(suspense)),
+  })
+  return (
+    <Facts
+      of={[
+        [t('provider'), transfer.providerId],
+        [t('ourReference'), transfer.reference],
+        [t('providerReference'), transaction.providerRef],
+        [t('verdict'), verdict ? term(verdict) : (doubt ?? t('noVerdict'))],
+        [t('checkedAt'), transaction.checkedAt && formatMoment(transaction.checkedAt)],
+        [t('suspense'), suspense !== 0 && <span className='danger'>{gap}</span>],
+      ]}
+    />
+  )
+}
+
+function Case(file: CaseFile): ReactNode {
+  const { type, amount, timeline } = file.transaction
+  return (
+    <>
+      <h1>
+        {term(type)} · {formatAmount(amount)}
+      </h1>
+      <Proposal {...file} />
+      <div className='columns'>
+        <section>
+          <Summary {...file} />
+          <ProviderSide {...file} />
+        </section>
+        <section>
+          <h2>{t('timeline')}</h2>
+          <ol className='timeline'>
+            {timeline.map(({ step, at }) => (
+              <li key={step + at}>
+                <strong>{term(step)}</strong>
+                <span className='muted'>{formatMoment(at)}</span>
+              </li>
+            ))}
+          </ol>
+        </section>
+      </div>
+      {file.disputes.map((dispute) => (
+        <Dispute key={dispute.id} dispute={dispute} file={file} />
+      ))}
+      <CaseActions {...file} />
+      <h2>{t('log')}</h2>
+      {renderLog(file.log)}
+    </>
+  )
+}
+
+export function CasePage({ id }: { id: string }): ReactNode {
+  const query = useQuery({
+    queryKey: ['case', id],
+    queryFn: () => call(caseRoutes.read, { params: { id } }),
+    // An operator must never decide on what an earlier visit left in the cache.
+    gcTime: 0,
+  })
+  return <Loaded query={query}>{(file) => <Case {...file} />}</Loaded>
+}

@@ -1,0 +1,83 @@
+import { expect, test } from 'vitest'
+import { addSampleOperators } from '../src/demo/operators'
+import { pin, startServer, uploadPhoto } from './support'
+import { signInOperator } from './support/operator'
+import { publish } from './support/posts'
+
+const server = await startServer()
+await addSampleOperators(server.deps)
+const operator = await signInOperator(server.url, 'sample_first')
+const reason = 'Against the rules'
+
+const report = async (by, targetType, { id }) =>
+  (await by.post('/reports', { targetType, targetId: id, reason: 'scam' })).body
+const decide = ({ id }, decision) =>
+  operator.post(`/support/reports/${id}/decision`, { decision, reason })
+const openReports = async () => (await operator.get('/support/reports')).body.items
+
+test('a reported post is shown with its picture, and hiding it closes all its reports', async () => {
+  const [author, awa, issa] = [await server.member(), await server.member(), await server.member()]
+  const key = await uploadPhoto(author)
+  const post = await publish(author, { caption: 'Doublez votre argent', mediaKeys: [key] })
+  expect((await operator.get(`/support/media/${key}`)).status).toBe(404)
+
+  const filed = await report(awa, 'post', post)
+  await report(issa, 'post', post)
+  expect((await openReports())[0]).toMatchObject({
+    author: { id: author.id },
+    content: { text: 'Doublez votre argent', media: [{ key }] },
+  })
+  const picture = await operator.get(`/support/media/${key}?width=360`)
+  expect([picture.status, picture.headers.get('content-type')]).toEqual([200, 'image/webp'])
+
+  await Promise.all([decide(filed, 'hide'), decide(filed, 'hide')])
+  expect((await decide(filed, 'dismiss')).body.code).toBe('already_decided')
+  expect(await openReports()).toEqual([])
+  expect((await awa.get(`/posts/${post.id}`)).status).toBe(404)
+  expect((await operator.get(`/support/media/${key}`)).status).toBe(404)
+  const { items: log } = (await operator.get('/support/log')).body
+  expect(log.filter(({ action }) => action === 'report.hide')).toMatchObject([{ reason }])
+})
+
+test('a dismissed comment stays, and a hidden one goes', async () => {
+  const [author, awa] = [await server.member(), await server.member()]
+  const path = `/posts/${(await publish(awa)).id}/comments`
+  const { body: comment } = await author.post(path, { text: 'Envoie ton PIN' })
+  await decide(await report(awa, 'comment', comment), 'dismiss')
+  expect((await awa.get(path)).body.items).toHaveLength(1)
+
+  const again = await report(awa, 'comment', comment)
+  expect((await openReports())[0].content.text).toBe('Envoie ton PIN')
+  await decide(again, 'hide')
+  expect((await awa.get(path)).body.items).toEqual([])
+})
+
+test('a suspension stops money both ways, and can be undone', async () => {
+  const [cheat, awa] = [
+    await server.member({ balance: 500 }),
+    await server.member({ balance: 500 }),
+  ]
+  const filed = await report(awa, 'user', cheat)
+  expect((await decide(filed, 'hide')).body.code).toBe('action_unavailable')
+  await decide(filed, 'suspend')
+
+  expect((await cheat.send(awa, 100)).body.code).toBe('account_suspended')
+  expect((await awa.send(cheat, 100)).body.code).toBe('recipient_unavailable')
+  expect((await cheat.delete('/me', { pin })).body.code).toBe('account_suspended')
+  expect((await operator.get('/support/suspended')).body.items).toMatchObject([{ id: cheat.id }])
+
+  await operator.put(`/support/members/${cheat.id}/status`, { status: 'active', reason })
+  expect((await cheat.send(awa, 100)).status).toBe(201)
+  const events = (await cheat.get('/notifications')).body.items.map(({ event }) => event)
+  expect(events.slice(1, 3)).toEqual(['member.active', 'member.suspended'])
+})
+
+test('an operator cannot bring a deleted account back', async () => {
+  const gone = await server.member()
+  await gone.delete('/me', { pin })
+  const reply = await operator.put(`/support/members/${gone.id}/status`, {
+    status: 'active',
+    reason,
+  })
+  expect(reply.body.code).toBe('action_unavailable')
+})
