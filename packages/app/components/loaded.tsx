@@ -23,7 +23,7 @@ export function LoadFailure({ error, onRetry }: { error: unknown; onRetry(): unk
 }
 
 /** A mistyped link is refused as a bad request, which to the member is the same as not found. */
-function isGone(error: unknown): boolean {
+export function isGone(error: unknown): boolean {
   return isRefusedWith(error, 'not_found') || isRefusedWith(error, 'invalid_request')
 }
 

@@ -1,5 +1,6 @@
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack'
 import type { ComponentType } from 'react'
+import { ConversationScreen } from '../features/chat/conversation-screen'
 import { ComposerScreen } from '../features/composer/screen'
 import { ScanScreen } from '../features/get-paid/scan-screen'
 import { GetPaidScreen } from '../features/get-paid/screen'
@@ -81,6 +82,7 @@ export const screens: Screens = {
   // Composer
   Composer: { component: ComposerScreen, path: 'new/:kind' },
   // Chat and alerts
+  Conversation: { component: ConversationScreen, path: 'chats/:userId' },
   Notifications: { component: NotificationsScreen, path: 'notifications' },
   // Settings
   Settings: { component: SettingsScreen, path: 'settings' },

@@ -1,7 +1,10 @@
 import type { Glyph } from '@snp/ui'
 import House from 'lucide-react-native/icons/house'
+import MessageCircle from 'lucide-react-native/icons/message-circle'
 import Wallet from 'lucide-react-native/icons/wallet'
 import type { ComponentType } from 'react'
+import { useUnreadChats } from '../features/chat/conversations'
+import { ChatsScreen } from '../features/chat/screen'
 import { FeedScreen } from '../features/feed/screen'
 import { WalletScreen } from '../features/wallet/screen'
 import type { TabRoutes } from './routes'
@@ -21,6 +24,13 @@ export const tabs: Tab[] = [
   // Discover
 
   // Chats
+  {
+    name: 'Chats',
+    path: 'chats',
+    icon: MessageCircle,
+    component: ChatsScreen,
+    useBadge: useUnreadChats,
+  },
 
   { name: 'Wallet', path: 'wallet', icon: Wallet, component: WalletScreen },
 ]

@@ -1,7 +1,10 @@
 const { View } = require('react-native')
 
 module.exports = {
-  Audio: { requestPermissionsAsync: jest.fn(async () => ({ granted: true })) },
+  Audio: {
+    ...require('expo-av/build/Audio'),
+    requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  },
   ResizeMode: { COVER: 'cover', CONTAIN: 'contain' },
   Video: View,
 }

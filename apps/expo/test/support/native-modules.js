@@ -1,6 +1,8 @@
 // Stand-ins for what only a phone has. Screens, stores, HTTP and the socket are the real ones.
 require('react-native-gesture-handler/jestSetup')
 require('@shopify/flash-list/jestSetup')
+// Only its measurements are wanted: it also swaps the list for an export that does not exist.
+jest.dontMock('@shopify/flash-list')
 
 globalThis.WebSocket = require('ws').WebSocket
 
@@ -37,6 +39,7 @@ jest.mock('expo-secure-store', () => {
   }
 })
 jest.mock('expo-av', () => require('./av'))
+jest.mock('expo-av/build/ExponentAV', () => require('./audio-hardware'))
 jest.mock('expo-file-system/legacy', () => require('./file-system'))
 jest.mock('expo-image-manipulator', () => require('./image-manipulator'))
 jest.mock('expo-image-picker', () => ({

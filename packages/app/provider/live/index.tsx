@@ -1,4 +1,5 @@
 import { type ReactNode, useEffect } from 'react'
+import { useLiveChat } from '../../features/chat/live'
 import { usePostSending } from '../../features/composer/sending'
 import { useLiveAlerts } from '../../features/notifications/queries'
 import { useAttemptChecks } from '../../features/payment/attempts'
@@ -25,6 +26,7 @@ export function Live(): ReactNode {
   useLiveAlerts()
   usePostSending()
   useLivePosts()
+  useLiveChat()
   useLiveWallet()
   useLiveSecurity()
   useAttemptChecks()

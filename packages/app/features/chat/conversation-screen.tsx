@@ -1,0 +1,65 @@
+import { IconButton, Notice, Touch } from '@snp/ui'
+import Banknote from 'lucide-react-native/icons/banknote'
+import SearchX from 'lucide-react-native/icons/search-x'
+import type { ReactNode } from 'react'
+import { isGone } from '../../components/loaded'
+import { Page } from '../../components/page'
+import { PersonAvatar } from '../../components/person-avatar'
+import { commonStrings } from '../../i18n/common'
+import { useStrings } from '../../i18n/strings'
+import { go } from '../../navigation/go'
+import type { RouteProps } from '../../navigation/routes'
+import { useIsOffline } from '../../stores/connection'
+import { Composer } from './composer'
+import { MessageList } from './message-list'
+import { useIsPeerTyping, useReadMark } from './signals'
+import { chatStrings } from './strings'
+import { useThread } from './thread'
+
+export function ConversationScreen({ route }: RouteProps<'Conversation'>): ReactNode {
+  const t = useStrings(chatStrings)
+  const common = useStrings(commonStrings)
+  const peerId = route.params.userId
+  const thread = useThread(peerId)
+  const peer = thread.data?.peer
+  const isTyping = useIsPeerTyping(peerId)
+  const isOffline = useIsOffline()
+  useReadMark(peerId, thread.data?.messages ?? [])
+
+  return (
+    <Page
+      title={peer?.displayName ?? t('chat')}
+      subtitle={isTyping ? t('typing') : (peer && `@${peer.handle}`) || undefined}
+      layout='fill'
+      right={
+        peer && (
+          <>
+            <IconButton
+              icon={Banknote}
+              tone='accent'
+              label={common('sendMoney')}
+              isDisabled={isOffline}
+              onPress={() => go('Send', { to: peerId })}
+            />
+            <Touch
+              aria-label={t('viewProfile')}
+              style={{ alignItems: 'center' }}
+              onPress={() => go('Profile', { id: peerId })}
+            >
+              <PersonAvatar person={peer} size={30} />
+            </Touch>
+          </>
+        )
+      }
+      footer={
+        isGone(thread.error) ? (
+          <Notice icon={SearchX} text={common('gone')} />
+        ) : (
+          <Composer peerId={peerId} />
+        )
+      }
+    >
+      <MessageList peerId={peerId} thread={thread} />
+    </Page>
+  )
+}

@@ -1,0 +1,72 @@
+import type { MediaType, Message } from '@snp/contract'
+import { showToast } from '@snp/ui'
+import CircleAlert from 'lucide-react-native/icons/circle-alert'
+import { v4 as uuid } from 'uuid'
+import { translate } from '../../../i18n/strings'
+import { dropKeptFile } from '../../../services/media/kept-files'
+import { createMemberStore } from '../../../stores/member-store'
+import { chatStrings } from '../strings'
+
+export interface OutgoingFile {
+  keptId: string
+  type: MediaType
+  name?: string
+  seconds?: number
+}
+
+/** A message that the server has not yet confirmed. It keeps its id however often it is sent. */
+export interface Outgoing {
+  id: string
+  recipientId: string
+  localState: 'queued' | 'failed'
+  text?: string
+  file?: OutgoingFile
+  mediaKey?: string
+  /** Why it failed, in words. */
+  reason?: string
+}
+
+const maxOutgoing = 200
+
+export const useOutbox = createMemberStore<{ items: Outgoing[] }>({ items: [] }, 'chat-outbox')
+
+/** From 0 to 1, by message id. Kept apart so that an upload does not write to storage all along. */
+export const useUploadProgress = createMemberStore<Record<string, number>>({})
+
+/** False, with a word to the member, when the outbox is full. */
+export function enqueue(recipientId: string, content: Pick<Outgoing, 'text' | 'file'>): boolean {
+  const { items } = useOutbox.getState()
+  if (items.length >= maxOutgoing) {
+    showToast({
+      text: translate(chatStrings, 'outboxFull', { count: maxOutgoing }),
+      icon: CircleAlert,
+    })
+    return false
+  }
+  useOutbox.setState({
+    items: [...items, { ...content, id: uuid(), recipientId, localState: 'queued' }],
+  })
+  return true
+}
+
+export function findOutgoing(id: string): Outgoing | undefined {
+  return useOutbox.getState().items.find((item) => item.id === id)
+}
+
+export function changeOutgoing(id: string, change: Partial<Outgoing>): void {
+  useOutbox.setState(({ items }) => ({
+    items: items.map((item) => (item.id === id ? { ...item, ...change } : item)),
+  }))
+}
+
+export function removeOutgoing(id: string): void {
+  const removed = findOutgoing(id)
+  if (!removed) return
+  useOutbox.setState(({ items }) => ({ items: items.filter((item) => item !== removed) }))
+  if (removed.file) void dropKeptFile(removed.file.keptId)
+}
+
+/** The server has these, whatever the outbox believed. */
+export function settleOutgoing(stored: Message[]): void {
+  for (const { id } of stored) removeOutgoing(id)
+}

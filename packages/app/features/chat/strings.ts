@@ -1,0 +1,66 @@
+import { defineStrings } from '../../i18n/strings'
+
+export const chatStrings = defineStrings('chat', {
+  chat: { en: 'Chat', fr: 'Discussion' },
+  noChats: { en: 'No chats yet', fr: 'Aucune discussion' },
+  noChatsHelp: {
+    en: 'Open a profile and tap Message to start one.',
+    fr: 'Ouvrez un profil et touchez Message pour en commencer une.',
+  },
+  findPeople: { en: 'Find people', fr: 'Trouver des personnes' },
+  noMessages: { en: 'Say hello', fr: 'Dites bonjour' },
+  unread_one: { en: '{count} unread message', fr: '{count} message non lu' },
+  unread_other: { en: '{count} unread messages', fr: '{count} messages non lus' },
+  yours: { en: 'You: {text}', fr: 'Vous : {text}' },
+  today: { en: 'Today', fr: 'Aujourd’hui' },
+  typing: { en: 'typing…', fr: 'écrit…' },
+  earlier: { en: 'Earlier messages', fr: 'Messages précédents' },
+  viewProfile: { en: 'View profile', fr: 'Voir le profil' },
+
+  message: { en: 'Message', fr: 'Message' },
+  send: { en: 'Send', fr: 'Envoyer' },
+  emoji: { en: 'Emoji', fr: 'Émojis' },
+  queued: { en: 'Queued', fr: 'En attente' },
+  sending: { en: 'Sending', fr: 'Envoi' },
+  sent: { en: 'Sent', fr: 'Envoyé' },
+  read: { en: 'Read', fr: 'Lu' },
+  notSent: { en: 'Not sent', fr: 'Non envoyé' },
+  notSentToast: { en: 'A message was not sent', fr: 'Un message n’a pas été envoyé' },
+  noAnswer: { en: 'The network is too weak.', fr: 'Le réseau est trop faible.' },
+  fileGone: {
+    en: 'This file is no longer on your phone.',
+    fr: 'Ce fichier n’est plus sur votre téléphone.',
+  },
+  outboxFull: {
+    en: '{count} messages are already waiting. Reconnect or delete some first.',
+    fr: '{count} messages sont déjà en attente. Reconnectez-vous ou supprimez-en d’abord.',
+  },
+
+  attach: { en: 'Attach', fr: 'Joindre' },
+  gallery: { en: 'Photo or video', fr: 'Photo ou vidéo' },
+  takePhoto: { en: 'Take a photo', fr: 'Prendre une photo' },
+  takeVideo: { en: 'Film a video', fr: 'Filmer une vidéo' },
+  image: { en: 'Photo', fr: 'Photo' },
+  video: { en: 'Video', fr: 'Vidéo' },
+  voice: { en: 'Voice note', fr: 'Message vocal' },
+  file: { en: 'File', fr: 'Fichier' },
+  upTo: { en: 'Up to {count} MB', fr: 'Jusqu’à {count} Mo' },
+  kilobytes: { en: '{count} kB', fr: '{count} ko' },
+  megabytes: { en: '{count} MB', fr: '{count} Mo' },
+  download: { en: 'Download {name}', fr: 'Télécharger {name}' },
+  playVideo: { en: 'Play video', fr: 'Lire la vidéo' },
+
+  holdToRecord: { en: 'Hold to record', fr: 'Maintenir pour enregistrer' },
+  holdHelp: {
+    en: 'Hold the microphone while you speak, then let go to send.',
+    fr: 'Maintenez le micro pendant que vous parlez, puis relâchez pour envoyer.',
+  },
+  slideToStop: { en: 'Slide away to stop', fr: 'Glissez pour arrêter' },
+  recordFailed: {
+    en: 'The microphone did not start. Another app may be using it.',
+    fr: 'Le micro n’a pas démarré. Une autre application l’utilise peut-être.',
+  },
+  play: { en: 'Play voice note', fr: 'Écouter le message vocal' },
+  pause: { en: 'Pause', fr: 'Pause' },
+  playFailed: { en: 'This voice note did not load', fr: 'Le message vocal ne s’est pas chargé' },
+})
