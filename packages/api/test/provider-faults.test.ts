@@ -1,15 +1,10 @@
-import { users } from '@snp/db'
-import { eq } from 'drizzle-orm'
+import { transactions, users } from '@snp/db'
+import { and, eq } from 'drizzle-orm'
 import { afterAll, describe, expect, test } from 'vitest'
 import { auditBooks } from '../src/audit/audit'
 import { writeBooks } from '../src/ledger/write'
 import { readTransfer } from '../src/transfers/read'
-import {
-  listStuckTransfers,
-  listSuspense,
-  recheckTransfer,
-  settleByHand,
-} from '../src/transfers/support'
+import { isStuck, recheckTransfer, settleByHand } from '../src/transfers/support'
 import { randomPhone, startServer } from './support'
 import { payer } from './support/payer'
 
@@ -59,8 +54,7 @@ async function started(act, answer, balance = 8_000) {
     status: async () => (await member.read(body)).status,
     byHand: (outcome) =>
       writeBooks(server.deps, [member.id], (books) => settleByHand(books, body.id, outcome)),
-    listedIn: async (list) =>
-      (await list(server.deps, { limit: 100 })).find(({ job }) => job.transactionId === body.id),
+    job: async () => (await readTransfer(server.db, body.id)).job,
   }
 }
 
@@ -85,11 +79,13 @@ test('a top-up is polled every 10 s for 5 minutes, every 5 minutes for a day, th
 })
 
 test('a payout that times out stays processing, shows as stuck, and is never sent twice', async () => {
-  const { member, account, status, listedIn, id } = await started('withdraw', silence)
+  const { member, account, status, job, id } = await started('withdraw', silence)
   await server.advance(899)
-  expect(await listedIn(listStuckTransfers)).toBeUndefined()
+  const countStuck = () =>
+    server.db.$count(transactions, and(eq(transactions.id, id), isStuck(clock.now())))
+  expect(await countStuck()).toBe(0)
   await server.advance(2 * day)
-  expect((await listedIn(listStuckTransfers)).job.doubt).toBe('timeout')
+  expect([await countStuck(), (await job()).doubt]).toEqual([1, 'timeout'])
   expect([await status(), await member.balance()]).toEqual(['processing', 5_000])
 
   account.answer = { state: 'succeeded' }
@@ -203,31 +199,28 @@ describe('the suspense account', () => {
     ['topUp', 'failed', 'succeeded', 8_000, 3_000],
     ['withdraw', 'completed', 'failed', 5_000, 3_000],
     ['withdraw', 'failed', 'succeeded', 8_000, -3_000],
-    ['withdraw', 'completed', 'succeeded', 5_000, undefined],
+    ['withdraw', 'completed', 'succeeded', 5_000, 0],
   ])(
     'after a %s is %s by hand and the provider says %s',
     async (act, outcome, state, balance, suspense) => {
-      const { member, account, byHand, listedIn, id } = await started(act, silence)
+      const { member, account, byHand, job, id } = await started(act, silence)
       await byHand(outcome)
       await expect(byHand(outcome)).rejects.toMatchObject({ refusal: 'already_settled' })
       account.answer = { state, reason: 'declined' }
       await server.advance(0)
-      expect((await listedIn(listSuspense))?.job.suspense).toBe(suspense)
+      expect((await job()).suspense).toBe(suspense)
       await recheckTransfer(server.deps, id)
-      expect([await member.balance(), (await listedIn(listSuspense))?.job.suspense]).toEqual([
-        balance,
-        suspense,
-      ])
+      expect([await member.balance(), (await job()).suspense]).toEqual([balance, suspense])
     },
   )
 
   test('takes a late success whose wallet is gone', async () => {
-    const { member, account, listedIn } = await started('topUp', silence, 0)
+    const { member, account, id } = await started('topUp', silence, 0)
     await server.advance(day)
     await server.db.update(users).set({ status: 'deleted' }).where(eq(users.id, member.id))
     account.answer = { state: 'succeeded' }
     await server.advance(day)
-    expect(await listedIn(listSuspense)).toMatchObject({
+    expect(await readTransfer(server.db, id)).toMatchObject({
       job: { suspense: 3_000 },
       transaction: { status: 'failed' },
     })

@@ -4,13 +4,13 @@ import { startServer } from './support'
 
 const seed = process.env.SIMULATION_SEED ?? '1'
 const operations = Number(process.env.SIMULATION_OPERATIONS ?? 2_000)
-const isLong = operations > 20_000
+const isVerbose = 'SIMULATION_OPERATIONS' in process.env
 const { deps } = await startServer()
 
 test(`${operations} operations with seed ${seed} agree with the model`, {
   timeout: operations * 150,
 }, async () => {
-  const print = (line: unknown) => isLong && process.stdout.write(`${JSON.stringify(line)}\n`)
+  const print = (line: unknown) => isVerbose && process.stdout.write(`${JSON.stringify(line)}\n`)
   const result = await simulate(deps, seed, operations, (done) => print({ done, at: new Date() }))
   print(result)
 

@@ -67,7 +67,7 @@ export function createOperator(world, kind: string, refusesRepeats: boolean) {
       const dice = createDice(world.seed, transfer.name, world.now, 'submit')
       const isAboutRepeat = transfer.wasSubmitted === true
       transfer.wasSubmitted = true
-      const arrival = dice.weighted({ arrives: 85, lost: 7, refused: isAboutRepeat ? 40 : 5 })
+      const arrival = dice.weighted({ arrives: 80, lost: 15, refused: isAboutRepeat ? 150 : 5 })
       if (arrival === 'arrives') take(transfer, order)
       const report = {
         arrives: isAboutRepeat ? { state: 'pending' } : truthOf(transfer, order),
@@ -80,7 +80,7 @@ export function createOperator(world, kind: string, refusesRepeats: boolean) {
       const transfer = world.transfers.get(order.reference)
       const dice = createDice(world.seed, transfer.name, world.now, 'check')
       // Its status service lags, which also keeps a race with the submission replayable.
-      const isKnown = transfer.order?.takenAt < world.now
+      const isKnown = transfer.order?.takenAt < world.now && (world.isCalm || dice.chance(0.8))
       return deliver(transfer, order, isKnown ? truthOf(transfer, order) : silence, dice)
     },
   }

@@ -15,14 +15,14 @@ import * as model from './model'
 
 const remembered = 12
 const mix = {
-  send: 820,
-  replay: 50,
+  send: 740,
+  replay: 40,
   callback: 35,
-  topUp: 35,
-  withdraw: 25,
-  sendBack: 12,
-  reverse: 8,
-  byHand: 15,
+  topUp: 50,
+  withdraw: 45,
+  sendBack: 30,
+  reverse: 30,
+  byHand: 30,
 }
 
 /**
@@ -145,8 +145,11 @@ export function createVillage(world, name: number, members) {
     },
     callback: ({ moved, node }) =>
       noteHint(node.deps, dice.chance(0.1) ? randomUUID() : moved.reference),
-    byHand({ member, moved, node }) {
-      const [stuck = moved] = member.underWay
+    byHand({ moved, node }) {
+      const sentOff = members.flatMap(({ underWay }) =>
+        [...underWay].filter(({ askedAt }) => askedAt),
+      )
+      const stuck = dice.pick(sentOff) ?? moved
       const isPaid = dice.chance(0.5)
       return expectAnswer(
         model.trySettleByHand(stuck, isPaid, world.now),
@@ -162,7 +165,8 @@ export function createVillage(world, name: number, members) {
     async act() {
       serial += 1
       const member = dice.pick(members)
-      const [sent, moved] = [dice.pick(recent.sends), dice.pick(recent.transfers)]
+      const refunded = dice.chance(0.3) && recent.sends.findLast(({ isRefunded }) => isRefunded)
+      const [sent, moved] = [refunded || dice.pick(recent.sends), dice.pick(recent.transfers)]
       const action = (!sent && 'send') || (!moved && 'topUp') || dice.weighted(mix)
       // The first member is forgetful, so that the PIN lock is met too.
       const isPinRight = !dice.chance(member === members[0] ? 0.4 : 0.01)
