@@ -21,7 +21,10 @@ export default defineConfig({
           ...shared,
           name: 'postgres',
           include: serverTests,
-          globalSetup: 'packages/api/test/support/postgres-template.ts',
+          globalSetup: [
+            'packages/api/test/support/postgres-template.ts',
+            'apps/server/test/support/certificate.ts',
+          ],
         },
       },
     ],

@@ -23,13 +23,13 @@ export async function connect(dataDir: string): Promise<Database> {
   return openEmbedded({ dataDir: join(dataDir, 'database') })
 }
 
+export function explainUnreachable(error: unknown): never {
+  throw isUnavailable(error) ? startupProblem('Cannot reach the database at DATABASE_URL.') : error
+}
+
 /** Brings the schema up to date, and refuses a database that belongs to the other mode. */
 export async function prepareFor(db: Database, mode: Deps['mode']): Promise<void> {
-  await db.migrate().catch((error: unknown) => {
-    throw isUnavailable(error)
-      ? startupProblem('Cannot reach the database at DATABASE_URL.')
-      : error
-  })
+  await db.migrate().catch(explainUnreachable)
   if (!(await claimStamp(db, 'mode', mode))) {
     throw startupProblem(
       `This database does not belong to "${mode}". Play money and real money never mix.`,

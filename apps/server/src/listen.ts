@@ -1,9 +1,7 @@
 import { existsSync } from 'node:fs'
-import type { AddressInfo } from 'node:net'
 import { dirname, join } from 'node:path'
 import { fileURLToPath } from 'node:url'
 import { type Api, serveSinglePage } from '@snp/api'
-import type { Database } from '@snp/db'
 import { startupProblem } from './problem'
 
 /** This code runs from `apps/server/src` in development and from `apps/server/dist/bin` built. */
@@ -20,24 +18,23 @@ async function serveWebBuilds({ app }: Api): Promise<void> {
   app.get('/', { schema: { hide: true } }, (_, reply) => reply.redirect('/app/'))
 }
 
-/** Serves the API and the web builds until a signal asks to stop. Returns the port. */
-export async function listen(
-  api: Api,
-  db: Database,
-  where: { host: string; port: number },
-): Promise<number> {
-  await serveWebBuilds(api)
-  await api.app.listen(where).catch((error: NodeJS.ErrnoException) => {
-    if (error.code !== 'EADDRINUSE') throw error
-    throw startupProblem(`Port ${where.port} is in use. Stop what uses it, or pass another --port.`)
-  })
-  api.scheduler.start()
+interface Where {
+  host: string
+  port: number
+}
 
-  async function stop(): Promise<void> {
-    await api.app.close()
-    await db.close()
-    process.exit(0)
-  }
-  process.once('SIGINT', stop).once('SIGTERM', stop)
-  return (api.app.server.address() as AddressInfo).port
+/** Returns the address, with the port that the system chose if asked for 0. */
+export function listenOn(app: Api['app'], where: Where, remedy: string): Promise<string> {
+  return app.listen(where).catch((error: NodeJS.ErrnoException) => {
+    if (error.code !== 'EADDRINUSE') throw error
+    throw startupProblem(`Port ${where.port} is in use. Stop what uses it, or ${remedy}.`)
+  })
+}
+
+/** Serves the API and the web builds, and starts the jobs. */
+export async function listen(api: Api, where: Where): Promise<string> {
+  await serveWebBuilds(api)
+  const address = await listenOn(api.app, where, 'pass another --port')
+  api.scheduler.start()
+  return address
 }

@@ -9,6 +9,8 @@ const commands = new Map<string, () => Promise<Command>>([
   ['migrate', async () => (await import('./commands/migrate')).migrateCommand],
   ['audit', async () => (await import('./commands/audit')).auditCommand],
   ['operator', async () => (await import('./commands/operator')).operatorCommand],
+  ['backup', async () => (await import('./commands/backup')).backupCommand],
+  ['restore', async () => (await import('./commands/restore')).restoreCommand],
   ['keys', async () => (await import('./commands/keys')).keysCommand],
   ['providers', async () => (await import('./commands/providers')).providersCommand],
 ])

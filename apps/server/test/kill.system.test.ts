@@ -3,8 +3,7 @@ import { createPostgresDatabase } from '@snp/api/testing'
 import { createClient, pin, signUp } from '@snp/api/testing/client'
 import { connectPostgres } from '@snp/db'
 import { expect, onTestFinished, test } from 'vitest'
-import { launchDemo } from './launch'
-import { runCommand } from './support/cli'
+import { launchDemo, runCommand } from './launch'
 
 const kills = Number(process.env.KILLS ?? 3)
 const memberCount = 12

@@ -4,31 +4,61 @@ import { mkdtemp, rm } from 'node:fs/promises'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { fileURLToPath } from 'node:url'
+import { parseEnv } from 'node:util'
 
-export const builtCommand = fileURLToPath(new URL('../dist/bin/snp.js', import.meta.url))
+type Environment = Record<string, string | undefined>
 
-/** Runs the built `snp` command until it prints an address, or rejects with what it printed. */
-export async function launch(args: string[], env: Record<string, string | undefined> = {}) {
-  const child = spawn(process.execPath, [builtCommand, ...args], {
-    env: { ...process.env, DATABASE_URL: undefined, ...env },
+const builtCommand = fileURLToPath(new URL('../dist/bin/snp.js', import.meta.url))
+
+/** Starts `snp` with only the given settings. */
+function start(args: string[], env: Environment, command: string) {
+  const child = spawn(process.execPath, [command, ...args], {
+    env: { PATH: process.env.PATH, ...env },
   })
-  const exited = once(child, 'close')
-  let output = ''
-  const url = await new Promise<string>((resolve, reject) => {
-    for (const stream of [child.stdout, child.stderr]) {
-      stream.on('data', (chunk) => {
-        output += chunk
-        const address = /https?:\/\/[\w.]+:\d+/.exec(output)
-        if (address) resolve(address[0])
-      })
-    }
-    exited.then(() => reject(new Error(output)))
-  })
-  async function stop(signal: NodeJS.Signals = 'SIGTERM') {
-    child.kill(signal)
-    await exited
+  const run = { child, output: '', closed: once(child, 'close') }
+  for (const stream of [child.stdout, child.stderr]) {
+    stream.setEncoding('utf8').on('data', (text) => {
+      run.output += text
+    })
   }
-  return { url, pid: child.pid, output: () => output, stop }
+  return run
+}
+
+export async function runCommand(args: string[], env: Environment = {}) {
+  const run = start(args, env, builtCommand)
+  const [code] = await run.closed
+  return { code, output: run.output }
+}
+
+/** Fresh keys, as environment variables. */
+export async function generateKeys() {
+  return parseEnv((await runCommand(['keys'])).output) as Environment
+}
+
+/** Runs `demo` or `serve` until it listens, and rejects with its output if it ends first. */
+export async function launch(args: string[], env: Environment = {}, command = builtCommand) {
+  const run = start(args, env, command)
+  const url = await new Promise<string>((resolve, reject) => {
+    const streams = [run.child.stdout, run.child.stderr]
+    function look() {
+      const [, address] = /running at (\S+)\/app\//.exec(run.output) ?? []
+      if (!address) return
+      for (const stream of streams) stream.off('data', look)
+      resolve(address)
+    }
+    for (const stream of streams) stream.on('data', look)
+    run.closed.then(() => reject(new Error(run.output)))
+  })
+  return {
+    url,
+    pid: run.child.pid,
+    output: () => run.output,
+    /** Gives the exit code and the signal that ended it. */
+    stop(signal: NodeJS.Signals = 'SIGTERM') {
+      run.child.kill(signal)
+      return run.closed
+    },
+  }
 }
 
 /** A demo with no rate limits on a free port, in a folder that `stop` removes. */

@@ -6,9 +6,9 @@ import { connectPostgres } from '@snp/db'
 import { createKannel } from '@snp/providers/real'
 import { freePorts, startKannel } from '@snp/providers/testing'
 import { pino } from 'pino'
-import { afterAll, describe, expect, onTestFinished, test } from 'vitest'
+import { afterAll, describe, expect, inject, onTestFinished, test } from 'vitest'
 import { prepareFor } from '../src/database'
-import { generateKeys, runCommand, startServe } from './support/cli'
+import { generateKeys, launch, runCommand } from './launch'
 import { startOperators } from './support/operators'
 
 const kannel = await startKannel()
@@ -17,17 +17,18 @@ const { simulators, environment } = await startOperators()
 const database = await createPostgresDatabase()
 const dataDir = await mkdtemp(join(tmpdir(), 'snp-serve-'))
 const [port] = await freePorts(1)
-const url = `http://127.0.0.1:${port}`
+const url = `https://127.0.0.1:${port}`
 const env = {
   DATABASE_URL: database.url,
   PUBLIC_URL: url,
   LOG_LEVEL: 'debug',
   ...(await generateKeys()),
+  ...inject('tls'),
   ...kannel.environment,
   ...environment,
 }
 const anyPort = ['--port', '0', '--data-dir', dataDir]
-const server = await startServe(['--port', String(port), '--data-dir', dataDir], env)
+const server = await launch(['serve', '--port', String(port), '--data-dir', dataDir], env)
 afterAll(async () => {
   await server.stop()
   await database.drop()
@@ -143,7 +144,7 @@ describe('serve', () => {
     const refusal = { code: 1, output: expect.stringContaining('used with other keys') }
     expect(await runCommand(['serve', ...anyPort], { ...env, HASHING_KEY })).toEqual(refusal)
     expect(await runCommand(['serve', ...anyPort], { ...env, ENCRYPTION_KEYS })).toEqual(refusal)
-    const rotated = await startServe(anyPort, {
+    const rotated = await launch(['serve', ...anyPort], {
       ...env,
       ENCRYPTION_KEYS: `${ENCRYPTION_KEYS},${env.ENCRYPTION_KEYS}`,
     })

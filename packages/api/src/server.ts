@@ -1,6 +1,3 @@
-import { authRoutes } from '@snp/contract'
-import { sql } from 'drizzle-orm'
-import fastify, { type FastifyBaseLogger, LogController } from 'fastify'
 import { createCallerFinder } from './auth/sessions'
 import { hour } from './core/clock'
 import type { Deps } from './core/deps'
@@ -8,22 +5,20 @@ import type { Api, Domain } from './core/domain'
 import { sweepQuotas } from './core/quota'
 import { createScheduler } from './core/scheduler'
 import { domains } from './domains'
-import { handleErrors, replyWithError } from './http/errors'
+import { createApp } from './http/app'
 import { addPlugins } from './http/plugins'
 import { createRouter } from './http/router'
+import type { Transport } from './http/transport'
 import { serveSocket } from './live/socket'
-
-const maxBodyBytes = 256 * 1024
+import { registerHealth } from './ops/health'
 
 /** Builds the API. The caller listens on `app` and starts `scheduler`; closing `app` stops both. */
-export async function buildServer(deps: Deps, extras: Domain[] = []): Promise<Api> {
-  const app = fastify({
-    loggerInstance: deps.log as FastifyBaseLogger,
-    logController: new LogController({ disableRequestLogging: true }),
-    bodyLimit: maxBodyBytes,
-    frameworkErrors: replyWithError,
-  })
-  handleErrors(app)
+export async function buildServer(
+  deps: Deps,
+  extras: Domain[] = [],
+  transport?: Transport,
+): Promise<Api> {
+  const app = createApp(deps.log, transport)
   await addPlugins(app, deps)
 
   const findCaller = createCallerFinder(deps.db)
@@ -38,10 +33,7 @@ export async function buildServer(deps: Deps, extras: Domain[] = []): Promise<Ap
   app.addHook('onClose', api.scheduler.stop)
   api.scheduler.add({ name: 'sweep-quotas', everySeconds: hour, run: () => sweepQuotas(deps) })
 
-  api.route(authRoutes.health, async () => {
-    await deps.db.rows(sql`select 1`)
-    return { status: 'ok' as const, mode: deps.mode, time: deps.clock.now().toISOString() }
-  })
+  registerHealth(api)
   for (const register of [...domains, ...extras]) await register(api)
   return api
 }

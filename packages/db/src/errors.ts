@@ -17,7 +17,9 @@ export function violates(error: unknown, constraint: string): boolean {
 export function isUnavailable(error: unknown): boolean {
   const { code = '', message = '' } = driverErrorOf(error)
   return (
-    /^(08|53|57P|ECONN|EPIPE|ETIMEDOUT)/.test(code) ||
-    /Connection terminated|timeout exceeded when trying to connect|not queryable/.test(message)
+    /^(08|25P03|53|57|ECONN|EPIPE|ETIMEDOUT|E\w+UNREACH|ENOTFOUND|EAI_AGAIN)/.test(code) ||
+    /Connection terminated|timeout (exceeded|expired)|Query read timeout|not queryable/.test(
+      message,
+    )
   )
 }

@@ -1,4 +1,5 @@
 export { bulk } from './bulk'
+export { openChannel } from './channel'
 export { openEmbedded } from './embedded'
 export { isUnavailable, violates } from './errors'
 export type { Database, Db, Statement } from './handle'

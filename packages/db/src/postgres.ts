@@ -5,13 +5,20 @@ import { createHandle, createTransactionHandle, type Database, type Db, ormOptio
 import { migrationsFolder } from './migrations'
 
 const maxConnections = 16
+const connectionTimeoutMillis = 5_000
 const migrationLockId = 7_301
+/** A node that dies without a word would otherwise keep its wallets locked for hours. */
+const maxIdleInTransactionMs = 30_000
 
-export function connectPostgres(url: string): Database {
+/** With `queryTimeoutMs`, a query on a connection that has gone silent fails instead of hanging. */
+export function connectPostgres(url: string, { queryTimeoutMs = 0 } = {}): Database {
   const pool = new pg.Pool({
     connectionString: url,
     max: maxConnections,
-    connectionTimeoutMillis: 5_000,
+    connectionTimeoutMillis,
+    query_timeout: queryTimeoutMs,
+    statement_timeout: queryTimeoutMs,
+    idle_in_transaction_session_timeout: maxIdleInTransactionMs,
     // Lets a caller send several statements before the first answer; they still run in order.
     pipeline: true,
     // JIT compiling costs more than any of our queries takes to run.
@@ -50,13 +57,15 @@ export function connectPostgres(url: string): Database {
 
   return Object.assign(createHandle(drizzle(pool, ormOptions), runOn(pool), atomically), {
     async migrate(): Promise<void> {
-      const client = await pool.connect()
+      // Outside the pool, whose time limits a migration may well pass.
+      const client = new pg.Client({ connectionString: url, connectionTimeoutMillis })
+      await client.on('error', () => undefined).connect()
       try {
         // Nodes that start together take turns. Closing the connection frees the lock.
         await client.query('select pg_advisory_lock($1)', [migrationLockId])
         await migrate(drizzle(client), { migrationsFolder })
       } finally {
-        client.release(true)
+        await client.end()
       }
     },
     close: (): Promise<void> => pool.end(),

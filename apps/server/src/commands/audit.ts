@@ -2,9 +2,8 @@ import { existsSync } from 'node:fs'
 import { join } from 'node:path'
 import { auditBooks } from '@snp/api'
 import { formatNumber } from '@snp/contract'
-import { isUnavailable } from '@snp/db'
 import { Command } from 'commander'
-import { connect } from '../database'
+import { connect, explainUnreachable } from '../database'
 import { dataDirOption } from '../options'
 import { startupProblem } from '../problem'
 
@@ -15,13 +14,7 @@ async function runAudit({ dataDir, json }: { dataDir: string; json?: true }): Pr
     )
   }
   const db = await connect(dataDir)
-  const report = await auditBooks(db)
-    .catch((error: unknown) => {
-      throw isUnavailable(error)
-        ? startupProblem('Cannot reach the database at DATABASE_URL.')
-        : error
-    })
-    .finally(db.close)
+  const report = await auditBooks(db).catch(explainUnreachable).finally(db.close)
   process.exitCode = report.isClean ? 0 : 1
   if (json) return console.log(JSON.stringify(report, null, 2))
 

@@ -1,12 +1,14 @@
-import { buildServer } from '@snp/api'
+import { buildServer, createMonitor, scheduleAudits } from '@snp/api'
 import { connectPostgres } from '@snp/db'
 import { Command } from 'commander'
 import { prepareFor } from '../database'
-import { listen } from '../listen'
+import { listen, listenOn } from '../listen'
 import { dataDirOption, portOption } from '../options'
 import { createServeDeps } from '../serve/deps'
 import { readEnvironment } from '../serve/environment'
 import { settingsSchema } from '../serve/settings'
+import { readTransport, reloadCertificateOnHangUp } from '../serve/transport'
+import { stopOnSignal } from '../shutdown'
 
 interface ServeFlags {
   port: number
@@ -14,16 +16,30 @@ interface ServeFlags {
   dataDir: string
 }
 
+const queryTimeoutMs = 60_000
+
 async function runServe({ port, host, dataDir }: ServeFlags): Promise<void> {
   const settings = readEnvironment(settingsSchema, process.env)
-  const db = connectPostgres(settings.DATABASE_URL)
+  const { DATABASE_URL, METRICS, TLS } = settings
+  const transport = readTransport(settings)
+  const db = connectPostgres(DATABASE_URL, { queryTimeoutMs })
   await prepareFor(db, 'serve')
   const deps = await createServeDeps(settings, db, dataDir)
-  const openPort = await listen(await buildServer(deps), db, { host, port })
+  const api = await buildServer(deps, [], transport)
+  scheduleAudits(api, connectPostgres(DATABASE_URL), settings.AUDIT_EVERY_MINUTES * 60)
+  if (TLS) reloadCertificateOnHangUp(api, TLS)
 
+  // To standard error, so that standard output is JSON lines alone.
+  if (METRICS) {
+    const where = { host: METRICS.HOST, port: METRICS.PORT }
+    const address = await listenOn(createMonitor(api, deps.live), where, 'set another METRICS_PORT')
+    console.error(`Metrics at ${address}/metrics`)
+  }
+  const address = await listen(api, { host, port })
+  stopOnSignal(api, [deps.live, db])
   const operators = deps.providers.map(({ id }) => id).join(', ')
-  console.log(`Serving ${settings.PUBLIC_URL} on ${host}:${openPort}`)
-  console.log(operators ? `Operators: ${operators}` : 'No operator is set up: nobody can top up.')
+  console.error(operators ? `Operators: ${operators}` : 'No operator is set up: nobody can top up.')
+  console.error(`Serving ${settings.PUBLIC_URL}, running at ${address}/app/`)
 }
 
 export const serveCommand = new Command('serve')

@@ -28,6 +28,6 @@ export function readEnvironment<Settings>(schema: z.ZodType<Settings>, env: Envi
       `  ${path.join('_')} ${input === undefined ? 'is not set' : message}`,
   )
   throw startupProblem(
-    ['Fix these environment variables (see docs/providers.md):', ...new Set(problems)].join('\n'),
+    ['Fix these environment variables (see docs/operating.md):', ...new Set(problems)].join('\n'),
   )
 }

@@ -11,14 +11,9 @@ export const s3SettingsSchema = z.object({
   SECRET_ACCESS_KEY: z.string(),
 })
 
-/** The file store and ffmpeg. Either one failing stops the start, not a member's first upload. */
-export async function openMedia(
-  s3: z.infer<typeof s3SettingsSchema> | undefined,
-  dataDir: string,
-): Promise<Pick<Deps, 'files' | 'hasFfmpeg'>> {
-  if (!(await isFfmpegInstalled())) {
-    throw startupProblem('ffmpeg is not on PATH. Install it: videos need it for their small copy.')
-  }
+type S3Settings = z.infer<typeof s3SettingsSchema> | undefined
+
+export async function openStore(s3: S3Settings, dataDir: string): Promise<Deps['files']> {
   const files = s3
     ? createS3Store(
         {
@@ -34,5 +29,16 @@ export async function openMedia(
   await checkStore(files).catch((error: Error) => {
     throw startupProblem(`Cannot keep files in ${s3 ? 'S3_BUCKET' : dataDir}: ${error.message}`)
   })
-  return { files, hasFfmpeg: true }
+  return files
+}
+
+/** The file store and ffmpeg. Either one failing stops the start, not a member's first upload. */
+export async function openMedia(
+  s3: S3Settings,
+  dataDir: string,
+): Promise<Pick<Deps, 'files' | 'hasFfmpeg'>> {
+  if (!(await isFfmpegInstalled())) {
+    throw startupProblem('ffmpeg is not on PATH. Install it: videos need it for their small copy.')
+  }
+  return { files: await openStore(s3, dataDir), hasFfmpeg: true }
 }

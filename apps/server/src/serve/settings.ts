@@ -1,6 +1,7 @@
 import { kannelSettingsSchema, operatorSettings, secureAddressSchema } from '@snp/providers/real'
 import { z } from 'zod'
 import { s3SettingsSchema } from './media'
+import { transportSettings } from './transport'
 
 const keyPattern = '[0-9a-f]{64}'
 const namedKeyPattern = `[\\w-]{1,16}:${keyPattern}`
@@ -21,11 +22,17 @@ const encryptionKeysSchema = z
   )
   .refine((keys) => new Set(keys.map(({ id }) => id)).size === keys.length, 'repeats an id')
 
+function wholeNumberSchema(min: number, max: number): z.ZodType<number, string> {
+  const error = `must be a whole number from ${min} to ${max}`
+  return z.string().transform(Number).pipe(z.int(error).min(min, error).max(max, error))
+}
+
 export const settingsSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
   PUBLIC_URL: secureAddressSchema.pipe(
     z
       .string()
+      .regex(/^https:/i, 'must be an https address')
       .max(maxPublicUrlLength, `must be ${maxPublicUrlLength} characters at most`)
       .regex(/^https?:\/\/[^/?#@]+$/i, 'must have no path'),
   ),
@@ -37,8 +44,21 @@ export const settingsSchema = z.object({
   LOG_LEVEL: z
     .enum(['debug', 'info', 'warn', 'error'], 'must be debug, info, warn or error')
     .default('info'),
+  AUDIT_EVERY_MINUTES: wholeNumberSchema(1, 10_080).default(60),
+  METRICS: z
+    .object({ PORT: wholeNumberSchema(0, 65_535), HOST: z.string().default('127.0.0.1') })
+    .optional(),
+  ...transportSettings,
   S3: s3SettingsSchema.optional(),
   KANNEL: kannelSettingsSchema,
   ...operatorSettings,
 })
 export type Settings = z.infer<typeof settingsSchema>
+
+/** What a backup or a restore needs. */
+export const storageSettingsSchema = settingsSchema.pick({
+  DATABASE_URL: true,
+  ENCRYPTION_KEYS: true,
+  HASHING_KEY: true,
+  S3: true,
+})

@@ -12,6 +12,8 @@ import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from
 import { isRefusal, refuse } from '../core/refusal'
 import { languageOf } from './router'
 
+const noRoomCodes = ['ENOSPC', 'EDQUOT', 'EFBIG']
+
 /** What the caller is told about any error. A fault's own text never leaves the server. */
 export function toRefusalBody(error: unknown, language: Language): RefusalBody {
   const body = (code: ErrorCode, details?: ErrorDetails): RefusalBody => ({
@@ -22,7 +24,7 @@ export function toRefusalBody(error: unknown, language: Language): RefusalBody {
   if (isRefusal(error)) return body(error.refusal, error.details)
   if (isUnavailable(error)) return body('busy')
 
-  const { validation: [issue] = [], statusCode = 500 } = error as FastifyError
+  const { validation: [issue] = [], statusCode = 500, code } = error as FastifyError
   if (issue) {
     return {
       code: 'invalid_request',
@@ -30,6 +32,7 @@ export function toRefusalBody(error: unknown, language: Language): RefusalBody {
       details: { field: issue.instancePath.slice(1).replaceAll('/', '.') },
     }
   }
+  if (noRoomCodes.includes(code)) return body('storage_full')
   if (statusCode === 413) return body('too_large')
   if (statusCode === 404) return body('not_found')
   return body(statusCode < 500 ? 'invalid_request' : 'internal')

@@ -1,3 +1,4 @@
+import compress from '@fastify/compress'
 import rateLimit from '@fastify/rate-limit'
 import swagger from '@fastify/swagger'
 import swaggerUi from '@fastify/swagger-ui'
@@ -16,6 +17,9 @@ const requestsPerMinute = {
   address: 12_000,
 }
 
+/** A smaller reply fits in one packet as it is. */
+const compressFromBytes = 1_024
+
 export async function addPlugins(app: FastifyInstance, deps: Deps): Promise<void> {
   app.setValidatorCompiler(validatorCompiler)
   app.setSerializerCompiler(serializerCompiler)
@@ -27,6 +31,13 @@ export async function addPlugins(app: FastifyInstance, deps: Deps): Promise<void
     { parseAs: 'string' },
     (request, text, done) => (text === '' ? done(null, undefined) : parseJson(request, text, done)),
   )
+
+  await app.register(compress, {
+    threshold: compressFromBytes,
+    encodings: ['br', 'gzip'],
+    customTypes: (type) => /json|^text\//.test(type),
+    globalDecompression: false,
+  })
 
   if (deps.isRateLimited) {
     await app.register(rateLimit, {

@@ -7,14 +7,25 @@ export type LiveEvent =
 export interface LiveBus {
   publish(events: LiveEvent[]): void
   subscribe(listener: (events: LiveEvent[]) => void): void
+  /** Called when events for this node's sockets may have been lost. */
+  onGap(listener: () => void): void
 }
 
-export function createLocalBus(): LiveBus {
+export interface LocalBus extends LiveBus {
+  announceGap(): void
+}
+
+export function createLocalBus(): LocalBus {
   const listeners: ((events: LiveEvent[]) => void)[] = []
+  const gapListeners: (() => void)[] = []
   return {
     publish(events) {
       for (const listener of listeners) listener(events)
     },
+    announceGap() {
+      for (const listener of gapListeners) listener()
+    },
     subscribe: (listener) => void listeners.push(listener),
+    onGap: (listener) => void gapListeners.push(listener),
   }
 }

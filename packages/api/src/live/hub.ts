@@ -5,6 +5,8 @@ import type { LiveBus } from './bus'
 
 const maxSocketsPerMember = 10
 const maxUnsentBytes = 1024 * 1024
+const reconnectCloseCode = 1012
+const reconnectsPerSecond = 1_000
 
 export function sendFrame(socket: WebSocket, frame: ServerFrame): void {
   // A phone that stopped reading catches up over REST when it comes back.
@@ -22,6 +24,15 @@ export function createHub(live: LiveBus): (caller: Caller, socket: WebSocket) =>
         if ('frame' in event) sendFrame(socket, event.frame)
         else if (event.endedSessionId === sessionId) socket.close(unauthenticatedCloseCode)
       }
+    }
+  })
+
+  // The app refetches when its socket reconnects, and a session that has ended is refused then.
+  live.onGap(() => {
+    const all = [...sessionIdsByMember.values()].flatMap((sockets) => [...sockets.keys()])
+    for (const [index, socket] of all.entries()) {
+      const delayMs = (index * 1000) / reconnectsPerSecond
+      setTimeout(() => socket.close(reconnectCloseCode), delayMs).unref()
     }
   })
 

@@ -80,13 +80,16 @@ export async function serveSocket(
     let waitingFrames = 0
 
     async function signIn(frame: ClientFrame): Promise<void> {
-      caller = frame.type === 'auth' ? await findCaller(frame.token) : null
+      const token = frame.type === 'auth' ? frame.token : undefined
+      caller = await findCaller(token)
       if (!caller) throw refuse('unauthenticated')
       if (socket.readyState !== socket.OPEN) return
       clearTimeout(deadline)
       request.caller = caller
       join(caller, socket)
       answer({ type: 'ready' })
+      // A session that ended just before the socket joined was announced to nobody.
+      if (!(await findCaller(token))) socket.close(unauthenticatedCloseCode)
     }
 
     async function receive(text: string): Promise<void> {

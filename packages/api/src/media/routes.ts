@@ -27,6 +27,8 @@ function serveBytes(api: Api): void {
         params: mediaParams,
         querystring: mediaQuery,
       },
+      // Ranges count the bytes as they are stored.
+      compress: false,
       config: { rateLimit: { max: downloadsPerMinute, timeWindow: 60_000 } },
       async onRequest(request) {
         request.caller = await findCaller(bearerTokenOf(request))

@@ -7,6 +7,11 @@ export const generalErrors = {
     fr: 'La requête n’est pas valide.',
   },
   unauthenticated: { status: 401, en: 'Please sign in again.', fr: 'Veuillez vous reconnecter.' },
+  tls_required: {
+    status: 403,
+    en: 'This server answers only over https.',
+    fr: 'Ce serveur ne répond qu’en https.',
+  },
   not_found: {
     status: 404,
     en: 'This is not available.',
@@ -31,5 +36,10 @@ export const generalErrors = {
     status: 503,
     en: 'The service is busy. Please try again in a moment.',
     fr: 'Le service est saturé. Réessayez dans un instant.',
+  },
+  storage_full: {
+    status: 503,
+    en: 'We cannot store files just now. Please try again later.',
+    fr: 'Nous ne pouvons pas enregistrer de fichier pour le moment. Réessayez plus tard.',
   },
 } satisfies ErrorCatalog

@@ -1,0 +1,58 @@
+import { existsSync } from 'node:fs'
+import { mkdir, readdir, readFile, rm, writeFile } from 'node:fs/promises'
+import { resolve, sep } from 'node:path'
+import { copyMedia, createDiskStore } from '@snp/api'
+import { connectPostgres } from '@snp/db'
+import { Command } from 'commander'
+import { dumpIn, manifestIn } from '../backup/layout'
+import { runPostgresTool } from '../backup/postgres-tools'
+import { explainUnreachable } from '../database'
+import { dataDirOption } from '../options'
+import { startupProblem } from '../problem'
+import { readEnvironment } from '../serve/environment'
+import { requireKeys } from '../serve/keys'
+import { openStore } from '../serve/media'
+import { storageSettingsSchema } from '../serve/settings'
+
+/** Never replaces other keys: they may be the only ones that open an older backup. */
+async function saveKeys(path: string): Promise<void> {
+  const text = ['ENCRYPTION_KEYS', 'HASHING_KEY']
+    .map((name) => `${name}=${process.env[name]?.replace(/\s/g, '')}\n`)
+    .join('')
+  if (!existsSync(path)) return writeFile(path, text, { mode: 0o600, flush: true })
+  if ((await readFile(path, 'utf8')) !== text) {
+    throw startupProblem(`${path} holds something else. Give --keys a new file.`)
+  }
+}
+
+async function runBackup(folder: string, flags: { keys: string; dataDir: string }): Promise<void> {
+  const settings = readEnvironment(storageSettingsSchema, process.env)
+  if (resolve(flags.keys).startsWith(resolve(folder) + sep)) {
+    throw startupProblem('Keep the keys outside the backup: together they open everything.')
+  }
+  await mkdir(folder, { recursive: true, mode: 0o700 })
+  if ((await readdir(folder)).length > 0) throw startupProblem(`${folder} is not empty.`)
+
+  const db = connectPostgres(settings.DATABASE_URL)
+  await requireKeys(db, settings).catch(explainUnreachable)
+  await saveKeys(flags.keys)
+  const takenAt = new Date().toISOString()
+  await runPostgresTool('pg_dump', settings.DATABASE_URL, ['-Fc', `--file=${dumpIn(folder)}`])
+  // After the dump, so that every file it names is copied, unless deleted meanwhile.
+  const copy = createDiskStore(folder)
+  const { files, missing } = await copyMedia(db, await openStore(settings.S3, flags.dataDir), copy)
+  await Promise.all([db.close(), rm(copy.scratchDir, { recursive: true, force: true })])
+  if (files === 0 && missing > 0) {
+    throw startupProblem('No media file was found. Pass the --data-dir or S3 settings of "serve".')
+  }
+  await writeFile(manifestIn(folder), JSON.stringify({ takenAt, files }), { flush: true })
+  console.log(`Saved the database and ${files} files in ${folder}, and the keys in ${flags.keys}.`)
+  if (missing > 0) console.log(`${missing} files were no longer in the store.`)
+}
+
+export const backupCommand = new Command('backup')
+  .description('copy the database, media and keys of "serve", while it runs')
+  .argument('<folder>', 'a new or empty folder')
+  .requiredOption('--keys <file>', 'where to write the keys, away from the folder')
+  .addOption(dataDirOption)
+  .action(runBackup)

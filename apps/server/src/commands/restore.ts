@@ -1,0 +1,50 @@
+import { existsSync, readFileSync } from 'node:fs'
+import { parseEnv } from 'node:util'
+import { auditBooks, copyMedia, createDiskStore, distrustUnsentPayouts } from '@snp/api'
+import { connectPostgres, type Db } from '@snp/db'
+import { Command } from 'commander'
+import { dumpIn, manifestIn } from '../backup/layout'
+import { runPostgresTool } from '../backup/postgres-tools'
+import { explainUnreachable, prepareFor } from '../database'
+import { dataDirOption } from '../options'
+import { startupProblem } from '../problem'
+import { readEnvironment } from '../serve/environment'
+import { requireKeys } from '../serve/keys'
+import { openStore } from '../serve/media'
+import { storageSettingsSchema } from '../serve/settings'
+
+async function requireEmpty(db: Db): Promise<void> {
+  const anyTable = { name: '', text: 'select from pg_stat_user_tables limit 1' }
+  if ((await db.run(anyTable, []).catch(explainUnreachable)).length > 0) {
+    throw startupProblem('DATABASE_URL already has tables. Restore into a new, empty database.')
+  }
+}
+
+async function runRestore(folder: string, flags: { keys: string; dataDir: string }): Promise<void> {
+  if (!existsSync(manifestIn(folder))) throw startupProblem(`${folder} is not a finished backup.`)
+  if (!existsSync(flags.keys)) throw startupProblem(`There is no file ${flags.keys}.`)
+  const { takenAt } = JSON.parse(readFileSync(manifestIn(folder), 'utf8'))
+  const savedKeys = parseEnv(readFileSync(flags.keys, 'utf8'))
+  const settings = readEnvironment(storageSettingsSchema, { ...process.env, ...savedKeys })
+  const store = await openStore(settings.S3, flags.dataDir)
+  const db = connectPostgres(settings.DATABASE_URL)
+  await requireEmpty(db)
+
+  const restoreFlags = ['--single-transaction', dumpIn(folder)]
+  await runPostgresTool('pg_restore', settings.DATABASE_URL, restoreFlags)
+  await prepareFor(db, 'serve')
+  await distrustUnsentPayouts(db)
+  const { files } = await copyMedia(db, createDiskStore(folder), store)
+  console.log(`Restored the database as of ${takenAt}, and ${files} files.`)
+  await requireKeys(db, settings)
+  const { isClean } = await auditBooks(db).finally(db.close)
+  if (!isClean) throw startupProblem('The books are NOT clean. Run "snp audit".')
+  console.log('The keys fit, and the books are clean.')
+}
+
+export const restoreCommand = new Command('restore')
+  .description('put a backup into an empty database and a file store, then audit it')
+  .argument('<folder>', 'made by "snp backup"')
+  .requiredOption('--keys <file>', 'the keys that "snp backup" wrote')
+  .addOption(dataDirOption)
+  .action(runRestore)

@@ -1,0 +1,25 @@
+import type { Api } from '@snp/api'
+
+/** Longer than the longest call to an operator, whose answer is worth waiting for. */
+const stopWithinMs = 150_000
+
+/** On a signal, finishes what is under way, then closes `parts` in order. A second one kills. */
+export function stopOnSignal({ app, deps: { log } }: Api, parts: { close(): unknown }[]): void {
+  async function stop(): Promise<void> {
+    process.off('SIGINT', stop).off('SIGTERM', stop)
+    log.info('stopping')
+    setTimeout(() => {
+      log.error('stopped with work still under way')
+      process.exit(1)
+    }, stopWithinMs)
+    for (const part of [app, ...parts]) await part.close()
+    process.exit(0)
+  }
+  process.on('SIGINT', stop).on('SIGTERM', stop)
+
+  // Node would print the error whole, with any SQL parameters in it.
+  process.on('uncaughtException', (error) => {
+    log.fatal({ err: error }, 'crashed')
+    process.exit(1)
+  })
+}

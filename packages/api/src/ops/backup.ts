@@ -1,0 +1,67 @@
+import { createWriteStream } from 'node:fs'
+import { join } from 'node:path'
+import { pipeline } from 'node:stream/promises'
+import { type Db, type MediaVariant, media, transactions, transfers } from '@snp/db'
+import { and, eq, gt } from 'drizzle-orm'
+import type { FileStore } from '../media/store/file-store'
+import { withScratch } from '../media/store/scratch'
+import { storedName } from '../media/variants'
+
+export interface Copied {
+  files: number
+  /** Named in the database but not in the store, as when deleted in the meantime. */
+  missing: number
+}
+
+const rowsAtOnce = 16
+
+async function copyFile(name: string, from: FileStore, to: FileStore): Promise<boolean> {
+  const bytes = await from.read(name)
+  if (!bytes) return false
+  await withScratch(to, async (folder) => {
+    const path = join(folder, 'copy')
+    await pipeline(bytes, createWriteStream(path))
+    await to.put(name, path)
+  })
+  return true
+}
+
+/** Copies every file that the database names, so it works between any two kinds of store. */
+export async function copyMedia(db: Db, from: FileStore, to: FileStore): Promise<Copied> {
+  const copied = { files: 0, missing: 0 }
+  let after: string | undefined
+  do {
+    const rows = await db
+      .select({ key: media.key, variants: media.variants })
+      .from(media)
+      .where(after ? gt(media.key, after) : undefined)
+      .orderBy(media.key)
+      .limit(rowsAtOnce)
+    const names = rows.flatMap(({ key, variants }) =>
+      (Object.keys(variants) as MediaVariant[]).map((variant) => storedName(key, variant)),
+    )
+    for (const isCopied of await Promise.all(names.map((name) => copyFile(name, from, to)))) {
+      copied[isCopied ? 'files' : 'missing']++
+    }
+    after = rows.at(-1)?.key
+  } while (after)
+  return copied
+}
+
+/**
+ * A payout that a backup shows as not yet sent has most likely been paid since. Marked as sent,
+ * it is asked about instead of paid again.
+ */
+export async function distrustUnsentPayouts(db: Db): Promise<void> {
+  await db
+    .update(transfers)
+    .set({ submissions: 1 })
+    .from(transactions)
+    .where(
+      and(
+        eq(transactions.id, transfers.transactionId),
+        eq(transfers.submissions, 0),
+        eq(transactions.status, 'processing'),
+      ),
+    )
+}

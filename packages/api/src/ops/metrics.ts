@@ -1,0 +1,91 @@
+import { transactions, transfers } from '@snp/db'
+import { count, eq, sql } from 'drizzle-orm'
+import fastify, { type FastifyInstance } from 'fastify'
+import { Counter, collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client'
+import { checks } from '../audit/checks'
+import type { Deps } from '../core/deps'
+import type { Api } from '../core/domain'
+import type { SharedBus } from '../live/shared-bus'
+import { isStuck } from '../transfers/support'
+import { readLastAudit } from './audits'
+
+type AddGauge = (name: string, help: string, labelNames?: string[]) => Gauge
+
+const secondsBuckets = [0.005, 0.025, 0.1, 0.5, 2, 10]
+
+/** Returns what reads the gauges that are the same on every node. */
+function watchMoney({ db, clock, providers }: Deps, addGauge: AddGauge): () => Promise<void> {
+  const stuck = addGauge('stuck_transfers', 'Transfers under way for too long', [
+    'provider',
+    'type',
+  ])
+  const suspense = addGauge('suspense_transfers', 'Transfers with money in suspense')
+  const drift = addGauge('ledger_drift_xof', 'Distance of balances from their entries')
+  const faults = addGauge('ledger_faults', 'Rows that broke a check of the last audit', ['check'])
+  const auditedAt = addGauge('ledger_audit_timestamp_seconds', 'When the last audit ended')
+
+  return async () => {
+    const [stuckRows, inSuspense, audit] = await Promise.all([
+      db
+        .select({ provider: transfers.providerId, type: transactions.type, total: count() })
+        .from(transactions)
+        .innerJoin(transfers, eq(transfers.transactionId, transactions.id))
+        .where(isStuck(clock.now()))
+        .groupBy(transfers.providerId, transactions.type),
+      db.$count(transfers, sql`${transfers.suspense} <> 0`),
+      readLastAudit(db),
+    ])
+    stuck.reset()
+    for (const { id } of providers) {
+      for (const type of ['deposit', 'withdrawal']) stuck.set({ provider: id, type }, 0)
+    }
+    for (const { total, ...labels } of stuckRows) stuck.set(labels, total)
+    suspense.set(inSuspense)
+    drift.set(audit?.drift ?? 0)
+    auditedAt.set(audit?.atSeconds ?? 0)
+    for (const check of Object.keys(checks)) faults.set({ check }, audit?.faultCounts[check] ?? 0)
+  }
+}
+
+/** Measures the API, and returns a second server for Prometheus, so the public port has none of it. */
+export function createMonitor({ app, deps }: Api, live: SharedBus): FastifyInstance {
+  const registry = new Registry()
+  const registers = [registry]
+  const addGauge: AddGauge = (name, help, labelNames = []) =>
+    new Gauge({ name: `snp_${name}`, help, labelNames, registers })
+  collectDefaultMetrics({ register: registry })
+
+  const requests = new Histogram({
+    name: 'snp_request_seconds',
+    help: 'Time to answer a request',
+    labelNames: ['method', 'route', 'status'],
+    buckets: secondsBuckets,
+    registers,
+  })
+  app.addHook('onResponse', ({ method, routeOptions }, { statusCode, elapsedTime }, done) => {
+    const route = routeOptions.url ?? 'unknown'
+    requests.observe({ method, route, status: statusCode }, elapsedTime / 1000)
+    done()
+  })
+
+  const gaps = new Counter({
+    name: 'snp_live_gaps_total',
+    help: 'Times that this node made its sockets catch up',
+    registers,
+  })
+  live.onGap(() => gaps.inc())
+  const sockets = addGauge('sockets', 'Sockets open on this node')
+  const peers = addGauge('live_peers', 'Other nodes that this one hears')
+  const isDatabaseUp = addGauge('database_up', '0 when the money gauges could not be read')
+  const readMoney = watchMoney(deps, addGauge)
+
+  return fastify().get('/metrics', async (_, reply) => {
+    sockets.set(app.websocketServer.clients.size)
+    peers.set(live.countPeers())
+    await readMoney().then(
+      () => isDatabaseUp.set(1),
+      () => isDatabaseUp.set(0),
+    )
+    return reply.type(registry.contentType).send(await registry.metrics())
+  })
+}
