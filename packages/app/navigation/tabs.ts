@@ -1,10 +1,12 @@
 import type { Glyph } from '@snp/ui'
+import Compass from 'lucide-react-native/icons/compass'
 import House from 'lucide-react-native/icons/house'
 import MessageCircle from 'lucide-react-native/icons/message-circle'
 import Wallet from 'lucide-react-native/icons/wallet'
 import type { ComponentType } from 'react'
 import { useUnreadChats } from '../features/chat/conversations'
 import { ChatsScreen } from '../features/chat/screen'
+import { DiscoverScreen } from '../features/discover/screen'
 import { FeedScreen } from '../features/feed/screen'
 import { WalletScreen } from '../features/wallet/screen'
 import type { TabRoutes } from './routes'
@@ -21,7 +23,7 @@ export interface Tab {
 export const tabs: Tab[] = [
   { name: 'Feed', path: '', icon: House, component: FeedScreen },
 
-  // Discover
+  { name: 'Discover', path: 'discover', icon: Compass, component: DiscoverScreen },
 
   // Chats
   {

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod'
 import {
+  describeError,
   type Interest,
   interestIds,
   interestLabels,
@@ -11,11 +12,14 @@ import {
 import { Button, Chip, Column, ErrorText, Row, SectionLabel, Text } from '@snp/ui'
 import Check from 'lucide-react-native/icons/check'
 import { type ReactNode, useEffect } from 'react'
-import { useController, useForm } from 'react-hook-form'
+import { useController, useForm, useWatch } from 'react-hook-form'
 import { describeFieldError, FormField } from '../../components/form-field'
 import { Page, type PageProps } from '../../components/page'
 import { defineStrings, useLanguage, useStrings } from '../../i18n/strings'
 import { call, isRefusedWith, messageOf } from '../../services/http'
+import { useAvatarDraft } from './avatar-draft'
+import { AvatarField } from './avatar-field'
+import { useIsHandleFree } from './handle-check'
 import { updateMe } from './me'
 
 const strings = defineStrings('profile-form', {
@@ -25,6 +29,7 @@ const strings = defineStrings('profile-form', {
     en: 'People find and pay you by it.',
     fr: 'Il sert à vous trouver et à vous payer.',
   },
+  handleFree: { en: 'This handle is free.', fr: 'Ce pseudo est disponible.' },
   bio: { en: 'Bio', fr: 'Bio' },
   interests: { en: 'Interests: pick at least {min}', fr: 'Centres d’intérêt : au moins {min}' },
 })
@@ -58,10 +63,15 @@ export function ProfileForm({
   })
   const { field: interests } = useController({ control, name: 'interests' })
   const { errors, isDirty, isSubmitting } = formState
-  useEffect(() => onChanged?.(isDirty), [isDirty, onChanged])
+  const [name, handle] = useWatch({ control, name: ['displayName', 'handle'] })
+  const isHandleFree = useIsHandleFree(handle, me.handle)
+  const avatar = useAvatarDraft()
+  const hasChanges = isDirty || avatar.uri !== undefined
+  useEffect(() => onChanged?.(hasChanges), [hasChanges, onChanged])
 
-  const save = handleSubmit(async (body) => {
+  const save = handleSubmit(async (fields) => {
     try {
+      const body = { ...fields, avatarKey: await avatar.upload() }
       updateMe(await call(memberRoutes.saveProfile, { body }))
       onSaved?.()
     } catch (error) {
@@ -87,6 +97,13 @@ export function ProfileForm({
         </>
       }
     >
+      <AvatarField
+        me={me}
+        name={name}
+        uri={avatar.uri}
+        progress={avatar.progress}
+        onChange={avatar.choose}
+      />
       <FormField
         control={control}
         name='displayName'
@@ -98,7 +115,8 @@ export function ProfileForm({
         control={control}
         name='handle'
         label={t('handle')}
-        hint={t('handleHint')}
+        hint={t(isHandleFree ? 'handleFree' : 'handleHint')}
+        error={isHandleFree === false ? describeError('handle_taken', language) : undefined}
         leading={<Text tone='muted'>@</Text>}
         autoCapitalize='none'
         autoCorrect={false}
