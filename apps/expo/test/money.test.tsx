@@ -81,16 +81,13 @@ test('a top-up goes from pending to completed, with an alert', async () => {
 })
 
 test('the platform’s date picker narrows the history', async () => {
-  const openAndroidPicker = jest
-    .spyOn(DateTimePickerAndroid, 'open')
-    .mockImplementation(() => undefined)
   await openWallet(await member({ balance: 1_000 }))
   await tap('History')
   await screen.findByText('+1,000')
   await tap('To')
   const { onChange } =
     Platform.OS === 'android'
-      ? openAndroidPicker.mock.calls[0][0]
+      ? DateTimePickerAndroid.open.mock.calls[0][0]
       : screen.UNSAFE_getByProps({ display: 'inline' }).props
   act(() => onChange({ type: 'set' }, new Date(2020, 0, 1)))
   await screen.findByText('To 1 Jan')

@@ -53,3 +53,8 @@ jest.mock('expo-camera', () => {
   const granted = [{ granted: true }, jest.fn(), jest.fn()]
   return { CameraView: require('react-native').View, useCameraPermissions: () => granted }
 })
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: require('react-native').View,
+  DateTimePickerAndroid: { open: jest.fn() },
+}))
