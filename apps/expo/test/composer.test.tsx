@@ -1,0 +1,39 @@
+import { readFileSync } from 'node:fs'
+import { join } from 'node:path'
+import { screen } from '@testing-library/react-native'
+import * as Picker from 'expo-image-picker'
+import { Linking } from 'react-native'
+import { member, openApp, tap } from './support/app'
+import { files } from './support/file-system'
+
+test('with the camera denied, a video from the gallery is still shared', async () => {
+  const awa = await member()
+  await openApp(awa)
+  await tap('New')
+  await tap('Post')
+
+  const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue()
+  Picker.requestCameraPermissionsAsync.mockResolvedValueOnce({ granted: false })
+  await tap('Take a photo')
+  await screen.findByText(/Allow the camera in Settings/)
+  await tap('Open Settings')
+
+  const uri = 'file:///cache/clip.mp4'
+  const clip = { uri, type: 'video', width: 160, height: 90 }
+  files.set(uri, readFileSync(join(__dirname, '../../../packages/api/test/fixtures/clip.mp4')))
+  Picker.launchImageLibraryAsync
+    .mockResolvedValueOnce({ assets: [{ ...clip, duration: 75_000 }] })
+    .mockResolvedValueOnce({ assets: [{ ...clip, duration: 2_000 }] })
+  await tap('Gallery')
+  await screen.findByText('This recording is too long. The limit is 60 seconds.')
+  await tap('Gallery')
+  await tap('Share')
+  await screen.findByText('Your post is shared')
+
+  expect(openSettings).toHaveBeenCalledTimes(1)
+  expect(Picker.launchCameraAsync).not.toHaveBeenCalled()
+  expect((await awa.get(`/users/${awa.id}/posts`)).body.items).toMatchObject([
+    { media: [{ type: 'video', durationSec: 2 }] },
+  ])
+  expect([...files.keys()]).toEqual([])
+})
