@@ -33,7 +33,6 @@ function DescriptionForm({ item, onClose }: DescriptionProps): ReactNode {
         hint={t('descriptionHint')}
         onChangeText={change}
         multiline
-        autoFocus
       />
       <Button label={common('done')} isDisabled={Boolean(field.error)} onPress={onClose} />
     </Column>
