@@ -11,6 +11,8 @@ import { goToTab } from '../../navigation/go'
 import { itemsOf } from '../../provider/query/pages'
 import { isRefusedWith } from '../../services/http'
 import { useIsOffline } from '../../stores/connection'
+import { useOutbox } from '../composer/outbox'
+import { UploadStrip } from '../composer/upload-strip'
 import { PostCard } from '../posts/post-card'
 import { stopTappedVideo } from '../posts/post-video'
 import { PostSkeleton } from '../posts/skeleton'
@@ -41,6 +43,15 @@ function EmptyFeed(): ReactNode {
   )
 }
 
+function FeedHeader(): ReactNode {
+  return (
+    <>
+      <StoriesRow />
+      <UploadStrip />
+    </>
+  )
+}
+
 async function refreshAll(): Promise<void> {
   void refreshStories()
   await refreshFeed().then(() => useOwnNewPosts.setState({ posts: [] }), showFailure)
@@ -49,6 +60,7 @@ async function refreshAll(): Promise<void> {
 export function FeedScreen(): ReactNode {
   const query = useFeed()
   const ownPosts = useOwnNewPosts(({ posts }) => posts)
+  const sharedCount = ownPosts.length + useOutbox(({ outgoing }) => outgoing.length)
   const ranked = useMemo(() => itemsOf(query.data), [query.data])
   const posts = useMemo(() => [...ownPosts, ...ranked], [ownPosts, ranked])
   const [videoInView, setVideoInView] = useState<string>()
@@ -82,8 +94,8 @@ export function FeedScreen(): ReactNode {
   }, [hasExpired])
 
   useEffect(() => {
-    if (ownPosts.length > 0) list.current?.scrollToOffset({ offset: 0 })
-  }, [ownPosts.length])
+    if (sharedCount > 0) list.current?.scrollToOffset({ offset: 0 })
+  }, [sharedCount])
 
   return (
     <TabPage tab='Feed' layout='list'>
@@ -97,7 +109,7 @@ export function FeedScreen(): ReactNode {
         renderItem={({ item }) => (
           <PostCard post={item} place='feed' isInView={item.id === videoInView} />
         )}
-        ListHeaderComponent={StoriesRow}
+        ListHeaderComponent={FeedHeader}
         {...(isEmpty && ownPosts.length > 0 && { ListFooterComponent: EmptyFeed })}
         skeleton={<PostSkeleton />}
         empty={<EmptyFeed />}
