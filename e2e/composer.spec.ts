@@ -80,6 +80,8 @@ test('a video that is too long is refused at once, and a short one plays', async
   await button(page, 'Share').click()
   await expect(shown(page, 'Your post is shared')).toBeVisible()
 
+  // A browser does not say whether its data is free, so the feed waits for a tap.
+  await button(page, /^Play/).click()
   const player = page.locator('video[src*="grant="]')
   await expect.poll(() => player.evaluate((video) => video.currentTime)).toBeGreaterThan(0.5)
 })

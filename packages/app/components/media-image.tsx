@@ -77,11 +77,7 @@ export function MediaImage({
           onError={() => setFailure({ key, count: failures + 1, isWaiting: true })}
         />
       )}
-      {isWaiting && (
-        <Column position='relative'>
-          <IconDisc of={ImageOff} tone='muted' />
-        </Column>
-      )}
+      {isWaiting && <IconDisc of={ImageOff} tone='muted' />}
       {children}
     </Column>
   )

@@ -44,7 +44,7 @@ function Playback({ media, ...playback }: MediaVideoProps): ReactNode {
         />
       )}
       {isPlaying && phase !== 'ready' && (
-        <Column position='relative' width='80%' pointerEvents='none'>
+        <Column width='80%' pointerEvents='none'>
           {phase === 'failed' ? (
             <Notice icon={CircleAlert} text={t('failed')} />
           ) : (

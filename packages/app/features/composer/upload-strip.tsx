@@ -10,6 +10,7 @@ import {
   Row,
 } from '@snp/ui'
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
+import Trash from 'lucide-react-native/icons/trash'
 import Type from 'lucide-react-native/icons/type'
 import X from 'lucide-react-native/icons/x'
 import type { ReactNode } from 'react'
@@ -83,6 +84,14 @@ function Halted({ outgoing, halt }: { outgoing: Outgoing; halt: Halt }): ReactNo
       <ListRow
         title={isInDoubt ? t('unconfirmed') : t(`${kind}Unsent`)}
         titleLines={2}
+        action={
+          <IconButton
+            icon={Trash}
+            tone='muted'
+            label={t('discard')}
+            onPress={() => discard(outgoing)}
+          />
+        }
         leading={<Lead items={items} />}
         detail={
           <Meta
@@ -98,7 +107,6 @@ function Halted({ outgoing, halt }: { outgoing: Outgoing; halt: Halt }): ReactNo
         {!isInDoubt && (
           <Button isSmall kind='secondary' label={t('edit')} onPress={() => edit(outgoing)} />
         )}
-        <Button isSmall kind='danger' label={t('discard')} onPress={() => discard(outgoing)} />
       </Row>
     </Column>
   )
