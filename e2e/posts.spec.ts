@@ -1,10 +1,12 @@
 import type { Page } from '@playwright/test'
-import { readFixture, upload, uploadPhoto } from '@snp/api/testing/media'
+import { drawDetailedPhoto, readFixture, upload, uploadPhoto } from '@snp/api/testing/media'
 import { publish } from '@snp/api/testing/posts'
 import { button, expect, expectAccessible, shown, test } from './support'
 
 /** Interests that no other test's members have, so that nothing of theirs is suggested. */
 const loner = { interests: ['heritage', 'languages', 'nature'] }
+
+const apiCalls = /^http:\/\/[^/]+\/(?!app\b)/
 
 async function follower(member, ...authors) {
   const reader = await member({ ...loner, displayName: 'Koffi Yao' })
@@ -20,7 +22,7 @@ function savedQueries(page: Page) {
 
 /** Starts the app again with the server out of reach, as a phone without a network would. */
 async function restartOffline(page: Page) {
-  await page.route(/^http:\/\/[^/]+\/(?!app\/)/, (route) => route.abort())
+  await page.route(apiCalls, (route) => route.abort())
   await page.routeWebSocket(/\/ws$/, (socket) => socket.close())
   await page.reload()
   await expect(shown(page, "You're offline")).toBeVisible()
@@ -279,4 +281,46 @@ test('stories answer to time, taps, holds and swipes, and the author sees who wa
   await own.getByRole('dialog').getByRole('button', { name: 'Delete story' }).click()
   await expect(button(own, 'Add to your story')).toBeVisible()
   await expect(button(own, 'Watch your story')).toBeHidden()
+})
+
+test('the first screen of a feed of detailed photos costs under 300 kB', async ({
+  member,
+  openApp,
+}) => {
+  const photo = await drawDetailedPhoto(1_080, 1_350)
+  const keyOf = async (author) => (await upload(author, photo)).body.key
+  const authors = await Promise.all([1, 2, 3, 4].map(() => member()))
+  const made = await Promise.all(
+    authors.map(async (author) => {
+      const { handle, displayName, interests } = (await author.get('/me')).body
+      await author.put('/me/profile', {
+        handle,
+        displayName,
+        interests,
+        avatarKey: await keyOf(author),
+      })
+      await publish(author, { kind: 'story', mediaKeys: [await keyOf(author)] })
+      for (const _ of [1, 2]) await publish(author)
+      return [await keyOf(author), await keyOf(author)]
+    }),
+  )
+  for (const [index, mediaKeys] of made.entries()) await publish(authors[index], { mediaKeys })
+  const reader = await follower(member, ...authors)
+  expect((await reader.get(`/media/${made[0][0]}?width=720`)).bytes.length).toBeGreaterThan(80_000)
+
+  const page = await openApp(null, '', { deviceScaleFactor: 3 })
+  const session = JSON.stringify({ token: reader.token, memberId: reader.id })
+  await page.evaluate((value) => sessionStorage.setItem('session', value), session)
+  const sizes: Promise<number>[] = []
+  page.on('requestfinished', (request) => {
+    if (!apiCalls.test(request.url())) return
+    sizes.push(request.sizes().then((size) => size.responseBodySize + size.responseHeadersSize))
+  })
+  await page.reload()
+  await expect(button(page, 'Photo 1 of 2').first()).toBeVisible()
+  await page.waitForLoadState('networkidle')
+  const bytes = (await Promise.all(sizes)).reduce((sum, size) => sum + size, 0)
+  console.log('BYTES', bytes, await Promise.all(sizes))
+  expect(bytes).toBeGreaterThan(160_000)
+  expect(bytes).toBeLessThan(300_000)
 })

@@ -21,7 +21,7 @@ export interface Tab {
 
 /** In the order of the bar; the app opens on the first. */
 export const tabs: Tab[] = [
-  { name: 'Feed', path: '', icon: House, component: FeedScreen },
+  { name: 'Feed', path: 'feed', icon: House, component: FeedScreen },
 
   { name: 'Discover', path: 'discover', icon: Compass, component: DiscoverScreen },
 

@@ -13,6 +13,28 @@ export function drawPhoto(width = 64, height = 48, background = '#c86432') {
   return sharp({ create: { width, height, channels: 3, background } }).jpeg()
 }
 
+/** Grain at several scales, which compresses no better than a detailed photo does. */
+export async function drawDetailedPhoto(width: number, height: number) {
+  const grain = (scale: number, sigma: number) =>
+    sharp({
+      create: {
+        width: Math.ceil(width / scale),
+        height: Math.ceil(height / scale),
+        channels: 3,
+        background: 'grey',
+        noise: { type: 'gaussian', mean: 128, sigma },
+      },
+    })
+      .png()
+      .toBuffer()
+      .then((small) => sharp(small).resize(width, height).jpeg().toBuffer())
+  const [coarse, ...finer] = await Promise.all([grain(120, 45), grain(16, 14), grain(4, 12)])
+  return sharp(coarse)
+    .composite(finer.map((input) => ({ input, blend: 'overlay' })))
+    .jpeg()
+    .toBuffer()
+}
+
 /** Always names the file photo.jpg unless told otherwise, since only the bytes may count. */
 export function upload(member: Client, bytes: Uint8Array, query = '', name = 'photo.jpg') {
   const form = new FormData()
