@@ -320,7 +320,6 @@ test('the first screen of a feed of detailed photos costs under 300 kB', async (
   await expect(button(page, 'Photo 1 of 2').first()).toBeVisible()
   await page.waitForLoadState('networkidle')
   const bytes = (await Promise.all(sizes)).reduce((sum, size) => sum + size, 0)
-  console.log('BYTES', bytes, await Promise.all(sizes))
   expect(bytes).toBeGreaterThan(160_000)
   expect(bytes).toBeLessThan(300_000)
 })

@@ -4,6 +4,7 @@ import { blocks, follows, posts, users } from '@snp/db'
 import { eq } from 'drizzle-orm'
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
+import { refreshPopularPosts } from '../src/feed/ranking'
 import { startServer } from './support'
 import { readAll } from './support/posts'
 
@@ -16,6 +17,7 @@ const rarely = fc.integer({ min: 0, max: 7 }).map((roll) => roll === 7)
 const interests = fc.subarray([...interestIds.slice(0, 4), ...interestIds.slice(-2)])
 const worlds = fc.record({
   interests,
+  hasFreshPool: fc.boolean(),
   pageSize: fc.integer({ min: 5, max: 40 }),
   authors: fc.array(
     fc.record({
@@ -102,6 +104,7 @@ async function build(world) {
       expiresAt: post.isStory ? new Date(now.getTime() + 60_000) : null,
     })),
   )
+  if (world.hasFreshPool) await refreshPopularPosts(db, now)
 }
 
 test('the feed’s order, across pages, matches an independent model', async () => {

@@ -81,7 +81,9 @@ CREATE TABLE "feed_orders" (
 );
 --> statement-breakpoint
 CREATE TABLE "popular_posts" (
-	"post_id" uuid PRIMARY KEY NOT NULL
+	"post_id" uuid PRIMARY KEY NOT NULL,
+	"like_count" integer NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "cancelled_attempts" (

@@ -45,7 +45,6 @@ export async function readStoriesRow(
     cross join lateral (select ${posts.id}, ${posts.authorId}, ${posts.createdAt} from ${posts}
       where ${posts.authorId} = author.id and ${posts.kind} = 'story'
         and ${posts.createdAt} between ${since} and ${asOf} and ${isOpenTo(viewer)}
-        and exists (select from ${users} where ${users.id} = author.id and ${isSelfOrVisibleTo(viewer.id)})
       offset 0) story
     left join ${storyViews} seen on seen.user_id = ${viewer.id} and seen.post_id = story.id
     group by story.author_id) authors
@@ -58,6 +57,7 @@ export async function readStoriesRow(
     ({ rank, latestMs, authorId }) => [asOfMs, rank, latestMs, authorId],
     ({ stories }) => stories,
   )
+  // This applies the whole rule, so a suspended author's stories drop out here.
   const ids = page.items.flat().map(({ id }) => id)
   const byId = new Map((await readPosts(db, viewer, ids)).map((post) => [post.id, post]))
   const items = page.items.flatMap((marks) => {

@@ -20,9 +20,7 @@ function describe(post: Post, isSuggested: boolean): { icon?: Glyph; words: stri
   if (isSuggested) {
     const reasons = post.sharedInterests
       .slice(0, 1)
-      .map((id) =>
-        translate(postStrings, 'bothLike', { interest: interestLabels[id][currentLanguage()] }),
-      )
+      .map((id) => interestLabels[id][currentLanguage()])
     return { icon: Sparkles, words: [translate(postStrings, 'suggested'), ...reasons] }
   }
   if (post.audience === 'friends')
@@ -52,7 +50,7 @@ export function Byline({ post, isInFeed, onMenu }: BylineProps): ReactNode {
             <Text kind='strong' numberOfLines={1}>
               {author.displayName}
             </Text>
-            <Meta icon={icon} text={words.join(' · ')} lines={2} />
+            <Meta icon={icon} text={words.join(' · ')} />
           </Column>
         </Row>
       </Touch>

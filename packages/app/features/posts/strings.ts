@@ -8,7 +8,6 @@ export const postStrings = defineStrings('posts', {
   friendsOnly: { en: 'Friends only', fr: 'Amis uniquement' },
   edited: { en: 'edited', fr: 'modifié' },
   suggested: { en: 'Suggested', fr: 'Suggestion' },
-  bothLike: { en: 'you both like {interest}', fr: '{interest} en commun' },
   like: { en: 'Like', fr: 'J’aime' },
   unlike: { en: 'Unlike', fr: 'Je n’aime plus' },
   likes: { en: 'Likes', fr: 'J’aime' },

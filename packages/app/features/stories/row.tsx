@@ -1,5 +1,5 @@
 import type { StoryGroup } from '@snp/contract'
-import { Column, Gradient, IconDisc, metrics, Text, Touch } from '@snp/ui'
+import { Column, Gradient, IconDisc, metrics, Text, Touch, useScheme } from '@snp/ui'
 import Plus from 'lucide-react-native/icons/plus'
 import type { ReactNode } from 'react'
 import { FlatList, StyleSheet } from 'react-native'
@@ -23,6 +23,8 @@ interface BubbleProps {
 
 /** A new story has a thick bright ring and a bold name, so colour is not the only sign. */
 function Bubble({ name, label, isNew, onPress, children }: BubbleProps): ReactNode {
+  // The gradient is too pale to see on white.
+  const isDark = useScheme() === 'dark'
   const gapSize = ringSize - (isNew ? 6 : 2)
   const centred = { alignItems: 'center', justifyContent: 'center' } as const
   return (
@@ -33,9 +35,9 @@ function Bubble({ name, label, isNew, onPress, children }: BubbleProps): ReactNo
         height={ringSize}
         borderRadius={ringSize}
         overflow='hidden'
-        backgroundColor='$outline'
+        backgroundColor={isNew ? '$accent' : '$outline'}
       >
-        {isNew && <Gradient style={StyleSheet.absoluteFill} />}
+        {isNew && isDark && <Gradient style={StyleSheet.absoluteFill} />}
         <Column
           {...centred}
           position='relative'

@@ -1,4 +1,4 @@
-import { index, pgTable, uuid } from 'drizzle-orm/pg-core'
+import { index, integer, pgTable, uuid } from 'drizzle-orm/pg-core'
 import { time } from './columns'
 
 /** The order of one reading of a feed, which its cursors point into. */
@@ -13,5 +13,9 @@ export const feedOrders = pgTable(
   (table) => [index().on(table.userId, table.createdAt)],
 )
 
-/** Candidates for suggestions, replaced by a job. */
-export const popularPosts = pgTable('popular_posts', { postId: uuid().primaryKey() })
+/** Candidates for suggestions, as they were when a job last replaced them. */
+export const popularPosts = pgTable('popular_posts', {
+  postId: uuid().primaryKey(),
+  likeCount: integer().notNull(),
+  createdAt: time().notNull(),
+})
