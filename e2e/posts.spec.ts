@@ -320,6 +320,7 @@ test('the first screen of a feed of detailed photos costs under 300 kB', async (
   await expect(button(page, 'Photo 1 of 2').first()).toBeVisible()
   await page.waitForLoadState('networkidle')
   const bytes = (await Promise.all(sizes)).reduce((sum, size) => sum + size, 0)
+  test.info().annotations.push({ type: 'bytes', description: String(bytes) })
   expect(bytes).toBeGreaterThan(160_000)
   expect(bytes).toBeLessThan(300_000)
 })

@@ -64,6 +64,8 @@ export function FeedScreen(): ReactNode {
   const ranked = useMemo(() => itemsOf(query.data), [query.data])
   const posts = useMemo(() => [...ownPosts, ...ranked], [ownPosts, ranked])
   const [videoInView, setVideoInView] = useState<string>()
+  // The list mounts rows well past the screen. Until the first scroll, those fetch no pictures.
+  const [lastNearIndex, setLastNearIndex] = useState(1)
   const list = useRef<ListRef<Post>>(null)
   const isNearTop = useRef(true)
   const isWatched = useIsWatched()
@@ -103,11 +105,16 @@ export function FeedScreen(): ReactNode {
         ref={list}
         query={query}
         items={posts}
-        extraData={videoInView}
+        extraData={`${videoInView} ${lastNearIndex}`}
         keyExtractor={({ id }) => id}
         getItemType={({ media }) => media[0]?.type ?? 'text'}
-        renderItem={({ item }) => (
-          <PostCard post={item} place='feed' isInView={item.id === videoInView} />
+        renderItem={({ item, index }) => (
+          <PostCard
+            post={item}
+            place='feed'
+            isInView={item.id === videoInView}
+            isFar={index > lastNearIndex}
+          />
         )}
         ListHeaderComponent={FeedHeader}
         {...(isEmpty && ownPosts.length > 0 && { ListFooterComponent: EmptyFeed })}
@@ -116,10 +123,14 @@ export function FeedScreen(): ReactNode {
         onRefresh={refreshAll}
         onScroll={({ nativeEvent }) => {
           isNearTop.current = nativeEvent.contentOffset.y < nearTopPoints
+          if (nativeEvent.contentOffset.y > 0) setLastNearIndex(Number.POSITIVE_INFINITY)
         }}
         viewabilityConfig={viewability}
         onViewableItemsChanged={({ viewableItems, changed }) => {
           const isVideo = ({ item }: { item?: Post }): boolean => item?.media[0]?.type === 'video'
+          setLastNearIndex((last) =>
+            Math.max(last, ...viewableItems.map(({ index }) => (index ?? 0) + 1)),
+          )
           setVideoInView(viewableItems.find(isVideo)?.item.id)
           if (changed.some((token) => isVideo(token) && !token.isViewable)) stopTappedVideo()
         }}

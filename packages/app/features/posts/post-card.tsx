@@ -30,12 +30,15 @@ interface PostCardProps {
   place: 'feed' | 'detail'
   /** Lets its video play. */
   isInView: boolean
+  /** Keeps its picture's place, but fetches nothing yet. */
+  isFar?: boolean
 }
 
 export const PostCard = memo(function PostCard({
   post: copy,
   place,
   isInView,
+  isFar,
 }: PostCardProps): ReactNode {
   const t = useStrings(postStrings)
   const common = useStrings(commonStrings)
@@ -68,7 +71,13 @@ export const PostCard = memo(function PostCard({
         onMenu={() => showPostMenu(post, isInFeed ? undefined : goBack)}
       />
       {hasMedia ? (
-        <PostMedia key={id} post={post} isInView={isInView} onLike={() => like(true)} />
+        <PostMedia
+          key={id}
+          post={post}
+          isInView={isInView}
+          isFar={isFar}
+          onLike={() => like(true)}
+        />
       ) : (
         caption
       )}

@@ -1,5 +1,5 @@
 import type { Media, Post } from '@snp/contract'
-import { Column, Icon, metrics, useAppWidth } from '@snp/ui'
+import { Bone, Column, Icon, metrics, useAppWidth } from '@snp/ui'
 import Heart from 'lucide-react-native/icons/heart'
 import { type ReactNode, useEffect, useRef } from 'react'
 import { Pressable, StyleSheet } from 'react-native'
@@ -19,6 +19,7 @@ import { PostVideo } from './post-video'
 import { postStrings } from './strings'
 
 const doubleTapMs = 280
+const radius = 18
 /** Anything taller or wider is cropped here, and shown whole in the viewer. */
 const heightPerWidth = { min: 0.52, max: 1.25 }
 
@@ -46,10 +47,11 @@ function useTaps(onDouble: () => void): (onSingle: () => void) => void {
 interface PostMediaProps {
   post: Post
   isInView: boolean
+  isFar?: boolean
   onLike(): void
 }
 
-export function PostMedia({ post, isInView, onLike }: PostMediaProps): ReactNode {
+export function PostMedia({ post, isInView, isFar, onLike }: PostMediaProps): ReactNode {
   const t = useStrings(postStrings)
   const width = useAppWidth() - 2 * metrics.gutter
   const heartSize = useSharedValue(0)
@@ -61,10 +63,11 @@ export function PostMedia({ post, isInView, onLike }: PostMediaProps): ReactNode
   const [first] = post.media
   if (!first) return null
   const height = heightFor(first, width)
+  if (isFar) return <Bone height={height} radius={radius} />
   const open = (index: number): void => go('PostMedia', { id: post.id, index: String(index) })
 
   return (
-    <Column borderRadius={18} overflow='hidden' backgroundColor='$control'>
+    <Column borderRadius={radius} overflow='hidden' backgroundColor='$control'>
       {first.type === 'video' ? (
         <PostVideo
           video={first}
