@@ -17,6 +17,8 @@ export interface ScreenProps {
   subtitle?: string
   left?: ReactNode
   right?: ReactNode
+  /** How many buttons `right` holds, so that a long title leaves them room. */
+  rightCount?: number
   /** Stays under the header while the content scrolls: a notice, a search field. */
   pinned?: ReactNode
   /** Stays at the bottom, above the keyboard. */
@@ -31,6 +33,7 @@ export function Screen({
   subtitle,
   left,
   right,
+  rightCount = 1,
   pinned,
   footer,
   layout = 'scroll',
@@ -68,7 +71,12 @@ export function Screen({
               </Text>
             )}
           </Column>
-          <Row flexGrow={1} flexBasis={0} minWidth={metrics.touchTarget} justifyContent='flex-end'>
+          <Row
+            flexGrow={1}
+            flexBasis={0}
+            minWidth={rightCount * metrics.touchTarget}
+            justifyContent='flex-end'
+          >
             {right}
           </Row>
         </Row>

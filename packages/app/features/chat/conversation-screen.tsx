@@ -31,6 +31,7 @@ export function ConversationScreen({ route }: RouteProps<'Conversation'>): React
       title={peer?.displayName ?? t('chat')}
       subtitle={isTyping ? t('typing') : (peer && `@${peer.handle}`) || undefined}
       layout='fill'
+      rightCount={2}
       right={
         peer && (
           <>
