@@ -12,10 +12,10 @@ export interface CardRow extends PersonRow, Relation {
 
 /** Whether an id is a friend of the viewer. Their friends are read once per query, not per row. */
 export function isFriendOf(viewerId: string, id: SQL): SQL<boolean> {
-  // "is true" keeps this a hashed set, which the planner would otherwise turn into a join.
-  return sql`(${id} in (select mine.followee_id from follows mine
-    join users friend on friend.id = mine.followee_id and friend.status = 'active'
-    where mine.follower_id = ${viewerId} and mine.is_mutual)) is true`
+  // Inside "case" this stays a hashed set, which the planner would otherwise turn into a join.
+  return sql`case when ${id} in (select mine.followee_id from follows mine
+      where mine.follower_id = ${viewerId} and mine.is_mutual)
+    then (select friend.status = 'active' from users friend where friend.id = ${id}) else false end`
 }
 
 /** A select list over `users` that gives a `CardRow`. Nobody has things in common with themselves. */

@@ -5,7 +5,7 @@ import { readCursor, timeAndId, toPage } from '../core/paging'
 import { found } from '../core/refusal'
 import { type CardRow, cardFields, isFriendOf, toCard } from './cards'
 import { mayOpenProfile } from './profile'
-import { hasTermStarting, startsWith } from './search-terms'
+import { startsWith, termsOf } from './search-terms'
 import { isVisibleTo } from './visibility'
 
 /** With more matches than this in the whole network, walking the list finds a page sooner. */
@@ -41,7 +41,7 @@ async function selectMembers(
   )}`
   if (!text) return members
   if ((await countMatches(db, text)) === fewMatches) {
-    return sql`${members} and ${hasTermStarting(other, text)}`
+    return sql`${members} and exists (select from ${termsOf(other)} own where term ^@ ${text})`
   }
   return sql`select member.* from (
     select distinct user_id from search_terms where ${startsWith(sql`term`, text)}) hit,

@@ -10,7 +10,7 @@ const pool = {
   newestFollowers: 200,
   friends: 30,
   friendsOfEach: 50,
-  friendsOfFriends: 200,
+  friendsOfFriends: 100,
 } as const
 
 export interface Wanted {

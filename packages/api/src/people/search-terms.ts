@@ -18,9 +18,9 @@ export function startsWith(term: SQL, prefix: SQL | string): SQL {
   return sql`(${term} >= ${prefix} and ${term} < ${prefix} || chr(1114111))`
 }
 
-export function hasTermStarting(memberId: SQL, text: string): SQL {
-  return sql`exists (select from search_terms own
-    where own.user_id = ${memberId} and own.term ^@ ${text} offset 0)`
+/** One member's terms. "offset 0" stops a filter on them from scanning everyone's instead. */
+export function termsOf(memberId: SQL): SQL {
+  return sql`(select * from search_terms where user_id = ${memberId} offset 0)`
 }
 
 /**

@@ -4,7 +4,7 @@ import { type SQL, sql } from 'drizzle-orm'
 import { z } from 'zod'
 import { readCursor, toPage } from '../core/paging'
 import { type CardRow, cardFields, toCard } from './cards'
-import { correctionsOf, startsWith } from './search-terms'
+import { correctionsOf, startsWith, termsOf } from './search-terms'
 import { isVisibleTo } from './visibility'
 
 /** Only so many of the viewer's newest follows are lifted above other matches. */
@@ -36,7 +36,8 @@ export async function searchPeople(
   { text, interestMask, cursor, limit }: Search,
 ): Promise<Page<PersonCard>> {
   const [afterTier, afterTerm, afterId] = readCursor(positionSchema, cursor) ?? start
-  const corrections = sql`${sql.param(correctionsOf(text))}::text[]`
+  // Behind a subquery, so that the planner does not spend its time estimating each one.
+  const corrections = sql`(select texts from corrections)::text[]`
 
   /** One tier's next rows among `terms`. A member stands at the first of their terms to match. */
   function readTier(tier: number, terms: SQL, outranks: SQL): SQL {
@@ -44,7 +45,7 @@ export async function searchPeople(
     return sql`select ${tier}::int as tier, hit.term, hit.user_id from ${terms} hit
       where ${tier >= afterTier}
         ${isResumed ? sql`and (hit.term, hit.user_id) > (${afterTerm}, ${afterId})` : sql``}
-        and not exists (select from search_terms own where own.user_id = hit.user_id and (${outranks}) offset 0)
+        and not exists (select from ${termsOf(sql`hit.user_id`)} own where ${outranks})
         and exists (select from users where users.id = hit.user_id and ${isVisibleTo(viewerId)}
           and users.interest_mask & ${interestMask} <> 0
           and (users.handle = ${text}) = ${tier === tiers.handle} offset 0)
@@ -54,8 +55,8 @@ export async function searchPeople(
   const isEarlierMatch = sql`own.term ^@ ${text} and own.term < hit.term`
   const matching = startsWith(sql`term`, text)
   const byHandle = sql`(select handle collate "C" as term, id as user_id from users where handle = ${text})`
-  const followed = sql`(select term, user_id from close, lateral (
-    select * from search_terms where user_id = close.id and ${matching} offset 0) terms)`
+  const followed = sql`(select term, user_id from close, lateral ${termsOf(sql`close.id`)} terms
+    where ${matching})`
   const others = sql`(select * from search_terms
     where ${matching} and user_id not in (select id from close))`
   const nearly = sql`(select terms.* from unnest(${corrections}) as correction, lateral (
@@ -64,7 +65,8 @@ export async function searchPeople(
     where (select count(*) from direct) <= ${limit} order by term, user_id offset 0)`
 
   const rows = await db.rows<CardRow & { tier: number; term: string }>(sql`
-    with close as (select followee_id as id from follows where follower_id = ${viewerId}
+    with corrections as materialized (select ${sql.param(correctionsOf(text))}::text[] as texts),
+    close as (select followee_id as id from follows where follower_id = ${viewerId}
                    order by created_at desc limit ${closeFollows}),
     direct as (
       (${readTier(tiers.handle, byHandle, sql`false`)})
