@@ -18,6 +18,9 @@ import { PostMediaScreen } from '../features/posts/media-screen'
 import { PostScreen } from '../features/posts/screen'
 import { EditProfileScreen } from '../features/profile/edit-screen'
 import { ProfileScreen } from '../features/profile/screen'
+import { RequestListScreen } from '../features/requests/list-screen'
+import { NewRequestScreen } from '../features/requests/new-screen'
+import { RequestScreen } from '../features/requests/screen'
 import { SendScreen } from '../features/send/screen'
 import { ChangePinScreen } from '../features/settings/change-pin-screen'
 import { DeleteAccountScreen } from '../features/settings/delete-account-screen'
@@ -63,6 +66,9 @@ export const screens: Screens = {
   Profile: { component: ProfileScreen, path: 'people/:id' },
   EditProfile: { component: EditProfileScreen, path: 'profile/edit' },
   PeopleList: { component: PeopleListScreen, path: 'people/:id/:list' },
+  RequestMoney: { component: NewRequestScreen, path: 'request', options: asSheet },
+  MoneyRequest: { component: RequestScreen, path: 'requests/:id' },
+  MoneyRequests: { component: RequestListScreen, path: 'requests' },
   Report: { component: ReportScreen, path: 'report/:targetType/:targetId', options: asSheet },
   // Posts
   Post: { component: PostScreen, path: 'posts/:id' },

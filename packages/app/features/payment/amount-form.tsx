@@ -37,6 +37,8 @@ interface AmountFormProps {
   hasNote?: boolean
   /** Why an amount cannot go. By default, the limits on money leaving the wallet. */
   check?(amount: number, wallet: Wallet): ErrorCode | null
+  /** The button's label, when it does more than lead on. */
+  action?: string
   isBusy?: boolean
   failure?: string | null
   onContinue(entry: AmountEntry): void
@@ -48,6 +50,7 @@ export function AmountForm({
   initial,
   hasNote,
   check = checkOutgoing,
+  action,
   isBusy,
   failure,
   onContinue,
@@ -145,7 +148,7 @@ export function AmountForm({
       <Column flexGrow={1} justifyContent='flex-end' gap={8}>
         <Keypad extraKey='000' onDigits={add} onErase={erase} />
         <Button
-          label={common('continue')}
+          label={action ?? common('continue')}
           isDisabled={!canContinue}
           isLoading={isBusy}
           onPress={submit}

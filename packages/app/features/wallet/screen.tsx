@@ -27,6 +27,8 @@ import { go } from '../../navigation/go'
 import { itemsOf } from '../../provider/query/pages'
 import { useIsOffline } from '../../stores/connection'
 import { useServerNow } from '../../stores/server'
+import { RequestsChip } from '../requests/list-screen'
+import { OpenRequests } from '../requests/row'
 import { TransactionRow } from '../transaction/row'
 import { Balance } from './balance'
 import { useHistory, walletQuery } from './queries'
@@ -76,6 +78,7 @@ function WalletActions(): ReactNode {
       </Row>
       <ChipStrip>
         <Chip icon={QrCode} label={t('getPaid')} onPress={() => go('GetPaid')} />
+        <RequestsChip />
         <Chip
           icon={ScanLine}
           label={t('scan')}
@@ -108,6 +111,7 @@ export function WalletScreen(): ReactNode {
         )}
       </Loaded>
       <WalletActions />
+      <OpenRequests />
       <Column marginTop={-12}>
         <SectionLabel
           label={t('latest')}

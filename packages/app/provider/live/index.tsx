@@ -6,6 +6,7 @@ import { useAttemptChecks } from '../../features/payment/attempts'
 import { useLivePeople } from '../../features/people/actions'
 import { useLivePosts } from '../../features/posts/changes'
 import { usePreferenceSync } from '../../features/profile/me'
+import { useLiveRequests } from '../../features/requests/queries'
 import { useLiveSecurity } from '../../features/settings/queries'
 import { useLiveWallet } from '../../features/wallet/queries'
 import { keepSocketOpen } from '../../services/socket'
@@ -23,6 +24,7 @@ export function Live(): ReactNode {
   usePreferenceSync()
   useAlertToasts()
   useLivePeople()
+  useLiveRequests()
   useLiveAlerts()
   usePostSending()
   useLivePosts()

@@ -1,0 +1,122 @@
+import { checkAmount, peopleLimits, requestRoutes } from '@snp/contract'
+import { Button, Column, EmptyState, SearchField, SheetFrame } from '@snp/ui'
+import { useMutation, useQuery } from '@tanstack/react-query'
+import Users from 'lucide-react-native/icons/users'
+import { type ReactNode, useState } from 'react'
+import { v4 as uuid } from 'uuid'
+import { Loaded } from '../../components/loaded'
+import { OfflineNotice } from '../../components/page'
+import { commonStrings } from '../../i18n/common'
+import { useStrings } from '../../i18n/strings'
+import { goBack, goInstead, goToTab } from '../../navigation/go'
+import type { RouteProps } from '../../navigation/routes'
+import { itemsOf } from '../../provider/query/pages'
+import { call, messageOf } from '../../services/http'
+import { useMemberId } from '../../stores/session'
+import { type AmountEntry, AmountForm } from '../payment/amount-form'
+import { PersonRow } from '../people/person-row'
+import { usePeopleList } from '../people/queries'
+import { NoMatch, useSettledText } from '../people/search'
+import { peopleStrings } from '../people/strings'
+import { PayeeRow } from '../send/payee-row'
+import { usePayee } from '../send/queries'
+import { walletQuery } from '../wallet/queries'
+import { hearRequest } from './queries'
+import { requestStrings } from './strings'
+
+function FriendStep({ onPick }: { onPick(id: string): void }): ReactNode {
+  const t = useStrings(requestStrings)
+  const people = useStrings(peopleStrings)
+  const common = useStrings(commonStrings)
+  const [typed, setTyped] = useState('')
+  const text = useSettledText(typed)
+  const query = usePeopleList(useMemberId(), 'friends', text)
+  const friends = itemsOf(query.data)
+
+  function renderFriends(): ReactNode {
+    if (friends.length > 0) {
+      return friends.map((friend) => (
+        <PersonRow key={friend.id} person={friend} onPress={() => onPick(friend.id)} />
+      ))
+    }
+    if (text) return <NoMatch text={text} />
+    return (
+      <EmptyState icon={Users} title={t('noFriends')} body={people('nobodyHelp')}>
+        <Button label={people('findPeople')} isSmall onPress={() => goToTab('Discover')} />
+      </EmptyState>
+    )
+  }
+
+  return (
+    <>
+      <SearchField
+        label={people('search')}
+        value={typed}
+        onChangeText={setTyped}
+        maxLength={peopleLimits.searchLength}
+      />
+      <Loaded query={query}>{renderFriends}</Loaded>
+      {query.hasNextPage && (
+        <Button label={common('more')} kind='link' onPress={() => query.fetchNextPage()} />
+      )}
+    </>
+  )
+}
+
+function AmountStep({ payerId }: { payerId: string }): ReactNode {
+  const t = useStrings(requestStrings)
+  // One key for the sheet, so that trying again after a lost reply does not ask twice.
+  const [key] = useState(() => uuid())
+  const wallet = useQuery(walletQuery)
+  const ask = useMutation({
+    mutationFn: (entry: AmountEntry) =>
+      call(requestRoutes.create, { key, body: { payerId, ...entry } }),
+    onSuccess: hearRequest,
+  })
+  return (
+    <Loaded query={usePayee(payerId)}>
+      {(payer) => (
+        <>
+          <PayeeRow payee={payer} />
+          <Loaded query={wallet}>
+            {(data) => (
+              <AmountForm
+                wallet={data}
+                hasNote
+                check={checkAmount}
+                action={t('send')}
+                isBusy={ask.isPending}
+                failure={ask.error && messageOf(ask.error)}
+                onContinue={(entry) =>
+                  ask.mutate(entry, { onSuccess: ({ id }) => goInstead('MoneyRequest', { id }) })
+                }
+              />
+            )}
+          </Loaded>
+        </>
+      )}
+    </Loaded>
+  )
+}
+
+export function NewRequestScreen({ route: { params } }: RouteProps<'RequestMoney'>): ReactNode {
+  const t = useStrings(requestStrings)
+  const common = useStrings(commonStrings)
+  const [pickedId, setPickedId] = useState<string>()
+  const payerId = params?.from ?? pickedId
+  const back = { label: common('back'), onPress: () => setPickedId(undefined) }
+  return (
+    <SheetFrame
+      label={t('from')}
+      isTall
+      isSticky
+      onClose={goBack}
+      back={pickedId ? back : undefined}
+    >
+      <Column flexGrow={1} gap={6}>
+        <OfflineNotice />
+        {payerId ? <AmountStep payerId={payerId} /> : <FriendStep onPick={setPickedId} />}
+      </Column>
+    </SheetFrame>
+  )
+}

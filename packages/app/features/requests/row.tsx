@@ -1,0 +1,61 @@
+import type { MoneyRequest } from '@snp/contract'
+import { Column, type Glyph, ListRow, Meta, SectionLabel, Text, type Tone } from '@snp/ui'
+import Check from 'lucide-react-native/icons/check'
+import Clock from 'lucide-react-native/icons/clock'
+import X from 'lucide-react-native/icons/x'
+import type { ReactNode } from 'react'
+import { PersonAvatar } from '../../components/person-avatar'
+import { formatCount } from '../../i18n/format'
+import { translate, useStrings } from '../../i18n/strings'
+import { go } from '../../navigation/go'
+import { itemsOf } from '../../provider/query/pages'
+import { useRequests } from './queries'
+import { requestStrings } from './strings'
+
+const maxOnWallet = 3
+
+export function describeRequest({ status, direction }: MoneyRequest): {
+  text: string
+  icon: Glyph
+  tone: Tone
+} {
+  if (status === 'open') {
+    return { text: translate(requestStrings, direction), icon: Clock, tone: 'accent' }
+  }
+  if (status === 'paid') {
+    return { text: translate(requestStrings, `paid.${direction}`), icon: Check, tone: 'positive' }
+  }
+  return { text: translate(requestStrings, status), icon: X, tone: 'muted' }
+}
+
+/** The amount is muted and unsigned, so that a request never passes for money received. */
+export function RequestRow({ request }: { request: MoneyRequest }): ReactNode {
+  return (
+    <ListRow
+      title={request.counterparty.displayName}
+      detail={<Meta {...describeRequest(request)} lines={2} />}
+      leading={<PersonAvatar person={request.counterparty} />}
+      trailing={
+        <Text kind='strong' tone='muted'>
+          {formatCount(request.amount)}
+        </Text>
+      }
+      onPress={() => go('MoneyRequest', { id: request.id })}
+    />
+  )
+}
+
+/** The newest requests that await an answer, for the Wallet. */
+export function OpenRequests(): ReactNode {
+  const t = useStrings(requestStrings)
+  const requests = itemsOf(useRequests('open').data).slice(0, maxOnWallet)
+  if (requests.length === 0) return null
+  return (
+    <Column marginTop={-12}>
+      <SectionLabel label={t('requests')} />
+      {requests.map((request) => (
+        <RequestRow key={request.id} request={request} />
+      ))}
+    </Column>
+  )
+}

@@ -1,0 +1,96 @@
+import { type MoneyRequest, requestRoutes } from '@snp/contract'
+import { Button, Column, confirm, Fact, Notice } from '@snp/ui'
+import { useMutation } from '@tanstack/react-query'
+import type { ReactNode } from 'react'
+import { Amount } from '../../components/amount'
+import { Loaded } from '../../components/loaded'
+import { Page } from '../../components/page'
+import { showFailure } from '../../components/toasts'
+import { formatCount, formatMoment } from '../../i18n/format'
+import { useStrings } from '../../i18n/strings'
+import { go } from '../../navigation/go'
+import type { RouteProps } from '../../navigation/routes'
+import { call } from '../../services/http'
+import { useIsOffline } from '../../stores/connection'
+import { PersonRow } from '../people/person-row'
+import { hearRequest, useRequest } from './queries'
+import { describeRequest } from './row'
+import { requestStrings } from './strings'
+
+function Answers({ request, onStale }: { request: MoneyRequest; onStale(): unknown }): ReactNode {
+  const t = useStrings(requestStrings)
+  const isOffline = useIsOffline()
+  const { id, status, direction, counterparty, transactionId } = request
+  const way = direction === 'incoming' ? 'decline' : 'cancel'
+  const close = useMutation({
+    mutationFn: () => call(requestRoutes[way], { params: { id } }),
+    onSuccess: hearRequest,
+    onError(error) {
+      showFailure(error)
+      onStale()
+    },
+  })
+
+  async function askToClose(): Promise<void> {
+    const body = t(`${way}Body`, { name: counterparty.displayName })
+    if (await confirm({ title: t('request'), body, action: t(way), isDestructive: true })) {
+      close.mutate()
+    }
+  }
+
+  if (transactionId) {
+    return <Button label={t('receipt')} onPress={() => go('Transaction', { id: transactionId })} />
+  }
+  if (status !== 'open') return null
+  return (
+    <>
+      {direction === 'incoming' && (
+        <Button
+          label={t('pay')}
+          isDisabled={isOffline || close.isPending}
+          onPress={() => go('Send', { requestId: id })}
+        />
+      )}
+      <Button
+        label={t(way)}
+        kind='secondary'
+        isDisabled={isOffline}
+        isLoading={close.isPending}
+        onPress={askToClose}
+      />
+    </>
+  )
+}
+
+/** One request, followed live by both of its members. */
+export function RequestScreen({ route }: RouteProps<'MoneyRequest'>): ReactNode {
+  const t = useStrings(requestStrings)
+  const query = useRequest(route.params.id)
+  return (
+    <Page
+      title={t('request')}
+      isMoney
+      footer={query.data && <Answers request={query.data} onStale={query.refetch} />}
+    >
+      <Loaded query={query}>
+        {(request) => (
+          <>
+            <PersonRow person={request.counterparty} />
+            <Amount
+              text={formatCount(request.amount)}
+              isStruck={request.status !== 'open' && request.status !== 'paid'}
+            />
+            <Notice {...describeRequest(request)} />
+            <Column>
+              {request.note && <Fact label={t('note')} value={request.note} />}
+              <Fact label={t('made')} value={formatMoment(request.createdAt)} />
+              {request.status === 'open' && (
+                <Fact label={t('expires')} value={formatMoment(request.expiresAt)} />
+              )}
+            </Column>
+          </>
+        )}
+      </Loaded>
+    </Page>
+  )
+}
