@@ -16,8 +16,9 @@ import { personColumns } from '../people/person'
 import { isVisibleTo } from '../people/visibility'
 import { toNotification } from './view'
 
-const alwaysOnEvents = (Object.keys(alerts) as AlertEvent[]).filter((event) =>
-  isAlwaysOn(alerts[event].kind),
+/** Records of money moved outlast a block. A request is only a message, and goes with it. */
+const alwaysOnEvents = (Object.keys(alerts) as AlertEvent[]).filter(
+  (event) => isAlwaysOn(alerts[event].kind) && !event.startsWith('request.'),
 )
 
 export async function listAlerts(

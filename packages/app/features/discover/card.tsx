@@ -32,7 +32,7 @@ export function SuggestionCard({ person }: { person: PersonCard }): ReactNode {
   const t = useStrings(discoverStrings)
   return (
     <SwipeRow icon={EyeOff} onSwipe={() => dismiss(person.id)}>
-      <PersonRow person={person} action={<FollowButton person={person} />} />
+      <PersonRow person={person} isSuggested action={<FollowButton person={person} />} />
       <Row marginTop={-6} paddingBottom={4}>
         <Row flex={1}>
           <SharedInterests person={person} />

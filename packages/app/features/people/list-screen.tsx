@@ -3,6 +3,7 @@ import { Button, Chip, ChipStrip, EmptyState, IconButton, Row, SearchField } fro
 import UserMinus from 'lucide-react-native/icons/user-minus'
 import Users from 'lucide-react-native/icons/users'
 import { type ReactElement, type ReactNode, useState } from 'react'
+import { useWindowDimensions } from 'react-native'
 import { Page } from '../../components/page'
 import { PagedList } from '../../components/paged-list'
 import { useStrings } from '../../i18n/strings'
@@ -21,6 +22,8 @@ export function PeopleListScreen({ route, navigation }: RouteProps<'PeopleList'>
   const t = useStrings(peopleStrings)
   const { id, list } = route.params
   const isMine = useMemberId() === id
+  // On a narrow phone the name needs the room, and the follower's profile offers the same.
+  const hasRoomToRemove = useWindowDimensions().width >= 360
   const [typed, setTyped] = useState('')
   const text = useSettledText(typed)
   const people = usePeopleList(id, list, text)
@@ -30,7 +33,7 @@ export function PeopleListScreen({ route, navigation }: RouteProps<'PeopleList'>
     const action = (
       <Row>
         <FollowButton person={person} />
-        {isMine && list === 'followers' && (
+        {isMine && list === 'followers' && hasRoomToRemove && (
           <IconButton
             icon={UserMinus}
             tone='muted'

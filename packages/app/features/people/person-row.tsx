@@ -11,12 +11,14 @@ interface PersonRowProps {
   person: Person & Partial<PersonCard>
   /** Such as a `FollowButton`. */
   action?: ReactNode
+  /** Puts the tie before the handle, since a narrow row cuts the end of that line. */
+  isSuggested?: boolean
   /** In place of opening the profile. */
   onPress?(): void
 }
 
 /** A member in any list: name, handle, and their closest tie to the viewer. */
-export function PersonRow({ person, action, onPress }: PersonRowProps): ReactNode {
+export function PersonRow({ person, action, isSuggested, onPress }: PersonRowProps): ReactNode {
   const t = useStrings(peopleStrings)
   const { isFriend, followsYou } = useRelation(person)
   const count = person.mutualFriendCount ?? 0
@@ -25,11 +27,11 @@ export function PersonRow({ person, action, onPress }: PersonRowProps): ReactNod
     followsYou && t('followsYou'),
     count > 0 && t('mutual', { count }),
   ].find(Boolean)
+  const facts = [`@${person.handle}`, tie].filter(Boolean)
   return (
     <ListRow
       title={person.displayName}
-      // The tie comes first because a narrow row cuts the end of this line.
-      detail={tie ? `${tie} · @${person.handle}` : `@${person.handle}`}
+      detail={(isSuggested ? facts.reverse() : facts).join(' · ')}
       leading={<PersonAvatar person={person} />}
       action={action}
       onPress={onPress ?? (() => go('Profile', { id: person.id }))}
