@@ -58,6 +58,7 @@ export type Routes = {
   ForgotPin: undefined
   ChangePin: undefined
   Devices: undefined
+  Blocked: undefined
   DeleteAccount: undefined
 }
 

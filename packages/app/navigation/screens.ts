@@ -22,6 +22,7 @@ import { RequestListScreen } from '../features/requests/list-screen'
 import { NewRequestScreen } from '../features/requests/new-screen'
 import { RequestScreen } from '../features/requests/screen'
 import { SendScreen } from '../features/send/screen'
+import { BlockedScreen } from '../features/settings/blocked-screen'
 import { ChangePinScreen } from '../features/settings/change-pin-screen'
 import { DeleteAccountScreen } from '../features/settings/delete-account-screen'
 import { DevicesScreen } from '../features/settings/devices-screen'
@@ -94,6 +95,7 @@ export const screens: Screens = {
   Settings: { component: SettingsScreen, path: 'settings' },
   ChangePin: { component: ChangePinScreen, path: 'settings/pin' },
   ForgotPin: { component: ForgotPinScreen, path: 'settings/forgotten-pin' },
+  Blocked: { component: BlockedScreen, path: 'settings/blocked' },
   Devices: { component: DevicesScreen, path: 'settings/devices' },
   DeleteAccount: { component: DeleteAccountScreen, path: 'settings/delete-account' },
 }

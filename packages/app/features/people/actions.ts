@@ -50,6 +50,11 @@ export function blockMember(person: Person): Promise<boolean> {
   })
 }
 
+export async function unblockMember(id: string): Promise<void> {
+  await call(peopleRoutes.unblock, { params: { id } })
+  hearBlock(id, false)
+}
+
 export function removeFollower(person: Person): Promise<boolean> {
   return askThen('removeFollower', person, async () => {
     await call(peopleRoutes.removeFollower, { params: { id: person.id } })

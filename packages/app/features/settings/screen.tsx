@@ -9,6 +9,7 @@ import {
   SectionLabel,
   type Tone,
 } from '@snp/ui'
+import Ban from 'lucide-react-native/icons/ban'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import CreditCard from 'lucide-react-native/icons/credit-card'
 import KeyRound from 'lucide-react-native/icons/key-round'
@@ -22,6 +23,7 @@ import { commonStrings } from '../../i18n/common'
 import { useStrings } from '../../i18n/strings'
 import { go } from '../../navigation/go'
 import { signOut } from '../../services/session'
+import { NotificationToggles } from '../notifications/toggles'
 import { useMe } from '../profile/me'
 import { useAccountNotice } from './account-notice'
 import { Appearance } from './appearance'
@@ -65,6 +67,11 @@ export function SettingsScreen(): ReactNode {
         <Entry icon={KeyRound} title={t('changePin')} onPress={() => go('ChangePin')} />
         <Entry icon={LifeBuoy} title={t('forgotPin')} onPress={() => go('ForgotPin')} />
         <Entry icon={Smartphone} title={t('devices')} onPress={() => go('Devices')} />
+        <Entry icon={Ban} title={t('blocked')} onPress={() => go('Blocked')} />
+      </Column>
+      <Column>
+        <SectionLabel label={t('notifications')} />
+        <NotificationToggles />
       </Column>
       <Column>
         <SectionLabel label={t('account')} />

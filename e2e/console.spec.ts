@@ -1,0 +1,101 @@
+import type { Page } from '@playwright/test'
+import { readFixture, upload, uploadPhoto } from '@snp/api/testing/media'
+import { test as base, button, expect, expectAccessible, shown } from './support'
+
+const test = base.extend<{ openConsole(name: string, colorScheme?: 'dark'): Promise<Page> }>({
+  async openConsole({ browser, server }, use) {
+    const pages: Page[] = []
+    await use(async (name, colorScheme) => {
+      const page = await browser.newPage({ locale: 'en-GB', colorScheme })
+      pages.push(page)
+      await page.goto(`${server.url}/console/`)
+      await page.getByLabel('Name').fill(name)
+      await page.getByLabel('Password').fill('play-money')
+      await page.getByLabel('Authenticator code').fill('123 456')
+      await expectAccessible(page)
+      await button(page, 'Sign in').click()
+      return page
+    })
+    await Promise.all(pages.map((page) => page.close()))
+  },
+})
+
+const follow = (page: Page, name: string) => page.getByRole('link', { name }).first().click()
+
+test('two operators settle a stuck withdrawal while the member watches', async ({
+  member,
+  openApp,
+  openConsole,
+}) => {
+  const awa = await member({ balance: 8000 })
+  const method = await awa.link()
+  await awa.post('/stand-in/provider', { outcome: 'PENDING' })
+  const order = { methodId: method.id, amount: 3000, pin: '1234' }
+  const { body: withdrawal } = await awa.pay('/withdrawals', order)
+  await awa.post('/stand-in/clock', { advanceSeconds: 16 * 60 })
+  const phone = await openApp(awa, `transactions/${withdrawal.id}`)
+  await expect(shown(phone, /support can see it/)).toBeVisible()
+
+  const first = await openConsole('sample_first')
+  await follow(first, withdrawal.reference)
+  await button(first, 'Propose: return 3,000 XOF to the wallet').click()
+  await expect(first.getByRole('alert')).toHaveText('This is required.')
+  await first.getByLabel('Your reason').fill('MTN has no trace of it')
+  await button(first, 'Propose: return 3,000 XOF to the wallet').click()
+  await expect(shown(first, 'Nothing moves until another operator approves.')).toBeVisible()
+  await expect(button(first, 'Approve')).toBeHidden()
+  await expectAccessible(first)
+  expect(await awa.balance()).toBe(5000)
+
+  const second = await openConsole('sample_second', 'dark')
+  await follow(second, 'Find a receipt')
+  await second.getByLabel('Reference').fill(withdrawal.reference.toLowerCase())
+  await button(second, 'Find').click()
+  await follow(second, withdrawal.reference)
+  await expect(button(second, 'Approve')).toBeVisible()
+  await expectAccessible(second)
+  await button(second, 'Approve').dblclick()
+
+  await expect(shown(phone, 'Withdrawal reversed')).toBeVisible()
+  expect(await awa.balance()).toBe(8000)
+  await expect(second.getByRole('cell', { name: 'Approved a proposal' })).toHaveCount(1)
+  await button(second, 'Sign out').click()
+  await expect(second.getByLabel('Password')).toBeVisible()
+})
+
+test('a report shows its media, keeps text as text, and a suspension is undone', async ({
+  member,
+  openConsole,
+}) => {
+  const markup = '<b id="loud">Gagnez</b><img src=x>'
+  const [author, awa] = [await member({ displayName: markup }), await member()]
+  const video = await upload(author, await readFixture('clip.mp4'))
+  for (const key of [await uploadPhoto(author), video.body.key]) {
+    const fields = { kind: 'post', caption: markup, mediaKeys: [key] }
+    const { body: post } = await author.post('/posts', fields)
+    await awa.post('/reports', { targetType: 'post', targetId: post.id, reason: markup })
+  }
+
+  const page = await openConsole('sample_first')
+  await follow(page, 'Reports')
+  const reports = page.getByRole('article').filter({ hasText: author.handle })
+  await expect(reports.first().getByText(markup, { exact: true })).toHaveCount(3)
+  await expect(page.locator('#loud')).toHaveCount(0)
+  await expect(reports.first().getByRole('img')).toHaveJSProperty('naturalWidth', 64)
+  await expectAccessible(page)
+  await button(page, /Load the video/).click()
+  await expect.poll(() => page.locator('video').evaluate((v) => v.videoWidth)).toBeGreaterThan(0)
+
+  await reports.first().getByLabel('Your reason').fill(markup)
+  await reports.first().getByRole('button', { name: 'Hide and suspend its author' }).click()
+  await expect(reports).toHaveCount(1)
+  expect((await author.get('/me')).body.status).toBe('suspended')
+
+  await follow(page, 'Suspended members')
+  await page.getByLabel('Your reason').fill('Appeal accepted')
+  await button(page, `Lift the suspension of @${author.handle}`).click()
+  await expect(shown(page, 'Nobody is suspended.')).toBeVisible()
+  await follow(page, 'Log')
+  await expect(page.getByRole('cell', { name: markup })).toHaveCount(2)
+  await expectAccessible(page)
+})

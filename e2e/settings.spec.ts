@@ -1,0 +1,147 @@
+import type { Page } from '@playwright/test'
+import { signIn } from '@snp/api/testing/client'
+import sharp from 'sharp'
+import { button, expect, expectAccessible, shown, tapDigits, test } from './support'
+
+const heading = (page: Page) => page.getByRole('heading', { level: 1 }).first()
+const entry = (page: Page, name: string) => page.getByRole('button', { name }).first()
+
+/** Of the pixels really drawn, from 0 for black to 255 for white. */
+async function brightnessOf(page: Page) {
+  const { channels } = await sharp(await page.screenshot()).stats()
+  return channels[1].mean
+}
+
+test('acceptance 11: Dark applies to every screen, and outlasts a restart', async ({
+  member,
+  openApp,
+  server,
+}) => {
+  const awa = await member()
+  const page = await openApp(awa, 'settings', { colorScheme: 'light' })
+  await expect(page.getByRole('switch').first()).toBeVisible()
+  expect(await brightnessOf(page)).toBeGreaterThan(200)
+  await expectAccessible(page)
+
+  await page.getByRole('radio', { name: 'Dark' }).click()
+  await expect.poll(() => brightnessOf(page)).toBeLessThan(60)
+  await expectAccessible(page)
+
+  const screens = ['', 'discover', 'chats', 'wallet', 'send', 'history', 'methods', 'notifications']
+  for (const path of [...screens, `people/${awa.id}`, 'new/post', 'settings']) {
+    await page.goto(`${server.url}/app/${path}`)
+    await expect(heading(page)).toBeAttached()
+    expect(await brightnessOf(page), path).toBeLessThan(60)
+  }
+  await expect(page.getByRole('radio', { name: 'Dark' })).toBeChecked()
+
+  await page.getByRole('radio', { name: 'System' }).click()
+  await expect.poll(() => brightnessOf(page)).toBeGreaterThan(200)
+  await page.getByRole('radio', { name: 'Français' }).click()
+  await expect(page.getByRole('heading', { name: 'Réglages' })).toBeVisible()
+  await expect.poll(async () => (await awa.get('/me')).body.language).toBe('fr')
+})
+
+test('a member changes their PIN, signs a device out and lifts a block', async ({
+  member,
+  openApp,
+  server,
+}) => {
+  const [awa, issa] = [await member(), await member({ displayName: 'Issa Sow' })]
+  await awa.put(`/users/${issa.id}/block`)
+  const other = await signIn(server.url, awa.phone)
+  const page = await openApp(awa, 'settings')
+
+  await entry(page, 'Change PIN').click()
+  await tapDigits(page, '246824680000')
+  await expect(shown(page, 'Wrong PIN. Tries left: 4.')).toBeVisible()
+  await tapDigits(page, '1234')
+
+  await entry(page, 'Signed-in devices').click()
+  await expect(shown(page, 'This device')).toBeVisible()
+  await expectAccessible(page)
+  await button(page, 'Sign out Unnamed device').click()
+  await tapDigits(page, '2468')
+  await expect(shown(page, 'Unnamed device is signed out')).toBeVisible()
+  expect((await other.get('/me')).status).toBe(401)
+
+  await page.goto(`${server.url}/app/settings/blocked`)
+  await button(page, 'Unblock Issa Sow').click()
+  await expect(shown(page, 'You have blocked nobody')).toBeVisible()
+  await expectAccessible(page)
+})
+
+test('the usual phone cancels a PIN reset made on another with one tap', async ({
+  member,
+  openApp,
+  server,
+}) => {
+  const [awa, issa] = [await member({ balance: 5000 }), await member()]
+  const usual = await openApp(awa, 'wallet')
+  const { token } = await signIn(server.url, awa.phone)
+  const newer = await openApp({ id: awa.id, token }, 'settings/forgotten-pin')
+
+  await button(newer, 'Continue').click()
+  await tapDigits(newer, '99999999')
+  await newer.getByLabel('6-digit code').fill('111111')
+  await expect(shown(newer, /That code is not right/)).toBeVisible()
+  await newer.getByLabel('6-digit code').fill('123456')
+  await expect(shown(newer, 'Your new PIN is set')).toBeVisible()
+  await expectAccessible(newer)
+
+  await button(usual, 'Cancel the reset').click()
+  await expect(button(usual, 'Cancel the reset')).toBeHidden()
+  await expect(newer.getByLabel('Phone number')).toBeVisible()
+  expect((await awa.send(issa, 100)).status).toBe(201)
+})
+
+test('deletion explains the last coins, and works once they are gone', async ({
+  member,
+  openApp,
+}) => {
+  const [awa, issa] = [await member({ balance: 140 }), await member({ balance: 100 })]
+  await awa.send(issa, 100)
+  const page = await openApp(awa, 'settings/delete-account')
+  await expect(shown(page, /Top up 100 XOF, then withdraw all 140 XOF/)).toBeVisible()
+  await expect(button(page, 'Delete my account')).toBeHidden()
+  await expectAccessible(page)
+
+  await issa.send(awa, 100)
+  await awa.send(issa, 140)
+  await button(page, 'Delete my account').click()
+  await tapDigits(page, '1234')
+  await expect(shown(page, 'Your account is deleted')).toBeVisible()
+  await expect(page.getByLabel('Phone number')).toBeVisible()
+  expect((await awa.get('/me')).status).toBe(401)
+})
+
+test('the next member on the same phone sees nothing of the first', async ({ member, openApp }) => {
+  const awa = await member({ balance: 73_500, displayName: 'Awa Première' })
+  const [friend, issa] = [await member({ displayName: 'Fatou Amie' }), await member()]
+  await awa.send(friend, 1200)
+  await awa.put(`/users/${friend.id}/follow`)
+  await friend.post('/posts', { kind: 'post', caption: 'Pour mes abonnés' })
+  const traces = new RegExp(`Première|Fatou Amie|abonnés|72,?300|${awa.id}|${awa.token}`)
+  const page = await openApp(awa)
+  const stored = () => page.evaluate(() => JSON.stringify([localStorage, sessionStorage]))
+
+  await expect(shown(page, 'Pour mes abonnés')).toBeVisible()
+  await button(page, 'Wallet').click()
+  await expect.poll(stored).toContain('72300')
+  await button(page, 'My profile').click()
+  await button(page, 'Settings').click()
+  await entry(page, 'Sign out').click()
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click()
+
+  await page.getByLabel('Phone number').fill(issa.phone)
+  await button(page, 'Continue').click()
+  await page.getByLabel('6-digit code').fill('123456')
+  await expect(shown(page, 'Follow people to fill your feed')).toBeVisible()
+  await button(page, 'Wallet').click()
+  await expect(page.getByRole('heading', { name: 'Wallet' })).toBeVisible()
+  await button(page, /^Notifications/).click()
+  await expect(shown(page, /A new device signed in/)).toBeVisible()
+  expect(await page.content()).not.toMatch(traces)
+  expect(await stored()).not.toMatch(traces)
+  expect((await awa.get('/me')).status).toBe(401)
+})
