@@ -6,7 +6,7 @@ const test = base.extend<{ openConsole(name: string, colorScheme?: 'dark'): Prom
   async openConsole({ browser, server }, use) {
     const pages: Page[] = []
     await use(async (name, colorScheme) => {
-      const page = await browser.newPage({ locale: 'en-GB', colorScheme })
+      const page = await (await browser.newContext({ locale: 'en-GB', colorScheme })).newPage()
       pages.push(page)
       await page.goto(`${server.url}/console/`)
       await page.getByLabel('Name').fill(name)
@@ -16,7 +16,7 @@ const test = base.extend<{ openConsole(name: string, colorScheme?: 'dark'): Prom
       await button(page, 'Sign in').click()
       return page
     })
-    await Promise.all(pages.map((page) => page.close()))
+    await Promise.all(pages.map((page) => page.context().close()))
   },
 })
 

@@ -14,7 +14,6 @@ const sessionSchema = z.object({
 export type DeviceSession = z.infer<typeof sessionSchema>
 
 const pinResetSchema = z.object({
-  device: z.string(),
   askedAt: timeSchema,
   /** Until then no money leaves the wallet, and the reset can be cancelled. */
   heldUntil: timeSchema,

@@ -30,7 +30,6 @@ export function canCancel(session: SessionRow, reset: PinResetRow): boolean {
 
 function toPinReset(reset: PinResetRow, viewer: SessionRow): PinReset {
   return {
-    device: reset.askerDevice,
     askedAt: reset.askedAt.toISOString(),
     heldUntil: reset.heldUntil.toISOString(),
     canCancel: canCancel(viewer, reset),
@@ -57,7 +56,6 @@ export function resetPin(deps: Deps, caller: Caller, pin: string): Promise<PinRe
       // Otherwise a second reset, cancelled, would leave the first one's PIN with no wait.
       earlierPinHash: pending?.earlierPinHash ?? pinHash,
       askerSince: asker.createdAt,
-      askerDevice: asker.device,
       askedAt: now,
       heldUntil: secondsAfter(now, holdSeconds),
       isSmsSent: false,

@@ -15,7 +15,7 @@ import { settingsStrings } from './strings'
 
 /** "7 Jan, 14:02" */
 export function formatDayAndClock(time: string): string {
-  return `${formatTime(time, 'day')}, ${formatTime(time, 'clock')}`
+  return `${formatTime(time, 'day')}, ${formatTime(time, 'clock')}`.replaceAll(' ', '\u00a0')
 }
 
 function PinResetNotice({ reset }: { reset: PinReset }): ReactNode {
@@ -28,10 +28,9 @@ function PinResetNotice({ reset }: { reset: PinReset }): ReactNode {
   const time = formatDayAndClock(reset.heldUntil)
   if (!reset.canCancel) return <Notice icon={Hourglass} text={t('resetHere', { time })} />
 
-  const device = reset.device || t('unnamedDevice')
   return (
     <Column backgroundColor='$control' borderRadius={12}>
-      <Notice icon={ShieldAlert} tone='danger' text={t('resetElsewhere', { device, time })} />
+      <Notice icon={ShieldAlert} tone='danger' text={t('resetElsewhere', { time })} />
       <Button
         label={t('cancelReset')}
         kind='link'

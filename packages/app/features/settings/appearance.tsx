@@ -49,7 +49,7 @@ export function Appearance(): ReactNode {
         label={t('language')}
         // Each language names itself, so that it can be found from the other.
         options={[
-          { value: 'system', label: t('phoneLanguage') },
+          { value: 'system', label: t('system') },
           { value: 'en', label: 'English' },
           { value: 'fr', label: 'Français' },
         ]}

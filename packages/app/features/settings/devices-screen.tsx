@@ -34,6 +34,7 @@ export function DevicesScreen(): ReactNode {
       <ListRow
         key={session.id}
         title={nameOf(session)}
+        titleLines={2}
         leading={<IconDisc of={Smartphone} />}
         detail={
           session.isCurrent ? (

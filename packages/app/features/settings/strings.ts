@@ -7,7 +7,6 @@ export const settingsStrings = defineStrings('settings', {
   light: { en: 'Light', fr: 'Clair' },
   dark: { en: 'Dark', fr: 'Sombre' },
   language: { en: 'Language', fr: 'Langue' },
-  phoneLanguage: { en: 'Same as phone', fr: 'Celle du téléphone' },
   notifications: { en: 'Notifications', fr: 'Notifications' },
   security: { en: 'Wallet and security', fr: 'Portefeuille et sécurité' },
   methods: { en: 'Linked methods', fr: 'Moyens de paiement' },
@@ -37,7 +36,7 @@ export const settingsStrings = defineStrings('settings', {
   },
   unnamedDevice: { en: 'Unnamed device', fr: 'Appareil sans nom' },
   thisDevice: { en: 'This device', fr: 'Cet appareil' },
-  signedInAt: { en: 'Signed in {time}', fr: 'Connecté le {time}' },
+  signedInAt: { en: 'Since {time}', fr: 'Depuis le {time}' },
   revoke: { en: 'Sign out', fr: 'Déconnecter' },
   revokeDevice: { en: 'Sign out {device}', fr: 'Déconnecter {device}' },
   revoked: { en: '{device} is signed out', fr: '{device} est déconnecté' },
@@ -67,8 +66,8 @@ export const settingsStrings = defineStrings('settings', {
     fr: 'Code PIN réinitialisé. Envois et retraits reprendront le {time}.',
   },
   resetElsewhere: {
-    en: 'Your PIN was reset on another device: {device}. Not you? Cancel it before {time}.',
-    fr: 'Votre code PIN a été réinitialisé sur un autre appareil : {device}. Pas vous ? Annulez avant le {time}.',
+    en: 'Your PIN was reset on another device. Not you? Cancel it before {time}.',
+    fr: 'Votre code PIN a été réinitialisé sur un autre appareil. Pas vous ? Annulez avant le {time}.',
   },
   cancelReset: { en: 'Cancel the reset', fr: 'Annuler la réinitialisation' },
 

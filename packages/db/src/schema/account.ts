@@ -10,9 +10,8 @@ export const pinResets = pgTable(
       .primaryKey()
       .references(() => users.id),
     earlierPinHash: text().notNull(),
-    /** The asking session is copied, so that signing it out hides nothing. */
+    /** When the asking session began. A copy, so that signing it out hides nothing. */
     askerSince: time().notNull(),
-    askerDevice: text().notNull(),
     askedAt: time().notNull(),
     heldUntil: time().notNull(),
     isSmsSent: boolean().notNull(),
