@@ -23,6 +23,9 @@ const linking = createLinking({
   ...Object.fromEntries(Object.entries(screens).map(([name, { path }]) => [name, path])),
 })
 
+/** The link that opened the app is followed once: a later member starts on their own feed. */
+let hasFollowedLink = false
+
 /** Mounted only after sign-in, so a link that opened the app is followed then. */
 function MemberNavigation(): ReactNode {
   const base = useScheme() === 'dark' ? DarkTheme : DefaultTheme
@@ -31,6 +34,10 @@ function MemberNavigation(): ReactNode {
     <NavigationContainer
       ref={navigationRef}
       linking={linking}
+      initialState={hasFollowedLink ? { routes: [{ name: 'Tabs' }] } : undefined}
+      onReady={() => {
+        hasFollowedLink = true
+      }}
       theme={theme}
       documentTitle={{ enabled: false }}
     >

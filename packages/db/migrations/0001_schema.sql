@@ -8,7 +8,6 @@ CREATE TABLE "pin_resets" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
 	"earlier_pin_hash" text NOT NULL,
 	"asker_since" timestamp (3) with time zone NOT NULL,
-	"asker_device" text NOT NULL,
 	"asked_at" timestamp (3) with time zone NOT NULL,
 	"held_until" timestamp (3) with time zone NOT NULL,
 	"is_sms_sent" boolean NOT NULL
