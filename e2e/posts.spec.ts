@@ -55,8 +55,8 @@ test('check 9: a story leaves the row after 25 hours', async ({ member, openApp 
   await expect(button(page, 'Watch your story')).toBeVisible()
 
   await awa.post('/stand-in/clock', { advanceSeconds: 25 * 3_600 })
-  await page.reload()
-  await expect(button(page, 'Add to your story')).toBeVisible()
+  await Promise.all([page.waitForResponse('**/stories?*'), page.reload()])
+  await expect(shown(page, 'Follow people to fill your feed')).toBeVisible()
   await expect(button(page, 'Watch your story')).toBeHidden()
 })
 
@@ -312,15 +312,17 @@ test('the first screen of a feed of detailed photos costs under 300 kB', async (
   const session = JSON.stringify({ token: reader.token, memberId: reader.id })
   await page.evaluate((value) => sessionStorage.setItem('session', value), session)
   const sizes: Promise<number>[] = []
-  page.on('requestfinished', (request) => {
+  page.on('request', (request) => {
     if (!apiCalls.test(request.url())) return
-    sizes.push(request.sizes().then((size) => size.responseBodySize + size.responseHeadersSize))
+    const size = request.sizes().then((got) => got.responseBodySize + got.responseHeadersSize)
+    // A request that the app gave up has no size.
+    sizes.push(size.catch(() => 0))
   })
+  const total = async () => (await Promise.all(sizes)).reduce((sum, size) => sum + size, 0)
   await page.reload()
-  await expect(button(page, 'Photo 1 of 2').first()).toBeVisible()
-  await page.waitForLoadState('networkidle')
-  const bytes = (await Promise.all(sizes)).reduce((sum, size) => sum + size, 0)
+  await expect.poll(total).toBeGreaterThan(160_000)
+  await expect(button(page, 'New story from Test Member')).toHaveCount(4)
+  const bytes = await total()
   test.info().annotations.push({ type: 'bytes', description: String(bytes) })
-  expect(bytes).toBeGreaterThan(160_000)
   expect(bytes).toBeLessThan(300_000)
 })

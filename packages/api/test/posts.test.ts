@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import { describe, expect, test } from 'vitest'
-import { hideComment, hidePost, removePostsOfMember } from '../src/posts'
+import { hideComment, hidePost, removePostsOfMember } from '../src/posts/removal'
 import { startServer } from './support'
 import { readFixture, upload, uploadPhoto } from './support/media'
 import { idsOf, publish, readAll } from './support/posts'

@@ -3,7 +3,7 @@ import { Column, IconDisc, MediaTag, Touch } from '@snp/ui'
 import Play from 'lucide-react-native/icons/play'
 import Volume from 'lucide-react-native/icons/volume-2'
 import VolumeOff from 'lucide-react-native/icons/volume-x'
-import { type ReactNode, useState } from 'react'
+import { type ReactNode, useEffect, useState } from 'react'
 import { Pressable } from 'react-native'
 import { MediaVideo } from '../../components/media-video'
 import { formatDuration } from '../../i18n/format'
@@ -15,7 +15,7 @@ import { useIsDataFree, useIsWatched } from './watching'
 /** The one video that was started by a tap, so that two never play together. */
 const useTappedVideo = createMemberStore<{ key: string | null }>({ key: null })
 
-/** Call it when another post comes into view. */
+/** Call it when a video scrolls out of view. */
 export function stopTappedVideo(): void {
   useTappedVideo.setState({ key: null })
 }
@@ -44,6 +44,14 @@ export function PostVideo({
   const isDataFree = useIsDataFree()
   const isWanted = tappedKey ? tappedKey === video.key : isInView && isDataFree
   const isPlaying = useIsWatched() && isWanted
+
+  // A tap is spent once its video leaves the screen.
+  useEffect(() => {
+    if (!isPlaying) return
+    return () => {
+      if (useTappedVideo.getState().key === video.key) stopTappedVideo()
+    }
+  }, [isPlaying, video.key])
 
   return (
     <Column>

@@ -1,2 +1,0 @@
-/** What other domains use. */
-export { hideComment, hidePost, removePostsOfMember } from './removal'
