@@ -3,7 +3,7 @@ import { fileURLToPath } from 'node:url'
 import { build } from 'esbuild'
 import { pino } from 'pino'
 import { describe, expect, test } from 'vitest'
-import { externalPackages } from '../external-packages'
+import { bundleOptions } from '../bundle'
 import { readEnvironment } from '../src/serve/environment'
 import { createGateways } from '../src/serve/gateways'
 import { settingsSchema } from '../src/serve/settings'
@@ -88,15 +88,9 @@ test('demo loads no real adapter, and serve no stand-in', async () => {
   const serverDir = join(dirname(fileURLToPath(import.meta.url)), '..')
   const { metafile } = await build({
     absWorkingDir: serverDir,
-    entryPoints: ['src/snp.ts'],
-    outdir: 'unused',
-    bundle: true,
-    splitting: true,
-    format: 'esm',
-    platform: 'node',
+    ...bundleOptions,
     write: false,
     metafile: true,
-    plugins: [externalPackages],
   })
   const sourcesOf = (chunk) => [
     ...Object.keys(chunk.inputs),

@@ -1,8 +1,8 @@
 import type { FastifyInstance } from 'fastify'
 import { type DestinationStream, type Level, type Logger, pino } from 'pino'
 
-/** Libraries put values in quotes. Addresses, tokens and long numbers go wherever they stand. */
-const sensitiveText = /["'].*["']|\w+:\/\/\S+|\?\S+|[\w-]{32,}|\+?\d[\d ]{4,}\d/g
+/** Libraries put values in quotes, so a message ends at its first. Addresses, tokens and long numbers go wherever they stand. */
+const sensitiveText = /["'].*|\w+:\/\/\S+|\?\S+|[\w-]{32,}|\+?\d[\d ]{4,}\d/g
 const safeErrorFields = ['code', 'constraint', 'table', 'column', 'syscall', 'refusal']
 const maxCauses = 3
 
