@@ -1,9 +1,10 @@
-import { readFile, stat } from 'node:fs/promises'
+import { copyFile, readFile, stat } from 'node:fs/promises'
 import { join } from 'node:path'
 import { createClient, openSocket, pin, startObjectStore, uploadPhoto } from '@snp/api/testing'
 import { connectPostgres } from '@snp/db'
 import { afterAll, expect, onTestFinished, test } from 'vitest'
 import { launch, runCommand } from './launch'
+import { makeCertificate } from './support/certificate'
 import { startCluster } from './support/cluster'
 
 const store = await startObjectStore()
@@ -74,6 +75,19 @@ test('metrics are on their own port, and each node hears the other', async () =>
   await expect.poll(read).toMatch(/^snp_ledger_audit_timestamp_seconds [1-9]/m)
   expect(await read()).toContain('\nsnp_live_peers 1\n')
   expect((await createClient(urls[0]).get('/metrics')).status).toBe(404)
+})
+
+test('a renewed certificate is taken without a restart', async () => {
+  const files = makeCertificate(folder)
+  const node = await launch(['serve', '--port', '0', '--data-dir', folder], { ...env, ...files })
+  onTestFinished(async () => void (await node.stop()))
+  const readHealth = async () => (await fetch(`${node.url}/health`)).status
+  await expect(readHealth()).rejects.toMatchObject({
+    cause: { code: 'DEPTH_ZERO_SELF_SIGNED_CERT' },
+  })
+  for (const [name, path] of Object.entries(files)) await copyFile(env[name], path)
+  process.kill(node.pid, 'SIGHUP')
+  await expect.poll(readHealth).toBe(200)
 })
 
 test('a backup brings back money, notes, PINs and photos, and pays no withdrawal again', async () => {

@@ -1,5 +1,5 @@
 import type { Device } from '@snp/contract'
-import { devices } from '@snp/db'
+import { devices, sessions } from '@snp/db'
 import { and, eq, ne } from 'drizzle-orm'
 import type { Deps } from '../core/deps'
 
@@ -11,6 +11,8 @@ export async function saveDevice(
 ): Promise<void> {
   const row = { ...device, sessionId, createdAt: clock.now() }
   await db.atomically(async (tx) => {
+    // A phone that registers twice at once takes turns, since a session has one device.
+    await tx.select().from(sessions).where(eq(sessions.id, sessionId)).for('no key update')
     await tx
       .delete(devices)
       .where(and(eq(devices.sessionId, sessionId), ne(devices.token, device.token)))

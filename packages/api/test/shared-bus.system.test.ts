@@ -1,0 +1,82 @@
+import { randomBytes } from 'node:crypto'
+import { connectPostgres, openChannel } from '@snp/db'
+import { sql } from 'drizzle-orm'
+import { pino } from 'pino'
+import { afterAll, expect, onTestFinished, test } from 'vitest'
+import { createVault } from '../src/core/vault'
+import { openBulletin, sealBulletin } from '../src/live/bulletin'
+import { openSharedBus } from '../src/live/shared-bus'
+import { createPostgresDatabase } from './support'
+
+const { url, drop } = await createPostgresDatabase()
+const db = connectPostgres(url)
+afterAll(() => db.close().then(drop))
+const vault = createVault({
+  encryption: [{ id: 'a', key: randomBytes(32) }],
+  hashing: randomBytes(32),
+})
+const eventOf = (text) => ({ memberId: 'awa', endedSessionId: text })
+
+async function openNode() {
+  const bus = await openSharedBus(url, { vault, log: pino({ enabled: false }) })
+  onTestFinished(bus.close)
+  const node = { bus, heard: [], gaps: 0 }
+  bus.subscribe((events) => node.heard.push(...events))
+  bus.onGap(() => node.gaps++)
+  return node
+}
+
+async function openPair() {
+  const pair = [await openNode(), await openNode()]
+  await expect.poll(() => pair.map(({ bus }) => bus.countPeers())).toEqual([1, 1])
+  return pair
+}
+
+/** A bare connection to the channel, as anyone with the database's password could open. */
+async function openTap() {
+  const texts = []
+  const tap = await openChannel(url, 'snp_live', {
+    onMessage: (text) => texts.push(text),
+    onLost() {},
+    onRegained() {},
+  })
+  onTestFinished(tap.close)
+  return { ...tap, texts }
+}
+
+test('events of any size cross once, in order and sealed; local ones do not wait', async () => {
+  const [[a, b], { texts }] = await Promise.all([openPair(), openTap()])
+  const events = Array.from({ length: 3_000 }, (_, n) => eventOf(`Loyer é ${n}`))
+  events.push(eventOf(randomBytes(100_000).toString('hex')))
+  for (const event of events) a.bus.publish([event])
+  expect(a.heard).toEqual(events)
+  await expect.poll(() => b.heard.length).toBe(events.length)
+  expect([a.heard, b.heard, b.gaps]).toEqual([events, events, 0])
+  expect(texts.filter((text) => !/^a\.[\w-]+$/.test(text))).toEqual([])
+})
+
+test('a node alone sends no events, and says so to whoever has begun to listen', async () => {
+  const [{ bus }, { texts }] = await Promise.all([openNode(), openTap()])
+  bus.publish([eventOf('Loyer')])
+  const bulletins = () => texts.map((text) => openBulletin(vault, text))
+  await expect.poll(() => bulletins().some(({ hasSkipped }) => hasSkipped)).toBe(true)
+  expect(bulletins().flatMap(({ events }) => events)).toEqual([])
+})
+
+test('a dropped listener comes back, catches up and hears again', async () => {
+  const [a, b] = await openPair()
+  await db.rows(sql`select pg_terminate_backend(pid) from pg_stat_activity
+    where datname = current_database() and application_name = 'snp_live'`)
+  await expect.poll(() => a.gaps > 0 && b.gaps > 0).toBe(true)
+  a.bus.publish([eventOf('after')])
+  await expect.poll(() => b.heard).toEqual([eventOf('after')])
+})
+
+test('a node that skipped events, or dies without a word, makes the others catch up', async () => {
+  const [node, tap] = await Promise.all([openNode(), openTap()])
+  await tap.send(
+    sealBulletin(vault, { nodeId: 'other', events: [], hasSkipped: true, isLeaving: false }),
+  )
+  await expect.poll(() => [node.gaps, node.bus.countPeers()]).toEqual([1, 1])
+  await expect.poll(() => [node.gaps, node.bus.countPeers()], { timeout: 60_000 }).toEqual([2, 0])
+})

@@ -1,0 +1,75 @@
+import { randomUUID } from 'node:crypto'
+import { expect } from 'vitest'
+import { type startServer, uploadPhoto } from '../support'
+import { sendMessage } from '../support/chat'
+import { publish } from '../support/posts'
+
+export const secret = 'Sesame'
+
+/** Two friends, and one private thing of every kind. Each text in them is the secret. */
+export async function createHousehold(server: Awaited<ReturnType<typeof startServer>>) {
+  // The usual test handle is made of the phone number, which would look like a leak.
+  const join = (balance) => server.member({ balance, handle: `h${randomUUID().slice(0, 8)}` })
+  const [owner, friend] = await Promise.all([join(50_000), join(0)])
+  await owner.put(`/users/${friend.id}/follow`)
+  await friend.put(`/users/${owner.id}/follow`)
+  await owner.post('/stand-in/provider', { outcome: 'PENDING' })
+  const socket = await owner.listen()
+  const [attempt, postPhoto, storyPhoto, chatPhoto, looseUpload] = await Promise.all([
+    randomUUID(),
+    ...Array.from({ length: 4 }, () => uploadPhoto(owner)),
+  ])
+  const forFriends = { caption: secret, audience: 'friends' }
+  const send = (await owner.send(friend, 1_000, { note: secret }, attempt)).body
+  await friend.send(owner, 100, { note: secret })
+  const post = await publish(owner, { ...forFriends, mediaKeys: [postPhoto] })
+  const story = await publish(owner, { ...forFriends, kind: 'story', mediaKeys: [storyPhoto] })
+  const { message } = await sendMessage(socket, friend, { text: secret, mediaKey: chatPhoto })
+  const method = await owner.link()
+  const idOf = async (reply) => (await reply).body.id
+  const firstOf = async (reply) => (await reply).body.items[0].id
+
+  const ids = {
+    send: send.id,
+    receipt: await firstOf(owner.get('/transactions?type=receipt')),
+    topUp: await idOf(owner.pay('/topups', { methodId: method.id, amount: 500 })),
+    attempt,
+    method: method.id,
+    lookup: (await owner.post('/methods/lookup', { kind: 'mtn', msisdn: friend.phone })).body
+      .lookupId,
+    cardLink: await idOf(owner.post('/methods/card-links')),
+    request: await idOf(friend.pay('/requests', { payerId: owner.id, amount: 100, note: secret })),
+    post: post.id,
+    story: story.id,
+    comment: await idOf(owner.post(`/posts/${post.id}/comments`, { text: secret })),
+    message: message.id,
+    conversation: message.conversationId,
+    alert: await firstOf(owner.get('/notifications')),
+    session: await firstOf(owner.get('/me/sessions')),
+    postPhoto,
+    chatPhoto,
+    looseUpload,
+  }
+  expect(Object.keys(ids).filter((name) => !ids[name])).toEqual([])
+
+  const views = [
+    '/wallet',
+    '/transactions',
+    '/methods',
+    '/requests',
+    '/notifications',
+    '/conversations',
+  ]
+    .concat(
+      `/users/${owner.id}/posts`,
+      `/posts/${post.id}/comments`,
+      `/stories/${story.id}/viewers`,
+    )
+    .concat(`/media/${looseUpload}`)
+  /** All that the owner sees of them, to show that nobody else has changed any. */
+  const snapshot = () =>
+    Promise.all(
+      views.map(async (path) => String((await owner.get(path)).bytes).replace(/"asOf":".+?"/, '')),
+    )
+  return { owner, friend, socket, ids, snapshot }
+}
