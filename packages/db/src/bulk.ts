@@ -3,34 +3,62 @@ import { toSnakeCase } from 'drizzle-orm/casing'
 
 /**
  * SQL fragments for prepared statements that read or write many rows at once. They are made from
- * the schema, and rows travel as one JSON array, so no list of columns is kept by hand.
+ * the schema, so no list of columns is kept by hand. Rows travel as one array for each column:
+ * PostgreSQL reads that faster than JSON, and plans an index look-up for each row.
  */
-export interface Bulk {
+export interface Bulk<Row> {
   /** A select list whose names are the row's keys. */
   fields: string
-  insert(parameter: string): string
-  update(parameter: string, key: string): string
+  /** How many parameters the rows take. */
+  width: number
+  /** `before` is the number of parameters that earlier parts of the statement take. */
+  insert(before: number): string
+  update(before: number, key: string): string
+  values(rows: Iterable<Row>): unknown[]
 }
 
-export function bulk(table: Table): Bulk {
+/**
+ * JSON is written far faster than the driver writes arrays, and differs only in its brackets,
+ * unless it has escaped a control character.
+ */
+function toArrayParameter(values: unknown[]): unknown {
+  const json = JSON.stringify(values)
+  return /\\[bfnrtu]/.test(json) ? values : `{${json.slice(1, -1)}}`
+}
+
+export function bulk<T extends Table>(table: T): Bulk<T['$inferInsert']> {
   const name = getTableName(table)
   const columns = Object.entries(getTableColumns(table))
     .filter(([, column]) => !column.generatedIdentity)
-    .map(([key, column]) => ({ key, name: toSnakeCase(key), type: column.getSQLType() }))
-  const shape = columns.map(({ key, type }) => `"${key}" ${type}`).join(', ')
-  const given = (parameter: string): string =>
-    `json_to_recordset(${parameter}::text::json) as given(${shape})`
+    .map(([key, column]) => ({ key, name: toSnakeCase(key), column }))
+  const names = columns.map((each) => each.name)
+  function given(before: number): string {
+    const arrays = columns.map(({ column }, at) => `$${before + at + 1}::${column.getSQLType()}[]`)
+    return `unnest(${arrays.join(', ')}) as given(${names.join(', ')})`
+  }
 
   return {
-    fields: columns.map((column) => `${name}.${column.name} as "${column.key}"`).join(', '),
-    insert: (parameter) =>
-      `insert into ${name} (${columns.map((column) => column.name).join(', ')})
-       select * from ${given(parameter)}`,
-    update: (parameter, key) =>
-      `update ${name} set ${columns
-        .filter((column) => column.key !== key)
-        .map((column) => `${column.name} = given."${column.key}"`)
-        .join(', ')}
-       from ${given(parameter)} where ${name}.${toSnakeCase(key)} = given."${key}"`,
+    fields: columns.map((each) => `${name}.${each.name} as "${each.key}"`).join(', '),
+    width: columns.length,
+    insert: (before) => `insert into ${name} (${names.join(', ')}) select * from ${given(before)}`,
+    update(before, key) {
+      const keyName = toSnakeCase(key)
+      const changes = names
+        .filter((each) => each !== keyName)
+        .map((each) => `${each} = given.${each}`)
+      return `update ${name} set ${changes.join(', ')}
+              from ${given(before)} where ${name}.${keyName} = given.${keyName}`
+    },
+    values(rows) {
+      const list: Record<string, unknown>[] = [...rows]
+      return columns.map(({ key, column }) =>
+        toArrayParameter(
+          list.map((row) => {
+            const value = row[key] ?? null
+            return value === null ? null : column.mapToDriverValue(value)
+          }),
+        ),
+      )
+    },
   }
 }

@@ -10,6 +10,12 @@ const migrationLockId = 7_301
 /** A node that dies without a word would otherwise keep its wallets locked for hours. */
 const maxIdleInTransactionMs = 30_000
 
+/** Statements that are sent together leave in one system call, and wake PostgreSQL once. */
+function gatherWrites({ connection: { stream } }: pg.PoolClient): void {
+  stream.cork()
+  process.nextTick(() => stream.uncork())
+}
+
 /** With `queryTimeoutMs`, a query on a connection that has gone silent fails instead of hanging. */
 export function connectPostgres(url: string, { queryTimeoutMs = 0 } = {}): Database {
   const pool = new pg.Pool({
@@ -31,7 +37,10 @@ export function connectPostgres(url: string, { queryTimeoutMs = 0 } = {}): Datab
   const handles = new WeakMap<pg.PoolClient, Db>()
 
   function runOn(client: pg.Pool | pg.PoolClient): Db['run'] {
-    return async (statement, values) => (await client.query({ ...statement, values })).rows
+    return async (statement, values) => {
+      if ('connection' in client) gatherWrites(client)
+      return (await client.query({ ...statement, values })).rows
+    }
   }
 
   async function atomically<Result>(work: (tx: Db) => Promise<Result>): Promise<Result> {
@@ -40,6 +49,7 @@ export function connectPostgres(url: string, { queryTimeoutMs = 0 } = {}): Datab
       handles.get(client) ?? createTransactionHandle(drizzle(client, ormOptions), runOn(client))
     handles.set(client, tx)
     try {
+      gatherWrites(client)
       const [, result] = await Promise.all([client.query('begin'), work(tx)])
       // PostgreSQL answers COMMIT with ROLLBACK, and no error, once a statement has failed.
       const { command } = await client.query('commit')

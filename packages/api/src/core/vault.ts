@@ -1,10 +1,5 @@
-import {
-  createCipheriv,
-  createDecipheriv,
-  createHmac,
-  createSecretKey,
-  randomBytes,
-} from 'node:crypto'
+import { createCipheriv, createDecipheriv, createHmac, createSecretKey } from 'node:crypto'
+import { takeRandomBytes } from './random'
 
 /** Each is 32 bytes, and none is kept in the database. */
 export interface Keys {
@@ -32,7 +27,7 @@ export function createVault({ encryption, hashing }: Keys): Vault {
 
   return {
     seal(text) {
-      const nonce = randomBytes(nonceBytes)
+      const nonce = takeRandomBytes(nonceBytes)
       const cipher = createCipheriv('aes-256-gcm', current.key, nonce)
       const parts = [nonce, cipher.update(text, 'utf8'), cipher.final(), cipher.getAuthTag()]
       return `${current.id}.${Buffer.concat(parts).toString('base64url')}`
@@ -50,5 +45,19 @@ export function createVault({ encryption, hashing }: Keys): Vault {
     },
     digest: (purpose, text) =>
       createHmac('sha256', hashingKey).update(`${purpose}:${text}`).digest('base64url'),
+  }
+}
+
+/** Opens what it has itself sealed without decrypting. For one short piece of work. */
+export function rememberSealed(vault: Vault): Vault {
+  const texts = new Map<string, string>()
+  return {
+    digest: vault.digest,
+    open: (sealed) => texts.get(sealed) ?? vault.open(sealed),
+    seal(text) {
+      const sealed = vault.seal(text)
+      texts.set(sealed, text)
+      return sealed
+    },
   }
 }

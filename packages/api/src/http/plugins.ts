@@ -3,13 +3,10 @@ import rateLimit from '@fastify/rate-limit'
 import swagger from '@fastify/swagger'
 import swaggerUi from '@fastify/swagger-ui'
 import type { FastifyInstance } from 'fastify'
-import {
-  jsonSchemaTransform,
-  serializerCompiler,
-  validatorCompiler,
-} from 'fastify-type-provider-zod'
+import { jsonSchemaTransform } from 'fastify-type-provider-zod'
 import type { Deps } from '../core/deps'
 import { refuse } from '../core/refusal'
+import { checkSchemas } from './schemas'
 
 const requestsPerMinute = {
   member: 1_200,
@@ -21,8 +18,7 @@ const requestsPerMinute = {
 const compressFromBytes = 1_024
 
 export async function addPlugins(app: FastifyInstance, deps: Deps): Promise<void> {
-  app.setValidatorCompiler(validatorCompiler)
-  app.setSerializerCompiler(serializerCompiler)
+  checkSchemas(app)
 
   // Many clients label a PUT or DELETE as JSON although it has no body.
   const parseJson = app.getDefaultJsonParser('error', 'error')

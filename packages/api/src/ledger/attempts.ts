@@ -1,5 +1,5 @@
 import type { Transaction } from '@snp/contract'
-import { bulk, type Statement, type TransactionRow, transactions } from '@snp/db'
+import { bulk, type Db, type Statement, type TransactionRow, transactions } from '@snp/db'
 import { refuse } from '../core/refusal'
 import { type Books, viewTransaction } from './books'
 
@@ -10,7 +10,7 @@ export interface Attempt {
 }
 
 /** What each key already led to, by `attemptId`. Keys that are still free are absent. */
-export type AttemptLog = Map<string, Transaction | 'cancelled'>
+export type AttemptLog = Map<string, TransactionRow | 'cancelled'>
 
 /** What must be the same for a repeated key to count as the same payment. */
 export type Terms = Pick<Transaction, 'type' | 'amount'> &
@@ -38,8 +38,7 @@ export function attemptId({ userId, key }: Attempt): string {
 }
 
 /** Call it with the members' wallets locked: that is what makes a key pay at most once. */
-export async function readAttempts(books: Books, attempts: Attempt[]): Promise<AttemptLog> {
-  const { tx } = books
+export async function readAttempts(tx: Db, attempts: Attempt[]): Promise<AttemptLog> {
   const values = [attempts.map(({ userId }) => userId), attempts.map(({ key }) => key)]
   const [made, cancelled] = await Promise.all([
     tx.run<TransactionRow>(findMade, values),
@@ -47,19 +46,22 @@ export async function readAttempts(books: Books, attempts: Attempt[]): Promise<A
   ])
   const log: AttemptLog = new Map(cancelled.map((attempt) => [attemptId(attempt), 'cancelled']))
   for (const row of made) {
-    log.set(
-      attemptId({ userId: row.userId, key: row.attemptKey ?? '' }),
-      viewTransaction(books, row),
-    )
+    log.set(attemptId({ userId: row.userId, key: row.attemptKey ?? '' }), row)
   }
   return log
 }
 
 /** The transaction that this key already made, or null when the key is free. */
-export function findReplay(log: AttemptLog, attempt: Attempt, terms: Terms): Transaction | null {
-  const earlier = log.get(attemptId(attempt))
-  if (!earlier) return null
-  if (earlier === 'cancelled') throw refuse('attempt_cancelled')
+export function findReplay(
+  books: Books,
+  log: AttemptLog,
+  attempt: Attempt,
+  terms: Terms,
+): Transaction | null {
+  const row = log.get(attemptId(attempt))
+  if (!row) return null
+  if (row === 'cancelled') throw refuse('attempt_cancelled')
+  const earlier = viewTransaction(books, row)
   const names = Object.keys(terms) as (keyof Terms)[]
   if (names.some((name) => earlier[name] !== terms[name])) throw refuse('idempotency_key_reused')
   return earlier

@@ -6,7 +6,7 @@ import { commitBooks } from './write'
 /** Under the wallet's lock, a request with this key has either paid already or never will. */
 export function closeAttempt(deps: Deps, { userId, key }: Attempt): Promise<void> {
   return commitBooks(deps, [userId], async (books) => {
-    const known = await readAttempts(books, [{ userId, key }])
+    const known = await readAttempts(books.tx, [{ userId, key }])
     if (known.size > 0) return
     await books.tx.insert(cancelledAttempts).values({ userId, attemptKey: key })
   })

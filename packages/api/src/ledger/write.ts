@@ -8,15 +8,22 @@ import {
   type WalletRow,
   wallets,
 } from '@snp/db'
+import { printedOnce } from '../core/clock'
 import type { Deps } from '../core/deps'
 import { isRefusal, keepRefusal } from '../core/refusal'
+import { rememberSealed } from '../core/vault'
 import { type Books, type Changes, noChanges, type Owner } from './books'
 import { onlyPinAttempts } from './pin'
+
+const walletRows = bulk(wallets)
+const transactionRows = bulk(transactions)
+const entryRows = bulk(ledgerEntries)
+const alertRows = bulk(notifications)
 
 /** In sorted order, so that two writers never wait for each other in a circle. */
 const lockWallets: Statement = {
   name: 'lock_wallets',
-  text: `select ${bulk(wallets).fields} from wallets where user_id = any($1::uuid[])
+  text: `select ${walletRows.fields} from wallets where user_id = any($1::uuid[])
          order by user_id for no key update`,
 }
 
@@ -29,59 +36,71 @@ const readOwners: Statement = {
 
 const writeChanges: Statement = {
   name: 'write_changes',
-  text: `with balances as (${bulk(wallets).update('$1', 'userId')}),
-           made as (${bulk(transactions).insert('$2')}),
-           entries as (${bulk(ledgerEntries).insert('$3')})
-         ${bulk(notifications).insert('$4')}`,
+  text: `with balances as (${walletRows.update(0, 'userId')}),
+           made as (${transactionRows.insert(walletRows.width)}),
+           entries as (${entryRows.insert(walletRows.width + transactionRows.width)})
+         ${alertRows.insert(walletRows.width + transactionRows.width + entryRows.width)}`,
 }
 
 const updateTransactions: Statement = {
   name: 'update_transactions',
-  text: bulk(transactions).update('$1', 'id'),
+  text: transactionRows.update(0, 'id'),
 }
 
 async function save(tx: Db, changes: Changes): Promise<void> {
-  const json = (rows: Iterable<unknown>): string => JSON.stringify([...rows])
   if (changes.changedTransactions.size > 0) {
-    await tx.run(updateTransactions, [json(changes.changedTransactions.values())])
+    await tx.run(updateTransactions, transactionRows.values(changes.changedTransactions.values()))
   }
   if (changes.wallets.size === 0 && changes.entries.length === 0) return
   await tx.run(writeChanges, [
-    json(changes.wallets.values()),
-    json(changes.newTransactions.values()),
-    json(changes.entries),
-    json(changes.alerts),
+    ...walletRows.values(changes.wallets.values()),
+    ...transactionRows.values(changes.newTransactions.values()),
+    ...entryRows.values(changes.entries),
+    ...alertRows.values(changes.alerts),
   ])
 }
 
 /**
  * The only way that a balance changes: locks these members' wallets, lets `decide` fill the
  * books, commits, and only then tells anyone. If `decide` throws, nothing is written.
+ * The statements of `readFacts` go out right behind the lock's, so they run under it with no
+ * round trip of their own.
  */
-export async function commitBooks<Result>(
+export async function commitBooksWith<Facts, Result>(
   { db, clock, vault, live }: Deps,
   memberIds: string[],
-  decide: (books: Books) => Result | Promise<Result>,
+  readFacts: (tx: Db) => Promise<Facts>,
+  decide: (books: Books, facts: Facts) => Result | Promise<Result>,
 ): Promise<Result> {
   const { result, events } = await db.atomically(async (tx) => {
-    const [locked, owners] = await Promise.all([
+    const [locked, owners, facts] = await Promise.all([
       tx.run<WalletRow>(lockWallets, [memberIds]),
       tx.run<Owner>(readOwners, [memberIds]),
+      readFacts(tx),
     ])
     const books: Books = {
-      now: clock.now(),
-      vault,
+      now: printedOnce(clock.now()),
+      vault: rememberSealed(vault),
       tx,
       locked: new Map(locked.map((wallet) => [wallet.userId, wallet])),
       owners: new Map(owners.map((owner) => [owner.id, owner])),
       changes: noChanges(),
     }
-    const decided = await decide(books)
+    const decided = await decide(books, facts)
     await save(tx, books.changes)
     return { result: decided, events: books.changes.events }
   })
   live.publish(events)
   return result
+}
+
+/** `commitBooksWith` for a decision that reads what it needs by itself. */
+export function commitBooks<Result>(
+  deps: Deps,
+  memberIds: string[],
+  decide: (books: Books) => Result | Promise<Result>,
+): Promise<Result> {
+  return commitBooksWith(deps, memberIds, async () => null, decide)
 }
 
 /** `commitBooks` for one request: a refusal undoes everything except the count of PIN attempts. */

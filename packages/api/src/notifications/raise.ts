@@ -1,7 +1,7 @@
 import { type AlertEvent, alerts } from '@snp/contract'
 import { type Db, type NotificationRow, notifications, users } from '@snp/db'
 import { inArray } from 'drizzle-orm'
-import { v7 as uuid } from 'uuid'
+import { newId } from '../core/random'
 import type { LiveEvent } from '../live/bus'
 import { toNotification } from './view'
 
@@ -17,7 +17,7 @@ export interface Alert {
 
 export function toAlertRow(alert: Alert, now: Date): NotificationRow {
   return {
-    id: uuid(),
+    id: newId(),
     userId: alert.userId,
     event: alert.event,
     refId: alert.refId,

@@ -41,8 +41,8 @@ export async function payRequest(
 
   return writeBooks(deps, [asked.payerId, asked.requesterId], async (books) => {
     const row = await lockRequest(books.tx, requestId)
-    const facts = await readSendFacts(books, [request])
-    const replay = findSendReplay(facts, request)
+    const facts = await readSendFacts(books.tx, [request])
+    const replay = findSendReplay(books, facts, request)
     if (replay && replay.id !== row.sendId) throw refuse('idempotency_key_reused')
     if (replay) return replay
 

@@ -1,8 +1,11 @@
 import type { TimelineStep, Transaction } from '@snp/contract'
-import { prepared, users } from '@snp/db'
+import { type Db, prepared, users } from '@snp/db'
 import { sql } from 'drizzle-orm'
-import { v7 as uuid } from 'uuid'
-import { refuse } from '../core/refusal'
+
+import { newId } from '../core/random'
+
+import { found, refuse } from '../core/refusal'
+
 import {
   type Attempt,
   type AttemptLog,
@@ -40,10 +43,10 @@ const findUnreachable = prepared(
 
 const sendSteps: TimelineStep[] = ['requested', 'debited', 'completed']
 
-export async function readSendFacts(books: Books, requests: SendRequest[]): Promise<SendFacts> {
+export async function readSendFacts(tx: Db, requests: SendRequest[]): Promise<SendFacts> {
   const [attempts, unreachable] = await Promise.all([
-    readAttempts(books, requests),
-    books.tx.run<{ index: number }>(findUnreachable, [
+    readAttempts(tx, requests),
+    tx.run<{ index: number }>(findUnreachable, [
       requests.map(({ userId }) => userId),
       requests.map(({ recipientId }) => recipientId),
     ]),
@@ -52,9 +55,13 @@ export async function readSendFacts(books: Books, requests: SendRequest[]): Prom
 }
 
 /** The send that this request already made, if any. It outranks every reason to refuse. */
-export function findSendReplay(facts: SendFacts, request: SendRequest): Transaction | null {
+export function findSendReplay(
+  books: Books,
+  facts: SendFacts,
+  request: SendRequest,
+): Transaction | null {
   const { recipientId: counterpartyUserId, amount, note, refundOfId = null } = request
-  return findReplay(facts.attempts, request, {
+  return findReplay(books, facts.attempts, request, {
     type: 'send',
     counterpartyUserId,
     amount,
@@ -71,8 +78,8 @@ export function bookSend(books: Books, facts: SendFacts, request: SendRequest): 
   const isReachable = recipientId !== userId && !facts.unreachable.has(request)
   if (!isReachable || !hasRoomFor(books, recipientId, amount)) throw refuse('recipient_unavailable')
 
-  const sendId = uuid()
-  const receiptId = uuid()
+  const sendId = newId()
+  const receiptId = newId()
   const sealedNote = note && books.vault.seal(note)
   const send = openTransaction(
     books,
@@ -105,6 +112,6 @@ export function bookSend(books: Books, facts: SendFacts, request: SendRequest): 
     },
     sendSteps,
   )
-  facts.attempts.set(attemptId(request), send)
+  facts.attempts.set(attemptId(request), found(books.changes.newTransactions.get(sendId)))
   return send
 }

@@ -23,8 +23,8 @@ export async function sendBack(
   }
 
   return writeBooks(deps, [userId, counterpartyId], async (books) => {
-    const facts = await readSendFacts(books, [request])
-    const replay = findSendReplay(facts, request)
+    const facts = await readSendFacts(books.tx, [request])
+    const replay = findSendReplay(books, facts, request)
     if (replay) return replay
 
     const receipt = await readTransactionRow(books.tx, receiptId)

@@ -2,22 +2,28 @@ import type { Transaction } from '@snp/contract'
 import type { Deps } from '../core/deps'
 import { keepRefusal } from '../core/refusal'
 import { createGroupCommit } from '../ledger/group-commit'
-import { commitBooks } from '../ledger/write'
+import { commitBooksWith } from '../ledger/write'
 import { bookSend, findSendReplay, readSendFacts, type SendRequest } from './decide'
 
-/** Sends money. Concurrent sends share one commit, and each is decided in the order it came. */
+function walletsOf({ userId, recipientId }: SendRequest): string[] {
+  return [userId, recipientId]
+}
+
+/** Sends money. Concurrent sends share a commit, and a wallet's are decided in the order they came. */
 export function createSender(deps: Deps): (request: SendRequest) => Promise<Transaction> {
-  return createGroupCommit((requests: SendRequest[]) => {
-    const memberIds = new Set(requests.flatMap(({ userId, recipientId }) => [userId, recipientId]))
-    return commitBooks(deps, [...memberIds], async (books) => {
-      const facts = await readSendFacts(books, requests)
-      return requests.map((request) => {
-        try {
-          return findSendReplay(facts, request) ?? bookSend(books, facts, request)
-        } catch (error) {
-          return keepRefusal(error)
-        }
-      })
-    })
-  })
+  return createGroupCommit(walletsOf, (requests, memberIds) =>
+    commitBooksWith(
+      deps,
+      memberIds,
+      (tx) => readSendFacts(tx, requests),
+      (books, facts) =>
+        requests.map((request) => {
+          try {
+            return findSendReplay(books, facts, request) ?? bookSend(books, facts, request)
+          } catch (error) {
+            return keepRefusal(error)
+          }
+        }),
+    ),
+  )
 }

@@ -66,8 +66,8 @@ export async function openTransfer(deps: Deps, request: TransferRequest): Promis
   const provider = method && (await providerOfMethod(deps, method))
 
   return writeBooks(deps, [userId], async (books) => {
-    const attempts = await readAttempts(books, [request])
-    const replay = findReplay(attempts, request, { type, methodId, amount })
+    const attempts = await readAttempts(books.tx, [request])
+    const replay = findReplay(books, attempts, request, { type, methodId, amount })
     if (replay) return { transaction: replay, providerId: null }
 
     if (!method) throw refuse('not_found')

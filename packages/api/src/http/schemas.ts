@@ -1,0 +1,24 @@
+import type { FastifyInstance } from 'fastify'
+import { validatorCompiler } from 'fastify-type-provider-zod'
+import { z } from 'zod'
+
+/** Compiles at the first use, so that start-up does not pay for every route. */
+function compileLater(schema: z.ZodType): () => z.ZodType {
+  let compiled: z.ZodType | undefined
+  return () => {
+    compiled ??= z.compile(schema)
+    return compiled
+  }
+}
+
+/** Checks every request and reply against the contract. A reply loses any field that it lacks. */
+export function checkSchemas(app: FastifyInstance): void {
+  app.setValidatorCompiler<z.ZodType>((part) => {
+    const compiled = compileLater(part.schema)
+    return (data) => validatorCompiler({ ...part, schema: compiled() })(data)
+  })
+  app.setSerializerCompiler<z.ZodType>(({ schema }) => {
+    const compiled = compileLater(schema)
+    return (data) => JSON.stringify(compiled().parse(data))
+  })
+}
