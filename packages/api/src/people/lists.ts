@@ -64,12 +64,15 @@ export async function readPeopleList(
     selectMembers(db, viewerId, search),
   ])
   found(owner)
+  // "offset 0" leaves the costlier check of visibility to rows that passed the list's own filters.
   const rows = await db.rows<CardRow & { since: string }>(sql`
     select to_json(page.since) as since, ${cardFields(viewerId)}
     from (
-      select * from (${members}) member
-      where ${after ? sql`(since, id) < (${after[0].toISOString()}, ${after[1]})` : sql`true`}
-        and exists (select from users where users.id = member.id and ${isVisibleTo(viewerId)} offset 0)
+      select * from (
+        select * from (${members}) member
+        where ${after ? sql`(since, id) < (${after[0].toISOString()}, ${after[1]})` : sql`true`}
+        order by since desc, id desc offset 0) member
+      where exists (select from users where users.id = member.id and ${isVisibleTo(viewerId)} offset 0)
       order by since desc, id desc limit ${limit + 1}) page
     join users on users.id = page.id order by page.since desc, page.id desc`)
   return toPage(rows, limit, (row) => [row.since, row.id], toCard)
