@@ -1,5 +1,5 @@
-import { transactions, users } from '@snp/db'
-import { and, eq } from 'drizzle-orm'
+import { transactions, transfers, users } from '@snp/db'
+import { and, eq, inArray } from 'drizzle-orm'
 import { afterAll, describe, expect, test } from 'vitest'
 import { auditBooks } from '../src/audit/audit'
 import { writeBooks } from '../src/ledger/write'
@@ -191,6 +191,27 @@ test('a provider that stalls holds no lock, and holds up no other provider', asy
   await expect.poll(member.balance).toBe(50_000)
   wakeUp({ state: 'succeeded' })
   await expect.poll(async () => (await member.wallet()).spentToday).toBe(7_000)
+})
+
+test('a provider that has left the settings has its top-ups expire, and is asked on its return', async () => {
+  const [topUp, withdrawal] = [await started('topUp', silence), await started('withdraw', silence)]
+  const statuses = async () => [await topUp.status(), await withdrawal.status()]
+  const fileUnder = (providerId) =>
+    server.db
+      .update(transfers)
+      .set({ providerId })
+      .where(inArray(transfers.transactionId, [topUp.id, withdrawal.id]))
+  await fileUnder('removed')
+  await server.advance(day - 300)
+  expect(await statuses()).toEqual(['pending', 'processing'])
+  await server.advance(300)
+  expect(await statuses()).toEqual(['failed', 'processing'])
+  expect([topUp.account.calls, withdrawal.account.calls]).toEqual([['submit'], ['submit']])
+
+  await fileUnder('mtn')
+  for (const { account } of [topUp, withdrawal]) account.answer = { state: 'succeeded' }
+  await server.advance(day)
+  expect(await statuses()).toEqual(['completed', 'completed'])
 })
 
 describe('the suspense account', () => {

@@ -1,7 +1,9 @@
 import { type Transaction, transferRoutes } from '@snp/contract'
+import { minute } from '../core/clock'
 import type { Api } from '../core/domain'
 import { serveCallbacks } from './callbacks'
 import { giveCode, openTransfer, type Started } from './open'
+import { expireOrphans } from './orphans'
 import { createWorker, type Worker } from './worker'
 
 declare module 'fastify' {
@@ -15,6 +17,7 @@ export async function registerTransfers({ app, deps, route, scheduler }: Api): P
   const workers = new Map(deps.providers.map((each) => [each.id, createWorker(deps, each)]))
   app.decorate('transferWorkers', workers)
   for (const [id, worker] of workers) scheduler.add({ name: `transfers:${id}`, run: worker.drain })
+  scheduler.add({ name: 'orphans', everySeconds: 5 * minute, run: () => expireOrphans(deps) })
   // Closing hooks run last to first, so this one ends the jobs that the scheduler then waits for.
   app.addHook('onClose', async () => {
     await Promise.all([...workers.values()].map((worker) => worker.stop()))
