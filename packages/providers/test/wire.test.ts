@@ -129,9 +129,12 @@ describe('verdicts', () => {
     expect((await mtnAt(url).submit(payout)).state).toBe(state)
   })
 
-  test('our own lack of funds is not put down to the member', async () => {
-    script = () => [200, { status: 'FAILED', reason: 'NOT_ENOUGH_FUNDS' }]
-    expect((await mtnAt(url).check(topUp)).reason).toBe('low_funds')
+  test.each([
+    ['NOT_ENOUGH_FUNDS', 'low_funds'],
+    ['EXPIRED', 'expired'],
+  ])('%s is put down to the member in a top-up only', async (reason, told) => {
+    script = () => [200, { status: 'FAILED', reason }]
+    expect((await mtnAt(url).check(topUp)).reason).toBe(told)
     expect((await mtnAt(url).check(payout)).reason).toBe('provider_error')
   })
 

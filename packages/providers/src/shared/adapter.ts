@@ -13,9 +13,12 @@ export function unknown(cause: string): { state: 'unknown'; cause: string } {
   return { state: 'unknown', cause }
 }
 
-/** A definite failure. When a payout lacks funds, they are ours: the member is not to blame. */
+/** These tell a member to fund or approve, which in a payout is no part of theirs. */
+const payerReasons: FailureReason[] = ['low_funds', 'expired', 'wrong_code']
+
+/** A definite failure, with a reason that suits its direction. */
 export function failed({ direction }: Order, reason: FailureReason): Report {
-  const isOurs = direction === 'payout' && reason === 'low_funds'
+  const isOurs = direction === 'payout' && payerReasons.includes(reason)
   return { state: 'failed', reason: isOurs ? 'provider_error' : reason }
 }
 
