@@ -1,6 +1,11 @@
-import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native'
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  useIsFocused,
+} from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
-import { Column, usePalette, useScheme } from '@snp/ui'
+import { Column, IsCoveredContext, usePalette, useScheme } from '@snp/ui'
 import type { ComponentType, ReactNode } from 'react'
 import { Loaded } from '../components/loaded'
 import { ProfileSetupScreen } from '../features/onboarding/profile-setup-screen'
@@ -26,6 +31,10 @@ const linking = createLinking({
 /** The link that opened the app is followed once: a later member starts on their own feed. */
 let hasFollowedLink = false
 
+function StackedScreen({ children }: { children: ReactNode }): ReactNode {
+  return <IsCoveredContext value={!useIsFocused()}>{children}</IsCoveredContext>
+}
+
 /** Mounted only after sign-in, so a link that opened the app is followed then. */
 function MemberNavigation(): ReactNode {
   const base = useScheme() === 'dark' ? DarkTheme : DefaultTheme
@@ -42,7 +51,10 @@ function MemberNavigation(): ReactNode {
       documentTitle={{ enabled: false }}
     >
       <Live />
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => <StackedScreen>{children}</StackedScreen>}
+      >
         <Stack.Screen name='Tabs' component={Tabs} />
         {Object.entries(screens).map(([name, { component, options }]) => (
           <Stack.Screen

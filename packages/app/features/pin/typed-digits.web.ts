@@ -1,8 +1,11 @@
-import { useEffect } from 'react'
+import { IsCoveredContext } from '@snp/ui'
+import { useContext, useEffect } from 'react'
 
 /** Lets a real keyboard work a keypad, unless a text field has the focus. */
 export function useTypedDigits(onDigit: (digit: string) => void, onErase: () => void): void {
+  const isCovered = useContext(IsCoveredContext)
   useEffect(() => {
+    if (isCovered) return
     const onKey = ({ key, target }: KeyboardEvent): void => {
       if (target instanceof HTMLInputElement || target instanceof HTMLTextAreaElement) return
       if (/^\d$/.test(key)) onDigit(key)
@@ -10,5 +13,5 @@ export function useTypedDigits(onDigit: (digit: string) => void, onErase: () => 
     }
     document.addEventListener('keydown', onKey)
     return () => document.removeEventListener('keydown', onKey)
-  }, [onDigit, onErase])
+  }, [onDigit, onErase, isCovered])
 }
