@@ -167,3 +167,39 @@ test('a slow refetch does not undo a newer event', async ({ member, openApp }) =
   await expect(shown(page, '5,700')).toBeVisible()
   await expect(rows(page)).toHaveCount(2)
 })
+
+test('a PIN pad under another screen takes no keys', async ({ member, openApp }) => {
+  const [a, b] = [await member({ balance: 10_000 }), await member()]
+  const page = await openApp(a, 'wallet')
+  await startSend(page, b)
+  await finishSend(page, '2500', '')
+  await button(page, 'Forgot your PIN?').click()
+  await button(page, 'Continue').click()
+  await expect(shown(page, 'Choose a 4-digit PIN')).toBeVisible()
+  await page.keyboard.type('1234')
+  await expect(shown(page, 'Enter it again')).toBeVisible()
+  await page.keyboard.press('Escape')
+  await button(page, 'Back').click()
+  await expect(shown(page, 'Enter your PIN')).toBeVisible()
+  expect(await a.balance()).toBe(10_000)
+})
+
+test('a saved balance gives way to a server restored from a backup', async ({
+  member,
+  openApp,
+}) => {
+  const a = await member({ balance: 10_000 })
+  const page = await openApp(a, 'wallet')
+  const lost = { ...(await a.wallet()), balance: 12_345, version: 99 }
+  await page.route('**/wallet', (route) =>
+    route.request().isNavigationRequest() ? route.continue() : route.fulfill({ json: lost }),
+  )
+  await page.reload()
+  await expect
+    .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
+    .toMatch(/balance\\":12345/)
+  await page.unrouteAll()
+  await a.post('/stand-in/clock', { advanceSeconds: 600 })
+  await page.reload()
+  await expect(shown(page, '10,000')).toBeVisible()
+})

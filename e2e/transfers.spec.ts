@@ -57,6 +57,29 @@ test('with no socket, the status screen still learns the end', async ({ member, 
   await expect(shown(page, 'Top-up complete')).toBeVisible()
 })
 
+test('a top-up approved while the socket was down leaves the pill, and shows in the balance', async ({
+  member,
+  openApp,
+}) => {
+  const a = await member({ balance: 1_000 })
+  await a.post('/stand-in/provider', { outcome: 'PENDING' })
+  const page = await openApp(a, 'wallet')
+  const line = { isUp: false }
+  await page.routeWebSocket('**/ws', (socket) =>
+    line.isUp ? void socket.connectToServer() : socket.close(),
+  )
+  await page.reload()
+  await startTransfer(page, 'Top up', '5000')
+  await button(page, 'Back to wallet').click()
+  const pill = button(page, '5,000 XOF · Approve on your phone')
+  await expect(pill).toBeVisible()
+  await a.post(`/stand-in/transactions/${await latestId(a)}`, { outcome: 'SUCCESSFUL' })
+  await expect.poll(a.balance).toBe(6_000)
+  line.isUp = true
+  await expect(shown(page, '6,000')).toBeVisible()
+  await expect(pill).toHaveCount(0)
+})
+
 test('a failed withdrawal is reversed, explained, and can be reported', async ({
   member,
   openApp,

@@ -24,12 +24,20 @@ import { syncClock } from '../../stores/server'
 import { matchesFilter, mergeNewer, noteHeard } from './heard'
 
 const pollWithoutSocketMs = 3_000
+const slowestReplyMs = 60_000
 
 /** A slow reply must not undo a newer socket event. */
 function keepNewest(kept: unknown, arrived: unknown): unknown {
   const versionOf = (data: unknown): number =>
     (data as { version: number } | undefined)?.version ?? -1
   return versionOf(kept) > versionOf(arrived) ? kept : replaceEqualDeep(kept, arrived)
+}
+
+/** A server restored from a backup has a lower version, and its figures must still replace ours. */
+function keepNewestWallet(kept: unknown, arrived: unknown): Wallet {
+  const timeOf = (wallet: unknown): number => Date.parse((wallet as Wallet | undefined)?.asOf ?? '')
+  const isLaterRead = timeOf(arrived) - timeOf(kept) > slowestReplyMs
+  return (isLaterRead ? arrived : keepNewest(kept, arrived)) as Wallet
 }
 
 export const walletQuery = queryOptions({
@@ -39,7 +47,7 @@ export const walletQuery = queryOptions({
     syncClock(wallet.asOf)
     return wallet
   },
-  structuralSharing: keepNewest,
+  structuralSharing: keepNewestWallet,
   ...keptOffline,
 })
 
@@ -80,11 +88,28 @@ export function useHistory(filter: HistoryFilter = {}): UseInfiniteQueryResult<P
   return useInfiniteQuery(options) as UseInfiniteQueryResult<Pages<Transaction>>
 }
 
+async function readTransaction(id: string): Promise<Transaction> {
+  const transaction = await call(walletRoutes.transaction, { params: { id } })
+  acceptTransaction(transaction)
+  return transaction
+}
+
+/** One that has left the server's list ended unheard, so it is read for every screen to learn how. */
+async function readUnderWay(): Promise<Page<Transaction>> {
+  const page = await call(walletRoutes.underWay)
+  const shown = queryClient.getQueryData<Page<Transaction>>(['under-way']) ?? page
+  const ended = stillUnderWay(shown).items.filter(
+    ({ id }) => !page.items.some((listed) => listed.id === id),
+  )
+  await Promise.allSettled(ended.map(({ id }) => readTransaction(id)))
+  return page
+}
+
 export function useUnderWay(): Transaction[] {
   const isLive = useConnection((connection) => connection.isLive)
   const { data } = useQuery({
     queryKey: ['under-way'],
-    queryFn: () => call(walletRoutes.underWay),
+    queryFn: readUnderWay,
     structuralSharing: (kept, arrived) =>
       replaceEqualDeep(kept, stillUnderWay(arrived as Page<Transaction>)),
     refetchInterval: ({ state }) =>
@@ -106,11 +131,7 @@ export function useTransaction(id: string): UseQueryResult<Transaction> {
   const isLive = useConnection((connection) => connection.isLive)
   return useQuery({
     queryKey: ['transaction', id],
-    async queryFn() {
-      const transaction = await call(walletRoutes.transaction, { params: { id } })
-      acceptTransaction(transaction)
-      return transaction
-    },
+    queryFn: () => readTransaction(id),
     initialData: () => findInHistory(id),
     initialDataUpdatedAt: 0,
     structuralSharing: keepNewest,
@@ -122,7 +143,7 @@ export function useTransaction(id: string): UseQueryResult<Transaction> {
 /** Puts a transaction from any source into every list and screen that shows it. */
 export function acceptTransaction(transaction: Transaction, wallet?: Wallet): void {
   if (wallet)
-    queryClient.setQueryData(walletQuery.queryKey, (kept) => keepNewest(kept, wallet) as Wallet)
+    queryClient.setQueryData(walletQuery.queryKey, (kept) => keepNewestWallet(kept, wallet))
   if (!noteHeard(transaction)) return
 
   queryClient.setQueryData(['transaction', transaction.id], (kept) => keepNewest(kept, transaction))
