@@ -1,3 +1,4 @@
+import type { Route } from '@playwright/test'
 import { signIn } from '@snp/api/testing/client'
 import { button, expect, expectAccessible, shown, tapDigits, test } from './support'
 import { finishSend, startSend, startTransfer } from './support/money'
@@ -132,4 +133,39 @@ test('a double tap tops up once', async ({ member, openApp }) => {
   ])
   await expect(shown(page, 'Top-up complete')).toBeVisible()
   expect(await a.balance()).toBe(3_500)
+})
+
+test('a payment found after a restart is announced, wherever the app opens', async ({
+  member,
+  openApp,
+  server,
+}) => {
+  const [a, b] = [await member({ balance: 10_000 }), await member({ displayName: 'Moussa' })]
+  const page = await openApp(a, 'wallet')
+  const network = await cutAtPayment(page, { isDelivered: true })
+  await payments.send.make(page, b)
+  await expect(shown(page, 'Checking your payment')).toBeVisible()
+  await page.goto(`${server.url}/app/chats`)
+  await expect(button(page, '2,500 XOF · Checking your payment')).toBeVisible()
+  network.isCut = false
+  await expect(page.getByRole('status')).toHaveText('2,500 XOF · Moussa has it')
+})
+
+test('a payment in flight cannot be edited, and its refusal reaches a member who has left', async ({
+  member,
+  openApp,
+}) => {
+  const [a, b] = [await member({ balance: 10_000 }), await member({ displayName: 'Moussa' })]
+  const page = await openApp(a, 'wallet')
+  const held = new Promise<Route>((resolve) => page.route('**/sends', resolve))
+  await startSend(page, b)
+  await finishSend(page, '2500', '0000')
+  const request = await held
+  await expect(page.getByRole('dialog').getByRole('button', { name: 'Back' })).toHaveCount(0)
+  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).last().click()
+  await expect(page.getByRole('dialog')).toHaveCount(0)
+  await request.continue()
+  await expect(page.getByRole('status')).toHaveText(
+    /^2,500 XOF · Moussa: no money moved. Wrong PIN/,
+  )
 })

@@ -2,7 +2,7 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker'
 import { linkOwnNumber } from '@snp/api/testing/client'
 import { editAmountText } from '@snp/app/features/payment/amount-text'
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
-import { Platform } from 'react-native'
+import { Linking, Platform } from 'react-native'
 import { member, openApp, serverUrl, tap, tapDigits, type } from './support/app'
 
 async function openWallet(signedIn) {
@@ -102,6 +102,20 @@ test('a scanned pay code opens Send filled in', async () => {
   fireEvent(await screen.findByLabelText('Scan to pay'), 'barcodeScanned', { data })
   await screen.findByText('Fatou')
   await waitFor(() => expect(screen.getByLabelText('Amount')).toHaveDisplayValue('1,200'))
+})
+
+test('a pay link opened during another send starts afresh with its own recipient', async () => {
+  const [a, b] = [await member({ balance: 5_000 }), await member()]
+  const c = await member({ displayName: 'Fatou' })
+  await startSend(a, b)
+  await tapDigits('500')
+  await tap('Continue')
+  await tap('Send 500 XOF')
+  await screen.findByText('Enter your PIN')
+  const [, onLink] = Linking.addEventListener.mock.calls.findLast(([type]) => type === 'url')
+  act(() => onLink({ url: `${serverUrl}/app/send?to=${c.id}&amount=1200` }))
+  await screen.findByText('Fatou')
+  expect(screen.getByLabelText('Amount')).toHaveDisplayValue('1,200')
 })
 
 test.each([

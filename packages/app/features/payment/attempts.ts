@@ -1,12 +1,17 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { type Transaction, walletRoutes } from '@snp/contract'
+import { showToast } from '@snp/ui'
+import Wallet from 'lucide-react-native/icons/wallet'
 import { useEffect } from 'react'
 import { translate } from '../../i18n/strings'
+import { go } from '../../navigation/go'
+import { isShowing } from '../../navigation/links'
 import { call, isDefiniteRefusal, isRefusedWith, localFailure } from '../../services/http'
 import { useFrame } from '../../services/socket'
 import { useIsOffline } from '../../stores/connection'
 import { createMemberStore } from '../../stores/member-store'
 import { useSession } from '../../stores/session'
+import { summaryOf } from '../transaction/describe'
 import { acceptTransaction } from '../wallet/queries'
 import { type Payment, submitPayment } from './payment'
 import { paymentStrings } from './strings'
@@ -95,9 +100,21 @@ export async function cancelAttempt(key: string): Promise<void> {
   await conclude(key, transaction)
 }
 
+/** Its alert was missed, and a pill that only vanished would invite a second payment. */
+function announce(transaction: Transaction): void {
+  const { id } = transaction
+  showToast({
+    text: summaryOf(transaction),
+    icon: Wallet,
+    onPress: () => go('Transaction', { id }),
+  })
+}
+
 async function check(key: string): Promise<void> {
   try {
-    await conclude(key, await call(walletRoutes.attempt, { params: { key } }))
+    const transaction = await call(walletRoutes.attempt, { params: { key } })
+    if (findOpen(key) && !isShowing(`attempts/${key}`)) announce(transaction)
+    await conclude(key, transaction)
   } catch (error) {
     if (isRefusedWith(error, 'not_found')) mark(key, 'unknown-to-server')
   }

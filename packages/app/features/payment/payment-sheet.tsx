@@ -1,25 +1,53 @@
 import { useIsFocused } from '@react-navigation/native'
 import type { Wallet } from '@snp/contract'
-import { Button, Column, EmptyState, Notice, SheetFrame, type SheetFrameProps } from '@snp/ui'
+import {
+  Button,
+  Column,
+  EmptyState,
+  Notice,
+  SheetFrame,
+  type SheetFrameProps,
+  showToast,
+} from '@snp/ui'
 import { useQuery } from '@tanstack/react-query'
+import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import Clock from 'lucide-react-native/icons/clock'
-import { type ReactNode, useEffect, useState } from 'react'
+import { type ReactNode, useEffect, useRef, useState } from 'react'
 import { v4 as uuid } from 'uuid'
 import { Loaded } from '../../components/loaded'
 import { OfflineNotice } from '../../components/page'
 import { commonStrings } from '../../i18n/common'
 import { formatMoment } from '../../i18n/format'
-import { useStrings } from '../../i18n/strings'
+import { translate, useStrings } from '../../i18n/strings'
 import { goBack, goInstead } from '../../navigation/go'
+import { messageOf } from '../../services/http'
+import { useSession } from '../../stores/session'
 import { walletQuery } from '../wallet/queries'
-import { useAttempts } from './attempts'
+import { pay, useAttempts } from './attempts'
+import type { Payment } from './payment'
 import { paymentStrings } from './strings'
+
+export interface PaymentContext {
+  wallet: Wallet
+  /** Uses the sheet's one idempotency key, so it makes at most one payment. Rejects if refused. */
+  submit(payment: Payment, pin?: string): Promise<void>
+}
 
 interface PaymentSheetProps extends Pick<SheetFrameProps, 'label'> {
   onBack?(): void
   isOutgoing?: boolean
-  /** `key` is this sheet's one idempotency key, so it can make at most one payment. */
-  children(context: { key: string; wallet: Wallet }): ReactNode
+  children(context: PaymentContext): ReactNode
+}
+
+function announceRefusal({ amount, label }: Payment, error: unknown): void {
+  // Refused by a sign-out: the welcome screen must show nothing of the member.
+  if (!useSession.getState().session) return
+  const text = translate(paymentStrings, 'refused', {
+    amount,
+    name: label,
+    reason: messageOf(error),
+  })
+  showToast({ text, icon: CircleAlert, tone: 'danger' })
 }
 
 /** The frame of Send, Top up and Withdraw. It gives way to the payment once that has left. */
@@ -36,7 +64,8 @@ export function PaymentSheet({
   const isFocused = useIsFocused()
   const { isLoaded, open, outcomes } = useAttempts()
   const unresolved = open.find((attempt) => attempt.key !== key)
-  const isUnanswered = open.some((attempt) => attempt.key === key && attempt.state !== 'sending')
+  const own = open.find((attempt) => attempt.key === key)
+  const isUnanswered = own !== undefined && own.state !== 'sending'
   const id = outcomes[key]
 
   useEffect(() => {
@@ -45,6 +74,24 @@ export function PaymentSheet({
     else if (isUnanswered) goInstead('Attempt', { key })
   }, [isFocused, id, isUnanswered, key])
 
+  const isInView = useRef(false)
+  useEffect(() => {
+    isInView.current = isFocused
+    return () => {
+      isInView.current = false
+    }
+  }, [isFocused])
+
+  async function submit(payment: Payment, pin?: string): Promise<void> {
+    try {
+      await pay(key, payment, pin)
+    } catch (error) {
+      // A member who left while it was in flight would take silence for success.
+      if (!isInView.current) announceRefusal(payment, error)
+      throw error
+    }
+  }
+
   const heldUntil = isOutgoing ? wallet.data?.outgoingHeldUntil : null
   return (
     <SheetFrame
@@ -52,7 +99,7 @@ export function PaymentSheet({
       isTall
       isSticky
       onClose={goBack}
-      back={onBack && { label: common('back'), onPress: onBack }}
+      back={onBack && !own ? { label: common('back'), onPress: onBack } : undefined}
     >
       <Column flexGrow={1} gap={6}>
         <OfflineNotice />
@@ -72,7 +119,7 @@ export function PaymentSheet({
             />
           </EmptyState>
         ) : (
-          isLoaded && <Loaded query={wallet}>{(data) => children({ key, wallet: data })}</Loaded>
+          isLoaded && <Loaded query={wallet}>{(data) => children({ wallet: data, submit })}</Loaded>
         )}
       </Column>
     </SheetFrame>

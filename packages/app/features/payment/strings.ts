@@ -30,6 +30,10 @@ export const paymentStrings = defineStrings('payment', {
   },
   cancelPayment: { en: 'Cancel payment', fr: 'Annuler le paiement' },
   cancelled: { en: 'Cancelled. No money moved.', fr: 'Annulé. Aucun argent n’a bougé.' },
+  refused: {
+    en: '{amount} XOF · {name}: no money moved. {reason}',
+    fr: '{amount} XOF · {name} : aucun argent n’a bougé. {reason}',
+  },
   unresolved: {
     en: 'An earlier payment is still being checked. Settle it first, so that you do not pay twice.',
     fr: 'Un paiement précédent est en cours de vérification. Réglez-le d’abord, pour ne pas payer deux fois.',

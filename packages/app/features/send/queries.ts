@@ -25,7 +25,7 @@ export function useMemberSearch(q: string): UseQueryResult<Page<Person>> {
 /** Always read afresh, since it says whether this person was paid a moment ago. */
 export function usePayee(id: string): UseQueryResult<Payee> {
   return useQuery({
-    queryKey: ['payees', id],
+    queryKey: ['payees', 'one', id],
     queryFn: () => call(sendRoutes.payee, { params: { id } }),
     initialData: () =>
       queryClient.getQueryData<Page<Payee>>(contactsKey)?.items.find((payee) => payee.id === id),

@@ -1,4 +1,4 @@
-import { requestRoutes, type Wallet, walletRoutes } from '@snp/contract'
+import { requestRoutes, walletRoutes } from '@snp/contract'
 import { EmptyState } from '@snp/ui'
 import { useQuery } from '@tanstack/react-query'
 import Ban from 'lucide-react-native/icons/ban'
@@ -9,9 +9,8 @@ import type { RouteProps, Routes } from '../../navigation/routes'
 import { call } from '../../services/http'
 import { useMemberId } from '../../stores/session'
 import { type AmountEntry, AmountForm } from '../payment/amount-form'
-import { pay } from '../payment/attempts'
 import type { Payment } from '../payment/payment'
-import { PaymentSheet } from '../payment/payment-sheet'
+import { type PaymentContext, PaymentSheet } from '../payment/payment-sheet'
 import { AskPin } from '../pin/ask-pin'
 import { PayeeRow } from './payee-row'
 import { usePayee } from './queries'
@@ -43,7 +42,7 @@ interface StepsProps {
   entry?: AmountEntry
   initial?: SendParams
   fixed?: FixedSend
-  sheet: { key: string; wallet: Wallet }
+  sheet: PaymentContext
   onStep(step: Step, entry: AmountEntry): void
 }
 
@@ -53,7 +52,7 @@ function Steps({
   entry,
   initial,
   fixed,
-  sheet: { key, wallet },
+  sheet: { wallet, submit },
   onStep,
 }: StepsProps): ReactNode {
   const t = useStrings(sendStrings)
@@ -98,7 +97,7 @@ function Steps({
         return (
           <AskPin
             detail={t('sending', { amount: entry.amount, name: payee.displayName })}
-            onPin={(pin) => pay(key, payment, pin)}
+            onPin={(pin) => submit(payment, pin)}
           />
         )
       }}
@@ -123,7 +122,7 @@ function fixedSendOf({ refundOfId, requestId }: SendParams): FixedSend | undefin
   return requestId ? { kind: 'request', id: requestId } : undefined
 }
 
-export function SendScreen({ route: { params = {} } }: RouteProps<'Send'>): ReactNode {
+function SendSheet({ params }: { params: SendParams }): ReactNode {
   const t = useStrings(sendStrings)
   const fixed = fixedSendOf(params)
   const firstStep = fixed ? 'review' : 'amount'
@@ -154,4 +153,9 @@ export function SendScreen({ route: { params = {} } }: RouteProps<'Send'>): Reac
       }}
     </PaymentSheet>
   )
+}
+
+/** A link opened over this screen replaces its params. It starts afresh, so that it gets its own review. */
+export function SendScreen({ route: { params = {} } }: RouteProps<'Send'>): ReactNode {
+  return <SendSheet key={JSON.stringify(params)} params={params} />
 }

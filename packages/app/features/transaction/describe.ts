@@ -40,3 +40,8 @@ export function describeSituation(transaction: Transaction): { headline: string;
     detail: translate(situationStrings, `${situation}Help`, values),
   }
 }
+
+/** "2,500 XOF · Awa has it" */
+export function summaryOf(transaction: Transaction): string {
+  return `${formatCount(transaction.amount)} XOF · ${describeSituation(transaction).headline}`
+}

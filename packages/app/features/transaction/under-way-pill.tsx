@@ -7,7 +7,7 @@ import { go } from '../../navigation/go'
 import { useAttempts } from '../payment/attempts'
 import { paymentStrings } from '../payment/strings'
 import { useUnderWay } from '../wallet/queries'
-import { describeSituation } from './describe'
+import { summaryOf } from './describe'
 import { transactionStrings } from './strings'
 
 /** An unanswered payment comes first, since it may need the member. */
@@ -24,10 +24,7 @@ function usePill(): { text: string; open(): void } | null {
   }
   if (!latest) return null
   return {
-    text:
-      others.length > 0
-        ? t('underWay', { count: others.length + 1 })
-        : `${formatCount(latest.amount)} XOF · ${describeSituation(latest).headline}`,
+    text: others.length > 0 ? t('underWay', { count: others.length + 1 }) : summaryOf(latest),
     open: () => go('Transaction', { id: latest.id }),
   }
 }

@@ -12,7 +12,6 @@ import { labelOfLinked, MethodRow } from '../methods/method-row'
 import { methodsQuery } from '../methods/queries'
 import { methodStrings } from '../methods/strings'
 import { AmountForm } from '../payment/amount-form'
-import { pay } from '../payment/attempts'
 import type { Payment } from '../payment/payment'
 import { PaymentSheet } from '../payment/payment-sheet'
 import { AskPin } from '../pin/ask-pin'
@@ -59,13 +58,11 @@ export function TopUpScreen({ route }: RouteProps<'TopUp'>): ReactNode {
   const t = useStrings(strings)
   const methodText = useStrings(methodStrings)
   const [method, setMethod] = useState<LinkedMethod>()
-  const topUp = useMutation({
-    mutationFn: ({ key, payment }: { key: string; payment: Payment }) => pay(key, payment),
-  })
+  const topUp = useMutation({ mutationFn: (submit: () => Promise<void>) => submit() })
 
   return (
     <PaymentSheet label={t('topUpFrom')} onBack={method && (() => setMethod(undefined))}>
-      {({ key, wallet }) =>
+      {({ wallet, submit }) =>
         method ? (
           <>
             <MethodRow method={method} />
@@ -77,7 +74,7 @@ export function TopUpScreen({ route }: RouteProps<'TopUp'>): ReactNode {
               isBusy={topUp.isPending}
               failure={topUp.error && messageOf(topUp.error)}
               onContinue={({ amount }) =>
-                topUp.mutate({ key, payment: paymentOf('topUp', method, amount) })
+                topUp.mutate(() => submit(paymentOf('topUp', method, amount)))
               }
             />
           </>
@@ -100,14 +97,14 @@ export function WithdrawScreen(): ReactNode {
 
   return (
     <PaymentSheet label={t('withdrawTo')} isOutgoing onBack={method && stepBack}>
-      {({ key, wallet }) => {
+      {({ wallet, submit }) => {
         if (!method) return <MethodStep needs='canPayOut' onPick={setMethod} />
         if (isConfirming && amount) {
           const payment = paymentOf('withdrawal', method, amount)
           return (
             <AskPin
               detail={t('withdrawing', { amount, name: payment.label })}
-              onPin={(pin) => pay(key, payment, pin)}
+              onPin={(pin) => submit(payment, pin)}
             />
           )
         }
