@@ -50,6 +50,7 @@ export const test = base.extend<Fixtures, { server: Server; isSeeded: boolean }>
       const page = await context.newPage()
       pages.push(page)
       page.on('pageerror', (error) => crashes.push(error.stack ?? error.message))
+      watchPolicy(page, crashes)
       if (member) {
         await page.goto(`${server.url}/health`)
         const session = JSON.stringify({ token: member.token, memberId: member.id })
@@ -62,6 +63,14 @@ export const test = base.extend<Fixtures, { server: Server; isSeeded: boolean }>
     expect(crashes).toEqual([])
   },
 })
+
+/** Collects what the page's content security policy blocks. */
+export function watchPolicy(page: Page, blocked: string[] = []) {
+  page.on('console', (message) => {
+    if (message.text().includes('Content Security Policy')) blocked.push(message.text())
+  })
+  return blocked
+}
 
 export function button(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true })
