@@ -20,8 +20,9 @@ export async function startRelay(databasePort: number) {
     database.on('data', (chunk) => (cutOnAnswer ? cutOnAnswer() : node.write(chunk)))
     node.on('data', (chunk) => {
       const isCommit = chunk.includes('commit\0')
+      hasWrittenMoney ||= chunk.includes('write_changes')
       const sprung = isCommit && hasWrittenMoney && trap
-      hasWrittenMoney = !isCommit && (hasWrittenMoney || chunk.includes('write_changes'))
+      if (isCommit) hasWrittenMoney = false
       if (sprung) {
         trap = undefined
         cutOnAnswer = () => {
