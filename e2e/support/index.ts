@@ -45,6 +45,7 @@ export const test = base.extend<Fixtures, { server: Server; isSeeded: boolean }>
         viewport: { width: 390, height: 844 },
         locale: 'en-GB',
         reducedMotion: 'reduce',
+        baseURL: server.url,
         ...options,
       })
       const page = await context.newPage()
@@ -52,11 +53,11 @@ export const test = base.extend<Fixtures, { server: Server; isSeeded: boolean }>
       page.on('pageerror', (error) => crashes.push(error.stack ?? error.message))
       watchPolicy(page, crashes)
       if (member) {
-        await page.goto(`${server.url}/health`)
+        await page.goto('/health')
         const session = JSON.stringify({ token: member.token, memberId: member.id })
         await page.evaluate((value) => sessionStorage.setItem('session', value), session)
       }
-      await page.goto(`${server.url}/app/${path}`)
+      await page.goto(`/app/${path}`)
       return page
     })
     await Promise.all(pages.map((page) => page.context().close()))
@@ -85,11 +86,16 @@ export async function tapDigits(page: Page, digits: string) {
   for (const digit of digits) await button(page, digit).click()
 }
 
-export async function expectAccessible(page: Page) {
+export async function findViolations(page: Page) {
   const { violations } = await new AxeBuilder({ page })
+    .options({ resultTypes: ['violations'] })
     .withTags(['wcag2a', 'wcag2aa', 'wcag21aa'])
+    // Otherwise each run opens a blank page of its own, which is slow.
+    .setLegacyMode()
     .analyze()
-  expect(
-    violations.map(({ id, nodes }) => `${id}: ${nodes.map(({ html }) => html).join(' | ')}`),
-  ).toEqual([])
+  return violations.map(({ id, nodes }) => `${id}: ${nodes.map(({ html }) => html).join(' | ')}`)
+}
+
+export async function expectAccessible(page: Page) {
+  expect(await findViolations(page)).toEqual([])
 }

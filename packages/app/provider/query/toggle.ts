@@ -1,4 +1,5 @@
 import { showFailure } from '../../components/toasts'
+import { isUnreachable } from '../../services/http'
 import { createMemberStore } from '../../stores/member-store'
 
 export interface Toggle {
@@ -17,9 +18,12 @@ export function createToggle(save: (id: string, isOn: boolean) => Promise<unknow
   const wishFor = (id: string): boolean | undefined => useWishes.getState()[id]
 
   async function sendUntilSettled(id: string, isOn: boolean): Promise<void> {
-    await save(id, isOn).catch((error: unknown) => {
-      if (wishFor(id) === isOn) showFailure(error)
-    })
+    // A lost reply may hide a change that was made. Repeating it is safe, and learns the truth.
+    await save(id, isOn)
+      .catch((error: unknown) => (isUnreachable(error) ? save(id, isOn) : Promise.reject(error)))
+      .catch((error: unknown) => {
+        if (wishFor(id) === isOn) showFailure(error)
+      })
     if (wishFor(id) === !isOn) return sendUntilSettled(id, !isOn)
     useWishes.setState({ [id]: undefined })
   }

@@ -1,0 +1,109 @@
+import { randomPhone, signIn } from '@snp/api/testing/client'
+import { publish } from '@snp/api/testing/posts'
+import { test as base, button, expect, shown, tapDigits } from './support'
+import { openBadNetwork } from './support/bad-network'
+import { message, write } from './support/chat'
+import { finishSend, startSend, startTransfer } from './support/money'
+
+const test = base.extend<{ network: Awaited<ReturnType<typeof openBadNetwork>> }>({
+  async network({ server }, use) {
+    const network = await openBadNetwork(server.url)
+    await use(network)
+    network.close()
+  },
+})
+
+test('a newcomer signs up although every first reply is lost', async ({
+  network,
+  openApp,
+  server,
+}) => {
+  const phone = randomPhone()
+  const page = await openApp(null, '', { baseURL: network.url })
+  const continueTwice = async () => {
+    await button(page, 'Continue').click()
+    await expect(page.getByRole('alert')).toHaveText("You're offline")
+    await button(page, 'Continue').click()
+  }
+  await page.getByLabel('Phone number').fill(phone)
+  await continueTwice()
+
+  // The lost reply used the code up.
+  await page.getByLabel('6-digit code').fill('123456')
+  await expect(button(page, 'Try again')).toBeVisible()
+  await button(page, /new code/).click()
+  await expect(page.getByLabel('6-digit code')).toHaveValue('')
+  await expect(page.getByRole('status')).toHaveText(/new code/)
+  await page.getByLabel('6-digit code').fill('123456')
+
+  await page.getByLabel('Name', { exact: true }).fill('Rokia Yeo')
+  await page.getByLabel('Handle').fill(`r${phone.slice(4)}`)
+  for (const name of ['Music', 'Football', 'Tech'])
+    await page.getByRole('checkbox', { name }).click()
+  await continueTwice()
+  await tapDigits(page, '24682468')
+  await expect(shown(page, 'Follow people to fill your feed')).toBeVisible()
+
+  const { body } = await (await signIn(server.url, phone)).get('/me')
+  expect(body).toMatchObject({ displayName: 'Rokia Yeo', hasPin: true })
+})
+
+test('a top-up and a send each happen once, and end on their receipts', async ({
+  member,
+  network,
+  openApp,
+}) => {
+  const [awa, moussa] = [await member({ balance: 1_000 }), await member()]
+  const page = await openApp(awa, 'wallet', { baseURL: network.url })
+  await startTransfer(page, 'Top up', '9000')
+  await expect(shown(page, 'Top-up complete')).toBeVisible()
+  await button(page, 'Done').click()
+  await startSend(page, moussa)
+  await finishSend(page, '2500')
+  await expect(shown(page, /has it$/)).toBeVisible()
+  await button(page, 'Done').click()
+
+  await expect(shown(page, '7,500')).toBeVisible()
+  expect([await awa.balance(), await moussa.balance()]).toEqual([7_500, 2_500])
+  expect(network.lost).toEqual(expect.arrayContaining(['POST /topups', 'POST /sends']))
+})
+
+test('a follow, a like, a comment, a message and a post each arrive once', async ({
+  member,
+  network,
+  openApp,
+}) => {
+  const [awa, moussa] = [await member(), await member({ displayName: 'Moussa Diallo' })]
+  const { id } = await publish(moussa)
+  const read = async (path: string) => (await moussa.get(path)).body
+  const page = await openApp(awa, `people/${moussa.id}`, { baseURL: network.url })
+  await button(page, 'Follow: Moussa Diallo').click()
+  await button(page, 'Post, Bonjour').click()
+  await button(page, 'Like, 0 likes').click()
+  await page.getByLabel('Add a comment').fill('Bravo')
+  await button(page, 'Send comment').click()
+  await expect(page.getByRole('alert')).toHaveText("You're offline")
+  await button(page, 'Send comment').click()
+  await expect(page.getByLabel('Add a comment')).toHaveValue('')
+  await expect(button(page, 'Unlike, 1 like')).toBeVisible()
+  await button(page, 'Back').click()
+  await expect(button(page, 'Following: Moussa Diallo')).toBeVisible()
+
+  await button(page, 'Message').click()
+  await write(page, 'Tu es là ?')
+  network.cutSockets()
+  await expect(message(page, 'Tu es là ?')).toContainText('Sent')
+  await button(page, 'Back').click()
+  await button(page, 'Back').click()
+
+  await button(page, 'New').click()
+  await button(page, 'Post').click()
+  await page.getByLabel('Caption').fill('Jour de marché')
+  await button(page, 'Share').click()
+  await expect(shown(page, 'Your post is shared')).toBeVisible()
+
+  expect(await read(`/posts/${id}`)).toMatchObject({ likeCount: 1, commentCount: 1 })
+  expect((await read(`/users/${awa.id}/posts`)).items).toHaveLength(1)
+  expect((await read('/conversations')).items).toMatchObject([{ unreadCount: 1 }])
+  expect(await read(`/users/${awa.id}`)).toMatchObject({ followsYou: true })
+})
