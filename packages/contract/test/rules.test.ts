@@ -4,6 +4,7 @@ import {
   describeProblem,
   foldText,
   formatNumber,
+  formatPhone,
   fromInterestMask,
   handleSchema,
   interestIds,
@@ -96,4 +97,9 @@ test('interests survive the trip through their mask', () => {
     expect(fromInterestMask(toInterestMask(interests))).toEqual(interests)
   })
   fc.assert(roundTrip, { seed })
+})
+
+test('a number is shown as it is written in its country', () => {
+  expect(formatPhone('+2250507038124')).toBe('+225 05 07 03 81 24')
+  expect(formatPhone('+221770000002')).toBe('+221 77 000 00 02')
 })

@@ -46,7 +46,9 @@ export function readPhone(typed: string, picked?: Country): PhoneReading {
 }
 
 export function formatPhone(e164: string): string {
-  return parsePhoneNumber(e164)?.formatInternational() ?? e164
+  const grouped = parsePhoneNumber(e164)?.formatInternational() ?? e164
+  // Ivorians write a number in pairs to its end, where the library leaves four digits together.
+  return grouped.replace(/^(\+225 .* \d\d)(\d\d)$/, '$1 $2')
 }
 
 /** Accepts what `readPhone` accepts, and gives E.164. */
