@@ -16,6 +16,7 @@ export function CodeField({ onComplete, ...field }: CodeFieldProps): ReactNode {
     <Field
       {...field}
       value={code}
+      placeholder={'•'.repeat(codeLength)}
       autoFocus
       keyboardType='number-pad'
       autoComplete='one-time-code'

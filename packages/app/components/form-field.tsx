@@ -2,6 +2,7 @@ import { countCharacters, describeProblem } from '@snp/contract'
 import { Field, type FieldProps } from '@snp/ui'
 import type { ReactNode } from 'react'
 import { type Control, type FieldValues, type Path, useController } from 'react-hook-form'
+import { formatCount } from '../i18n/format'
 import { currentLanguage } from '../i18n/strings'
 
 /** An error's sentence. One set with the type `server` is already in the member's language. */
@@ -10,6 +11,10 @@ export function describeFieldError(
 ): string | undefined {
   if (!error?.message) return undefined
   return error.type === 'server' ? error.message : describeProblem(error.message, currentLanguage())
+}
+
+export function counterOf(text: string, max: number): string {
+  return `${formatCount(countCharacters(text))}/${formatCount(max)}`
 }
 
 interface FormFieldProps<Values extends FieldValues, Output> extends FieldProps {
@@ -35,7 +40,7 @@ export function FormField<Values extends FieldValues, Output>({
       onChangeText={field.onChange}
       onBlur={field.onBlur}
       error={describeFieldError(fieldState.error) ?? error}
-      counter={maxCharacters ? `${countCharacters(text)}/${maxCharacters}` : undefined}
+      counter={maxCharacters ? counterOf(text, maxCharacters) : undefined}
       {...props}
     />
   )

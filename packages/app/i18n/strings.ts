@@ -29,6 +29,11 @@ void i18next.use(initReactI18next).init({
   interpolation: { escapeValue: false, prefix: '{', suffix: '}' },
 })
 
+/** No line may start with French punctuation, or part an amount from its currency. */
+function keepTogether(sentence: string): string {
+  return sentence.replace(/ (?=[?!:;»]|XOF)/g, '\u00a0').replace(/« /g, '«\u00a0')
+}
+
 export function defineStrings<Key extends string>(
   namespace: string,
   table: Record<Key, Wording>,
@@ -36,7 +41,7 @@ export function defineStrings<Key extends string>(
   for (const language of languageSchema.options) {
     const sentences = Object.entries<Wording>(table).map(([key, wording]) => [
       key,
-      wording[language],
+      language === 'fr' ? keepTogether(wording.fr) : wording.en,
     ])
     i18next.addResourceBundle(language, namespace, Object.fromEntries(sentences))
   }

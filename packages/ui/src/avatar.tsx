@@ -1,6 +1,8 @@
 import { Image, type ImageSource } from 'expo-image'
+import UserRound from 'lucide-react-native/icons/user-round'
 import type { ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
+import { Icon } from './icon'
 import { Column } from './layout'
 import { Text } from './text'
 import { avatarColors } from './theme/palettes'
@@ -21,6 +23,7 @@ function initialsOf(name: string): string {
 /** A photo over initials, so that a slow or failed download still shows who it is. */
 export function Avatar({ name, seed, source, size = 44 }: AvatarProps): ReactNode {
   const hash = [...seed].reduce((sum, letter) => sum + letter.charCodeAt(0), 0)
+  const initials = initialsOf(name)
   return (
     <Column
       aria-hidden
@@ -32,15 +35,19 @@ export function Avatar({ name, seed, source, size = 44 }: AvatarProps): ReactNod
       justifyContent='center'
       backgroundColor={avatarColors[hash % avatarColors.length]}
     >
-      <Text
-        kind='strong'
-        tone='onMedia'
-        fontSize={Math.round(size * 0.36)}
-        lineHeight={size}
-        maxFontSizeMultiplier={1}
-      >
-        {initialsOf(name)}
-      </Text>
+      {initials ? (
+        <Text
+          kind='strong'
+          tone='onMedia'
+          fontSize={Math.round(size * 0.36)}
+          lineHeight={size}
+          maxFontSizeMultiplier={1}
+        >
+          {initials}
+        </Text>
+      ) : (
+        <Icon of={UserRound} size={size / 2} tone='onMedia' />
+      )}
       {source && (
         <Image
           source={source}

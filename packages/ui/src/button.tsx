@@ -42,10 +42,13 @@ export function Button({
   isDisabled,
   spokenLabel,
 }: ButtonProps): ReactNode {
-  const tone = tones[kind]
+  // A dimmed gradient looks soiled, so a main button that is off is a plain grey one.
+  const isLit = kind === 'primary' && !isDisabled
+  const tone = tones[kind === 'primary' && isDisabled ? 'secondary' : kind]
   const color = usePalette()[tone]
   const isLink = kind === 'link'
-  const padding = isWide ? 8 : 14
+  const ownPadding = isSmall ? 14 : 22
+  const padding = isWide ? 8 : ownPadding
   return (
     <Touch
       aria-label={spokenLabel ?? label}
@@ -65,9 +68,9 @@ export function Button({
         justifyContent='center'
         borderRadius={isLink ? 0 : 26}
         overflow='hidden'
-        backgroundColor={isLink || kind === 'primary' ? 'transparent' : '$control'}
+        backgroundColor={isLink || isLit ? 'transparent' : '$control'}
       >
-        {kind === 'primary' && <Gradient style={StyleSheet.absoluteFill} />}
+        {isLit && <Gradient style={StyleSheet.absoluteFill} />}
         {isLoading ? (
           <ActivityIndicator aria-hidden color={color} />
         ) : (
@@ -106,6 +109,7 @@ export function IconButton({
   isDisabled,
   badge,
 }: IconButtonProps): ReactNode {
+  const isLit = isPrimary && !isDisabled
   return (
     <Touch
       aria-label={label}
@@ -113,8 +117,8 @@ export function IconButton({
       onPress={() => onPress()}
       style={{ alignItems: 'center' }}
     >
-      {isPrimary && <Gradient style={[StyleSheet.absoluteFill, { borderRadius: 22 }]} />}
-      <Icon of={icon} size={22} tone={isPrimary ? 'onAccent' : tone} />
+      {isLit && <Gradient style={[StyleSheet.absoluteFill, { borderRadius: 22 }]} />}
+      <Icon of={icon} size={22} tone={isLit ? 'onAccent' : tone} />
       <Column position='absolute' top={2} right={0}>
         <Badge count={badge} />
       </Column>
@@ -134,7 +138,7 @@ export function Badge({ count = 0 }: { count?: number }): ReactNode {
       justifyContent='center'
       backgroundColor='$accent'
     >
-      <Text kind='small' fontFamily='$strong' color='$background'>
+      <Text kind='small' fontFamily='$strong' color='$background' maxFontSizeMultiplier={1}>
         {count > 99 ? '99+' : count}
       </Text>
     </Row>

@@ -28,8 +28,8 @@ export function Chip({
   const tone = isSelected ? 'accent' : 'color'
   const face = (
     <Row
-      minHeight={onPress ? 34 : 28}
-      paddingHorizontal={10}
+      minHeight={onPress ? 34 : 26}
+      paddingHorizontal={onPress ? 10 : 8}
       gap={6}
       justifyContent='center'
       borderRadius={9}
@@ -38,7 +38,7 @@ export function Chip({
       backgroundColor={isSelected ? '$halo' : 'transparent'}
     >
       {icon && <Icon of={icon} size={14} tone={tone} />}
-      <Text kind='caption' tone={tone} flexShrink={1}>
+      <Text kind={onPress ? 'caption' : 'small'} tone={tone} flexShrink={1}>
         {label}
       </Text>
     </Row>

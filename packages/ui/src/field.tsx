@@ -38,6 +38,8 @@ export function Input({ label, style, ...props }: InputProps): ReactNode {
       keyboardAppearance={useScheme()}
       maxFontSizeMultiplier={1.6}
       {...props}
+      // A browser would scroll to an input that is still sliding in, and leave the sheet askew.
+      autoFocus={props.autoFocus && !(isInSheet && Platform.OS === 'web')}
       style={[base, style]}
     />
   )
@@ -79,8 +81,8 @@ export function Field({ error, hint, counter, leading, onBlur, ...input }: Field
   const restingBorder = isFocused ? '$accent' : '$control'
   return (
     <Column gap={6}>
-      <Row justifyContent='space-between'>
-        <Text kind='label' tone='muted'>
+      <Row justifyContent='space-between' gap={8}>
+        <Text kind='label' tone='muted' flexShrink={1}>
           {input.label}
         </Text>
         {counter && (

@@ -1,10 +1,10 @@
 import Delete from 'lucide-react-native/icons/delete'
 import type { ReactNode } from 'react'
-import { useWindowDimensions } from 'react-native'
 import { haptic } from './haptics'
 import { Icon } from './icon'
 import { useLabels } from './labels'
 import { Column, Row } from './layout'
+import { useIsShortScreen } from './room'
 import { Text } from './text'
 import { Touch } from './touch'
 
@@ -21,7 +21,7 @@ export function Keypad({ onDigits, onErase, extraKey = '', isDisabled }: KeypadP
   const style = {
     flex: 1,
     alignItems: 'center',
-    height: useWindowDimensions().height < 700 ? 44 : 56,
+    height: useIsShortScreen() ? 44 : 56,
   } as const
 
   function renderKey(digits: string): ReactNode {

@@ -25,7 +25,7 @@ export function UiProvider({ scheme, labels, children }: UiProviderProps): React
   return (
     <SafeAreaProvider
       initialMetrics={initialWindowMetrics}
-      style={{ backgroundColor: palettes[scheme].background }}
+      style={{ backgroundColor: palettes[scheme].control }}
     >
       <GestureHandlerRootView
         style={{
@@ -34,6 +34,7 @@ export function UiProvider({ scheme, labels, children }: UiProviderProps): React
           maxWidth: maxAppWidth,
           alignSelf: 'center',
           overflow: 'hidden',
+          backgroundColor: palettes[scheme].background,
         }}
       >
         <TamaguiProvider config={tamaguiConfig} defaultTheme={scheme}>

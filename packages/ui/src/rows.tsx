@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react'
-import { Switch } from 'react-native'
 import { type Glyph, Icon } from './icon'
 import { Column, Row } from './layout'
+import { useLines } from './room'
 import { Text } from './text'
-import { usePalette } from './theme/config'
 import type { Tone } from './theme/palettes'
 import { Touch } from './touch'
 
@@ -36,7 +35,7 @@ export function ListRow({
     <Row gap={12} paddingVertical={9} minHeight={52} flexGrow={1} flexShrink={1}>
       {leading}
       <Column flex={1} gap={1}>
-        <Text kind='strong' tone={tone} numberOfLines={titleLines}>
+        <Text kind='strong' tone={tone} numberOfLines={useLines(titleLines)}>
           {title}
         </Text>
         {typeof detail === 'string' ? <Meta text={detail} /> : detail}
@@ -69,7 +68,7 @@ export function Meta({ text, icon, tone = 'muted', lines = 1 }: MetaProps): Reac
   return (
     <Row gap={5}>
       {icon && <Icon of={icon} size={14} tone={tone} />}
-      <Text kind='caption' tone={tone} numberOfLines={lines} flexShrink={1}>
+      <Text kind='caption' tone={tone} numberOfLines={useLines(lines)} flexShrink={1}>
         {text}
       </Text>
     </Row>
@@ -105,33 +104,5 @@ export function Fact({ label, value }: { label: string; value: string }): ReactN
         {value}
       </Text>
     </Row>
-  )
-}
-
-interface ToggleRowProps {
-  title: string
-  detail?: ReactNode
-  isOn: boolean
-  /** Without it, the switch is locked. */
-  onChange?(isOn: boolean): void
-}
-
-export function ToggleRow({ title, detail, isOn, onChange }: ToggleRowProps): ReactNode {
-  const { accent, outline } = usePalette()
-  return (
-    <ListRow
-      title={title}
-      titleLines={2}
-      detail={detail}
-      action={
-        <Switch
-          aria-label={title}
-          value={isOn}
-          disabled={!onChange}
-          onValueChange={onChange}
-          trackColor={{ true: accent, false: outline }}
-        />
-      }
-    />
   )
 }

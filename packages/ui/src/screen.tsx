@@ -62,11 +62,18 @@ export function Screen({
             {left}
           </Row>
           <Column alignItems='center' maxWidth='62%' flexShrink={1}>
-            <Text role='heading' aria-level={1} kind='strong' fontSize={17} numberOfLines={1}>
+            <Text
+              role='heading'
+              aria-level={1}
+              kind='strong'
+              fontSize={17}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.25}
+            >
               {title}
             </Text>
             {subtitle && (
-              <Text kind='small' tone='muted' numberOfLines={1}>
+              <Text kind='small' tone='muted' numberOfLines={1} maxFontSizeMultiplier={1.25}>
                 {subtitle}
               </Text>
             )}

@@ -102,7 +102,7 @@ export function EmptyState({ icon, title, body, children }: EmptyStateProps): Re
           {body}
         </Text>
       )}
-      <Row flexWrap='wrap' justifyContent='center' columnGap={8}>
+      <Row flexWrap='wrap' justifyContent='center' gap={8} paddingTop={children ? 8 : 0}>
         {children}
       </Row>
     </Column>

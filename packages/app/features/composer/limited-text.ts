@@ -1,7 +1,6 @@
-import { countCharacters, textSchema } from '@snp/contract'
+import { textSchema } from '@snp/contract'
 import type { FieldProps } from '@snp/ui'
-import { describeFieldError } from '../../components/form-field'
-import { formatCount } from '../../i18n/format'
+import { counterOf, describeFieldError } from '../../components/form-field'
 
 /** A field's counter and error. Text past the limit is refused with a message, never cut. */
 export function limitedText(
@@ -10,7 +9,7 @@ export function limitedText(
 ): Pick<FieldProps, 'value' | 'counter' | 'error'> {
   return {
     value,
-    counter: `${formatCount(countCharacters(value))}/${formatCount(max)}`,
+    counter: counterOf(value, max),
     error: describeFieldError(textSchema(max).safeParse(value).error?.issues[0]),
   }
 }

@@ -1,7 +1,6 @@
 import { interestLabels, type PersonCard } from '@snp/contract'
 import { Chip, IconButton, Meta, Row, SwipeRow } from '@snp/ui'
 import EyeOff from 'lucide-react-native/icons/eye-off'
-import Tag from 'lucide-react-native/icons/tag'
 import X from 'lucide-react-native/icons/x'
 import type { ReactNode } from 'react'
 import { useLanguage, useStrings } from '../../i18n/strings'
@@ -20,7 +19,7 @@ export function SharedInterests({ person }: { person: PersonCard }): ReactNode {
   return (
     <Row flexShrink={1} flexWrap='wrap' gap={6} marginLeft={indent}>
       {person.sharedInterests.slice(0, maxChips).map((interest) => (
-        <Chip key={interest} icon={Tag} label={interestLabels[interest][language]} />
+        <Chip key={interest} label={interestLabels[interest][language]} />
       ))}
       {extra > 0 && <Chip label={`+${extra}`} />}
     </Row>

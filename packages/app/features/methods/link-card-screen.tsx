@@ -1,5 +1,5 @@
 import { type CardLink, methodRoutes } from '@snp/contract'
-import { Button, EmptyState } from '@snp/ui'
+import { Button, Column, EmptyState, Spinner } from '@snp/ui'
 import { useQuery } from '@tanstack/react-query'
 import CreditCard from 'lucide-react-native/icons/credit-card'
 import { type ReactNode, useEffect, useId } from 'react'
@@ -61,7 +61,16 @@ export function LinkCardScreen(): ReactNode {
   })
   return (
     <Page title={t('cardTitle')} isMoney layout='fill'>
-      <Loaded query={link}>{(data) => <CardForm link={data} onRestart={link.refetch} />}</Loaded>
+      <Loaded
+        query={link}
+        skeleton={
+          <Column padding={32}>
+            <Spinner />
+          </Column>
+        }
+      >
+        {(data) => <CardForm link={data} onRestart={link.refetch} />}
+      </Loaded>
     </Page>
   )
 }

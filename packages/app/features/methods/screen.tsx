@@ -37,9 +37,10 @@ function RemovableMethod({ method }: { method: LinkedMethod }): ReactNode {
 
 export function MethodsScreen(): ReactNode {
   const t = useStrings(methodStrings)
+  const query = useQuery(methodsQuery)
   return (
     <Page title={t('title')} isMoney>
-      <Loaded query={useQuery(methodsQuery)} skeleton={<RowsSkeleton count={2} />}>
+      <Loaded query={query} skeleton={<RowsSkeleton count={2} />}>
         {(methods) =>
           methods.length === 0 ? (
             <EmptyState icon={Link} title={t('empty')} body={t('emptyHelp')} />
@@ -53,10 +54,12 @@ export function MethodsScreen(): ReactNode {
           )
         }
       </Loaded>
-      <Column>
-        <SectionLabel label={t('add')} />
-        <LinkRows />
-      </Column>
+      {query.data && (
+        <Column>
+          <SectionLabel label={t('add')} />
+          <LinkRows />
+        </Column>
+      )}
     </Page>
   )
 }

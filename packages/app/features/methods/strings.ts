@@ -18,8 +18,8 @@ export const methodStrings = defineStrings('methods', {
   unverified: { en: 'Unverified', fr: 'Non vérifié' },
   topUpOnly: { en: 'Top-ups only', fr: 'Recharges uniquement' },
   unavailable: { en: 'Not available now', fr: 'Indisponible' },
-  remove: { en: 'Remove', fr: 'Retirer' },
-  removeNamed: { en: 'Remove {name}', fr: 'Retirer {name}' },
+  remove: { en: 'Remove', fr: 'Dissocier' },
+  removeNamed: { en: 'Remove {name}', fr: 'Dissocier {name}' },
   removeHelp: {
     en: 'Transfers under way will finish, and your receipts stay.',
     fr: 'Les opérations en cours iront à leur terme, et vos reçus seront conservés.',

@@ -35,7 +35,9 @@ export function AlertRow({ alert }: { alert: Notification }): ReactNode {
       <Row gap={12} paddingVertical={9}>
         {alert.actor ? <PersonAvatar person={alert.actor} /> : <IconDisc of={icon} />}
         <Column flex={1} gap={1}>
-          <Text kind={alert.read ? 'body' : 'strong'}>{body}</Text>
+          <Text kind={alert.read ? 'caption' : 'captionStrong'} fontSize={15} lineHeight={20}>
+            {body}
+          </Text>
           <Meta icon={icon} text={age} />
         </Column>
         {!alert.read && (

@@ -6,10 +6,9 @@ export const onboardingStrings = defineStrings('onboarding', {
     en: 'Your people and your money, together.',
     fr: 'Vos proches et votre argent, au même endroit.',
   },
-  pitch: {
-    en: 'Meet people who share your interests, and send XOF with no fee.',
-    fr: 'Rencontrez des gens qui partagent vos passions et envoyez des XOF sans frais.',
-  },
+  noFee: { en: 'Send XOF with no fee', fr: 'Envoyez des XOF sans frais' },
+  live: { en: 'Follow each payment live', fr: 'Suivez chaque envoi en direct' },
+  people: { en: 'Meet people with your interests', fr: 'Partagez vos passions' },
   otherLanguage: { en: 'Français', fr: 'English' },
   smsHint: {
     en: 'We will text you a 6-digit code.',

@@ -1,8 +1,11 @@
 import { authRoutes, type Country, countryCodes, describeProblem, readPhone } from '@snp/contract'
-import { Button, Column, Gradient, Icon, Text } from '@snp/ui'
+import { Button, Column, Gradient, Icon, IconDisc, Row, Text, useIsShortScreen } from '@snp/ui'
 import { useMutation } from '@tanstack/react-query'
 import { getLocales } from 'expo-localization'
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right'
+import Radio from 'lucide-react-native/icons/radio'
+import Send from 'lucide-react-native/icons/send'
+import Users from 'lucide-react-native/icons/users'
 import { type ReactNode, useState } from 'react'
 import { Page } from '../../components/page'
 import { PhoneField } from '../../components/phone-field'
@@ -18,6 +21,12 @@ interface WelcomeScreenProps {
   onCodeSent(phone: string): void
 }
 
+const promises = [
+  { key: 'noFee', icon: Send },
+  { key: 'live', icon: Radio },
+  { key: 'people', icon: Users },
+] as const
+
 function guessCountry(): Country {
   return countryCodes.find((code) => code === getLocales()[0]?.regionCode) ?? 'CI'
 }
@@ -26,6 +35,7 @@ export function WelcomeScreen({ typed, onType, onCodeSent }: WelcomeScreenProps)
   const t = useStrings(onboardingStrings)
   const common = useStrings(commonStrings)
   const language = useLanguage()
+  const isShort = useIsShortScreen()
   const country = usePreferences((preferences) => preferences.country) ?? guessCountry()
   const [hasTried, setHasTried] = useState(false)
   const reading = readPhone(typed, country)
@@ -47,29 +57,42 @@ export function WelcomeScreen({ typed, onType, onCodeSent }: WelcomeScreenProps)
       isMoney
       left={null}
       right={
-        <Button
-          label={t('otherLanguage')}
-          kind='link'
-          isSmall
-          onPress={() => usePreferences.setState({ language: language === 'en' ? 'fr' : 'en' })}
-        />
+        <Column paddingRight={8}>
+          <Button
+            label={t('otherLanguage')}
+            kind='link'
+            isSmall
+            onPress={() => usePreferences.setState({ language: language === 'en' ? 'fr' : 'en' })}
+          />
+        </Column>
       }
       footer={<Button label={common('continue')} isLoading={request.isPending} onPress={submit} />}
     >
-      <Column flexGrow={1} justifyContent='center' gap={14}>
-        <Gradient
-          style={{
-            width: 64,
-            height: 64,
-            borderRadius: 20,
-            alignItems: 'center',
-            justifyContent: 'center',
-          }}
-        >
-          <Icon of={ArrowUpRight} size={36} tone='onAccent' />
-        </Gradient>
-        <Text kind='title'>{t('headline')}</Text>
-        <Text tone='muted'>{t('pitch')}</Text>
+      <Column flexGrow={1} justifyContent='center' gap={isShort ? 12 : 24}>
+        {!isShort && (
+          <Gradient
+            style={{
+              width: 64,
+              height: 64,
+              borderRadius: 20,
+              alignItems: 'center',
+              justifyContent: 'center',
+            }}
+          >
+            <Icon of={ArrowUpRight} size={36} tone='onAccent' />
+          </Gradient>
+        )}
+        <Text kind='title' fontSize={isShort ? 28 : 36} lineHeight={isShort ? 34 : 42}>
+          {t('headline')}
+        </Text>
+        <Column gap={isShort ? 6 : 14}>
+          {promises.map(({ key, icon }) => (
+            <Row key={key} gap={12}>
+              <IconDisc of={icon} size={isShort ? 28 : 40} tone='accent' />
+              <Text flex={1}>{t(key)}</Text>
+            </Row>
+          ))}
+        </Column>
       </Column>
       <PhoneField
         country={country}

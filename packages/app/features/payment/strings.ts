@@ -3,11 +3,11 @@ import { defineStrings } from '../../i18n/strings'
 export const paymentStrings = defineStrings('payment', {
   amount: { en: 'Amount', fr: 'Montant' },
   addNote: { en: 'Add a note', fr: 'Ajouter une note' },
-  noFee: { en: 'Fee 0', fr: 'Frais 0' },
+  noFee: { en: 'Fee 0', fr: 'Frais : 0' },
   balance: { en: 'Balance {amount} XOF', fr: 'Solde : {amount} XOF' },
   leftToday: {
-    en: 'You can send {amount} XOF more today',
-    fr: 'Encore {amount} XOF possibles aujourd’hui',
+    en: '{amount} XOF left of today’s limit',
+    fr: 'Plafond du jour restant : {amount} XOF',
   },
   heldUntil: {
     en: 'Your PIN was reset. Money can leave your wallet again on {time}.',
@@ -36,7 +36,7 @@ export const paymentStrings = defineStrings('payment', {
   },
   unresolved: {
     en: 'An earlier payment is still being checked. Settle it first, so that you do not pay twice.',
-    fr: 'Un paiement précédent est en cours de vérification. Réglez-le d’abord, pour ne pas payer deux fois.',
+    fr: 'Un paiement précédent est en cours de vérification. Voyez d’abord où il en est, pour ne pas payer deux fois.',
   },
   seeIt: { en: 'See that payment', fr: 'Voir ce paiement' },
 })

@@ -1,4 +1,4 @@
-import { Button, Chip, EmptyState } from '@snp/ui'
+import { Button, EmptyState } from '@snp/ui'
 import HandCoins from 'lucide-react-native/icons/hand-coins'
 import type { ReactNode } from 'react'
 import { Page } from '../../components/page'
@@ -9,12 +9,6 @@ import { useIsOffline } from '../../stores/connection'
 import { useRequests } from './queries'
 import { RequestRow } from './row'
 import { requestStrings } from './strings'
-
-/** Opens the list from the Wallet. */
-export function RequestsChip(): ReactNode {
-  const t = useStrings(requestStrings)
-  return <Chip icon={HandCoins} label={t('requests')} onPress={() => go('MoneyRequests')} />
-}
 
 export function RequestListScreen(): ReactNode {
   const t = useStrings(requestStrings)

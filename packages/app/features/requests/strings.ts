@@ -12,7 +12,7 @@ export const requestStrings = defineStrings('requests', {
     en: 'Ask a friend for an amount, and they pay it with their PIN.',
     fr: 'Demandez un montant à un ami : il le paie avec son code PIN.',
   },
-  incoming: { en: 'Asks you to pay', fr: 'Vous demande de payer' },
+  incoming: { en: 'Asks you to pay', fr: 'À payer' },
   outgoing: { en: 'Waiting for their answer', fr: 'En attente de sa réponse' },
   'paid.incoming': { en: 'You paid it', fr: 'Vous l’avez payée' },
   'paid.outgoing': { en: 'Paid to you', fr: 'Vous a été payée' },

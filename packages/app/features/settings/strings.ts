@@ -75,7 +75,7 @@ export const settingsStrings = defineStrings('settings', {
   deleteTitle: { en: 'This cannot be undone', fr: 'Cette action est définitive' },
   deleteGoes: {
     en: 'You disappear from the app at once. Your profile, posts, conversations, files and linked methods are erased within 30 days.',
-    fr: 'Vous disparaissez aussitôt de l’application. Vos profil, publications, conversations, fichiers et moyens de paiement sont effacés sous 30 jours.',
+    fr: 'Vous disparaissez aussitôt de l’application. Votre profil, vos publications, vos discussions, vos fichiers et vos moyens de paiement sont effacés sous 30 jours.',
   },
   deleteStays: {
     en: 'Records of payments are kept, without your name or number.',

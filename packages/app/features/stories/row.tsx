@@ -54,6 +54,7 @@ function Bubble({ name, label, isNew, onPress, children }: BubbleProps): ReactNo
         tone={isNew ? 'color' : 'muted'}
         fontFamily={isNew ? '$strong' : '$body'}
         numberOfLines={1}
+        paddingHorizontal={3}
         maxFontSizeMultiplier={1.2}
       >
         {name}

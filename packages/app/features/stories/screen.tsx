@@ -1,7 +1,8 @@
-import { Button, EmptyState, Spinner, Stage, useAppWidth } from '@snp/ui'
+import { Button, Column, EmptyState, Spinner, Stage, useAppWidth } from '@snp/ui'
 import { StatusBar } from 'expo-status-bar'
 import Hourglass from 'lucide-react-native/icons/hourglass'
 import { type ReactNode, useEffect, useRef, useState } from 'react'
+import { LoadFailure } from '../../components/loaded'
 import { commonStrings } from '../../i18n/common'
 import { useStrings } from '../../i18n/strings'
 import { goBack } from '../../navigation/go'
@@ -57,6 +58,11 @@ export function StoriesScreen({ route }: RouteProps<'Stories'>): ReactNode {
     else if (by > 0) goBack()
   }
 
+  const absence = query.error ? (
+    <LoadFailure error={query.error} onRetry={() => query.refetch()} />
+  ) : (
+    <EmptyState icon={Hourglass} title={t('ended')} />
+  )
   return (
     <Stage>
       <StatusBar style='light' />
@@ -73,11 +79,11 @@ export function StoriesScreen({ route }: RouteProps<'Stories'>): ReactNode {
           onClose={goBack}
         />
       )}
-      {!frame && query.isFetching && <Spinner />}
-      {!frame && !query.isFetching && (
-        <EmptyState icon={Hourglass} title={t('ended')}>
+      {!frame && (
+        <Column alignItems='center' gap={16}>
+          {query.isFetching ? <Spinner /> : absence}
           <Button label={common('close')} kind='secondary' onPress={goBack} />
-        </EmptyState>
+        </Column>
       )}
     </Stage>
   )

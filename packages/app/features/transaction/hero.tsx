@@ -1,4 +1,13 @@
-import { Column, type Glyph, Gradient, Icon, IconDisc, Pulse, Text } from '@snp/ui'
+import {
+  Column,
+  type Glyph,
+  Gradient,
+  Icon,
+  IconDisc,
+  Pulse,
+  Text,
+  useIsShortScreen,
+} from '@snp/ui'
 import { type ReactNode, useEffect } from 'react'
 import { AccessibilityInfo } from 'react-native'
 import { Amount } from '../../components/amount'
@@ -12,12 +21,11 @@ interface HeroProps {
   detail: string
 }
 
-const discSize = 76
-const haloSize = 96
-
 /** The top of a payment's screen. A new headline is read out. */
 export function Hero({ icon, mood, amount, over, headline, detail }: HeroProps): ReactNode {
   useEffect(() => AccessibilityInfo.announceForAccessibility(headline), [headline])
+  const discSize = useIsShortScreen() ? 48 : 76
+  const haloSize = discSize * 1.25
   const halo = (
     <Column width={haloSize} height={haloSize} borderRadius={haloSize} backgroundColor='$halo' />
   )
@@ -45,7 +53,7 @@ export function Hero({ icon, mood, amount, over, headline, detail }: HeroProps):
               justifyContent: 'center',
             }}
           >
-            <Icon of={icon} size={36} tone='onAccent' />
+            <Icon of={icon} size={discSize / 2} tone='onAccent' />
           </Gradient>
         )}
       </Column>

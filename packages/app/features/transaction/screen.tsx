@@ -15,6 +15,7 @@ import type { RouteProps } from '../../navigation/routes'
 import { sharePicture } from '../../services/share'
 import { useServer } from '../../stores/server'
 import { iconOfMethod } from '../methods/method-row'
+import { paymentStrings } from '../payment/strings'
 import { useTransaction } from '../wallet/queries'
 import { TransactionActions } from './actions'
 import { describeSituation, isUndone, signedAmountOf } from './describe'
@@ -26,6 +27,7 @@ import { failureStrings, transactionStrings } from './strings'
 import { Timeline } from './timeline'
 
 function Status({ transaction }: { transaction: Transaction }): ReactNode {
+  const t = useStrings(transactionStrings)
   return (
     <>
       <Hero
@@ -35,10 +37,11 @@ function Status({ transaction }: { transaction: Transaction }): ReactNode {
         {...describeSituation(transaction)}
       />
       <NextStep transaction={transaction} />
-      <Column padding={metrics.gutter}>
-        <Timeline transaction={transaction} />
-      </Column>
-      <Fact label={useStrings(transactionStrings)('reference')} value={transaction.reference} />
+      <Timeline transaction={transaction} />
+      <Text kind='caption' tone='muted' textAlign='center'>
+        {t('canLeave')}
+      </Text>
+      <Fact label={t('reference')} value={transaction.reference} />
     </>
   )
 }
@@ -92,6 +95,11 @@ function Receipt({
   )
 }
 
+function titleOf(transaction: Transaction): 'receiptTitle' | 'deposit' | 'withdrawal' {
+  if (!isUnderWay(transaction)) return 'receiptTitle'
+  return transaction.type === 'deposit' ? 'deposit' : 'withdrawal'
+}
+
 /** Follows a payment live, and becomes its receipt when it ends. */
 export function TransactionScreen({ route }: RouteProps<'Transaction'>): ReactNode {
   const t = useStrings(transactionStrings)
@@ -100,10 +108,12 @@ export function TransactionScreen({ route }: RouteProps<'Transaction'>): ReactNo
   const shared = useRef<View>(null)
   const { data } = query
   const isOpen = data !== undefined && isUnderWay(data)
+  // Until the payment has loaded, nothing may suggest that it has ended.
+  const neutralTitle = useStrings(paymentStrings)('title')
 
   return (
     <Page
-      title={isOpen ? t(data.type === 'deposit' ? 'deposit' : 'withdrawal') : t('receiptTitle')}
+      title={data ? t(titleOf(data)) : neutralTitle}
       isModal
       isMoney={isOpen}
       right={
@@ -118,14 +128,9 @@ export function TransactionScreen({ route }: RouteProps<'Transaction'>): ReactNo
       }
       footer={
         isOpen ? (
-          <>
-            <Text kind='caption' tone='muted' textAlign='center'>
-              {t('canLeave')}
-            </Text>
-            <Button label={t('toWallet')} kind='secondary' onPress={() => goToTab('Wallet')} />
-          </>
+          <Button label={t('toWallet')} kind='secondary' onPress={() => goToTab('Wallet')} />
         ) : (
-          <Button label={common('done')} onPress={goBack} />
+          data && <Button label={common('done')} onPress={goBack} />
         )
       }
     >

@@ -9,7 +9,7 @@ export const transactionStrings = defineStrings('transaction', {
   completed: { en: 'Completed', fr: 'Terminé' },
   failed: { en: 'Failed', fr: 'Échec' },
   reversed: { en: 'Reversed', fr: 'Annulé' },
-  sentBack: { en: 'Sent back', fr: 'Renvoyé' },
+  sentBack: { en: 'Sent back', fr: 'Remboursé' },
   to: { en: 'To', fr: 'À' },
   from: { en: 'From', fr: 'De' },
   note: { en: 'Note', fr: 'Note' },
@@ -21,7 +21,7 @@ export const transactionStrings = defineStrings('transaction', {
   providerRef: { en: 'Operator’s reference', fr: 'Référence opérateur' },
   share: { en: 'Share the receipt', fr: 'Partager le reçu' },
   sendAgain: { en: 'Send again', fr: 'Envoyer à nouveau' },
-  sendBack: { en: 'Send back', fr: 'Renvoyer' },
+  sendBack: { en: 'Send back', fr: 'Rembourser' },
   report: { en: 'Report a problem', fr: 'Signaler un problème' },
   canLeave: {
     en: 'You can leave. We will tell you when it is done.',

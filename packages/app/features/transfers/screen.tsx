@@ -1,7 +1,8 @@
 import { checkAmount, type ErrorCode, type LinkedMethod, type Wallet } from '@snp/contract'
-import { Column, Notice, RowsSkeleton } from '@snp/ui'
+import { Column, EmptyState, Notice, RowsSkeleton } from '@snp/ui'
 import { useMutation, useQuery } from '@tanstack/react-query'
 import Info from 'lucide-react-native/icons/info'
+import Link from 'lucide-react-native/icons/link'
 import { type ReactNode, useState } from 'react'
 import { Loaded } from '../../components/loaded'
 import { defineStrings, useStrings } from '../../i18n/strings'
@@ -38,18 +39,21 @@ function MethodStep({
   needs: 'canTopUp' | 'canPayOut'
   onPick(method: LinkedMethod): void
 }): ReactNode {
+  const t = useStrings(methodStrings)
+  const query = useQuery(methodsQuery)
   return (
     <Column>
-      <Loaded query={useQuery(methodsQuery)} skeleton={<RowsSkeleton count={2} />}>
-        {(methods) =>
-          methods
-            .filter((method) => method[needs])
-            .map((method) => (
-              <MethodRow key={method.id} method={method} onPress={() => onPick(method)} />
-            ))
-        }
+      <Loaded query={query} skeleton={<RowsSkeleton count={2} />}>
+        {(methods) => {
+          const usable = methods.filter((method) => method[needs])
+          if (usable.length === 0)
+            return <EmptyState icon={Link} title={t('empty')} body={t('emptyHelp')} />
+          return usable.map((method) => (
+            <MethodRow key={method.id} method={method} onPress={() => onPick(method)} />
+          ))
+        }}
       </Loaded>
-      <LinkRows />
+      {query.data && <LinkRows />}
     </Column>
   )
 }

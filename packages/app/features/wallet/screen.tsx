@@ -2,8 +2,6 @@ import { dayOf } from '@snp/contract'
 import {
   Bone,
   Button,
-  Chip,
-  ChipStrip,
   Column,
   EmptyState,
   Row,
@@ -13,10 +11,7 @@ import {
 } from '@snp/ui'
 import { useQuery } from '@tanstack/react-query'
 import ArrowUp from 'lucide-react-native/icons/arrow-up'
-import CreditCard from 'lucide-react-native/icons/credit-card'
 import Plus from 'lucide-react-native/icons/plus'
-import QrCode from 'lucide-react-native/icons/qr-code'
-import ScanLine from 'lucide-react-native/icons/scan-line'
 import WalletIcon from 'lucide-react-native/icons/wallet'
 import { type ReactNode, useEffect } from 'react'
 import { useWindowDimensions } from 'react-native'
@@ -27,11 +22,11 @@ import { go } from '../../navigation/go'
 import { itemsOf } from '../../provider/query/pages'
 import { useIsOffline } from '../../stores/connection'
 import { useServerNow } from '../../stores/server'
-import { RequestsChip } from '../requests/list-screen'
 import { OpenRequests } from '../requests/row'
 import { TransactionRow } from '../transaction/row'
 import { Balance } from './balance'
 import { useHistory, walletQuery } from './queries'
+import { Shortcuts } from './shortcuts'
 import { walletStrings } from './strings'
 
 const latestCount = 5
@@ -76,17 +71,7 @@ function WalletActions(): ReactNode {
           onPress={() => go('Withdraw')}
         />
       </Row>
-      <ChipStrip>
-        <Chip icon={QrCode} label={t('getPaid')} onPress={() => go('GetPaid')} />
-        <RequestsChip />
-        <Chip
-          icon={ScanLine}
-          label={t('scan')}
-          isDisabled={isDisabled}
-          onPress={() => go('Scan')}
-        />
-        <Chip icon={CreditCard} label={t('methods')} onPress={() => go('Methods')} />
-      </ChipStrip>
+      <Shortcuts />
     </Column>
   )
 }

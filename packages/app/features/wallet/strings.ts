@@ -11,8 +11,8 @@ export const walletStrings = defineStrings('wallet', {
   withdraw: { en: 'Withdraw', fr: 'Retirer' },
   getPaid: { en: 'Get paid', fr: 'Recevoir' },
   scan: { en: 'Scan', fr: 'Scanner' },
-  methods: { en: 'Methods', fr: 'Moyens' },
-  latest: { en: 'Latest', fr: 'Récent' },
+  methods: { en: 'Methods', fr: 'Comptes' },
+  latest: { en: 'Latest', fr: 'Dernières opérations' },
   history: { en: 'History', fr: 'Historique' },
   empty: { en: 'No payments yet', fr: 'Aucun paiement pour l’instant' },
   emptyHelp: {

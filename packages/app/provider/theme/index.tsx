@@ -7,6 +7,7 @@ import { useColorScheme } from 'react-native'
 import { commonStrings } from '../../i18n/common'
 import { setLanguage, useStrings } from '../../i18n/strings'
 import { usePreferences } from '../../stores/preferences'
+import { markPageLanguage } from './page-language'
 
 /** Applies the chosen theme and language, or the phone's own. */
 export function ThemeProvider({ children }: { children: ReactNode }): ReactNode {
@@ -16,7 +17,10 @@ export function ThemeProvider({ children }: { children: ReactNode }): ReactNode 
   const systemLanguage = pickLanguage(useLocales().map(({ languageTag }) => languageTag))
   const scheme = preferences.theme === 'system' ? systemScheme : preferences.theme
   const language = preferences.language === 'system' ? systemLanguage : preferences.language
-  useLayoutEffect(() => setLanguage(language), [language])
+  useLayoutEffect(() => {
+    setLanguage(language)
+    markPageLanguage(language)
+  }, [language])
 
   const labels = {
     close: t('close'),

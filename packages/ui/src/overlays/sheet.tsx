@@ -5,7 +5,7 @@ import BottomSheet, {
 import { Portal } from '@gorhom/portal'
 import ArrowLeft from 'lucide-react-native/icons/arrow-left'
 import X from 'lucide-react-native/icons/x'
-import { createContext, type ReactNode } from 'react'
+import { createContext, type ReactNode, useRef } from 'react'
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useBackButton } from '../back-button'
@@ -14,6 +14,7 @@ import { useLabels } from '../labels'
 import { Column, Row } from '../layout'
 import { Text } from '../text'
 import { metrics, usePalette } from '../theme/config'
+import { useSheetFocus } from './sheet-focus'
 
 export const InSheetContext = createContext(false)
 
@@ -60,10 +61,19 @@ export function SheetFrame({
   const safe = useSafeAreaInsets()
   const labels = useLabels()
   const maxHeight = useWindowDimensions().height - safe.top - 8
+  const frame = useRef<View>(null)
+  useSheetFocus(frame)
   useBackButton(back?.onPress ?? onClose)
 
   return (
-    <View role='dialog' aria-modal aria-label={label} style={StyleSheet.absoluteFill}>
+    <View
+      ref={frame}
+      role='dialog'
+      aria-modal
+      aria-label={label}
+      tabIndex={-1}
+      style={[StyleSheet.absoluteFill, { outlineStyle: 'solid', outlineWidth: 0 }]}
+    >
       <Pressable
         aria-hidden
         tabIndex={-1}
