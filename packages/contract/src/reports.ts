@@ -26,7 +26,6 @@ export const reportFormSchema = z.object({
   reason: requiredTextSchema(maxReportLength),
   details: textSchema(maxReportLength).default(''),
 })
-export type ReportForm = z.output<typeof reportFormSchema>
 
 export const reportRoutes = {
   create: defineRoute({

@@ -8,7 +8,7 @@ import { createOrangeWebPayment, webPaymentSettingsSchema } from './orange/web-p
 import type { RealProvider } from './shared/adapter'
 import type { WireOptions } from './shared/wire'
 
-export type { Probes, RealProvider } from './shared/adapter'
+export type { RealProvider } from './shared/adapter'
 export { causeOf } from './shared/fault'
 export { secureAddressSchema } from './shared/settings'
 export { createKannel, kannelSettingsSchema } from './sms/kannel'

@@ -169,4 +169,3 @@ export async function startOperator(createDialect: (books: Books) => Dialect) {
     },
   })
 }
-export type Simulator = Awaited<ReturnType<typeof startOperator>>
