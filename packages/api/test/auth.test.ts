@@ -1,4 +1,4 @@
-import { describe, expect, test } from 'vitest'
+import { describe, expect, test, vi } from 'vitest'
 import { openSocket, randomPhone, signIn, startServer } from './support'
 
 const server = await startServer({ isRateLimited: true })
@@ -39,6 +39,20 @@ describe('signing in', () => {
     expect(statuses).toEqual([...Array(10).fill(204), 429])
     await server.advance(3601)
     expect((await anonymous.post('/auth/otp', { phone })).status).toBe(204)
+  })
+
+  test('codes that the gateway did not take neither work nor count', async () => {
+    const phone = randomPhone()
+    const outage = vi.spyOn(server.deps.sms, 'send').mockRejectedValue(new Error('gateway down'))
+    const logged = vi.spyOn(server.deps.log, 'error').mockReturnValue()
+    for (let i = 0; i < 25; i++)
+      expect((await anonymous.post('/auth/otp', { phone })).body.code).toBe('sms_unavailable')
+    outage.mockRestore()
+    logged.mockRestore()
+    expect((await anonymous.post('/auth/verify', { phone, code: '123456' })).body.code).toBe(
+      'code_expired',
+    )
+    expect((await signIn(server.url, phone)).token).toEqual(expect.any(String))
   })
 
   test('a bad number is refused in the caller’s language', async () => {

@@ -38,11 +38,23 @@ export async function sendCode(
   { language, address }: { language: Language; address: string },
 ): Promise<void> {
   const { db, vault, clock, sms, log } = deps
-  await spendQuota(deps, `codes-hourly ${phone}`, codeRates.numberHourly)
-  await spendQuota(deps, `codes-daily ${phone}`, codeRates.numberDaily)
+  async function countForNumber(codes: 1 | -1): Promise<void> {
+    await spendQuota(deps, `codes-hourly ${phone}`, codeRates.numberHourly, codes)
+    await spendQuota(deps, `codes-daily ${phone}`, codeRates.numberDaily, codes)
+  }
+  await countForNumber(1)
   await spendQuota(deps, `codes-from ${address}`, codeRates.address)
 
   const code = deps.makeCode()
+  await sms
+    .send(phone, say(smsTexts[purpose], language, { code }))
+    .catch(async (error: unknown) => {
+      log.error({ err: error }, 'SMS not sent')
+      // An outage must not lock the number out. The code is never stored, so this gives no guesses.
+      await countForNumber(-1)
+      throw refuse('sms_unavailable')
+    })
+
   const subjectHash = vault.digest(purpose, phone)
   const fresh = {
     codeHash: vault.digest(subjectHash, code),
@@ -53,10 +65,6 @@ export async function sendCode(
     .insert(smsCodes)
     .values({ subjectHash, ...fresh })
     .onConflictDoUpdate({ target: smsCodes.subjectHash, set: fresh })
-  await sms.send(phone, say(smsTexts[purpose], language, { code })).catch((error: unknown) => {
-    log.error({ err: error }, 'SMS not sent')
-    throw refuse('sms_unavailable')
-  })
 }
 
 /** Uses the code up, or refuses. One statement counts the try, so racing guesses get five. */
