@@ -1,9 +1,40 @@
 import type { ExpoConfig } from 'expo/config'
+import { type ConfigPlugin, withAndroidManifest } from 'expo/config-plugins'
 
 const applicationId = 'example.socialnetworkpayments.app'
-const cameraPermission = 'The camera takes your photos and videos, and scans pay codes.'
-const microphonePermission = 'The microphone records your voice notes and the sound of your videos.'
-const photosPermission = 'Your photos are opened only when you choose one to share.'
+
+/** Why iOS is asked for each permission. Android shows its own words. */
+const reasons = {
+  en: {
+    NSCameraUsageDescription: 'The camera takes your photos and videos, and scans pay codes.',
+    NSMicrophoneUsageDescription:
+      'The microphone records your voice notes and the sound of your videos.',
+    NSPhotoLibraryUsageDescription: 'Your photos are opened only when you choose one to share.',
+    NSPhotoLibraryAddUsageDescription:
+      'A receipt or pay code is added to your photos when you save it.',
+  },
+  fr: {
+    NSCameraUsageDescription:
+      'L’appareil photo prend vos photos et vidéos, et scanne les codes de paiement.',
+    NSMicrophoneUsageDescription:
+      'Le micro enregistre vos messages vocaux et le son de vos vidéos.',
+    NSPhotoLibraryUsageDescription:
+      'Vos photos ne sont ouvertes que lorsque vous en choisissez une à partager.',
+    NSPhotoLibraryAddUsageDescription:
+      'Un reçu ou un code de paiement est ajouté à vos photos lorsque vous l’enregistrez.',
+  },
+}
+
+/** The picker's camera needs to write to storage only up to Android 9. */
+const withLegacyStorage: ConfigPlugin = (config) =>
+  withAndroidManifest(config, (android) => {
+    for (const { $: permission } of android.modResults.manifest['uses-permission'] ?? []) {
+      if (permission['android:name'].endsWith('WRITE_EXTERNAL_STORAGE')) {
+        Object.assign(permission, { 'android:maxSdkVersion': '28' })
+      }
+    }
+    return android
+  })
 
 const config: ExpoConfig = {
   name: 'SNP',
@@ -13,17 +44,40 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: applicationId },
-  android: { package: applicationId, allowBackup: false },
+  locales: { en: { ios: reasons.en }, fr: { ios: reasons.fr } },
+  ios: { bundleIdentifier: applicationId, infoPlist: reasons.en },
+  android: {
+    package: applicationId,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/icon-arrow.png',
+      monochromeImage: './assets/icon-arrow.png',
+      backgroundImage: './assets/icon-ground.png',
+    },
+    // Expo's template and the libraries ask for these. The system's pickers need neither.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
+  },
   web: { output: 'single', name: 'Social Network Payments', favicon: './assets/icon.png' },
   experiments: { baseUrl: '/app' },
   plugins: [
-    ['expo-image-picker', { cameraPermission, microphonePermission, photosPermission }],
-    ['expo-camera', { cameraPermission, microphonePermission }],
-    ['expo-av', { microphonePermission }],
+    'expo-image-picker',
+    'expo-camera',
+    'expo-av',
     ['expo-localization', { supportedLocales: ['en', 'fr'] }],
-    'expo-secure-store',
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash.png',
+        imageWidth: 112,
+        backgroundColor: '#FFFFFF',
+        dark: { image: './assets/splash.png', backgroundColor: '#111111' },
+      },
+    ],
   ],
 }
 
-export default config
+export default withLegacyStorage(config)

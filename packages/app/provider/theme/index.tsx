@@ -7,7 +7,7 @@ import { useColorScheme } from 'react-native'
 import { commonStrings } from '../../i18n/common'
 import { setLanguage, useStrings } from '../../i18n/strings'
 import { usePreferences } from '../../stores/preferences'
-import { markPageLanguage } from './page-language'
+import { dressShell } from './shell'
 
 /** Applies the chosen theme and language, or the phone's own. */
 export function ThemeProvider({ children }: { children: ReactNode }): ReactNode {
@@ -17,10 +17,11 @@ export function ThemeProvider({ children }: { children: ReactNode }): ReactNode 
   const systemLanguage = pickLanguage(useLocales().map(({ languageTag }) => languageTag))
   const scheme = preferences.theme === 'system' ? systemScheme : preferences.theme
   const language = preferences.language === 'system' ? systemLanguage : preferences.language
-  useLayoutEffect(() => {
-    setLanguage(language)
-    markPageLanguage(language)
-  }, [language])
+  useLayoutEffect(() => setLanguage(language), [language])
+  useLayoutEffect(
+    () => dressShell({ theme: preferences.theme, language }),
+    [preferences.theme, language],
+  )
 
   const labels = {
     close: t('close'),
