@@ -1,4 +1,5 @@
 import { CommonActions, createNavigationContainerRef, StackActions } from '@react-navigation/native'
+import { Keyboard } from 'react-native'
 import type { Routes, TabRoutes } from './routes'
 
 export const navigationRef = createNavigationContainerRef<Routes>()
@@ -11,7 +12,10 @@ type Target<Name extends keyof Routes> = undefined extends Routes[Name]
 export function go<Name extends keyof Routes>(...[name, params]: Target<Name>): void {
   const current = navigationRef.getCurrentRoute()
   const isOpen = current?.name === name && JSON.stringify(current.params) === JSON.stringify(params)
-  if (!isOpen) navigationRef.dispatch(StackActions.push(name, params))
+  if (isOpen) return
+  // A sheet leaves the screen under it in place, and would open behind its keyboard.
+  Keyboard.dismiss()
+  navigationRef.dispatch(StackActions.push(name, params))
 }
 
 /** Opens a screen in place of the current one. */

@@ -1,7 +1,9 @@
 import {
   findFocusedRoute,
+  getActionFromState,
   getStateFromPath,
   type LinkingOptions,
+  type NavigationAction,
   StackActions,
 } from '@react-navigation/native'
 import * as Linking from 'expo-linking'
@@ -15,11 +17,34 @@ const webBase = 'app'
 
 let paths: NonNullable<LinkingOptions<Routes>['config']>['screens'] = {}
 
+let lastFollowedLink: string | null = null
+
+/**
+ * The last link that reached the app, even while it asked for a sign-in, and only once. React
+ * Navigation's own gives up after 150 ms, which a slow phone's start can exceed.
+ */
+function takeWaitingLink(): string | null {
+  const link = Linking.getLinkingURL()
+  const isNew = link !== lastFollowedLink
+  lastFollowedLink = link
+  return isNew ? link : null
+}
+
 /** Given the paths rather than importing them, since the screens themselves import this file. */
 export function createLinking(screenPaths: typeof paths): LinkingOptions<Routes> {
   paths = screenPaths
   return {
     prefixes: [Linking.createURL('/'), `${serverUrl}/${webBase}`],
+    getInitialURL: takeWaitingLink,
+    // By default a link rewrites the screen in front, even the recipient of a send under way.
+    getActionFromState(state, config) {
+      takeWaitingLink()
+      const route = findFocusedRoute(state)
+      if (!route || !(route.name in paths)) return getActionFromState(state, config)
+      // The library dispatches any action, though its type names only its own.
+      const push: NavigationAction = StackActions.push(route.name, route.params)
+      return push as ReturnType<typeof getActionFromState>
+    },
     config: {
       path: Platform.OS === 'web' ? webBase : undefined,
       initialRouteName: 'Tabs',

@@ -7,6 +7,7 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { Column, IsCoveredContext, usePalette, useScheme } from '@snp/ui'
 import type { ComponentType, ReactNode } from 'react'
+import { Platform } from 'react-native'
 import { Loaded } from '../components/loaded'
 import { ProfileSetupScreen } from '../features/onboarding/profile-setup-screen'
 import { SetPinScreen } from '../features/onboarding/set-pin-screen'
@@ -16,6 +17,7 @@ import { Live } from '../provider/live'
 import { useSession } from '../stores/session'
 import { navigationRef } from './go'
 import { createLinking } from './links'
+import { presentationOf } from './presentation'
 import type { Routes } from './routes'
 import { screens } from './screens'
 import { Tabs } from './tab-bar'
@@ -28,8 +30,8 @@ const linking = createLinking({
   ...Object.fromEntries(Object.entries(screens).map(([name, { path }]) => [name, path])),
 })
 
-/** The link that opened the app is followed once: a later member starts on their own feed. */
-let hasFollowedLink = false
+/** A browser's address is where the last member left off. A later one starts on their own feed. */
+let isAddressSpent = false
 
 function StackedScreen({ children }: { children: ReactNode }): ReactNode {
   return <IsCoveredContext value={!useIsFocused()}>{children}</IsCoveredContext>
@@ -43,24 +45,24 @@ function MemberNavigation(): ReactNode {
     <NavigationContainer
       ref={navigationRef}
       linking={linking}
-      initialState={hasFollowedLink ? { routes: [{ name: 'Tabs' }] } : undefined}
+      initialState={isAddressSpent ? { routes: [{ name: 'Tabs' }] } : undefined}
       onReady={() => {
-        hasFollowedLink = true
+        isAddressSpent = Platform.OS === 'web'
       }}
       theme={theme}
       documentTitle={{ enabled: false }}
     >
       <Live />
       <Stack.Navigator
-        screenOptions={{ headerShown: false }}
+        screenOptions={(screen) => ({ headerShown: false, ...presentationOf(screen) })}
         screenLayout={({ children }) => <StackedScreen>{children}</StackedScreen>}
       >
         <Stack.Screen name='Tabs' component={Tabs} />
-        {Object.entries(screens).map(([name, { component, options }]) => (
+        {Object.entries(screens).map(([name, { getComponent, options }]) => (
           <Stack.Screen
             key={name}
             name={name as keyof Routes}
-            component={component as ComponentType}
+            getComponent={getComponent as () => ComponentType}
             options={options}
           />
         ))}

@@ -36,7 +36,8 @@ import type { RouteProps, Routes } from './routes'
 
 type Screens = {
   [Name in Exclude<keyof Routes, 'Tabs'>]?: {
-    component: ComponentType<RouteProps<Name>>
+    /** A function, so that the screen's code runs only once it is opened. */
+    getComponent(): ComponentType<RouteProps<Name>>
     /** Its link: `snp://<path>` on a phone, `/app/<path>` on the web. */
     path: string
     options?: NativeStackNavigationOptions
@@ -52,50 +53,54 @@ export const asSheet: NativeStackNavigationOptions = {
 
 export const screens: Screens = {
   // Money
-  Send: { component: SendScreen, path: 'send', options: asSheet },
-  TopUp: { component: TopUpScreen, path: 'top-up', options: asSheet },
-  Withdraw: { component: WithdrawScreen, path: 'withdraw', options: asSheet },
-  Attempt: { component: AttemptScreen, path: 'attempts/:key' },
-  Transaction: { component: TransactionScreen, path: 'transactions/:id' },
-  History: { component: HistoryScreen, path: 'history' },
-  Methods: { component: MethodsScreen, path: 'methods' },
-  LinkNumber: { component: LinkNumberScreen, path: 'methods/number' },
-  LinkCard: { component: LinkCardScreen, path: 'methods/card' },
-  GetPaid: { component: GetPaidScreen, path: 'get-paid' },
-  Scan: { component: ScanScreen, path: 'scan' },
+  Send: { getComponent: () => SendScreen, path: 'send', options: asSheet },
+  TopUp: { getComponent: () => TopUpScreen, path: 'top-up', options: asSheet },
+  Withdraw: { getComponent: () => WithdrawScreen, path: 'withdraw', options: asSheet },
+  Attempt: { getComponent: () => AttemptScreen, path: 'attempts/:key' },
+  Transaction: { getComponent: () => TransactionScreen, path: 'transactions/:id' },
+  History: { getComponent: () => HistoryScreen, path: 'history' },
+  Methods: { getComponent: () => MethodsScreen, path: 'methods' },
+  LinkNumber: { getComponent: () => LinkNumberScreen, path: 'methods/number' },
+  LinkCard: { getComponent: () => LinkCardScreen, path: 'methods/card' },
+  GetPaid: { getComponent: () => GetPaidScreen, path: 'get-paid' },
+  Scan: { getComponent: () => ScanScreen, path: 'scan' },
   // People
-  Profile: { component: ProfileScreen, path: 'people/:id' },
-  EditProfile: { component: EditProfileScreen, path: 'profile/edit' },
-  PeopleList: { component: PeopleListScreen, path: 'people/:id/:list' },
-  RequestMoney: { component: NewRequestScreen, path: 'request', options: asSheet },
-  MoneyRequest: { component: RequestScreen, path: 'requests/:id' },
-  MoneyRequests: { component: RequestListScreen, path: 'requests' },
-  Report: { component: ReportScreen, path: 'report/:targetType/:targetId', options: asSheet },
+  Profile: { getComponent: () => ProfileScreen, path: 'people/:id' },
+  EditProfile: { getComponent: () => EditProfileScreen, path: 'profile/edit' },
+  PeopleList: { getComponent: () => PeopleListScreen, path: 'people/:id/:list' },
+  RequestMoney: { getComponent: () => NewRequestScreen, path: 'request', options: asSheet },
+  MoneyRequest: { getComponent: () => RequestScreen, path: 'requests/:id' },
+  MoneyRequests: { getComponent: () => RequestListScreen, path: 'requests' },
+  Report: {
+    getComponent: () => ReportScreen,
+    path: 'report/:targetType/:targetId',
+    options: asSheet,
+  },
   // Posts
-  Post: { component: PostScreen, path: 'posts/:id' },
+  Post: { getComponent: () => PostScreen, path: 'posts/:id' },
   PostMedia: {
-    component: PostMediaScreen,
+    getComponent: () => PostMediaScreen,
     path: 'posts/:id/media/:index',
     options: { animation: 'fade' },
   },
-  EditCaption: { component: EditCaptionSheet, path: 'posts/:id/edit', options: asSheet },
-  Likes: { component: LikesScreen, path: 'posts/:id/likes' },
+  EditCaption: { getComponent: () => EditCaptionSheet, path: 'posts/:id/edit', options: asSheet },
+  Likes: { getComponent: () => LikesScreen, path: 'posts/:id/likes' },
   Stories: {
-    component: StoriesScreen,
+    getComponent: () => StoriesScreen,
     path: 'stories/of/:authorId',
     options: { animation: 'fade', gestureEnabled: false },
   },
-  StoryViewers: { component: StoryViewersScreen, path: 'stories/:id/viewers' },
+  StoryViewers: { getComponent: () => StoryViewersScreen, path: 'stories/:id/viewers' },
   // Composer
-  Composer: { component: ComposerScreen, path: 'new/:kind' },
+  Composer: { getComponent: () => ComposerScreen, path: 'new/:kind' },
   // Chat and alerts
-  Conversation: { component: ConversationScreen, path: 'chats/:userId' },
-  Notifications: { component: NotificationsScreen, path: 'notifications' },
+  Conversation: { getComponent: () => ConversationScreen, path: 'chats/:userId' },
+  Notifications: { getComponent: () => NotificationsScreen, path: 'notifications' },
   // Settings
-  Settings: { component: SettingsScreen, path: 'settings' },
-  ChangePin: { component: ChangePinScreen, path: 'settings/pin' },
-  ForgotPin: { component: ForgotPinScreen, path: 'settings/forgotten-pin' },
-  Blocked: { component: BlockedScreen, path: 'settings/blocked' },
-  Devices: { component: DevicesScreen, path: 'settings/devices' },
-  DeleteAccount: { component: DeleteAccountScreen, path: 'settings/delete-account' },
+  Settings: { getComponent: () => SettingsScreen, path: 'settings' },
+  ChangePin: { getComponent: () => ChangePinScreen, path: 'settings/pin' },
+  ForgotPin: { getComponent: () => ForgotPinScreen, path: 'settings/forgotten-pin' },
+  Blocked: { getComponent: () => BlockedScreen, path: 'settings/blocked' },
+  Devices: { getComponent: () => DevicesScreen, path: 'settings/devices' },
+  DeleteAccount: { getComponent: () => DeleteAccountScreen, path: 'settings/delete-account' },
 }

@@ -87,8 +87,8 @@ export function Tabs(): ReactNode {
         screenOptions={{ headerShown: false }}
         tabBar={(props) => <TabBar {...props} />}
       >
-        {tabs.map(({ name, component }) => (
-          <Navigator.Screen key={name} name={name} component={component} />
+        {tabs.map(({ name, getComponent }) => (
+          <Navigator.Screen key={name} name={name} getComponent={getComponent} />
         ))}
       </Navigator.Navigator>
     </FloatingBarContext>

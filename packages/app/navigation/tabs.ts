@@ -15,24 +15,20 @@ export interface Tab {
   name: keyof TabRoutes
   path: string
   icon: Glyph
-  component: ComponentType
+  getComponent(): ComponentType
   useBadge?(): number
 }
 
 /** In the order of the bar; the app opens on the first. */
 export const tabs: Tab[] = [
-  { name: 'Feed', path: 'feed', icon: House, component: FeedScreen },
-
-  { name: 'Discover', path: 'discover', icon: Compass, component: DiscoverScreen },
-
-  // Chats
+  { name: 'Feed', path: 'feed', icon: House, getComponent: () => FeedScreen },
+  { name: 'Discover', path: 'discover', icon: Compass, getComponent: () => DiscoverScreen },
   {
     name: 'Chats',
     path: 'chats',
     icon: MessageCircle,
-    component: ChatsScreen,
+    getComponent: () => ChatsScreen,
     useBadge: useUnreadChats,
   },
-
-  { name: 'Wallet', path: 'wallet', icon: Wallet, component: WalletScreen },
+  { name: 'Wallet', path: 'wallet', icon: Wallet, getComponent: () => WalletScreen },
 ]

@@ -1,16 +1,12 @@
-import { useContext, useEffect } from 'react'
-import { BackHandler } from 'react-native'
+import { useContext, useEffect, useRef } from 'react'
+import { takeBackPress } from './back-press'
 import { IsCoveredContext } from './covered'
 
-/** Takes over Android's back button while the component is in view and `onBack` is given. */
+/** Takes over Android's back button while the component is in front and `onBack` is given. */
 export function useBackButton(onBack: (() => void) | undefined): void {
-  const isCovered = useContext(IsCoveredContext)
-  useEffect(() => {
-    if (!onBack || isCovered) return
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onBack()
-      return true
-    })
-    return () => subscription.remove()
-  }, [onBack, isCovered])
+  const isActive = !useContext(IsCoveredContext) && onBack !== undefined
+  // Subscribing at each render would take the button from a dialog opened since.
+  const latest = useRef(onBack)
+  latest.current = onBack
+  useEffect(() => (isActive ? takeBackPress(() => latest.current?.()) : undefined), [isActive])
 }

@@ -1,6 +1,7 @@
 import { createContext, type ReactNode, useContext, useMemo, useState } from 'react'
-import { KeyboardAvoidingView, ScrollView } from 'react-native'
+import { ScrollView } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { KeyboardSpace } from './keyboard-space'
 import { Column, Row } from './layout'
 import { Glass } from './surfaces'
 import { Text } from './text'
@@ -93,12 +94,7 @@ export function Screen({
           </Column>
         )}
       </Column>
-      {/* Android draws edge to edge, so it no longer resizes for the keyboard either. */}
-      <KeyboardAvoidingView
-        behavior='padding'
-        keyboardVerticalOffset={-safe.bottom}
-        style={{ flex: 1 }}
-      >
+      <KeyboardSpace>
         {layout === 'scroll' && (
           <ScrollView
             keyboardShouldPersistTaps='handled'
@@ -129,7 +125,7 @@ export function Screen({
             {footer}
           </Column>
         )}
-      </KeyboardAvoidingView>
+      </KeyboardSpace>
     </Column>
   )
 }

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react'
+import { Keyboard } from 'react-native'
 import { create } from 'zustand'
 import { Button } from '../button'
 import { type Glyph, IconDisc } from '../icon'
@@ -31,6 +32,8 @@ const useDialog = create<{ dialog: Dialog | null }>(() => ({ dialog: null }))
 function replaceDialog(next: Dialog | null): void {
   const { dialog } = useDialog.getState()
   if (dialog && 'answer' in dialog) dialog.answer(false)
+  // The dialog would open behind it.
+  if (next) Keyboard.dismiss()
   useDialog.setState({ dialog: next })
 }
 
