@@ -13,6 +13,17 @@ const forgetful = { getItem: () => null, setItem: () => undefined, removeItem: (
 
 const stores: { load(): unknown; reset(): void }[] = []
 
+/** What the member's stores held at sign-in. A screen's module, and its store, may load much later. */
+const saved = new Map<string, string | null>()
+
+const storeKeyOf = (name: string): string => `store/${name}`
+
+const savedStorage = createJSONStorage(() => ({
+  getItem: (name) => saved.get(prefixOf(currentMemberId()) + storeKeyOf(name)) ?? null,
+  setItem: (name, value) => memberStorage().setItem(storeKeyOf(name), value),
+  removeItem: (name) => memberStorage().removeItem(storeKeyOf(name)),
+}))
+
 function prefixOf(memberId: string | undefined): string {
   return `member/${memberId}/`
 }
@@ -47,20 +58,26 @@ export function createMemberStore<State extends object>(
   const store = create(
     persist(() => initial, {
       name: name ?? '',
-      storage: name ? createJSONStorage(() => memberStorage()) : forgetful,
-      skipHydration: true,
+      storage: name ? savedStorage : forgetful,
     }),
   )
   stores.push({ load: () => store.persist.rehydrate(), reset: () => store.setState(initial, true) })
   return store
 }
 
+async function keysUnder(prefix: string): Promise<string[]> {
+  return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix))
+}
+
 export async function loadMemberStores(): Promise<void> {
-  await Promise.all(stores.map((store) => store.load()))
+  const keys = await keysUnder(prefixOf(currentMemberId()) + storeKeyOf(''))
+  // One by one, so that a value that cannot be read costs only its own store.
+  await Promise.allSettled(keys.map(async (key) => saved.set(key, await AsyncStorage.getItem(key))))
+  for (const store of stores) store.load()
 }
 
 export async function wipeMemberStores(memberId: string): Promise<void> {
   for (const store of stores) store.reset()
-  const keys = await AsyncStorage.getAllKeys()
-  await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(prefixOf(memberId))))
+  saved.clear()
+  await AsyncStorage.multiRemove(await keysUnder(prefixOf(memberId)))
 }
