@@ -8,7 +8,7 @@ const project = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   roots: ['<rootDir>/test'],
-  setupFiles: ['<rootDir>/test/support/native-modules.js'],
+  setupFiles: ['<rootDir>/test/support/native-modules.js', '<rootDir>/test/support/connections.js'],
   setupFilesAfterEnv: ['<rootDir>/test/support/each-test.ts'],
   transformIgnorePatterns: [`node_modules/(?!${shipsUntransformed})`],
   moduleNameMapper: {

@@ -49,7 +49,7 @@ test('letting go of the microphone sends a voice note, and frees the phone', asy
   expect(microphone).toMatchObject({ isRecording: false, audioMode: { allowsRecordingIOS: false } })
   expect(files.size).toBe(0)
   // The token is saved only once `POST /devices` has accepted it.
-  expect(await AsyncStorage.getItem(`member/${awa.id}/device`)).toContain('token')
+  expect(await AsyncStorage.getItem(`member/${awa.id}/store/device`)).toContain('token')
 })
 
 test('a call or the two-minute limit stops the recording, and keeps it unsent', async () => {

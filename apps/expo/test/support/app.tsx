@@ -1,5 +1,6 @@
 import { signUp } from '@snp/api/testing/client'
 import { App } from '@snp/app'
+import { useSession } from '@snp/app/stores/session'
 import { fireEvent, render, screen } from '@testing-library/react-native'
 import * as SecureStore from 'expo-secure-store'
 
@@ -16,6 +17,8 @@ export async function openApp(signedIn?: { id: string; token: string }) {
       JSON.stringify({ token: signedIn.token, memberId: signedIn.id }),
     )
   }
+  // As at a real start, nothing shows until the saved session has been read.
+  useSession.setState({ isReady: false })
   render(<App />)
 }
 

@@ -1,5 +1,8 @@
 import { forgetSession } from '@snp/app/services/session'
+import { usePreferences } from '@snp/app/stores/preferences'
 import { cleanupAsync, configure } from '@testing-library/react-native'
+import { getLinkingURL } from 'expo-linking'
+import { files } from './file-system'
 
 configure({ asyncUtilTimeout: 30_000 })
 
@@ -12,4 +15,8 @@ jest.spyOn(console, 'error').mockImplementation((message, ...rest) => {
 afterEach(async () => {
   await cleanupAsync()
   await forgetSession()
+  usePreferences.setState(usePreferences.getInitialState())
+  jest.clearAllMocks()
+  files.clear()
+  getLinkingURL.mockReturnValue(null)
 })

@@ -20,7 +20,14 @@ function createUploadTask(url, uri, { fieldName, headers }, onProgress) {
   return { uploadAsync, cancelAsync: async () => stopper.abort() }
 }
 
+function File(folder, name) {
+  const uri = folder + name
+  return { uri, create: () => files.set(uri, ''), write: (text) => files.set(uri, text) }
+}
+
 module.exports = {
+  File,
+  Paths: { cache: 'file:///cache/' },
   files,
   createUploadTask,
   documentDirectory: 'file:///documents/',

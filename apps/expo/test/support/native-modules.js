@@ -25,6 +25,7 @@ jest.mock('expo-font', () => ({ useFonts: () => [true, null] }))
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
   createURL: (path) => `snp:/${path}`,
+  getLinkingURL: jest.fn(() => null),
 }))
 jest.mock('expo-localization', () => {
   const locales = [{ languageTag: 'en-CI', regionCode: 'CI' }]
@@ -58,3 +59,6 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: require('react-native').View,
   DateTimePickerAndroid: { open: jest.fn() },
 }))
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }))
+jest.mock('react-native-view-shot', () => ({ captureRef: async () => 'file:///cache/view.png' }))
+jest.mock('expo-file-system', () => require('./file-system'))
