@@ -159,6 +159,7 @@ test('friends follow a request live, paid or declined', async ({ member, openApp
   await button(page, 'Requests').click()
   await button(page, 'Request money').click()
   await shown(page, 'Amadou Keïta').click()
+  await expect(shown(page, 'From 100 to 500,000 XOF')).toBeVisible()
   await button(page, '5,000').click()
   await page.getByLabel('Add a note').fill('Rent')
   await button(page, 'Send request').click()

@@ -1,8 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod'
 import {
+  checkAmount,
   checkOutgoing,
   describeError,
   type ErrorCode,
+  moneyLimits,
   noteSchema,
   typedAmountSchema,
   type Wallet,
@@ -32,7 +34,8 @@ function widthInEms(text: string): number {
 export type AmountEntry = z.output<typeof formSchema>
 
 interface AmountFormProps {
-  wallet: Wallet
+  /** Left out when the wallet has no bearing on the amount. Only its range is checked then. */
+  wallet?: Wallet
   initial?: { amount?: string | number; note?: string }
   hasNote?: boolean
   /** Why an amount cannot go. By default, the limits on money leaving the wallet. */
@@ -71,7 +74,7 @@ export function AmountForm({
   const noteField = useController({ control, name: 'note' })
   const text = amountField.field.value
   const amount = typedAmountSchema.safeParse(text).data
-  const refusal = amount === undefined ? null : check(amount, wallet)
+  const refusal = amount !== undefined && (wallet ? check(amount, wallet) : checkAmount(amount))
   const problem = refusal
     ? describeError(refusal, language)
     : describeFieldError(
@@ -89,7 +92,15 @@ export function AmountForm({
   const canContinue = amount !== undefined && !problem && !isOffline
   const submit = handleSubmit((entry) => canContinue && onContinue(entry))
   const fontSize = text.length > 8 ? 34 : 48
-  const isDailyLimitNearer = check === checkOutgoing && wallet.remainingToday < wallet.balance
+
+  function describeRoom(): string {
+    if (!wallet) return t('range', { min: moneyLimits.minAmount, max: moneyLimits.maxAmount })
+    const isDailyLimitNearer = check === checkOutgoing && wallet.remainingToday < wallet.balance
+    return isDailyLimitNearer
+      ? t('leftToday', { amount: wallet.remainingToday })
+      : t('balance', { amount: wallet.balance })
+  }
+
   return (
     <Column flexGrow={1} gap={2}>
       <Row gap={6}>
@@ -118,9 +129,7 @@ export function AmountForm({
         <ErrorText>{problem ?? failure}</ErrorText>
       ) : (
         <Text kind='caption' tone='muted'>
-          {isDailyLimitNearer
-            ? t('leftToday', { amount: wallet.remainingToday })
-            : t('balance', { amount: wallet.balance })}
+          {describeRoom()}
         </Text>
       )}
       {hasNote && (

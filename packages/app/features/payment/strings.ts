@@ -5,6 +5,7 @@ export const paymentStrings = defineStrings('payment', {
   addNote: { en: 'Add a note', fr: 'Ajouter une note' },
   noFee: { en: 'Fee 0', fr: 'Frais : 0' },
   balance: { en: 'Balance {amount} XOF', fr: 'Solde : {amount} XOF' },
+  range: { en: 'From {min} to {max} XOF', fr: 'De {min} à {max} XOF' },
   leftToday: {
     en: '{amount} XOF left of today’s limit',
     fr: 'Plafond du jour restant : {amount} XOF',

@@ -1,6 +1,6 @@
-import { checkAmount, peopleLimits, requestRoutes } from '@snp/contract'
+import { peopleLimits, requestRoutes } from '@snp/contract'
 import { Button, Column, EmptyState, SearchField, SheetFrame } from '@snp/ui'
-import { useMutation, useQuery } from '@tanstack/react-query'
+import { useMutation } from '@tanstack/react-query'
 import Users from 'lucide-react-native/icons/users'
 import { type ReactNode, useState } from 'react'
 import { v4 as uuid } from 'uuid'
@@ -20,7 +20,6 @@ import { NoMatch, useSettledText } from '../people/search'
 import { peopleStrings } from '../people/strings'
 import { PayeeRow } from '../send/payee-row'
 import { usePayee } from '../send/queries'
-import { walletQuery } from '../wallet/queries'
 import { hearRequest } from './queries'
 import { requestStrings } from './strings'
 
@@ -67,7 +66,6 @@ function AmountStep({ payerId }: { payerId: string }): ReactNode {
   const t = useStrings(requestStrings)
   // One key for the sheet, so that trying again after a lost reply does not ask twice.
   const [key] = useState(() => uuid())
-  const wallet = useQuery(walletQuery)
   const ask = useMutation({
     mutationFn: (entry: AmountEntry) =>
       call(requestRoutes.create, { key, body: { payerId, ...entry } }),
@@ -78,21 +76,15 @@ function AmountStep({ payerId }: { payerId: string }): ReactNode {
       {(payer) => (
         <>
           <PayeeRow payee={payer} />
-          <Loaded query={wallet}>
-            {(data) => (
-              <AmountForm
-                wallet={data}
-                hasNote
-                check={checkAmount}
-                action={t('send')}
-                isBusy={ask.isPending}
-                failure={ask.error && messageOf(ask.error)}
-                onContinue={(entry) =>
-                  ask.mutate(entry, { onSuccess: ({ id }) => goInstead('MoneyRequest', { id }) })
-                }
-              />
-            )}
-          </Loaded>
+          <AmountForm
+            hasNote
+            action={t('send')}
+            isBusy={ask.isPending}
+            failure={ask.error && messageOf(ask.error)}
+            onContinue={(entry) =>
+              ask.mutate(entry, { onSuccess: ({ id }) => goInstead('MoneyRequest', { id }) })
+            }
+          />
         </>
       )}
     </Loaded>
