@@ -1,6 +1,6 @@
 import { caseRoutes, moderationRoutes, operatorRoutes } from '@snp/contract/support'
 import { operatorLog, operators } from '@snp/db'
-import { expect, test } from 'vitest'
+import { expect, test, vi } from 'vitest'
 import { addSampleOperators } from '../src/demo/operators'
 import {
   addOperator,
@@ -79,6 +79,15 @@ test('a session ends after 8 hours, at sign-out, at a reset and when disabled', 
   expect((await client.get('/support/log')).status).toBe(200)
   await resetOperator(deps, 'leaving', makeCredentials('leaving'))
   expect((await client.get('/support/log')).status).toBe(401)
+})
+
+test('a sign-in that a reset overtakes gets no session', async () => {
+  const { signIn } = await operator('overtaken')
+  vi.spyOn(deps.db, 'atomically').mockImplementationOnce(async (work) => {
+    await resetOperator(deps, 'overtaken', makeCredentials('overtaken'))
+    return deps.db.atomically(work)
+  })
+  expect((await signIn()).body.code).toBe('wrong_sign_in')
 })
 
 test('a member’s token opens no support route, and an operator’s no member route', async () => {

@@ -62,6 +62,13 @@ export async function signInOperator(
   const token = createToken()
   const expiresAt = secondsAfter(clock.now(), sessionSeconds)
   await db.atomically(async (tx) => {
+    // A reset since the password was checked ended every session but this one, not yet made.
+    const [current] = await tx
+      .select()
+      .from(operators)
+      .where(eq(operators.id, operator.id))
+      .for('share')
+    if (current?.passwordHash !== operator.passwordHash) throw refuse('wrong_sign_in')
     await tx.delete(operatorSessions).where(lte(operatorSessions.expiresAt, clock.now()))
     await tx
       .insert(operatorSessions)
