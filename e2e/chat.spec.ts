@@ -21,10 +21,14 @@ async function expectInOrder(page: Page, texts: string[]) {
 
 /** Stands between a phone and its socket. The page is loaded again so that it takes effect. */
 async function tapSocket(page: Page) {
-  const line = { isCut: false, losesAnswers: false, cut: async () => {} }
+  const line = { isCut: false, losesMessages: false, losesAnswers: false, cut: async () => {} }
   await page.routeWebSocket(/\/ws$/, (phone) => {
     if (line.isCut) return phone.close()
-    phone.connectToServer().onMessage((frame) => {
+    const server = phone.connectToServer()
+    phone.onMessage((frame) => {
+      if (!(line.losesMessages && String(frame).includes('message.send'))) server.send(frame)
+    })
+    server.onMessage((frame) => {
       if (!(line.losesAnswers && String(frame).includes('message.new'))) phone.send(frame)
     })
     line.cut = () => phone.close()
@@ -134,6 +138,48 @@ test('the queue survives a lost answer and a restart, with its file', async ({
   await expect(message(hers, 'Sent')).toHaveCount(3)
   await expectInOrder(hers, ['one', 'two.txt', 'three'])
   expect(await stored()).toHaveLength(3)
+})
+
+test('a first message, queued offline, has its row in Chats until it is delivered', async ({
+  member,
+  openApp,
+}) => {
+  const [awa, bob] = await Promise.all(names.map(member))
+  const hers = await openApp(awa, `people/${bob.id}`)
+  await expect(button(hers, 'Message')).toBeVisible()
+  await hers.context().setOffline(true)
+  await button(hers, 'Message').click()
+  for (const text of ['one', 'two']) await write(hers, text)
+  await button(hers, 'Back').click()
+  await button(hers, 'Back').click()
+  await button(hers, /^Chats/).click()
+  await expect(button(hers, /Bob Kaboré/)).toHaveText([/Queued/])
+
+  await hers.context().setOffline(false)
+  await expect(button(hers, /Bob Kaboré/)).toHaveText([/You: two/])
+})
+
+test('a message that is never answered ends as not sent, and goes once on a retry', async ({
+  member,
+  openApp,
+}) => {
+  const [awa, bob] = await Promise.all(names.map(member))
+  const hers = await openApp(awa, `chats/${bob.id}`)
+  await hers.clock.install()
+  const line = await tapSocket(hers)
+  line.losesMessages = true
+  await write(hers, 'rent')
+  await expect(message(hers, 'rent')).toContainText('Sending')
+  await expect(async () => {
+    await hers.clock.fastForward(15_000)
+    await expect(message(hers, 'rent')).toContainText('Not sent', { timeout: 1_500 })
+  }).toPass({ intervals: [0], timeout: 60_000 })
+  await expect(shown(hers, 'The network is too weak.')).toBeVisible()
+
+  line.losesMessages = false
+  await button(hers, 'Try again').click()
+  await expect(message(hers, 'rent')).toContainText('Sent')
+  expect((await bob.get(`/users/${awa.id}/messages`)).body.items).toHaveLength(1)
 })
 
 test('a refused message says why, and goes on a retry', async ({ member, openApp }) => {

@@ -8,16 +8,23 @@ import { formatWhen } from '../../i18n/format'
 import { useStrings } from '../../i18n/strings'
 import { go } from '../../navigation/go'
 import { attachmentIcons } from './attachments/icons'
-import { useOutbox } from './outbox/store'
+import { type Outgoing, useOutbox } from './outbox/store'
 import { chatStrings } from './strings'
 
-function Preview({ peer, lastMessage, unreadCount }: Conversation): ReactNode {
+/** What the outbox has to say of a conversation. Null when nothing waits. */
+function useWaitingLine(peerId: string): ReactNode {
   const t = useStrings(chatStrings)
-  const waiting = useOutbox().items.filter(({ recipientId }) => recipientId === peer.id)
+  const waiting = useOutbox().items.filter(({ recipientId }) => recipientId === peerId)
   if (waiting.some(({ localState }) => localState === 'failed')) {
     return <Meta icon={CircleAlert} tone='danger' text={t('notSent')} />
   }
-  if (waiting.length > 0) return <Meta icon={Clock} text={t('queued')} />
+  return waiting.length > 0 ? <Meta icon={Clock} text={t('queued')} /> : null
+}
+
+function Preview({ peer, lastMessage, unreadCount }: Conversation): ReactNode {
+  const t = useStrings(chatStrings)
+  const waitingLine = useWaitingLine(peer.id)
+  if (waitingLine) return waitingLine
 
   const { attachment, senderId } = lastMessage
   const text = lastMessage.text ?? attachment?.fileName ?? t(attachment?.type ?? 'file')
@@ -51,6 +58,19 @@ export function ConversationRow({ conversation }: { conversation: Conversation }
         </Column>
       }
       onPress={() => go('Conversation', { userId: peer.id })}
+    />
+  )
+}
+
+/** A conversation that only the outbox knows of. */
+export function WaitingRow({ item: { recipientId, recipient } }: { item: Outgoing }): ReactNode {
+  const t = useStrings(chatStrings)
+  return (
+    <ListRow
+      title={recipient?.displayName ?? t('chat')}
+      leading={recipient && <PersonAvatar person={recipient} />}
+      detail={useWaitingLine(recipientId)}
+      onPress={() => go('Conversation', { userId: recipientId })}
     />
   )
 }

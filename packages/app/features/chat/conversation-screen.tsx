@@ -11,6 +11,7 @@ import { go } from '../../navigation/go'
 import type { RouteProps } from '../../navigation/routes'
 import { useIsOffline } from '../../stores/connection'
 import { Composer } from './composer'
+import { findKnownPeer } from './known-peer'
 import { MessageList } from './message-list'
 import { useIsPeerTyping, useReadMark } from './signals'
 import { chatStrings } from './strings'
@@ -21,7 +22,7 @@ export function ConversationScreen({ route }: RouteProps<'Conversation'>): React
   const common = useStrings(commonStrings)
   const peerId = route.params.userId
   const thread = useThread(peerId)
-  const peer = thread.data?.peer
+  const peer = isGone(thread.error) ? undefined : (thread.data?.peer ?? findKnownPeer(peerId))
   const isTyping = useIsPeerTyping(peerId)
   const isOffline = useIsOffline()
   useReadMark(peerId, thread.data?.messages ?? [])

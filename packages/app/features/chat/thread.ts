@@ -4,6 +4,7 @@ import { useEffect } from 'react'
 import { keptOffline, queryClient } from '../../provider/query/client'
 import { call, isRefusedWith } from '../../services/http'
 import { findConversation } from './conversations'
+import { threadKeyOf, threadsKey } from './keys'
 import { settleOutgoing } from './outbox/store'
 
 /** What this phone holds of one conversation. */
@@ -16,19 +17,14 @@ export interface Thread {
 
 const pageSize = 30
 const threadsKept = 20
-const threadsKey = ['chat', 'thread']
 const noThread: Thread = { peer: null, messages: [], peerReadSeq: 0 }
-
-function keyOf(peerId: string): string[] {
-  return [...threadsKey, peerId]
-}
 
 /**
  * Merging never goes backwards, so replies and frames may come in any order. What lies beyond a
  * gap is dropped, and is fetched again by scrolling: no missed message can hide between two others.
  */
 function merge(peerId: string, arrived: Partial<Thread>): Thread {
-  const kept = queryClient.getQueryData<Thread>(keyOf(peerId)) ?? noThread
+  const kept = queryClient.getQueryData<Thread>(threadKeyOf(peerId)) ?? noThread
   const all = [...(arrived.messages ?? []), ...kept.messages]
   const sorted = [...new Map(all.map((message) => [message.seq, message])).values()].sort(
     (one, other) => other.seq - one.seq,
@@ -50,21 +46,21 @@ async function fetchThread(peerId: string, beforeSeq?: number): Promise<Thread> 
     settleOutgoing(items)
     return merge(peerId, { messages: items, peer, peerReadSeq })
   } catch (error) {
-    if (isRefusedWith(error, 'not_found')) queryClient.setQueryData(keyOf(peerId), noThread)
+    if (isRefusedWith(error, 'not_found')) queryClient.setQueryData(threadKeyOf(peerId), noThread)
     throw error
   }
 }
 
 export async function loadEarlier(peerId: string, beforeSeq: number): Promise<void> {
-  queryClient.setQueryData(keyOf(peerId), await fetchThread(peerId, beforeSeq))
+  queryClient.setQueryData(threadKeyOf(peerId), await fetchThread(peerId, beforeSeq))
 }
 
 /** Adds what the socket brought to a thread that this phone holds. */
 export function addToThread(peerId: string, arrived: Partial<Thread>): void {
-  const query = queryClient.getQueryCache().find({ queryKey: keyOf(peerId) })
+  const query = queryClient.getQueryCache().find({ queryKey: threadKeyOf(peerId) })
   if (!query) return
   const thread = merge(peerId, arrived)
-  queryClient.setQueryData(keyOf(peerId), query.isActive() ? thread : newestOf(thread))
+  queryClient.setQueryData(threadKeyOf(peerId), query.isActive() ? thread : newestOf(thread))
 }
 
 function newestOf(thread: Thread): Thread {
@@ -86,7 +82,7 @@ function trimThreads(): void {
 
 export function useThread(peerId: string): UseQueryResult<Thread> {
   const thread = useQuery({
-    queryKey: keyOf(peerId),
+    queryKey: threadKeyOf(peerId),
     queryFn: () => fetchThread(peerId),
     initialData() {
       const row = findConversation(peerId)

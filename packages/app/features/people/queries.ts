@@ -12,6 +12,7 @@ import {
   useInfiniteQuery,
   useQuery,
 } from '@tanstack/react-query'
+import { queryClient } from '../../provider/query/client'
 import { byCursor } from '../../provider/query/pages'
 import { call } from '../../services/http'
 import { learnRelations, peopleKey } from './relations'
@@ -30,6 +31,12 @@ export function useProfile(idOrHandle: string): UseQueryResult<Profile> {
         (profile) => [profile],
       ),
   })
+}
+
+export function findLoadedProfile(id: string): Profile | undefined {
+  return queryClient
+    .getQueriesData<Profile>({ queryKey: [peopleKey, 'profile'] })
+    .find(([, profile]) => profile?.id === id)?.[1]
 }
 
 export function learnCards(request: Promise<Page<PersonCard>>): Promise<Page<PersonCard>> {

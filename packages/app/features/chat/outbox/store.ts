@@ -1,10 +1,11 @@
-import type { MediaType, Message } from '@snp/contract'
+import type { MediaType, Message, Person } from '@snp/contract'
 import { showToast } from '@snp/ui'
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import { v4 as uuid } from 'uuid'
 import { translate } from '../../../i18n/strings'
 import { dropKeptFile } from '../../../services/media/kept-files'
 import { createMemberStore } from '../../../stores/member-store'
+import { findKnownPeer } from '../known-peer'
 import { chatStrings } from '../strings'
 
 export interface OutgoingFile {
@@ -18,6 +19,8 @@ export interface OutgoingFile {
 export interface Outgoing {
   id: string
   recipientId: string
+  /** Names the row in Chats while the server has no conversation to list. */
+  recipient?: Person
   localState: 'queued' | 'failed'
   text?: string
   file?: OutgoingFile
@@ -43,8 +46,9 @@ export function enqueue(recipientId: string, content: Pick<Outgoing, 'text' | 'f
     })
     return false
   }
+  const recipient = findKnownPeer(recipientId)
   useOutbox.setState({
-    items: [...items, { ...content, id: uuid(), recipientId, localState: 'queued' }],
+    items: [...items, { ...content, id: uuid(), recipientId, recipient, localState: 'queued' }],
   })
   return true
 }
