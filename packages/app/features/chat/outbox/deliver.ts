@@ -2,7 +2,7 @@ import { showToast } from '@snp/ui'
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import { translate } from '../../../i18n/strings'
 import { isShowing, openPath } from '../../../navigation/links'
-import { isDefiniteRefusal, messageOf } from '../../../services/http'
+import { isDefiniteRefusal, isRefusedWith, messageOf } from '../../../services/http'
 import { openKeptFile } from '../../../services/media/kept-files'
 import { checkSocket, onFrame, sendFrame } from '../../../services/socket'
 import { uploadMedia } from '../../../services/upload'
@@ -50,7 +50,9 @@ async function upload(item: Outgoing, signal: AbortSignal): Promise<string | und
     changeOutgoing(item.id, { mediaKey: key })
     return key
   } catch (error) {
-    if (isDefiniteRefusal(error)) fail(item, messageOf(error))
+    // Trying again would spend the member's data, and end by blaming their network.
+    if (isDefiniteRefusal(error) || isRefusedWith(error, 'storage_full'))
+      fail(item, messageOf(error))
     return undefined
   }
 }
