@@ -5,6 +5,7 @@ import { join } from 'node:path'
 import { fileURLToPath } from 'node:url'
 import { promisify } from 'node:util'
 import { createClient, signUp, uploadPhoto } from '@snp/api/testing'
+import { readFixture, upload } from '@snp/api/testing/media'
 import { expect, onTestFinished, test } from 'vitest'
 import { launch } from './launch'
 
@@ -34,6 +35,7 @@ test('the tarball installs with plain npm, and its demo carries a send', {
   await awa.send(kofi, 2_500)
   await expect.poll(() => ofType('txn.status')[0]?.wallet.balance).toBe(2_500)
   expect((await awa.get(`/media/${await uploadPhoto(awa)}`)).status).toBe(200)
+  expect((await upload(awa, await readFixture('clip.mp4'))).body.type).toBe('video')
 
   const browser = createClient(server.url)
   for (const page of ['/app/', '/console/']) {

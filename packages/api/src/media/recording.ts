@@ -1,23 +1,13 @@
 import { join } from 'node:path'
 import { isTooLong, mediaLimits } from '@snp/contract'
-import {
-  Conversion,
-  FilePathSource,
-  FilePathTarget,
-  Input,
-  type InputTrack,
-  MP4,
-  Mp4OutputFormat,
-  OGG,
-  Output,
-  QTFF,
-  WEBM,
-} from 'mediabunny'
+import type { Input, InputTrack } from 'mediabunny'
 import type { Deps } from '../core/deps'
 import { isRefusal, refuse } from '../core/refusal'
+import { copyTracksApart } from './copy-apart'
 import { isCutShort } from './cut-short'
 import { writePoster } from './ffmpeg'
 import { checkPixels, preparePicture, refuseDamaged } from './picture'
+import { type CopyJob, copyTracks, isDiskFault, openRecording } from './tracks'
 import type { Prepared } from './variants'
 
 type RecordingType = keyof typeof mediaLimits.seconds
@@ -28,16 +18,18 @@ const codecs: Record<RecordingType, string[]> = {
 }
 /** Two minutes at 240 frames a second, and some. */
 const maxPackets = 30_000
-const bufferBytes = 1024 * 1024
 
-async function countPackets(track: InputTrack): Promise<number> {
+async function countPackets(track: InputTrack | null): Promise<number> {
+  if (!track) return 0
   const { packetCount } = await track.computePacketStats(maxPackets + 1)
   if (packetCount === 0 || packetCount > maxPackets) refuseDamaged()
   return packetCount
 }
 
-/** Copies the first picture and sound tracks, as they are, into an MP4 with its index in front. */
-async function rewrite(input: Input, type: RecordingType, target: string): Promise<Prepared> {
+type Facts = Omit<Prepared, 'paths'> & Pick<CopyJob, 'packets'>
+
+/** Refuses what is past a limit, from the file's index, before anything is copied. */
+async function inspect(input: Input, type: RecordingType): Promise<Facts> {
   const video = type === 'video' ? await input.getPrimaryVideoTrack() : null
   const audio = await input.getPrimaryAudioTrack()
   const codec = await (type === 'video' ? video : audio)?.getCodec()
@@ -57,61 +49,42 @@ async function rewrite(input: Input, type: RecordingType, target: string): Promi
     throw refuse('media_too_long', { seconds: mediaLimits.seconds[type] })
   }
 
-  const output = new Output({
-    // Reserving room for the index is the one way to a fast start that holds no file in memory.
-    format: new Mp4OutputFormat({ fastStart: 'reserve' }),
-    target: new FilePathTarget(target, { chunkSize: bufferBytes }),
-  })
-  const conversion = await Conversion.init({
-    input,
-    output,
-    tracks: 'primary',
-    video: video ? { maximumPacketCount: await countPackets(video) } : { discard: true },
-    audio: audio ? { maximumPacketCount: await countPackets(audio) } : { discard: true },
-    tags: {},
-    showWarnings: false,
-  })
-  // Dropping the sound of a video without a word would be worse than refusing it.
-  if (conversion.utilizedTracks.length < tracks.length) throw refuse('media_unsupported')
-  await conversion.execute()
-
   return {
     width,
     height,
     durationSec: Math.min(Math.max(1, Math.round(seconds)), mediaLimits.seconds[type]),
-    paths: { main: target },
+    packets: { video: await countPackets(video), audio: await countPackets(audio) },
     wantsCompactCopy: type === 'video' || codec !== 'aac',
   }
 }
 
 /** A failure of the disk is the server's fault. Any other means that the file cannot be read. */
 function blameFile(error: unknown): never {
-  if (isRefusal(error) || (error as NodeJS.ErrnoException).syscall) throw error
+  if (isRefusal(error) || isDiskFault(error)) throw error
   refuseDamaged()
 }
 
 export async function prepareRecording(
-  { hasFfmpeg, log }: Deps,
+  { hasFfmpeg }: Deps,
   type: RecordingType,
   source: string,
   folder: string,
 ): Promise<Prepared> {
   const main = join(folder, 'main')
-  const input = new Input({
-    formats: [MP4, QTFF, WEBM, OGG],
-    source: new FilePathSource(source, {
-      maxCacheSize: bufferBytes,
-      handleUnhandledError: (error) => log.warn({ err: error }, 'read-ahead of an upload failed'),
-    }),
-  })
-  const recording = await isCutShort(input, source)
-    .then((isCut) => (isCut ? refuseDamaged() : rewrite(input, type, main)))
+  const input = openRecording(source)
+  const { packets, ...facts } = await isCutShort(input, source)
+    .then((isCut) => (isCut ? refuseDamaged() : inspect(input, type)))
     .catch(blameFile)
     .finally(() => input.dispose())
-  if (type === 'voice' || !hasFfmpeg) return recording
+
+  // A voice note is too small to be worth a process.
+  const copy = type === 'video' ? copyTracksApart : copyTracks
+  const result = await copy({ source, target: main, packets })
+  if (result !== 'copied') throw refuse(`media_${result}`)
+  if (type === 'voice' || !hasFfmpeg) return { ...facts, paths: { main } }
 
   const frame = join(folder, 'frame')
   await writePoster(main, frame).catch(blameFile)
   const { paths, placeholder } = await preparePicture(frame, folder)
-  return { ...recording, placeholder, paths: { ...paths, main } }
+  return { ...facts, placeholder, paths: { ...paths, main } }
 }
