@@ -326,3 +326,10 @@ test('the first screen of a feed of detailed photos costs under 300 kB', async (
   test.info().annotations.push({ type: 'bytes', description: String(bytes) })
   expect(bytes).toBeLessThan(300_000)
 })
+
+test('a profile opened by its handle shows its posts', async ({ member, openApp }) => {
+  const awa = await member()
+  await publish(awa, { caption: 'Au port' })
+  const page = await openApp(await member(), `people/@${awa.handle}`)
+  await expect(button(page, 'Post, Au port')).toBeVisible()
+})

@@ -45,6 +45,8 @@ export function usePostsOf(id: string): ListQuery<Post> {
   return useInfiniteQuery({
     ...byCursor,
     queryKey: postKeys.ofMember(id),
+    // A profile opened by `@handle` learns its id first.
+    enabled: !id.startsWith('@'),
     queryFn: ({ pageParam: cursor, signal }) =>
       readAndNote(
         call(

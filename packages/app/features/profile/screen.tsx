@@ -34,7 +34,7 @@ export function ProfileScreen({ route }: RouteProps<'Profile'>): ReactNode {
       right={query.data && <ProfileMenu profile={query.data} />}
     >
       <PostGrid
-        memberId={route.params.id}
+        memberId={query.data?.id ?? route.params.id}
         isShown={Boolean(query.data) && !isRefusedWith(query.error, 'not_found')}
         onRefresh={query.refetch}
       >
