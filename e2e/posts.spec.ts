@@ -333,3 +333,43 @@ test('a profile opened by its handle shows its posts', async ({ member, openApp 
   const page = await openApp(await member(), `people/@${awa.handle}`)
   await expect(button(page, 'Post, Au port')).toBeVisible()
 })
+
+test('a block holds with no socket, while the feed’s next page is on its way', async ({
+  member,
+  openApp,
+}) => {
+  const awa = await member()
+  const pest = await member({ displayName: 'Pest' })
+  for (let number = 1; number <= 11; number++) await publish(awa, { caption: `Note ${number}` })
+  await publish(pest, { caption: 'Par Pest' })
+  const reader = await follower(member, awa, pest)
+  await pest.put(`/users/${reader.id}/follow`)
+  const page = await openApp(reader)
+  await page.routeWebSocket(/\/ws$/, () => {})
+  let release: () => void
+  const slowNetwork = new Promise<void>((resolve) => {
+    release = resolve
+  })
+  let isPaging = false
+  await page.route(/\/feed\?.*cursor=/, async (route) => {
+    isPaging = true
+    await slowNetwork
+    await route.continue().catch(() => {})
+  })
+  await page.reload()
+  const scrollUntil = (by: number, isDone: () => boolean | Promise<boolean>) =>
+    expect.poll(() => page.mouse.wheel(0, by).then(isDone), { intervals: [100] }).toBe(true)
+  await shown(page, 'Par Pest').hover()
+  await scrollUntil(700, () => isPaging)
+  await scrollUntil(-5_000, () => shown(page, 'Par Pest').isVisible())
+  await page.getByLabel('Post by Pest').getByLabel('Post options').click()
+  await button(page, 'Block Pest').click()
+  await button(page, 'Block').click()
+  await expect(shown(page, 'Par Pest')).toBeHidden()
+
+  release()
+  await shown(page, 'Note 11').hover()
+  await scrollUntil(700, () => shown(page, 'Note 1').isVisible())
+  await expect.poll(() => savedQueries(page)).toContain('"Note 1"')
+  expect(await savedQueries(page)).not.toContain(pest.id)
+})

@@ -9,9 +9,9 @@ import { purgeMember } from './purge'
 import { hearRelation, peopleKey } from './relations'
 import { peopleStrings } from './strings'
 
-function hearBlock(id: string, isBlocked: boolean): void {
+async function hearBlock(id: string, isBlocked: boolean): Promise<void> {
   if (isBlocked) {
-    purgeMember(id)
+    await purgeMember(id)
     hearRelation(id, { isFollowing: false, followsYou: false })
   }
   void queryClient.invalidateQueries({ predicate: ({ meta }) => meta?.skipsCatchUp !== true })
@@ -45,14 +45,14 @@ async function askThen(
 export function blockMember(person: Person): Promise<boolean> {
   return askThen('block', person, async () => {
     await call(peopleRoutes.block, { params: { id: person.id } })
-    hearBlock(person.id, true)
+    await hearBlock(person.id, true)
     showDone(translate(peopleStrings, 'blocked', { name: person.displayName }))
   })
 }
 
 export async function unblockMember(id: string): Promise<void> {
   await call(peopleRoutes.unblock, { params: { id } })
-  hearBlock(id, false)
+  await hearBlock(id, false)
 }
 
 export function removeFollower(person: Person): Promise<boolean> {

@@ -24,7 +24,11 @@ function without(memberId: string, value: unknown): unknown {
 }
 
 /** Takes a member out of every cached query, and so out of what is kept for offline too. */
-export function purgeMember(memberId: string): void {
+export async function purgeMember(memberId: string): Promise<void> {
+  // A page on its way would put back the pages that it set out from.
+  await queryClient.cancelQueries({
+    predicate: ({ state: { data } }) => without(memberId, data) !== data,
+  })
   for (const query of queryClient.getQueryCache().getAll()) {
     const { data } = query.state
     const purged = without(memberId, data)

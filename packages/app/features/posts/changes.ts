@@ -34,9 +34,6 @@ export async function deletePost(id: string): Promise<void> {
 }
 
 export function useLivePosts(): void {
-  useFrame('block.changed', ({ userId, isBlocked }) => {
-    if (isBlocked) void dropPosts(({ authorId }) => authorId === userId)
-  })
   useFrame('relation.changed', ({ userId }) => {
     markFeedOutdated()
     void refreshStories()
