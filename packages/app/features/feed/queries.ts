@@ -1,11 +1,11 @@
 import { feedRoutes, type Post } from '@snp/contract'
 import { infiniteQueryOptions, useInfiniteQuery } from '@tanstack/react-query'
 import { keptOffline, queryClient } from '../../provider/query/client'
-import { byCursor } from '../../provider/query/pages'
+import { byCursor, itemsOf, type Pages } from '../../provider/query/pages'
 import { call } from '../../services/http'
 import { createMemberStore } from '../../stores/member-store'
 import { readAndNote } from '../posts/latest'
-import { type ListQuery, postKeys } from '../posts/queries'
+import { changeLists, type ListQuery, postKeys } from '../posts/queries'
 
 const pageSize = 10
 const freshMs = 15 * 60_000
@@ -44,4 +44,10 @@ export async function refreshFeed(): Promise<void> {
   if (queryClient.getQueryData(queryKey)) await queryClient.cancelQueries({ queryKey })
   await queryClient.infiniteQuery({ ...feedQuery, pages: 1, staleTime: 0 })
   useFreshness.setState({ freshUntilMs: Date.now() + freshMs })
+}
+
+/** Leaves the other posts where they are. */
+export async function dropFromFeed(isGone: (post: Post) => boolean): Promise<void> {
+  if (!itemsOf(queryClient.getQueryData<Pages<Post>>(feedQuery.queryKey)).some(isGone)) return
+  await changeLists<Post>(feedQuery.queryKey, (posts) => posts.filter((post) => !isGone(post)))
 }

@@ -2,9 +2,9 @@ import { type Post, postRoutes } from '@snp/contract'
 import { queryClient } from '../../provider/query/client'
 import { call } from '../../services/http'
 import { useFrame } from '../../services/socket'
-import { markFeedOutdated, useOwnNewPosts } from '../feed/queries'
-import { addOwnStory, dropStories, refreshStories } from '../stories/queries'
-import { changeLists, postKeys } from './queries'
+import { dropFromFeed, markFeedOutdated, useOwnNewPosts } from '../feed/queries'
+import { addOwnStory, dropStory, refreshStories } from '../stories/queries'
+import { postKeys, unlistPost } from './queries'
 
 /** Puts what the member has just published on top of their feed, or in the stories row. */
 export function showOwnPost(post: Post): void {
@@ -17,24 +17,22 @@ export function showOwnPost(post: Post): void {
   void queryClient.invalidateQueries({ queryKey: postKeys.ofMember(post.authorId) })
 }
 
-/** Takes posts and stories off every screen, and out of what is kept for offline. */
-async function dropPosts(isGone: (post: Post) => boolean): Promise<void> {
-  const keep = (posts: Post[]): Post[] => posts.filter((post) => !isGone(post))
-  useOwnNewPosts.setState(({ posts }) => ({ posts: keep(posts) }))
-  await Promise.all([changeLists(postKeys.lists, keep), dropStories(isGone)])
-  void queryClient.resetQueries({
-    queryKey: postKeys.opened,
-    predicate: ({ state }) => state.data !== undefined && isGone(state.data as Post),
-  })
-}
-
+/** Deletes a post or story, and takes it off every screen and out of what is kept for offline. */
 export async function deletePost(id: string): Promise<void> {
   await call(postRoutes.remove, { params: { id } })
-  await dropPosts((post) => post.id === id)
+  useOwnNewPosts.setState(({ posts }) => ({ posts: posts.filter((post) => post.id !== id) }))
+  await Promise.all([unlistPost(id), dropStory(id)])
+  void queryClient.resetQueries({ queryKey: postKeys.one(id) })
 }
 
 export function useLivePosts(): void {
-  useFrame('relation.changed', ({ userId }) => {
+  useFrame('relation.changed', ({ userId, isFollowing, followsYou }) => {
+    // This is also all that a member hears of being blocked.
+    void dropFromFeed(
+      ({ authorId, relation, audience }) =>
+        authorId === userId &&
+        ((!isFollowing && relation !== 'none') || (!followsYou && audience === 'friends')),
+    )
     markFeedOutdated()
     void refreshStories()
     void queryClient.invalidateQueries({ queryKey: postKeys.ofMember(userId) })

@@ -2,10 +2,12 @@ import { type LikeState, type Post, postRoutes } from '@snp/contract'
 import { createToggle } from '../../provider/query/toggle'
 import { call } from '../../services/http'
 import { notePostChange } from './latest'
+import { unlistIfGone } from './queries'
 
-const liking = createToggle(async (id, isLiked) =>
-  notePostChange(id, await call(isLiked ? postRoutes.like : postRoutes.unlike, { params: { id } })),
-)
+const liking = createToggle(async (id, isLiked) => {
+  const route = isLiked ? postRoutes.like : postRoutes.unlike
+  notePostChange(id, await unlistIfGone(id, call(route, { params: { id } })))
+})
 
 export const setLiked = liking.set
 

@@ -14,7 +14,6 @@ import { notePostChange, readAndNote } from './latest'
 export type ListQuery<Item> = UseInfiniteQueryResult<InfiniteData<Page<Item>, unknown>>
 
 export const postKeys = {
-  opened: ['post'],
   one: (id: string) => ['post', id],
   /** The start of the key of every paged list of posts. */
   lists: ['post-lists'],
@@ -31,11 +30,25 @@ function findListed(id: string): Post | undefined {
     .find((post) => post.id === id)
 }
 
+export async function unlistPost(id: string): Promise<void> {
+  if (!findListed(id)) return
+  await changeLists<Post>(postKeys.lists, (posts) => posts.filter((post) => post.id !== id))
+}
+
+/** Nothing announces that a post was deleted or closed, so a call about it is where that shows. */
+export function unlistIfGone<Reply>(id: string, request: Promise<Reply>): Promise<Reply> {
+  return request.catch(async (error: unknown) => {
+    if (isRefusedWith(error, 'not_found')) await unlistPost(id)
+    throw error
+  })
+}
+
 /** Opens at once, and offline, with a list's copy. */
 export function usePost(id: string): UseQueryResult<Post> {
   return useQuery({
     queryKey: postKeys.one(id),
-    queryFn: ({ signal }) => readAndNote(call(postRoutes.read, { params: { id } }, { signal })),
+    queryFn: ({ signal }) =>
+      unlistIfGone(id, readAndNote(call(postRoutes.read, { params: { id } }, { signal }))),
     initialData: () => findListed(id),
     staleTime: 0,
   })

@@ -54,8 +54,8 @@ export async function addOwnStory(post: Post): Promise<void> {
   await refreshStories()
 }
 
-export function dropStories(isGone: (story: Post) => boolean): Promise<void> {
-  return changeStories((stories) => stories.filter((story) => !isGone(story)))
+export function dropStory(id: string): Promise<void> {
+  return changeStories((stories) => stories.filter((story) => story.id !== id))
 }
 
 export function markSeen(id: string): void {
