@@ -1,4 +1,5 @@
 import { idSchema, type Page } from '@snp/contract'
+import { type SQL, type SQLWrapper, sql } from 'drizzle-orm'
 import { z } from 'zod'
 import { refuse } from './refusal'
 
@@ -19,6 +20,16 @@ export function readCursor<Position>(
   } catch {
     throw refuse('invalid_request', { field: 'cursor' })
   }
+}
+
+/** The rows that come after a cursor in a list that runs from newest to oldest. */
+export function isPast(
+  cursor: string | undefined,
+  time: SQLWrapper,
+  id: SQLWrapper,
+): SQL | undefined {
+  const position = readCursor(timeAndId, cursor)
+  return position && sql`(${time}, ${id}) < (${position[0].toISOString()}, ${position[1]})`
 }
 
 export function writeCursor(position: unknown): string {

@@ -2,7 +2,7 @@ import { type MediaOwnerType, type MediaRow, media, users } from '@snp/db'
 import { and, eq, gt, or, type SQL, type SQLWrapper, sql } from 'drizzle-orm'
 import type { Api } from '../core/domain'
 import { found } from '../core/refusal'
-import { isVisibleTo } from '../people/visibility'
+import { isSelfOrVisibleTo } from '../people/visibility'
 
 /** The condition under which a viewer may see the media of the owner whose id is in `ownerId`. */
 export type MediaRule = (viewerId: string, ownerId: SQLWrapper) => SQL
@@ -11,8 +11,7 @@ export type MediaRule = (viewerId: string, ownerId: SQLWrapper) => SQL
 export type MediaRules = Partial<Record<MediaOwnerType, MediaRule>>
 
 export const maySeeAvatar: MediaRule = (viewerId, ownerId) =>
-  sql`exists (select from ${users} where ${users.id} = ${ownerId}
-    and (${users.id} = ${viewerId} or ${isVisibleTo(viewerId)}))`
+  sql`exists (select from ${users} where ${users.id} = ${ownerId} and ${isSelfOrVisibleTo(viewerId)})`
 
 /** Once media has an owner, that owner's rule alone decides, for the uploader too. */
 export async function findVisibleMedia(

@@ -1,8 +1,8 @@
 import type { Page, PageQuery, Person } from '@snp/contract'
 import { blocks, type Db, users } from '@snp/db'
-import { and, desc, eq, sql } from 'drizzle-orm'
+import { and, desc, eq } from 'drizzle-orm'
 import type { Deps } from '../core/deps'
-import { readCursor, timeAndId, toPage } from '../core/paging'
+import { isPast, toPage } from '../core/paging'
 import { found } from '../core/refusal'
 import { changePair, type Pair, setRelation } from './follows'
 import { findMemberId } from './members'
@@ -37,18 +37,11 @@ export async function readBlocked(
   blockerId: string,
   { cursor, limit }: PageQuery,
 ): Promise<Page<Person>> {
-  const after = readCursor(timeAndId, cursor)
   const rows = await db
     .select({ ...personColumns, blockedAt: blocks.createdAt })
     .from(blocks)
     .innerJoin(users, eq(users.id, blocks.blockedId))
-    .where(
-      and(
-        eq(blocks.blockerId, blockerId),
-        after &&
-          sql`(${blocks.createdAt}, ${blocks.blockedId}) < (${after[0].toISOString()}, ${after[1]})`,
-      ),
-    )
+    .where(and(eq(blocks.blockerId, blockerId), isPast(cursor, blocks.createdAt, blocks.blockedId)))
     .orderBy(desc(blocks.createdAt), desc(blocks.blockedId))
     .limit(limit + 1)
   return toPage(rows, limit, (row) => [row.blockedAt, row.id], toPerson)

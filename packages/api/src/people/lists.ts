@@ -4,9 +4,8 @@ import { and, eq, type SQL, sql } from 'drizzle-orm'
 import { readCursor, timeAndId, toPage } from '../core/paging'
 import { found } from '../core/refusal'
 import { type CardRow, cardFields, isFriendOf, toCard } from './cards'
-import { mayOpenProfile } from './profile'
 import { startsWith, termsOf } from './search-terms'
-import { isVisibleTo } from './visibility'
+import { isSelfOrVisibleTo, isVisibleTo } from './visibility'
 
 /** With more matches than this in the whole network, walking the list finds a page sooner. */
 const fewMatches = 2_000
@@ -60,7 +59,7 @@ export async function readPeopleList(
     db
       .select({ id: users.id })
       .from(users)
-      .where(and(eq(users.id, ownerId), mayOpenProfile(viewerId))),
+      .where(and(eq(users.id, ownerId), isSelfOrVisibleTo(viewerId))),
     selectMembers(db, viewerId, search),
   ])
   found(owner)

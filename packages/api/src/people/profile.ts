@@ -1,10 +1,10 @@
 import { fromInterestMask, type Profile } from '@snp/contract'
-import { type Db, users } from '@snp/db'
+import type { Db } from '@snp/db'
 import { and, type SQL, sql } from 'drizzle-orm'
 import { found } from '../core/refusal'
 import { type CardRow, cardFields, isFriendOf, toCard } from './cards'
 import { type PersonRow, toPerson } from './person'
-import { isVisibleTo } from './visibility'
+import { isSelfOrVisibleTo } from './visibility'
 
 const shownMutualFriends = 3
 
@@ -13,11 +13,6 @@ type ProfileRow = CardRow &
     interestMask: number
     mutualFriends: PersonRow[] | null
   }
-
-/** A suspended member still sees their own profile. */
-export function mayOpenProfile(viewerId: string): SQL {
-  return sql`(${users.id} = ${viewerId} or ${isVisibleTo(viewerId)})`
-}
 
 export async function readProfile(db: Db, viewerId: string, which: SQL): Promise<Profile> {
   const [match] = await db.rows<ProfileRow>(sql`
@@ -31,7 +26,7 @@ export async function readProfile(db: Db, viewerId: string, which: SQL): Promise
          where theirs.follower_id = users.id and theirs.is_mutual and users.id <> ${viewerId}
            and ${isFriendOf(viewerId, sql`theirs.followee_id`)}
          order by theirs.created_at desc limit ${shownMutualFriends}) mutual) as "mutualFriends"
-    from users where ${and(which, mayOpenProfile(viewerId))}`)
+    from users where ${and(which, isSelfOrVisibleTo(viewerId))}`)
   const row = found(match)
   return {
     ...toCard(row),

@@ -25,3 +25,8 @@ export function isVisibleTo(
   return sql`(${member.status} = 'active' and ${member.handle} is not null
     and not ${isBlockedEitherWay(viewer, member.id)})`
 }
+
+/** A member always sees themselves, also while suspended. */
+export function isSelfOrVisibleTo(viewerId: string): SQL {
+  return sql`(${users.id} = ${viewerId} or ${isVisibleTo(viewerId)})`
+}

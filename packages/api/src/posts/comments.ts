@@ -3,12 +3,12 @@ import { comments, type Db, posts, users } from '@snp/db'
 import { and, desc, eq, or, type SQL, sql } from 'drizzle-orm'
 import { v7 as uuid } from 'uuid'
 import type { Deps } from '../core/deps'
-import { toPage } from '../core/paging'
+import { isPast, toPage } from '../core/paging'
 import { found } from '../core/refusal'
 import { raiseAlert } from '../notifications/raise'
 import { personColumns, toPerson } from '../people/person'
-import { isPast } from './read'
-import { findVisiblePost, isSelfOrVisibleTo, lockVisiblePost, type Viewer } from './visibility'
+import { isSelfOrVisibleTo } from '../people/visibility'
+import { findVisiblePost, lockVisiblePost, type Viewer } from './visibility'
 
 async function selectComments(
   db: Db,

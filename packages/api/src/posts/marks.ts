@@ -1,10 +1,9 @@
 import type { Page, PageQuery, Person } from '@snp/contract'
 import { type Db, type likes, users } from '@snp/db'
 import { and, desc, eq } from 'drizzle-orm'
-import { toPage } from '../core/paging'
+import { isPast, toPage } from '../core/paging'
 import { personColumns, toPerson } from '../people/person'
-import { isPast } from './read'
-import { isSelfOrVisibleTo } from './visibility'
+import { isSelfOrVisibleTo } from '../people/visibility'
 
 /** Who liked a post or saw a story, latest first, without those whom the viewer may not see. */
 export async function readWhoMarked<Item>(

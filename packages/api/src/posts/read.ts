@@ -1,25 +1,15 @@
 import { fromInterestMask, type Page, type PageQuery, type Post } from '@snp/contract'
 import { type Db, likes, posts, users } from '@snp/db'
-import { and, desc, eq, type SQL, type SQLWrapper, sql } from 'drizzle-orm'
-import { readCursor, timeAndId, toPage } from '../core/paging'
+import { and, desc, eq, type SQL, sql } from 'drizzle-orm'
+import { isPast, toPage } from '../core/paging'
 import { found } from '../core/refusal'
 import { readMediaOf } from '../media'
 import { personColumns, toPerson } from '../people/person'
-import { isFollowing } from '../people/visibility'
-import { isSelfOrVisibleTo, maySee, type Viewer } from './visibility'
+import { isFollowing, isSelfOrVisibleTo } from '../people/visibility'
+import { maySee, type Viewer } from './visibility'
 
 export function interestMaskOf(memberId: string): SQL<number> {
   return sql`(select interest_mask from users me where me.id = ${memberId})`
-}
-
-/** The rows that come after a cursor in a list that runs from newest to oldest. */
-export function isPast(
-  cursor: string | undefined,
-  time: SQLWrapper,
-  id: SQLWrapper,
-): SQL | undefined {
-  const position = readCursor(timeAndId, cursor)
-  return position && sql`(${time}, ${id}) < (${position[0].toISOString()}, ${position[1]})`
 }
 
 /** Posts as one member sees them, newest first, in two queries. It applies no visibility rule. */

@@ -1,7 +1,7 @@
 import { type Db, type PostRow, posts, users } from '@snp/db'
 import { and, eq, type SQL, type SQLWrapper, sql } from 'drizzle-orm'
 import { found } from '../core/refusal'
-import { isFollowing, isVisibleTo } from '../people/visibility'
+import { isFollowing, isSelfOrVisibleTo } from '../people/visibility'
 
 /** Who is looking, and when: a story ends by the clock alone, with no job to wait for. */
 export interface Viewer {
@@ -15,10 +15,6 @@ export function isOpenTo({ id, now }: Viewer): SQL {
     and (${posts.expiresAt} is null or ${posts.expiresAt} > ${now.toISOString()})
     and (${posts.audience} = 'everyone' or ${posts.authorId} = ${id}
       or (${isFollowing(id, posts.authorId)} and ${isFollowing(posts.authorId, id)})))`
-}
-
-export function isSelfOrVisibleTo(viewerId: string): SQL {
-  return sql`(${users.id} = ${viewerId} or ${isVisibleTo(viewerId)})`
 }
 
 /** The one rule for seeing a post or story, in a query that joins `users` as its author. */

@@ -2,7 +2,7 @@ import type { MoneyRequest, Page, PageQuery } from '@snp/contract'
 import { type Db, type MoneyRequestRow, moneyRequests, users } from '@snp/db'
 import { and, desc, eq, gt, or, type SQL, sql } from 'drizzle-orm'
 import type { Deps } from '../core/deps'
-import { readCursor, timeAndId, toPage } from '../core/paging'
+import { isPast, toPage } from '../core/paging'
 import { found } from '../core/refusal'
 import { personColumns } from '../people/person'
 import { isVisibleTo } from '../people/visibility'
@@ -47,10 +47,9 @@ export async function listRequests(
   memberId: string,
   { status, cursor, limit }: PageQuery & { status?: 'open' },
 ): Promise<Page<MoneyRequest>> {
-  const after = readCursor(timeAndId, cursor)
   const which = and(
     status && isOpenAt(deps.clock.now()),
-    after && sql`(${createdAt}, ${moneyRequests.id}) < (${after[0].toISOString()}, ${after[1]})`,
+    isPast(cursor, createdAt, moneyRequests.id),
   )
   const requests = await selectRequests(deps, memberId, which, limit + 1)
   return toPage(

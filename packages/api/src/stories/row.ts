@@ -4,8 +4,9 @@ import { sql } from 'drizzle-orm'
 import { z } from 'zod'
 import { hour, secondsAfter } from '../core/clock'
 import { readCursor, toPage } from '../core/paging'
+import { isSelfOrVisibleTo } from '../people/visibility'
 import { readPosts } from '../posts/read'
-import { isOpenTo, isSelfOrVisibleTo, type Viewer } from '../posts/visibility'
+import { isOpenTo, type Viewer } from '../posts/visibility'
 
 const milliseconds = z.int().min(0).max(1e14)
 /** When the first page was read, then the last author's rank, latest story and id. */
