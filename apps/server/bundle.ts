@@ -2,7 +2,10 @@ import type { BuildOptions } from 'esbuild'
 import shipped from '../../package.json' with { type: 'json' }
 
 export const bundleOptions = {
-  entryPoints: { snp: 'src/snp.ts', 'copy-process': '../../packages/api/src/media/copy-process.ts' },
+  entryPoints: {
+    snp: 'src/snp.ts',
+    'copy-process': '../../packages/api/src/media/copy-process.ts',
+  },
   outdir: 'dist/bin',
   bundle: true,
   splitting: true,
