@@ -77,3 +77,22 @@ test('switches are saved, and payment alerts stay on', async ({ member, openApp 
   await toggle('Likes').click()
   await expect(toggle('Likes')).not.toBeChecked()
 })
+
+test('an alert that follows a payment waits until the payment’s has been seen', async ({
+  member,
+  openApp,
+}) => {
+  const [awa, moussa] = [await member({ displayName: 'Awa Koné', balance: 1_000 }), await member()]
+  const page = await openApp(moussa, 'wallet')
+  await expect(shown(page, 'No payments yet')).toBeVisible()
+  await page.clock.pauseAt(Date.now() + 10_000)
+  await awa.send(moussa, 500)
+  await expect(page.getByRole('status')).toHaveText('Awa Koné sent you 500 XOF')
+  await awa.put(`/users/${moussa.id}/follow`)
+  await expect
+    .poll(() => page.clock.runFor(10).then(() => button(page, 'Notifications, 2 unread').count()))
+    .toBe(1)
+  await expect(page.getByRole('status')).toHaveText('Awa Koné sent you 500 XOF')
+  await page.clock.resume()
+  await expect(page.getByRole('status')).toHaveText(/follow/)
+})

@@ -9,7 +9,18 @@ import {
   typedAmountSchema,
   type Wallet,
 } from '@snp/contract'
-import { Button, Chip, Column, ErrorText, fontFamilies, Input, Keypad, Row, Text } from '@snp/ui'
+import {
+  Button,
+  Chip,
+  Column,
+  ErrorText,
+  fontFamilies,
+  Input,
+  Keypad,
+  metrics,
+  Row,
+  Text,
+} from '@snp/ui'
 import type { ReactNode } from 'react'
 import { useController, useForm } from 'react-hook-form'
 import { z } from 'zod'
@@ -118,6 +129,7 @@ export function AmountForm({
             height: 60,
             paddingVertical: 0,
             flexShrink: 1,
+            minWidth: metrics.touchTarget,
             width: widthInEms(text || '0') * fontSize,
           }}
         />

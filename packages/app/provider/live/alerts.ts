@@ -23,6 +23,7 @@ export function useAlertToasts(): void {
         text: describeAlert(alert, currentLanguage()),
         icon: alert.kind === 'txn' ? Wallet : Bell,
         onPress: () => openAlert(alert),
+        canWait: alert.kind !== 'txn' && alert.kind !== 'security',
       })
     })
   }, [])

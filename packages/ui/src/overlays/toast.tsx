@@ -15,18 +15,34 @@ interface Toast {
   icon: Glyph
   tone?: Tone
   onPress?(): void
+  /** Waits its turn behind a toast that matters more, so that a like never hides a payment. */
+  canWait?: boolean
 }
 
 const visibleMs = 5_000
 
-const useToast = create<{ toast: Toast | null }>(() => ({ toast: null }))
+const useToast = create<{ toast: Toast | null; waiting: Toast | null }>(() => ({
+  toast: null,
+  waiting: null,
+}))
 
 export function hideToast(): void {
-  useToast.setState({ toast: null })
+  useToast.setState({ toast: null, waiting: null })
+}
+
+function showNext(): void {
+  const { waiting } = useToast.getState()
+  hideToast()
+  if (waiting) showToast(waiting)
 }
 
 /** Shows a line at the top of any screen for a few seconds, and reads it out. */
 export function showToast(toast: Toast): void {
+  const current = useToast.getState().toast
+  if (toast.canWait && current && !current.canWait) {
+    useToast.setState({ waiting: toast })
+    return
+  }
   useToast.setState({ toast })
   AccessibilityInfo.announceForAccessibility(toast.text)
 }
@@ -38,7 +54,7 @@ export function ToastHost(): ReactNode {
   const side = metrics.touchTarget + 8
   useEffect(() => {
     if (!toast) return
-    const timer = setTimeout(hideToast, visibleMs)
+    const timer = setTimeout(showNext, visibleMs)
     return () => clearTimeout(timer)
   }, [toast])
 
