@@ -1,0 +1,99 @@
+import { readFile } from 'node:fs/promises'
+import type { Page } from '@playwright/test'
+import { randomPhone } from '@snp/api/testing/client'
+import { button, expect, findViolations, test } from './support'
+import { planTour, visit } from './support/tour'
+
+/** Controls too small for a thumb, and whatever is cut off at the side without scrolling there. */
+function findMisfits(page: Page) {
+  return page.evaluate(() => {
+    const scrollsSideways = (element: Element | null) =>
+      element !== null &&
+      (/auto|scroll/.test(getComputedStyle(element).overflowX) ||
+        scrollsSideways(element.parentElement))
+    const controls = 'button, input, textarea, [role=checkbox], [role=radio], [role=switch]'
+    return [...document.querySelectorAll(`${controls}, span, h1, h2`)].flatMap((element) => {
+      const { width, height, left, right } = element.getBoundingClientRect()
+      if (width === 0 || element.closest('[aria-hidden=true]')) return []
+      const name = element.ariaLabel ?? element.textContent
+      if (element.matches(controls) && Math.min(width, height) < 43.5) return [`small: ${name}`]
+      const isOutside = left < -0.5 || right > innerWidth + 0.5
+      return isOutside && !scrollsSideways(element) ? [`cut off: ${name}`] : []
+    })
+  })
+}
+
+async function findFaults(page: Page) {
+  return [...(await findViolations(page)), ...(await findMisfits(page))]
+}
+
+const viewport = { width: 320, height: 568 }
+
+/** The link of each screen and tab, as a pattern. */
+async function readScreenPaths() {
+  const read = (name: string) =>
+    readFile(new URL(`../packages/app/navigation/${name}.ts`, import.meta.url), 'utf8')
+  const source = (await read('screens')) + (await read('tabs'))
+  return [...source.matchAll(/path: '(.+?)'/g)].map(
+    ([, path]) => new RegExp(`^${path.replace(/:\w+/g, '[^/]+')}(\\?|$)`),
+  )
+}
+
+for (const [colorScheme, locale] of [
+  ['dark', 'en-GB'],
+  ['light', 'fr-CI'],
+] as const) {
+  test(`every screen is accessible and fits 320 points: ${colorScheme}, ${locale}`, async ({
+    member,
+    openApp,
+  }) => {
+    test.slow()
+    const { me, stops } = await planTour(member)
+    const paths = await readScreenPaths()
+    expect(paths.filter((path) => !stops.some(([visited]) => path.test(visited)))).toEqual([])
+
+    const page = await openApp(me, 'wallet', { colorScheme, locale, viewport })
+    await expect(page.getByRole('navigation')).toBeVisible()
+    await expect(page.locator('html')).toHaveAttribute('lang', locale.slice(0, 2))
+    const faults = []
+    for (const stop of stops) {
+      await visit(page, stop)
+      for (const fault of await findFaults(page)) faults.push(`${stop.join(' ')}: ${fault}`)
+    }
+    expect(faults).toEqual([])
+  })
+
+  test(`each step of signing up is accessible and fits: ${colorScheme}, ${locale}`, async ({
+    openApp,
+  }) => {
+    const page = await openApp(null, '', { colorScheme, locale, viewport })
+    const phone = randomPhone()
+    const fields = page.getByRole('textbox')
+    await fields.fill(phone)
+    expect(await findFaults(page)).toEqual([])
+    await button(page, /^Continuer?$/).click()
+    await page.getByPlaceholder('••••••').fill('1')
+    expect(await findFaults(page)).toEqual([])
+    await fields.fill('123456')
+    for (const index of [0, 1, 2]) await page.getByRole('checkbox').nth(index).click()
+    for (const index of [0, 1]) await fields.nth(index).fill(`m${phone.slice(4)}`)
+    expect(await findFaults(page)).toEqual([])
+    await button(page, /^Continuer?$/).click()
+    await button(page, '1').click()
+    expect(await findFaults(page)).toEqual([])
+  })
+}
+
+test('a sheet keeps the focus while it is open, then hands it back', async ({
+  member,
+  openApp,
+}) => {
+  const page = await openApp(await member(), 'wallet')
+  await button(page, 'New').press('Enter')
+  const focusInSheet = page.locator('[role=dialog]:focus-within')
+  await expect(focusInSheet).toBeVisible()
+  await page.keyboard.press('Shift+Tab')
+  await expect(focusInSheet).toBeVisible()
+  await page.keyboard.press('Escape')
+  await expect(button(page, 'New')).toBeFocused()
+})
