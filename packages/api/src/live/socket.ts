@@ -31,7 +31,7 @@ export type OnFrame = <Type extends ClientFrame['type']>(
 type FrameHandler = (call: FrameCall<ClientFrame>) => Promise<void> | void
 
 const maxFrameBytes = 256 * 1024
-const maxWaitingFrames = 500
+const maxWaiting = { frames: 500, characters: 2 * 1024 * 1024 }
 const signInWithinMs = 10_000
 const heartbeatMs = 45_000
 
@@ -77,7 +77,7 @@ export async function serveSocket(
     const deadline = setTimeout(() => socket.terminate(), signInWithinMs).unref()
     let caller: Caller | null = null
     let turn = Promise.resolve()
-    let waitingFrames = 0
+    const waiting = { frames: 0, characters: 0 }
 
     async function signIn(frame: ClientFrame): Promise<void> {
       const token = frame.type === 'auth' ? frame.token : undefined
@@ -110,11 +110,18 @@ export async function serveSocket(
 
     // One frame at a time, so that messages are stored in the order they were sent.
     socket.on('message', (data) => {
-      if (++waitingFrames > maxWaitingFrames) return socket.terminate()
+      const text = String(data)
+      waiting.frames++
+      waiting.characters += text.length
+      if (waiting.frames > maxWaiting.frames || waiting.characters > maxWaiting.characters)
+        return socket.terminate()
       turn = turn
-        .then(() => receive(String(data)))
+        .then(() => receive(text))
         .catch((error: unknown) => report(error, caller?.language ?? 'en'))
-        .finally(() => waitingFrames--)
+        .finally(() => {
+          waiting.frames--
+          waiting.characters -= text.length
+        })
     })
   })
 
