@@ -1,7 +1,7 @@
 import type { Page, PageQuery, PeopleList, PersonCard } from '@snp/contract'
 import { type Db, users } from '@snp/db'
 import { and, eq, type SQL, sql } from 'drizzle-orm'
-import { readCursor, timeAndId, toPage } from '../core/paging'
+import { isPast, toPage } from '../core/paging'
 import { found } from '../core/refusal'
 import { type CardRow, cardFields, isFriendOf, toCard } from './cards'
 import { startsWith, termsOf } from './search-terms'
@@ -54,7 +54,6 @@ export async function readPeopleList(
   search: ListSearch,
 ): Promise<Page<PersonCard>> {
   const { ownerId, cursor, limit } = search
-  const after = readCursor(timeAndId, cursor)
   const [[owner], members] = await Promise.all([
     db
       .select({ id: users.id })
@@ -69,7 +68,7 @@ export async function readPeopleList(
     from (
       select * from (
         select * from (${members}) member
-        where ${after ? sql`(since, id) < (${after[0].toISOString()}, ${after[1]})` : sql`true`}
+        where ${isPast(cursor, sql`since`, sql`id`) ?? sql`true`}
         order by since desc, id desc offset 0) member
       where exists (select from users where users.id = member.id and ${isVisibleTo(viewerId)} offset 0)
       order by since desc, id desc limit ${limit + 1}) page

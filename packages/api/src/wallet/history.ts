@@ -9,7 +9,7 @@ import {
 import { transactions, users } from '@snp/db'
 import { and, desc, eq, gte, lte, type SQL, sql } from 'drizzle-orm'
 import type { Deps } from '../core/deps'
-import { readCursor, timeAndId, toPage } from '../core/paging'
+import { isPast, toPage } from '../core/paging'
 import { toTransaction } from '../ledger/views'
 import { personColumns } from '../people/person'
 
@@ -40,13 +40,11 @@ export async function readHistory(
   userId: string,
   { type, from, to, cursor, limit }: HistoryFilter & PageQuery,
 ): Promise<Page<Transaction>> {
-  const after = readCursor(timeAndId, cursor)
   const inRange = and(
     eq(transactions.userId, userId),
     from ? gte(transactions.createdAt, new Date(from)) : undefined,
     to ? lte(transactions.createdAt, endOf(to)) : undefined,
-    after &&
-      sql`(${transactions.createdAt}, ${transactions.id}) < (${after[0].toISOString()}, ${after[1]})`,
+    isPast(cursor, transactions.createdAt, transactions.id),
   )
   // One index serves every filter: "all" merges the newest rows of each type.
   const newestOfEachType = (type ? [type] : transactionTypeSchema.options).map(
