@@ -1,6 +1,7 @@
 import { drizzle } from 'drizzle-orm/node-postgres'
 import { migrate } from 'drizzle-orm/node-postgres/migrator'
 import pg from 'pg'
+import { gatherWrites } from './gather-writes'
 import { createHandle, createTransactionHandle, type Database, type Db, ormOptions } from './handle'
 import { migrationsFolder } from './migrations'
 
@@ -9,12 +10,6 @@ const connectionTimeoutMillis = 5_000
 const migrationLockId = 7_301
 /** A node that dies without a word would otherwise keep its wallets locked for hours. */
 const maxIdleInTransactionMs = 30_000
-
-/** Statements that are sent together leave in one system call, and wake PostgreSQL once. */
-function gatherWrites({ connection: { stream } }: pg.PoolClient): void {
-  stream.cork()
-  process.nextTick(() => stream.uncork())
-}
 
 /** With `queryTimeoutMs`, a query on a connection that has gone silent fails instead of hanging. */
 export function connectPostgres(url: string, { queryTimeoutMs = 0 } = {}): Database {
@@ -38,7 +33,7 @@ export function connectPostgres(url: string, { queryTimeoutMs = 0 } = {}): Datab
 
   function runOn(client: pg.Pool | pg.PoolClient): Db['run'] {
     return async (statement, values) => {
-      if ('connection' in client) gatherWrites(client)
+      if ('connection' in client) gatherWrites(client.connection.stream)
       return (await client.query({ ...statement, values })).rows
     }
   }
@@ -49,7 +44,7 @@ export function connectPostgres(url: string, { queryTimeoutMs = 0 } = {}): Datab
       handles.get(client) ?? createTransactionHandle(drizzle(client, ormOptions), runOn(client))
     handles.set(client, tx)
     try {
-      gatherWrites(client)
+      gatherWrites(client.connection.stream)
       const [, result] = await Promise.all([client.query('begin'), work(tx)])
       // PostgreSQL answers COMMIT with ROLLBACK, and no error, once a statement has failed.
       const { command } = await client.query('commit')

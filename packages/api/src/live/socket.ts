@@ -86,7 +86,7 @@ export async function serveSocket(
       if (socket.readyState !== socket.OPEN) return
       clearTimeout(deadline)
       request.caller = caller
-      join(caller, socket)
+      join(caller, socket, request.socket)
       answer({ type: 'ready' })
       // A session that ended just before the socket joined was announced to nobody.
       if (!(await findCaller(token))) socket.close(unauthenticatedCloseCode)
