@@ -14,16 +14,7 @@ export interface Bulk<Row> {
   /** `before` is the number of parameters that earlier parts of the statement take. */
   insert(before: number): string
   update(before: number, key: string): string
-  values(rows: Iterable<Row>): unknown[]
-}
-
-/**
- * JSON is written far faster than the driver writes arrays, and differs only in its brackets,
- * unless it has escaped a control character.
- */
-function toArrayParameter(values: unknown[]): unknown {
-  const json = JSON.stringify(values)
-  return /\\[bfnrtu]/.test(json) ? values : `{${json.slice(1, -1)}}`
+  values(rows: Iterable<Row>): unknown[][]
 }
 
 export function bulk<T extends Table>(table: T): Bulk<T['$inferInsert']> {
@@ -52,12 +43,10 @@ export function bulk<T extends Table>(table: T): Bulk<T['$inferInsert']> {
     values(rows) {
       const list: Record<string, unknown>[] = [...rows]
       return columns.map(({ key, column }) =>
-        toArrayParameter(
-          list.map((row) => {
-            const value = row[key] ?? null
-            return value === null ? null : column.mapToDriverValue(value)
-          }),
-        ),
+        list.map((row) => {
+          const value = row[key] ?? null
+          return value === null ? null : column.mapToDriverValue(value)
+        }),
       )
     },
   }

@@ -13,7 +13,7 @@ export interface Statement {
 export interface Db extends Omit<Orm, 'transaction' | 'execute'> {
   /** Runs hand-written SQL. Times come back as text; cast counts and sums with `::int`. */
   rows<Row>(query: SQL): Promise<Row[]>
-  /** Runs a prepared statement. Times come back as dates. */
+  /** Runs a prepared statement. Arrays hold only text, numbers, booleans and nulls. Times come back as dates. */
   run<Row>(statement: Statement, values: unknown[]): Promise<Row[]>
   /** Commits what `work` did, or undoes it if it throws. Nested, it is a savepoint. */
   atomically<Result>(work: (tx: Db) => Promise<Result>): Promise<Result>

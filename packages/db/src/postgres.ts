@@ -11,6 +11,16 @@ const migrationLockId = 7_301
 /** A node that dies without a word would otherwise keep its wallets locked for hours. */
 const maxIdleInTransactionMs = 30_000
 
+/**
+ * JSON is written far faster than the driver writes a flat array, and differs only in its
+ * brackets, unless it has escaped a control character.
+ */
+function toParameter(value: unknown): unknown {
+  if (!Array.isArray(value)) return value
+  const json = JSON.stringify(value)
+  return /\\[bfnrtu]/.test(json) ? value : `{${json.slice(1, -1)}}`
+}
+
 /** With `queryTimeoutMs`, a query on a connection that has gone silent fails instead of hanging. */
 export function connectPostgres(url: string, { queryTimeoutMs = 0 } = {}): Database {
   const pool = new pg.Pool({
@@ -34,7 +44,7 @@ export function connectPostgres(url: string, { queryTimeoutMs = 0 } = {}): Datab
   function runOn(client: pg.Pool | pg.PoolClient): Db['run'] {
     return async (statement, values) => {
       if ('connection' in client) gatherWrites(client.connection.stream)
-      return (await client.query({ ...statement, values })).rows
+      return (await client.query({ ...statement, values: values.map(toParameter) })).rows
     }
   }
 

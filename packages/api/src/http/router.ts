@@ -34,7 +34,7 @@ export type AddRoute = <R extends Route>(
   handle: (call: Call<R>) => Promise<RouteReply<R>>,
 ) => void
 
-const keyHeader = z.looseObject({ 'idempotency-key': idSchema })
+const keyHeader = z.object({ 'idempotency-key': idSchema })
 
 export function languageOf(request: FastifyRequest): Language {
   return pickLanguage(request.headers['accept-language']?.split(',') ?? [])
