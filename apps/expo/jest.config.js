@@ -13,6 +13,11 @@ const project = (platform) => ({
   transformIgnorePatterns: [`node_modules/(?!${shipsUntransformed})`],
   moduleNameMapper: {
     '^lucide-react-native/icons/(.*)$': join(modules, 'lucide-react-native/dist/cjs/icons/$1.js'),
+    // As Metro does: Babel does not find the worklets in its compiled form.
+    '^react-native-gesture-handler/ReanimatedSwipeable$': join(
+      modules,
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    ),
     // These tests talk to a real server, over Node's own sockets.
     '^axios$': join(modules, 'axios/dist/node/axios.cjs'),
     '^ws$': join(modules, 'ws/index.js'),

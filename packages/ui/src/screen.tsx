@@ -1,5 +1,5 @@
 import { createContext, type ReactNode, useContext, useMemo, useState } from 'react'
-import { ScrollView } from 'react-native'
+import { ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { KeyboardSpace } from './keyboard-space'
 import { Column, Row } from './layout'
@@ -48,14 +48,10 @@ export function Screen({
 
   return (
     <Column flex={1} backgroundColor='$background'>
-      <Column
-        position='absolute'
-        zIndex={1}
-        top={0}
-        left={0}
-        right={0}
-        paddingTop={safe.top}
-        onLayout={(event) => setTop(event.nativeEvent.layout.height)}
+      {/* Not a Column: on the web, its onLayout polls at every frame. Hidden, it measures 0. */}
+      <View
+        style={{ position: 'absolute', zIndex: 1, top: 0, left: 0, right: 0, paddingTop: safe.top }}
+        onLayout={({ nativeEvent }) => setTop((last) => nativeEvent.layout.height || last)}
       >
         <Glass tint='glass' />
         <Row minHeight={metrics.headerHeight} paddingHorizontal={8}>
@@ -93,7 +89,7 @@ export function Screen({
             {pinned}
           </Column>
         )}
-      </Column>
+      </View>
       <KeyboardSpace>
         {layout === 'scroll' && (
           <ScrollView
