@@ -2,19 +2,29 @@ import { type Me, memberRoutes } from '@snp/contract'
 import { queryOptions, type UseQueryResult, useQuery } from '@tanstack/react-query'
 import { useEffect, useRef } from 'react'
 import { useLanguage } from '../../i18n/strings'
-import { keptOffline, queryClient } from '../../provider/query/client'
+import { queryClient } from '../../provider/query/client'
 import { call } from '../../services/http'
 import { useIsOffline } from '../../stores/connection'
+import { createMemberStore } from '../../stores/member-store'
 import { usePreferences } from '../../stores/preferences'
+
+/** Saved at once, not with the query cache a second later: no screen opens offline without it. */
+const savedMe = createMemberStore<{ me?: Me }>({}, 'me')
 
 const meQuery = queryOptions({
   queryKey: ['me'],
   queryFn: () => call(memberRoutes.me),
-  ...keptOffline,
+  initialData: () => savedMe.getState().me,
+  initialDataUpdatedAt: 0,
 })
 
 export function useMeQuery(): UseQueryResult<Me> {
-  return useQuery(meQuery)
+  const query = useQuery(meQuery)
+  const me = query.data
+  useEffect(() => {
+    if (me && me !== savedMe.getState().me) savedMe.setState({ me })
+  }, [me])
+  return query
 }
 
 /** The signed-in member. Only screens behind sign-in may ask. */
