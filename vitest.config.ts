@@ -5,6 +5,8 @@ const shared = { testTimeout: 120_000, hookTimeout: 120_000, expect: { poll: { t
 
 export default defineConfig({
   test: {
+    // Tests often wait on a database or a socket, so no core is held back for the runner.
+    maxWorkers: '100%',
     projects: [
       {
         test: {

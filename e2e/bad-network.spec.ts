@@ -20,13 +20,10 @@ test('a newcomer signs up although every first reply is lost', async ({
 }) => {
   const phone = randomPhone()
   const page = await openApp(null, '', { baseURL: network.url })
-  const continueTwice = async () => {
-    await button(page, 'Continue').click()
-    await expect(page.getByRole('alert')).toHaveText("You're offline")
-    await button(page, 'Continue').click()
-  }
   await page.getByLabel('Phone number').fill(phone)
-  await continueTwice()
+  await button(page, 'Continue').click()
+  await expect(page.getByRole('alert')).toHaveText("You're offline")
+  await button(page, 'Continue').click()
 
   // The lost reply used the code up.
   await page.getByLabel('6-digit code').fill('123456')
@@ -40,12 +37,14 @@ test('a newcomer signs up although every first reply is lost', async ({
   await page.getByLabel('Handle').fill(`r${phone.slice(4)}`)
   for (const name of ['Music', 'Football', 'Tech'])
     await page.getByRole('checkbox', { name }).click()
-  await continueTwice()
+  // The profile was saved, which the app learns by itself when it catches up.
+  await button(page, 'Continue').click()
   await tapDigits(page, '24682468')
   await expect(shown(page, 'Follow people to fill your feed')).toBeVisible()
 
   const { body } = await (await signIn(server.url, phone)).get('/me')
   expect(body).toMatchObject({ displayName: 'Rokia Yeo', hasPin: true })
+  expect(network.lost).toEqual(expect.arrayContaining(['PUT /me/profile', 'POST /me/pin']))
 })
 
 test('a top-up and a send each happen once, and end on their receipts', async ({

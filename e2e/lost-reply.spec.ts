@@ -106,7 +106,6 @@ test('an unanswered send outlasts a sign-out, holds other payments, and can be c
   await page.getByLabel('Phone number').fill(a.phone)
   await button(page, 'Continue').click()
   await page.getByLabel('6-digit code').fill('123456')
-  await button(page, 'Back').click()
   await button(page, 'Wallet').click()
   await expect(button(page, '2,500 XOF · Checking your payment')).toBeVisible()
   await button(page, 'Send').click()

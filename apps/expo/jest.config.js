@@ -18,6 +18,11 @@ const project = (platform) => ({
       modules,
       'react-native-gesture-handler/src/components/ReanimatedSwipeable',
     ),
+    // Metro takes this from source, where Babel turns its gestures into worklets.
+    '^react-native-gesture-handler/ReanimatedSwipeable$': join(
+      modules,
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    ),
     // These tests talk to a real server, over Node's own sockets.
     '^axios$': join(modules, 'axios/dist/node/axios.cjs'),
     '^ws$': join(modules, 'ws/index.js'),

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { once } from 'node:events'
 import { clientFrameSchema } from '@snp/contract'
-import { describe, expect, test } from 'vitest'
+import { describe, expect, onTestFinished, test, vi } from 'vitest'
 import { WebSocket } from 'ws'
 import { z } from 'zod'
 import { addSampleOperators } from '../src/demo'
@@ -65,6 +65,9 @@ describe('every route', () => {
   })
 
   test('treats another member’s things as if they did not exist', async () => {
+    // Time stands still, or the household's pending top-up would be polled during the walk.
+    const stopped = vi.spyOn(server.deps.clock, 'now').mockReturnValue(server.deps.clock.now())
+    onTestFinished(() => stopped.mockRestore())
     const household = await createHousehold(server)
     const before = await household.snapshot()
     const newStranger = () => server.member({ balance: 50_000 })
