@@ -13,11 +13,6 @@ const project = (platform) => ({
   transformIgnorePatterns: [`node_modules/(?!${shipsUntransformed})`],
   moduleNameMapper: {
     '^lucide-react-native/icons/(.*)$': join(modules, 'lucide-react-native/dist/cjs/icons/$1.js'),
-    // As Metro does: Babel does not find the worklets in its compiled form.
-    '^react-native-gesture-handler/ReanimatedSwipeable$': join(
-      modules,
-      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
-    ),
     // Metro takes this from source, where Babel turns its gestures into worklets.
     '^react-native-gesture-handler/ReanimatedSwipeable$': join(
       modules,
