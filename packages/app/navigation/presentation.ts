@@ -14,6 +14,6 @@ export function presentationOf({
   const place = routes.findIndex(({ key }) => key === route.key)
   const isOverSheet = routes
     .slice(0, place < 0 ? undefined : place)
-    .some(({ name }) => name !== 'Tabs' && screens[name]?.options === asSheet)
+    .some(({ name }) => name !== 'Tabs' && screens[name].options === asSheet)
   return isOverSheet ? { presentation: 'containedModal' } : {}
 }

@@ -35,7 +35,7 @@ import { TopUpScreen, WithdrawScreen } from '../features/transfers/screen'
 import type { RouteProps, Routes } from './routes'
 
 type Screens = {
-  [Name in Exclude<keyof Routes, 'Tabs'>]?: {
+  [Name in Exclude<keyof Routes, 'Tabs'>]: {
     /** A function, so that the screen's code runs only once it is opened. */
     getComponent(): ComponentType<RouteProps<Name>>
     /** Its link: `snp://<path>` on a phone, `/app/<path>` on the web. */

@@ -3,6 +3,7 @@ import { confirm } from '@snp/ui'
 import { showDone, showFailure } from '../../components/toasts'
 import { translate } from '../../i18n/strings'
 import { queryClient } from '../../provider/query/client'
+import { refreshAll } from '../../provider/query/refresh'
 import { call } from '../../services/http'
 import { useFrame } from '../../services/socket'
 import { purgeMember } from './purge'
@@ -14,7 +15,7 @@ async function hearBlock(id: string, isBlocked: boolean): Promise<void> {
     await purgeMember(id)
     hearRelation(id, { isFollowing: false, followsYou: false })
   }
-  void queryClient.invalidateQueries({ predicate: ({ meta }) => meta?.skipsCatchUp !== true })
+  refreshAll()
 }
 
 export function useLivePeople(): void {

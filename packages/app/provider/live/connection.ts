@@ -5,7 +5,7 @@ import { checkSocket } from '../../services/socket'
 import { isOffline, useConnection } from '../../stores/connection'
 import { checkServer } from '../../stores/server'
 import { useSession } from '../../stores/session'
-import { queryClient } from '../query/client'
+import { refreshAll } from '../query/refresh'
 
 // By default NetInfo tests the connection against a third party's server.
 NetInfo.configure({ reachabilityShouldRun: () => false })
@@ -15,7 +15,7 @@ const recheckOfflineMs = 5_000
 /** Events may have been missed, so everything on screen is read again. */
 function catchUp(): void {
   void checkServer()
-  void queryClient.invalidateQueries({ predicate: ({ meta }) => meta?.skipsCatchUp !== true })
+  refreshAll()
 }
 
 /** Follows the network, the foreground and the session, until the returned function is called. */

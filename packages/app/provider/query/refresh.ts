@@ -6,3 +6,8 @@ export async function refresh(queryKey: QueryKey): Promise<void> {
   await queryClient.cancelQueries({ queryKey })
   await queryClient.invalidateQueries({ queryKey })
 }
+
+/** Reads again all that is on screen, except the queries marked `skipsCatchUp`. */
+export function refreshAll(): void {
+  void queryClient.invalidateQueries({ predicate: ({ meta }) => meta?.skipsCatchUp !== true })
+}
