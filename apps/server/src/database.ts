@@ -1,7 +1,7 @@
 import { mkdirSync, openSync } from 'node:fs'
 import { join } from 'node:path'
 import { claimStamp, type Deps } from '@snp/api'
-import { connectPostgres, type Database, isUnavailable, openEmbedded } from '@snp/db'
+import { connectPostgres, type Database, type Db, openEmbedded } from '@snp/db'
 import { tryLock } from 'fs-native-extensions'
 import { startupProblem } from './problem'
 
@@ -15,21 +15,43 @@ function lockDirectory(dataDir: string): void {
   }
 }
 
+/** Asks once at the start, so that a wrong host, password, name or certificate is said in a line. */
+export async function reachPostgres(
+  ...args: Parameters<typeof connectPostgres>
+): Promise<Database> {
+  try {
+    const db = connectPostgres(...args)
+    await db.run({ name: '', text: 'select' }, [])
+    return db
+  } catch (error) {
+    const { message, code } = error as NodeJS.ErrnoException
+    throw startupProblem(`Cannot reach the database at DATABASE_URL: ${message || code}`)
+  }
+}
+
 /** PostgreSQL when DATABASE_URL is set, otherwise the embedded database in `dataDir`. */
 export async function connect(dataDir: string): Promise<Database> {
   const url = process.env.DATABASE_URL
-  if (url) return connectPostgres(url)
+  if (url) return reachPostgres(url)
   lockDirectory(dataDir)
   return openEmbedded({ dataDir: join(dataDir, 'database') })
 }
 
-export function explainUnreachable(error: unknown): never {
-  throw isUnavailable(error) ? startupProblem('Cannot reach the database at DATABASE_URL.') : error
+export async function hasTables(db: Db): Promise<boolean> {
+  const anyTable = { name: '', text: 'select from pg_stat_user_tables limit 1' }
+  return (await db.run(anyTable, [])).length > 0
+}
+
+/** For commands that only read, and so never migrate. */
+export async function requireTables(db: Db): Promise<void> {
+  if (!(await hasTables(db))) {
+    throw startupProblem('This database is empty: no server has run on it. Check DATABASE_URL.')
+  }
 }
 
 /** Brings the schema up to date, and refuses a database that belongs to the other mode. */
 export async function prepareFor(db: Database, mode: Deps['mode']): Promise<void> {
-  await db.migrate().catch(explainUnreachable)
+  await db.migrate()
   if (!(await claimStamp(db, 'mode', mode))) {
     throw startupProblem(
       `This database does not belong to "${mode}". Play money and real money never mix.`,

@@ -3,7 +3,7 @@ import { join } from 'node:path'
 import { auditBooks } from '@snp/api'
 import { formatNumber } from '@snp/contract'
 import { Command } from 'commander'
-import { connect, explainUnreachable } from '../database'
+import { connect, requireTables } from '../database'
 import { dataDirOption } from '../options'
 import { startupProblem } from '../problem'
 
@@ -14,7 +14,8 @@ async function runAudit({ dataDir, json }: { dataDir: string; json?: true }): Pr
     )
   }
   const db = await connect(dataDir)
-  const report = await auditBooks(db).catch(explainUnreachable).finally(db.close)
+  await requireTables(db)
+  const report = await auditBooks(db).finally(db.close)
   process.exitCode = report.isClean ? 0 : 1
   if (json) return console.log(JSON.stringify(report, null, 2))
 

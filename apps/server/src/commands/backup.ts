@@ -2,11 +2,10 @@ import { existsSync } from 'node:fs'
 import { mkdir, readdir, readFile, rm, writeFile } from 'node:fs/promises'
 import { resolve, sep } from 'node:path'
 import { copyMedia, createDiskStore } from '@snp/api'
-import { connectPostgres } from '@snp/db'
 import { Command } from 'commander'
 import { dumpIn, manifestIn } from '../backup/layout'
 import { runPostgresTool } from '../backup/postgres-tools'
-import { explainUnreachable } from '../database'
+import { reachPostgres, requireTables } from '../database'
 import { dataDirOption } from '../options'
 import { startupProblem } from '../problem'
 import { readEnvironment } from '../serve/environment'
@@ -33,8 +32,9 @@ async function runBackup(folder: string, flags: { keys: string; dataDir: string 
   await mkdir(folder, { recursive: true, mode: 0o700 })
   if ((await readdir(folder)).length > 0) throw startupProblem(`${folder} is not empty.`)
 
-  const db = connectPostgres(settings.DATABASE_URL)
-  await requireKeys(db, settings).catch(explainUnreachable)
+  const db = await reachPostgres(settings.DATABASE_URL)
+  await requireTables(db)
+  await requireKeys(db, settings)
   await saveKeys(flags.keys)
   const takenAt = new Date().toISOString()
   await runPostgresTool('pg_dump', settings.DATABASE_URL, ['-Fc', `--file=${dumpIn(folder)}`])

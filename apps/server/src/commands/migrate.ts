@@ -1,12 +1,11 @@
-import { connectPostgres } from '@snp/db'
 import { Command } from 'commander'
-import { prepareFor } from '../database'
+import { prepareFor, reachPostgres } from '../database'
 import { readEnvironment } from '../serve/environment'
 import { settingsSchema } from '../serve/settings'
 
 async function runMigrate(): Promise<void> {
   const { DATABASE_URL } = readEnvironment(settingsSchema.pick({ DATABASE_URL: true }), process.env)
-  const db = connectPostgres(DATABASE_URL)
+  const db = await reachPostgres(DATABASE_URL)
   await prepareFor(db, 'serve')
   await db.close()
   console.log('The database is up to date.')

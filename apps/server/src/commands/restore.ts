@@ -1,24 +1,16 @@
 import { existsSync, readFileSync } from 'node:fs'
 import { parseEnv } from 'node:util'
 import { auditBooks, copyMedia, createDiskStore, distrustUnsentPayouts } from '@snp/api'
-import { connectPostgres, type Db } from '@snp/db'
 import { Command } from 'commander'
 import { dumpIn, manifestIn } from '../backup/layout'
 import { runPostgresTool } from '../backup/postgres-tools'
-import { explainUnreachable, prepareFor } from '../database'
+import { hasTables, prepareFor, reachPostgres } from '../database'
 import { dataDirOption } from '../options'
 import { startupProblem } from '../problem'
 import { readEnvironment } from '../serve/environment'
 import { requireKeys } from '../serve/keys'
 import { openStore } from '../serve/media'
 import { storageSettingsSchema } from '../serve/settings'
-
-async function requireEmpty(db: Db): Promise<void> {
-  const anyTable = { name: '', text: 'select from pg_stat_user_tables limit 1' }
-  if ((await db.run(anyTable, []).catch(explainUnreachable)).length > 0) {
-    throw startupProblem('DATABASE_URL already has tables. Restore into a new, empty database.')
-  }
-}
 
 async function runRestore(folder: string, flags: { keys: string; dataDir: string }): Promise<void> {
   if (!existsSync(manifestIn(folder))) throw startupProblem(`${folder} is not a finished backup.`)
@@ -27,8 +19,10 @@ async function runRestore(folder: string, flags: { keys: string; dataDir: string
   const savedKeys = parseEnv(readFileSync(flags.keys, 'utf8'))
   const settings = readEnvironment(storageSettingsSchema, { ...process.env, ...savedKeys })
   const store = await openStore(settings.S3, flags.dataDir)
-  const db = connectPostgres(settings.DATABASE_URL)
-  await requireEmpty(db)
+  const db = await reachPostgres(settings.DATABASE_URL)
+  if (await hasTables(db)) {
+    throw startupProblem('DATABASE_URL already has tables. Restore into a new, empty database.')
+  }
 
   const restoreFlags = ['--single-transaction', dumpIn(folder)]
   await runPostgresTool('pg_restore', settings.DATABASE_URL, restoreFlags)

@@ -1,7 +1,7 @@
 import { buildServer, createMonitor, scheduleAudits } from '@snp/api'
 import { connectPostgres } from '@snp/db'
 import { Command } from 'commander'
-import { prepareFor } from '../database'
+import { prepareFor, reachPostgres } from '../database'
 import { listen, listenOn } from '../listen'
 import { dataDirOption, portOption } from '../options'
 import { createServeDeps } from '../serve/deps'
@@ -22,7 +22,7 @@ async function runServe({ port, host, dataDir }: ServeFlags): Promise<void> {
   const settings = readEnvironment(settingsSchema, process.env)
   const { DATABASE_URL, METRICS, TLS } = settings
   const transport = readTransport(settings)
-  const db = connectPostgres(DATABASE_URL, { queryTimeoutMs })
+  const db = await reachPostgres(DATABASE_URL, { queryTimeoutMs })
   await prepareFor(db, 'serve')
   const deps = await createServeDeps(settings, db, dataDir)
   const api = await buildServer(deps, [], transport)
