@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises'
 import type { Page } from '@playwright/test'
 import { randomPhone } from '@snp/api/testing/client'
-import { button, expect, findViolations, test } from './support'
+import { button, expect, findViolations, shown, test } from './support'
 import { planTour, visit } from './support/tour'
 
 /** Controls too small for a thumb, and whatever is cut off at the side without scrolling there. */
@@ -96,4 +96,32 @@ test('a sheet keeps the focus while it is open, then hands it back', async ({
   await expect(focusInSheet).toBeVisible()
   await page.keyboard.press('Escape')
   await expect(button(page, 'New')).toBeFocused()
+})
+
+test('a sheet stays in place when the browser scrolls to one of its fields', async ({
+  member,
+  openApp,
+}) => {
+  const page = await openApp(await member(), 'send', { viewport })
+  const close = button(page, 'Close')
+  await expect(close).toBeInViewport({ ratio: 1 })
+  await page.getByLabel('Name or @handle').evaluate((field) => field.scrollIntoView())
+  await expect(close).toBeInViewport({ ratio: 1 })
+})
+
+test('a narrow French phone shows every history filter and all of a payment’s state', async ({
+  member,
+  openApp,
+}) => {
+  const me = await member({ balance: 1_000 })
+  const methodId = (await me.get('/methods')).body.items[0].id
+  await me.post('/stand-in/provider', { outcome: 'PENDING' })
+  await me.pay('/topups', { methodId, amount: 450_000 })
+  const page = await openApp(me, 'feed', { locale: 'fr-CI', viewport })
+  const hiddenPoints = await shown(page, '450 000 XOF · Validez sur votre téléphone').evaluate(
+    (text) => text.scrollWidth - text.clientWidth + text.scrollHeight - text.clientHeight,
+  )
+  expect(hiddenPoints).toBe(0)
+  await visit(page, ['history'])
+  await expect(page.getByRole('radio', { name: 'Retraits' })).toBeInViewport({ ratio: 1 })
 })

@@ -20,6 +20,11 @@
       #root {
         display: flex;
       }
+      /* A sheet's frame is only `hidden`, which a browser can scroll and a member cannot scroll back. */
+      [aria-modal='true'] > div {
+        /* biome-ignore lint/complexity/noImportantStyles: the library sets it inline */
+        overflow: clip !important;
+      }
       @media (prefers-color-scheme: dark) {
         html {
           background: #111111;

@@ -38,7 +38,7 @@ export function Input({ label, style, ...props }: InputProps): ReactNode {
       keyboardAppearance={useScheme()}
       maxFontSizeMultiplier={1.6}
       {...props}
-      // A browser would scroll to an input that is still sliding in, and leave the sheet askew.
+      // In a browser the sheet takes the focus itself, so that it can hand it back.
       autoFocus={props.autoFocus && !(isInSheet && Platform.OS === 'web')}
       style={[base, style]}
     />

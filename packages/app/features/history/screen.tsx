@@ -1,5 +1,5 @@
 import { dayOf, type HistoryFilter, transactionTypeSchema, walletRoutes } from '@snp/contract'
-import { Chip, ChipStrip, Column, EmptyState, IconButton, Row } from '@snp/ui'
+import { Chip, Column, EmptyState, IconButton, Row } from '@snp/ui'
 import { useMutation } from '@tanstack/react-query'
 import Download from 'lucide-react-native/icons/download'
 import SearchX from 'lucide-react-native/icons/search-x'
@@ -33,7 +33,7 @@ function Filters({
   const today = dayOf(new Date(serverNow()))
   return (
     <Column gap={4} paddingVertical={8}>
-      <ChipStrip>
+      <Row flexWrap='wrap' columnGap={8}>
         {[undefined, ...transactionTypeSchema.options].map((each) => (
           <Chip
             key={each ?? 'all'}
@@ -43,7 +43,7 @@ function Filters({
             onPress={() => onChange({ ...filter, type: each })}
           />
         ))}
-      </ChipStrip>
+      </Row>
       <Row gap={8} alignItems='flex-end'>
         <DateField
           label={t('from')}

@@ -42,7 +42,8 @@ export function UnderWayPill(): ReactNode {
       <Row
         gap={8}
         paddingHorizontal={14}
-        paddingVertical={8}
+        paddingVertical={3}
+        minHeight={36}
         borderRadius={20}
         borderWidth={1}
         borderColor='$accent'
@@ -51,7 +52,7 @@ export function UnderWayPill(): ReactNode {
         <Pulse>
           <Column width={8} height={8} borderRadius={4} backgroundColor='$accent' />
         </Pulse>
-        <Text kind='captionStrong' numberOfLines={1} flexShrink={1}>
+        <Text kind='captionStrong' numberOfLines={2} flexShrink={1}>
           {pill.text}
         </Text>
         <Icon of={ChevronRight} size={16} tone='muted' />
