@@ -80,6 +80,8 @@ for (const [colorScheme, locale] of [
     expect(await findFaults(page)).toEqual([])
     await button(page, /^Continuer?$/).click()
     await button(page, '1').click()
+    const entered = /^(1 of 4 digits entered|Chiffres saisis\s: 1 sur 4)$/
+    await expect(page.getByRole('img', { name: entered })).toBeVisible()
     expect(await findFaults(page)).toEqual([])
   })
 }

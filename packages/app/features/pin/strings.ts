@@ -8,7 +8,7 @@ export const pinStrings = defineStrings('pin', {
     en: 'The two PINs were different. Start again.',
     fr: 'Les deux codes étaient différents. Recommencez.',
   },
-  progress: { en: '{count} of 4 digits entered', fr: '{count} chiffres saisis sur 4' },
+  progress: { en: '{count} of 4 digits entered', fr: 'Chiffres saisis : {count} sur 4' },
   forgot: { en: 'Forgot your PIN?', fr: 'Code PIN oublié ?' },
   locked: {
     en: 'Too many wrong PINs. Try again in {time}',
