@@ -1,5 +1,6 @@
 import { getTableColumns, getTableName, type Table } from 'drizzle-orm'
 import { toSnakeCase } from 'drizzle-orm/casing'
+import { arrayAt } from './prepared'
 
 /**
  * SQL fragments for prepared statements that read or write many rows at once. They are made from
@@ -24,7 +25,7 @@ export function bulk<T extends Table>(table: T): Bulk<T['$inferInsert']> {
     .map(([key, column]) => ({ key, name: toSnakeCase(key), column }))
   const names = columns.map((each) => each.name)
   function given(before: number): string {
-    const arrays = columns.map(({ column }, at) => `$${before + at + 1}::${column.getSQLType()}[]`)
+    const arrays = columns.map(({ column }, at) => arrayAt(before + at + 1, column.getSQLType()))
     return `unnest(${arrays.join(', ')}) as given(${names.join(', ')})`
   }
 

@@ -9,6 +9,8 @@ export interface Statement {
   text: string
 }
 
+export type Write = [statement: Statement, values: unknown[]]
+
 /** The database, or one transaction in it. Inside a transaction, use only the handle it gives. */
 export interface Db extends Omit<Orm, 'transaction' | 'execute'> {
   /** Runs hand-written SQL. Times come back as text; cast counts and sums with `::int`. */
@@ -20,6 +22,8 @@ export interface Db extends Omit<Orm, 'transaction' | 'execute'> {
 }
 
 export interface Database extends Db {
+  /** `atomically`, whose last writes travel with the COMMIT: its locks are held a round trip less. */
+  commitWith<Result>(work: (tx: Db) => Promise<[Result, Write[]]>): Promise<Result>
   migrate(): Promise<void>
   close(): Promise<void>
 }

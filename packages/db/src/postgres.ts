@@ -2,7 +2,14 @@ import { drizzle } from 'drizzle-orm/node-postgres'
 import { migrate } from 'drizzle-orm/node-postgres/migrator'
 import pg from 'pg'
 import { gatherWrites } from './gather-writes'
-import { createHandle, createTransactionHandle, type Database, type Db, ormOptions } from './handle'
+import {
+  createHandle,
+  createTransactionHandle,
+  type Database,
+  type Db,
+  ormOptions,
+  type Write,
+} from './handle'
 import { migrationsFolder } from './migrations'
 
 const maxConnections = 16
@@ -19,6 +26,10 @@ function toParameter(value: unknown): unknown {
   if (!Array.isArray(value)) return value
   const json = JSON.stringify(value)
   return /\\[bfnrtu]/.test(json) ? value : `{${json.slice(1, -1)}}`
+}
+
+function toQuery([statement, values]: Write): pg.QueryConfig {
+  return { ...statement, values: values.map(toParameter) }
 }
 
 /** With `queryTimeoutMs`, a query on a connection that has gone silent fails instead of hanging. */
@@ -44,21 +55,24 @@ export function connectPostgres(url: string, { queryTimeoutMs = 0 } = {}): Datab
   function runOn(client: pg.Pool | pg.PoolClient): Db['run'] {
     return async (statement, values) => {
       if ('connection' in client) gatherWrites(client.connection.stream)
-      return (await client.query({ ...statement, values: values.map(toParameter) })).rows
+      return (await client.query(toQuery([statement, values]))).rows
     }
   }
 
-  async function atomically<Result>(work: (tx: Db) => Promise<Result>): Promise<Result> {
+  async function commitWith<Result>(work: (tx: Db) => Promise<[Result, Write[]]>): Promise<Result> {
     const client = await pool.connect()
     const tx =
       handles.get(client) ?? createTransactionHandle(drizzle(client, ormOptions), runOn(client))
     handles.set(client, tx)
     try {
       gatherWrites(client.connection.stream)
-      const [, result] = await Promise.all([client.query('begin'), work(tx)])
+      const [, [result, writes]] = await Promise.all([client.query('begin'), work(tx)])
+      // All are made before one is sent, so that no COMMIT follows only some of them.
+      const queries = [...writes.map(toQuery), 'commit']
+      gatherWrites(client.connection.stream)
+      const answers = await Promise.all(queries.map((query) => client.query(query)))
       // PostgreSQL answers COMMIT with ROLLBACK, and no error, once a statement has failed.
-      const { command } = await client.query('commit')
-      if (command !== 'COMMIT') throw new Error('The transaction was rolled back')
+      if (answers.at(-1)?.command !== 'COMMIT') throw new Error('The transaction was rolled back')
       client.release()
       return result
     } catch (error) {
@@ -70,7 +84,10 @@ export function connectPostgres(url: string, { queryTimeoutMs = 0 } = {}): Datab
     }
   }
 
+  const atomically: Db['atomically'] = (work) => commitWith(async (tx) => [await work(tx), []])
+
   return Object.assign(createHandle(drizzle(pool, ormOptions), runOn(pool), atomically), {
+    commitWith,
     async migrate(): Promise<void> {
       // Outside the pool, whose time limits a migration may well pass.
       const client = new pg.Client({ connectionString: url, connectionTimeoutMillis })

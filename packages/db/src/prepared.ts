@@ -6,3 +6,11 @@ import { ormOptions, type Statement } from './handle'
 export function prepared(name: string, query: SQL): Statement {
   return { name, text: new PgDialect(ormOptions).sqlToQuery(query).sql }
 }
+
+/**
+ * An array parameter whose length the planner cannot see. Otherwise it finds a short array cheaper
+ * than its kept plan assumes, and plans the statement again at every call.
+ */
+export function arrayAt(position: number, type: string): string {
+  return `(select $${position}::${type}[])::${type}[]`
+}

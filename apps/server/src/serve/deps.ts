@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto'
 import { createLogger, createVault, type Deps, openSharedBus, type SharedBus } from '@snp/api'
-import type { Db } from '@snp/db'
+import type { Database } from '@snp/db'
 import { createGateways } from './gateways'
 import { requireKeys } from './keys'
 import { openMedia } from './media'
@@ -9,7 +9,7 @@ import type { Settings } from './settings'
 /** The parts of a server that holds real money. */
 export async function createServeDeps(
   settings: Settings,
-  db: Db,
+  db: Database,
   dataDir: string,
 ): Promise<Deps & { live: SharedBus }> {
   const vault = createVault(await requireKeys(db, settings))

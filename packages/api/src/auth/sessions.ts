@@ -1,6 +1,6 @@
 import { createHash, randomBytes } from 'node:crypto'
 import type { Language, Me } from '@snp/contract'
-import { type Db, type SessionRow, type Statement, sessions } from '@snp/db'
+import { arrayAt, type Db, type SessionRow, type Statement, sessions } from '@snp/db'
 import DataLoader from 'dataloader'
 import { eq, type SQL } from 'drizzle-orm'
 import { v7 as uuid } from 'uuid'
@@ -23,7 +23,7 @@ const findCallers: Statement = {
   text: `select s.token_hash as "tokenHash", s.id as "sessionId", u.id, u.status, u.language,
            u.handle is not null as "hasProfile"
          from sessions s join users u on u.id = s.user_id
-         where s.token_hash = any($1::text[]) and u.status <> 'deleted'`,
+         where s.token_hash = any(${arrayAt(1, 'text')}) and u.status <> 'deleted'`,
 }
 
 export function createToken(): string {

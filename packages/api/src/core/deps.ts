@@ -1,4 +1,4 @@
-import type { Db } from '@snp/db'
+import type { Database } from '@snp/db'
 import type { Provider, SmsGateway } from '@snp/providers'
 import type { Logger } from 'pino'
 import type { LiveBus } from '../live/bus'
@@ -9,7 +9,7 @@ import type { Vault } from './vault'
 /** What the server is made of. Each mode, and each test, passes its own. */
 export interface Deps {
   mode: 'demo' | 'serve'
-  db: Db
+  db: Database
   clock: Clock
   vault: Vault
   live: LiveBus

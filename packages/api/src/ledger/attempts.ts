@@ -1,5 +1,6 @@
 import type { Transaction } from '@snp/contract'
-import { bulk, type Db, type Statement, type TransactionRow, transactions } from '@snp/db'
+import { arrayAt, type Db, type Statement, type TransactionRow, transactions } from '@snp/db'
+import { inArray } from 'drizzle-orm'
 import { refuse } from '../core/refusal'
 import { type Books, viewTransaction } from './books'
 
@@ -16,21 +17,18 @@ export type AttemptLog = Map<string, TransactionRow | 'cancelled'>
 export type Terms = Pick<Transaction, 'type' | 'amount'> &
   Partial<Pick<Transaction, 'counterpartyUserId' | 'methodId' | 'note' | 'refundOfId'>>
 
-const asked = 'unnest($1::uuid[], $2::uuid[]) as asked(user_id, attempt_key)'
-
-// "offset 0" keeps these as one index probe per key, whatever the planner thinks of the tables.
-const findMade: Statement = {
-  name: 'find_made_attempts',
-  text: `select made.* from ${asked}, lateral (
-           select ${bulk(transactions).fields} from transactions
-           where user_id = asked.user_id and attempt_key = asked.attempt_key offset 0) made`,
-}
-
-const findCancelled: Statement = {
-  name: 'find_cancelled_attempts',
-  text: `select asked.user_id as "userId", asked.attempt_key as key from ${asked}, lateral (
-           select from cancelled_attempts
-           where user_id = asked.user_id and attempt_key = asked.attempt_key offset 0) cancelled`,
+// Subqueries keep this to one index probe per key, whatever the planner thinks of the tables.
+const findUsedKeys: Statement = {
+  name: 'find_used_keys',
+  text: `select * from (
+           select user_id as "userId", attempt_key as key,
+             (select id from transactions
+              where user_id = asked.user_id and attempt_key = asked.attempt_key) as "madeId",
+             (select true from cancelled_attempts
+              where user_id = asked.user_id and attempt_key = asked.attempt_key) as "isCancelled"
+           from unnest(${arrayAt(1, 'uuid')}, ${arrayAt(2, 'uuid')}) as asked(user_id, attempt_key)
+           offset 0) keys
+         where "madeId" is not null or "isCancelled"`,
 }
 
 export function attemptId({ userId, key }: Attempt): string {
@@ -40,11 +38,12 @@ export function attemptId({ userId, key }: Attempt): string {
 /** Call it with the members' wallets locked: that is what makes a key pay at most once. */
 export async function readAttempts(tx: Db, attempts: Attempt[]): Promise<AttemptLog> {
   const values = [attempts.map(({ userId }) => userId), attempts.map(({ key }) => key)]
-  const [made, cancelled] = await Promise.all([
-    tx.run<TransactionRow>(findMade, values),
-    tx.run<Attempt>(findCancelled, values),
-  ])
-  const log: AttemptLog = new Map(cancelled.map((attempt) => [attemptId(attempt), 'cancelled']))
+  const used = await tx.run<Attempt & { madeId: string | null }>(findUsedKeys, values)
+  const log: AttemptLog = new Map(used.map((attempt) => [attemptId(attempt), 'cancelled']))
+  // A repeated key is rare, so only it pays for reading a whole row.
+  const madeIds = used.flatMap(({ madeId }) => madeId ?? [])
+  if (madeIds.length === 0) return log
+  const made = await tx.select().from(transactions).where(inArray(transactions.id, madeIds))
   for (const row of made) {
     log.set(attemptId({ userId: row.userId, key: row.attemptKey ?? '' }), row)
   }

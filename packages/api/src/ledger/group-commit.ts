@@ -2,7 +2,9 @@ import { isUnavailable } from '@snp/db'
 import { isRefusal, type Refusal, refuse } from '../core/refusal'
 
 /** While Node decides one batch, PostgreSQL reads for, writes or commits the others. */
-const maxBatchesInFlight = 4
+const batchesInFlightWhen = { calm: 2, busy: 4 }
+/** Below this, more batches would only be smaller ones, and each has its fixed cost. */
+const busyFromUnanswered = 32
 const maxBatchSize = 500
 const maxUnanswered = 10_000
 
@@ -95,8 +97,9 @@ export function createGroupCommit<Request, Result>(
 
   function startBatches(): void {
     isStartPlanned = false
-    while (batchesInFlight < maxBatchesInFlight) {
-      const { batch, rest } = pickBatch(waiting, held, unanswered / maxBatchesInFlight)
+    const allowed = batchesInFlightWhen[unanswered < busyFromUnanswered ? 'calm' : 'busy']
+    while (batchesInFlight < allowed) {
+      const { batch, rest } = pickBatch(waiting, held, unanswered / allowed)
       if (batch.length === 0) return
       waiting = rest
       void fly(batch)

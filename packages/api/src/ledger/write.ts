@@ -1,4 +1,5 @@
 import {
+  arrayAt,
   bulk,
   type Db,
   ledgerEntries,
@@ -6,6 +7,7 @@ import {
   type Statement,
   transactions,
   type WalletRow,
+  type Write,
   wallets,
 } from '@snp/db'
 import { printedOnce } from '../core/clock'
@@ -23,7 +25,7 @@ const alertRows = bulk(notifications)
 /** In sorted order, so that two writers never wait for each other in a circle. */
 const lockWallets: Statement = {
   name: 'lock_wallets',
-  text: `select ${walletRows.fields} from wallets where user_id = any($1::uuid[])
+  text: `select ${walletRows.fields} from wallets where user_id = any(${arrayAt(1, 'uuid')})
          order by user_id for no key update`,
 }
 
@@ -31,7 +33,7 @@ const lockWallets: Statement = {
 const readOwners: Statement = {
   name: 'read_owners',
   text: `select id, handle, display_name as "displayName", avatar_key as "avatarKey", status, language
-         from users where id = any($1::uuid[])`,
+         from users where id = any(${arrayAt(1, 'uuid')})`,
 }
 
 const writeChanges: Statement = {
@@ -47,17 +49,19 @@ const updateTransactions: Statement = {
   text: transactionRows.update(0, 'id'),
 }
 
-async function save(tx: Db, changes: Changes): Promise<void> {
+function writesOf(changes: Changes): Write[] {
+  const writes: Write[] = []
   if (changes.changedTransactions.size > 0) {
-    await tx.run(updateTransactions, transactionRows.values(changes.changedTransactions.values()))
+    writes.push([updateTransactions, transactionRows.values(changes.changedTransactions.values())])
   }
-  if (changes.wallets.size === 0 && changes.entries.length === 0) return
-  await tx.run(writeChanges, [
+  if (changes.wallets.size === 0 && changes.entries.length === 0) return writes
+  const values = [
     ...walletRows.values(changes.wallets.values()),
     ...transactionRows.values(changes.newTransactions.values()),
     ...entryRows.values(changes.entries),
     ...alertRows.values(changes.alerts),
-  ])
+  ]
+  return [...writes, [writeChanges, values]]
 }
 
 /**
@@ -72,7 +76,7 @@ export async function commitBooksWith<Facts, Result>(
   readFacts: (tx: Db) => Promise<Facts>,
   decide: (books: Books, facts: Facts) => Result | Promise<Result>,
 ): Promise<Result> {
-  const { result, events } = await db.atomically(async (tx) => {
+  const { result, events } = await db.commitWith(async (tx) => {
     const [locked, owners, facts] = await Promise.all([
       tx.run<WalletRow>(lockWallets, [memberIds]),
       tx.run<Owner>(readOwners, [memberIds]),
@@ -87,8 +91,7 @@ export async function commitBooksWith<Facts, Result>(
       changes: noChanges(),
     }
     const decided = await decide(books, facts)
-    await save(tx, books.changes)
-    return { result: decided, events: books.changes.events }
+    return [{ result: decided, events: books.changes.events }, writesOf(books.changes)]
   })
   live.publish(events)
   return result

@@ -1,5 +1,5 @@
 import type { TimelineStep, Transaction } from '@snp/contract'
-import { type Db, prepared, users } from '@snp/db'
+import { arrayAt, type Db, prepared, users } from '@snp/db'
 import { sql } from 'drizzle-orm'
 
 import { newId } from '../core/random'
@@ -36,7 +36,8 @@ export interface SendFacts {
 const findUnreachable = prepared(
   'find_unreachable',
   sql`select position::int - 1 as index
-      from unnest($1::uuid[], $2::uuid[]) with ordinality as asked(sender_id, recipient_id, position)
+      from unnest(${sql.raw(arrayAt(1, 'uuid'))}, ${sql.raw(arrayAt(2, 'uuid'))})
+        with ordinality as asked(sender_id, recipient_id, position)
       where (select ${isVisibleTo(sql`asked.sender_id`)} from ${users}
              where ${users.id} = asked.recipient_id) is not true`,
 )

@@ -20,11 +20,11 @@ function startNode(deps) {
 /** A node whose database connection drops just before, or just after, every commit. */
 function startBrokenNode(deps, commits: boolean) {
   const dropped = () => Promise.reject(new Error('Connection terminated'))
-  const atomically = (work) =>
-    commits
-      ? deps.db.atomically(work).then(dropped)
-      : deps.db.atomically((tx) => work(tx).then(dropped))
-  return startNode({ ...deps, db: Object.assign(Object.create(deps.db), { atomically }) })
+  const breaking = (transact) => (work) =>
+    commits ? transact(work).then(dropped) : transact((tx) => work(tx).then(dropped))
+  const { atomically, commitWith } = deps.db
+  const broken = { atomically: breaking(atomically), commitWith: breaking(commitWith) }
+  return startNode({ ...deps, db: Object.assign(Object.create(deps.db), broken) })
 }
 
 /** Two real nodes on one database, with a clock and two operators that the simulation controls. */
