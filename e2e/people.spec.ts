@@ -46,6 +46,29 @@ test('a newcomer finds someone by interest, becomes their friend and pays them',
   expect([await newcomer.balance(), await farmer.balance()]).toEqual([7_500, 2_500])
 })
 
+test('suggestions whose order has lapsed are ranked again', async ({ member, openApp }) => {
+  const interests = ['fashion', 'cooking', 'travel']
+  const me = await member({ interests })
+  await member({ interests, displayName: 'Second Sample' })
+  await member({ interests, displayName: 'First Sample' })
+  const page = await openApp(me, 'wallet')
+  const lapsed = Buffer.from(JSON.stringify([crypto.randomUUID(), 1])).toString('base64url')
+  let hasLapsed = false
+  await page.route(/\/discover(\?|$)/, (route) => {
+    const url = new URL(route.request().url())
+    if (!hasLapsed) url.searchParams.set('limit', '1')
+    if (!hasLapsed && url.searchParams.has('cursor')) {
+      url.searchParams.set('cursor', lapsed)
+      hasLapsed = true
+    }
+    return route.continue({ url: url.href })
+  })
+  const refused = page.waitForResponse((reply) => reply.status() === 422)
+  await button(page, 'Discover').click()
+  expect((await (await refused).json()).code).toBe('suggestions_expired')
+  await expect(button(page, 'Follow: Second Sample')).toBeVisible()
+})
+
 test('the last tap on Follow wins, and a refusal rolls back', async ({ member, openApp }) => {
   const [me, other] = [await member(), await member({ displayName: 'Khady Faye' })]
   const page = await openApp(me, `people/@${other.handle}`)

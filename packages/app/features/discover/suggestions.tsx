@@ -1,11 +1,12 @@
 import { type Interest, interestLabels } from '@snp/contract'
 import { Button, EmptyState, SectionLabel } from '@snp/ui'
 import Compass from 'lucide-react-native/icons/compass'
-import type { ReactNode } from 'react'
+import { type ReactNode, useEffect } from 'react'
 import { PagedList } from '../../components/paged-list'
 import { useLanguage, useStrings } from '../../i18n/strings'
 import { go } from '../../navigation/go'
 import { itemsOf } from '../../provider/query/pages'
+import { isRefusedWith } from '../../services/http'
 import { SuggestionCard } from './card'
 import { useDismissed, useSuggestions } from './queries'
 import { discoverStrings } from './strings'
@@ -23,6 +24,13 @@ export function Suggestions({ interest, above }: SuggestionsProps): ReactNode {
   const label = interest
     ? t('byInterest', { interest: interestLabels[interest][language] })
     : t('suggested')
+  const hasExpired = isRefusedWith(query.error, 'suggestions_expired')
+
+  // The server has dropped this order, so asking for its next page again could never work.
+  useEffect(() => {
+    if (hasExpired) void query.refetch()
+  }, [hasExpired])
+
   return (
     <PagedList
       query={query}
