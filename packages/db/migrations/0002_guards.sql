@@ -54,6 +54,11 @@ alter table wallets set (fillfactor = 50);
 -- A feed's order is made again after a crash, so reading a feed need not wait for the disk.
 alter table feed_orders set unlogged;
 --> statement-breakpoint
+-- The same holds for a list of suggested people.
+alter table suggestion_lists set unlogged;
+--> statement-breakpoint
+alter table suggestion_lists alter column member_ids set storage external;
+--> statement-breakpoint
 -- Ids do not compress.
 alter table feed_orders alter column post_ids set storage external;
 --> statement-breakpoint

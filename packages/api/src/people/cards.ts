@@ -2,6 +2,7 @@ import { fromInterestMask, type PersonCard, type Relation } from '@snp/contract'
 import { users } from '@snp/db'
 import { type SQL, sql } from 'drizzle-orm'
 import { isFriendship } from './follows'
+import { interestMaskOf } from './members'
 import { type PersonRow, toPerson } from './person'
 import { isFollowing } from './visibility'
 
@@ -25,7 +26,7 @@ export function cardFields(viewerId: string): SQL {
     ${isFollowing(viewerId, users.id)} as "isFollowing",
     ${isFollowing(users.id, viewerId)} as "followsYou",
     case when users.id = ${viewerId} then 0 else
-      users.interest_mask & (select interest_mask from users me where me.id = ${viewerId})
+      users.interest_mask & ${interestMaskOf(viewerId)}
     end as "sharedMask",
     (select count(*)::int from follows theirs
      where theirs.follower_id = users.id and theirs.is_mutual and users.id <> ${viewerId}

@@ -1,5 +1,5 @@
 import { type Db, users } from '@snp/db'
-import { and, eq, inArray, isNotNull, lt, ne } from 'drizzle-orm'
+import { and, eq, inArray, isNotNull, lt, ne, type SQL, sql } from 'drizzle-orm'
 import { hour, secondsAfter } from '../core/clock'
 import type { Deps } from '../core/deps'
 import { refuse } from '../core/refusal'
@@ -40,4 +40,8 @@ export async function markActive({ db, clock }: Deps, id: string): Promise<void>
     .where(
       and(eq(users.id, id), isNotNull(users.handle), lt(users.activeAt, secondsAfter(now, -hour))),
     )
+}
+
+export function interestMaskOf(memberId: string): SQL<number> {
+  return sql`(select interest_mask from users me where me.id = ${memberId})`
 }

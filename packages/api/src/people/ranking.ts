@@ -1,5 +1,6 @@
 import type { Db } from '@snp/db'
 import { type SQL, sql } from 'drizzle-orm'
+import { interestMaskOf } from './members'
 import { isVisibleTo } from './visibility'
 
 /** Where candidates come from. These bound the work, whatever the size of the network. */
@@ -62,7 +63,7 @@ export async function rankSuggestions(
     ranked as (
       select id from candidates group by id, interest_mask, active_at
       order by
-        bit_count((interest_mask & (select interest_mask from users where id = ${viewerId}))::bit(32)) desc,
+        bit_count((interest_mask & ${interestMaskOf(viewerId)})::bit(32)) desc,
         bool_or(is_fan) desc, max(mutuals) desc, active_at desc, id desc
       offset 0)
     select id from ranked

@@ -4,13 +4,10 @@ import { and, desc, eq, type SQL, sql } from 'drizzle-orm'
 import { isPast, toPage } from '../core/paging'
 import { found } from '../core/refusal'
 import { readMediaOf } from '../media'
+import { interestMaskOf } from '../people/members'
 import { personColumns, toPerson } from '../people/person'
 import { isFollowing, isSelfOrVisibleTo } from '../people/visibility'
 import { maySee, type Viewer } from './visibility'
-
-export function interestMaskOf(memberId: string): SQL<number> {
-  return sql`(select interest_mask from users me where me.id = ${memberId})`
-}
 
 /** Posts as one member sees them, newest first, in two queries. It applies no visibility rule. */
 export async function selectPosts(
