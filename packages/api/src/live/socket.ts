@@ -43,20 +43,21 @@ function readFrame(text: string): ClientFrame {
   }
 }
 
-/** Ends sockets whose phone has gone without a word, which is the usual way on a weak network. */
-function dropSilentSockets(app: FastifyInstance): void {
-  const awaitingPong = new WeakSet<WebSocket>()
+/**
+ * Ends a socket whose phone has gone without a word, which is the usual way on a weak network.
+ * Each has its own timer: pinging thousands at once would hold up every payment.
+ */
+function dropWhenSilent(socket: WebSocket): void {
+  let isAwaitingPong = false
   const timer = setInterval(() => {
-    for (const socket of app.websocketServer.clients) {
-      if (awaitingPong.has(socket)) {
-        socket.terminate()
-        continue
-      }
-      awaitingPong.add(socket)
-      socket.once('pong', () => awaitingPong.delete(socket)).ping()
-    }
+    if (isAwaitingPong) return socket.terminate()
+    isAwaitingPong = true
+    socket.ping()
   }, heartbeatMs)
-  app.addHook('onClose', async () => clearInterval(timer))
+  socket.once('close', () => clearInterval(timer))
+  socket.on('pong', () => {
+    isAwaitingPong = false
+  })
 }
 
 export async function serveSocket(
@@ -65,7 +66,6 @@ export async function serveSocket(
   findCaller: FindCaller,
 ): Promise<OnFrame> {
   await app.register(websocket, { options: { maxPayload: maxFrameBytes } })
-  dropSilentSockets(app)
   const join = createHub(live)
   const countFrame = isRateLimited ? app.createRateLimit({ max: framesPerMinute }) : null
   const handlers = new Map<string, FrameHandler>([
@@ -78,6 +78,7 @@ export async function serveSocket(
     let caller: Caller | null = null
     let turn = Promise.resolve()
     const waiting = { frames: 0, characters: 0 }
+    dropWhenSilent(socket)
 
     async function signIn(frame: ClientFrame): Promise<void> {
       const token = frame.type === 'auth' ? frame.token : undefined
