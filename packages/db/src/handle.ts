@@ -9,7 +9,8 @@ export interface Statement {
   text: string
 }
 
-export type Write = [statement: Statement, values: unknown[]]
+/** Only arrays: they are written out before anything is sent, so none can fail halfway. */
+export type Write = [statement: Statement, columns: unknown[][]]
 
 /** The database, or one transaction in it. Inside a transaction, use only the handle it gives. */
 export interface Db extends Omit<Orm, 'transaction' | 'execute'> {

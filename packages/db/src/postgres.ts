@@ -8,6 +8,7 @@ import {
   type Database,
   type Db,
   ormOptions,
+  type Statement,
   type Write,
 } from './handle'
 import { migrationsFolder } from './migrations'
@@ -28,7 +29,7 @@ function toParameter(value: unknown): unknown {
   return /\\[bfnrtu]/.test(json) ? value : `{${json.slice(1, -1)}}`
 }
 
-function toQuery([statement, values]: Write): pg.QueryConfig {
+function toQuery(statement: Statement, values: unknown[]): pg.QueryConfig {
   return { ...statement, values: values.map(toParameter) }
 }
 
@@ -55,7 +56,7 @@ export function connectPostgres(url: string, { queryTimeoutMs = 0 } = {}): Datab
   function runOn(client: pg.Pool | pg.PoolClient): Db['run'] {
     return async (statement, values) => {
       if ('connection' in client) gatherWrites(client.connection.stream)
-      return (await client.query(toQuery([statement, values]))).rows
+      return (await client.query(toQuery(statement, values))).rows
     }
   }
 
@@ -68,7 +69,7 @@ export function connectPostgres(url: string, { queryTimeoutMs = 0 } = {}): Datab
       gatherWrites(client.connection.stream)
       const [, [result, writes]] = await Promise.all([client.query('begin'), work(tx)])
       // All are made before one is sent, so that no COMMIT follows only some of them.
-      const queries = [...writes.map(toQuery), 'commit']
+      const queries = [...writes.map((write) => toQuery(...write)), 'commit']
       gatherWrites(client.connection.stream)
       const answers = await Promise.all(queries.map((query) => client.query(query)))
       // PostgreSQL answers COMMIT with ROLLBACK, and no error, once a statement has failed.
