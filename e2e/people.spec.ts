@@ -1,17 +1,7 @@
-import type { Page } from '@playwright/test'
 import { drawPhoto } from '@snp/api/testing/media'
 import { befriend } from '@snp/api/testing/people'
 import { button, expect, expectAccessible, shown, tapDigits, test } from './support'
-
-/** Holds matching requests back until the returned function is called. */
-async function holdBack(page: Page, url: RegExp) {
-  let release = () => {}
-  const released = new Promise<void>((resolve) => {
-    release = resolve
-  })
-  await page.route(url, (route) => released.then(() => route.continue()).catch(() => {}))
-  return release
-}
+import { holdBack } from './support/hold-back'
 
 test('a newcomer finds someone by interest, becomes their friend and pays them', async ({
   member,
@@ -85,8 +75,11 @@ test('the last tap on Follow wins, and a refusal rolls back', async ({ member, o
   await expect(button(page, '0 Followers')).toBeVisible()
   expect(await isFollowed()).toBe(false)
 
-  await other.put(`/users/${me.id}/block`)
+  const releaseAgain = await holdBack(page, /\/follow$/)
   await button(page, 'Follow: Khady Faye').click()
+  await expect(button(page, 'Following: Khady Faye')).toBeVisible()
+  await other.put(`/users/${me.id}/block`)
+  releaseAgain()
   await expect(shown(page, 'This is not available.')).toBeVisible()
   await expect(button(page, 'Following: Khady Faye')).toHaveCount(0)
 })

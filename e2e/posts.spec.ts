@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test'
 import { drawDetailedPhoto, readFixture, upload, uploadPhoto } from '@snp/api/testing/media'
 import { publish } from '@snp/api/testing/posts'
 import { button, expect, expectAccessible, shown, test } from './support'
+import { holdBack } from './support/hold-back'
 
 /** Interests that no other test's members have, so that nothing of theirs is suggested. */
 const loner = { interests: ['heritage', 'languages', 'nature'] }
@@ -206,6 +207,27 @@ test('the feed pages to its end, and starts again when its order has lapsed', as
   })
   await scrollUntil(() => hasLapsed)
   await scrollUntil(() => shown(page, 'Note 1').isVisible())
+})
+
+test('reaching the end of a saved feed does not cancel its refresh', async ({
+  member,
+  openApp,
+}) => {
+  const awa = await member()
+  for (let number = 1; number <= 35; number++) await publish(awa, { caption: `Note ${number}` })
+  const page = await openApp(await follower(member, awa))
+  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toContain('Note 35')
+  await publish(awa, { caption: 'Note 36' })
+  const release = await holdBack(page, /\/feed\?limit=\d+$/)
+  await page.reload()
+  await shown(page, 'Note 35').hover()
+  const scrollTo = (caption: string, step: number) =>
+    expect
+      .poll(() => page.mouse.wheel(0, step).then(() => shown(page, caption).isVisible()))
+      .toBe(true)
+  await scrollTo('Note 26', 3_000)
+  release()
+  await scrollTo('Note 36', -3_000)
 })
 
 test('a video waits for a tap unless data is free, then plays muted', async ({

@@ -4,7 +4,7 @@ import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react'
 import { commonStrings } from '../i18n/common'
 import { useStrings } from '../i18n/strings'
-import { itemsOf } from '../provider/query/pages'
+import { itemsOf, readNextPage } from '../provider/query/pages'
 import { Loaded } from './loaded'
 
 interface PagedListProps<Item> extends Omit<ListProps<Item>, 'data' | 'onRefresh'> {
@@ -41,7 +41,7 @@ export function PagedList<Item>({
       onRefresh={refresh}
       onEndReachedThreshold={1}
       onEndReached={() => {
-        if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage()
+        if (query.hasNextPage && !query.isFetchingNextPage) void readNextPage(query)
       }}
       ListEmptyComponent={
         <Loaded query={query} skeleton={skeleton}>
@@ -58,7 +58,7 @@ export function PagedList<Item>({
                 label={t(query.isFetchNextPageError ? 'retry' : 'more')}
                 kind='link'
                 isSmall
-                onPress={() => query.fetchNextPage()}
+                onPress={() => readNextPage(query)}
               />
             )}
           </Column>

@@ -10,7 +10,7 @@ import { commonStrings } from '../../i18n/common'
 import { useStrings } from '../../i18n/strings'
 import { goBack, goInstead, goToTab } from '../../navigation/go'
 import type { RouteProps } from '../../navigation/routes'
-import { itemsOf } from '../../provider/query/pages'
+import { itemsOf, readNextPage } from '../../provider/query/pages'
 import { call, messageOf } from '../../services/http'
 import { useMemberId } from '../../stores/session'
 import { type AmountEntry, AmountForm } from '../payment/amount-form'
@@ -56,7 +56,7 @@ function FriendStep({ onPick }: { onPick(id: string): void }): ReactNode {
       />
       <Loaded query={query}>{renderFriends}</Loaded>
       {query.hasNextPage && (
-        <Button label={common('more')} kind='link' onPress={() => query.fetchNextPage()} />
+        <Button label={common('more')} kind='link' onPress={() => readNextPage(query)} />
       )}
     </>
   )

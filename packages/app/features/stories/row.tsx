@@ -6,6 +6,7 @@ import { FlatList, StyleSheet } from 'react-native'
 import { PersonAvatar } from '../../components/person-avatar'
 import { useStrings } from '../../i18n/strings'
 import { go } from '../../navigation/go'
+import { readNextPage } from '../../provider/query/pages'
 import { useMe } from '../profile/me'
 import { useStories } from './queries'
 import { storyStrings } from './strings'
@@ -96,7 +97,7 @@ export function StoriesRow(): ReactNode {
       style={{ marginHorizontal: -metrics.gutter, marginBottom: 8 }}
       contentContainerStyle={{ paddingHorizontal: metrics.gutter - 5 }}
       onEndReached={() => {
-        if (query.hasNextPage && !query.isFetching) void query.fetchNextPage()
+        if (query.hasNextPage && !query.isFetchingNextPage) void readNextPage(query)
       }}
       ListHeaderComponent={
         <Bubble

@@ -7,6 +7,7 @@ import { commonStrings } from '../../i18n/common'
 import { useStrings } from '../../i18n/strings'
 import { goBack } from '../../navigation/go'
 import type { RouteProps } from '../../navigation/routes'
+import { readNextPage } from '../../provider/query/pages'
 import { preloadPicture } from '../../services/media/addresses'
 import { FrameView } from './frame-view'
 import { type Frame, firstFrameOf, framesOf } from './frames'
@@ -43,7 +44,7 @@ export function StoriesScreen({ route }: RouteProps<'Stories'>): ReactNode {
   const wantsMore =
     groupIndex >= queue.length - 2 && query.hasNextPage && !query.isFetching && !query.isError
   useEffect(() => {
-    if (wantsMore) void query.fetchNextPage()
+    if (wantsMore) void readNextPage(query)
   }, [wantsMore, query.fetchNextPage])
 
   // One's own stories show how many saw them, which no event announces.

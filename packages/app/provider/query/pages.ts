@@ -1,5 +1,5 @@
 import type { Page } from '@snp/contract'
-import type { InfiniteData } from '@tanstack/react-query'
+import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query'
 
 export type Pages<Item> = InfiniteData<Page<Item>, string | undefined>
 
@@ -8,6 +8,16 @@ export const byCursor = {
   initialPageParam: undefined as string | undefined,
   getNextPageParam: (page: { nextCursor: string | null }): string | undefined =>
     page.nextCursor ?? undefined,
+}
+
+/** By default a next page cancels a refresh under way, which would leave the old items in place. */
+export async function readNextPage(
+  query: UseInfiniteQueryResult<InfiniteData<unknown, unknown>>,
+): Promise<void> {
+  const afterAnyRefresh = { cancelRefetch: false }
+  const { data, isError, hasNextPage } = await query.fetchNextPage(afterAnyRefresh)
+  const hasGrown = (data?.pages.length ?? 0) > (query.data?.pages.length ?? 0)
+  if (!hasGrown && !isError && hasNextPage) await query.fetchNextPage(afterAnyRefresh)
 }
 
 export function itemsOf<Item>(data: { pages: Page<Item>[] } | undefined): Item[] {
