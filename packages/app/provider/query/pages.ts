@@ -11,13 +11,8 @@ export const byCursor = {
 }
 
 /** By default a next page cancels a refresh under way, which would leave the old items in place. */
-export async function readNextPage(
-  query: UseInfiniteQueryResult<InfiniteData<unknown, unknown>>,
-): Promise<void> {
-  const afterAnyRefresh = { cancelRefetch: false }
-  const { data, isError, hasNextPage } = await query.fetchNextPage(afterAnyRefresh)
-  const hasGrown = (data?.pages.length ?? 0) > (query.data?.pages.length ?? 0)
-  if (!hasGrown && !isError && hasNextPage) await query.fetchNextPage(afterAnyRefresh)
+export function readNextPage(query: UseInfiniteQueryResult): Promise<unknown> {
+  return query.fetchNextPage({ cancelRefetch: false })
 }
 
 export function itemsOf<Item>(data: { pages: Page<Item>[] } | undefined): Item[] {
