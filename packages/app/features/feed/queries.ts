@@ -41,7 +41,10 @@ export function isFeedOutdated(): boolean {
 /** Reads the first page of a new order. If that fails, the old posts stay. */
 export async function refreshFeed(): Promise<void> {
   const { queryKey } = feedQuery
-  if (queryClient.getQueryData(queryKey)) await queryClient.cancelQueries({ queryKey })
+  // The list may ask for a next page during the wait, and the read below would only join that one.
+  while (queryClient.getQueryData(queryKey) && queryClient.isFetching({ queryKey })) {
+    await queryClient.cancelQueries({ queryKey })
+  }
   await queryClient.infiniteQuery({ ...feedQuery, pages: 1, staleTime: 0 })
   useFreshness.setState({ freshUntilMs: Date.now() + freshMs })
 }
