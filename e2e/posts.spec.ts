@@ -15,6 +15,10 @@ async function follower(member, ...authors) {
   return reader
 }
 
+function scrollUntil(page: Page, by: number, isDone: () => boolean | Promise<boolean>) {
+  return expect.poll(() => page.mouse.wheel(0, by).then(isDone), { intervals: [100] }).toBe(true)
+}
+
 function savedQueries(page: Page) {
   return page.evaluate(
     () => localStorage[Object.keys(localStorage).find((key) => key.endsWith('/queries'))] ?? '',
@@ -192,10 +196,8 @@ test('the feed pages to its end, and starts again when its order has lapsed', as
   const awa = await member()
   for (let number = 1; number <= 25; number++) await publish(awa, { caption: `Note ${number}` })
   const page = await openApp(await follower(member, awa))
-  const scrollUntil = (isDone: () => boolean | Promise<boolean>) =>
-    expect.poll(() => page.mouse.wheel(0, 700).then(isDone), { intervals: [100] }).toBe(true)
   await shown(page, 'Note 25').hover()
-  await scrollUntil(() => shown(page, 'Note 1').isVisible())
+  await scrollUntil(page, 700, () => shown(page, 'Note 1').isVisible())
 
   await publish(awa, { caption: 'Note 26' })
   await page.reload()
@@ -205,8 +207,8 @@ test('the feed pages to its end, and starts again when its order has lapsed', as
   page.on('response', (response) => {
     hasLapsed ||= response.status() === 410
   })
-  await scrollUntil(() => hasLapsed)
-  await scrollUntil(() => shown(page, 'Note 1').isVisible())
+  await scrollUntil(page, 700, () => hasLapsed)
+  await scrollUntil(page, 700, () => shown(page, 'Note 1').isVisible())
 })
 
 test('reaching the end of a saved feed does not cancel its refresh', async ({
@@ -216,18 +218,14 @@ test('reaching the end of a saved feed does not cancel its refresh', async ({
   const awa = await member()
   for (let number = 1; number <= 35; number++) await publish(awa, { caption: `Note ${number}` })
   const page = await openApp(await follower(member, awa))
-  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toContain('Note 35')
+  await expect.poll(() => savedQueries(page)).toContain('Note 35')
   await publish(awa, { caption: 'Note 36' })
   const release = await holdBack(page, /\/feed\?limit=\d+$/)
   await page.reload()
   await shown(page, 'Note 35').hover()
-  const scrollTo = (caption: string, step: number) =>
-    expect
-      .poll(() => page.mouse.wheel(0, step).then(() => shown(page, caption).isVisible()))
-      .toBe(true)
-  await scrollTo('Note 26', 3_000)
+  await scrollUntil(page, 3_000, () => shown(page, 'Note 26').isVisible())
   release()
-  await scrollTo('Note 36', -3_000)
+  await scrollUntil(page, -3_000, () => shown(page, 'Note 36').isVisible())
 })
 
 test('a video waits for a tap unless data is free, then plays muted', async ({
@@ -379,11 +377,9 @@ test('a block holds with no socket, while the feed’s next page is on its way',
     await route.continue().catch(() => {})
   })
   await page.reload()
-  const scrollUntil = (by: number, isDone: () => boolean | Promise<boolean>) =>
-    expect.poll(() => page.mouse.wheel(0, by).then(isDone), { intervals: [100] }).toBe(true)
   await shown(page, 'Par Pest').hover()
-  await scrollUntil(700, () => isPaging)
-  await scrollUntil(-5_000, () => shown(page, 'Par Pest').isVisible())
+  await scrollUntil(page, 700, () => isPaging)
+  await scrollUntil(page, -5_000, () => shown(page, 'Par Pest').isVisible())
   await page.getByLabel('Post by Pest').getByLabel('Post options').click()
   await button(page, 'Block Pest').click()
   await button(page, 'Block').click()
@@ -391,7 +387,7 @@ test('a block holds with no socket, while the feed’s next page is on its way',
 
   release()
   await shown(page, 'Note 11').hover()
-  await scrollUntil(700, () => shown(page, 'Note 1').isVisible())
+  await scrollUntil(page, 700, () => shown(page, 'Note 1').isVisible())
   await expect.poll(() => savedQueries(page)).toContain('"Note 1"')
   expect(await savedQueries(page)).not.toContain(pest.id)
 })
