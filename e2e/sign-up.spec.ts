@@ -14,6 +14,9 @@ test('a newcomer signs up, and is told what is wrong on the way', async ({ openA
   await button(page, 'Continue').click()
   await page.getByLabel('6-digit code').fill('111111')
   await expect(shown(page, /That code is not right/)).toBeVisible()
+  await button(page, /new code/).click()
+  await expect(page.getByLabel('6-digit code')).toHaveValue('')
+  await expect(page.getByRole('status')).toHaveText(/new code/)
   await page.getByLabel('6-digit code').fill('123 456')
 
   await page.getByLabel('Name', { exact: true }).fill('Aïcha N’Guessan')

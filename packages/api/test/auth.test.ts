@@ -1,5 +1,5 @@
 import { describe, expect, test, vi } from 'vitest'
-import { openSocket, randomPhone, signIn, startServer } from './support'
+import { createClient, openSocket, randomPhone, signIn, startServer } from './support'
 
 const server = await startServer({ isRateLimited: true })
 const { anonymous } = server
@@ -20,6 +20,40 @@ describe('signing in', () => {
     await anonymous.post('/auth/otp', { phone })
     await server.advance(301)
     expect((await verify()).body.code).toBe('code_expired')
+  })
+
+  describe('after a lost reply', () => {
+    async function verifyOnce() {
+      const order = { phone: randomPhone(), code: '123456', clientId: crypto.randomUUID() }
+      const verify = async (change = {}) =>
+        (await anonymous.post('/auth/verify', { ...order, ...change })).body
+      await anonymous.post('/auth/otp', { phone: order.phone })
+      const first = await verify()
+      return { ...order, verify, first, client: createClient(server.url, first.token) }
+    }
+
+    test('only the same request gets the same session, and for five minutes', async () => {
+      const { phone, verify, first, client } = await verifyOnce()
+      expect(await verify()).toEqual({ token: first.token, isNew: true })
+      const others = [
+        { clientId: crypto.randomUUID() },
+        { clientId: undefined },
+        { code: '000000' },
+      ]
+      for (const change of others) expect((await verify(change)).code).toBe('code_expired')
+      await server.advance(301)
+      expect((await verify()).code).toBe('code_expired')
+
+      await anonymous.post('/auth/otp', { phone })
+      expect(await verify()).toEqual(first)
+      expect((await client.get('/me/sessions')).body.items).toHaveLength(1)
+    })
+
+    test('a session that has ended does not come back', async () => {
+      const { verify, client } = await verifyOnce()
+      await client.post('/auth/sign-out')
+      expect((await verify()).code).toBe('code_expired')
+    })
   })
 
   test('racing guesses at a code get five tries', async () => {

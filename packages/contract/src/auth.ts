@@ -32,7 +32,13 @@ export const authRoutes = {
     path: '/auth/verify',
     summary: 'Trade a sign-in code for a session token',
     access: 'public',
-    body: z.object({ phone: phoneSchema, code: codeSchema, device: textSchema(60).default('') }),
+    body: z.object({
+      phone: phoneSchema,
+      code: codeSchema,
+      device: textSchema(60).default(''),
+      /** Random and secret. With it, a request whose reply was lost can be repeated. */
+      clientId: z.uuidv4().optional(),
+    }),
     reply: z.object({ token: z.string(), isNew: z.boolean() }),
   }),
   signOut: defineRoute({

@@ -6,7 +6,7 @@ import type { Deps } from '../core/deps'
 import { spendQuota } from '../core/quota'
 import { refuse } from '../core/refusal'
 
-const codeLifeSeconds = 5 * minute
+export const codeLifeSeconds = 5 * minute
 const maxTries = 5
 const codeRates = {
   numberHourly: { max: 10, perSeconds: hour },

@@ -5,7 +5,7 @@ import DataLoader from 'dataloader'
 import { eq, type SQL } from 'drizzle-orm'
 import { v7 as uuid } from 'uuid'
 import type { Deps } from '../core/deps'
-import { refuse } from '../core/refusal'
+import { found, refuse } from '../core/refusal'
 import type { LiveEvent } from '../live/bus'
 
 export interface Caller {
@@ -30,7 +30,7 @@ export function createToken(): string {
   return randomBytes(32).toString('base64url')
 }
 
-/** A token has 256 random bits, so a fast hash with no key is enough. */
+/** A token is 256 bits that nobody can guess, so a fast hash with no key is enough. */
 export function hashToken(token: string): string {
   return createHash('sha256').update(token).digest('base64url')
 }
@@ -48,20 +48,19 @@ export function createCallerFinder(db: Db): FindCaller {
   return async (token) => (token ? loader.load(hashToken(token)) : null)
 }
 
+/** Returns the session's id. A token that is already a session's keeps that one. */
 export async function startSession(
   { db, clock }: Deps,
   userId: string,
+  token: string,
   device: string,
-): Promise<{ id: string; token: string }> {
-  const session = { id: uuid(), token: createToken() }
-  await db.insert(sessions).values({
-    id: session.id,
-    userId,
-    tokenHash: hashToken(session.token),
-    device,
-    createdAt: clock.now(),
-  })
-  return session
+): Promise<string> {
+  const [session] = await db
+    .insert(sessions)
+    .values({ id: uuid(), userId, tokenHash: hashToken(token), device, createdAt: clock.now() })
+    .onConflictDoUpdate({ target: sessions.tokenHash, set: { device } })
+    .returning({ id: sessions.id })
+  return found(session).id
 }
 
 /** Read again under the wallet's lock, it also tells of a revocation of a moment ago. */

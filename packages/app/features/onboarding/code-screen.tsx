@@ -1,8 +1,9 @@
 import { authRoutes } from '@snp/contract'
 import { useBackButton } from '@snp/ui'
 import Constants from 'expo-constants'
-import { type ReactNode, useRef } from 'react'
+import { type ReactNode, useState } from 'react'
 import { Platform } from 'react-native'
+import { v4 as uuid } from 'uuid'
 import { Page } from '../../components/page'
 import { SmsCodeForm } from '../../components/sms-code-form'
 import { useStrings } from '../../i18n/strings'
@@ -18,13 +19,13 @@ const device = Platform.select({
 
 export function CodeScreen({ phone, onBack }: { phone: string; onBack(): void }): ReactNode {
   const t = useStrings(onboardingStrings)
-  // A code works once, so a retry after the network fails half-way must reuse its token.
-  const token = useRef<string>(undefined)
+  // A code works once: this lets a retry collect the token of a reply that was lost.
+  const [clientId] = useState(() => uuid())
   useBackButton(onBack)
 
   async function verify(code: string): Promise<void> {
-    token.current ??= (await call(authRoutes.verifyCode, { body: { phone, code, device } })).token
-    await beginSession(token.current)
+    const { token } = await call(authRoutes.verifyCode, { body: { phone, code, device, clientId } })
+    await beginSession(token)
   }
 
   return (
