@@ -63,7 +63,7 @@ test('two operators settle a stuck withdrawal while the member watches', async (
   await expect(second.getByLabel('Password')).toBeVisible()
 })
 
-test('a report shows its media, keeps text as text, and a suspension is undone', async ({
+test('a report shows its media, keeps text as text, and its hiding and suspension are undone', async ({
   member,
   openConsole,
 }) => {
@@ -95,6 +95,19 @@ test('a report shows its media, keeps text as text, and a suspension is undone',
   await page.getByLabel('Your reason').fill('Appeal accepted')
   await button(page, `Lift the suspension of @${author.handle}`).click()
   await expect(shown(page, 'Nobody is suspended.')).toBeVisible()
+
+  await follow(page, 'Hidden content')
+  await page.getByLabel('Your reason').fill('Appeal accepted')
+  await expectAccessible(page)
+  await button(page, 'Reopen the report').click()
+  await expect(shown(page, 'Nothing is hidden.')).toBeVisible()
+  await follow(page, 'Reports')
+  await expect(reports).toHaveCount(2)
+  await reports.first().getByLabel('Your reason').fill('It was a joke')
+  await button(page, 'Show again').click()
+  await expect(reports).toHaveCount(1)
+  expect((await awa.get(`/users/${author.id}/posts`)).body.items).toHaveLength(2)
+
   await follow(page, 'Log')
   await expect(page.getByRole('cell', { name: markup })).toHaveCount(2)
   await expectAccessible(page)

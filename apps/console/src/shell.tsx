@@ -7,7 +7,7 @@ import { CasePage } from './pages/case'
 import { LogPage } from './pages/log'
 import { LookUpPage } from './pages/look-up'
 import { QueuePage } from './pages/queue'
-import { ReportsPage } from './pages/reports'
+import { HiddenPage, ReportsPage } from './pages/reports'
 import { SuspendedPage } from './pages/suspended'
 import { t } from './words/language'
 
@@ -17,6 +17,7 @@ const sections = [
   { name: 'approvals', path: '/approvals', page: <QueuePage queue='approvals' /> },
   { name: 'suspense', path: '/suspense', page: <QueuePage queue='suspense' /> },
   { name: 'reports', path: '/reports', page: <ReportsPage /> },
+  { name: 'hidden', path: '/hidden', page: <HiddenPage /> },
   { name: 'suspended', path: '/suspended', page: <SuspendedPage /> },
   { name: 'lookUp', path: '/find', page: <LookUpPage /> },
   { name: 'log', path: '/log', page: <LogPage /> },

@@ -5,7 +5,7 @@ import fc from 'fast-check'
 import { beforeEach, describe, expect, it } from 'vitest'
 import { block } from '../src/people/blocks'
 import { follow } from '../src/people/follows'
-import { readAll, startServer } from './support'
+import { idsOf, readAll, startServer } from './support'
 
 const server = await startServer()
 
@@ -21,8 +21,6 @@ async function addMembers(rows) {
   await server.db.insert(users).values(members)
   return members.map(({ id }) => id)
 }
-
-const idsOf = (cards) => cards.map(({ id }) => id)
 
 describe('suggestions', () => {
   const size = 10
@@ -121,7 +119,7 @@ describe('suggestions', () => {
     const first = (await viewer.get('/discover?limit=50')).body
     await server.db.rows(sql`update users set interest_mask = 301 - interest_mask
       where status = 'active' and id <> ${viewer.id}`)
-    const rest = await readAll(viewer, '/discover?limit=50', first.nextCursor)
+    const rest = await readAll(viewer, '/discover?limit=50', { cursor: first.nextCursor })
     expect(idsOf([...first.items, ...rest]).sort()).toEqual(ids.sort())
 
     const stranger = await server.member()

@@ -5,8 +5,7 @@ import { eq } from 'drizzle-orm'
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
 import { refreshPopularPosts } from '../src/feed/ranking'
-import { startServer } from './support'
-import { readAll } from './support/posts'
+import { readAll, startServer } from './support'
 
 const now = new Date()
 const server = await startServer({ clock: { now: () => now, advance: () => 0 } })
@@ -113,7 +112,7 @@ test('the feed’s order, across pages, matches an independent model', async () 
     fc.asyncProperty(worlds, async (drawn) => {
       const world = { ...drawn, posts: drawn.posts.map((post) => ({ ...post, id: randomUUID() })) }
       await build(world)
-      const feed = await readAll(reader, '/feed', world.pageSize)
+      const feed = await readAll(reader, `/feed?limit=${world.pageSize}`)
       const brief = ({ id, isSuggested }) => ({ id, isSuggested })
       expect(feed.map(brief)).toEqual(expectedFeed(world).map(brief))
       if (feed.filter(({ isSuggested }) => isSuggested).length === 20) cappedFeeds++

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto'
 import { posts } from '@snp/db'
 import { expect, test } from 'vitest'
-import { startServer } from './support'
-import { idsOf, publish, readAll } from './support/posts'
+import { idsOf, readAll, startServer } from './support'
+import { publish } from './support/posts'
 
 const server = await startServer()
 
@@ -25,9 +25,11 @@ test('a member who follows nobody has an empty feed, whatever could be suggested
 test('likes and new posts between pages move nothing, and paging ends', async () => {
   const { author, reader, ids } = await readerWithPosts(7)
   const toLike = [...ids]
-  const feed = await readAll(reader, '/feed', 2, async () => {
-    await reader.put(`/posts/${toLike.pop()}/like`)
-    await publish(author)
+  const feed = await readAll(reader, '/feed?limit=2', {
+    async between() {
+      await reader.put(`/posts/${toLike.pop()}/like`)
+      await publish(author)
+    },
   })
   expect(idsOf(feed)).toEqual(ids)
   expect(feed.at(-1)).toMatchObject({ likeCount: 1, isLiked: true })
@@ -53,25 +55,26 @@ test('a cursor that is old, made up or someone else’s is refused by name', asy
   expect((await reader.get(nextPage)).body.code).toBe('feed_expired')
 })
 
-test('a popular post is suggested although 2,000 newer ones came after it', async () => {
-  const { reader } = await readerWithPosts(0)
-  const star = await server.member({ interests: ['faith', 'books', 'art'] })
-  const chatterer = await server.member()
-  const hit = await publish(star)
-  await chatterer.put(`/posts/${hit.id}/like`)
+async function chatter(count: number) {
+  const { id: authorId } = await server.member()
   server.deps.clock.advance(600)
-  const chatter = {
-    authorId: chatterer.id,
-    kind: 'post' as const,
-    createdAt: server.deps.clock.now(),
-  }
+  const post = { authorId, kind: 'post' as const, createdAt: server.deps.clock.now() }
   await server.db
     .insert(posts)
-    .values(Array.from({ length: 2_000 }, () => ({ ...chatter, id: randomUUID() })))
+    .values(Array.from({ length: count }, () => ({ ...post, id: randomUUID() })))
+}
+
+test('a post is suggested while among the 2,000 newest, and after that if it is popular', async () => {
+  const { reader } = await readerWithPosts(0)
+  const star = await server.member({ interests: ['faith', 'books', 'art'] })
+  const hit = await publish(star)
+  await (await server.member()).put(`/posts/${hit.id}/like`)
+  const suggestion = { id: hit.id, isSuggested: true, sharedInterests: ['faith'] }
+  await chatter(1_999)
+  expect(await readAll(reader, '/feed')).toMatchObject([suggestion])
+  await chatter(1)
   expect(await readAll(reader, '/feed')).toEqual([])
 
   await server.advance(0)
-  expect(await readAll(reader, '/feed')).toMatchObject([
-    { id: hit.id, isSuggested: true, sharedInterests: ['faith'] },
-  ])
+  expect(await readAll(reader, '/feed')).toMatchObject([suggestion])
 })

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto'
 import { describe, expect, test } from 'vitest'
-import { hideComment, hidePost, removePostsOfMember } from '../src/posts/removal'
-import { startServer } from './support'
+import { removePostsOfMember, setCommentSight, setPostSight } from '../src/posts/removal'
+import { idsOf, readAll, startServer } from './support'
 import { readFixture, upload, uploadPhoto } from './support/media'
-import { idsOf, publish, readAll } from './support/posts'
+import { publish } from './support/posts'
 
 const server = await startServer()
 const members = (count: number) => Promise.all(Array.from({ length: count }, () => server.member()))
@@ -50,7 +50,7 @@ describe('publishing', () => {
     const post = await publish(awa, { mediaKeys: [video], caption: '👩🏾‍🍳'.repeat(2_200) })
     await publish(awa, { mediaKeys: [photo] })
     expect(post.media[0].type).toBe('video')
-    expect(await readAll(awa, `/users/${awa.id}/posts`, 1)).toHaveLength(2)
+    expect(await readAll(awa, `/users/${awa.id}/posts?limit=1`)).toHaveLength(2)
   })
 
   test('only the author edits or deletes', async () => {
@@ -72,7 +72,7 @@ describe('publishing', () => {
 describe('who sees a post', () => {
   const endings = {
     deleted: ({ awa, post }) => awa.delete(`/posts/${post.id}`),
-    hidden: ({ post }) => hidePost(server.db, post.id),
+    hidden: ({ post }) => setPostSight(server.db, post.id, 'hidden'),
     unfriended: ({ awa, friend }) => awa.delete(`/users/${friend.id}/follow`),
     'blocked by its author': ({ awa, friend }) => awa.put(`/users/${friend.id}/block`),
     'blocked by its reader': ({ awa, friend }) => friend.put(`/users/${awa.id}/block`),
@@ -139,9 +139,9 @@ describe('likes and comments', () => {
       commentCount: 4,
       isLiked: true,
     })
-    const likers = idsOf(await readAll(awa, `${path}/likes`, 3))
+    const likers = idsOf(await readAll(awa, `${path}/likes?limit=3`))
     expect(likers.sort()).toEqual(idsOf(crowd.slice(2)).sort())
-    expect(new Set(idsOf(await readAll(awa, `${path}/comments`, 3))).size).toBe(4)
+    expect(new Set(idsOf(await readAll(awa, `${path}/comments?limit=3`))).size).toBe(4)
   })
 
   test('the author hears once of a toggled like, of each comment, and not of their own', async () => {
@@ -179,7 +179,8 @@ describe('likes and comments', () => {
       await member.post(`${path}/comments`, { text: 'Un' })
     }
     const rude = (await leaver.post(`${path}/comments`, { text: 'Deux' })).body
-    for (const _ of [1, 2]) await server.db.atomically((tx) => hideComment(tx, rude.id))
+    for (const _ of [1, 2])
+      await server.db.atomically((tx) => setCommentSight(tx, rude.id, 'hidden'))
     expect((await awa.get(path)).body.commentCount).toBe(2)
     expect(idsOf(await readAll(awa, `${path}/comments`))).not.toContain(rude.id)
 

@@ -1,9 +1,11 @@
 import { transactions, transfers, users } from '@snp/db'
 import { and, eq, inArray } from 'drizzle-orm'
+import fc from 'fast-check'
 import { afterAll, describe, expect, test } from 'vitest'
 import { auditBooks } from '../src/audit/audit'
 import { writeBooks } from '../src/ledger/write'
 import { readTransfer } from '../src/transfers/read'
+import { settle } from '../src/transfers/settle'
 import { isStuck, recheckTransfer, settleByHand } from '../src/transfers/support'
 import { randomPhone, startServer } from './support'
 import { payer } from './support/payer'
@@ -54,6 +56,10 @@ async function started(act, answer, balance = 8_000) {
     status: async () => (await member.read(body)).status,
     byHand: (outcome) =>
       writeBooks(server.deps, [member.id], (books) => settleByHand(books, body.id, outcome)),
+    remedy: (remedy) =>
+      writeBooks(server.deps, [member.id], (books) =>
+        settle(books, body.id, { from: 'suspense', remedy }),
+      ),
     job: async () => (await readTransfer(server.db, body.id)).job,
   }
 }
@@ -235,8 +241,47 @@ describe('the suspense account', () => {
     },
   )
 
+  test('no order of answers and remedies pays twice, or takes from a wallet', async () => {
+    const stories = fc.tuple(
+      fc.constantFrom('topUp', 'withdraw'),
+      fc.constantFrom('completed', 'failed'),
+      fc.array(fc.constantFrom('succeeded', 'failed', 'credit', 'adjust'), { minLength: 4 }),
+    )
+    const property = fc.asyncProperty(stories, async ([act, outcome, steps]) => {
+      const { member, account, byHand, remedy, job, id } = await started(act, silence)
+      await byHand(outcome)
+      const sign = act === 'topUp' ? 1 : -1
+      const balanceIf = (hasMoved) => 8_000 + sign * 3_000 * Number(hasMoved)
+      let [balance, adjusted, verdict] = [balanceIf(outcome === 'completed'), 0, null]
+      const gap = () => (verdict ? balanceIf(verdict === 'succeeded') - balance - adjusted : 0)
+
+      for (const step of steps) {
+        if (step === 'succeeded' || step === 'failed') {
+          account.answer = { state: step, reason: 'declined' }
+          await recheckTransfer(server.deps, id)
+          if (verdict !== 'succeeded') verdict = step
+        } else if (step === 'credit' ? gap() > 0 && adjusted === 0 : gap() !== 0) {
+          await remedy(step)
+          if (step === 'credit') balance += gap()
+          else adjusted += gap()
+        } else await expect(remedy(step)).rejects.toMatchObject({ refusal: 'action_unavailable' })
+        expect(await member.balance()).toBe(balance)
+        expect(await job()).toMatchObject({ suspense: gap(), adjusted })
+      }
+    })
+    await fc.assert(property, {
+      seed: 1,
+      numRuns: 20,
+      examples: [
+        [['topUp', 'failed', ['succeeded', 'credit', 'credit', 'adjust']]],
+        [['topUp', 'completed', ['failed', 'adjust', 'succeeded', 'credit', 'adjust']]],
+        [['withdraw', 'completed', ['failed', 'credit', 'succeeded', 'credit', 'adjust']]],
+      ],
+    })
+  })
+
   test('takes a late success whose wallet is gone', async () => {
-    const { member, account, id } = await started('topUp', silence, 0)
+    const { member, account, remedy, id } = await started('topUp', silence, 0)
     await server.advance(day)
     await server.db.update(users).set({ status: 'deleted' }).where(eq(users.id, member.id))
     account.answer = { state: 'succeeded' }
@@ -245,5 +290,6 @@ describe('the suspense account', () => {
       job: { suspense: 3_000 },
       transaction: { status: 'failed' },
     })
+    await expect(remedy('credit')).rejects.toMatchObject({ refusal: 'action_unavailable' })
   })
 })

@@ -1,8 +1,8 @@
 import { sql } from 'drizzle-orm'
 import { expect, test } from 'vitest'
-import { startServer } from './support'
+import { idsOf, readAll, startServer } from './support'
 import { uploadPhoto } from './support/media'
-import { idsOf, publish, readAll } from './support/posts'
+import { publish } from './support/posts'
 
 const server = await startServer()
 const hour = 3_600
@@ -66,9 +66,11 @@ test('watching stories between pages repeats and skips nobody', async () => {
   const reader = await readerOf(...authors)
   const stories = []
   for (const author of authors) stories.push(await tell(author))
-  const row = await readAll(reader, '/stories', 1, async () => {
-    server.deps.clock.advance(1)
-    await reader.put(`/stories/${stories.pop().id}/view`)
+  const row = await readAll(reader, '/stories?limit=1', {
+    async between() {
+      server.deps.clock.advance(1)
+      await reader.put(`/stories/${stories.pop().id}/view`)
+    },
   })
   expect(authorsOf(row)).toEqual(idsOf(authors).reverse())
 })

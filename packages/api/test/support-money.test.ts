@@ -69,6 +69,32 @@ test('a provider that contradicts the operators puts the amount in suspense', as
     suspense: -3000,
   })
   expect((await auditBooks(server.db)).isClean).toBe(true)
+
+  expect((await propose(withdrawal, 'credit')).body.code).toBe('action_unavailable')
+  await approve(await propose(withdrawal, 'adjust'))
+  await first.post(`/support/transactions/${withdrawal.id}/recheck`, { reason })
+  expect([await queue('suspense'), await awa.balance()]).toEqual([[], 8000])
+  expect(await auditBooks(server.db)).toMatchObject({
+    isClean: true,
+    accounts: { suspense: 0, adjustments: -3000 },
+  })
+})
+
+test('money in suspense reaches the member who is owed it, once', async () => {
+  const { awa, withdrawal } = await stuckWithdrawal()
+  await approve(await propose(withdrawal, 'complete'))
+  await awa.settle(withdrawal, 'FAILED')
+  await server.advance(300)
+  expect((await caseOf(withdrawal)).actions).toEqual(['credit', 'adjust'])
+
+  const proposal = await propose(withdrawal, 'credit')
+  expect((await approve(proposal, first)).body.code).toBe('second_operator_needed')
+  expect(await awa.balance()).toBe(5000)
+  await Promise.all([approve(proposal), approve(proposal)])
+  expect((await awa.get('/wallet')).body).toMatchObject({ balance: 8000, spentToday: 0 })
+  expect((await awa.get('/notifications')).body.items[0].event).toBe('withdrawal.reversed')
+  expect([await queue('suspense'), (await caseOf(withdrawal)).actions]).toEqual([[], []])
+  expect((await auditBooks(server.db)).isClean).toBe(true)
 })
 
 test('an approval that comes after the provider’s answer moves nothing', async () => {

@@ -1,6 +1,6 @@
-import { expect, test } from 'vitest'
+import { describe, expect, test } from 'vitest'
 import { addSampleOperators } from '../src/demo/operators'
-import { pin, startServer, uploadPhoto } from './support'
+import { pin, readAll, startServer, uploadPhoto } from './support'
 import { signInOperator } from './support/operator'
 import { publish } from './support/posts'
 
@@ -50,6 +50,62 @@ test('a dismissed comment stays, and a hidden one goes', async () => {
   expect((await openReports())[0].content.text).toBe('Envoie ton PIN')
   await decide(again, 'hide')
   expect((await awa.get(path)).body.items).toEqual([])
+})
+
+describe('what was hidden by mistake', () => {
+  const reopen = ({ id }) => operator.post(`/support/reports/${id}/reopening`, { reason })
+  const hiddenOf = async (author) =>
+    (await readAll(operator, '/support/hidden?limit=1')).filter(
+      (each) => each.author.id === author.id,
+    )
+
+  test('comes back once its report is reopened and decided again', async () => {
+    const [author, awa, issa] = [
+      await server.member(),
+      await server.member(),
+      await server.member(),
+    ]
+    const key = await uploadPhoto(author)
+    const post = await publish(author, { caption: 'Mangues', mediaKeys: [key] })
+    const filed = await report(awa, 'post', post)
+    await report(issa, 'post', post)
+    await decide(filed, 'hide')
+    const hidden = await hiddenOf(author)
+    expect(hidden).toMatchObject([{ isHidden: true, content: { text: 'Mangues', media: [] } }])
+    expect((await decide(hidden[0], 'restore')).body.code).toBe('already_decided')
+
+    await Promise.all([reopen(hidden[0]), reopen(hidden[0])])
+    expect(await hiddenOf(author)).toEqual([])
+    expect(await openReports()).toMatchObject([{ isHidden: true, content: { media: [{ key }] } }])
+    expect((await awa.get(`/posts/${post.id}`)).status).toBe(404)
+
+    await decide(hidden[0], 'restore')
+    expect((await awa.get(`/posts/${post.id}`)).body.caption).toBe('Mangues')
+    expect((await awa.get(`/media/${key}`)).status).toBe(200)
+    expect([await hiddenOf(author), await openReports()]).toEqual([[], []])
+    expect((await reopen(hidden[0])).body.code).toBe('action_unavailable')
+    const { items: log } = (await operator.get('/support/log?limit=3')).body
+    expect(log.map(({ action }) => action)).toEqual([
+      'report.restore',
+      'report.reopened',
+      'report.hide',
+    ])
+  })
+
+  test('counts once among the comments again, and stays gone if its author deleted it', async () => {
+    const [author, awa] = [await server.member(), await server.member()]
+    const [post, deleted] = [await publish(awa), await publish(author)]
+    const { body: comment } = await author.post(`/posts/${post.id}/comments`, { text: 'Bravo' })
+    const filed = [await report(awa, 'comment', comment), await report(awa, 'post', deleted)]
+    for (const each of filed) await decide(each, 'hide')
+    expect(await hiddenOf(author)).toHaveLength(2)
+
+    for (const each of filed) await reopen(each)
+    await author.delete(`/posts/${deleted.id}`)
+    await Promise.all([...filed, ...filed].map((each) => decide(each, 'restore')))
+    expect((await awa.get(`/posts/${post.id}`)).body.commentCount).toBe(1)
+    expect((await awa.get(`/posts/${deleted.id}`)).status).toBe(404)
+  })
 })
 
 test('a suspension stops money both ways, and can be undone', async () => {

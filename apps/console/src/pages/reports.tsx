@@ -12,21 +12,29 @@ import { term } from '../words/terms'
 
 const knownReasons = new Map(Object.entries(reportReasons))
 
-function choicesFor({ id, targetType, author }: ReportFile): Choice[] {
+function choicesFor({ id, targetType, author, isHidden }: ReportFile): Choice[] {
   const choice = (decision: ReportDecision['decision'], label: string): Choice => ({
     label,
     isDanger: decision === 'suspend',
     run: (reason) =>
       call(moderationRoutes.decideReport, { params: { id }, body: { decision, reason } }),
   })
-  const upholding =
-    targetType === 'user'
-      ? [choice('suspend', t('suspend', { name: `@${author.handle}` }))]
-      : [choice('hide', t('hide')), choice('suspend', t('hideAndSuspend'))]
-  return [choice('dismiss', t('dismiss')), ...upholding]
+  const dismissal = choice('dismiss', t('dismiss'))
+  const suspension = choice('suspend', t('suspend', { name: `@${author.handle}` }))
+  if (targetType === 'user') return [dismissal, suspension]
+  if (isHidden)
+    return [choice('restore', t('showAgain')), choice('hide', t('keepHidden')), suspension]
+  return [dismissal, choice('hide', t('hide')), choice('suspend', t('hideAndSuspend'))]
 }
 
-function Report({ report }: { report: ReportFile }): ReactNode {
+function reopening({ id }: ReportFile): Choice {
+  return {
+    label: t('reopen'),
+    run: (reason) => call(moderationRoutes.reopenReport, { params: { id }, body: { reason } }),
+  }
+}
+
+function Report({ report, choices }: { report: ReportFile; choices: Choice[] }): ReactNode {
   const { targetType, author, reporter, content, reason, details, createdAt } = report
   return (
     <article>
@@ -48,7 +56,7 @@ function Report({ report }: { report: ReportFile }): ReactNode {
           [t('time'), formatMoment(createdAt)],
         ]}
       />
-      <ReasonForm choices={choicesFor(report)} />
+      <ReasonForm choices={choices} />
     </article>
   )
 }
@@ -56,7 +64,30 @@ function Report({ report }: { report: ReportFile }): ReactNode {
 export function ReportsPage(): ReactNode {
   return (
     <Paged name='reports' read={(cursor) => call(moderationRoutes.reports, { query: { cursor } })}>
-      {(reports) => reports.map((report) => <Report key={report.id} report={report} />)}
+      {(reports) =>
+        reports.map((report) => (
+          <Report key={report.id} report={report} choices={choicesFor(report)} />
+        ))
+      }
     </Paged>
+  )
+}
+
+export function HiddenPage(): ReactNode {
+  return (
+    <>
+      <p className='muted'>{t('hiddenHelp')}</p>
+      <Paged
+        name='hidden'
+        read={(cursor) => call(moderationRoutes.hidden, { query: { cursor } })}
+        empty={t('noneHidden')}
+      >
+        {(reports) =>
+          reports.map((report) => (
+            <Report key={report.id} report={report} choices={[reopening(report)]} />
+          ))
+        }
+      </Paged>
+    </>
   )
 }

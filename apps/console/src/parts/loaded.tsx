@@ -64,7 +64,7 @@ export function Paged<Item>({ name, read, empty, children }: PagedProps<Item>): 
         }}
       </Loaded>
       {query.hasNextPage && (
-        <button type='button' onClick={() => query.fetchNextPage()}>
+        <button type='button' disabled={query.isFetching} onClick={() => query.fetchNextPage()}>
           {t('more')}
         </button>
       )}

@@ -24,6 +24,7 @@ export const sentences = {
   suspense: { en: 'Suspense', fr: 'Compte d’attente' },
   lookUp: { en: 'Find a receipt', fr: 'Chercher un reçu' },
   suspended: { en: 'Suspended members', fr: 'Membres suspendus' },
+  hidden: { en: 'Hidden content', fr: 'Contenus masqués' },
   log: { en: 'Log', fr: 'Journal' },
   disputesHelp: {
     en: 'Problems that members reported from a receipt.',
@@ -41,12 +42,20 @@ export const sentences = {
     en: 'The provider’s final answer differs from what the member’s wallet shows.',
     fr: 'La réponse définitive du prestataire diffère de ce que montre le portefeuille.',
   },
+  hiddenHelp: {
+    en: 'Reopen a report to see its pictures in Reports, and to show it to members again.',
+    fr: 'Rouvrez un signalement pour revoir ses images dans Signalements, et rétablir le contenu.',
+  },
 
   reportedBy: { en: 'Reported by', fr: 'Signalé par' },
   contentGone: { en: 'Its author has deleted it.', fr: 'Son auteur l’a supprimé.' },
   picture: { en: 'Reported picture', fr: 'Image signalée' },
   playVideo: { en: 'Load the video ({seconds} s)', fr: 'Charger la vidéo ({seconds} s)' },
   hide: { en: 'Hide', fr: 'Masquer' },
+  keepHidden: { en: 'Keep hidden', fr: 'Laisser masqué' },
+  showAgain: { en: 'Show again', fr: 'Rétablir' },
+  reopen: { en: 'Reopen the report', fr: 'Rouvrir le signalement' },
+  noneHidden: { en: 'Nothing is hidden.', fr: 'Rien n’est masqué.' },
   hideAndSuspend: { en: 'Hide and suspend its author', fr: 'Masquer et suspendre l’auteur' },
   suspend: { en: 'Suspend {name}', fr: 'Suspendre {name}' },
   restore: { en: 'Lift the suspension of {name}', fr: 'Lever la suspension de {name}' },

@@ -60,6 +60,8 @@ const terms: Record<Term, Wording> = {
   'report.hide': { en: 'Hid reported content', fr: 'Contenu signalé masqué' },
   'report.suspend': { en: 'Closed a report by suspending', fr: 'Signalement clos par suspension' },
   'report.dismiss': { en: 'Dismissed a report', fr: 'Signalement classé' },
+  'report.restore': { en: 'Showed hidden content again', fr: 'Contenu masqué rétabli' },
+  'report.reopened': { en: 'Reopened a report', fr: 'Signalement rouvert' },
   'member.suspended': { en: 'Suspended a member', fr: 'Membre suspendu' },
   'member.active': { en: 'Lifted a suspension', fr: 'Suspension levée' },
   'case.viewed': { en: 'Opened a transaction', fr: 'Transaction consultée' },
@@ -69,6 +71,8 @@ const terms: Record<Term, Wording> = {
   'proposal.complete': { en: 'Proposed to complete', fr: 'Validation proposée' },
   'proposal.fail': { en: 'Proposed to fail', fr: 'Mise en échec proposée' },
   'proposal.reverse': { en: 'Proposed to reverse', fr: 'Annulation proposée' },
+  'proposal.credit': { en: 'Proposed to credit', fr: 'Crédit proposé' },
+  'proposal.adjust': { en: 'Proposed an adjustment', fr: 'Régularisation proposée' },
   'proposal.approved': { en: 'Approved a proposal', fr: 'Proposition approuvée' },
   'proposal.rejected': { en: 'Rejected a proposal', fr: 'Proposition rejetée' },
 }
@@ -83,6 +87,14 @@ const effects = {
     en: 'take {amount} back from the recipient and return it to the sender',
     fr: 'reprendre {amount} au destinataire et les rendre à l’expéditeur',
   },
+  credit: {
+    en: 'pay the {amount} in suspense into the wallet',
+    fr: 'verser au portefeuille les {amount} en attente',
+  },
+  adjust: {
+    en: 'record {amount} as settled outside the wallet, or written off',
+    fr: 'noter {amount} comme réglés hors du portefeuille, ou passés en perte',
+  },
   deposit: {
     complete: { en: 'add {amount} to the wallet', fr: 'créditer {amount} au portefeuille' },
     fail: { en: 'mark as failed, adding nothing', fr: 'marquer en échec, sans rien créditer' },
@@ -95,6 +107,6 @@ const effects = {
 
 export function effectOf(action: MoneyAction, { type, amount }: Transaction): string {
   const ofTransfer = type === 'deposit' ? effects.deposit : effects.withdrawal
-  const effect = action === 'reverse' ? effects.reverse : ofTransfer[action]
+  const effect = action === 'complete' || action === 'fail' ? ofTransfer[action] : effects[action]
   return say(effect, language, { amount: formatAmount(amount) })
 }

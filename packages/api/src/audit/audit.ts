@@ -16,7 +16,7 @@ export interface AuditReport {
   faults: AuditFault[]
   wallets: number
   transactions: number
-  /** XOF by account: `wallets`, `suspense` and each `clearing:<provider>`. They sum to zero. */
+  /** XOF by account: `wallets` and each house account. They sum to zero. */
   accounts: Record<string, number>
 }
 

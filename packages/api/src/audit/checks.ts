@@ -53,13 +53,15 @@ export const checks = {
     left join transactions t on t.id = f.transaction_id
     left join (select transaction_id,
                  sum(delta) filter (where house_account = 'suspense') as suspense,
+                 sum(delta) filter (where house_account = 'adjustments') as adjusted,
                  sum(delta) filter (where house_account like 'clearing:%') as cleared
                from ledger_entries where house_account is not null group by 1) e using (transaction_id)
-    where t.id is null or f.suspense <> coalesce(e.suspense, 0)
+    where t.id is null or f.suspense <> coalesce(e.suspense, 0) or f.adjusted <> coalesce(e.adjusted, 0)
       or case f.verdict
         when 'succeeded' then e.cleared is distinct from case t.type when 'deposit' then -t.amount else t.amount end
         when 'failed' then coalesce(e.cleared, 0) <> 0
-        else f.suspense <> 0 or (t.status in ('pending', 'processing')) <> (f.closed_at is null)
+        else f.suspense <> 0 or f.adjusted <> 0
+          or (t.status in ('pending', 'processing')) <> (f.closed_at is null)
           or (t.status in ('completed', 'reversed') and not f.is_closed_by_hand) end`,
 
   forgotten_transfers: `

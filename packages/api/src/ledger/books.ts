@@ -137,6 +137,9 @@ export function changeTransaction(
 /** Holds what a provider moved but no wallet shows, until support has sorted it out. */
 export const suspenseAccount = 'suspense'
 
+/** Holds what support paid out, recovered or wrote off outside the wallets. */
+export const adjustmentsAccount = 'adjustments'
+
 export function clearingAccountOf(providerId: string): string {
   return `clearing:${providerId}`
 }

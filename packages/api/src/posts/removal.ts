@@ -3,24 +3,28 @@ import { and, eq, sql } from 'drizzle-orm'
 import { lockPostOfComment, shiftCommentCount } from './comments'
 import { erasePosts } from './write'
 
-/** Takes a post or story, and its media, out of every member's sight. Operators still see it. */
-export async function hidePost(tx: Db, id: string): Promise<void> {
+type Sight = 'visible' | 'hidden'
+
+const opposite = { visible: 'hidden', hidden: 'visible' } as const
+
+/** Takes a post or story, and its media, out of every member's sight, or back. A deleted one stays so. */
+export async function setPostSight(tx: Db, id: string, status: Sight): Promise<void> {
   await tx
     .update(posts)
-    .set({ status: 'hidden' })
-    .where(and(eq(posts.id, id), eq(posts.status, 'visible')))
+    .set({ status })
+    .where(and(eq(posts.id, id), eq(posts.status, opposite[status])))
 }
 
-/** Like `hidePost`. Call it in a transaction. A comment that is already gone is left at that. */
-export async function hideComment(tx: Db, id: string): Promise<void> {
+/** Like `setPostSight`. Call it in a transaction. */
+export async function setCommentSight(tx: Db, id: string, status: Sight): Promise<void> {
   const postId = await lockPostOfComment(tx, eq(comments.id, id))
   if (!postId) return
-  const hidden = await tx
+  const { length: changed } = await tx
     .update(comments)
-    .set({ status: 'hidden' })
-    .where(and(eq(comments.id, id), eq(comments.status, 'visible')))
+    .set({ status })
+    .where(and(eq(comments.id, id), eq(comments.status, opposite[status])))
     .returning({ id: comments.id })
-  await shiftCommentCount(tx, postId, -hidden.length)
+  await shiftCommentCount(tx, postId, status === 'visible' ? changed : -changed)
 }
 
 /** Removes a member's posts, stories, comments, likes and views, and corrects others' counts. */

@@ -7,7 +7,7 @@ import { readCursor, toPage } from '../core/paging'
 import { found } from '../core/refusal'
 import { isStuck } from '../transfers/support'
 import { toMemberFile } from './members'
-import { isOpenReport } from './reports'
+import { isOpenReport } from './report-files'
 
 /** Conditions on `transactions`. Each starts from a small index, never from the whole history. */
 function queuesAt(now: Date): Record<CaseQueue, SQL> {

@@ -13,7 +13,8 @@ import { logAction, penOf, readLog } from './log'
 import { listSuspended, setMemberStatus } from './members'
 import { approveProposal, propose, rejectProposal } from './proposals'
 import { countWaiting, listQueue, lookUpReference } from './queues'
-import { decideReport, findReportedMedia, listReports } from './reports'
+import { findReportedMedia, listHidden, listReports } from './report-files'
+import { decideReport, reopenReport } from './reports'
 import { signInOperator, signOutOperator } from './sign-in'
 
 function registerOperators({ deps, route }: Api): void {
@@ -47,6 +48,12 @@ function registerModeration({ deps, route }: Api): void {
 
   route(moderationRoutes.decideReport, ({ operator, params, body }) =>
     decideReport(deps, operator.id, params.id, body),
+  )
+
+  route(moderationRoutes.hidden, ({ query }) => listHidden(deps.db, query))
+
+  route(moderationRoutes.reopenReport, ({ operator, params, body }) =>
+    reopenReport(deps, operator.id, params.id, body.reason),
   )
 
   route(moderationRoutes.media, async ({ params, query, reply }) =>

@@ -2,23 +2,22 @@ import { type FailureReason, isUnderWay, type TimelineStep, type Transaction } f
 import { transfers } from '@snp/db'
 import type { Report } from '@snp/providers'
 import { eq, sql } from 'drizzle-orm'
-import { refuse } from '../core/refusal'
+import { found, refuse } from '../core/refusal'
 import {
   type Books,
   changeTransaction,
-  clearingAccountOf,
-  postToHouse,
-  suspenseAccount,
   type TransactionChange,
   viewTransaction,
 } from '../ledger/books'
 import { aliasDigestOf, isAccepted, memoOf, readTransfer, type Transfer } from './read'
 import { isOverdue, nextLookAt } from './schedule'
+import { adjustSuspense, bookSuspense, type Remedy, remediesFor } from './suspense'
 
 /** What was learned about a transfer. A callback is never one: it only leads to a `check`. */
 export type Finding =
   | { from: 'submit' | 'check'; report: Report }
   | { from: 'operator'; outcome: 'completed' | 'failed' }
+  | { from: 'suspense'; remedy: Remedy }
   | { from: 'clock' }
 
 /** A transfer as it is being decided, with what its member will be told. */
@@ -100,16 +99,13 @@ function hearOperator({ now }: Books, decision: Decision, outcome: 'completed' |
   else fail(decision, 'support_decision')
 }
 
-/** Whatever the provider moved and the wallet did not, or the reverse, sits in suspense. */
-function bookSuspense(books: Books, { transaction, job }: Decision): void {
-  if (!job.verdict) return
-  const { id, type, status, amount } = transaction
-  const unbooked = Number(job.verdict === 'succeeded') - Number(status === 'completed')
-  const delta = unbooked * (type === 'deposit' ? amount : -amount) - job.suspense
-  if (delta === 0) return
-  postToHouse(books, id, suspenseAccount, delta)
-  postToHouse(books, id, clearingAccountOf(job.providerId), -delta)
-  job.suspense += delta
+function hearRemedy(books: Books, decision: Decision, remedy: Remedy): void {
+  const { transaction, job } = decision
+  const owner = found(books.owners.get(transaction.userId))
+  if (!remediesFor(job, owner).includes(remedy)) throw refuse('action_unavailable')
+  if (remedy === 'adjust') adjustSuspense(books, decision)
+  else if (job.verdict === 'succeeded') complete(decision)
+  else fail(decision, 'provider_error')
 }
 
 async function saveJob({ tx }: Books, decision: Decision, dueAt: Date | null): Promise<void> {
@@ -126,6 +122,7 @@ async function saveJob({ tx }: Books, decision: Decision, dueAt: Date | null): P
       closedAt: job.closedAt,
       isClosedByHand: job.isClosedByHand,
       suspense: job.suspense,
+      adjusted: job.adjusted,
       // Callbacks take no wallet lock, so one that came a moment ago is read here, in the row.
       dueAt: sql`case when ${transfers.isHinted} then ${transfers.dueAt} else ${lookAt}::timestamptz end`,
     })
@@ -145,6 +142,7 @@ export async function settle(
   const decision: Decision = { transaction, job, change: {}, steps: [] }
 
   if (finding.from === 'operator') hearOperator(books, decision, finding.outcome)
+  if (finding.from === 'suspense') hearRemedy(books, decision, finding.remedy)
   if ('report' in finding)
     hearProvider(books, decision, vet(decision, finding.from, finding.report))
   if (isOverdue(decision.transaction, books.now)) {

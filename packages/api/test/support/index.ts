@@ -1,5 +1,6 @@
 export * from './client'
 export * from './database'
+export * from './lists'
 export * from './media'
 export * from './object-store'
 export * from './people'

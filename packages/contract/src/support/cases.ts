@@ -29,7 +29,7 @@ const caseLineSchema = transactionSchema
   .extend({ owner: memberFileSchema })
 export type CaseLine = z.infer<typeof caseLineSchema>
 
-const moneyActionSchema = z.enum(['complete', 'fail', 'reverse'])
+const moneyActionSchema = z.enum(['complete', 'fail', 'reverse', 'credit', 'adjust'])
 export type MoneyAction = z.infer<typeof moneyActionSchema>
 
 const proposalFormSchema = reasonBody.extend({ action: moneyActionSchema })
@@ -125,7 +125,8 @@ export const caseRoutes = {
     ...onOne,
     method: 'POST',
     path: '/support/transactions/:id/proposals',
-    summary: 'Propose to settle a stuck transfer or reverse a send. Nothing moves yet',
+    summary:
+      'Propose to settle a stuck transfer, reverse a send or clear suspense. Nothing moves yet',
     body: proposalFormSchema,
     reply: z.object({ id: idSchema }),
     status: 201,

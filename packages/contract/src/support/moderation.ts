@@ -18,12 +18,13 @@ const reportFileSchema = z.object({
   author: memberFileSchema,
   /** A post's caption and media, a comment's text, or a member's bio and avatar. Null when gone. */
   content: z.object({ text: z.string(), media: z.array(mediaSchema) }).nullable(),
+  isHidden: z.boolean(),
   createdAt: timeSchema,
 })
 export type ReportFile = z.infer<typeof reportFileSchema>
 
 const reportDecisionSchema = reasonBody.extend({
-  decision: z.enum(['hide', 'suspend', 'dismiss']),
+  decision: z.enum(['hide', 'suspend', 'dismiss', 'restore']),
 })
 export type ReportDecision = z.infer<typeof reportDecisionSchema>
 
@@ -42,10 +43,26 @@ export const moderationRoutes = {
   decideReport: defineRoute({
     method: 'POST',
     path: '/support/reports/:id/decision',
-    summary: 'Close every open report of the same thing. Suspending also hides it',
+    summary: 'Close every open report of the same thing. Suspending hides it, restoring shows it',
     access: 'operator',
     params: idParams,
     body: reportDecisionSchema,
+  }),
+  hidden: defineRoute({
+    method: 'GET',
+    path: '/support/hidden',
+    summary: 'A report of each hidden post or comment, with no media, newest first',
+    access: 'operator',
+    query: pageQuery,
+    reply: pageOf(reportFileSchema),
+  }),
+  reopenReport: defineRoute({
+    method: 'POST',
+    path: '/support/reports/:id/reopening',
+    summary: 'Put an upheld report back among the open ones. Safe to repeat',
+    access: 'operator',
+    params: idParams,
+    body: reasonBody,
   }),
   media: defineRoute({
     method: 'GET',

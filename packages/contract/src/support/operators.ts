@@ -24,6 +24,8 @@ const loggedActionSchema = z.enum([
   'report.hide',
   'report.suspend',
   'report.dismiss',
+  'report.restore',
+  'report.reopened',
   'member.suspended',
   'member.active',
   'case.viewed',
@@ -33,6 +35,8 @@ const loggedActionSchema = z.enum([
   'proposal.complete',
   'proposal.fail',
   'proposal.reverse',
+  'proposal.credit',
+  'proposal.adjust',
   'proposal.approved',
   'proposal.rejected',
 ])

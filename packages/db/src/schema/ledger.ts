@@ -103,7 +103,8 @@ export const transactions = pgTable(
 
 /**
  * Append-only. An entry is on a member's wallet or on a house account (`clearing:<provider>`,
- * `suspense`). A house account's balance is the sum of its entries, so it has no row to queue on.
+ * `suspense`, `adjustments`). A house account's balance is the sum of its entries, so it has no
+ * row to queue on.
  */
 export const ledgerEntries = pgTable(
   'ledger_entries',

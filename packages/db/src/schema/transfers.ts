@@ -29,6 +29,8 @@ export const transfers = pgTable(
     isClosedByHand: boolean().notNull().default(false),
     /** Its sum on the suspense account: above zero we hold money, below zero we are short. */
     suspense: integer().notNull().default(0),
+    /** What support has moved from suspense to the adjustments account. */
+    adjusted: integer().notNull().default(0),
     /** Null when there is nothing more to ask. */
     dueAt: time(),
     leasedUntil: time(),

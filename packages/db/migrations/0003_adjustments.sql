@@ -1,0 +1,1 @@
+ALTER TABLE "transfers" ADD COLUMN "adjusted" integer DEFAULT 0 NOT NULL;
