@@ -7,7 +7,7 @@ import { isOpenTo, type Viewer } from '../posts/visibility'
 
 const windowSeconds = 7 * day
 const maxSuggested = 20
-const poolSizes = { popular: 2_000, newest: 500 }
+const poolSize = 2_000
 const maxInterestPoints = 6
 
 function isRecent(now: Date): SQL {
@@ -48,7 +48,7 @@ function followedPosts(viewer: Viewer): SQL {
 /** A post can be here twice: as it is now, and as it was at the last refresh. */
 function candidatePool(now: Date): SQL {
   return sql`(select ${posts.id}, ${popularity(now)} as popularity from ${posts}
-      where ${isSuggestible(now)} order by ${posts.createdAt} desc limit ${poolSizes.newest})
+      where ${isSuggestible(now)} order by ${posts.createdAt} desc limit ${poolSize})
     union all select ${popularPosts.postId}, ${popularity(now, popularPosts)} from ${popularPosts}`
 }
 
@@ -86,6 +86,6 @@ export function refreshPopularPosts(db: Db, now: Date): Promise<void> {
     await tx.rows(sql`insert into ${popularPosts} (post_id, like_count, created_at)
       select ${posts.id}, ${posts.likeCount}, ${posts.createdAt} from ${posts}
       where ${isSuggestible(now)} and ${posts.likeCount} > 0
-      order by ${popularity(now)} desc limit ${poolSizes.popular} on conflict do nothing`)
+      order by ${popularity(now)} desc limit ${poolSize} on conflict do nothing`)
   })
 }
