@@ -3,6 +3,7 @@ import { fileURLToPath } from 'node:url'
 import type { Page } from '@playwright/test'
 import { button, expect, expectAccessible, shown, test } from './support'
 import { message, messages, say, write } from './support/chat'
+import { restartOffline, savedQueries } from './support/offline'
 
 const fixture = (path: string) => fileURLToPath(new URL(`../${path}`, import.meta.url))
 const names = [{ displayName: 'Awa Koné' }, { displayName: 'Bob Kaboré' }]
@@ -157,6 +158,16 @@ test('a first message, queued offline, has its row in Chats until it is delivere
 
   await hers.context().setOffline(false)
   await expect(button(hers, /Bob Kaboré/)).toHaveText([/You: two/])
+})
+
+test('Chats opens offline although its tab was never shown', async ({ member, openApp }) => {
+  const [awa, bob] = await Promise.all(names.map(member))
+  await say(bob, awa, 'Tu viens ?')
+  const hers = await openApp(awa)
+  await expect.poll(() => savedQueries(hers)).toContain('Tu viens ?')
+  await restartOffline(hers)
+  await button(hers, /^Chats/).click()
+  await expect(button(hers, /Bob Kaboré/)).toHaveText([/Tu viens/])
 })
 
 test('a message that is never answered ends as not sent, and goes once on a retry', async ({

@@ -23,6 +23,11 @@ export function useUnreadChats(): number {
   return useQuery(unreadChatsQuery).data?.count ?? 0
 }
 
+/** So that the list opens offline even if its tab was never shown. It costs one read on each phone. */
+export function keepConversations(): void {
+  queryClient.infiniteQuery({ ...conversationsQuery, staleTime: 'static' }).catch(() => undefined)
+}
+
 export function findConversation(peerId: string): Conversation | undefined {
   const rows = itemsOf(queryClient.getQueryData<Pages<Conversation>>(conversationsQuery.queryKey))
   return rows.find(({ peer }) => peer.id === peerId)
