@@ -16,8 +16,6 @@ import { member, openApp, serverUrl, tap, tapDigits } from './support/app'
 import { files } from './support/file-system'
 import { openLink, pressBack, setKeyboard } from './support/system'
 
-const onAndroid = Platform.OS === 'android' ? test : test.skip
-
 async function openPinStep() {
   const [awa, fatou] = [await member({ balance: 5_000 }), await member({ displayName: 'Fatou' })]
   getLinkingURL.mockReturnValue(`snp://send?to=${fatou.id}&amount=1200`)
@@ -61,21 +59,23 @@ test('a screen opened over a sheet stays under toasts and dialogs', async () => 
   expect(presentations.slice(-2)).toEqual(['containedTransparentModal', 'containedModal'])
 })
 
-onAndroid('the back button leaves the screen in front, then one step at a time', async () => {
-  await openPinStep()
-  await tap(/Forgot/)
-  pressBack()
-  await screen.findByRole('button', { name: /Forgot/ })
-  pressBack()
-  await screen.findByRole('button', { name: 'Send 1,200 XOF' })
-  pressBack()
-  await screen.findByRole('button', { name: 'Continue' })
-  pressBack()
-  await tap('New')
-  pressBack()
-  expect(screen.queryByRole('button', { name: 'Send money' })).toBeNull()
-  expect(screen.getByRole('button', { name: 'Wallet' })).toBeTruthy()
-})
+if (Platform.OS === 'android') {
+  test('the back button leaves the screen in front, then one step at a time', async () => {
+    await openPinStep()
+    await tap(/Forgot/)
+    pressBack()
+    await screen.findByRole('button', { name: /Forgot/ })
+    pressBack()
+    await screen.findByRole('button', { name: 'Send 1,200 XOF' })
+    pressBack()
+    await screen.findByRole('button', { name: 'Continue' })
+    pressBack()
+    await tap('New')
+    pressBack()
+    expect(screen.queryByRole('button', { name: 'Send money' })).toBeNull()
+    expect(screen.getByRole('button', { name: 'Wallet' })).toBeTruthy()
+  })
+}
 
 test('a form makes room for the keyboard, and takes all of it back', async () => {
   await openApp()

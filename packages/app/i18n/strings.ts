@@ -29,8 +29,9 @@ void i18next.use(initReactI18next).init({
   interpolation: { escapeValue: false, prefix: '{', suffix: '}' },
 })
 
-/** No line may start with French punctuation, or part an amount from its currency. */
-function keepTogether(sentence: string): string {
+/** In French no line may start with punctuation, or part an amount from its currency. */
+export function keepTogether(sentence: string, language: Language): string {
+  if (language !== 'fr') return sentence
   return sentence.replace(/ (?=[?!:;»]|XOF)/g, '\u00a0').replace(/« /g, '«\u00a0')
 }
 
@@ -41,7 +42,7 @@ export function defineStrings<Key extends string>(
   for (const language of languageSchema.options) {
     const sentences = Object.entries<Wording>(table).map(([key, wording]) => [
       key,
-      language === 'fr' ? keepTogether(wording.fr) : wording.en,
+      keepTogether(wording[language], language),
     ])
     i18next.addResourceBundle(language, namespace, Object.fromEntries(sentences))
   }

@@ -70,3 +70,33 @@ export function ChipStrip({ children }: { children: ReactNode }): ReactNode {
     </ScrollView>
   )
 }
+
+export interface ChipChoiceProps<Value> {
+  /** Names the group for a screen reader. */
+  label: string
+  options: { value: Value; label: string; icon?: Glyph }[]
+  chosen: Value | undefined
+  onChoose(value: Value): unknown
+}
+
+/** One of several. The chips wrap, except in a `ChipStrip`. */
+export function ChipChoice<Value extends string | undefined>({
+  label,
+  options,
+  chosen,
+  onChoose,
+}: ChipChoiceProps<Value>): ReactNode {
+  return (
+    <Row role='radiogroup' aria-label={label} flexWrap='wrap' columnGap={8}>
+      {options.map(({ value, ...face }) => (
+        <Chip
+          key={value ?? ''}
+          {...face}
+          role='radio'
+          isSelected={value === chosen}
+          onPress={() => onChoose(value)}
+        />
+      ))}
+    </Row>
+  )
+}

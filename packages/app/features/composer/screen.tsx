@@ -1,7 +1,7 @@
 import { audienceSchema, postKindSchema, postLimits } from '@snp/contract'
 import {
   Button,
-  Chip,
+  ChipChoice,
   Column,
   confirm,
   ErrorText,
@@ -95,22 +95,13 @@ export function ComposerScreen({ route }: RouteProps<'Composer'>): ReactNode {
         </>
       }
     >
-      <Row
-        role='radiogroup'
-        aria-label={t('kind')}
-        columnGap={8}
-        flexWrap='wrap'
-        marginVertical={-6}
-      >
-        {postKindSchema.options.map((kind) => (
-          <Chip
-            key={kind}
-            role='radio'
-            label={kindName(kind)}
-            isSelected={draft.kind === kind}
-            onPress={() => changeDraft({ kind })}
-          />
-        ))}
+      <Row columnGap={8} flexWrap='wrap' marginVertical={-6}>
+        <ChipChoice
+          label={t('kind')}
+          options={postKindSchema.options.map((value) => ({ value, label: kindName(value) }))}
+          chosen={draft.kind}
+          onChoose={(kind) => changeDraft({ kind })}
+        />
         {draft.kind === 'story' && <Meta icon={Clock} text={t('storyHint')} />}
       </Row>
       {draft.items.length > 0 ? (
@@ -127,18 +118,16 @@ export function ComposerScreen({ route }: RouteProps<'Composer'>): ReactNode {
       />
       <Column marginTop={-8}>
         <SectionLabel label={t('audience')} />
-        <Row role='radiogroup' aria-label={t('audience')} columnGap={8} flexWrap='wrap'>
-          {audienceSchema.options.map((audience) => (
-            <Chip
-              key={audience}
-              role='radio'
-              label={t(audience)}
-              icon={audienceIcons[audience]}
-              isSelected={draft.audience === audience}
-              onPress={() => changeDraft({ audience })}
-            />
-          ))}
-        </Row>
+        <ChipChoice
+          label={t('audience')}
+          options={audienceSchema.options.map((value) => ({
+            value,
+            label: t(value),
+            icon: audienceIcons[value],
+          }))}
+          chosen={draft.audience}
+          onChoose={(audience) => changeDraft({ audience })}
+        />
       </Column>
     </Page>
   )

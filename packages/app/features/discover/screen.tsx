@@ -1,5 +1,5 @@
 import { type Interest, interestIds, interestLabels, peopleLimits } from '@snp/contract'
-import { Chip, ChipStrip, Column, IconButton, Row, SearchField } from '@snp/ui'
+import { ChipChoice, ChipStrip, Column, IconButton, Row, SearchField } from '@snp/ui'
 import Tag from 'lucide-react-native/icons/tag'
 import X from 'lucide-react-native/icons/x'
 import { type ReactNode, useState } from 'react'
@@ -26,17 +26,19 @@ function InterestStrip({ chosen, onChoose }: InterestStripProps): ReactNode {
   const interests = [...new Set([...useMe().interests, ...interestIds])]
   return (
     <ChipStrip>
-      <Chip role='radio' label={t('forYou')} isSelected={!chosen} onPress={() => onChoose()} />
-      {interests.map((interest) => (
-        <Chip
-          key={interest}
-          role='radio'
-          icon={Tag}
-          label={interestLabels[interest][language]}
-          isSelected={interest === chosen}
-          onPress={() => onChoose(interest)}
-        />
-      ))}
+      <ChipChoice
+        label={t('filter')}
+        options={[
+          { value: undefined, label: t('forYou') },
+          ...interests.map((value) => ({
+            value,
+            label: interestLabels[value][language],
+            icon: Tag,
+          })),
+        ]}
+        chosen={chosen}
+        onChoose={onChoose}
+      />
     </ChipStrip>
   )
 }

@@ -1,6 +1,7 @@
 import { defineStrings } from '../../i18n/strings'
 
 export const discoverStrings = defineStrings('discover', {
+  filter: { en: 'Filter by interest', fr: 'Filtrer par centre d’intérêt' },
   forYou: { en: 'For you', fr: 'Pour vous' },
   suggested: { en: 'Suggested by your interests', fr: 'D’après vos centres d’intérêt' },
   byInterest: { en: 'People into: {interest}', fr: 'Ils aiment : {interest}' },

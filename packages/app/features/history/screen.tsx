@@ -1,5 +1,5 @@
 import { dayOf, type HistoryFilter, transactionTypeSchema, walletRoutes } from '@snp/contract'
-import { Chip, Column, EmptyState, IconButton, Row } from '@snp/ui'
+import { ChipChoice, Column, EmptyState, IconButton, Row } from '@snp/ui'
 import { useMutation } from '@tanstack/react-query'
 import Download from 'lucide-react-native/icons/download'
 import SearchX from 'lucide-react-native/icons/search-x'
@@ -33,17 +33,15 @@ function Filters({
   const today = dayOf(new Date(serverNow()))
   return (
     <Column gap={4} paddingVertical={8}>
-      <Row flexWrap='wrap' columnGap={8}>
-        {[undefined, ...transactionTypeSchema.options].map((each) => (
-          <Chip
-            key={each ?? 'all'}
-            role='radio'
-            label={t(each ?? 'all')}
-            isSelected={each === type}
-            onPress={() => onChange({ ...filter, type: each })}
-          />
-        ))}
-      </Row>
+      <ChipChoice
+        label={t('type')}
+        options={[undefined, ...transactionTypeSchema.options].map((value) => ({
+          value,
+          label: t(value ?? 'all'),
+        }))}
+        chosen={type}
+        onChoose={(type) => onChange({ ...filter, type })}
+      />
       <Row gap={8} alignItems='flex-end'>
         <DateField
           label={t('from')}

@@ -2,6 +2,7 @@ import { defineStrings } from '../../i18n/strings'
 
 export const historyStrings = defineStrings('history', {
   title: { en: 'History', fr: 'Historique' },
+  type: { en: 'Type', fr: 'Type' },
   all: { en: 'All', fr: 'Tout' },
   deposit: { en: 'Deposits', fr: 'Dépôts' },
   send: { en: 'Sends', fr: 'Envois' },

@@ -11,11 +11,10 @@ import {
 } from '@snp/contract'
 import {
   Button,
-  Chip,
+  ChipChoice,
   Column,
   ErrorText,
   Notice,
-  Row,
   RowsSkeleton,
   SectionLabel,
   Text,
@@ -77,20 +76,18 @@ export function LinkNumberScreen(): ReactNode {
       <Column>
         <SectionLabel label={t('operator')} />
         <Loaded query={options} skeleton={<RowsSkeleton count={1} />}>
-          {() => (
-            <Row role='radiogroup' aria-label={t('operator')} flexWrap='wrap' columnGap={8}>
-              {offered.map((each) => (
-                <Chip
-                  key={each}
-                  role='radio'
-                  label={methodNames[each][language]}
-                  isSelected={each === kind}
-                  onPress={() => setKind(each)}
-                />
-              ))}
-              {offered.length === 0 && <Text tone='muted'>{t('noOperator')}</Text>}
-            </Row>
-          )}
+          {() =>
+            offered.length === 0 ? (
+              <Text tone='muted'>{t('noOperator')}</Text>
+            ) : (
+              <ChipChoice
+                label={t('operator')}
+                options={offered.map((value) => ({ value, label: methodNames[value][language] }))}
+                chosen={kind}
+                onChoose={(kind) => setKind(kind)}
+              />
+            )
+          }
         </Loaded>
         <ErrorText>{hasTried && !chosen ? t('chooseOperator') : null}</ErrorText>
       </Column>

@@ -9,7 +9,7 @@ import Wallet from 'lucide-react-native/icons/wallet'
 import type { ReactNode } from 'react'
 import { PersonAvatar } from '../../components/person-avatar'
 import { formatAge } from '../../i18n/format'
-import { useLanguage, useStrings } from '../../i18n/strings'
+import { keepTogether, useLanguage, useStrings } from '../../i18n/strings'
 import { openAlert } from './open'
 import { notificationStrings } from './strings'
 
@@ -24,7 +24,8 @@ const icons: Record<NotificationKind, Glyph> = {
 
 export function AlertRow({ alert }: { alert: Notification }): ReactNode {
   const t = useStrings(notificationStrings)
-  const body = describeAlert(alert, useLanguage())
+  const language = useLanguage()
+  const body = keepTogether(describeAlert(alert, language), language)
   const icon = icons[alert.kind]
   const age = formatAge(alert.createdAt)
   return (

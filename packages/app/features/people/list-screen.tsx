@@ -1,5 +1,5 @@
 import { type PersonCard, peopleLimits, peopleLists } from '@snp/contract'
-import { Button, Chip, ChipStrip, EmptyState, IconButton, Row, SearchField } from '@snp/ui'
+import { Button, ChipChoice, ChipStrip, EmptyState, IconButton, Row, SearchField } from '@snp/ui'
 import UserMinus from 'lucide-react-native/icons/user-minus'
 import Users from 'lucide-react-native/icons/users'
 import { type ReactElement, type ReactNode, useState } from 'react'
@@ -59,17 +59,14 @@ export function PeopleListScreen({ route, navigation }: RouteProps<'PeopleList'>
             maxLength={peopleLimits.searchLength}
           />
           <ChipStrip>
-            {peopleLists
-              .filter((each) => !isMine || each !== 'mutual-friends')
-              .map((each) => (
-                <Chip
-                  key={each}
-                  role='radio'
-                  label={t(each)}
-                  isSelected={each === list}
-                  onPress={() => navigation.setParams({ list: each })}
-                />
-              ))}
+            <ChipChoice
+              label={t('lists')}
+              options={peopleLists
+                .filter((each) => !isMine || each !== 'mutual-friends')
+                .map((value) => ({ value, label: t(value) }))}
+              chosen={list}
+              onChoose={(list) => navigation.setParams({ list })}
+            />
           </ChipStrip>
         </>
       }

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod'
 import { maxReportLength, reportFormSchema, reportReasons, reportRoutes } from '@snp/contract'
-import { Button, Chip, Column, ErrorText, Row, SheetFrame, Text } from '@snp/ui'
+import { Button, ChipChoice, Column, ErrorText, SheetFrame, Text } from '@snp/ui'
 import type { ReactNode } from 'react'
 import { useController, useForm } from 'react-hook-form'
 import { describeFieldError, FormField } from '../../components/form-field'
@@ -36,17 +36,15 @@ export function ReportScreen({ route }: RouteProps<'Report'>): ReactNode {
     <SheetFrame label={t('report')} onClose={goBack} isSticky={isDirty}>
       <Column gap={12}>
         <Text>{t('reportHelp')}</Text>
-        <Row role='radiogroup' aria-label={t('reportHelp')} flexWrap='wrap' columnGap={8}>
-          {Object.entries(reportReasons).map(([id, wording]) => (
-            <Chip
-              key={id}
-              role='radio'
-              label={wording[language]}
-              isSelected={reason.value === id}
-              onPress={() => reason.onChange(id)}
-            />
-          ))}
-        </Row>
+        <ChipChoice
+          label={t('reportHelp')}
+          options={Object.entries(reportReasons).map(([value, wording]) => ({
+            value,
+            label: wording[language],
+          }))}
+          chosen={reason.value}
+          onChoose={reason.onChange}
+        />
         <FormField
           control={control}
           name='details'

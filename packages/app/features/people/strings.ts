@@ -38,6 +38,7 @@ export const peopleStrings = defineStrings('people', {
   },
   blocked: { en: 'You blocked {name}', fr: 'Vous avez bloqué {name}' },
   report: { en: 'Report', fr: 'Signaler' },
+  lists: { en: 'Lists', fr: 'Listes' },
   reportHelp: {
     en: 'What is wrong? Only support sees your report.',
     fr: 'Quel est le problème ? Seule l’assistance voit votre signalement.',

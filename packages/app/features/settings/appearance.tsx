@@ -1,35 +1,20 @@
 import { themeSchema } from '@snp/contract'
-import { Chip, Column, Row, SectionLabel } from '@snp/ui'
+import { ChipChoice, type ChipChoiceProps, Column, SectionLabel } from '@snp/ui'
 import Check from 'lucide-react-native/icons/check'
 import type { ReactNode } from 'react'
 import { useStrings } from '../../i18n/strings'
 import { usePreferences } from '../../stores/preferences'
 import { settingsStrings } from './strings'
 
-interface ChoiceProps<Value> {
-  label: string
-  options: { value: Value; label: string }[]
-  chosen: Value
-  onChoose(value: Value): void
-}
-
-function Choice<Value extends string>(props: ChoiceProps<Value>): ReactNode {
-  const { label, options, chosen, onChoose } = props
+function Choice<Value extends string>(props: ChipChoiceProps<Value>): ReactNode {
+  const options = props.options.map((option) => ({
+    ...option,
+    icon: option.value === props.chosen ? Check : undefined,
+  }))
   return (
     <Column>
-      <SectionLabel label={label} />
-      <Row role='radiogroup' aria-label={label} flexWrap='wrap' columnGap={8}>
-        {options.map((option) => (
-          <Chip
-            key={option.value}
-            role='radio'
-            label={option.label}
-            icon={option.value === chosen ? Check : undefined}
-            isSelected={option.value === chosen}
-            onPress={() => onChoose(option.value)}
-          />
-        ))}
-      </Row>
+      <SectionLabel label={props.label} />
+      <ChipChoice {...props} options={options} />
     </Column>
   )
 }

@@ -6,7 +6,7 @@ import {
   maxDisputeMessageLength,
   type Transaction,
 } from '@snp/contract'
-import { Button, Chip, Column, ErrorText, Row } from '@snp/ui'
+import { Button, ChipChoice, Column, ErrorText } from '@snp/ui'
 import type { ReactNode } from 'react'
 import { useController, useForm } from 'react-hook-form'
 import { FormField } from '../../components/form-field'
@@ -42,17 +42,12 @@ export function DisputeForm({
 
   return (
     <Column gap={12}>
-      <Row role='radiogroup' flexWrap='wrap' columnGap={8}>
-        {reasons.map((each) => (
-          <Chip
-            key={each}
-            role='radio'
-            label={t(each)}
-            isSelected={reason.value === each}
-            onPress={() => reason.onChange(each)}
-          />
-        ))}
-      </Row>
+      <ChipChoice
+        label={t('question')}
+        options={reasons.map((value) => ({ value, label: t(value) }))}
+        chosen={reason.value}
+        onChoose={reason.onChange}
+      />
       <FormField
         control={control}
         name='message'

@@ -153,6 +153,7 @@ export const failureStrings = defineStrings('failure', {
 })
 
 export const disputeStrings = defineStrings('dispute', {
+  question: { en: 'What went wrong?', fr: 'Quel est le problème ?' },
   wrong_recipient: { en: 'Wrong person', fr: 'Mauvais destinataire' },
   wrong_amount: { en: 'Wrong amount', fr: 'Mauvais montant' },
   not_received: { en: 'The money did not arrive', fr: 'L’argent n’est pas arrivé' },

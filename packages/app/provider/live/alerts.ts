@@ -4,7 +4,7 @@ import Bell from 'lucide-react-native/icons/bell'
 import Wallet from 'lucide-react-native/icons/wallet'
 import { useEffect } from 'react'
 import { openAlert } from '../../features/notifications/open'
-import { currentLanguage } from '../../i18n/strings'
+import { currentLanguage, keepTogether } from '../../i18n/strings'
 import { isShowing } from '../../navigation/links'
 import { pushService } from '../../services/push'
 
@@ -19,8 +19,9 @@ export function useAlertToasts(): void {
       if (alert.kind === 'txn' ? /\.(pending|processing)$/.test(alert.event) : isShowing(path))
         return
       if (alert.kind === 'txn') haptic('success')
+      const language = currentLanguage()
       showToast({
-        text: describeAlert(alert, currentLanguage()),
+        text: keepTogether(describeAlert(alert, language), language),
         icon: alert.kind === 'txn' ? Wallet : Bell,
         onPress: () => openAlert(alert),
         canWait: alert.kind !== 'txn' && alert.kind !== 'security',
