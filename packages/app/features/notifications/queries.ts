@@ -37,7 +37,8 @@ function showAsRead(isMeant: (alert: Notification) => boolean): Promise<void> {
       items.map((item) => (isMeant(item) ? { ...item, read: true } : item)),
     ),
   )
-  return refresh(unreadAlertsQuery.queryKey)
+  // A list that is on its way may predate this.
+  return queryClient.isFetching(alertsQuery) ? refreshAlerts() : refresh(unreadAlertsQuery.queryKey)
 }
 
 export async function markRead(id: string): Promise<void> {

@@ -46,7 +46,7 @@ export function FrameView({
   useCountdown(progress, Math.max(readingMs, showMs.least), isRunning && isShown && !isVideo, next)
 
   useEffect(() => {
-    if (isShown && !story.isSeen) markSeen(story.id)
+    if (isShown && !story.isSeen) markSeen(story)
   }, [isShown, story.isSeen, story.id])
 
   return (

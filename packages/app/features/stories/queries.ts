@@ -3,12 +3,19 @@ import { useInfiniteQuery } from '@tanstack/react-query'
 import { keptOffline, queryClient } from '../../provider/query/client'
 import { byCursor, itemsOf } from '../../provider/query/pages'
 import { call } from '../../services/http'
-import { useServerNow } from '../../stores/server'
+import { createMemberStore } from '../../stores/member-store'
+import { serverNow, useServerNow } from '../../stores/server'
 import { changeLists, type ListQuery } from '../posts/queries'
 
 const queryKey = ['stories']
 const pageSize = 12
 const expiryCheckMs = 10_000
+
+/** Laid over the server's row, which can be read before the server has heard of a view. */
+const useSeenHere = createMemberStore<{ stories: Pick<Story, 'id' | 'expiresAt'>[] }>(
+  { stories: [] },
+  'seen-stories',
+)
 
 function rewrite(groups: StoryGroup[], change: (stories: Story[]) => Story[]): StoryGroup[] {
   return groups
@@ -16,8 +23,8 @@ function rewrite(groups: StoryGroup[], change: (stories: Story[]) => Story[]): S
     .filter(({ stories }) => stories.length > 0)
 }
 
-function changeStories(change: (stories: Story[]) => Story[]): Promise<void> {
-  return changeLists<StoryGroup>(queryKey, (groups) => rewrite(groups, change))
+function isLive({ expiresAt }: Pick<Story, 'expiresAt'>, now: number): boolean {
+  return Date.parse(expiresAt ?? '') > now
 }
 
 /** Stories end by the clock, so those kept on the phone end offline too. */
@@ -30,8 +37,11 @@ export function useStories(): { groups: StoryGroup[]; query: ListQuery<StoryGrou
     queryFn: ({ pageParam: cursor, signal }) =>
       call(storyRoutes.row, { query: { cursor, limit: pageSize } }, { signal }),
   })
+  const seenIds = new Set(useSeenHere().stories.map(({ id }) => id))
   const groups = rewrite(itemsOf(query.data), (stories) =>
-    stories.filter(({ expiresAt }) => Date.parse(expiresAt ?? '') > now),
+    stories
+      .filter((story) => isLive(story, now))
+      .map((story) => (seenIds.has(story.id) ? { ...story, isSeen: true } : story)),
   )
   return { groups, query }
 }
@@ -55,13 +65,15 @@ export async function addOwnStory(post: Post): Promise<void> {
 }
 
 export function dropStory(id: string): Promise<void> {
-  return changeStories((stories) => stories.filter((story) => story.id !== id))
+  return changeLists<StoryGroup>(queryKey, (groups) =>
+    rewrite(groups, (stories) => stories.filter((story) => story.id !== id)),
+  )
 }
 
-export function markSeen(id: string): void {
-  void changeStories((stories) =>
-    stories.map((story) => (story.id === id ? { ...story, isSeen: true } : story)),
-  )
-  // If this is lost, the ring only lights up again.
+export function markSeen({ id, expiresAt }: Story): void {
+  useSeenHere.setState(({ stories }) => ({
+    stories: [...stories.filter((story) => isLive(story, serverNow())), { id, expiresAt }],
+  }))
+  // If this is lost, the author misses one view.
   call(storyRoutes.markSeen, { params: { id } }).catch(() => undefined)
 }
