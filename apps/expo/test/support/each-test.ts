@@ -20,3 +20,7 @@ afterEach(async () => {
   files.clear()
   getLinkingURL.mockReturnValue(null)
 })
+
+// The query cache is saved at most once a second, and two saves can be waiting. Jest would end a
+// worker that they keep alive, and warn of it.
+afterAll(() => new Promise((resolve) => setTimeout(resolve, 2_000)))
