@@ -24,7 +24,7 @@ describe('signing in', () => {
 
   describe('after a lost reply', () => {
     async function verifyOnce() {
-      const order = { phone: randomPhone(), code: '123456', clientId: crypto.randomUUID() }
+      const order = { phone: randomPhone(), code: '123456', retrySecret: crypto.randomUUID() }
       const verify = async (change = {}) =>
         (await anonymous.post('/auth/verify', { ...order, ...change })).body
       await anonymous.post('/auth/otp', { phone: order.phone })
@@ -36,8 +36,8 @@ describe('signing in', () => {
       const { phone, verify, first, client } = await verifyOnce()
       expect(await verify()).toEqual({ token: first.token, isNew: true })
       const others = [
-        { clientId: crypto.randomUUID() },
-        { clientId: undefined },
+        { retrySecret: crypto.randomUUID() },
+        { retrySecret: undefined },
         { code: '000000' },
       ]
       for (const change of others) expect((await verify(change)).code).toBe('code_expired')
@@ -47,6 +47,16 @@ describe('signing in', () => {
       await anonymous.post('/auth/otp', { phone })
       expect(await verify()).toEqual(first)
       expect((await client.get('/me/sessions')).body.items).toHaveLength(1)
+    })
+
+    test('a repeat that races the first request gets its session too', async () => {
+      const order = { phone: randomPhone(), code: '123456', retrySecret: crypto.randomUUID() }
+      await anonymous.post('/auth/otp', { phone: order.phone })
+      const replies = await Promise.all(
+        [1, 2, 3, 4].map(() => anonymous.post('/auth/verify', order)),
+      )
+      expect(replies.map(({ status }) => status)).toEqual([200, 200, 200, 200])
+      expect(new Set(replies.map(({ body }) => body.token)).size).toBe(1)
     })
 
     test('a session that has ended does not come back', async () => {

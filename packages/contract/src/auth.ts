@@ -36,8 +36,8 @@ export const authRoutes = {
       phone: phoneSchema,
       code: codeSchema,
       device: textSchema(60).default(''),
-      /** Random and secret. With it, a request whose reply was lost can be repeated. */
-      clientId: z.uuidv4().optional(),
+      /** With it, a request whose reply was lost can be repeated. */
+      retrySecret: z.uuidv4().optional(),
     }),
     reply: z.object({ token: z.string(), isNew: z.boolean() }),
   }),

@@ -1,11 +1,12 @@
 import { type DeviceSession, maxPageSize } from '@snp/contract'
 import { type Db, sessions } from '@snp/db'
 import { and, desc, eq, inArray } from 'drizzle-orm'
-import { type Caller, endSessions, readOwnSession, removeSessions } from '../auth/sessions'
+import { type Caller, readOwnSession, removeSessions } from '../auth/sessions'
 import type { Deps } from '../core/deps'
 import { refuse } from '../core/refusal'
 import { requirePin } from '../ledger/pin'
 import { writeBooks } from '../ledger/write'
+import type { LiveEvent } from '../live/bus'
 import { raiseAlert } from '../notifications/raise'
 import { canCancel, findPendingReset } from './pin-reset'
 
@@ -30,15 +31,18 @@ export async function listSessions(
 }
 
 /** Tells the member's other devices, and ends the oldest sessions past the limit. */
-export async function announceSignIn(deps: Deps, userId: string, sessionId: string): Promise<void> {
-  const { db, clock, live } = deps
-  const all = await listSessions(db, { id: userId, sessionId })
-  if (all.length < 2) return
-  live.publish(
-    await raiseAlert(db, clock.now(), { userId, event: 'session.started', refId: sessionId }),
-  )
+export async function announceSignIn(
+  tx: Db,
+  now: Date,
+  userId: string,
+  sessionId: string,
+): Promise<LiveEvent[]> {
+  const all = await listSessions(tx, { id: userId, sessionId })
+  if (all.length < 2) return []
+  const events = await raiseAlert(tx, now, { userId, event: 'session.started', refId: sessionId })
   const surplusIds = all.slice(maxSessions).map(({ id }) => id)
-  if (surplusIds.length > 0) await endSessions(deps, inArray(sessions.id, surplusIds))
+  if (surplusIds.length === 0) return events
+  return [...events, ...(await removeSessions(tx, inArray(sessions.id, surplusIds)))]
 }
 
 export function revokeSession(deps: Deps, caller: Caller, id: string, pin: string): Promise<void> {

@@ -1,5 +1,5 @@
 import { type Language, say, type Wording } from '@snp/contract'
-import { smsCodes } from '@snp/db'
+import { type Db, smsCodes } from '@snp/db'
 import { and, eq, gt, lt, lte, sql } from 'drizzle-orm'
 import { day, hour, minute, secondsAfter } from '../core/clock'
 import type { Deps } from '../core/deps'
@@ -67,12 +67,12 @@ export async function sendCode(
     .onConflictDoUpdate({ target: smsCodes.subjectHash, set: fresh })
 }
 
-/** Uses the code up, or refuses. One statement counts the try, so racing guesses get five. */
-export async function redeemCode(
-  { db, vault, clock }: Deps,
+/** Uses the code up, or says why not. One statement counts the try, so racing guesses get five. */
+export async function tryCode(
+  { db, vault, clock }: Pick<Deps, 'vault' | 'clock'> & { db: Db },
   { purpose, phone }: CodeSubject,
   code: string,
-): Promise<void> {
+): Promise<'code_expired' | 'wrong_code' | null> {
   const subjectHash = vault.digest(purpose, phone)
   const isRight = sql<boolean>`${smsCodes.codeHash} = ${vault.digest(subjectHash, code)}`
   const [attempt] = await db
@@ -86,8 +86,13 @@ export async function redeemCode(
       ),
     )
     .returning({ isRight })
-  if (!attempt) throw refuse('code_expired')
-  if (!attempt.isRight) throw refuse('wrong_code')
+  if (!attempt) return 'code_expired'
+  return attempt.isRight ? null : 'wrong_code'
+}
+
+export async function redeemCode(deps: Deps, subject: CodeSubject, code: string): Promise<void> {
+  const problem = await tryCode(deps, subject, code)
+  if (problem) throw refuse(problem)
 }
 
 export async function sweepCodes({ db, clock }: Deps): Promise<void> {

@@ -50,14 +50,13 @@ export function createCallerFinder(db: Db): FindCaller {
 
 /** Returns the session's id. A token that is already a session's keeps that one. */
 export async function startSession(
-  { db, clock }: Deps,
-  userId: string,
-  token: string,
-  device: string,
+  db: Db,
+  now: Date,
+  { userId, token, device }: Record<'userId' | 'token' | 'device', string>,
 ): Promise<string> {
   const [session] = await db
     .insert(sessions)
-    .values({ id: uuid(), userId, tokenHash: hashToken(token), device, createdAt: clock.now() })
+    .values({ id: uuid(), userId, tokenHash: hashToken(token), device, createdAt: now })
     .onConflictDoUpdate({ target: sessions.tokenHash, set: { device } })
     .returning({ id: sessions.id })
   return found(session).id

@@ -4,8 +4,9 @@ import { and, eq, gt } from 'drizzle-orm'
 import { announceSignIn } from '../account/devices'
 import { secondsAfter } from '../core/clock'
 import type { Deps } from '../core/deps'
+import { found, refuse } from '../core/refusal'
 import { openAccount } from './accounts'
-import { codeLifeSeconds, redeemCode } from './codes'
+import { codeLifeSeconds, tryCode } from './codes'
 import { createToken, hashToken, startSession } from './sessions'
 
 type Verify = typeof authRoutes.verifyCode
@@ -24,21 +25,29 @@ async function findJustSignedIn(
   return user
 }
 
-/** With a `clientId` the token follows from the request, so a repeat finds the session it made. */
+/** With a `retrySecret` the token follows from the request, so a repeat finds the session it made. */
 export async function signIn(
   deps: Deps,
-  { phone, code, device, clientId }: RouteRequest<Verify>['body'],
+  { phone, code, device, retrySecret }: RouteRequest<Verify>['body'],
   language: Language,
 ): Promise<RouteReply<Verify>> {
-  const token = clientId
-    ? deps.vault.digest('session-token', `${phone} ${code} ${clientId}`)
+  const { db, clock, vault, live } = deps
+  const token = retrySecret
+    ? vault.digest('session-token', `${phone} ${code} ${retrySecret}`)
     : createToken()
 
-  const signedIn = await findJustSignedIn(deps, token)
-  if (signedIn) return { token, isNew: signedIn.handle === null }
+  // One commit: a code is never spent without its session, nor a session made without its alert.
+  const outcome = await db.atomically(async (tx) => {
+    const problem = await tryCode({ db: tx, vault, clock }, { purpose: 'signIn', phone }, code)
+    if (problem) return { problem }
+    const now = clock.now()
+    const user = await openAccount(tx, now, phone, language)
+    const sessionId = await startSession(tx, now, { userId: user.id, token, device })
+    return { user, events: await announceSignIn(tx, now, user.id, sessionId) }
+  })
+  live.publish(outcome.events ?? [])
 
-  await redeemCode(deps, { purpose: 'signIn', phone }, code)
-  const user = await openAccount(deps, phone, language)
-  await announceSignIn(deps, user.id, await startSession(deps, user.id, token, device))
+  const user = outcome.user ?? (await findJustSignedIn(deps, token))
+  if (!user) throw refuse(found(outcome.problem))
   return { token, isNew: user.handle === null }
 }

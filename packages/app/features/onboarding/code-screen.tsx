@@ -20,11 +20,13 @@ const device = Platform.select({
 export function CodeScreen({ phone, onBack }: { phone: string; onBack(): void }): ReactNode {
   const t = useStrings(onboardingStrings)
   // A code works once: this lets a retry collect the token of a reply that was lost.
-  const [clientId] = useState(() => uuid())
+  const [retrySecret] = useState(() => uuid())
   useBackButton(onBack)
 
   async function verify(code: string): Promise<void> {
-    const { token } = await call(authRoutes.verifyCode, { body: { phone, code, device, clientId } })
+    const { token } = await call(authRoutes.verifyCode, {
+      body: { phone, code, device, retrySecret },
+    })
     await beginSession(token)
   }
 
