@@ -71,7 +71,10 @@ test('a provider that contradicts the operators puts the amount in suspense', as
   expect((await auditBooks(server.db)).isClean).toBe(true)
 
   expect((await propose(withdrawal, 'credit')).body.code).toBe('action_unavailable')
+  await awa.post(`/transactions/${withdrawal.id}/dispute`, { reason: 'other' })
   await approve(await propose(withdrawal, 'adjust'))
+  expect((await awa.read(withdrawal)).disputeState).toBe('open')
+  await first.put(`/support/transactions/${withdrawal.id}/dispute`, { state: 'dismissed', reason })
   await first.post(`/support/transactions/${withdrawal.id}/recheck`, { reason })
   expect([await queue('suspense'), await awa.balance()]).toEqual([[], 8000])
   expect(await auditBooks(server.db)).toMatchObject({

@@ -72,23 +72,40 @@ describe('what was hidden by mistake', () => {
     await decide(filed, 'hide')
     const hidden = await hiddenOf(author)
     expect(hidden).toMatchObject([{ isHidden: true, content: { text: 'Mangues', media: [] } }])
-    expect((await decide(hidden[0], 'restore')).body.code).toBe('already_decided')
+    expect((await decide(hidden[0], 'dismiss')).body.code).toBe('already_decided')
 
     await Promise.all([reopen(hidden[0]), reopen(hidden[0])])
     expect(await hiddenOf(author)).toEqual([])
     expect(await openReports()).toMatchObject([{ isHidden: true, content: { media: [{ key }] } }])
     expect((await awa.get(`/posts/${post.id}`)).status).toBe(404)
 
-    await decide(hidden[0], 'restore')
+    await decide(hidden[0], 'dismiss')
     expect((await awa.get(`/posts/${post.id}`)).body.caption).toBe('Mangues')
     expect((await awa.get(`/media/${key}`)).status).toBe(200)
     expect([await hiddenOf(author), await openReports()]).toEqual([[], []])
     expect((await reopen(hidden[0])).body.code).toBe('action_unavailable')
     const { items: log } = (await operator.get('/support/log?limit=3')).body
     expect(log.map(({ action }) => action)).toEqual([
-      'report.restore',
+      'report.dismiss',
       'report.reopened',
       'report.hide',
+    ])
+  })
+
+  test('can still be reopened after its reporter has left, without their words', async () => {
+    const [author, awa] = [await server.member(), await server.member()]
+    const { id: targetId } = await publish(author)
+    const { body } = await awa.post('/reports', {
+      targetType: 'post',
+      targetId,
+      reason: 'scam',
+      details: 'Mon cousin',
+    })
+    await decide(body, 'hide')
+    await awa.delete('/me', { pin })
+    await server.advance(120)
+    expect(await hiddenOf(author)).toMatchObject([
+      { reason: 'scam', details: '', reporter: { status: 'deleted' } },
     ])
   })
 
@@ -102,7 +119,7 @@ describe('what was hidden by mistake', () => {
 
     for (const each of filed) await reopen(each)
     await author.delete(`/posts/${deleted.id}`)
-    await Promise.all([...filed, ...filed].map((each) => decide(each, 'restore')))
+    await Promise.all([...filed, ...filed].map((each) => decide(each, 'dismiss')))
     expect((await awa.get(`/posts/${post.id}`)).body.commentCount).toBe(1)
     expect((await awa.get(`/posts/${deleted.id}`)).status).toBe(404)
   })

@@ -23,7 +23,7 @@ function choicesFor({ id, targetType, author, isHidden }: ReportFile): Choice[] 
   const suspension = choice('suspend', t('suspend', { name: `@${author.handle}` }))
   if (targetType === 'user') return [dismissal, suspension]
   if (isHidden)
-    return [choice('restore', t('showAgain')), choice('hide', t('keepHidden')), suspension]
+    return [choice('dismiss', t('showAgain')), choice('hide', t('keepHidden')), suspension]
   return [dismissal, choice('hide', t('hide')), choice('suspend', t('hideAndSuspend'))]
 }
 

@@ -60,7 +60,6 @@ const terms: Record<Term, Wording> = {
   'report.hide': { en: 'Hid reported content', fr: 'Contenu signalé masqué' },
   'report.suspend': { en: 'Closed a report by suspending', fr: 'Signalement clos par suspension' },
   'report.dismiss': { en: 'Dismissed a report', fr: 'Signalement classé' },
-  'report.restore': { en: 'Showed hidden content again', fr: 'Contenu masqué rétabli' },
   'report.reopened': { en: 'Reopened a report', fr: 'Signalement rouvert' },
   'member.suspended': { en: 'Suspended a member', fr: 'Membre suspendu' },
   'member.active': { en: 'Lifted a suspension', fr: 'Suspension levée' },

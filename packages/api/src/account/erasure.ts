@@ -1,3 +1,4 @@
+import { reportReasons } from '@snp/contract'
 import {
   disputes,
   erasures,
@@ -9,7 +10,7 @@ import {
   transactions,
   transfers,
 } from '@snp/db'
-import { and, eq, inArray, isNotNull, lte, or, sql } from 'drizzle-orm'
+import { and, eq, inArray, isNotNull, lte, sql } from 'drizzle-orm'
 import { eraseChatsOf } from '../chat/erase'
 import { day, hour, minute, secondsAfter } from '../core/clock'
 import type { Deps } from '../core/deps'
@@ -59,6 +60,19 @@ async function eraseAccounts({ db, vault }: Deps, userId: string, isLast: boolea
     )
 }
 
+/** What the member reported stays with support, without their own words. */
+async function eraseReports({ db }: Deps, userId: string): Promise<void> {
+  await db.delete(reports).where(eq(reports.targetUserId, userId))
+  const isListed = inArray(reports.reason, Object.keys(reportReasons))
+  await db
+    .update(reports)
+    .set({
+      details: '',
+      reason: sql`case when ${isListed} then ${reports.reason} else 'other' end`,
+    })
+    .where(eq(reports.reporterId, userId))
+}
+
 /** Every step is safe to repeat, so a pass that is cut short simply runs again. */
 async function eraseTraces(deps: Deps, userId: string, isLast: boolean): Promise<void> {
   const { db } = deps
@@ -69,9 +83,7 @@ async function eraseTraces(deps: Deps, userId: string, isLast: boolean): Promise
   await eraseAlertsOf(db, userId)
   await db.delete(sessions).where(eq(sessions.userId, userId))
   await db.delete(pinResets).where(eq(pinResets.userId, userId))
-  await db
-    .delete(reports)
-    .where(or(eq(reports.reporterId, userId), eq(reports.targetUserId, userId)))
+  await eraseReports(deps, userId)
   await db.update(disputes).set({ sealedMessage: null }).where(eq(disputes.userId, userId))
   await eraseNotes(deps, userId)
   await eraseAccounts(deps, userId, isLast)

@@ -70,6 +70,8 @@ export function approveProposal(deps: Deps, deciderId: string, id: string): Prom
   return decide(deps, id, { deciderId, state: 'approved' }, async (books, proposal) => {
     if (proposal.proposerId === deciderId) throw refuse('second_operator_needed')
     const moved = await carryOut(books, proposal.action, proposal.transactionId)
+    // The member's receipt has not changed, so their dispute needs an answer of its own.
+    if (proposal.action === 'adjust') return
     const other = moved.pairId ? [await readTransactionRow(books.tx, moved.pairId)] : []
     for (const half of [moved, ...other]) {
       if (half.disputeState === 'open') await endDispute(books, half.id, 'resolved')

@@ -10,13 +10,6 @@ import { logAction } from './log'
 import { setMemberStatus } from './members'
 import { isOpenReport } from './report-files'
 
-const outcomes = {
-  hide: { state: 'actioned', sight: 'hidden' },
-  suspend: { state: 'actioned', sight: 'hidden' },
-  dismiss: { state: 'dismissed', sight: null },
-  restore: { state: 'dismissed', sight: 'visible' },
-} as const
-
 /** The author's wallet lock puts two operators' decisions in turn. */
 async function withReport(
   deps: Deps,
@@ -38,17 +31,17 @@ export function decideReport(
   return withReport(deps, id, async (books, report) => {
     const { tx, now } = books
     const { targetType, targetId, targetUserId, state: before } = report
-    const { state, sight } = outcomes[decision]
-    if (targetType === 'user' && (decision === 'hide' || decision === 'restore'))
-      throw refuse('action_unavailable')
+    const state = decision === 'dismiss' ? 'dismissed' : 'actioned'
+    if (targetType === 'user' && decision === 'hide') throw refuse('action_unavailable')
     if (before !== 'open' && before !== state) throw refuse('already_decided')
     if (decision === 'suspend') {
       await setMemberStatus(books, operatorId, targetUserId, { status: 'suspended', reason })
     }
     if (before !== 'open') return
 
-    if (sight && targetType === 'post') await setPostSight(tx, targetId, sight)
-    if (sight && targetType === 'comment') await setCommentSight(tx, targetId, sight)
+    const sight = decision === 'dismiss' ? 'visible' : 'hidden'
+    if (targetType === 'post') await setPostSight(tx, targetId, sight)
+    if (targetType === 'comment') await setCommentSight(tx, targetId, sight)
     await tx
       .update(reports)
       .set({ state, closedAt: now })

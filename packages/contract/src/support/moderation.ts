@@ -24,7 +24,7 @@ const reportFileSchema = z.object({
 export type ReportFile = z.infer<typeof reportFileSchema>
 
 const reportDecisionSchema = reasonBody.extend({
-  decision: z.enum(['hide', 'suspend', 'dismiss', 'restore']),
+  decision: z.enum(['hide', 'suspend', 'dismiss']),
 })
 export type ReportDecision = z.infer<typeof reportDecisionSchema>
 
@@ -43,7 +43,7 @@ export const moderationRoutes = {
   decideReport: defineRoute({
     method: 'POST',
     path: '/support/reports/:id/decision',
-    summary: 'Close every open report of the same thing. Suspending hides it, restoring shows it',
+    summary: 'Close every open report of the same thing. Suspending hides it; dismissing shows it',
     access: 'operator',
     params: idParams,
     body: reportDecisionSchema,

@@ -24,7 +24,6 @@ const loggedActionSchema = z.enum([
   'report.hide',
   'report.suspend',
   'report.dismiss',
-  'report.restore',
   'report.reopened',
   'member.suspended',
   'member.active',
