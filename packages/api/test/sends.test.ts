@@ -3,7 +3,7 @@ import { blocks, follows, transactions, users } from '@snp/db'
 import { eq, sql } from 'drizzle-orm'
 import { beforeEach, describe, expect, test } from 'vitest'
 import { createSender } from '../src/sends/sender'
-import { pin, startServer } from './support'
+import { befriend, pin, startServer } from './support'
 
 const server = await startServer()
 beforeEach(server.startNewDay)
@@ -214,10 +214,8 @@ test('history pages newest first, by type and by day', async () => {
 test('contacts are recent payees, then friends, then people followed', async () => {
   const [a, followed] = await pair(10_000)
   const [friend, payee] = await pair(0)
-  const follow = (from, to) => ({ followerId: from.id, followeeId: to.id, createdAt: new Date() })
-  await server.db
-    .insert(follows)
-    .values([follow(a, followed), follow(a, friend), follow(friend, a)])
+  await befriend(a, friend)
+  await a.put(`/users/${followed.id}/follow`)
   await a.send(payee, 700)
   expect((await a.get('/payees')).body.items).toMatchObject([
     { id: payee.id, relation: 'none', timesPaid: 1, justPaid: [700] },
@@ -242,4 +240,21 @@ test.each([
   await server.member({ balance: 100 })
   const error = await server.db.rows(sql.raw(statement)).catch((thrown) => thrown)
   expect(error.cause.message).toMatch(message)
+})
+
+test('an old friend is a contact however many were followed since', async () => {
+  const [a, friend] = await pair(0)
+  await befriend(a, friend)
+  const createdAt = new Date(server.deps.clock.now().getTime() + 1_000)
+  const stars = Array.from({ length: 1_500 }, (_, n) => ({
+    id: crypto.randomUUID(),
+    handle: `star_${n}`,
+    createdAt,
+  }))
+  await server.db.insert(users).values(stars)
+  await server.db
+    .insert(follows)
+    .values(stars.map(({ id }) => ({ followerId: a.id, followeeId: id, createdAt })))
+  const { items } = (await a.get('/payees')).body
+  expect([items.length, items[0].id]).toEqual([100, friend.id])
 })

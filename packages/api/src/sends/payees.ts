@@ -8,8 +8,8 @@ import { personColumns, toPerson } from '../people/person'
 import { isFollowing, isVisibleTo } from '../people/visibility'
 
 const maxContacts = 100
-/** Bounds on what is scanned for contacts, so that a long history or list costs no more. */
-const scanned = { sends: 200, follows: 1_000 }
+/** So that a long history costs no more. */
+const scannedSends = 200
 
 function relationOf(isFollowed: boolean, followsPayer: boolean): Payee['relation'] {
   if (isFollowed) return followsPayer ? 'friend' : 'following'
@@ -64,10 +64,12 @@ export function readContacts(deps: Deps, payerId: string): Promise<Payee[]> {
     payerId,
     sql`${users.id} = any(array(
       (select counterparty_id from transactions where user_id = ${payerId} and type = 'send'
-       order by created_at desc limit ${scanned.sends})
+       order by created_at desc limit ${scannedSends})
       union
-      (select followee_id
-       from (select followee_id from follows where follower_id = ${payerId} limit ${scanned.follows}) mine
-       order by ${isFollowing(sql`mine.followee_id`, payerId)} desc limit ${maxContacts})))`,
+      (select followee_id from follows where follower_id = ${payerId} and is_mutual
+       order by created_at desc limit ${maxContacts})
+      union
+      (select followee_id from follows where follower_id = ${payerId}
+       order by created_at desc limit ${maxContacts})))`,
   )
 }
