@@ -65,7 +65,8 @@ test('two members chat with text, emoji, a photo, a video, a file and a voice no
   await expect(his.getByRole('img', { name: 'Photo' })).toHaveJSProperty('complete', true)
   await button(his, 'Close').click()
 
-  await attach(hers, /^Photo or video/, fixture('packages/api/test/fixtures/clip.mp4'))
+  // Too long for a post, but not for a chat.
+  await attach(hers, /^Photo or video/, fixture('packages/api/test/fixtures/too-long.mp4'))
   await button(his, 'Play video').click()
   await his.waitForFunction(() => document.querySelector('video')?.currentTime)
 
@@ -162,8 +163,9 @@ test('a first message, queued offline, has its row in Chats until it is delivere
 
 test('Chats opens offline although its tab was never shown', async ({ member, openApp }) => {
   const [awa, bob] = await Promise.all(names.map(member))
-  await say(bob, awa, 'Tu viens ?')
   const hers = await openApp(awa)
+  await expect.poll(() => savedQueries(hers)).toContain('conversations')
+  await say(bob, awa, 'Tu viens ?')
   await expect.poll(() => savedQueries(hers)).toContain('Tu viens ?')
   await restartOffline(hers)
   await button(hers, /^Chats/).click()

@@ -53,6 +53,14 @@ describe('publishing', () => {
     expect(await readAll(awa, `/users/${awa.id}/posts?limit=1`)).toHaveLength(2)
   })
 
+  test('a video that only chat allows cannot be posted', async () => {
+    const awa = await server.member()
+    const { body: video } = await upload(awa, await readFixture('too-long.mp4'), '?usedIn=chat')
+    expect(video.durationSec).toBe(62)
+    const { body } = await awa.post('/posts', { kind: 'post', caption: '', mediaKeys: [video.key] })
+    expect(body).toMatchObject({ code: 'media_too_long', details: { seconds: 60 } })
+  })
+
   test('only the author edits or deletes', async () => {
     const [awa, other] = await members(2)
     const path = `/posts/${(await publish(awa)).id}`

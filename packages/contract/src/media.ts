@@ -8,7 +8,7 @@ export const bytesPerMegabyte = 1024 * 1024
 
 export const mediaLimits = {
   megabytes: { image: 25, video: 200, voice: 10, file: 25 },
-  seconds: { video: 60, voice: 120 },
+  seconds: { video: 60, chatVideo: 300, voice: 120 },
   megapixels: { image: 120, video: 36 },
   photosPerPost: 10,
   altText: 300,
@@ -25,9 +25,11 @@ export function pictureWidthFor(pixels: number): PictureWidth {
   return pictureWidths.find((width) => width >= pixels) ?? largestPictureWidth
 }
 
+export type LengthLimit = keyof typeof mediaLimits.seconds
+
 /** A recorder that is told to stop at the limit runs a few frames over. */
-export function isTooLong(type: keyof typeof mediaLimits.seconds, seconds: number): boolean {
-  return seconds >= mediaLimits.seconds[type] + 1
+export function isTooLong(limit: LengthLimit, seconds: number): boolean {
+  return seconds >= mediaLimits.seconds[limit] + 1
 }
 
 export function mediaPath(key: string): string {
@@ -66,6 +68,8 @@ export type MediaQuery = z.output<typeof mediaQuery>
 export const uploadQuery = z.object({
   /** Left out, the bytes must be a picture or a video. */
   as: z.enum(['voice', 'file']).optional(),
+  /** Allows a video that is too long for a post. */
+  usedIn: z.literal('chat').optional(),
   /** A file's name, where the form's own is that of a temporary copy. */
   name: z.string().max(1000).optional(),
 })

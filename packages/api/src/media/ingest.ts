@@ -62,7 +62,7 @@ export function ingestMedia(
   deps: Deps,
   uploaderId: string,
   bytes: Uint8Array | Chunks,
-  { as, name = '', admit }: IngestOptions = {},
+  { as, usedIn, name = '', admit }: IngestOptions = {},
 ): Promise<Media> {
   return withScratch(deps.files, async (folder) => {
     const source = join(folder, 'source')
@@ -72,7 +72,8 @@ export function ingestMedia(
     async function prepare(type: MediaType): Promise<Prepared> {
       if (type === 'image') return preparePicture(source, folder)
       if (type === 'file') return { paths: { main: source }, fileName: cleanFileName(name) }
-      return prepareRecording(deps, type, source, folder)
+      const limit = type === 'video' && usedIn === 'chat' ? 'chatVideo' : type
+      return prepareRecording(deps, limit, source, folder)
     }
     return toMedia(await keep(deps, uploaderId, received.type, await prepare(received.type)))
   })

@@ -1,5 +1,5 @@
 import { join } from 'node:path'
-import { isTooLong, mediaLimits } from '@snp/contract'
+import { isTooLong, type LengthLimit, mediaLimits } from '@snp/contract'
 import type { Input, InputTrack } from 'mediabunny'
 import type { Deps } from '../core/deps'
 import { isRefusal, refuse } from '../core/refusal'
@@ -10,13 +10,13 @@ import { checkPixels, preparePicture, refuseDamaged } from './picture'
 import { type CopyJob, copyTracks, isDiskFault, openRecording } from './tracks'
 import type { Prepared } from './variants'
 
-type RecordingType = keyof typeof mediaLimits.seconds
+type RecordingType = 'video' | 'voice'
 
 const codecs: Record<RecordingType, string[]> = {
   video: ['avc', 'hevc', 'vp8', 'vp9', 'av1'],
   voice: ['aac', 'opus', 'mp3'],
 }
-/** Two minutes at 240 frames a second, and some. */
+/** Two minutes at 240 frames a second, or five at 100. */
 const maxPackets = 30_000
 
 async function countPackets(track: InputTrack | null): Promise<number> {
@@ -29,7 +29,7 @@ async function countPackets(track: InputTrack | null): Promise<number> {
 type Facts = Omit<Prepared, 'paths'> & Pick<CopyJob, 'packets'>
 
 /** Refuses what is past a limit, from the file's index, before anything is copied. */
-async function inspect(input: Input, type: RecordingType): Promise<Facts> {
+async function inspect(input: Input, type: RecordingType, limit: LengthLimit): Promise<Facts> {
   const video = type === 'video' ? await input.getPrimaryVideoTrack() : null
   const audio = await input.getPrimaryAudioTrack()
   const codec = await (type === 'video' ? video : audio)?.getCodec()
@@ -45,14 +45,14 @@ async function inspect(input: Input, type: RecordingType): Promise<Facts> {
   const tracks = [video, audio].filter((track) => track !== null)
   const start = Math.max(0, await input.getFirstTimestamp(tracks))
   const seconds = (await input.computeDuration(tracks)) - start
-  if (isTooLong(type, seconds)) {
-    throw refuse('media_too_long', { seconds: mediaLimits.seconds[type] })
+  if (isTooLong(limit, seconds)) {
+    throw refuse('media_too_long', { seconds: mediaLimits.seconds[limit] })
   }
 
   return {
     width,
     height,
-    durationSec: Math.min(Math.max(1, Math.round(seconds)), mediaLimits.seconds[type]),
+    durationSec: Math.min(Math.max(1, Math.round(seconds)), mediaLimits.seconds[limit]),
     packets: { video: await countPackets(video), audio: await countPackets(audio) },
     wantsCompactCopy: type === 'video' || codec !== 'aac',
   }
@@ -66,14 +66,15 @@ function blameFile(error: unknown): never {
 
 export async function prepareRecording(
   { hasFfmpeg }: Deps,
-  type: RecordingType,
+  limit: LengthLimit,
   source: string,
   folder: string,
 ): Promise<Prepared> {
+  const type = limit === 'voice' ? 'voice' : 'video'
   const main = join(folder, 'main')
   const input = openRecording(source)
   const { packets, ...facts } = await isCutShort(input, source)
-    .then((isCut) => (isCut ? refuseDamaged() : inspect(input, type)))
+    .then((isCut) => (isCut ? refuseDamaged() : inspect(input, type, limit)))
     .catch(blameFile)
     .finally(() => input.dispose())
 

@@ -45,7 +45,7 @@ function discardRest(message: IncomingMessage): void {
 export async function acceptUpload(
   deps: Deps,
   caller: Caller,
-  { as, name }: UploadQuery,
+  { as, usedIn, name }: UploadQuery,
   request: FastifyRequest,
 ): Promise<Media> {
   request.raw.setTimeout(silenceMs)
@@ -56,6 +56,7 @@ export async function acceptUpload(
     const part = await openFilePart(request)
     return await ingestMedia(deps, caller.id, chunksOf(part), {
       as,
+      usedIn,
       name: name ?? part.filename,
       async admit({ type, sizeBytes }) {
         // A newcomer has no profile yet, and uploads only its picture.

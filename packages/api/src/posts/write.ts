@@ -1,4 +1,12 @@
-import { type NewPost, type Post, type PostKind, postLimits, type Rate } from '@snp/contract'
+import {
+  isTooLong,
+  mediaLimits,
+  type NewPost,
+  type Post,
+  type PostKind,
+  postLimits,
+  type Rate,
+} from '@snp/contract'
 import { comments, type Db, likes, posts, storyViews } from '@snp/db'
 import { and, eq, ne, type SQL, sql } from 'drizzle-orm'
 import { v7 as uuid } from 'uuid'
@@ -56,6 +64,9 @@ export async function createPost(deps: Deps, author: Viewer, draft: NewPost): Pr
     })
     if (media.length > 1 && media.some(({ type }) => type === 'video')) {
       throw refuse('video_not_alone')
+    }
+    if (media.some(({ durationSec }) => isTooLong('video', durationSec ?? 0))) {
+      throw refuse('media_too_long', { seconds: mediaLimits.seconds.video })
     }
   })
   return found(await findMade(deps.db, author.id, isThisDraft))

@@ -33,6 +33,7 @@ export async function signedAddress(key: string): Promise<string> {
     queryKey: ['media-address', key],
     queryFn: () => call(mediaRoutes.address, { params: { key } }),
     staleTime: addressFreshMs,
+    meta: { skipsCatchUp: true },
   })
   return serverUrl + url
 }

@@ -45,5 +45,5 @@ export async function pickAssets({
 /** Picks one photo or video and prepares it. Null if the member backs out; may throw a refusal. */
 export async function pickMedia(options: Omit<PickOptions, 'limit'>): Promise<LocalMedia | null> {
   const [asset] = await pickAssets(options)
-  return asset ? prepareMedia(asset, options.isAvatar) : null
+  return asset ? prepareMedia(asset, options) : null
 }

@@ -1,4 +1,10 @@
-import { bytesPerMegabyte, isTooLong, largestPictureWidth, mediaLimits } from '@snp/contract'
+import {
+  bytesPerMegabyte,
+  isTooLong,
+  type LengthLimit,
+  largestPictureWidth,
+  mediaLimits,
+} from '@snp/contract'
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator'
 import type { ImagePickerAsset } from 'expo-image-picker'
 import { Platform } from 'react-native'
@@ -49,13 +55,16 @@ async function compress(asset: ImagePickerAsset, isAvatar: boolean): Promise<Loc
   }
 }
 
-function checkVideo({ uri, width, height, duration, fileSize }: ImagePickerAsset): LocalMedia {
+function checkVideo(
+  { uri, width, height, duration, fileSize }: ImagePickerAsset,
+  limit: LengthLimit,
+): LocalMedia {
   // The picker counts in milliseconds on a phone, and in seconds on the web.
   const seconds = (duration ?? 0) / (Platform.OS === 'web' ? 1 : 1000)
   // A browser's own recordings do not know their length; the server measures it.
   const isKnown = Number.isFinite(seconds) && seconds > 0
-  if (isKnown && isTooLong('video', seconds)) {
-    throw refuseHere('media_too_long', { seconds: mediaLimits.seconds.video })
+  if (isKnown && isTooLong(limit, seconds)) {
+    throw refuseHere('media_too_long', { seconds: mediaLimits.seconds[limit] })
   }
   const megabytes = mediaLimits.megabytes.video
   if ((fileSize ?? 0) > megabytes * bytesPerMegabyte) {
@@ -65,6 +74,10 @@ function checkVideo({ uri, width, height, duration, fileSize }: ImagePickerAsset
 }
 
 /** Compresses a photo, or checks a video's limits. A failure's `messageOf` names the cause. */
-export async function prepareMedia(asset: ImagePickerAsset, isAvatar = false): Promise<LocalMedia> {
-  return asset.type === 'video' ? checkVideo(asset) : compress(asset, isAvatar)
+export async function prepareMedia(
+  asset: ImagePickerAsset,
+  { isAvatar = false, isForChat = false } = {},
+): Promise<LocalMedia> {
+  if (asset.type !== 'video') return compress(asset, isAvatar)
+  return checkVideo(asset, isForChat ? 'chatVideo' : 'video')
 }

@@ -17,7 +17,7 @@ const stallMs = 90_000
 /** Sends a local file to `POST /media`. It fails as `call` does, and stops at sign-out. */
 export async function uploadMedia(
   fileUri: string,
-  { as, name, signal, onProgress }: UploadOptions = {},
+  { signal, onProgress, ...query }: UploadOptions = {},
 ): Promise<Media> {
   if (signal?.aborted) throw new CanceledError()
   const { session } = useSession.getState()
@@ -30,7 +30,7 @@ export async function uploadMedia(
 
   try {
     const { status, body } = await transfer({
-      url: axios.getUri({ url: serverUrl + mediaRoutes.upload.path, params: { as, name } }),
+      url: axios.getUri({ url: serverUrl + mediaRoutes.upload.path, params: query }),
       fileUri,
       headers: requestHeaders(),
       signal: stopper.signal,

@@ -31,7 +31,7 @@ async function attachMedia(peerId: string, options: PickOptions): Promise<void> 
   const [asset] = await pickAssets(options)
   if (!asset) return
   if (asset.type === 'video') checkSize(asset.fileSize)
-  const { uri, type } = await prepareMedia(asset)
+  const { uri, type } = await prepareMedia(asset, { isForChat: true })
   await enqueueFile(peerId, uri, { type })
 }
 

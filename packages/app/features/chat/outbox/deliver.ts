@@ -43,6 +43,7 @@ async function upload(item: Outgoing, signal: AbortSignal): Promise<string | und
     if (!uri) return void fail(item, translate(chatStrings, 'fileGone'))
     const { key } = await uploadMedia(uri, {
       as: type === 'voice' || type === 'file' ? type : undefined,
+      usedIn: 'chat',
       name,
       signal,
       onProgress: (fraction) => useUploadProgress.setState({ [item.id]: fraction }),
