@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test'
 import { drawDetailedPhoto, upload } from '@snp/api/testing/media'
 import { publish } from '@snp/api/testing/posts'
-import { button, expect, expectAccessible, shown, test } from './support'
+import { button, expect, expectAccessible, shown, test, untilLive } from './support'
 import { holdBack } from './support/hold-back'
 import { apiCalls, restartOffline, savedQueries } from './support/offline'
 import { follower } from './support/posts'
@@ -188,6 +188,7 @@ test('a post that the member may no longer see leaves their feed', async ({ memb
   const liked = await publish(awa, { caption: 'Aimée' })
   const page = await openApp(reader)
   await expect(shown(page, 'Aimée')).toBeVisible()
+  await untilLive(page)
 
   for (const { id } of [opened, liked]) await awa.delete(`/posts/${id}`)
   await button(page, 'Like, 0 likes').first().click()

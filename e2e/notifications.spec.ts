@@ -1,5 +1,5 @@
 import { uploadPhoto } from '@snp/api/testing/media'
-import { button, expect, expectAccessible, shown, test } from './support'
+import { button, expect, expectAccessible, shown, test, untilLive } from './support'
 import { message, say } from './support/chat'
 
 test('each kind of alert arrives live and opens its target, or says that it is gone', async ({
@@ -85,6 +85,7 @@ test('an alert that follows a payment waits until the payment’s has been seen'
   const [awa, moussa] = [await member({ displayName: 'Awa Koné', balance: 1_000 }), await member()]
   const page = await openApp(moussa, 'wallet')
   await expect(shown(page, 'No payments yet')).toBeVisible()
+  await untilLive(page)
   await page.clock.pauseAt(Date.now() + 10_000)
   await awa.send(moussa, 500)
   await expect(page.getByRole('status')).toHaveText('Awa Koné sent you 500 XOF')

@@ -45,7 +45,12 @@ test('a comment whose reply is lost is kept, and sent once', async ({ member, op
   await expect(button(page, 'Send comment')).toBeDisabled()
 
   await box.fill('Très beau <b>!</b>')
-  await page.route('**/comments', (route) => route.fetch().then(() => route.abort()), { times: 1 })
+  let isLost = false
+  await page.route('**/comments', (route) => {
+    if (isLost || route.request().method() !== 'POST') return route.fallback()
+    isLost = true
+    return route.fetch().then(() => route.abort())
+  })
   await button(page, 'Send comment').click()
   await expect(page.getByRole('alert')).toHaveText("You're offline")
   await button(page, 'Send comment').click()

@@ -12,8 +12,11 @@ test('check 9: a story leaves the row after 25 hours', async ({ member, openApp 
   await expect(button(page, 'Watch your story')).toBeVisible()
 
   await awa.post('/stand-in/clock', { advanceSeconds: 25 * 3_600 })
-  await Promise.all([page.waitForResponse('**/stories?*'), page.reload()])
-  await expect(shown(page, 'Follow people to fill your feed')).toBeVisible()
+  const fatou = await member({ displayName: 'Fatou Sow' })
+  await awa.put(`/users/${fatou.id}/follow`)
+  await publish(fatou, { kind: 'story' })
+  await page.reload()
+  await expect(button(page, 'New story from Fatou Sow')).toBeVisible()
   await expect(button(page, 'Watch your story')).toBeHidden()
 })
 
@@ -54,8 +57,11 @@ test('stories answer to time, taps, holds and swipes, and the author sees who wa
   await expect(button(page, 'Seen story from Awa Koné')).toBeVisible()
 
   const own = await openApp(fatou)
+  await expect(button(own, 'Watch your story')).toBeVisible()
+  await own.clock.pauseAt(Date.now() + 60_000)
   await button(own, 'Watch your story').click()
   await button(own, 'Pause').click()
+  await own.clock.resume()
   await expectAccessible(own)
   await button(own, '1 view').click()
   await expect(shown(own, 'Koffi Yao')).toBeVisible()

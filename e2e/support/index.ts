@@ -52,6 +52,7 @@ export const test = base.extend<Fixtures, { server: Server; isSeeded: boolean }>
       pages.push(page)
       page.on('pageerror', (error) => crashes.push(error.stack ?? error.message))
       watchPolicy(page, crashes)
+      watchSocket(page)
       if (member) {
         await page.goto('/health')
         const session = JSON.stringify({ token: member.token, memberId: member.id })
@@ -64,6 +65,24 @@ export const test = base.extend<Fixtures, { server: Server; isSeeded: boolean }>
     expect(crashes).toEqual([])
   },
 })
+
+const livePages = new WeakSet<Page>()
+
+function watchSocket(page: Page) {
+  page.on('domcontentloaded', () => livePages.delete(page))
+  page.on('websocket', (socket) => {
+    socket.on(
+      'framereceived',
+      ({ payload }) => payload === '{"type":"ready"}' && livePages.add(page),
+    )
+    socket.on('close', () => livePages.delete(page))
+  })
+}
+
+/** For what only the socket brings, such as a toast. */
+export function untilLive(page: Page) {
+  return expect.poll(() => livePages.has(page)).toBe(true)
+}
 
 /** Collects what the page's content security policy blocks. */
 export function watchPolicy(page: Page, blocked: string[] = []) {

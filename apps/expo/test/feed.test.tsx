@@ -6,13 +6,15 @@ test('a follower watches a story, then likes and comments on a post', async () =
   const awa = await member({ displayName: 'Awa Koné' })
   const reader = await member({ interests: ['heritage', 'languages', 'nature'] })
   await reader.put(`/users/${awa.id}/follow`)
-  const story = await publish(awa, { kind: 'story', caption: 'Au marché' })
+  // Long enough to stay for half a minute, so that it cannot end before the pause.
+  const caption = 'Au marché. '.repeat(50).trim()
+  const story = await publish(awa, { kind: 'story', caption })
   const post = await publish(awa, { caption: 'Ce matin' })
   await openApp(reader)
 
   await tap('New story from Awa Koné')
   await tap('Pause')
-  await screen.findByText('Au marché')
+  await screen.findByText(caption)
   await tap('Close')
   await screen.findByLabelText('Seen story from Awa Koné')
 

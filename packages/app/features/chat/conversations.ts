@@ -1,7 +1,13 @@
 import { type Conversation, chatRoutes, type FrameOf, type Message } from '@snp/contract'
-import { infiniteQueryOptions, queryOptions, useQuery } from '@tanstack/react-query'
+import {
+  infiniteQueryOptions,
+  queryOptions,
+  useInfiniteQuery,
+  useQuery,
+} from '@tanstack/react-query'
+import { changeLists } from '../../provider/query/change'
 import { keptOffline, queryClient } from '../../provider/query/client'
-import { byCursor, itemsOf, mapPages, type Pages } from '../../provider/query/pages'
+import { byCursor, itemsOf, type Pages } from '../../provider/query/pages'
 import { refresh } from '../../provider/query/refresh'
 import { call } from '../../services/http'
 
@@ -23,9 +29,9 @@ export function useUnreadChats(): number {
   return useQuery(unreadChatsQuery).data?.count ?? 0
 }
 
-/** So that the list opens offline even if its tab was never shown. It costs one read on each phone. */
-export function keepConversations(): void {
-  queryClient.infiniteQuery({ ...conversationsQuery, staleTime: 'static' }).catch(() => undefined)
+/** Keeps the list current before its tab is shown, for offline and for the badge. */
+export function useKeptConversations(): void {
+  useInfiniteQuery({ ...conversationsQuery, notifyOnChangeProps: [] })
 }
 
 export function findConversation(peerId: string): Conversation | undefined {
@@ -38,21 +44,16 @@ function settledRow(peerId: string): Conversation | undefined {
   return queryClient.isFetching(conversationsQuery) ? undefined : findConversation(peerId)
 }
 
-function changeRows(change: (rows: Conversation[], pageIndex: number) => Conversation[]): void {
-  queryClient.setQueryData<Pages<Conversation>>(conversationsQuery.queryKey, (pages) =>
-    mapPages(pages, change),
-  )
-}
-
 export function noteMessage(peerId: string, message: Message): void {
   const row = settledRow(peerId)
   const isIncoming = message.senderId === peerId
-  if (isIncoming && !row?.unreadCount) void refresh(unreadChatsQuery.queryKey)
-  if (row?.lastMessage.seq !== message.seq - 1) return void refresh(conversationsQuery.queryKey)
+  const isNext = row?.lastMessage.seq === message.seq - 1
+  if (isIncoming && !(isNext && row.unreadCount)) void refresh(unreadChatsQuery.queryKey)
+  if (!isNext) return void refresh(conversationsQuery.queryKey)
 
   const unreadCount = row.unreadCount + Number(isIncoming)
   const moved = { ...row, lastMessage: message, lastMessageAt: message.sentAt, unreadCount }
-  changeRows((rows, pageIndex) => [
+  changeLists<Conversation>(conversationsQuery.queryKey, (rows, pageIndex) => [
     ...(pageIndex === 0 ? [moved] : []),
     ...rows.filter(({ id }) => id !== row.id),
   ])
@@ -63,7 +64,7 @@ export function noteOwnRead({ senderId, upToSeq }: FrameOf<'message.read'>): voi
   const row = settledRow(senderId)
   void refresh(unreadChatsQuery.queryKey)
   if (row?.lastMessage.seq !== upToSeq) return void refresh(conversationsQuery.queryKey)
-  changeRows((rows) =>
+  changeLists<Conversation>(conversationsQuery.queryKey, (rows) =>
     rows.map((each) => (each.id === row.id ? { ...each, unreadCount: 0 } : each)),
   )
 }

@@ -2,7 +2,7 @@ import { useEffect } from 'react'
 import { useFrame } from '../../services/socket'
 import { refreshAlerts } from '../notifications/queries'
 import { useMe } from '../profile/me'
-import { keepConversations, noteMessage, noteOwnRead } from './conversations'
+import { noteMessage, noteOwnRead, useKeptConversations } from './conversations'
 import { runOutbox } from './outbox/deliver'
 import { settleOutgoing } from './outbox/store'
 import { addToThread } from './thread'
@@ -11,7 +11,7 @@ import { addToThread } from './thread'
 export function useLiveChat(): void {
   const me = useMe()
   useEffect(runOutbox, [])
-  useEffect(keepConversations, [])
+  useKeptConversations()
 
   useFrame('message.new', ({ message }) => {
     const peerId = message.senderId === me.id ? message.recipientId : message.senderId

@@ -1,11 +1,12 @@
 import { feedRoutes, type Post } from '@snp/contract'
 import { infiniteQueryOptions, useInfiniteQuery } from '@tanstack/react-query'
+import { changeLists } from '../../provider/query/change'
 import { keptOffline, queryClient } from '../../provider/query/client'
 import { byCursor, itemsOf, type Pages } from '../../provider/query/pages'
 import { call } from '../../services/http'
 import { createMemberStore } from '../../stores/member-store'
 import { readAndNote } from '../posts/latest'
-import { changeLists, type ListQuery, postKeys } from '../posts/queries'
+import { type ListQuery, postKeys } from '../posts/queries'
 
 const pageSize = 10
 const freshMs = 15 * 60_000
@@ -45,12 +46,18 @@ export async function refreshFeed(): Promise<void> {
   while (queryClient.getQueryData(queryKey) && queryClient.isFetching({ queryKey })) {
     await queryClient.cancelQueries({ queryKey })
   }
-  await queryClient.infiniteQuery({ ...feedQuery, pages: 1, staleTime: 0 })
+  // First, so that a follow during the read outdates it again.
   useFreshness.setState({ freshUntilMs: Date.now() + freshMs })
+  try {
+    await queryClient.infiniteQuery({ ...feedQuery, pages: 1, staleTime: 0 })
+  } catch (error) {
+    markFeedOutdated()
+    throw error
+  }
 }
 
 /** Leaves the other posts where they are. */
-export async function dropFromFeed(isGone: (post: Post) => boolean): Promise<void> {
+export function dropFromFeed(isGone: (post: Post) => boolean): void {
   if (!itemsOf(queryClient.getQueryData<Pages<Post>>(feedQuery.queryKey)).some(isGone)) return
-  await changeLists<Post>(feedQuery.queryKey, (posts) => posts.filter((post) => !isGone(post)))
+  changeLists<Post>(feedQuery.queryKey, (posts) => posts.filter((post) => !isGone(post)))
 }

@@ -17,7 +17,7 @@ import { PostCard } from '../posts/post-card'
 import { stopTappedVideo } from '../posts/post-video'
 import { PostSkeleton } from '../posts/skeleton'
 import { useIsWatched } from '../posts/watching'
-import { refreshStories } from '../stories/queries'
+import { refreshStories, refreshStoriesIfStale } from '../stories/queries'
 import { StoriesRow } from '../stories/row'
 import { isFeedOutdated, refreshFeed, useFeed, useOwnNewPosts } from './queries'
 
@@ -54,7 +54,13 @@ function FeedHeader(): ReactNode {
 
 async function refreshAll(): Promise<void> {
   void refreshStories()
-  await refreshFeed().then(() => useOwnNewPosts.setState({ posts: [] }), showFailure)
+  // A post whose upload ends during the read stays on top.
+  const earlier = useOwnNewPosts.getState().posts
+  const dropEarlier = (): void =>
+    useOwnNewPosts.setState(({ posts }) => ({
+      posts: posts.filter((post) => !earlier.includes(post)),
+    }))
+  await refreshFeed().then(dropEarlier, showFailure)
 }
 
 export function FeedScreen(): ReactNode {
@@ -86,7 +92,7 @@ export function FeedScreen(): ReactNode {
   // On each return to the screen or to the network.
   useEffect(() => {
     if (!isWatched || isOffline) return
-    void refreshStories({ isForced: false })
+    refreshStoriesIfStale()
     // The query shows its own failure.
     if (isEmpty || (isNearTop.current && isFeedOutdated())) refreshFeed().catch(() => undefined)
   }, [isWatched, isOffline])

@@ -3,7 +3,9 @@ import { queryOptions } from '@tanstack/react-query'
 import { showDone } from '../../components/toasts'
 import { translate } from '../../i18n/strings'
 import { goBack } from '../../navigation/go'
+import { changeCached } from '../../provider/query/change'
 import { keptOffline, queryClient } from '../../provider/query/client'
+import { refresh } from '../../provider/query/refresh'
 import { call } from '../../services/http'
 import { labelOfLinked } from './method-row'
 import { methodStrings } from './strings'
@@ -26,12 +28,12 @@ function withoutMethod(id: string): LinkedMethod[] {
 /** Shows a new method in the list, and returns to the screen that wanted it. */
 export function finishLinking(method: LinkedMethod): void {
   queryClient.setQueryData(methodsQuery.queryKey, [method, ...withoutMethod(method.id)])
-  void queryClient.invalidateQueries(methodsQuery)
+  void refresh(methodsQuery.queryKey)
   showDone(translate(methodStrings, 'done', { name: labelOfLinked(method) }))
   goBack()
 }
 
 export async function removeMethod(id: string): Promise<void> {
   await call(methodRoutes.remove, { params: { id } })
-  queryClient.setQueryData(methodsQuery.queryKey, withoutMethod(id))
+  changeCached(methodsQuery.queryKey, () => withoutMethod(id))
 }

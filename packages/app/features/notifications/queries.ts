@@ -1,8 +1,9 @@
 import { type Notification, notificationRoutes } from '@snp/contract'
 import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query'
 import { useEffect } from 'react'
-import { keptOffline, queryClient } from '../../provider/query/client'
-import { byCursor, mapPages, type Pages } from '../../provider/query/pages'
+import { changeLists } from '../../provider/query/change'
+import { keptOffline } from '../../provider/query/client'
+import { byCursor } from '../../provider/query/pages'
 import { refresh } from '../../provider/query/refresh'
 import { call } from '../../services/http'
 import { pushService } from '../../services/push'
@@ -32,13 +33,10 @@ export function refreshAlerts(): Promise<void> {
 }
 
 function showAsRead(isMeant: (alert: Notification) => boolean): Promise<void> {
-  queryClient.setQueryData<Pages<Notification>>(alertsQuery.queryKey, (pages) =>
-    mapPages(pages, (items) =>
-      items.map((item) => (isMeant(item) ? { ...item, read: true } : item)),
-    ),
+  changeLists<Notification>(alertsQuery.queryKey, (items) =>
+    items.map((item) => (isMeant(item) ? { ...item, read: true } : item)),
   )
-  // A list that is on its way may predate this.
-  return queryClient.isFetching(alertsQuery) ? refreshAlerts() : refresh(unreadAlertsQuery.queryKey)
+  return refresh(unreadAlertsQuery.queryKey)
 }
 
 export async function markRead(id: string): Promise<void> {

@@ -10,7 +10,7 @@ import type { ReactNode } from 'react'
 import { Loaded } from '../../components/loaded'
 import { showFailure } from '../../components/toasts'
 import { useStrings } from '../../i18n/strings'
-import { queryClient } from '../../provider/query/client'
+import { changeCached } from '../../provider/query/change'
 import { call } from '../../services/http'
 import { alertSettingsQuery } from './queries'
 import { notificationStrings } from './strings'
@@ -24,10 +24,7 @@ export function NotificationToggles(): ReactNode {
     scope: { id: 'alert-settings' },
     mutationFn: (mutedKinds: NotificationKind[]) =>
       call(notificationRoutes.saveSettings, { body: { mutedKinds } }),
-    async onSuccess(saved) {
-      await queryClient.cancelQueries(alertSettingsQuery)
-      queryClient.setQueryData(alertSettingsQuery.queryKey, saved)
-    },
+    onSuccess: (saved) => changeCached(alertSettingsQuery.queryKey, () => saved),
     onError: showFailure,
   })
 

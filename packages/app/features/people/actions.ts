@@ -2,8 +2,7 @@ import { type Person, peopleRoutes } from '@snp/contract'
 import { confirm } from '@snp/ui'
 import { showDone, showFailure } from '../../components/toasts'
 import { translate } from '../../i18n/strings'
-import { queryClient } from '../../provider/query/client'
-import { refreshAll } from '../../provider/query/refresh'
+import { refresh, refreshAll } from '../../provider/query/refresh'
 import { call } from '../../services/http'
 import { useFrame } from '../../services/socket'
 import { purgeMember } from './purge'
@@ -60,6 +59,6 @@ export function removeFollower(person: Person): Promise<boolean> {
   return askThen('removeFollower', person, async () => {
     await call(peopleRoutes.removeFollower, { params: { id: person.id } })
     hearRelation(person.id, { followsYou: false })
-    await queryClient.invalidateQueries({ queryKey: [peopleKey, 'list'] })
+    await refresh([peopleKey, 'list'])
   })
 }

@@ -1,5 +1,5 @@
 import { peopleRoutes, type Relation } from '@snp/contract'
-import { queryClient } from '../../provider/query/client'
+import { expire, refresh } from '../../provider/query/refresh'
 import { createToggle } from '../../provider/query/toggle'
 import { call } from '../../services/http'
 import { createMemberStore } from '../../stores/member-store'
@@ -20,8 +20,8 @@ export function hearRelation(id: string, change: Partial<Relation>): void {
   moment += 1
   useRelations.setState((known) => ({ [id]: { ...known[id], ...change, heardAt: moment } }))
   // Lists on screen keep their rows, so that a mistaken tap can be undone where it was made.
-  void queryClient.invalidateQueries({ queryKey: [peopleKey, 'list'], refetchType: 'none' })
-  void queryClient.invalidateQueries({ queryKey: [peopleKey, 'profile'] })
+  expire([peopleKey, 'list'])
+  void refresh([peopleKey, 'profile'])
 }
 
 /** Notes the relations in a reply, except those that changed while it was on its way. */

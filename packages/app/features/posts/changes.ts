@@ -1,5 +1,6 @@
 import { type Post, postRoutes } from '@snp/contract'
 import { queryClient } from '../../provider/query/client'
+import { refresh } from '../../provider/query/refresh'
 import { call } from '../../services/http'
 import { useFrame } from '../../services/socket'
 import { dropFromFeed, markFeedOutdated, useOwnNewPosts } from '../feed/queries'
@@ -14,33 +15,33 @@ export function showOwnPost(post: Post): void {
   useOwnNewPosts.setState(({ posts }) => ({
     posts: [post, ...posts.filter(({ id }) => id !== post.id)],
   }))
-  void queryClient.invalidateQueries({ queryKey: postKeys.ofMember(post.authorId) })
+  void refresh(postKeys.ofMember(post.authorId))
 }
 
 /** Deletes a post or story, and takes it off every screen and out of what is kept for offline. */
 export async function deletePost(id: string): Promise<void> {
   await call(postRoutes.remove, { params: { id } })
   useOwnNewPosts.setState(({ posts }) => ({ posts: posts.filter((post) => post.id !== id) }))
-  await Promise.all([unlistPost(id), dropStory(id)])
+  unlistPost(id)
+  dropStory(id)
   void queryClient.resetQueries({ queryKey: postKeys.one(id) })
 }
 
 export function useLivePosts(): void {
   useFrame('relation.changed', ({ userId, isFollowing, followsYou }) => {
     // This is also all that a member hears of being blocked.
-    void dropFromFeed(
+    dropFromFeed(
       ({ authorId, relation, audience }) =>
         authorId === userId &&
         ((!isFollowing && relation !== 'none') || (!followsYou && audience === 'friends')),
     )
     markFeedOutdated()
     void refreshStories()
-    void queryClient.invalidateQueries({ queryKey: postKeys.ofMember(userId) })
+    void refresh(postKeys.ofMember(userId))
   })
   useFrame('notification.new', ({ notification: { kind, refId } }) => {
     if (kind !== 'like' && kind !== 'comment') return
-    void queryClient.invalidateQueries({ queryKey: postKeys.one(refId) })
-    if (kind === 'comment')
-      void queryClient.invalidateQueries({ queryKey: postKeys.comments(refId) })
+    void refresh(postKeys.one(refId))
+    if (kind === 'comment') void refresh(postKeys.comments(refId))
   })
 }

@@ -6,8 +6,10 @@ import {
   useInfiniteQuery,
   useQuery,
 } from '@tanstack/react-query'
+import { changeLists } from '../../provider/query/change'
 import { queryClient } from '../../provider/query/client'
-import { byCursor, itemsOf, mapPages, type Pages } from '../../provider/query/pages'
+import { byCursor, itemsOf, type Pages } from '../../provider/query/pages'
+import { refresh } from '../../provider/query/refresh'
 import { call, isRefusedWith } from '../../services/http'
 import { notePostChange, readAndNote } from './latest'
 
@@ -30,15 +32,15 @@ function findListed(id: string): Post | undefined {
     .find((post) => post.id === id)
 }
 
-export async function unlistPost(id: string): Promise<void> {
+export function unlistPost(id: string): void {
   if (!findListed(id)) return
-  await changeLists<Post>(postKeys.lists, (posts) => posts.filter((post) => post.id !== id))
+  changeLists<Post>(postKeys.lists, (posts) => posts.filter((post) => post.id !== id))
 }
 
 /** Nothing announces that a post was deleted or closed, so a call about it is where that shows. */
 export function unlistIfGone<Reply>(id: string, request: Promise<Reply>): Promise<Reply> {
-  return request.catch(async (error: unknown) => {
-    if (isRefusedWith(error, 'not_found')) await unlistPost(id)
+  return request.catch((error: unknown) => {
+    if (isRefusedWith(error, 'not_found')) unlistPost(id)
     throw error
   })
 }
@@ -81,29 +83,18 @@ export function useComments(id: string): ListQuery<PostComment> {
   })
 }
 
-/** Rewrites cached lists. A fetch under way is dropped first, or it would bring the old rows back. */
-export async function changeLists<Item>(
-  queryKey: unknown[],
-  change: (items: Item[], pageIndex: number) => Item[],
-): Promise<void> {
-  await queryClient.cancelQueries({ queryKey, predicate: ({ state }) => state.data !== undefined })
-  queryClient.setQueriesData<Pages<Item>>({ queryKey }, (list) => mapPages(list, change))
-}
-
 export async function addComment(
   id: string,
   body: { text: string; clientId: string },
 ): Promise<void> {
   const { commentCount, ...added } = await call(commentRoutes.add, { params: { id }, body })
   notePostChange(id, { commentCount })
-  await changeLists<PostComment>(postKeys.comments(id), (comments, pageIndex) => [
+  changeLists<PostComment>(postKeys.comments(id), (comments, pageIndex) => [
     ...(pageIndex === 0 ? [added] : []),
     ...comments.filter((comment) => comment.id !== added.id),
   ])
-  void queryClient.invalidateQueries({
-    queryKey: postKeys.comments(id),
-    predicate: ({ state }) => state.data === undefined,
-  })
+  // The list failed to load, and the network is evidently back.
+  if (queryClient.getQueryState(postKeys.comments(id))?.error) void refresh(postKeys.comments(id))
 }
 
 export async function deleteComment({ id, postId }: PostComment): Promise<void> {
@@ -111,9 +102,9 @@ export async function deleteComment({ id, postId }: PostComment): Promise<void> 
     notePostChange(postId, await call(commentRoutes.remove, { params: { id } }))
   } catch (error) {
     if (!isRefusedWith(error, 'not_found')) throw error
-    void queryClient.invalidateQueries({ queryKey: postKeys.one(postId) })
+    void refresh(postKeys.one(postId))
   }
-  await changeLists<PostComment>(postKeys.comments(postId), (comments) =>
+  changeLists<PostComment>(postKeys.comments(postId), (comments) =>
     comments.filter((comment) => comment.id !== id),
   )
 }

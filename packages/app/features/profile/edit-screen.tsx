@@ -5,7 +5,7 @@ import { commonStrings } from '../../i18n/common'
 import { useStrings } from '../../i18n/strings'
 import { goBack } from '../../navigation/go'
 import type { RouteProps } from '../../navigation/routes'
-import { queryClient } from '../../provider/query/client'
+import { refresh } from '../../provider/query/refresh'
 import { peopleKey } from '../people/relations'
 import { useMe } from './me'
 import { ProfileForm } from './profile-form'
@@ -26,7 +26,7 @@ export function EditProfileScreen({ navigation }: RouteProps<'EditProfile'>): Re
 
   function leave(): void {
     isSaved.current = true
-    void queryClient.invalidateQueries({ queryKey: [peopleKey] })
+    void refresh([peopleKey])
     goBack()
   }
 

@@ -2,6 +2,7 @@ import { type Me, memberRoutes } from '@snp/contract'
 import { queryOptions, type UseQueryResult, useQuery } from '@tanstack/react-query'
 import { useEffect, useRef } from 'react'
 import { useLanguage } from '../../i18n/strings'
+import { changeCached } from '../../provider/query/change'
 import { queryClient } from '../../provider/query/client'
 import { call } from '../../services/http'
 import { useIsOffline } from '../../stores/connection'
@@ -37,7 +38,7 @@ export function useMe(): Me {
 }
 
 export function updateMe(change: Partial<Me>): void {
-  queryClient.setQueryData(meQuery.queryKey, (me) => me && { ...me, ...change })
+  changeCached<Me>(meQuery.queryKey, (me) => ({ ...me, ...change }))
 }
 
 /** Tells the server this phone's theme and language, so that alerts and SMS follow them. */

@@ -8,6 +8,7 @@ import {
 } from '@tanstack/react-query'
 import { queryClient } from '../../provider/query/client'
 import { byCursor } from '../../provider/query/pages'
+import { refresh } from '../../provider/query/refresh'
 import { call } from '../../services/http'
 import { useFrame } from '../../services/socket'
 import { useConnection } from '../../stores/connection'
@@ -27,7 +28,7 @@ function newestOf(request: MoneyRequest): MoneyRequest {
 
 export function hearRequest(request: MoneyRequest): void {
   queryClient.setQueryData(keyOf(request.id), newestOf(request))
-  void queryClient.invalidateQueries({ queryKey: listsKey })
+  void refresh(listsKey)
 }
 
 export function useLiveRequests(): void {

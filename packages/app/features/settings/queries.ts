@@ -1,6 +1,6 @@
 import { accountRoutes, type PinReset } from '@snp/contract'
 import { queryOptions, useQuery } from '@tanstack/react-query'
-import { queryClient } from '../../provider/query/client'
+import { refresh } from '../../provider/query/refresh'
 import { call } from '../../services/http'
 import { useFrame } from '../../services/socket'
 import { walletQuery } from '../wallet/queries'
@@ -28,7 +28,7 @@ export function usePinReset(): PinReset | null {
 /** Reads again whatever a sign-in, a PIN reset or a suspension changes. */
 export async function refreshSecurity(): Promise<void> {
   const keys = [walletQuery.queryKey, sessionsQuery.queryKey, ['me']]
-  await Promise.all(keys.map((queryKey) => queryClient.invalidateQueries({ queryKey })))
+  await Promise.all(keys.map(refresh))
 }
 
 export function useLiveSecurity(): void {

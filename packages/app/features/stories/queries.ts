@@ -1,11 +1,13 @@
 import { type Post, type Story, type StoryGroup, storyRoutes } from '@snp/contract'
 import { useInfiniteQuery } from '@tanstack/react-query'
+import { changeLists } from '../../provider/query/change'
 import { keptOffline, queryClient } from '../../provider/query/client'
 import { byCursor, itemsOf } from '../../provider/query/pages'
+import { refresh } from '../../provider/query/refresh'
 import { call } from '../../services/http'
 import { createMemberStore } from '../../stores/member-store'
 import { serverNow, useServerNow } from '../../stores/server'
-import { changeLists, type ListQuery } from '../posts/queries'
+import type { ListQuery } from '../posts/queries'
 
 const queryKey = ['stories']
 const pageSize = 12
@@ -46,15 +48,16 @@ export function useStories(): { groups: StoryGroup[]; query: ListQuery<StoryGrou
   return { groups, query }
 }
 
-export function refreshStories({ isForced = true } = {}): Promise<void> {
-  return queryClient.refetchQueries(
-    { queryKey, stale: isForced ? undefined : true },
-    { cancelRefetch: isForced },
-  )
+export function refreshStories(): Promise<void> {
+  return refresh(queryKey)
+}
+
+export function refreshStoriesIfStale(): void {
+  void queryClient.refetchQueries({ queryKey, stale: true }, { cancelRefetch: false })
 }
 
 export async function addOwnStory(post: Post): Promise<void> {
-  await changeLists<StoryGroup>(queryKey, (groups, pageIndex) => {
+  changeLists<StoryGroup>(queryKey, (groups, pageIndex) => {
     if (pageIndex > 0) return groups
     const own = groups.find(({ author }) => author.id === post.authorId)
     const earlier = own?.stories.filter(({ id }) => id !== post.id) ?? []
@@ -64,8 +67,8 @@ export async function addOwnStory(post: Post): Promise<void> {
   await refreshStories()
 }
 
-export function dropStory(id: string): Promise<void> {
-  return changeLists<StoryGroup>(queryKey, (groups) =>
+export function dropStory(id: string): void {
+  changeLists<StoryGroup>(queryKey, (groups) =>
     rewrite(groups, (stories) => stories.filter((story) => story.id !== id)),
   )
 }

@@ -15,8 +15,10 @@ import {
   useInfiniteQuery,
   useQuery,
 } from '@tanstack/react-query'
+import { amendCached } from '../../provider/query/change'
 import { keptOffline, queryClient } from '../../provider/query/client'
 import { byCursor, mapPages, type Pages } from '../../provider/query/pages'
+import { expire, refresh } from '../../provider/query/refresh'
 import { call } from '../../services/http'
 import { useFrame } from '../../services/socket'
 import { useConnection } from '../../stores/connection'
@@ -147,15 +149,13 @@ export function acceptTransaction(transaction: Transaction, wallet?: Wallet): vo
   if (!noteHeard(transaction)) return
 
   queryClient.setQueryData(['transaction', transaction.id], (kept) => keepNewest(kept, transaction))
-  queryClient.setQueryData<Page<Transaction>>(['under-way'], (page) => page && stillUnderWay(page))
-  for (const [key, pages] of queryClient.getQueriesData<Pages<Transaction>>({
-    queryKey: ['history'],
-  })) {
-    queryClient.setQueryData(key, withHeard(pages, key[1] as HistoryFilter))
-  }
-  if (!wallet) void queryClient.invalidateQueries(walletQuery)
-  void queryClient.invalidateQueries(spendingQuery)
-  void queryClient.invalidateQueries({ queryKey: ['payees'], refetchType: 'none' })
+  amendCached(['under-way'], stillUnderWay)
+  amendCached<Pages<Transaction>>(['history'], (pages, [, filter]) =>
+    withHeard(pages, filter as HistoryFilter),
+  )
+  if (!wallet) void refresh(walletQuery.queryKey)
+  void refresh(spendingQuery.queryKey)
+  expire(['payees'])
 }
 
 export function useLiveWallet(): void {
