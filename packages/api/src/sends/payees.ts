@@ -18,6 +18,8 @@ function relationOf(isFollowed: boolean, followsPayer: boolean): Payee['relation
 
 async function readPayees({ db, clock }: Deps, payerId: string, which: SQL): Promise<Payee[]> {
   const repeatSince = secondsAfter(clock.now(), -repeatWindowSeconds).toISOString()
+  const fromSends = sql`from transactions
+    where user_id = ${payerId} and counterparty_id = ${users.id} and type = 'send'`
   const isFollowed = isFollowing(payerId, users.id)
   const followsPayer = isFollowing(users.id, payerId)
   const rows = await db
@@ -27,15 +29,14 @@ async function readPayees({ db, clock }: Deps, payerId: string, which: SQL): Pro
       followsPayer,
       timesPaid: sql<number>`paid.times`,
       lastPaidAt: sql`paid.last_at`.mapWith(users.createdAt),
-      justPaid: sql<number[] | null>`paid.recent`,
+      // Apart, so that the count reads only the index.
+      justPaid: sql<number[]>`array(select amount ${fromSends} and created_at > ${repeatSince}
+        order by created_at desc limit ${maxCountedPayments})`,
     })
     .from(users)
     .crossJoinLateral(
-      sql`(select count(*)::int as times, max(created_at) as last_at,
-             array_agg(amount) filter (where created_at > ${repeatSince}) as recent
-           from (select created_at, amount from transactions
-                 where user_id = ${payerId} and counterparty_id = ${users.id} and type = 'send'
-                 order by created_at desc limit ${maxCountedPayments}) latest) paid`,
+      sql`(select count(*)::int as times, max(created_at) as last_at
+           from (select created_at ${fromSends} order by created_at desc limit ${maxCountedPayments}) latest) paid`,
     )
     .where(and(which, ne(users.id, payerId), isVisibleTo(payerId)))
     .orderBy(
@@ -49,7 +50,7 @@ async function readPayees({ db, clock }: Deps, payerId: string, which: SQL): Pro
     relation: relationOf(row.isFollowed, row.followsPayer),
     timesPaid: row.timesPaid,
     lastPaidAt: row.timesPaid > 0 ? row.lastPaidAt.toISOString() : null,
-    justPaid: row.justPaid ?? [],
+    justPaid: row.justPaid,
   }))
 }
 

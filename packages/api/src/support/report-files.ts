@@ -10,7 +10,8 @@ import { toMemberFile } from './members'
 
 export const isOpenReport = eq(reports.state, 'open')
 
-const isHidden = sql<boolean>`(coalesce(${posts.status}, ${comments.status}) = 'hidden') is true`
+/** A subquery, or the planner takes it for rare and sorts every report to fill a page. */
+const isHidden = sql<boolean>`(select 'hidden' in (${posts.status}, ${comments.status}) is true)`
 const reporters = alias(users, 'reporters')
 const others = alias(reports, 'others')
 
