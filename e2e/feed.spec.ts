@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test'
 import { drawDetailedPhoto, upload } from '@snp/api/testing/media'
 import { publish } from '@snp/api/testing/posts'
-import { button, expect, expectAccessible, shown, test, untilLive } from './support'
-import { holdBack } from './support/hold-back'
+import { button, expect, expectAccessible, saveSession, shown, test, untilLive } from './support'
+import { gate, holdBack } from './support/hold-back'
 import { apiCalls, restartOffline, savedQueries } from './support/offline'
 import { follower } from './support/posts'
 
@@ -122,8 +122,7 @@ test('the first screen of a feed of detailed photos costs under 300 kB', async (
   expect((await reader.get(`/media/${made[0][0]}?width=720`)).bytes.length).toBeGreaterThan(80_000)
 
   const page = await openApp(null, '', { deviceScaleFactor: 3 })
-  const session = JSON.stringify({ token: reader.token, memberId: reader.id })
-  await page.evaluate((value) => sessionStorage.setItem('session', value), session)
+  await saveSession(page, reader)
   const sizes: Promise<number>[] = []
   page.on('request', (request) => {
     if (!apiCalls.test(request.url())) return
@@ -152,14 +151,11 @@ test('a block holds with no socket, while the feed’s next page is on its way',
   await pest.put(`/users/${reader.id}/follow`)
   const page = await openApp(reader)
   await page.routeWebSocket(/\/ws$/, () => {})
-  let release: () => void
-  const slowNetwork = new Promise<void>((resolve) => {
-    release = resolve
-  })
+  const { released, release } = gate()
   let isPaging = false
   await page.route(/\/feed\?.*cursor=/, async (route) => {
     isPaging = true
-    await slowNetwork
+    await released
     await route.continue().catch(() => {})
   })
   await page.reload()

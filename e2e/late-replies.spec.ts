@@ -1,5 +1,5 @@
 import { publish } from '@snp/api/testing/posts'
-import { button, expect, shown, test, untilLive } from './support'
+import { button, expect, saveSession, shown, test, untilLive } from './support'
 import { holdReply } from './support/hold-back'
 import { savedQueries } from './support/offline'
 import { follower } from './support/posts'
@@ -39,8 +39,7 @@ test('a payment during the wallet’s first read shows once the socket is up', a
       socket.onMessage((frame) => server.send(frame))
     })
   })
-  const session = JSON.stringify({ token: awa.token, memberId: awa.id })
-  await page.evaluate((value) => sessionStorage.setItem('session', value), session)
+  await saveSession(page, awa)
   await page.goto('/app/wallet')
   await expect(button(page, /\+700/)).toBeVisible()
 })

@@ -1,6 +1,7 @@
 import { readFixture, upload, uploadPhoto } from '@snp/api/testing/media'
 import { publish } from '@snp/api/testing/posts'
 import { button, expect, expectAccessible, shown, test } from './support'
+import { holdBack } from './support/hold-back'
 import { follower } from './support/posts'
 
 test('a like shows the same on every screen, and the last tap wins', async ({
@@ -21,11 +22,7 @@ test('a like shows the same on every screen, and the last tap wins', async ({
   await expect(shown(page, `@${awa.handle}`)).toBeVisible()
   await button(page, 'Back').click()
 
-  let release: () => void
-  const slowNetwork = new Promise<void>((resolve) => {
-    release = resolve
-  })
-  await page.route('**/like', (route) => slowNetwork.then(() => route.continue()))
+  const release = await holdBack(page, /\/like$/)
   await button(page, /^(Unl|L)ike, /).click({ clickCount: 5 })
   await expect(button(page, 'Like, 1 like')).toBeVisible()
   release()

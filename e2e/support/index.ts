@@ -55,8 +55,7 @@ export const test = base.extend<Fixtures, { server: Server; isSeeded: boolean }>
       watchSocket(page)
       if (member) {
         await page.goto('/health')
-        const session = JSON.stringify({ token: member.token, memberId: member.id })
-        await page.evaluate((value) => sessionStorage.setItem('session', value), session)
+        await saveSession(page, member)
       }
       await page.goto(`/app/${path}`)
       return page
@@ -65,6 +64,12 @@ export const test = base.extend<Fixtures, { server: Server; isSeeded: boolean }>
     expect(crashes).toEqual([])
   },
 })
+
+/** Signs the member in from the page's next load. */
+export function saveSession(page: Page, { id, token }: Pick<Member, 'id' | 'token'>) {
+  const session = JSON.stringify({ token, memberId: id })
+  return page.evaluate((value) => sessionStorage.setItem('session', value), session)
+}
 
 const livePages = new WeakSet<Page>()
 
