@@ -1,6 +1,7 @@
 import { chatRoutes, type Message, type Person } from '@snp/contract'
 import { type UseQueryResult, useQuery } from '@tanstack/react-query'
 import { useEffect } from 'react'
+import { amendCached } from '../../provider/query/change'
 import { keptOffline, queryClient } from '../../provider/query/client'
 import { call, isRefusedWith } from '../../services/http'
 import { findConversation } from './conversations'
@@ -74,10 +75,7 @@ function trimThreads(): void {
     .findAll({ queryKey: threadsKey, type: 'inactive' })
     .sort((one, other) => other.state.dataUpdatedAt - one.state.dataUpdatedAt)
   for (const query of closed.splice(threadsKept)) cache.remove(query)
-  for (const { queryKey, state } of closed) {
-    const updatedAt = state.dataUpdatedAt
-    queryClient.setQueryData<Thread>(queryKey, (kept) => kept && newestOf(kept), { updatedAt })
-  }
+  for (const { queryKey } of closed) amendCached(queryKey, newestOf)
 }
 
 export function useThread(peerId: string): UseQueryResult<Thread> {

@@ -1,4 +1,4 @@
-import { describeAlert, type Notification, type NotificationKind } from '@snp/contract'
+import type { Notification, NotificationKind } from '@snp/contract'
 import { Column, type Glyph, IconDisc, Meta, Row, Text, Touch } from '@snp/ui'
 import Heart from 'lucide-react-native/icons/heart'
 import MessageCircle from 'lucide-react-native/icons/message-circle'
@@ -9,7 +9,8 @@ import Wallet from 'lucide-react-native/icons/wallet'
 import type { ReactNode } from 'react'
 import { PersonAvatar } from '../../components/person-avatar'
 import { formatAge } from '../../i18n/format'
-import { keepTogether, useLanguage, useStrings } from '../../i18n/strings'
+import { useLanguage, useStrings } from '../../i18n/strings'
+import { textOfAlert } from './describe'
 import { openAlert } from './open'
 import { notificationStrings } from './strings'
 
@@ -24,8 +25,7 @@ const icons: Record<NotificationKind, Glyph> = {
 
 export function AlertRow({ alert }: { alert: Notification }): ReactNode {
   const t = useStrings(notificationStrings)
-  const language = useLanguage()
-  const body = keepTogether(describeAlert(alert, language), language)
+  const body = textOfAlert(alert, useLanguage())
   const icon = icons[alert.kind]
   const age = formatAge(alert.createdAt)
   return (

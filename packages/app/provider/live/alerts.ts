@@ -1,10 +1,11 @@
-import { alertPath, describeAlert } from '@snp/contract'
+import { alertPath } from '@snp/contract'
 import { haptic, showToast } from '@snp/ui'
 import Bell from 'lucide-react-native/icons/bell'
 import Wallet from 'lucide-react-native/icons/wallet'
 import { useEffect } from 'react'
+import { textOfAlert } from '../../features/notifications/describe'
 import { openAlert } from '../../features/notifications/open'
-import { currentLanguage, keepTogether } from '../../i18n/strings'
+import { currentLanguage } from '../../i18n/strings'
 import { isShowing } from '../../navigation/links'
 import { pushService } from '../../services/push'
 
@@ -19,9 +20,8 @@ export function useAlertToasts(): void {
       if (alert.kind === 'txn' ? /\.(pending|processing)$/.test(alert.event) : isShowing(path))
         return
       if (alert.kind === 'txn') haptic('success')
-      const language = currentLanguage()
       showToast({
-        text: keepTogether(describeAlert(alert, language), language),
+        text: textOfAlert(alert, currentLanguage()),
         icon: alert.kind === 'txn' ? Wallet : Bell,
         onPress: () => openAlert(alert),
         canWait: alert.kind !== 'txn' && alert.kind !== 'security',
