@@ -1,6 +1,8 @@
 import fc from 'fast-check'
 import { describe, expect, test } from 'vitest'
 import {
+  captionSchema,
+  cleanText,
   describeProblem,
   foldText,
   formatNumber,
@@ -75,6 +77,20 @@ describe('text', () => {
 
   test('one letter under thousands of accents is refused', () => {
     expect(noteSchema.safeParse(`a${'\u0301'.repeat(3000)}`).success).toBe(false)
+  })
+
+  test.each([
+    ['one run', `a${'\u0301'.repeat(43_999)}${'\u0316'.repeat(43_999)}`],
+    ['a run that forms once controls are dropped', `a${'\u0301\0\u0316\0'.repeat(20_000)}`],
+    ['a run that forms when a name is folded', `a${'\u0301\uff9e'.repeat(20_000)}`],
+  ])('more than 30 marks in %s are refused before they are sorted', (_, text) => {
+    const [issue] = captionSchema.safeParse(text).error.issues
+    expect(describeProblem(issue.message, 'en')).toMatch(/too many accents/)
+    expect(cleanText(text).length).toBeLessThanOrEqual(31)
+  })
+
+  test('names with several marks on a letter are kept', () => {
+    expect(captionSchema.parse('Ọ̀ṣun Ɛ̃́ 1️⃣')).toBe('Ọ̀ṣun Ɛ̃́ 1️⃣'.normalize('NFC'))
   })
 
   test('whatever is accepted can be stored as UTF-8 text', () => {

@@ -25,9 +25,9 @@ type Draft = Omit<Extract<ClientFrame, { type: 'message.send' }>, 'type'> & { se
 function readText({ text, mediaKey }: Draft): string | null {
   const parsed = messageTextSchema.safeParse(text ?? '')
   if (parsed.success) return parsed.data
-  if (parsed.error.issues[0]?.message.startsWith('too_long')) {
-    throw refuse('message_too_long', { max: chatLimits.text })
-  }
+  const [problem] = parsed.error.issues[0]?.message.split(' ') ?? []
+  if (problem === 'too_long') throw refuse('message_too_long', { max: chatLimits.text })
+  if (problem === 'too_many_marks') throw refuse(problem)
   if (!mediaKey) throw refuse('message_empty')
   return null
 }

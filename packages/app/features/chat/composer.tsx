@@ -1,4 +1,4 @@
-import { chatLimits, describeError, messageTextSchema } from '@snp/contract'
+import { describeProblem, messageTextSchema } from '@snp/contract'
 import { ErrorText, IconButton, Input, Row, Text, Touch } from '@snp/ui'
 import ArrowUp from 'lucide-react-native/icons/arrow-up'
 import Smile from 'lucide-react-native/icons/face-slightly-smiling'
@@ -43,7 +43,7 @@ export function Composer({ peerId }: { peerId: string }): ReactNode {
   const signalTyping = useTypingSignal(peerId)
   const voice = useVoiceNote(peerId)
   const parsed = messageTextSchema.safeParse(draft)
-  const isTooLong = !parsed.success && draft.length > chatLimits.text
+  const issue = draft.trim() ? parsed.error?.issues[0] : undefined
 
   function write(text: string): void {
     useDrafts.setState({ [peerId]: text })
@@ -61,11 +61,7 @@ export function Composer({ peerId }: { peerId: string }): ReactNode {
   return (
     <>
       {hasEmojiRow && <EmojiRow onPick={(emoji) => write(draft + emoji)} />}
-      {isTooLong && (
-        <ErrorText>
-          {describeError('message_too_long', language, { max: chatLimits.text })}
-        </ErrorText>
-      )}
+      {issue && <ErrorText>{describeProblem(issue.message, language)}</ErrorText>}
       <Row gap={4} alignItems='flex-end' marginHorizontal={-6}>
         {voice.seconds === null ? (
           <>

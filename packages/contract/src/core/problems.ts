@@ -1,9 +1,13 @@
 import { type Language, say, type Wording } from './language'
 
-const problems = {
+export const problems = {
   invalid: { en: 'This value is not valid.', fr: 'Cette valeur n’est pas valide.' },
   required: { en: 'This is required.', fr: 'Ce champ est obligatoire.' },
   too_long: { en: 'Use at most {max} characters.', fr: 'Utilisez {max} caractères au plus.' },
+  too_many_marks: {
+    en: 'One letter has too many accents. Remove some of them.',
+    fr: 'Une lettre porte trop d’accents. Retirez-en quelques-uns.',
+  },
   phone_invalid: {
     en: 'Enter a mobile number from one of the eight XOF countries.',
     fr: 'Saisissez un numéro mobile d’un des huit pays de la zone XOF.',

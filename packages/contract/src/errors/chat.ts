@@ -1,3 +1,4 @@
+import { problems } from '../core/problems'
 import type { ErrorCatalog } from './definition'
 
 export const chatErrors = {
@@ -16,6 +17,7 @@ export const chatErrors = {
     en: 'A message holds at most {max} characters.',
     fr: 'Un message contient {max} caractères au plus.',
   },
+  too_many_marks: { status: 400, ...problems.too_many_marks },
   message_id_reused: {
     status: 422,
     en: 'Another message already has this id.',

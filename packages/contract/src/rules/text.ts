@@ -10,13 +10,22 @@ export function countCharacters(text: string): number {
   return countGraphemes(text)
 }
 
+/**
+ * Normalising takes time that grows with the square of a run of marks, so a run stops at the 30 of
+ * Unicode's stream-safe format. The two halfwidth letters become marks when names are folded.
+ */
+const overlongMarks = /(?<![\p{M}\uff9e\uff9f])([\p{M}\uff9e\uff9f]{30})[\p{M}\uff9e\uff9f]+/gu
+
 /** Drops what no keyboard means to type: controls, half surrogates and direction overrides. */
-export function cleanText(text: string): string {
+function dropControls(text: string): string {
   return text
     .replace(/\r\n?/g, '\n')
     .replace(/(?![\n\t])[\p{Cc}\p{Cs}\u202a-\u202e\u2066-\u2069]/gu, '')
-    .normalize('NFC')
-    .trim()
+}
+
+/** The form in which text is stored. It takes time in proportion to its length, whatever it holds. */
+export function cleanText(text: string): string {
+  return dropControls(text).replace(overlongMarks, '$1').normalize('NFC').trim()
 }
 
 function countBytes(text: string): number {
@@ -29,6 +38,10 @@ export function textSchema(max: number): z.ZodString {
   return z
     .string()
     .max(maxBytes, { error: problem('too_long', { max }), abort: true })
+    .refine((text) => dropControls(text).search(overlongMarks) < 0, {
+      error: problem('too_many_marks'),
+      abort: true,
+    })
     .overwrite(cleanText)
     .refine(
       (text) => countCharacters(text) <= max && countBytes(text) <= maxBytes,
