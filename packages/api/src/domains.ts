@@ -1,41 +1,51 @@
 import { registerAccount } from './account/routes'
-import { registerAuth } from './auth/routes'
+import { registerSignIn } from './account/sign-in/routes'
+import { registerAlerts } from './alerts/routes'
+import { maySeeAttachment } from './chat/access'
 import { registerChat } from './chat/routes'
-import type { Domain } from './core/domain'
-import { registerDisputes } from './disputes/routes'
-import { registerFeed } from './feed/routes'
-import { registerMe } from './me/routes'
 import { registerMedia } from './media/routes'
-import { registerMethods } from './methods/routes'
-import { registerNotifications } from './notifications/routes'
+import { maySeeAvatar } from './members/avatar'
+import { registerMembers } from './members/routes'
+import { registerDisputes } from './money/disputes/routes'
+import { registerMethods } from './money/methods/routes'
+import { registerRequests } from './money/requests/routes'
+import { registerSends } from './money/sends/routes'
+import { registerTransfers } from './money/transfers/routes'
+import { registerWallet } from './money/wallet/routes'
 import { registerPeople } from './people/routes'
+import type { Domain } from './platform/domain'
+import { registerFeed } from './posts/feed/routes'
 import { registerPosts } from './posts/routes'
-import { registerReports } from './reports/routes'
-import { registerRequests } from './requests/routes'
-import { registerSends } from './sends/routes'
-import { registerStories } from './stories/routes'
+import { registerStories } from './posts/stories/routes'
+import { maySeePostWithId } from './posts/visibility'
+import { registerReports } from './support/reports/filing'
 import { registerSupport } from './support/routes'
-import { registerTransfers } from './transfers/routes'
-import { registerWallet } from './wallet/routes'
 
-/** What every mode serves. */
+const mediaRules = { avatar: maySeeAvatar, post: maySeePostWithId, message: maySeeAttachment }
+
+/** What every mode serves, from the lowest group to the highest. */
 export const domains: Domain[] = [
-  registerAccount,
-  registerAuth,
-  registerChat,
-  registerDisputes,
-  registerFeed,
-  registerMe,
-  registerMedia,
-  registerMethods,
-  registerNotifications,
+  (api) => registerMedia(api, mediaRules),
+  registerMembers,
+  registerAlerts,
   registerPeople,
-  registerPosts,
-  registerReports,
-  registerRequests,
-  registerSends,
-  registerSupport,
-  registerTransfers,
-  registerStories,
+
   registerWallet,
+  registerSends,
+  registerRequests,
+  registerMethods,
+  registerTransfers,
+  registerDisputes,
+
+  registerPosts,
+  registerFeed,
+  registerStories,
+
+  registerChat,
+
+  registerSignIn,
+  registerAccount,
+
+  registerReports,
+  registerSupport,
 ]

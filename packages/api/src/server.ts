@@ -1,16 +1,18 @@
-import { createCallerFinder } from './auth/sessions'
-import { hour } from './core/clock'
-import type { Deps } from './core/deps'
-import type { Api, Domain } from './core/domain'
-import { sweepQuotas } from './core/quota'
-import { createScheduler } from './core/scheduler'
 import { domains } from './domains'
-import { createApp } from './http/app'
-import { addPlugins } from './http/plugins'
-import { createRouter } from './http/router'
-import type { Transport } from './http/transport'
-import { serveSocket } from './live/socket'
-import { registerHealth } from './ops/health'
+import { createCallerFinder } from './members/sessions'
+import type { Gate } from './platform/callers'
+import { hour } from './platform/clock'
+import type { Deps } from './platform/deps'
+import type { Api, Domain } from './platform/domain'
+import { registerHealth } from './platform/health'
+import { createApp } from './platform/http/app'
+import { addPlugins } from './platform/http/plugins'
+import { createRouter } from './platform/http/router'
+import type { Transport } from './platform/http/transport'
+import { serveSocket } from './platform/live/socket'
+import { sweepQuotas } from './platform/quota'
+import { createScheduler } from './platform/scheduler'
+import { requireOperator } from './support/sign-in'
 
 /** Builds the API. The caller listens on `app` and starts `scheduler`; closing `app` stops both. */
 export async function buildServer(
@@ -21,14 +23,17 @@ export async function buildServer(
   const app = createApp(deps.log, transport)
   await addPlugins(app, deps)
 
-  const findCaller = createCallerFinder(deps.db)
+  const gate: Gate = {
+    findCaller: createCallerFinder(deps.db),
+    requireOperator: (token) => requireOperator(deps, token),
+  }
   const api: Api = {
     app,
     deps,
-    route: createRouter(app, deps, findCaller),
-    onFrame: await serveSocket(app, deps, findCaller),
+    route: createRouter(app, gate),
+    onFrame: await serveSocket(app, deps, gate.findCaller),
     scheduler: createScheduler(deps),
-    mediaRules: {},
+    gate,
   }
   app.addHook('onClose', api.scheduler.stop)
   api.scheduler.add({ name: 'sweep-quotas', everySeconds: hour, run: () => sweepQuotas(deps) })

@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm'
 import { expect, test } from 'vitest'
-import { auditBooks } from '../src/audit/audit'
-import { checks } from '../src/audit/checks'
+import { auditBooks } from '../src/money/audit/audit'
+import { checks } from '../src/money/audit/checks'
 import { startServer } from './support'
 import { payer } from './support/payer'
 

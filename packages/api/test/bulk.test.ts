@@ -1,7 +1,7 @@
 import { bulk, jobTurns, stamps, standInScripts } from '@snp/db'
 import fc from 'fast-check'
 import { afterAll, expect, test } from 'vitest'
-import { newId } from '../src/core/random'
+import { newId } from '../src/platform/random'
 import { openTestDatabase } from './support/database'
 
 const db = await openTestDatabase()

@@ -1,12 +1,12 @@
 import { disputes } from '@snp/db'
 import { eq } from 'drizzle-orm'
 import { afterAll, beforeEach, expect, test } from 'vitest'
-import { auditBooks } from '../src/audit/audit'
 import { grantPlayMoney } from '../src/demo/members'
-import { closeDispute } from '../src/disputes/disputes'
-import { reverseSend } from '../src/disputes/reverse-send'
-import { partiesOf } from '../src/ledger/read'
-import { writeBooks } from '../src/ledger/write'
+import { auditBooks } from '../src/money/audit/audit'
+import { closeDispute } from '../src/money/disputes/disputes'
+import { reverseSend } from '../src/money/disputes/reverse-send'
+import { partiesOf } from '../src/money/ledger/read'
+import { writeBooks } from '../src/money/ledger/write'
 import { pin, startServer } from './support'
 
 const server = await startServer()

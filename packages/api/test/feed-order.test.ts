@@ -4,7 +4,7 @@ import { blocks, follows, posts, users } from '@snp/db'
 import { eq } from 'drizzle-orm'
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
-import { refreshPopularPosts } from '../src/feed/ranking'
+import { refreshPopularPosts } from '../src/posts/feed/ranking'
 import { readAll, startServer } from './support'
 
 const now = new Date()

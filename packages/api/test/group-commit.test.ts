@@ -1,8 +1,8 @@
 import { setImmediate } from 'node:timers/promises'
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
-import { newId } from '../src/core/random'
-import { createGroupCommit } from '../src/ledger/group-commit'
+import { createGroupCommit } from '../src/money/ledger/group-commit'
+import { newId } from '../src/platform/random'
 
 const lock = fc.integer({ min: 0, max: 12 }).map(String)
 const arrival = fc.record({ locks: fc.tuple(lock, lock), turns: fc.nat(3), isLate: fc.boolean() })

@@ -4,9 +4,9 @@ import { join } from 'node:path'
 import { blocks, sessions } from '@snp/db'
 import { eq } from 'drizzle-orm'
 import { expect, test } from 'vitest'
-import { day, hour, minute } from '../src/core/clock'
-import { spendQuota } from '../src/core/quota'
 import { attachMedia, readMediaOf, releaseMediaOfMember } from '../src/media'
+import { day, hour, minute } from '../src/platform/clock'
+import { spendQuota } from '../src/platform/quota'
 import { drawPhoto, listFiles, readFixture, startServer, upload, uploadPhoto } from './support'
 
 const server = await startServer({ isRateLimited: true })

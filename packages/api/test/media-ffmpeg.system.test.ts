@@ -4,7 +4,7 @@ import { join } from 'node:path'
 import { ALL_FORMATS, BufferSource, Input } from 'mediabunny'
 import sharp from 'sharp'
 import { expect, test } from 'vitest'
-import { hour } from '../src/core/clock'
+import { hour } from '../src/platform/clock'
 import { listFiles, readFixture, startServer, upload } from './support'
 
 const server = await startServer({ hasFfmpeg: true })

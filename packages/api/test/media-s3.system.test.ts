@@ -2,9 +2,9 @@ import { mkdtemp, rm } from 'node:fs/promises'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { afterAll, expect, test } from 'vitest'
-import { day } from '../src/core/clock'
-import { checkStore } from '../src/media/store/check'
-import { createS3Store } from '../src/media/store/s3'
+import { day } from '../src/platform/clock'
+import { checkStore } from '../src/platform/files/check'
+import { createS3Store } from '../src/platform/files/s3'
 import { listFiles, readFixture, startObjectStore, startServer, upload } from './support'
 
 const bucket = await startObjectStore()

@@ -1,9 +1,9 @@
 import { sql } from 'drizzle-orm'
 import { describe, expect, test } from 'vitest'
-import { createLocalBus } from '../src/live/bus'
 import { scheduleAudits } from '../src/ops/audits'
-import { createLogger } from '../src/ops/log'
 import { createMonitor } from '../src/ops/metrics'
+import { createLocalBus } from '../src/platform/live/bus'
+import { createLogger } from '../src/platform/log'
 import { buildServer } from '../src/server'
 import { pin, startServer, upload } from './support'
 

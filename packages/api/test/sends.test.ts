@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto'
 import { blocks, follows, transactions, users } from '@snp/db'
 import { eq, sql } from 'drizzle-orm'
 import { beforeEach, describe, expect, test } from 'vitest'
-import { createSender } from '../src/sends/sender'
+import { createSender } from '../src/money/sends/sender'
 import { befriend, pin, startServer } from './support'
 
 const server = await startServer()

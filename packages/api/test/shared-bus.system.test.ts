@@ -3,9 +3,9 @@ import { connectPostgres, openChannel } from '@snp/db'
 import { sql } from 'drizzle-orm'
 import { pino } from 'pino'
 import { afterAll, expect, onTestFinished, test } from 'vitest'
-import { createVault } from '../src/core/vault'
-import { openBulletin, sealBulletin } from '../src/live/bulletin'
-import { openSharedBus } from '../src/live/shared-bus'
+import { openBulletin, sealBulletin } from '../src/platform/live/bulletin'
+import { openSharedBus } from '../src/platform/live/shared-bus'
+import { createVault } from '../src/platform/vault'
 import { createPostgresDatabase } from './support'
 
 const { url, drop } = await createPostgresDatabase()

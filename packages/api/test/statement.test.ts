@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { parse } from 'csv-parse/sync'
 import { expect, test } from 'vitest'
-import { createSender } from '../src/sends/sender'
+import { createSender } from '../src/money/sends/sender'
 import { pin, startServer } from './support'
 import { payer } from './support/payer'
 

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest'
-import { auditBooks } from '../src/audit/audit'
 import { addSampleOperators } from '../src/demo/operators'
+import { auditBooks } from '../src/money/audit/audit'
 import { startServer } from './support'
 import { signInOperator } from './support/operator'
 import { payer } from './support/payer'

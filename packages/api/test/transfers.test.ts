@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto'
 import { transfers } from '@snp/db'
 import { eq } from 'drizzle-orm'
 import { afterAll, beforeEach, describe, expect, test } from 'vitest'
-import { auditBooks } from '../src/audit/audit'
+import { auditBooks } from '../src/money/audit/audit'
 import { pin, randomPhone, startServer } from './support'
 import { payer, stepsOf } from './support/payer'
 

@@ -1,6 +1,6 @@
 import { Touch } from '@snp/ui'
 import type { ReactNode } from 'react'
-import { Bell } from '../features/notifications/bell'
+import { Bell } from '../features/alerts/bell'
 import { useMe } from '../features/profile/me'
 import { useAccountNotice } from '../features/settings/account-notice'
 import { useStrings } from '../i18n/strings'

@@ -1,5 +1,6 @@
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack'
 import type { ComponentType } from 'react'
+import { AlertsScreen } from '../features/alerts/screen'
 import { ConversationScreen } from '../features/chat/conversation-screen'
 import { ComposerScreen } from '../features/composer/screen'
 import { ScanScreen } from '../features/get-paid/scan-screen'
@@ -8,7 +9,6 @@ import { HistoryScreen } from '../features/history/screen'
 import { LinkCardScreen } from '../features/methods/link-card-screen'
 import { LinkNumberScreen } from '../features/methods/link-number-screen'
 import { MethodsScreen } from '../features/methods/screen'
-import { NotificationsScreen } from '../features/notifications/screen'
 import { AttemptScreen } from '../features/payment/attempt-screen'
 import { PeopleListScreen } from '../features/people/list-screen'
 import { ReportScreen } from '../features/people/report-screen'
@@ -95,7 +95,7 @@ export const screens: Screens = {
   Composer: { getComponent: () => ComposerScreen, path: 'new/:kind' },
   // Chat and alerts
   Conversation: { getComponent: () => ConversationScreen, path: 'chats/:userId' },
-  Notifications: { getComponent: () => NotificationsScreen, path: 'notifications' },
+  Notifications: { getComponent: () => AlertsScreen, path: 'notifications' },
   // Settings
   Settings: { getComponent: () => SettingsScreen, path: 'settings' },
   ChangePin: { getComponent: () => ChangePinScreen, path: 'settings/pin' },

@@ -1,9 +1,9 @@
 import { z } from 'zod'
+import { unreadSchema } from './alerts/routes'
 import { defineRoute, idParams, idSchema, pageOf, pageQuery, timeSchema } from './core/route'
 import { refusalSchema } from './errors'
 import { mediaSchema, mediaTypeSchema } from './media'
 import { personSchema } from './member'
-import { unreadSchema } from './notifications'
 import { requiredTextSchema } from './rules/text'
 
 export const chatLimits = {

@@ -1,7 +1,7 @@
 import { z } from 'zod'
+import { alertSchema } from './alerts/routes'
 import { chatClientFrames, chatServerFrames } from './chat'
 import { refusalSchema } from './errors'
-import { notificationSchema } from './notifications'
 import { peopleFrames } from './people'
 import { requestFrames } from './requests'
 import { transactionSchema } from './transaction'
@@ -32,7 +32,7 @@ export const serverFrameSchema = z.discriminatedUnion('type', [
   ...requestFrames,
   refusalSchema.extend({ type: z.literal('error') }),
   z.object({ type: z.literal('txn.status'), transaction: transactionSchema, wallet: walletSchema }),
-  z.object({ type: z.literal('notification.new'), notification: notificationSchema }),
+  z.object({ type: z.literal('notification.new'), notification: alertSchema }),
   ...chatServerFrames,
 ])
 export type ServerFrame = z.infer<typeof serverFrameSchema>

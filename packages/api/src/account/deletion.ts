@@ -1,14 +1,14 @@
 import { checkDeletion } from '@snp/contract'
 import { erasures, sessions, users } from '@snp/db'
 import { eq } from 'drizzle-orm'
-import { removeSessions } from '../auth/sessions'
-import type { Deps } from '../core/deps'
-import { refuse } from '../core/refusal'
-import { walletOf } from '../ledger/books'
-import { requireOpenAccount } from '../ledger/limits'
-import { requirePin, updatePinState } from '../ledger/pin'
-import { toWallet } from '../ledger/views'
-import { writeBooks } from '../ledger/write'
+import { endSessions } from '../members/sessions'
+import { walletOf } from '../money/ledger/books'
+import { requireOpenAccount } from '../money/ledger/limits'
+import { requirePin, updatePinState } from '../money/ledger/pin'
+import { toWallet } from '../money/ledger/views'
+import { writeBooks } from '../money/ledger/write'
+import type { Deps } from '../platform/deps'
+import { refuse } from '../platform/refusal'
 
 const anonymous: Partial<typeof users.$inferInsert> = {
   status: 'deleted',
@@ -27,7 +27,7 @@ const anonymous: Partial<typeof users.$inferInsert> = {
  */
 export function deleteAccount(deps: Deps, userId: string, pin: string): Promise<void> {
   return writeBooks(deps, [userId], async (books) => {
-    const { tx, now, changes } = books
+    const { tx, now } = books
     requireOpenAccount(books, userId)
     requirePin(books, userId, pin)
     const wallet = walletOf(books, userId)
@@ -38,6 +38,6 @@ export function deleteAccount(deps: Deps, userId: string, pin: string): Promise<
     await tx.update(users).set(anonymous).where(eq(users.id, userId))
     await tx.insert(erasures).values({ userId, deletedAt: now, dueAt: now })
     updatePinState(books, userId, { pinHash: null })
-    changes.events.push(...(await removeSessions(tx, eq(sessions.userId, userId))))
+    await endSessions(books, eq(sessions.userId, userId))
   })
 }

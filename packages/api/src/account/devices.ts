@@ -1,13 +1,14 @@
 import { type DeviceSession, maxPageSize } from '@snp/contract'
 import { type Db, sessions } from '@snp/db'
 import { and, desc, eq, inArray } from 'drizzle-orm'
-import { type Caller, readOwnSession, removeSessions } from '../auth/sessions'
-import type { Deps } from '../core/deps'
-import { refuse } from '../core/refusal'
-import { requirePin } from '../ledger/pin'
-import { writeBooks } from '../ledger/write'
-import type { LiveEvent } from '../live/bus'
-import { raiseAlert } from '../notifications/raise'
+import { raiseAlert } from '../alerts/raise'
+import { endSessions, readOwnSession } from '../members/sessions'
+import { requirePin } from '../money/ledger/pin'
+import { writeBooks } from '../money/ledger/write'
+import type { Caller } from '../platform/callers'
+import type { Commit } from '../platform/commit'
+import type { Deps } from '../platform/deps'
+import { refuse } from '../platform/refusal'
 import { canCancel, findPendingReset } from './pin-reset'
 
 /** At 20 codes a day, pushing a member's own phone off the list takes days of alerts. */
@@ -32,22 +33,20 @@ export async function listSessions(
 
 /** Tells the member's other devices, and ends the oldest sessions past the limit. */
 export async function announceSignIn(
-  tx: Db,
-  now: Date,
+  commit: Commit,
   userId: string,
   sessionId: string,
-): Promise<LiveEvent[]> {
-  const all = await listSessions(tx, { id: userId, sessionId })
-  if (all.length < 2) return []
-  const events = await raiseAlert(tx, now, { userId, event: 'session.started', refId: sessionId })
+): Promise<void> {
+  const all = await listSessions(commit.tx, { id: userId, sessionId })
+  if (all.length < 2) return
+  await raiseAlert(commit, { userId, event: 'session.started', refId: sessionId })
   const surplusIds = all.slice(maxSessions).map(({ id }) => id)
-  if (surplusIds.length === 0) return events
-  return [...events, ...(await removeSessions(tx, inArray(sessions.id, surplusIds)))]
+  if (surplusIds.length > 0) await endSessions(commit, inArray(sessions.id, surplusIds))
 }
 
 export function revokeSession(deps: Deps, caller: Caller, id: string, pin: string): Promise<void> {
   return writeBooks(deps, [caller.id], async (books) => {
-    const { tx, now, changes } = books
+    const { tx, now } = books
     const own = await readOwnSession(tx, caller)
     const isTarget = and(eq(sessions.id, id), eq(sessions.userId, caller.id))
     const [target] = await tx.select().from(sessions).where(isTarget)
@@ -57,6 +56,6 @@ export function revokeSession(deps: Deps, caller: Caller, id: string, pin: strin
       throw refuse('pin_reset_pending', { until: reset.heldUntil.toISOString() })
     }
     requirePin(books, caller.id, pin)
-    if (target) changes.events.push(...(await removeSessions(tx, eq(sessions.id, target.id))))
+    if (target) await endSessions(books, eq(sessions.id, target.id))
   })
 }

@@ -11,12 +11,12 @@ import {
   transfers,
 } from '@snp/db'
 import { and, eq, inArray, isNotNull, lte, sql } from 'drizzle-orm'
+import { eraseAlertsOf } from '../alerts/erase'
 import { eraseChatsOf } from '../chat/erase'
-import { day, hour, minute, secondsAfter } from '../core/clock'
-import type { Deps } from '../core/deps'
 import { releaseMediaOfMember } from '../media'
-import { eraseAlertsOf } from '../notifications/erase'
 import { forgetSocialTraces } from '../people/forget'
+import { day, hour, minute, secondsAfter } from '../platform/clock'
+import type { Deps } from '../platform/deps'
 import { removePostsOfMember } from '../posts/removal'
 
 /**

@@ -1,14 +1,15 @@
 import type { PinReset } from '@snp/contract'
 import { type Db, type PinResetRow, pinResets, type SessionRow, sessions } from '@snp/db'
 import { and, eq, gt, gte, sql } from 'drizzle-orm'
-import { type Caller, readOwnSession, removeSessions } from '../auth/sessions'
-import { day, secondsAfter } from '../core/clock'
-import type { Deps } from '../core/deps'
-import { refuse } from '../core/refusal'
-import { walletOf } from '../ledger/books'
-import { hashPin, updatePinState } from '../ledger/pin'
-import { writeBooks } from '../ledger/write'
-import { raiseAlert } from '../notifications/raise'
+import { raiseAlert } from '../alerts/raise'
+import { endSessions, readOwnSession } from '../members/sessions'
+import { walletOf } from '../money/ledger/books'
+import { hashPin, updatePinState } from '../money/ledger/pin'
+import { writeBooks } from '../money/ledger/write'
+import type { Caller } from '../platform/callers'
+import { day, secondsAfter } from '../platform/clock'
+import type { Deps } from '../platform/deps'
+import { refuse } from '../platform/refusal'
 
 const holdSeconds = day
 
@@ -45,7 +46,7 @@ export async function readPinReset({ db, clock }: Deps, caller: Caller): Promise
 export function resetPin(deps: Deps, caller: Caller, pin: string): Promise<PinReset> {
   const userId = caller.id
   return writeBooks(deps, [userId], async (books) => {
-    const { tx, now, vault, changes } = books
+    const { tx, now, vault } = books
     const asker = await readOwnSession(tx, caller)
     const { pinHash } = walletOf(books, userId)
     if (!pinHash) throw refuse('pin_required')
@@ -68,9 +69,7 @@ export function resetPin(deps: Deps, caller: Caller, pin: string): Promise<PinRe
       pinHash: hashPin(vault, pin),
       outgoingHeldUntil: reset.heldUntil,
     })
-    changes.events.push(
-      ...(await raiseAlert(tx, now, { userId, event: 'pin.reset', refId: asker.id })),
-    )
+    await raiseAlert(books, { userId, event: 'pin.reset', refId: asker.id })
     return toPinReset(reset, asker)
   })
 }
@@ -78,7 +77,7 @@ export function resetPin(deps: Deps, caller: Caller, pin: string): Promise<PinRe
 export function cancelPinReset(deps: Deps, caller: Caller): Promise<void> {
   const userId = caller.id
   return writeBooks(deps, [userId], async (books) => {
-    const { tx, now, changes } = books
+    const { tx, now } = books
     const own = await readOwnSession(tx, caller)
     const reset = await findPendingReset(tx, userId, now)
     if (!reset) throw refuse('no_pin_reset')
@@ -88,9 +87,7 @@ export function cancelPinReset(deps: Deps, caller: Caller): Promise<void> {
     updatePinState(books, userId, { pinHash: reset.earlierPinHash, outgoingHeldUntil: null })
     // Later sessions go too: whoever could ask for the reset could also sign in again.
     const isAskerOrLater = sql`${eq(sessions.userId, userId)} and ${gte(sessions.createdAt, reset.askerSince)}`
-    changes.events.push(
-      ...(await removeSessions(tx, isAskerOrLater)),
-      ...(await raiseAlert(tx, now, { userId, event: 'pin.reset_cancelled', refId: own.id })),
-    )
+    await endSessions(books, isAskerOrLater)
+    await raiseAlert(books, { userId, event: 'pin.reset_cancelled', refId: own.id })
   })
 }

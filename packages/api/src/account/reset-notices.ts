@@ -1,7 +1,7 @@
 import { say, type Wording } from '@snp/contract'
 import { pinResets, users } from '@snp/db'
 import { and, eq, lte } from 'drizzle-orm'
-import type { Deps } from '../core/deps'
+import type { Deps } from '../platform/deps'
 
 const notice: Wording = {
   en: 'Your SNP PIN was reset. No money can leave for 24 hours. Not you? Open SNP on your usual phone and cancel it.',

@@ -1,15 +1,17 @@
-import { accountRoutes } from '@snp/contract'
-import { type CodeSubject, redeemCode, sendCode } from '../auth/codes'
-import { minute } from '../core/clock'
-import type { Api } from '../core/domain'
-import { onlyPage } from '../core/paging'
-import { refuse } from '../core/refusal'
-import { readMe } from '../me/profile'
+import { accountRoutes, memberRoutes } from '@snp/contract'
+import { readMe } from '../members/profile'
+import { changePin, setFirstPin } from '../money/ledger/pin'
+import { writeBooks } from '../money/ledger/write'
+import { minute } from '../platform/clock'
+import type { Api } from '../platform/domain'
+import { onlyPage } from '../platform/paging'
+import { refuse } from '../platform/refusal'
 import { deleteAccount } from './deletion'
 import { listSessions, revokeSession } from './devices'
 import { eraseDeletedMembers } from './erasure'
 import { cancelPinReset, readPinReset, resetPin } from './pin-reset'
 import { sendResetNotices, sweepResets } from './reset-notices'
+import { type CodeSubject, redeemCode, sendCode } from './sign-in/codes'
 
 export function registerAccount({ deps, route, scheduler }: Api): void {
   async function resetSubjectOf(userId: string): Promise<CodeSubject> {
@@ -17,6 +19,14 @@ export function registerAccount({ deps, route, scheduler }: Api): void {
     if (!hasPin) throw refuse('pin_required')
     return { purpose: 'resetPin', phone }
   }
+
+  route(memberRoutes.setPin, ({ caller, body }) =>
+    writeBooks(deps, [caller.id], (books) => setFirstPin(books, caller.id, body.pin)),
+  )
+
+  route(memberRoutes.changePin, ({ caller, body }) =>
+    writeBooks(deps, [caller.id], (books) => changePin(books, caller.id, body)),
+  )
 
   route(accountRoutes.sessions, async ({ caller }) => onlyPage(await listSessions(deps.db, caller)))
 

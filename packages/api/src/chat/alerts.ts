@@ -1,25 +1,24 @@
-import { type Db, notifications } from '@snp/db'
+import { alerts, type Db } from '@snp/db'
 import { and, eq, type SQL } from 'drizzle-orm'
-import type { LiveEvent } from '../live/bus'
-import { raiseAlert } from '../notifications/raise'
+import { raiseAlert } from '../alerts/raise'
+import type { Commit } from '../platform/commit'
 
 function onceKeyOf(senderId: string): string {
   return `message ${senderId}`
 }
 
 function isAlertOf(userId: string, senderId: string): SQL | undefined {
-  return and(eq(notifications.userId, userId), eq(notifications.onceKey, onceKeyOf(senderId)))
+  return and(eq(alerts.userId, userId), eq(alerts.onceKey, onceKeyOf(senderId)))
 }
 
 /** Replaces the sender's last alert, so that a lively chat never buries a payment in the list. */
 export async function raiseMessageAlert(
-  tx: Db,
-  now: Date,
+  commit: Commit,
   userId: string,
   senderId: string,
-): Promise<LiveEvent[]> {
-  await tx.delete(notifications).where(isAlertOf(userId, senderId))
-  return raiseAlert(tx, now, {
+): Promise<void> {
+  await commit.tx.delete(alerts).where(isAlertOf(userId, senderId))
+  await raiseAlert(commit, {
     userId,
     event: 'message.received',
     refId: senderId,
@@ -33,5 +32,5 @@ export async function markMessageAlertRead(
   userId: string,
   senderId: string,
 ): Promise<void> {
-  await tx.update(notifications).set({ isRead: true }).where(isAlertOf(userId, senderId))
+  await tx.update(alerts).set({ isRead: true }).where(isAlertOf(userId, senderId))
 }

@@ -1,6 +1,6 @@
 import { conversations, inboxRows, users } from '@snp/db'
 import { and, eq, type SQL, sql } from 'drizzle-orm'
-import { isVisibleTo } from '../people/visibility'
+import { isVisibleTo } from '../members/visibility'
 
 export function orderPair(one: string, other: string): { firstId: string; secondId: string } {
   return one < other ? { firstId: one, secondId: other } : { firstId: other, secondId: one }

@@ -1,15 +1,12 @@
 import { chatRoutes } from '@snp/contract'
-import type { Api } from '../core/domain'
-import { keepRefusal } from '../core/refusal'
-import { toRefusalBody } from '../http/errors'
-import { maySeeAttachment } from './access'
+import type { Api } from '../platform/domain'
+import { toRefusalBody } from '../platform/http/errors'
+import { keepRefusal } from '../platform/refusal'
 import { countUnreadConversations, listConversations, listMessages } from './lists'
 import { sendMessage } from './send'
 import { markRead, tellTyping } from './signals'
 
-export function registerChat({ deps, route, onFrame, mediaRules }: Api): void {
-  mediaRules.message = maySeeAttachment
-
+export function registerChat({ deps, route, onFrame }: Api): void {
   route(chatRoutes.conversations, ({ caller, query }) => listConversations(deps, caller.id, query))
   route(chatRoutes.unread, async ({ caller }) => ({
     count: await countUnreadConversations(deps.db, caller.id),

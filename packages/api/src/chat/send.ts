@@ -10,12 +10,12 @@ import {
 import { conversations, type Db, inboxRows, messages, users, violates } from '@snp/db'
 import { eq, inArray, sql } from 'drizzle-orm'
 import { v7 as uuid } from 'uuid'
-import type { Deps } from '../core/deps'
-import { spendQuota } from '../core/quota'
-import { found, isRefusal, refuse } from '../core/refusal'
-import type { LiveEvent } from '../live/bus'
 import { attachMedia } from '../media'
-import { isVisibleTo } from '../people/visibility'
+import { isVisibleTo } from '../members/visibility'
+import { type Commit, inCommit, tell } from '../platform/commit'
+import type { Deps } from '../platform/deps'
+import { spendQuota } from '../platform/quota'
+import { found, isRefusal, refuse } from '../platform/refusal'
 import { raiseMessageAlert } from './alerts'
 import { orderPair } from './pair'
 import { prepareViews, toMessage } from './views'
@@ -62,11 +62,8 @@ async function attach(tx: Db, { id, senderId, mediaKey }: Draft): Promise<Media 
   return attachment
 }
 
-async function store(
-  tx: Db,
-  { clock, vault }: Deps,
-  draft: Draft,
-): Promise<{ message: Message; alerts: LiveEvent[] }> {
+async function store(commit: Commit, { clock }: Deps, draft: Draft): Promise<void> {
+  const { tx, vault } = commit
   const { id, senderId, recipientId } = draft
   const text = readText(draft)
   await lockMembers(tx, draft)
@@ -80,6 +77,7 @@ async function store(
     })
     .returning()
   const { id: conversationId, lastSeq: seq } = found(conversation)
+  // Read under the conversation's lock, so that times follow the sequence.
   const now = clock.now()
   const row = {
     id,
@@ -106,8 +104,10 @@ async function store(
         unreadCount: sql`${inboxRows.unreadCount} + excluded.unread_count`,
       },
     })
-  const alerts = await raiseMessageAlert(tx, now, recipientId, senderId)
-  return { message: toMessage(vault, row, attachment), alerts }
+  const message = toMessage(vault, row, attachment)
+  for (const memberId of [senderId, recipientId])
+    tell(commit, memberId, { type: 'message.new', message })
+  await raiseMessageAlert(commit, recipientId, senderId)
 }
 
 async function findOriginal({ db, vault }: Deps, draft: Draft): Promise<Message | undefined> {
@@ -126,13 +126,7 @@ async function findOriginal({ db, vault }: Deps, draft: Draft): Promise<Message 
 export async function sendMessage(deps: Deps, draft: Draft): Promise<Message | undefined> {
   try {
     await spendQuota(deps, `message ${draft.senderId}`, chatLimits.messageRate)
-    const { message, alerts } = await deps.db.atomically((tx) => store(tx, deps, draft))
-    const frame = { type: 'message.new', message } as const
-    deps.live.publish([
-      { memberId: message.senderId, frame },
-      { memberId: message.recipientId, frame },
-      ...alerts,
-    ])
+    await inCommit(deps, (commit) => store(commit, deps, draft))
     return undefined
   } catch (error) {
     const mayBeRepeat = isRefusal(error) || violates(error, 'messages_pkey')

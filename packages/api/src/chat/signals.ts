@@ -1,8 +1,8 @@
 import { conversations, inboxRows, messages } from '@snp/db'
 import { and, between, eq, sql } from 'drizzle-orm'
-import type { Deps } from '../core/deps'
-import { found } from '../core/refusal'
-import type { LiveEvent } from '../live/bus'
+import { inCommit, tell } from '../platform/commit'
+import type { Deps } from '../platform/deps'
+import { found } from '../platform/refusal'
 import { markMessageAlertRead } from './alerts'
 import { canSee, canTalk, isConversationOf, isInboxRowOf } from './pair'
 
@@ -18,26 +18,26 @@ export async function tellTyping(
 }
 
 /** Marks the sender's messages as read, up to the last one that the reader had on screen. */
-export async function markRead(
-  { db, clock, live }: Deps,
+export function markRead(
+  deps: Deps,
   readerId: string,
   senderId: string,
   shownSeq: number,
 ): Promise<void> {
-  const events = await db.atomically(async (tx): Promise<LiveEvent[]> => {
+  return inCommit(deps, async (commit) => {
+    const { tx, now } = commit
     const [conversation] = await tx
       .select()
       .from(conversations)
       .where(and(isConversationOf(readerId, senderId), canSee(readerId, senderId)))
       .for('no key update')
-    if (!conversation) return []
+    if (!conversation) return
     const isOwnSide = isInboxRowOf(readerId, senderId)
     const [side] = await tx.select().from(inboxRows).where(isOwnSide)
     const { readSeq, unreadCount: unreadBefore } = found(side)
     const upToSeq = Math.min(shownSeq, conversation.lastSeq)
-    if (upToSeq <= readSeq) return []
+    if (upToSeq <= readSeq) return
 
-    const now = clock.now()
     const read = await tx
       .update(messages)
       .set({ readAt: now })
@@ -61,7 +61,6 @@ export async function markRead(
       upToSeq,
       readAt: now.toISOString(),
     } as const
-    return [readerId, senderId].map((memberId) => ({ memberId, frame }))
+    for (const memberId of [readerId, senderId]) tell(commit, memberId, frame)
   })
-  live.publish(events)
 }

@@ -1,7 +1,7 @@
 import type { Media, Message } from '@snp/contract'
 import type { Db, MessageRow } from '@snp/db'
-import type { Vault } from '../core/vault'
 import { readMediaOf } from '../media'
+import type { Vault } from '../platform/vault'
 
 export function toMessage(vault: Vault, row: MessageRow, attachment: Media | null = null): Message {
   const { sealedText, sentAt, readAt, ...fields } = row

@@ -2,8 +2,8 @@ import { timingSafeEqual } from 'node:crypto'
 import { mediaPath } from '@snp/contract'
 import { type MediaRow, sessions, users } from '@snp/db'
 import { and, eq, ne } from 'drizzle-orm'
-import { minute } from '../core/clock'
-import type { Deps } from '../core/deps'
+import { minute } from '../platform/clock'
+import type { Deps } from '../platform/deps'
 
 /** An address stays the same for one window, so it can be cached, and works for one more. */
 const windowMs = 15 * minute * 1000

@@ -1,4 +1,5 @@
-/** What other domains use. Each also sets its own rule in `api.mediaRules`. */
+/** What other domains use. Each also gives `registerMedia` a rule for who may see its media. */
+export type { MediaRule } from './access'
 export { ingestMedia } from './ingest'
 export { attachMedia, releaseMedia, releaseMediaOfMember } from './ownership'
 export { sendMedia } from './send'

@@ -1,7 +1,7 @@
 import type { Media, MediaType } from '@snp/contract'
 import { type Db, type MediaOwnerType, media } from '@snp/db'
 import { and, eq, gt, inArray, type SQL, type SQLWrapper, sql } from 'drizzle-orm'
-import { refuse } from '../core/refusal'
+import { refuse } from '../platform/refusal'
 import { toMedia } from './views'
 
 export interface Attachment {

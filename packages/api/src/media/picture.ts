@@ -1,7 +1,7 @@
 import { join } from 'node:path'
 import { largestPictureWidth, mediaLimits, pictureWidths } from '@snp/contract'
 import sharp, { type ResizeOptions, type Sharp } from 'sharp'
-import { refuse } from '../core/refusal'
+import { refuse } from '../platform/refusal'
 import type { Prepared } from './variants'
 
 const quality = 72

@@ -1,7 +1,7 @@
 import { createWriteStream } from 'node:fs'
 import { pipeline } from 'node:stream/promises'
 import { bytesPerMegabyte, type MediaType, mediaLimits, type UploadQuery } from '@snp/contract'
-import { refuse } from '../core/refusal'
+import { refuse } from '../platform/refusal'
 import { sniffBytes, sniffType } from './sniff'
 
 export type Chunks = AsyncIterable<Uint8Array> | Iterable<Uint8Array>

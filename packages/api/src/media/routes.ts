@@ -1,22 +1,23 @@
 import multipart from '@fastify/multipart'
 import { type MediaQuery, mediaParams, mediaQuery, mediaRoutes } from '@snp/contract'
-import { createCallerFinder } from '../auth/sessions'
-import { hour, minute } from '../core/clock'
-import type { Api } from '../core/domain'
-import { refuse } from '../core/refusal'
-import { bearerTokenOf } from '../http/router'
-import { findVisibleMedia, maySeeAvatar } from './access'
+import type { MediaRow } from '@snp/db'
+import { hour, minute } from '../platform/clock'
+import type { Api } from '../platform/domain'
+import { sweepScratch } from '../platform/files/scratch'
+import { bearerTokenOf } from '../platform/http/router'
+import { refuse } from '../platform/refusal'
+import { findVisibleMedia, type MediaRules } from './access'
 import { makeCompactCopies } from './compact'
 import { findGrantee, signAddress } from './grants'
 import { sendMedia } from './send'
-import { sweepScratch } from './store/scratch'
 import { sweepMedia } from './sweep'
 import { acceptUpload } from './upload'
 
 const downloadsPerMinute = 6_000
 
-function serveBytes(api: Api): void {
-  const findCaller = createCallerFinder(api.deps.db)
+type FindMedia = (viewerId: string, key: string) => Promise<MediaRow>
+
+function serveBytes(api: Api, findMedia: FindMedia): void {
   api.app.get<{ Params: { key: string }; Querystring: MediaQuery }>(
     '/media/:key',
     {
@@ -31,31 +32,32 @@ function serveBytes(api: Api): void {
       compress: false,
       config: { rateLimit: { max: downloadsPerMinute, timeWindow: 60_000 } },
       async onRequest(request) {
-        request.caller = await findCaller(bearerTokenOf(request))
+        request.caller = await api.gate.findCaller(bearerTokenOf(request))
       },
     },
     async ({ caller, params: { key }, query }, reply) => {
       const viewerId = query.grant ? await findGrantee(api.deps, key, query.grant) : caller?.id
       if (!viewerId) throw refuse('unauthenticated')
-      return sendMedia(api.deps, await findVisibleMedia(api, viewerId, key), query, reply)
+      return sendMedia(api.deps, await findMedia(viewerId, key), query, reply)
     },
   )
 }
 
-export async function registerMedia(api: Api): Promise<void> {
-  const { app, deps, route, scheduler, mediaRules } = api
+export async function registerMedia(api: Api, rules: MediaRules): Promise<void> {
+  const { app, deps, route, scheduler } = api
   await app.register(multipart)
-  mediaRules.avatar = maySeeAvatar
+  const findMedia: FindMedia = (id, key) =>
+    findVisibleMedia(deps.db, rules, { id, now: deps.clock.now() }, key)
 
   route(mediaRoutes.upload, ({ caller, query, request }) =>
     acceptUpload(deps, caller, query, request),
   )
 
   route(mediaRoutes.address, async ({ caller, params }) =>
-    signAddress(deps, await findVisibleMedia(api, caller.id, params.key), caller.sessionId),
+    signAddress(deps, await findMedia(caller.id, params.key), caller.sessionId),
   )
 
-  serveBytes(api)
+  serveBytes(api, findMedia)
 
   scheduler.add({ name: 'sweep-media', everySeconds: minute, run: () => sweepMedia(deps) })
   scheduler.add({ name: 'sweep-scratch', everySeconds: hour, run: () => sweepScratch(deps.files) })

@@ -1,6 +1,6 @@
 import type { MediaType, UploadQuery } from '@snp/contract'
 import { fileTypeFromBuffer } from 'file-type'
-import { refuse } from '../core/refusal'
+import { refuse } from '../platform/refusal'
 
 /** Enough for every signature below. */
 export const sniffBytes = 4100

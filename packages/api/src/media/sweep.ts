@@ -1,6 +1,6 @@
 import { media } from '@snp/db'
 import { and, eq, gt, inArray, lte } from 'drizzle-orm'
-import type { Deps } from '../core/deps'
+import type { Deps } from '../platform/deps'
 import { released, releaseWhere } from './ownership'
 import { allVariants, storedName } from './variants'
 

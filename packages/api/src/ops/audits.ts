@@ -1,8 +1,8 @@
 import type { Db } from '@snp/db'
 import { sql } from 'drizzle-orm'
-import { auditBooks } from '../audit/audit'
-import type { Api } from '../core/domain'
-import { readStamp, writeStamp } from '../core/stamps'
+import { auditBooks } from '../money/audit/audit'
+import type { Api } from '../platform/domain'
+import { readStamp, writeStamp } from '../platform/stamps'
 
 export interface LastAudit {
   atSeconds: number

@@ -3,9 +3,9 @@ import { join } from 'node:path'
 import { pipeline } from 'node:stream/promises'
 import { type Db, type MediaVariant, media, transactions, transfers } from '@snp/db'
 import { and, eq, gt } from 'drizzle-orm'
-import type { FileStore } from '../media/store/file-store'
-import { withScratch } from '../media/store/scratch'
 import { storedName } from '../media/variants'
+import type { FileStore } from '../platform/files/file-store'
+import { withScratch } from '../platform/files/scratch'
 
 export interface Copied {
   files: number

@@ -1,15 +1,16 @@
 import type { Page, PageQuery, Person } from '@snp/contract'
 import { blocks, type Db, users } from '@snp/db'
 import { and, desc, eq } from 'drizzle-orm'
-import type { Deps } from '../core/deps'
-import { isPast, toPage } from '../core/paging'
-import { found } from '../core/refusal'
+import { findMemberId } from '../members/lookups'
+import { personColumns, toPerson } from '../members/person'
+import { tell } from '../platform/commit'
+import type { Deps } from '../platform/deps'
+import { isPast, toPage } from '../platform/paging'
+import { found } from '../platform/refusal'
 import { changePair, type Pair, setRelation } from './follows'
-import { findMemberId } from './members'
-import { personColumns, toPerson } from './person'
 
-function announce({ events, callerId, otherId }: Pair, isBlocked: boolean): void {
-  events.push({ memberId: callerId, frame: { type: 'block.changed', userId: otherId, isBlocked } })
+function announce(pair: Pair, isBlocked: boolean): void {
+  tell(pair, pair.callerId, { type: 'block.changed', userId: pair.otherId, isBlocked })
 }
 
 /** Also works on a member who blocked first, so that lifting theirs does not reopen the door. */

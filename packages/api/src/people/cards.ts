@@ -1,10 +1,10 @@
 import { fromInterestMask, type PersonCard, type Relation } from '@snp/contract'
 import { users } from '@snp/db'
 import { type SQL, sql } from 'drizzle-orm'
+import { interestMaskOf } from '../members/lookups'
+import { type PersonRow, toPerson } from '../members/person'
+import { isFollowing } from '../members/visibility'
 import { isFriendship } from './follows'
-import { interestMaskOf } from './members'
-import { type PersonRow, toPerson } from './person'
-import { isFollowing } from './visibility'
 
 export interface CardRow extends PersonRow, Relation {
   sharedMask: number

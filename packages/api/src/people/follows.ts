@@ -1,35 +1,31 @@
 import { peopleLimits, type Relation } from '@snp/contract'
-import { type Db, follows, users } from '@snp/db'
+import { follows, users } from '@snp/db'
 import { and, eq, type SQL, sql } from 'drizzle-orm'
-import type { Deps } from '../core/deps'
-import { refuse } from '../core/refusal'
-import type { LiveEvent } from '../live/bus'
-import { raiseAlert } from '../notifications/raise'
-import { lockMembers, requireOther } from './members'
-import { isFollowing, isVisibleTo } from './visibility'
+import { raiseAlert } from '../alerts/raise'
+import { lockMembers, requireOther } from '../members/lookups'
+import { isFollowing, isVisibleTo } from '../members/visibility'
+import { type Commit, inCommit, tell } from '../platform/commit'
+import type { Deps } from '../platform/deps'
+import { refuse } from '../platform/refusal'
 
 /** Two members, both locked, seen from the side of the one who acts. */
-export interface Pair {
-  tx: Db
-  now: Date
+export interface Pair extends Commit {
   callerId: string
   otherId: string
   relation: Relation
   isVisible: boolean
-  /** Published after the commit. */
-  events: LiveEvent[]
 }
 
 /** Runs one change between two members at a time, which keeps friendships and counts exact. */
 export async function changePair<Result>(
-  { db, clock, live }: Deps,
+  deps: Deps,
   callerId: string,
   otherId: string,
   change: (pair: Pair) => Promise<Result>,
 ): Promise<Result> {
   requireOther(callerId, otherId)
-  const events: LiveEvent[] = []
-  const result = await db.atomically(async (tx) => {
+  return inCommit(deps, async (commit) => {
+    const { tx } = commit
     await lockMembers(tx, [callerId, otherId])
     const [state] = await tx.rows<Relation & { isVisible: boolean }>(sql`
       select ${isFollowing(callerId, otherId)} as "isFollowing",
@@ -37,10 +33,8 @@ export async function changePair<Result>(
         exists (select from users where id = ${otherId} and ${isVisibleTo(callerId)})
           and exists (select from users where id = ${callerId} and status = 'active') as "isVisible"`)
     const { isVisible, ...relation } = state as NonNullable<typeof state>
-    return change({ tx, now: clock.now(), callerId, otherId, relation, isVisible, events })
+    return change({ ...commit, callerId, otherId, relation, isVisible })
   })
-  live.publish(events)
-  return result
 }
 
 export function isFriendship(relation: Relation): boolean {
@@ -53,12 +47,13 @@ function mirror(relation: Relation): Relation {
 
 /** Writes one member's half: their follow of the other, their counts and their live frame. */
 async function saveSide(
-  { tx, now, events }: Pair,
+  pair: Pair,
   memberId: string,
   otherId: string,
   before: Relation,
   after: Relation,
 ): Promise<void> {
+  const { tx, now } = pair
   const isMutual = isFriendship(after)
   if (after.isFollowing) {
     await tx
@@ -84,7 +79,7 @@ async function saveSide(
   if (counts && counts.following > peopleLimits.following) {
     throw refuse('following_limit', { max: peopleLimits.following })
   }
-  events.push({ memberId, frame: { type: 'relation.changed', userId: otherId, ...after } })
+  tell(pair, memberId, { type: 'relation.changed', userId: otherId, ...after })
 }
 
 /** The one writer of `follows` and its counts. Changing nothing writes and announces nothing. */
@@ -106,7 +101,7 @@ export function follow(deps: Deps, callerId: string, otherId: string): Promise<R
       actorId: string,
     ): Promise<void> {
       const alert = { event, userId, actorId, refId: actorId, onceKey: `${event} ${actorId}` }
-      pair.events.push(...(await raiseAlert(pair.tx, pair.now, alert)))
+      await raiseAlert(pair, alert)
     }
 
     if (!pair.isVisible) throw refuse('not_found')

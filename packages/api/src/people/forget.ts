@@ -1,6 +1,6 @@
 import { blocks, type Db, dismissals, moneyRequests, suggestionLists } from '@snp/db'
 import { eq, or, sql } from 'drizzle-orm'
-import { lockMembers } from './members'
+import { lockMembers } from '../members/lookups'
 
 /** Members locked at a time, so that a star's departure holds nobody up for long. */
 const batchSize = 500

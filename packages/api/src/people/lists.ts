@@ -1,11 +1,11 @@
 import type { Page, PageQuery, PeopleList, PersonCard } from '@snp/contract'
 import { type Db, users } from '@snp/db'
 import { and, eq, type SQL, sql } from 'drizzle-orm'
-import { isPast, toPage } from '../core/paging'
-import { found } from '../core/refusal'
+import { isSelfOrVisibleTo, isVisibleTo } from '../members/visibility'
+import { isPast, toPage } from '../platform/paging'
+import { found } from '../platform/refusal'
 import { type CardRow, cardFields, isFriendOf, toCard } from './cards'
 import { startsWith, termsOf } from './search-terms'
-import { isSelfOrVisibleTo, isVisibleTo } from './visibility'
 
 /** With more matches than this in the whole network, walking the list finds a page sooner. */
 const fewMatches = 2_000

@@ -1,10 +1,10 @@
 import { fromInterestMask, type Profile } from '@snp/contract'
 import type { Db } from '@snp/db'
 import { and, type SQL, sql } from 'drizzle-orm'
-import { found } from '../core/refusal'
+import { type PersonRow, toPerson } from '../members/person'
+import { isSelfOrVisibleTo } from '../members/visibility'
+import { found } from '../platform/refusal'
 import { type CardRow, cardFields, isFriendOf, toCard } from './cards'
-import { type PersonRow, toPerson } from './person'
-import { isSelfOrVisibleTo } from './visibility'
 
 const shownMutualFriends = 3
 

@@ -1,7 +1,7 @@
 import type { Db } from '@snp/db'
 import { type SQL, sql } from 'drizzle-orm'
-import { interestMaskOf } from './members'
-import { isVisibleTo } from './visibility'
+import { interestMaskOf } from '../members/lookups'
+import { isVisibleTo } from '../members/visibility'
 
 /** Where candidates come from. These bound the work, whatever the size of the network. */
 const pool = {

@@ -2,10 +2,10 @@ import { idSchema, type Page, type PageQuery, type PersonCard } from '@snp/contr
 import type { Db } from '@snp/db'
 import { type SQL, sql } from 'drizzle-orm'
 import { z } from 'zod'
-import { readCursor, toPage } from '../core/paging'
+import { isVisibleTo } from '../members/visibility'
+import { readCursor, toPage } from '../platform/paging'
 import { type CardRow, cardFields, toCard } from './cards'
 import { correctionsOf, startsWith, termsOf } from './search-terms'
-import { isVisibleTo } from './visibility'
 
 /** Only so many of the viewer's newest follows are lifted above other matches. */
 const closeFollows = 300

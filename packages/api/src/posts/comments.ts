@@ -2,13 +2,15 @@ import type { NewComment, Page, PageQuery, PostComment } from '@snp/contract'
 import { comments, type Db, posts, users } from '@snp/db'
 import { and, desc, eq, or, type SQL, sql } from 'drizzle-orm'
 import { v7 as uuid } from 'uuid'
-import type { Deps } from '../core/deps'
-import { isPast, toPage } from '../core/paging'
-import { found } from '../core/refusal'
-import { raiseAlert } from '../notifications/raise'
-import { personColumns, toPerson } from '../people/person'
-import { isSelfOrVisibleTo } from '../people/visibility'
-import { findVisiblePost, lockVisiblePost, type Viewer } from './visibility'
+import { raiseAlert } from '../alerts/raise'
+import { personColumns, toPerson } from '../members/person'
+import { isSelfOrVisibleTo } from '../members/visibility'
+import type { Viewer } from '../platform/callers'
+import { inCommit } from '../platform/commit'
+import type { Deps } from '../platform/deps'
+import { isPast, toPage } from '../platform/paging'
+import { found } from '../platform/refusal'
+import { findVisiblePost, lockVisiblePost } from './visibility'
 
 async function selectComments(
   db: Db,
@@ -65,13 +67,14 @@ export async function shiftCommentCount(tx: Db, postId: string, by: number): Pro
   return found(post).commentCount
 }
 
-export async function addComment(
-  { db, live }: Deps,
+export function addComment(
+  deps: Deps,
   writer: Viewer,
   postId: string,
   { text, clientId = uuid() }: NewComment,
 ): Promise<PostComment & { commentCount: number }> {
-  const { comment, events } = await db.atomically(async (tx) => {
+  return inCommit(deps, async (commit) => {
+    const { tx } = commit
     const post = await lockVisiblePost(tx, writer, postId)
     const added = await tx
       .insert(comments)
@@ -86,17 +89,18 @@ export async function addComment(
     )
     const [stored] = await selectComments(tx, writer.id, isThis, 1)
     const comment = { ...found(stored), commentCount }
-    if (added.length === 0) return { comment, events: [] }
-    const events = await raiseAlert(tx, writer.now, {
-      userId: post.authorId,
-      event: 'post.commented',
-      refId: postId,
-      actorId: writer.id,
-    })
-    return { comment, events }
+    if (added.length === 0) return comment
+    await raiseAlert(
+      { ...commit, now: writer.now },
+      {
+        userId: post.authorId,
+        event: 'post.commented',
+        refId: postId,
+        actorId: writer.id,
+      },
+    )
+    return comment
   })
-  live.publish(events)
-  return comment
 }
 
 /** Locks the post of a comment, whether or not anyone can still see it, and returns its id. */

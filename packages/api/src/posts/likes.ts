@@ -1,18 +1,21 @@
 import type { LikeState } from '@snp/contract'
 import { likes, posts } from '@snp/db'
 import { and, eq } from 'drizzle-orm'
-import type { Deps } from '../core/deps'
-import { raiseAlert } from '../notifications/raise'
-import { lockVisiblePost, type Viewer } from './visibility'
+import { raiseAlert } from '../alerts/raise'
+import type { Viewer } from '../platform/callers'
+import { inCommit } from '../platform/commit'
+import type { Deps } from '../platform/deps'
+import { lockVisiblePost } from './visibility'
 
 /** Sets a like to the wanted state, so a repeat changes nothing. */
-export async function setLike(
-  { db, live }: Deps,
+export function setLike(
+  deps: Deps,
   member: Viewer,
   postId: string,
   isLiked: boolean,
 ): Promise<LikeState> {
-  const { likeCount, events } = await db.atomically(async (tx) => {
+  return inCommit(deps, async (commit) => {
+    const { tx } = commit
     const post = await lockVisiblePost(tx, member, postId)
     const changed = isLiked
       ? await tx
@@ -24,20 +27,21 @@ export async function setLike(
           .delete(likes)
           .where(and(eq(likes.postId, postId), eq(likes.userId, member.id)))
           .returning()
-    if (changed.length === 0) return { likeCount: post.likeCount, events: [] }
+    if (changed.length === 0) return { likeCount: post.likeCount, isLiked }
 
     const likeCount = post.likeCount + (isLiked ? 1 : -1)
     await tx.update(posts).set({ likeCount }).where(eq(posts.id, postId))
-    if (!isLiked) return { likeCount, events: [] }
-    const events = await raiseAlert(tx, member.now, {
-      userId: post.authorId,
-      event: 'post.liked',
-      refId: postId,
-      actorId: member.id,
-      onceKey: `like ${postId} ${member.id}`,
-    })
-    return { likeCount, events }
+    if (!isLiked) return { likeCount, isLiked }
+    await raiseAlert(
+      { ...commit, now: member.now },
+      {
+        userId: post.authorId,
+        event: 'post.liked',
+        refId: postId,
+        actorId: member.id,
+        onceKey: `like ${postId} ${member.id}`,
+      },
+    )
+    return { likeCount, isLiked }
   })
-  live.publish(events)
-  return { likeCount, isLiked }
 }

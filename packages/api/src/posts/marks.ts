@@ -1,9 +1,9 @@
 import type { Page, PageQuery, Person } from '@snp/contract'
 import { type Db, type likes, users } from '@snp/db'
 import { and, desc, eq } from 'drizzle-orm'
-import { isPast, toPage } from '../core/paging'
-import { personColumns, toPerson } from '../people/person'
-import { isSelfOrVisibleTo } from '../people/visibility'
+import { personColumns, toPerson } from '../members/person'
+import { isSelfOrVisibleTo } from '../members/visibility'
+import { isPast, toPage } from '../platform/paging'
 
 /** Who liked a post or saw a story, latest first, without those whom the viewer may not see. */
 export async function readWhoMarked<Item>(

@@ -1,13 +1,14 @@
 import { fromInterestMask, type Page, type PageQuery, type Post } from '@snp/contract'
 import { type Db, likes, posts, users } from '@snp/db'
 import { and, desc, eq, type SQL, sql } from 'drizzle-orm'
-import { isPast, toPage } from '../core/paging'
-import { found } from '../core/refusal'
 import { readMediaOf } from '../media'
-import { interestMaskOf } from '../people/members'
-import { personColumns, toPerson } from '../people/person'
-import { isFollowing, isSelfOrVisibleTo } from '../people/visibility'
-import { maySee, type Viewer } from './visibility'
+import { interestMaskOf } from '../members/lookups'
+import { personColumns, toPerson } from '../members/person'
+import { isFollowing, isSelfOrVisibleTo } from '../members/visibility'
+import type { Viewer } from '../platform/callers'
+import { isPast, toPage } from '../platform/paging'
+import { found } from '../platform/refusal'
+import { maySee } from './visibility'
 
 /** Posts as one member sees them, newest first, in two queries. It applies no visibility rule. */
 export async function selectPosts(

@@ -1,18 +1,17 @@
 import { commentRoutes, postRoutes } from '@snp/contract'
 import { likes } from '@snp/db'
-import type { Api } from '../core/domain'
+import type { Viewer } from '../platform/callers'
+import type { Api } from '../platform/domain'
 import { addComment, deleteComment, readComments } from './comments'
 import { setLike } from './likes'
 import { readWhoMarked } from './marks'
 import { readPost, readPostsOfMember } from './read'
-import { findVisiblePost, maySeePostWithId, type Viewer } from './visibility'
+import { findVisiblePost } from './visibility'
 import { createPost, deletePost, editCaption } from './write'
 
-export function registerPosts({ deps, route, mediaRules }: Api): void {
+export function registerPosts({ deps, route }: Api): void {
   const { db, clock } = deps
   const viewer = ({ id }: { id: string }): Viewer => ({ id, now: clock.now() })
-
-  mediaRules.post = (id, postId) => maySeePostWithId(viewer({ id }), postId)
 
   route(postRoutes.create, ({ caller, body }) => createPost(deps, viewer(caller), body))
 

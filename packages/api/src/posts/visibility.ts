@@ -1,13 +1,8 @@
 import { type Db, type PostRow, posts, users } from '@snp/db'
 import { and, eq, type SQL, type SQLWrapper, sql } from 'drizzle-orm'
-import { found } from '../core/refusal'
-import { isFollowing, isSelfOrVisibleTo } from '../people/visibility'
-
-/** Who is looking, and when: a story ends by the clock alone, with no job to wait for. */
-export interface Viewer {
-  id: string
-  now: Date
-}
+import { isFollowing, isSelfOrVisibleTo } from '../members/visibility'
+import type { Viewer } from '../platform/callers'
+import { found } from '../platform/refusal'
 
 /** The post's own side of the rule, for a query that has already checked its author. */
 export function isOpenTo({ id, now }: Viewer): SQL {

@@ -10,13 +10,14 @@ import {
 import { comments, type Db, likes, posts, storyViews } from '@snp/db'
 import { and, eq, ne, type SQL, sql } from 'drizzle-orm'
 import { v7 as uuid } from 'uuid'
-import { day, hour, secondsAfter } from '../core/clock'
-import type { Deps } from '../core/deps'
-import { spendQuota } from '../core/quota'
-import { found, refuse } from '../core/refusal'
 import { attachMedia, releaseMedia } from '../media'
+import type { Viewer } from '../platform/callers'
+import { day, hour, secondsAfter } from '../platform/clock'
+import type { Deps } from '../platform/deps'
+import { spendQuota } from '../platform/quota'
+import { found, refuse } from '../platform/refusal'
 import { readPost, selectPosts } from './read'
-import { lockVisiblePost, type Viewer } from './visibility'
+import { lockVisiblePost } from './visibility'
 
 const dailyRates: Record<PostKind, Rate> = {
   post: { max: 200, perSeconds: day },

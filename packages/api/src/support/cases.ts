@@ -2,15 +2,15 @@ import { maxPageSize } from '@snp/contract'
 import type { CaseFile, DisputeClosing } from '@snp/contract/support'
 import { disputes, operatorLog, operators, proposals, transfers, users } from '@snp/db'
 import { and, eq, gt, inArray } from 'drizzle-orm'
-import { hour, secondsAfter } from '../core/clock'
-import type { Deps } from '../core/deps'
-import { found, refuse } from '../core/refusal'
-import { closeDispute } from '../disputes/disputes'
-import type { Books } from '../ledger/books'
-import { partiesOf, readTransactionRow } from '../ledger/read'
-import { toTransaction } from '../ledger/views'
-import { writeBooks } from '../ledger/write'
-import { raiseAlert } from '../notifications/raise'
+import { raiseAlert } from '../alerts/raise'
+import { closeDispute } from '../money/disputes/disputes'
+import type { Books } from '../money/ledger/books'
+import { partiesOf, readTransactionRow } from '../money/ledger/read'
+import { toTransaction } from '../money/ledger/views'
+import { writeBooks } from '../money/ledger/write'
+import { hour, secondsAfter } from '../platform/clock'
+import type { Deps } from '../platform/deps'
+import { found, refuse } from '../platform/refusal'
 import { logAction, penOf, readLog } from './log'
 import { toMemberFile } from './members'
 import { actionsFor } from './money-actions'
@@ -92,8 +92,7 @@ export async function endDispute(
   state: DisputeClosing['state'],
 ): Promise<void> {
   const { userId } = await closeDispute(books, transactionId, state)
-  const alert = { userId, event: `dispute.${state}`, refId: transactionId } as const
-  books.changes.events.push(...(await raiseAlert(books.tx, books.now, alert)))
+  await raiseAlert(books, { userId, event: `dispute.${state}`, refId: transactionId })
 }
 
 export async function decideDispute(

@@ -2,11 +2,11 @@ import type { LogEntry, LoggedAction } from '@snp/contract/support'
 import { type Db, operatorLog, operators } from '@snp/db'
 import { desc, eq, type SQL } from 'drizzle-orm'
 import { v7 as uuid } from 'uuid'
-import type { Deps } from '../core/deps'
-import type { Books } from '../ledger/books'
+import type { Commit } from '../platform/commit'
+import type { Deps } from '../platform/deps'
 
-/** Where and when a line is written. Open books are one, so an action and its line commit together. */
-export type Pen = Pick<Books, 'tx' | 'now' | 'vault'>
+/** Where and when a line is written. A commit is one, so an action and its line commit together. */
+export type Pen = Pick<Commit, 'tx' | 'now' | 'vault'>
 
 export function penOf({ clock, vault }: Pick<Deps, 'clock' | 'vault'>, tx: Db): Pen {
   return { tx, now: clock.now(), vault }

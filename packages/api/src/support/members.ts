@@ -2,11 +2,11 @@ import { idSchema, type Page, type PageQuery } from '@snp/contract'
 import type { MemberFile, StatusChange } from '@snp/contract/support'
 import { type Db, users } from '@snp/db'
 import { and, eq, gt } from 'drizzle-orm'
-import { readCursor, toPage } from '../core/paging'
-import { found, refuse } from '../core/refusal'
-import type { Books, Owner } from '../ledger/books'
-import { raiseAlert } from '../notifications/raise'
-import { toPerson } from '../people/person'
+import { raiseAlert } from '../alerts/raise'
+import { toPerson } from '../members/person'
+import type { Books, Owner } from '../money/ledger/books'
+import { readCursor, toPage } from '../platform/paging'
+import { found, refuse } from '../platform/refusal'
 import { logAction } from './log'
 
 export function toMemberFile(row: Omit<Owner, 'language'>): MemberFile {
@@ -20,14 +20,13 @@ export async function setMemberStatus(
   userId: string,
   { status, reason }: StatusChange,
 ): Promise<void> {
-  const { tx, now, changes } = books
   const before = found(books.owners.get(userId)).status
   if (before === 'deleted') throw refuse('action_unavailable')
   if (before === status) return
-  await tx.update(users).set({ status }).where(eq(users.id, userId))
+  await books.tx.update(users).set({ status }).where(eq(users.id, userId))
   const event = `member.${status}` as const
   await logAction(books, operatorId, event, { targetId: userId, reason })
-  changes.events.push(...(await raiseAlert(tx, now, { userId, event, refId: userId })))
+  await raiseAlert(books, { userId, event, refId: userId })
 }
 
 export async function listSuspended(

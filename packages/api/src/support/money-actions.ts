@@ -2,11 +2,11 @@ import type { Transaction } from '@snp/contract'
 import type { MoneyAction } from '@snp/contract/support'
 import { type Db, type TransactionRow, transactions, transfers, users } from '@snp/db'
 import { and, eq } from 'drizzle-orm'
-import { reverseSend } from '../disputes/reverse-send'
-import type { Books } from '../ledger/books'
-import { settle } from '../transfers/settle'
-import { isStuck, settleByHand } from '../transfers/support'
-import { remediesFor } from '../transfers/suspense'
+import { reverseSend } from '../money/disputes/reverse-send'
+import type { Books } from '../money/ledger/books'
+import { settle } from '../money/transfers/settle'
+import { isStuck, settleByHand } from '../money/transfers/support'
+import { remediesFor } from '../money/transfers/suspense'
 
 /** What operators may propose for a transaction as it stands. */
 export async function actionsFor(db: Db, now: Date, row: TransactionRow): Promise<MoneyAction[]> {

@@ -4,7 +4,7 @@ import { type OperatorRow, operatorSessions, operators, proposals } from '@snp/d
 import { and, eq } from 'drizzle-orm'
 import { Secret, TOTP } from 'otpauth'
 import { v7 as uuid } from 'uuid'
-import type { Deps } from '../core/deps'
+import type { Deps } from '../platform/deps'
 import { logAction, penOf } from './log'
 
 /** The command line has these without a whole server. */

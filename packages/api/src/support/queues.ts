@@ -2,12 +2,12 @@ import { idSchema, maxPageSize, type Page, type PageQuery } from '@snp/contract'
 import { type CaseLine, type CaseQueue, maxQueueCount, type Overview } from '@snp/contract/support'
 import { type Db, reports, transactions, users } from '@snp/db'
 import { and, eq, gt, type SQL, sql, type Table } from 'drizzle-orm'
-import type { Deps } from '../core/deps'
-import { readCursor, toPage } from '../core/paging'
-import { found } from '../core/refusal'
-import { isStuck } from '../transfers/support'
+import { isStuck } from '../money/transfers/support'
+import type { Deps } from '../platform/deps'
+import { readCursor, toPage } from '../platform/paging'
+import { found } from '../platform/refusal'
 import { toMemberFile } from './members'
-import { isOpenReport } from './report-files'
+import { isOpenReport } from './reports/files'
 
 /** Conditions on `transactions`. Each starts from a small index, never from the whole history. */
 function queuesAt(now: Date): Record<CaseQueue, SQL> {

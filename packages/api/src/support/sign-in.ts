@@ -4,18 +4,13 @@ import type { operatorRoutes } from '@snp/contract/support'
 import { type OperatorRow, operatorSessions, operators } from '@snp/db'
 import { and, eq, gt, isNull, lt, lte } from 'drizzle-orm'
 import { TOTP } from 'otpauth'
-import { createToken, hashToken } from '../auth/sessions'
-import { hour, minute, secondsAfter } from '../core/clock'
-import type { Deps } from '../core/deps'
-import { spendQuota } from '../core/quota'
-import { refuse } from '../core/refusal'
+import { createToken, hashToken } from '../members/sessions'
+import type { Operator } from '../platform/callers'
+import { hour, minute, secondsAfter } from '../platform/clock'
+import type { Deps } from '../platform/deps'
+import { spendQuota } from '../platform/quota'
+import { refuse } from '../platform/refusal'
 import { logAction, penOf } from './log'
-
-export interface Operator {
-  id: string
-  name: string
-  tokenHash: string
-}
 
 type SignIn = typeof operatorRoutes.signIn
 

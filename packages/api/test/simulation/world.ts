@@ -1,8 +1,8 @@
 import { createHash } from 'node:crypto'
 import { createSampleMember } from '../../src/demo/members'
-import { linkNumber, lookUp } from '../../src/methods/mobile-money'
-import { createSender } from '../../src/sends/sender'
-import { createWorker } from '../../src/transfers/worker'
+import { linkNumber, lookUp } from '../../src/money/methods/mobile-money'
+import { createSender } from '../../src/money/sends/sender'
+import { createWorker } from '../../src/money/transfers/worker'
 import { newMember } from './model'
 import { createOperator } from './operator'
 

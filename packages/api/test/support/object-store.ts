@@ -6,8 +6,8 @@ import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { AwsClient } from 'aws4fetch'
 import { expect, vi } from 'vitest'
-import { checkStore } from '../../src/media/store/check'
-import { createS3Store } from '../../src/media/store/s3'
+import { checkStore } from '../../src/platform/files/check'
+import { createS3Store } from '../../src/platform/files/s3'
 
 const services = ['master', 'volume', 'filer', 's3']
 const portFlags = services.flatMap((service) => [`-${service}.port`, `-${service}.port.grpc`])

@@ -1,6 +1,6 @@
 import { useEffect } from 'react'
 import { useFrame } from '../../services/socket'
-import { refreshAlerts } from '../notifications/queries'
+import { refreshAlerts } from '../alerts/queries'
 import { useMe } from '../profile/me'
 import { noteMessage, noteOwnRead, useKeptConversations } from './conversations'
 import { runOutbox } from './outbox/deliver'

@@ -23,7 +23,7 @@ import { commonStrings } from '../../i18n/common'
 import { useStrings } from '../../i18n/strings'
 import { go } from '../../navigation/go'
 import { signOut } from '../../services/session'
-import { NotificationToggles } from '../notifications/toggles'
+import { AlertToggles } from '../alerts/toggles'
 import { useMe } from '../profile/me'
 import { useAccountNotice } from './account-notice'
 import { Appearance } from './appearance'
@@ -71,7 +71,7 @@ export function SettingsScreen(): ReactNode {
       </Column>
       <Column>
         <SectionLabel label={t('notifications')} />
-        <NotificationToggles />
+        <AlertToggles />
       </Column>
       <Column>
         <SectionLabel label={t('account')} />

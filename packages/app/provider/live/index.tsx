@@ -1,7 +1,7 @@
 import { type ReactNode, useEffect } from 'react'
+import { useLiveAlerts } from '../../features/alerts/queries'
 import { useLiveChat } from '../../features/chat/live'
 import { usePostSending } from '../../features/composer/sending'
-import { useLiveAlerts } from '../../features/notifications/queries'
 import { useAttemptChecks } from '../../features/payment/attempts'
 import { useLivePeople } from '../../features/people/actions'
 import { useLivePosts } from '../../features/posts/changes'

@@ -1,4 +1,4 @@
-import { type Notification, notificationRoutes } from '@snp/contract'
+import { type Alert, alertRoutes } from '@snp/contract'
 import { Platform } from 'react-native'
 import { v4 as uuid } from 'uuid'
 import { createMemberStore } from '../../stores/member-store'
@@ -8,7 +8,7 @@ import { onFrame } from '../socket'
 export interface PushService {
   register(): Promise<void>
   /** Listens until the returned function is called. */
-  onMessage(handle: (notification: Notification) => void): () => void
+  onMessage(handle: (notification: Alert) => void): () => void
 }
 
 const useDevice = createMemberStore<{ token?: string }>({}, 'device')
@@ -17,7 +17,7 @@ const useDevice = createMemberStore<{ token?: string }>({}, 'device')
 async function register(): Promise<void> {
   const platform = Platform.OS
   if (useDevice.getState().token || (platform !== 'ios' && platform !== 'android')) return
-  const { token } = await call(notificationRoutes.registerDevice, {
+  const { token } = await call(alertRoutes.registerDevice, {
     body: { platform, token: uuid() },
   })
   useDevice.setState({ token })

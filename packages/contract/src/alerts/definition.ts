@@ -1,17 +1,10 @@
 import type { Wording } from '../core/language'
 
-export const notificationKinds = [
-  'txn',
-  'follow',
-  'like',
-  'comment',
-  'message',
-  'security',
-] as const
-export type NotificationKind = (typeof notificationKinds)[number]
+export const alertKinds = ['txn', 'follow', 'like', 'comment', 'message', 'security'] as const
+export type AlertKind = (typeof alertKinds)[number]
 
 /**
  * An alert's sentence, with `{name}` and `{amount}`, and the app path that it opens, with `{id}`.
  * Only the event's name is stored, so alerts follow a change of language or a deleted name.
  */
-export type AlertCatalog = Record<string, Wording & { kind: NotificationKind; path: string }>
+export type AlertCatalog = Record<string, Wording & { kind: AlertKind; path: string }>

@@ -1,4 +1,4 @@
-import type { Language, Me, NotificationKind, ThemeChoice } from '@snp/contract'
+import type { AlertKind, Language, Me, ThemeChoice } from '@snp/contract'
 import { sql } from 'drizzle-orm'
 import { check, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core'
 import { time } from './columns'
@@ -20,7 +20,7 @@ export const users = pgTable(
     status: text().$type<Me['status']>().notNull().default('active'),
     theme: text().$type<ThemeChoice>().notNull().default('system'),
     language: text().$type<Language>().notNull().default('en'),
-    mutedKinds: text().array().$type<NotificationKind[]>().notNull().default([]),
+    mutedKinds: text().array().$type<AlertKind[]>().notNull().default([]),
     followerCount: integer().notNull().default(0),
     followingCount: integer().notNull().default(0),
     friendCount: integer().notNull().default(0),

@@ -1,0 +1,54 @@
+import type { authRoutes, Language, RouteReply, RouteRequest } from '@snp/contract'
+import { sessions, users } from '@snp/db'
+import { and, eq, gt } from 'drizzle-orm'
+import { openAccount } from '../../members/accounts'
+import { createToken, hashToken, startSession } from '../../members/sessions'
+import { secondsAfter } from '../../platform/clock'
+import { inCommit } from '../../platform/commit'
+import type { Deps } from '../../platform/deps'
+import { found, refuse } from '../../platform/refusal'
+import { announceSignIn } from '../devices'
+import { codeLifeSeconds, tryCode } from './codes'
+
+type Verify = typeof authRoutes.verifyCode
+
+/** The member who signed in with this token no longer ago than a code lasts. */
+async function findJustSignedIn(
+  { db, clock }: Deps,
+  token: string,
+): Promise<{ handle: string | null } | undefined> {
+  const isRecent = gt(sessions.createdAt, secondsAfter(clock.now(), -codeLifeSeconds))
+  const [user] = await db
+    .select({ handle: users.handle })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .where(and(eq(sessions.tokenHash, hashToken(token)), isRecent))
+  return user
+}
+
+/** With a `retrySecret` the token follows from the request, so a repeat finds the session it made. */
+export async function signIn(
+  deps: Deps,
+  { phone, code, device, retrySecret }: RouteRequest<Verify>['body'],
+  language: Language,
+): Promise<RouteReply<Verify>> {
+  const { clock, vault } = deps
+  const token = retrySecret
+    ? vault.digest('session-token', `${phone} ${code} ${retrySecret}`)
+    : createToken()
+
+  // One commit: a code is never spent without its session, nor a session made without its alert.
+  const outcome = await inCommit(deps, async (commit) => {
+    const { tx, now } = commit
+    const problem = await tryCode({ db: tx, vault, clock }, { purpose: 'signIn', phone }, code)
+    if (problem) return { problem }
+    const user = await openAccount(tx, now, phone, language)
+    const sessionId = await startSession(tx, now, { userId: user.id, token, device })
+    await announceSignIn(commit, user.id, sessionId)
+    return { user }
+  })
+
+  const user = outcome.user ?? (await findJustSignedIn(deps, token))
+  if (!user) throw refuse(found(outcome.problem))
+  return { token, isNew: user.handle === null }
+}

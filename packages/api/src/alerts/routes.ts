@@ -1,0 +1,48 @@
+import { alertRoutes, isAlwaysOn } from '@snp/contract'
+import { alerts, users } from '@snp/db'
+import { and, eq, lte, not, type SQL } from 'drizzle-orm'
+import type { Api } from '../platform/domain'
+import { found, refuse } from '../platform/refusal'
+import { saveDevice } from './devices'
+import { countUnreadAlerts, listAlerts } from './list'
+
+export function registerAlerts({ deps, route }: Api): void {
+  const { db } = deps
+
+  async function markRead(userId: string, which: SQL): Promise<void> {
+    await db
+      .update(alerts)
+      .set({ isRead: true })
+      .where(and(eq(alerts.userId, userId), not(alerts.isRead), which))
+  }
+
+  route(alertRoutes.list, ({ caller, query, language }) =>
+    listAlerts(db, caller.id, query, language),
+  )
+  route(alertRoutes.unread, async ({ caller }) => ({
+    count: await countUnreadAlerts(db, caller.id),
+  }))
+  route(alertRoutes.markRead, ({ caller, params }) => markRead(caller.id, eq(alerts.id, params.id)))
+  route(alertRoutes.markAllRead, ({ caller, body }) =>
+    markRead(caller.id, lte(alerts.id, body.upToId)),
+  )
+
+  route(alertRoutes.settings, async ({ caller }) => {
+    const [settings] = await db
+      .select({ mutedKinds: users.mutedKinds })
+      .from(users)
+      .where(eq(users.id, caller.id))
+    return found(settings)
+  })
+  route(alertRoutes.saveSettings, async ({ caller, body }) => {
+    if (body.mutedKinds.some(isAlwaysOn)) throw refuse('alert_required')
+    const settings = { mutedKinds: [...new Set(body.mutedKinds)] }
+    await db.update(users).set(settings).where(eq(users.id, caller.id))
+    return settings
+  })
+
+  route(alertRoutes.registerDevice, async ({ caller, body }) => {
+    await saveDevice(deps, caller.sessionId, body)
+    return { ...body, userId: caller.id, endpointId: caller.sessionId }
+  })
+}

@@ -1,9 +1,0 @@
-import { disputeRoutes } from '@snp/contract'
-import type { Api } from '../core/domain'
-import { openDispute } from './disputes'
-
-export function registerDisputes({ deps, route }: Api): void {
-  route(disputeRoutes.open, ({ caller, params, body }) =>
-    openDispute(deps, caller.id, params.id, body),
-  )
-}

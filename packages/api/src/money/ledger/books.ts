@@ -1,0 +1,193 @@
+import type { TimelineStep, Transaction } from '@snp/contract'
+import type { AlertRow, EntryRow, TransactionRow, UserRow, WalletRow } from '@snp/db'
+import { toAlertRow } from '../../alerts/raise'
+import { toAlert } from '../../alerts/view'
+import type { PersonRow } from '../../members/person'
+import { type Commit, tell } from '../../platform/commit'
+import { applyToWallet, stateOf } from './footprint'
+import { referenceOf } from './reference'
+import { toTransaction, toWallet } from './views'
+
+export type Owner = PersonRow & Pick<UserRow, 'status' | 'language'>
+
+export interface Changes {
+  wallets: Map<string, WalletRow>
+  newTransactions: Map<string, TransactionRow>
+  changedTransactions: Map<string, TransactionRow>
+  entries: EntryRow[]
+  alerts: AlertRow[]
+}
+
+/**
+ * Some locked wallets, and what has been decided about them so far. The functions here only
+ * change this object; `writeBooks` writes it all in one statement.
+ */
+export interface Books extends Commit {
+  /** As they were when locked. Read the running state with `walletOf`. */
+  locked: Map<string, WalletRow>
+  owners: Map<string, Owner>
+  changes: Changes
+  /** What `keepIfRefused` was given. */
+  lasting: ((books: Books) => void)[]
+}
+
+export type TransactionDraft = Pick<
+  TransactionRow,
+  'id' | 'userId' | 'type' | 'status' | 'amount'
+> &
+  Partial<Omit<TransactionRow, 'timeline' | 'version' | 'createdAt'>>
+
+export type TransactionChange = Partial<
+  Pick<
+    TransactionRow,
+    | 'status'
+    | 'isRefunded'
+    | 'providerRef'
+    | 'nextStep'
+    | 'failureReason'
+    | 'disputeState'
+    | 'checkedAt'
+  >
+>
+
+export function noChanges(): Changes {
+  return {
+    wallets: new Map(),
+    newTransactions: new Map(),
+    changedTransactions: new Map(),
+    entries: [],
+    alerts: [],
+  }
+}
+
+/** Makes a change that stands even if the request is then refused, as the count of wrong PINs must. */
+export function keepIfRefused(books: Books, change: (books: Books) => void): void {
+  books.lasting.push(change)
+  change(books)
+}
+
+export function walletOf(books: Books, userId: string): WalletRow {
+  const wallet = books.changes.wallets.get(userId) ?? books.locked.get(userId)
+  if (!wallet) throw new Error(`The wallet of ${userId} is not locked`)
+  return wallet
+}
+
+export function viewTransaction(books: Books, row: TransactionRow): Transaction {
+  return toTransaction(books.vault, row, counterpartyOf(books, row))
+}
+
+function counterpartyOf(books: Books, row: TransactionRow): Owner | null {
+  return (row.counterpartyId && books.owners.get(row.counterpartyId)) || null
+}
+
+function stepsNow(books: Books, steps: TimelineStep[]): Transaction['timeline'] {
+  const at = books.now.toISOString()
+  return steps.map((step) => ({ step, at }))
+}
+
+/** Books a new transaction. A send needs its receipt in the same books, or the commit fails. */
+export function openTransaction(
+  books: Books,
+  draft: TransactionDraft,
+  steps: TimelineStep[],
+): Transaction {
+  return post(books, null, {
+    reference: draft.reference ?? referenceOf(draft.id),
+    attemptKey: null,
+    counterpartyId: null,
+    pairId: null,
+    refundOfId: null,
+    isRefunded: false,
+    methodId: null,
+    methodKind: null,
+    methodLastDigits: null,
+    providerId: null,
+    providerRef: null,
+    sealedNote: null,
+    nextStep: null,
+    failureReason: null,
+    disputeState: null,
+    balanceAfter: null,
+    checkedAt: null,
+    completedAt: null,
+    ...draft,
+    timeline: stepsNow(books, steps),
+    createdAt: books.now,
+    version: 1,
+  })
+}
+
+/** Changes a transaction that was read after its wallet was locked. Money follows the status. */
+export function changeTransaction(
+  books: Books,
+  read: TransactionRow,
+  change: TransactionChange,
+  steps: TimelineStep[] = [],
+): Transaction {
+  const { newTransactions, changedTransactions } = books.changes
+  const before = newTransactions.get(read.id) ?? changedTransactions.get(read.id) ?? read
+  return post(books, before, {
+    ...before,
+    ...change,
+    timeline: [...before.timeline, ...stepsNow(books, steps)],
+    version: before.version + 1,
+  })
+}
+
+/** Holds what a provider moved but no wallet shows, until support has sorted it out. */
+export const suspenseAccount = 'suspense'
+
+/** Holds what support paid out, recovered or wrote off outside the wallets. */
+export const adjustmentsAccount = 'adjustments'
+
+export function clearingAccountOf(providerId: string): string {
+  return `clearing:${providerId}`
+}
+
+/** One side of a move that touches no wallet, such as between clearing and suspense. */
+export function postToHouse(
+  books: Books,
+  transactionId: string,
+  houseAccount: string,
+  delta: number,
+): void {
+  books.changes.entries.push({ transactionId, houseAccount, delta, createdAt: books.now })
+}
+
+function post(books: Books, before: TransactionRow | null, row: TransactionRow): Transaction {
+  const { changes, now } = books
+  const previous = walletOf(books, row.userId)
+  const wallet = applyToWallet(previous, before, row, now)
+  const delta = wallet.balance - previous.balance
+  const hasNewStatus = before?.status !== row.status
+
+  if (hasNewStatus && row.status === 'completed') row.completedAt = now
+  if (delta !== 0) {
+    row.balanceAfter = wallet.balance
+    changes.entries.push({
+      transactionId: row.id,
+      walletId: row.userId,
+      delta,
+      balanceAfter: wallet.balance,
+      createdAt: now,
+    })
+    if (row.providerId) postToHouse(books, row.id, clearingAccountOf(row.providerId), -delta)
+  }
+  changes.wallets.set(row.userId, wallet)
+  const isNew = !before || changes.newTransactions.has(row.id)
+  changes[isNew ? 'newTransactions' : 'changedTransactions'].set(row.id, row)
+
+  const transaction = viewTransaction(books, row)
+  tell(books, row.userId, { type: 'txn.status', transaction, wallet: toWallet(wallet, now) })
+  if (hasNewStatus) alertOwner(books, row)
+  return transaction
+}
+
+function alertOwner(books: Books, row: TransactionRow): void {
+  const { id: refId, userId, counterpartyId: actorId, amount } = row
+  const alert = toAlertRow({ userId, event: stateOf(row), refId, actorId, amount }, books.now)
+  const language = books.owners.get(userId)?.language ?? 'en'
+  const notification = toAlert(alert, counterpartyOf(books, row), language)
+  books.changes.alerts.push(alert)
+  tell(books, userId, { type: 'notification.new', notification })
+}

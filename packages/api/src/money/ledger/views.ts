@@ -1,0 +1,58 @@
+import { dayOf, moneyLimits, type Transaction, type Wallet } from '@snp/contract'
+import type { TransactionRow, WalletRow } from '@snp/db'
+import { type PersonRow, toPerson } from '../../members/person'
+import type { Vault } from '../../platform/vault'
+
+export function toWallet(row: WalletRow, now: Date): Wallet {
+  const today = dayOf(now)
+  const spentToday = row.spentByDay[today] ?? 0
+  const outgoingToday = spentToday + (row.leavingByDay[today] ?? 0)
+  const ifAhead = (time: Date | null): string | null =>
+    time && time > now ? time.toISOString() : null
+  return {
+    balance: row.balance,
+    spentToday,
+    remainingToday: Math.max(0, moneyLimits.maxDailyOutgoing - outgoingToday),
+    room: Math.max(0, moneyLimits.maxBalance - row.balance - row.reserved),
+    pinLockedUntil: ifAhead(row.pinLockedUntil),
+    outgoingHeldUntil: ifAhead(row.outgoingHeldUntil),
+    version: row.version,
+    updatedAt: row.updatedAt.toISOString(),
+    asOf: now.toISOString(),
+  }
+}
+
+export function toTransaction(
+  vault: Vault,
+  row: TransactionRow,
+  counterparty: PersonRow | null,
+): Transaction {
+  return {
+    id: row.id,
+    userId: row.userId,
+    type: row.type,
+    status: row.status,
+    amount: row.amount,
+    fee: 0,
+    reference: row.reference,
+    attemptKey: row.attemptKey,
+    counterpartyUserId: row.counterpartyId,
+    counterparty: counterparty && toPerson(counterparty),
+    pairId: row.pairId,
+    refundOfId: row.refundOfId,
+    isRefunded: row.isRefunded,
+    methodId: row.methodId,
+    method: row.methodKind && { kind: row.methodKind, lastDigits: row.methodLastDigits ?? '' },
+    note: row.sealedNote && vault.open(row.sealedNote),
+    providerRef: row.providerRef,
+    nextStep: row.nextStep,
+    failureReason: row.failureReason,
+    disputeState: row.disputeState,
+    balanceAfter: row.balanceAfter,
+    timeline: row.timeline,
+    checkedAt: row.checkedAt?.toISOString() ?? null,
+    createdAt: row.createdAt.toISOString(),
+    completedAt: row.completedAt?.toISOString() ?? null,
+    version: row.version,
+  }
+}

@@ -1,0 +1,61 @@
+import type { MoneyRequest, Page, PageQuery } from '@snp/contract'
+import { type Db, type MoneyRequestRow, moneyRequests, users } from '@snp/db'
+import { and, desc, eq, gt, or, type SQL, sql } from 'drizzle-orm'
+import { personColumns } from '../../members/person'
+import { isVisibleTo } from '../../members/visibility'
+import type { Deps } from '../../platform/deps'
+import { isPast, toPage } from '../../platform/paging'
+import { found } from '../../platform/refusal'
+import { toMoneyRequest } from './view'
+
+const { requesterId, payerId, createdAt } = moneyRequests
+
+export function isOpenAt(now: Date): SQL | undefined {
+  return and(eq(moneyRequests.status, 'open'), gt(moneyRequests.expiresAt, now))
+}
+
+/** Paying, declining and cancelling all take this lock, so only the first of them happens. */
+export async function lockRequest(tx: Db, id: string): Promise<MoneyRequestRow> {
+  const [row] = await tx.select().from(moneyRequests).where(eq(moneyRequests.id, id)).for('update')
+  return found(row)
+}
+
+async function selectRequests(
+  { db, clock, vault }: Deps,
+  memberId: string,
+  which: SQL | undefined,
+  limit: number,
+): Promise<MoneyRequest[]> {
+  const otherId = sql`case when ${payerId} = ${memberId} then ${requesterId} else ${payerId} end`
+  const rows = await db
+    .select({ row: moneyRequests, other: personColumns })
+    .from(moneyRequests)
+    .innerJoin(users, eq(users.id, otherId))
+    .where(and(or(eq(requesterId, memberId), eq(payerId, memberId)), isVisibleTo(memberId), which))
+    .orderBy(desc(createdAt), desc(moneyRequests.id))
+    .limit(limit)
+  return rows.map(({ row, other }) => toMoneyRequest(vault, clock.now(), row, other))
+}
+
+export async function readRequest(deps: Deps, memberId: string, id: string): Promise<MoneyRequest> {
+  const [request] = await selectRequests(deps, memberId, eq(moneyRequests.id, id), 1)
+  return found(request)
+}
+
+export async function listRequests(
+  deps: Deps,
+  memberId: string,
+  { status, cursor, limit }: PageQuery & { status?: 'open' },
+): Promise<Page<MoneyRequest>> {
+  const which = and(
+    status && isOpenAt(deps.clock.now()),
+    isPast(cursor, createdAt, moneyRequests.id),
+  )
+  const requests = await selectRequests(deps, memberId, which, limit + 1)
+  return toPage(
+    requests,
+    limit,
+    (request) => [request.createdAt, request.id],
+    (request) => request,
+  )
+}

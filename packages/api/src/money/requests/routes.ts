@@ -1,0 +1,32 @@
+import { requestRate, requestRoutes } from '@snp/contract'
+import type { Api } from '../../platform/domain'
+import { spendQuota } from '../../platform/quota'
+import { closeRequest, payRequest } from './answer'
+import { createRequest } from './create'
+import { listRequests, readRequest } from './read'
+
+export function registerRequests({ deps, route }: Api): void {
+  route(requestRoutes.create, async ({ caller, key, body }) => {
+    await spendQuota(deps, `request ${caller.id}`, requestRate)
+    const ask = { ...body, requesterId: caller.id, attemptKey: key, note: body.note || null }
+    return readRequest(deps, caller.id, await createRequest(deps, ask))
+  })
+
+  route(requestRoutes.list, ({ caller, query }) => listRequests(deps, caller.id, query))
+
+  route(requestRoutes.read, ({ caller, params }) => readRequest(deps, caller.id, params.id))
+
+  route(requestRoutes.pay, ({ caller, key, params, body }) =>
+    payRequest(deps, { userId: caller.id, key, requestId: params.id, pin: body.pin }),
+  )
+
+  for (const [close, status] of [
+    [requestRoutes.decline, 'declined'],
+    [requestRoutes.cancel, 'cancelled'],
+  ] as const) {
+    route(close, async ({ caller, params }) => {
+      await closeRequest(deps, caller.id, params.id, status)
+      return readRequest(deps, caller.id, params.id)
+    })
+  }
+}

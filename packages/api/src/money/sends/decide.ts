@@ -1,0 +1,115 @@
+import type { TimelineStep, Transaction } from '@snp/contract'
+import { arrayAt, type Db, prepared, users } from '@snp/db'
+import { sql } from 'drizzle-orm'
+import { isVisibleTo } from '../../members/visibility'
+import { newId } from '../../platform/random'
+import { found, refuse } from '../../platform/refusal'
+import {
+  type Attempt,
+  type AttemptLog,
+  attemptId,
+  findReplay,
+  readAttempts,
+} from '../ledger/attempts'
+import { type Books, openTransaction } from '../ledger/books'
+import { hasRoomFor, requireOutgoing } from '../ledger/limits'
+
+export interface SendRequest extends Attempt {
+  recipientId: string
+  amount: number
+  note: string | null
+  pin: string
+  /** The receipt that this send returns. */
+  refundOfId?: string
+}
+
+/** What deciding needs beyond the wallets, read once for a whole batch. */
+export interface SendFacts {
+  attempts: AttemptLog
+  /** Requests whose recipient the sender may not pay. */
+  unreachable: Set<SendRequest | undefined>
+}
+
+const findUnreachable = prepared(
+  'find_unreachable',
+  sql`select position::int - 1 as index
+      from unnest(${sql.raw(arrayAt(1, 'uuid'))}, ${sql.raw(arrayAt(2, 'uuid'))})
+        with ordinality as asked(sender_id, recipient_id, position)
+      where (select ${isVisibleTo(sql`asked.sender_id`)} from ${users}
+             where ${users.id} = asked.recipient_id) is not true`,
+)
+
+const sendSteps: TimelineStep[] = ['requested', 'debited', 'completed']
+
+export async function readSendFacts(tx: Db, requests: SendRequest[]): Promise<SendFacts> {
+  const [attempts, unreachable] = await Promise.all([
+    readAttempts(tx, requests),
+    tx.run<{ index: number }>(findUnreachable, [
+      requests.map(({ userId }) => userId),
+      requests.map(({ recipientId }) => recipientId),
+    ]),
+  ])
+  return { attempts, unreachable: new Set(unreachable.map(({ index }) => requests[index])) }
+}
+
+/** The send that this request already made, if any. It outranks every reason to refuse. */
+export function findSendReplay(
+  books: Books,
+  facts: SendFacts,
+  request: SendRequest,
+): Transaction | null {
+  const { recipientId: counterpartyUserId, amount, note, refundOfId = null } = request
+  return findReplay(books, facts.attempts, request, {
+    type: 'send',
+    counterpartyUserId,
+    amount,
+    note,
+    refundOfId,
+  })
+}
+
+/** Books a send and its receipt against the running balances, or throws a refusal. No I/O. */
+export function bookSend(books: Books, facts: SendFacts, request: SendRequest): Transaction {
+  const { userId, recipientId, amount, note } = request
+  requireOutgoing(books, userId, amount, request.pin)
+  // One answer for a block, a closed account and a full wallet, so that none is revealed.
+  const isReachable = recipientId !== userId && !facts.unreachable.has(request)
+  if (!isReachable || !hasRoomFor(books, recipientId, amount)) throw refuse('recipient_unavailable')
+
+  const sendId = newId()
+  const receiptId = newId()
+  const sealedNote = note && books.vault.seal(note)
+  const send = openTransaction(
+    books,
+    {
+      id: sendId,
+      userId,
+      type: 'send',
+      status: 'completed',
+      amount,
+      attemptKey: request.key,
+      counterpartyId: recipientId,
+      pairId: receiptId,
+      refundOfId: request.refundOfId ?? null,
+      sealedNote,
+    },
+    sendSteps,
+  )
+  openTransaction(
+    books,
+    {
+      id: receiptId,
+      userId: recipientId,
+      type: 'receipt',
+      status: 'completed',
+      amount,
+      reference: send.reference,
+      counterpartyId: userId,
+      pairId: sendId,
+      sealedNote,
+    },
+    sendSteps,
+  )
+  facts.attempts.set(attemptId(request), found(books.changes.newTransactions.get(sendId)))
+  return send
+}

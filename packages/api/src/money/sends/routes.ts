@@ -1,0 +1,22 @@
+import { sendRoutes } from '@snp/contract'
+import type { Api } from '../../platform/domain'
+import { onlyPage } from '../../platform/paging'
+import { readContacts, readPayee } from './payees'
+import { sendBack } from './send-back'
+import { createSender } from './sender'
+
+export function registerSends({ deps, route }: Api): void {
+  const send = createSender(deps)
+
+  route(sendRoutes.send, ({ caller, key, body }) =>
+    send({ ...body, userId: caller.id, key, note: body.note || null }),
+  )
+
+  route(sendRoutes.sendBack, ({ caller, key, params, body }) =>
+    sendBack(deps, { userId: caller.id, key, receiptId: params.id, pin: body.pin }),
+  )
+
+  route(sendRoutes.contacts, async ({ caller }) => onlyPage(await readContacts(deps, caller.id)))
+
+  route(sendRoutes.payee, ({ caller, params }) => readPayee(deps, caller.id, params.id))
+}

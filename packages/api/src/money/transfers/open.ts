@@ -1,0 +1,125 @@
+import { type NextStep, type Transaction, transferLimits } from '@snp/contract'
+import { type LinkedMethodRow, transactions, transfers } from '@snp/db'
+import type { Provider } from '@snp/providers'
+import { and, eq, isNull, sql } from 'drizzle-orm'
+import { v4 as randomUuid, v7 as uuid } from 'uuid'
+import type { Deps } from '../../platform/deps'
+import { refuse } from '../../platform/refusal'
+import { type Attempt, findReplay, readAttempts } from '../ledger/attempts'
+import { type Books, changeTransaction, openTransaction, viewTransaction } from '../ledger/books'
+import { hasRoomFor, requireAmount, requireOpenAccount, requireOutgoing } from '../ledger/limits'
+import { writeBooks } from '../ledger/write'
+import { findMethod, providerOfMethod } from '../methods/store'
+import { readTransfer } from './read'
+import { awaitsCode, dueAtOnce } from './schedule'
+
+export type TransferRequest = Attempt & { methodId: string; amount: number } & (
+    | { type: 'deposit' }
+    | { type: 'withdrawal'; pin: string }
+  )
+
+/** A transfer as its member sees it, and whose worker has something to do. */
+export interface Started {
+  transaction: Transaction
+  providerId: string | null
+}
+
+async function requireFewPending({ tx }: Books, method: LinkedMethodRow): Promise<void> {
+  // Members who share a number hold different wallet locks, so the number needs one of its own.
+  await tx.rows(sql`select pg_advisory_xact_lock(hashtextextended(${method.accountDigest}, 0))`)
+  const isPending = sql`${transactions.status} = 'pending'`
+  const ofMember = await tx.$count(
+    transactions,
+    and(eq(transactions.userId, method.userId), isPending),
+  )
+  const ofAccount = await tx
+    .select({ id: transactions.id })
+    .from(transfers)
+    .innerJoin(transactions, and(eq(transactions.id, transfers.transactionId), isPending))
+    .where(
+      and(
+        eq(transfers.accountDigest, method.accountDigest),
+        isNull(transfers.verdict),
+        isNull(transfers.closedAt),
+      ),
+    )
+  const max = transferLimits.maxPendingTopUps
+  if (Math.max(ofMember, ofAccount.length) >= max) throw refuse('too_many_pending', { max })
+}
+
+async function requireTopUp(books: Books, method: LinkedMethodRow, amount: number): Promise<void> {
+  requireOpenAccount(books, method.userId)
+  requireAmount(amount)
+  if (!hasRoomFor(books, method.userId, amount)) throw refuse('balance_limit')
+  await requireFewPending(books, method)
+}
+
+/** A page's address is known only once the provider has answered. */
+function firstStepOf({ nextStep }: Provider): NextStep | null {
+  return nextStep === 'page' ? null : { kind: nextStep }
+}
+
+/** Books a top-up or withdrawal with its job. A worker calls the provider after the commit. */
+export async function openTransfer(deps: Deps, request: TransferRequest): Promise<Started> {
+  const { userId, key, type, methodId, amount } = request
+  const method = await findMethod(deps.db, userId, methodId)
+  const provider = method && (await providerOfMethod(deps, method))
+
+  return writeBooks(deps, [userId], async (books) => {
+    const attempts = await readAttempts(books.tx, [request])
+    const replay = findReplay(books, attempts, request, { type, methodId, amount })
+    if (replay) return { transaction: replay, providerId: null }
+
+    if (!method) throw refuse('not_found')
+    if (!provider) throw refuse('method_unavailable')
+    if (request.type === 'deposit') await requireTopUp(books, method, amount)
+    else if (provider.canPayOut) requireOutgoing(books, userId, amount, request.pin)
+    else throw refuse('payout_unavailable')
+
+    const isTopUp = type === 'deposit'
+    const transaction = openTransaction(
+      books,
+      {
+        id: uuid(),
+        userId,
+        type,
+        status: isTopUp ? 'pending' : 'processing',
+        amount,
+        attemptKey: key,
+        methodId,
+        methodKind: method.kind,
+        methodLastDigits: method.lastDigits,
+        providerId: provider.id,
+        nextStep: isTopUp ? firstStepOf(provider) : null,
+      },
+      isTopUp ? ['requested'] : ['requested', 'debited'],
+    )
+    await books.tx.insert(transfers).values({
+      transactionId: transaction.id,
+      providerId: provider.id,
+      reference: randomUuid(),
+      sealedAccount: method.sealedAccount,
+      accountDigest: method.accountDigest,
+      dueAt: dueAtOnce,
+    })
+    return { transaction, providerId: provider.id }
+  })
+}
+
+export function giveCode(deps: Deps, userId: string, id: string, code: string): Promise<Started> {
+  return writeBooks(deps, [userId], async (books) => {
+    const { transaction } = await readTransfer(books.tx, id)
+    if (transaction.userId !== userId) throw refuse('not_found')
+    if (!awaitsCode(transaction)) {
+      return { transaction: viewTransaction(books, transaction), providerId: null }
+    }
+    await books.tx
+      .update(transfers)
+      .set({ sealedCode: books.vault.seal(code), dueAt: dueAtOnce, isHinted: true })
+      .where(eq(transfers.transactionId, id))
+    return {
+      transaction: changeTransaction(books, transaction, { nextStep: null }),
+      providerId: transaction.providerId,
+    }
+  })
+}

@@ -1,0 +1,160 @@
+import { type FailureReason, isUnderWay, type TimelineStep, type Transaction } from '@snp/contract'
+import { transfers } from '@snp/db'
+import type { Report } from '@snp/providers'
+import { eq, sql } from 'drizzle-orm'
+import { found, refuse } from '../../platform/refusal'
+import {
+  type Books,
+  changeTransaction,
+  type TransactionChange,
+  viewTransaction,
+} from '../ledger/books'
+import { aliasDigestOf, isAccepted, memoOf, readTransfer, type Transfer } from './read'
+import { isOverdue, nextLookAt } from './schedule'
+import { adjustSuspense, bookSuspense, type Remedy, remediesFor } from './suspense'
+
+/** What was learned about a transfer. A callback is never one: it only leads to a `check`. */
+export type Finding =
+  | { from: 'submit' | 'check'; report: Report }
+  | { from: 'operator'; outcome: 'completed' | 'failed' }
+  | { from: 'suspense'; remedy: Remedy }
+  | { from: 'clock' }
+
+/** A transfer as it is being decided, with what its member will be told. */
+interface Decision extends Transfer {
+  change: TransactionChange
+  steps: TimelineStep[]
+}
+
+function tell(decision: Decision, change: TransactionChange, ...steps: TimelineStep[]): void {
+  Object.assign(decision.change, change)
+  decision.transaction = { ...decision.transaction, ...change }
+  decision.steps.push(...steps)
+}
+
+function complete(decision: Decision): void {
+  tell(decision, { status: 'completed', nextStep: null, failureReason: null }, 'completed')
+}
+
+function fail(decision: Decision, failureReason: FailureReason): void {
+  const status = decision.transaction.type === 'deposit' ? 'failed' : 'reversed'
+  tell(decision, { status, nextStep: null, failureReason }, status)
+}
+
+/** Turns an answer that cannot be relied on into silence. */
+function vet({ transaction, job }: Transfer, from: 'submit' | 'check', report: Report): Report {
+  const {
+    reference = job.reference,
+    amount = transaction.amount,
+    currency = 'XOF',
+  } = report.echo ?? {}
+  if (reference !== job.reference || amount !== transaction.amount || currency !== 'XOF') {
+    return { state: 'unknown', cause: 'The answer names another reference, amount or currency' }
+  }
+  // One of several submissions being refused says nothing about the others.
+  if (from === 'submit' && report.state === 'failed' && job.submissions > 1) {
+    return { state: 'unknown', cause: `A repeated submission was refused: ${report.reason}` }
+  }
+  return report
+}
+
+function keepFacts({ vault, now }: Books, decision: Decision, report: Report): void {
+  const { job, transaction } = decision
+  const { memo, callbackAlias, providerRef } = report
+  job.doubt = report.state === 'unknown' ? report.cause : null
+  if (memo) job.sealedMemo = vault.seal(JSON.stringify({ ...memoOf(vault, job), ...memo }))
+  if (callbackAlias) job.aliasDigest = aliasDigestOf(vault, job.providerId, callbackAlias)
+  if (providerRef && providerRef !== transaction.providerRef) tell(decision, { providerRef })
+  if (!isUnderWay(transaction)) return
+
+  tell(decision, { checkedAt: now })
+  const isTaken = report.state === 'pending' || report.state === 'succeeded'
+  if (isTaken && !isAccepted(transaction)) tell(decision, {}, 'accepted')
+  if (report.state === 'pending' && report.pageUrl) {
+    tell(decision, { nextStep: { kind: 'page', url: report.pageUrl } })
+  }
+}
+
+function hearProvider(books: Books, decision: Decision, report: Report): void {
+  const { job, transaction } = decision
+  if (job.verdict === 'succeeded') return
+  keepFacts(books, decision, report)
+  if (report.state !== 'succeeded' && report.state !== 'failed') return
+  job.verdict = report.state
+
+  if (report.state === 'failed') {
+    if (isUnderWay(transaction)) fail(decision, report.reason)
+    return
+  }
+  const hasWallet = books.owners.get(transaction.userId)?.status !== 'deleted'
+  const isLateTopUp = transaction.status === 'failed' && !job.isClosedByHand
+  if (isUnderWay(transaction) || (isLateTopUp && hasWallet)) complete(decision)
+}
+
+function hearOperator({ now }: Books, decision: Decision, outcome: 'completed' | 'failed'): void {
+  if (!isUnderWay(decision.transaction)) throw refuse('already_settled')
+  decision.job.closedAt = now
+  decision.job.isClosedByHand = true
+  if (outcome === 'completed') complete(decision)
+  else fail(decision, 'support_decision')
+}
+
+function hearRemedy(books: Books, decision: Decision, remedy: Remedy): void {
+  const { transaction, job } = decision
+  const owner = found(books.owners.get(transaction.userId))
+  if (!remediesFor(job, owner).includes(remedy)) throw refuse('action_unavailable')
+  if (remedy === 'adjust') adjustSuspense(books, decision)
+  else if (job.verdict === 'succeeded') complete(decision)
+  else fail(decision, 'provider_error')
+}
+
+async function saveJob({ tx }: Books, decision: Decision, dueAt: Date | null): Promise<void> {
+  const { transactionId, sealedMemo, aliasDigest, verdict, doubt, ...job } = decision.job
+  const lookAt = dueAt?.toISOString() ?? null
+  await tx
+    .update(transfers)
+    .set({
+      sealedMemo,
+      aliasDigest,
+      verdict,
+      doubt,
+      sealedCode: isUnderWay(decision.transaction) ? job.sealedCode : null,
+      closedAt: job.closedAt,
+      isClosedByHand: job.isClosedByHand,
+      suspense: job.suspense,
+      adjusted: job.adjusted,
+      // Callbacks take no wallet lock, so one that came a moment ago is read here, in the row.
+      dueAt: sql`case when ${transfers.isHinted} then ${transfers.dueAt} else ${lookAt}::timestamptz end`,
+    })
+    .where(eq(transfers.transactionId, transactionId))
+}
+
+/**
+ * The one place where a transfer ends, for polls, callbacks and operators alike. `books` must hold
+ * its member's wallet. Hearing the same thing twice changes nothing.
+ */
+export async function settle(
+  books: Books,
+  transactionId: string,
+  finding: Finding,
+): Promise<Transaction> {
+  const { transaction, job } = await readTransfer(books.tx, transactionId)
+  const decision: Decision = { transaction, job, change: {}, steps: [] }
+
+  if (finding.from === 'operator') hearOperator(books, decision, finding.outcome)
+  if (finding.from === 'suspense') hearRemedy(books, decision, finding.remedy)
+  if ('report' in finding)
+    hearProvider(books, decision, vet(decision, finding.from, finding.report))
+  if (isOverdue(decision.transaction, books.now)) {
+    job.closedAt = books.now
+    fail(decision, 'expired')
+  }
+  bookSuspense(books, decision)
+  const dueAt = nextLookAt(decision, books.now)
+  // An operator's word is checked at once, so that a mistake shows while they are still there.
+  await saveJob(books, decision, dueAt && finding.from === 'operator' ? books.now : dueAt)
+
+  const { change, steps } = decision
+  if (Object.keys(change).length === 0) return viewTransaction(books, transaction)
+  return changeTransaction(books, transaction, change, steps)
+}

@@ -1,0 +1,88 @@
+import { isUnderWay, type Transaction } from '@snp/contract'
+import { transfers, users } from '@snp/db'
+import type { Order, Provider } from '@snp/providers'
+import { eq } from 'drizzle-orm'
+import type { Deps } from '../../platform/deps'
+import { found } from '../../platform/refusal'
+import { changeTransaction } from '../ledger/books'
+import { writeBooks } from '../ledger/write'
+import { askProvider, meetProvider, returnUrlOf } from '../providers'
+import { memoOf, readTransfer, type Transfer } from './read'
+import { awaitsCode, isOverdue, isWorthRepeating } from './schedule'
+import { type Finding, settle } from './settle'
+
+async function orderOf(deps: Deps, { transaction, job }: Transfer): Promise<Order> {
+  const { db, vault, publicUrl } = deps
+  const [member] = await db
+    .select({ language: users.language })
+    .from(users)
+    .where(eq(users.id, transaction.userId))
+  const { language } = found(member)
+  return {
+    reference: job.reference,
+    direction: transaction.type === 'deposit' ? 'collect' : 'payout',
+    amount: transaction.amount,
+    account: vault.open(job.sealedAccount),
+    language,
+    callbackUrl: `${publicUrl}/callbacks/${job.providerId}`,
+    returnUrl: returnUrlOf(deps, language, job.reference),
+    code: job.sealedCode ? vault.open(job.sealedCode) : undefined,
+    memo: memoOf(vault, job),
+  }
+}
+
+function record(deps: Deps, { transaction }: Transfer, finding: Finding): Promise<Transaction> {
+  return writeBooks(deps, [transaction.userId], (books) => settle(books, transaction.id, finding))
+}
+
+/**
+ * Commits the mark that a call is about to be made. It is null when the transfer has ended or
+ * another worker took this turn, so not even a lapsed lease can lead to a second first call.
+ */
+function markSubmitted(deps: Deps, seen: Transfer): Promise<Transfer | null> {
+  const { id, userId } = seen.transaction
+  return writeBooks(deps, [userId], async (books) => {
+    const { transaction, job } = await readTransfer(books.tx, id)
+    if (job.submissions !== seen.job.submissions || !isUnderWay(transaction)) return null
+    if (awaitsCode(transaction) || isOverdue(transaction, books.now)) return null
+    await books.tx
+      .update(transfers)
+      .set({ submissions: job.submissions + 1 })
+      .where(eq(transfers.transactionId, id))
+    if (job.submissions === 0) changeTransaction(books, transaction, {}, ['submitted'])
+    return { transaction, job }
+  })
+}
+
+async function submit(deps: Deps, provider: Provider, seen: Transfer): Promise<Transaction> {
+  // Whatever can fail comes before the mark: a mark with no call leaves the transfer in doubt.
+  const order = await orderOf(deps, seen)
+  const marked = await markSubmitted(deps, seen)
+  if (!marked) return record(deps, seen, { from: 'clock' })
+  const { sealedCode } = marked.job
+  const code = sealedCode ? deps.vault.open(sealedCode) : undefined
+  const report = await askProvider(deps, () => provider.submit({ ...order, code }))
+  return record(deps, marked, { from: 'submit', report })
+}
+
+/** Moves a transfer on by one step. No lock is held while its provider is called. */
+export async function takeStep(
+  deps: Deps,
+  configured: Provider,
+  transactionId: string,
+): Promise<Transaction> {
+  const transfer = await readTransfer(deps.db, transactionId)
+  const { transaction, job } = transfer
+  if (job.verdict === 'succeeded') return record(deps, transfer, { from: 'clock' })
+  const provider = await meetProvider(configured, transaction.userId)
+  if (job.submissions === 0) return submit(deps, provider, transfer)
+
+  const order = await orderOf(deps, transfer)
+  const report = await askProvider(deps, () => provider.check(order))
+  const checked = await record(deps, transfer, { from: 'check', report })
+  const mayNotHaveArrived =
+    report.state === 'unknown' &&
+    isUnderWay(checked) &&
+    isWorthRepeating(transaction, deps.clock.now())
+  return mayNotHaveArrived && provider.refusesRepeats ? submit(deps, provider, transfer) : checked
+}

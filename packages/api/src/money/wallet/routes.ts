@@ -1,0 +1,73 @@
+import { chartDays, dayOf, type Transaction, walletRoutes } from '@snp/contract'
+import { transactions, type WalletRow, wallets } from '@snp/db'
+import { eq, sql } from 'drizzle-orm'
+import { day, secondsAfter } from '../../platform/clock'
+import type { Api } from '../../platform/domain'
+import { onlyPage } from '../../platform/paging'
+import { found } from '../../platform/refusal'
+import { closeAttempt } from '../ledger/cancel'
+import { toWallet } from '../ledger/views'
+import { readHistory, readTransactions } from './history'
+import { streamStatement } from './statement'
+
+export function registerWallet({ deps, route }: Api): void {
+  const { db, clock } = deps
+
+  async function readWallet(userId: string): Promise<WalletRow> {
+    const [wallet] = await db.select().from(wallets).where(eq(wallets.userId, userId))
+    return found(wallet)
+  }
+
+  async function findByKey(userId: string, key: string): Promise<Transaction | null> {
+    const [transaction] = await readTransactions(deps, userId, eq(transactions.attemptKey, key))
+    return transaction ?? null
+  }
+
+  route(walletRoutes.wallet, async ({ caller }) =>
+    toWallet(await readWallet(caller.id), clock.now()),
+  )
+
+  route(walletRoutes.spending, async ({ caller }) => {
+    const { spentByDay } = await readWallet(caller.id)
+    const now = clock.now()
+    const days = Array.from({ length: chartDays }, (_, index) =>
+      dayOf(secondsAfter(now, (index + 1 - chartDays) * day)),
+    )
+    return onlyPage(days.map((date) => ({ day: date, total: spentByDay[date] ?? 0 })))
+  })
+
+  route(walletRoutes.history, ({ caller, query }) => readHistory(deps, caller.id, query))
+
+  route(walletRoutes.statement, async ({ caller, query, language, reply }) => {
+    const name = `statement-${dayOf(clock.now())}.csv`
+    reply
+      .type('text/csv; charset=utf-8')
+      .header('content-disposition', `attachment; filename="${name}"`)
+    // Fastify sends a stream as it is, and the caller reads it as the text that the contract names.
+    return streamStatement(deps, caller.id, query, language) as unknown as string
+  })
+
+  route(walletRoutes.underWay, async ({ caller }) =>
+    onlyPage(
+      await readTransactions(
+        deps,
+        caller.id,
+        sql`${transactions.status} in ('pending', 'processing')`,
+      ),
+    ),
+  )
+
+  route(walletRoutes.transaction, async ({ caller, params }) => {
+    const [transaction] = await readTransactions(deps, caller.id, eq(transactions.id, params.id))
+    return found(transaction)
+  })
+
+  route(walletRoutes.attempt, async ({ caller, params }) =>
+    found(await findByKey(caller.id, params.key)),
+  )
+
+  route(walletRoutes.cancelAttempt, async ({ caller: { id: userId }, params: { key } }) => {
+    await closeAttempt(deps, { userId, key })
+    return { transaction: await findByKey(userId, key) }
+  })
+}

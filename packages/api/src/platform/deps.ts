@@ -1,0 +1,29 @@
+import type { Database } from '@snp/db'
+import type { Provider, SmsGateway } from '@snp/providers'
+import type { Logger } from 'pino'
+import type { Clock } from './clock'
+import type { FileStore } from './files/file-store'
+import type { LiveBus } from './live/bus'
+import type { Vault } from './vault'
+
+/** What the server is made of. Each mode, and each test, passes its own. */
+export interface Deps {
+  mode: 'demo' | 'serve'
+  db: Database
+  clock: Clock
+  vault: Vault
+  live: LiveBus
+  log: Logger
+  files: FileStore
+  /** Without it, videos have no poster and no small copy. */
+  hasFfmpeg: boolean
+  sms: SmsGateway
+  /** Makes the six digits that an SMS carries. */
+  makeCode(): string
+  /** Only a demo has it: a fixed code in place of its sample operators' authenticator. */
+  isSampleOperatorCode?(name: string, code: string): boolean
+  providers: Provider[]
+  /** Where providers reach this server, with no final slash. Empty in a demo: paths stay relative. */
+  publicUrl: string
+  isRateLimited: boolean
+}

@@ -1,0 +1,19 @@
+import type { FastifyInstance } from 'fastify'
+import type { Gate } from './callers'
+import type { Deps } from './deps'
+import type { AddRoute } from './http/router'
+import type { OnFrame } from './live/socket'
+import type { Scheduler } from './scheduler'
+
+/** What a domain plugs its routes, socket frames and jobs into. */
+export interface Api {
+  deps: Deps
+  route: AddRoute
+  onFrame: OnFrame
+  scheduler: Scheduler
+  gate: Gate
+  /** For what is not a JSON route of the contract: files, pages, providers' callbacks. */
+  app: FastifyInstance
+}
+
+export type Domain = (api: Api) => void | Promise<void>

@@ -1,0 +1,67 @@
+import type { ReportDecision } from '@snp/contract/support'
+import { type Db, type ReportRow, reports } from '@snp/db'
+import { and, eq } from 'drizzle-orm'
+import type { Books } from '../../money/ledger/books'
+import { writeBooks } from '../../money/ledger/write'
+import type { Deps } from '../../platform/deps'
+import { found, refuse } from '../../platform/refusal'
+import { setCommentSight, setPostSight } from '../../posts/removal'
+import { logAction } from '../log'
+import { setMemberStatus } from '../members'
+import { isOpenReport } from './files'
+
+/** The author's wallet lock puts two operators' decisions in turn. */
+async function withReport(
+  deps: Deps,
+  id: string,
+  work: (books: Books, report: ReportRow) => Promise<void>,
+): Promise<void> {
+  const read = async (db: Db): Promise<ReportRow> =>
+    found((await db.select().from(reports).where(eq(reports.id, id)))[0])
+  const { targetUserId } = await read(deps.db)
+  await writeBooks(deps, [targetUserId], async (books) => work(books, await read(books.tx)))
+}
+
+export function decideReport(
+  deps: Deps,
+  operatorId: string,
+  id: string,
+  { decision, reason }: ReportDecision,
+): Promise<void> {
+  return withReport(deps, id, async (books, report) => {
+    const { tx, now } = books
+    const { targetType, targetId, targetUserId, state: before } = report
+    const state = decision === 'dismiss' ? 'dismissed' : 'actioned'
+    if (targetType === 'user' && decision === 'hide') throw refuse('action_unavailable')
+    if (before !== 'open' && before !== state) throw refuse('already_decided')
+    if (decision === 'suspend') {
+      await setMemberStatus(books, operatorId, targetUserId, { status: 'suspended', reason })
+    }
+    if (before !== 'open') return
+
+    const sight = decision === 'dismiss' ? 'visible' : 'hidden'
+    if (targetType === 'post') await setPostSight(tx, targetId, sight)
+    if (targetType === 'comment') await setCommentSight(tx, targetId, sight)
+    await tx
+      .update(reports)
+      .set({ state, closedAt: now })
+      .where(and(isOpenReport, eq(reports.targetId, targetId)))
+    await logAction(books, operatorId, `report.${decision}`, { targetId, reason })
+  })
+}
+
+/** What was hidden stays so until the report is decided again. */
+export function reopenReport(
+  deps: Deps,
+  operatorId: string,
+  id: string,
+  reason: string,
+): Promise<void> {
+  return withReport(deps, id, async (books, { targetId, state }) => {
+    const { tx } = books
+    if ((await tx.$count(reports, and(isOpenReport, eq(reports.targetId, targetId)))) > 0) return
+    if (state !== 'actioned') throw refuse('action_unavailable')
+    await tx.update(reports).set({ state: 'open', closedAt: null }).where(eq(reports.id, id))
+    await logAction(books, operatorId, 'report.reopened', { targetId, reason })
+  })
+}

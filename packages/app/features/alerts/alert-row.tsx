@@ -1,0 +1,50 @@
+import type { Alert, AlertKind } from '@snp/contract'
+import { Column, type Glyph, IconDisc, Meta, Row, Text, Touch } from '@snp/ui'
+import Heart from 'lucide-react-native/icons/heart'
+import MessageCircle from 'lucide-react-native/icons/message-circle'
+import MessageSquare from 'lucide-react-native/icons/message-square'
+import Shield from 'lucide-react-native/icons/shield'
+import UserPlus from 'lucide-react-native/icons/user-plus'
+import Wallet from 'lucide-react-native/icons/wallet'
+import type { ReactNode } from 'react'
+import { PersonAvatar } from '../../components/person-avatar'
+import { formatAge } from '../../i18n/format'
+import { useLanguage, useStrings } from '../../i18n/strings'
+import { textOfAlert } from './describe'
+import { openAlert } from './open'
+import { alertStrings } from './strings'
+
+const icons: Record<AlertKind, Glyph> = {
+  txn: Wallet,
+  follow: UserPlus,
+  like: Heart,
+  comment: MessageSquare,
+  message: MessageCircle,
+  security: Shield,
+}
+
+export function AlertRow({ alert }: { alert: Alert }): ReactNode {
+  const t = useStrings(alertStrings)
+  const body = textOfAlert(alert, useLanguage())
+  const icon = icons[alert.kind]
+  const age = formatAge(alert.createdAt)
+  return (
+    <Touch
+      aria-label={[body, age, ...(alert.read ? [] : [t('unread')])].join(', ')}
+      onPress={() => openAlert(alert)}
+    >
+      <Row gap={12} paddingVertical={9}>
+        {alert.actor ? <PersonAvatar person={alert.actor} /> : <IconDisc of={icon} />}
+        <Column flex={1} gap={1}>
+          <Text kind={alert.read ? 'caption' : 'captionStrong'} fontSize={15} lineHeight={20}>
+            {body}
+          </Text>
+          <Meta icon={icon} text={age} />
+        </Column>
+        {!alert.read && (
+          <Column width={10} height={10} borderRadius={5} backgroundColor='$accent' />
+        )}
+      </Row>
+    </Touch>
+  )
+}

@@ -1,0 +1,14 @@
+import { type Alert, alertPath } from '@snp/contract'
+import { showToast } from '@snp/ui'
+import SearchX from 'lucide-react-native/icons/search-x'
+import { commonStrings } from '../../i18n/common'
+import { translate } from '../../i18n/strings'
+import { openPath } from '../../navigation/links'
+import { markRead } from './queries'
+
+/** Offline, the target still opens and the alert stays unread. */
+export function openAlert(alert: Alert): void {
+  if (!alert.read) markRead(alert.id).catch(() => undefined)
+  if (!openPath(alertPath(alert)))
+    showToast({ text: translate(commonStrings, 'gone'), icon: SearchX })
+}

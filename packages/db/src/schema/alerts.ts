@@ -1,0 +1,40 @@
+import type { AlertEvent, Device } from '@snp/contract'
+import { sql } from 'drizzle-orm'
+import { boolean, integer, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core'
+import { sessions } from './auth'
+import { time } from './columns'
+
+export const alerts = pgTable(
+  'notifications',
+  {
+    userId: uuid().notNull(),
+    /** Time-ordered, so the primary key also serves the list. */
+    id: uuid().notNull(),
+    event: text().$type<AlertEvent>().notNull(),
+    refId: uuid().notNull(),
+    actorId: uuid(),
+    amount: integer(),
+    /** Alerts with the same key are raised once. */
+    onceKey: text(),
+    isRead: boolean().notNull(),
+    createdAt: time().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.userId, table.id] }),
+    uniqueIndex('notifications_once')
+      .on(table.userId, table.onceKey)
+      .where(sql`${table.onceKey} is not null`),
+  ],
+)
+
+export type AlertRow = typeof alerts.$inferSelect
+
+/** One per session, and gone with it, so a phone that signed out is never a target. */
+export const devices = pgTable('devices', {
+  sessionId: uuid()
+    .primaryKey()
+    .references(() => sessions.id, { onDelete: 'cascade' }),
+  platform: text().$type<Device['platform']>().notNull(),
+  token: text().notNull().unique(),
+  createdAt: time().notNull(),
+})
