@@ -232,8 +232,10 @@ test.each([
   ['update transactions set amount = amount + 1', /not allowed/],
   ['update wallets set balance = -1', /wallets_not_negative/],
   [
-    `insert into ledger_entries (transaction_id, wallet_id, delta, created_at)
-     select id, user_id, 5, created_at from transactions limit 1`,
+    // Together they sum to zero, but each is a movement of its own.
+    `insert into ledger_entries (movement_id, transaction_id, wallet_id, delta, created_at)
+     select gen_random_uuid(), id, user_id, delta, created_at
+     from (select * from transactions limit 1) t, unnest(array[5, -5]) delta`,
     /sum to zero/,
   ],
 ])('the database itself refuses: %s', async (statement, message) => {

@@ -3,6 +3,7 @@ import { problem } from './core/problems'
 import { idSchema, timeSchema } from './core/route'
 import { personSchema } from './member'
 import { parseAmount } from './rules/amounts'
+import { transactionStatusSchema, transactionTypeSchema } from './transaction-states'
 
 /** Any whole number: limits are checked later, so that each has its own refusal code. */
 export const amountSchema = z.int(problem('amount_format'))
@@ -12,12 +13,6 @@ export const typedAmountSchema = z
   .string()
   .transform(parseAmount)
   .pipe(z.number(problem('amount_format')))
-
-export const transactionTypeSchema = z.enum(['deposit', 'send', 'receipt', 'withdrawal'])
-export type TransactionType = z.infer<typeof transactionTypeSchema>
-
-const statusSchema = z.enum(['pending', 'processing', 'completed', 'failed', 'reversed'])
-export type TransactionStatus = z.infer<typeof statusSchema>
 
 export const methodKindSchema = z.enum(['mtn', 'moov', 'orange', 'card'])
 export type MethodKind = z.infer<typeof methodKindSchema>
@@ -69,7 +64,7 @@ export const transactionSchema = z.object({
   id: idSchema,
   userId: idSchema,
   type: transactionTypeSchema,
-  status: statusSchema,
+  status: transactionStatusSchema,
   amount: z.int(),
   fee: z.literal(0),
   /** Short, for reading out to support. A send and its receipt share it. */
@@ -100,11 +95,3 @@ export const transactionSchema = z.object({
   version: z.int(),
 })
 export type Transaction = z.infer<typeof transactionSchema>
-
-export function isUnderWay({ status }: { status: TransactionStatus }): boolean {
-  return status === 'pending' || status === 'processing'
-}
-
-export function isOutgoing({ type }: { type: TransactionType }): boolean {
-  return type === 'send' || type === 'withdrawal'
-}

@@ -1,6 +1,7 @@
 import { z } from 'zod'
 import { defineRoute, idParams, idSchema, pageOf, pageQuery, timeSchema } from './core/route'
-import { transactionSchema, transactionTypeSchema } from './transaction'
+import { transactionSchema } from './transaction'
+import { transactionTypeSchema } from './transaction-states'
 
 export const chartDays = 30
 

@@ -1,3 +1,4 @@
+import type { TransactionState } from '../transaction-states'
 import type { AlertCatalog } from './definition'
 
 const receipt = { kind: 'txn', path: 'transactions/{id}' } as const
@@ -54,4 +55,4 @@ export const moneyAlerts = {
     en: 'Your withdrawal failed. {amount} XOF is back in your wallet',
     fr: 'Votre retrait a échoué. {amount} XOF sont de retour dans votre portefeuille',
   },
-} satisfies AlertCatalog
+} satisfies Record<TransactionState, AlertCatalog[string]>

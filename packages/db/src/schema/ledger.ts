@@ -110,6 +110,8 @@ export const ledgerEntries = pgTable(
   'ledger_entries',
   {
     id: bigint({ mode: 'number' }).primaryKey().generatedAlwaysAsIdentity(),
+    /** Shared by the entries that move one sum of money. They add up to zero. */
+    movementId: uuid().notNull(),
     transactionId: uuid().notNull(),
     walletId: uuid(),
     houseAccount: text(),

@@ -7,7 +7,7 @@ const maxExamples = 10
 export interface AuditFault {
   check: CheckName
   count: number
-  /** Ids of some of the transactions or wallets that break the rule. */
+  /** Ids of some of the movements, transactions or wallets that break the rule. */
   examples: string[]
 }
 

@@ -6,7 +6,7 @@ import { chartDays, moneyLimits } from '@snp/contract'
  */
 export const checks = {
   zero_sum: `
-    select case t.type when 'receipt' then t.pair_id else e.transaction_id end as id
+    select movement_id as id
     from ledger_entries e left join transactions t on t.id = e.transaction_id
     group by 1 having sum(delta) <> 0 or bool_or(t.id is null)`,
 
@@ -66,7 +66,8 @@ export const checks = {
 
   forgotten_transfers: `
     select t.id from transactions t left join transfers f on f.transaction_id = t.id
-    where t.status in ('pending', 'processing') and (f.due_at is null or f.verdict is not null)`,
+    where t.type in ('deposit', 'withdrawal') and t.status in ('pending', 'processing')
+      and (f.due_at is null or f.verdict is not null)`,
 
   reserved_room: `
     select user_id as id from wallets

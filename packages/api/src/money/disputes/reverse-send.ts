@@ -1,6 +1,6 @@
 import type { Transaction } from '@snp/contract'
 import { refuse } from '../../platform/refusal'
-import { type Books, changeTransaction, walletOf } from '../ledger/books'
+import { type Books, changeTransaction, inOneMovement, walletOf } from '../ledger/books'
 import { hasRoomFor } from '../ledger/limits'
 import { readTransactionRow } from '../ledger/read'
 
@@ -24,6 +24,8 @@ export async function reverseSend(books: Books, transactionId: string): Promise<
     isRefunded: true,
     failureReason: 'support_decision',
   } as const
-  changeTransaction(books, receipt, change, ['reversed'])
-  return changeTransaction(books, send, change, ['reversed'])
+  return inOneMovement(books, () => {
+    changeTransaction(books, receipt, change, ['reversed'])
+    return changeTransaction(books, send, change, ['reversed'])
+  })
 }

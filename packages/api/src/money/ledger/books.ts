@@ -1,10 +1,11 @@
-import type { TimelineStep, Transaction } from '@snp/contract'
+import { stateOf, type TimelineStep, type Transaction } from '@snp/contract'
 import type { AlertRow, EntryRow, TransactionRow, UserRow, WalletRow } from '@snp/db'
 import { toAlertRow } from '../../alerts/raise'
 import { toAlert } from '../../alerts/view'
 import type { PersonRow } from '../../members/person'
 import { type Commit, tell } from '../../platform/commit'
-import { applyToWallet, stateOf } from './footprint'
+import { applyToWallet, houseLegsOf } from './footprint'
+import { type Leg, toMovement } from './movements'
 import { referenceOf } from './reference'
 import { toTransaction, toWallet } from './views'
 
@@ -27,6 +28,8 @@ export interface Books extends Commit {
   locked: Map<string, WalletRow>
   owners: Map<string, Owner>
   changes: Changes
+  /** Of the movement that is being booked, if any. */
+  legs: Leg[] | null
   /** What `keepIfRefused` was given. */
   lasting: ((books: Books) => void)[]
 }
@@ -85,7 +88,7 @@ function stepsNow(books: Books, steps: TimelineStep[]): Transaction['timeline'] 
   return steps.map((step) => ({ step, at }))
 }
 
-/** Books a new transaction. A send needs its receipt in the same books, or the commit fails. */
+/** Books a new transaction. A send and its receipt must be booked `inOneMovement`. */
 export function openTransaction(
   books: Books,
   draft: TransactionDraft,
@@ -134,24 +137,33 @@ export function changeTransaction(
   })
 }
 
-/** Holds what a provider moved but no wallet shows, until support has sorted it out. */
-export const suspenseAccount = 'suspense'
-
-/** Holds what support paid out, recovered or wrote off outside the wallets. */
-export const adjustmentsAccount = 'adjustments'
-
-export function clearingAccountOf(providerId: string): string {
-  return `clearing:${providerId}`
+/** Everything that `work` books is one movement, as the two halves of a send must be. */
+export function inOneMovement<Result>(books: Books, work: () => Result): Result {
+  if (books.legs) return work()
+  books.legs = []
+  try {
+    const result = work()
+    books.changes.entries.push(...toMovement(books.legs, books.now))
+    return result
+  } finally {
+    books.legs = null
+  }
 }
 
-/** One side of a move that touches no wallet, such as between clearing and suspense. */
-export function postToHouse(
+function addLegs(books: Books, legs: Leg[]): void {
+  inOneMovement(books, () => books.legs?.push(...legs))
+}
+
+/** Moves money that no wallet shows, such as from a clearing account to suspense. */
+export function moveBetweenHouseAccounts(
   books: Books,
   transactionId: string,
-  houseAccount: string,
-  delta: number,
+  { from, to, amount }: { from: string; to: string; amount: number },
 ): void {
-  books.changes.entries.push({ transactionId, houseAccount, delta, createdAt: books.now })
+  addLegs(books, [
+    { transactionId, houseAccount: from, delta: -amount },
+    { transactionId, houseAccount: to, delta: amount },
+  ])
 }
 
 function post(books: Books, before: TransactionRow | null, row: TransactionRow): Transaction {
@@ -162,17 +174,14 @@ function post(books: Books, before: TransactionRow | null, row: TransactionRow):
   const hasNewStatus = before?.status !== row.status
 
   if (hasNewStatus && row.status === 'completed') row.completedAt = now
-  if (delta !== 0) {
-    row.balanceAfter = wallet.balance
-    changes.entries.push({
-      transactionId: row.id,
-      walletId: row.userId,
-      delta,
-      balanceAfter: wallet.balance,
-      createdAt: now,
-    })
-    if (row.providerId) postToHouse(books, row.id, clearingAccountOf(row.providerId), -delta)
+  if (delta !== 0) row.balanceAfter = wallet.balance
+  const ownLeg = {
+    transactionId: row.id,
+    walletId: row.userId,
+    delta,
+    balanceAfter: wallet.balance,
   }
+  addLegs(books, [...(delta === 0 ? [] : [ownLeg]), ...houseLegsOf(before, row)])
   changes.wallets.set(row.userId, wallet)
   const isNew = !before || changes.newTransactions.has(row.id)
   changes[isNew ? 'newTransactions' : 'changedTransactions'].set(row.id, row)

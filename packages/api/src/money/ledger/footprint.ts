@@ -1,35 +1,35 @@
-import { chartDays, dayOf } from '@snp/contract'
+import {
+  chartDays,
+  dayOf,
+  isOutgoing,
+  type OppositeAccount,
+  ruleOf,
+  type StateRule,
+} from '@snp/contract'
 import type { DayTotals, TransactionRow, WalletRow } from '@snp/db'
 import { day, secondsAfter } from '../../platform/clock'
+import { found } from '../../platform/refusal'
+import { clearingAccountOf, type Leg } from './movements'
 
-/** How many times its amount a transaction counts in each of its wallet's figures. */
-interface Footprint {
-  balance?: 1 | -1
-  reserved?: 1
-  spent?: 1
-  leaving?: 1
+/** The other member's wallet has no name here: the other half of the pair makes that entry. */
+const houseAccounts: Record<OppositeAccount, ((row: TransactionRow) => string) | null> = {
+  counterparty: null,
+  clearing: ({ providerId }) => clearingAccountOf(found(providerId)),
 }
 
-/** Every state that a transaction can be in. A change of state applies the difference. */
-const footprints = {
-  'send.completed': { balance: -1, spent: 1 },
-  'send.reversed': {},
-  'receipt.completed': { balance: 1 },
-  'receipt.reversed': {},
-  'deposit.pending': { reserved: 1 },
-  'deposit.completed': { balance: 1 },
-  'deposit.failed': {},
-  'withdrawal.processing': { balance: -1, reserved: 1, leaving: 1 },
-  'withdrawal.completed': { balance: -1, spent: 1 },
-  'withdrawal.reversed': {},
-} satisfies Record<string, Footprint>
+/** By how much a new or changed transaction moves a figure that counts it while `isCounted`. */
+function changeOf(
+  before: TransactionRow | null,
+  after: TransactionRow,
+  isCounted: (rule: StateRule) => boolean,
+): number {
+  const share = (row: TransactionRow | null): number =>
+    row && isCounted(ruleOf(row)) ? row.amount : 0
+  return share(after) - share(before)
+}
 
-type TransactionState = keyof typeof footprints
-
-export function stateOf({ type, status }: TransactionRow): TransactionState {
-  const state = `${type}.${status}`
-  if (!(state in footprints)) throw new Error(`A ${type} cannot be ${status}`)
-  return state as TransactionState
+function signOf(row: TransactionRow): 1 | -1 {
+  return isOutgoing(row) ? -1 : 1
 }
 
 /** Adds to one day, and forgets days that the chart no longer shows. */
@@ -48,17 +48,26 @@ export function applyToWallet(
   after: TransactionRow,
   now: Date,
 ): WalletRow {
-  const from: Footprint = before ? footprints[stateOf(before)] : {}
-  const to: Footprint = footprints[stateOf(after)]
-  const change = (figure: keyof Footprint): number =>
-    ((to[figure] ?? 0) - (from[figure] ?? 0)) * after.amount
+  const change = (isCounted: (rule: StateRule) => boolean): number =>
+    changeOf(before, after, isCounted)
+  const spent = change(({ countsAs }) => countsAs === 'spent')
+  const leaving = change(({ countsAs }) => countsAs === 'leaving')
   return {
     ...wallet,
-    balance: wallet.balance + change('balance'),
-    reserved: wallet.reserved + change('reserved'),
-    spentByDay: addToDay(wallet.spentByDay, after.createdAt, change('spent'), now),
-    leavingByDay: addToDay(wallet.leavingByDay, after.createdAt, change('leaving'), now),
+    balance: wallet.balance + signOf(after) * change(({ opposite }) => opposite !== undefined),
+    reserved: wallet.reserved + change(({ awaits }) => awaits !== undefined),
+    spentByDay: addToDay(wallet.spentByDay, after.createdAt, spent, now),
+    leavingByDay: addToDay(wallet.leavingByDay, after.createdAt, leaving, now),
     version: wallet.version + 1,
     updatedAt: now,
   }
+}
+
+/** What the same change does to the house accounts that are opposite its wallet. */
+export function houseLegsOf(before: TransactionRow | null, after: TransactionRow): Leg[] {
+  return Object.entries(houseAccounts).flatMap(([account, nameFor]) => {
+    const amount = nameFor ? changeOf(before, after, ({ opposite }) => opposite === account) : 0
+    if (!nameFor || amount === 0) return []
+    return { transactionId: after.id, houseAccount: nameFor(after), delta: -signOf(after) * amount }
+  })
 }

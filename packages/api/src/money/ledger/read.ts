@@ -1,6 +1,16 @@
+import { type StateRule, statesWhere } from '@snp/contract'
 import { type Db, type TransactionRow, transactions } from '@snp/db'
-import { eq } from 'drizzle-orm'
+import { eq, type SQL, sql } from 'drizzle-orm'
 import { found } from '../../platform/refusal'
+
+/** A condition on `transactions`. Its values are written out, so that a partial index can serve it. */
+export function hasStateWhere(isWanted: (rule: StateRule) => boolean): SQL {
+  const cases = statesWhere(isWanted).map(
+    ({ type, status }) =>
+      sql`(${transactions.type} = '${sql.raw(type)}' and ${transactions.status} = '${sql.raw(status)}')`,
+  )
+  return sql`(${sql.join(cases, sql` or `)})`
+}
 
 /** To change a transaction, read it once to learn whose wallet to lock, and again under the lock. */
 export async function readTransactionRow(db: Db, id: string | null): Promise<TransactionRow> {

@@ -105,6 +105,7 @@ export async function writeBooks<Result, Facts = undefined>(
       locked: new Map(locked.map((wallet) => [wallet.userId, wallet])),
       owners: new Map(owners.map((owner) => [owner.id, owner])),
       changes: noChanges(),
+      legs: null,
       lasting: [],
     }
     let decided: Result | Refusal

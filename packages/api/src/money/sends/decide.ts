@@ -11,7 +11,7 @@ import {
   findReplay,
   readAttempts,
 } from '../ledger/attempts'
-import { type Books, openTransaction } from '../ledger/books'
+import { type Books, inOneMovement, openTransaction } from '../ledger/books'
 import { hasRoomFor, requireOutgoing } from '../ledger/limits'
 
 export interface SendRequest extends Attempt {
@@ -79,37 +79,40 @@ export function bookSend(books: Books, facts: SendFacts, request: SendRequest): 
   const sendId = newId()
   const receiptId = newId()
   const sealedNote = note && books.vault.seal(note)
-  const send = openTransaction(
-    books,
-    {
-      id: sendId,
-      userId,
-      type: 'send',
-      status: 'completed',
-      amount,
-      attemptKey: request.key,
-      counterpartyId: recipientId,
-      pairId: receiptId,
-      refundOfId: request.refundOfId ?? null,
-      sealedNote,
-    },
-    sendSteps,
-  )
-  openTransaction(
-    books,
-    {
-      id: receiptId,
-      userId: recipientId,
-      type: 'receipt',
-      status: 'completed',
-      amount,
-      reference: send.reference,
-      counterpartyId: userId,
-      pairId: sendId,
-      sealedNote,
-    },
-    sendSteps,
-  )
+  const send = inOneMovement(books, () => {
+    const sent = openTransaction(
+      books,
+      {
+        id: sendId,
+        userId,
+        type: 'send',
+        status: 'completed',
+        amount,
+        attemptKey: request.key,
+        counterpartyId: recipientId,
+        pairId: receiptId,
+        refundOfId: request.refundOfId ?? null,
+        sealedNote,
+      },
+      sendSteps,
+    )
+    openTransaction(
+      books,
+      {
+        id: receiptId,
+        userId: recipientId,
+        type: 'receipt',
+        status: 'completed',
+        amount,
+        reference: sent.reference,
+        counterpartyId: userId,
+        pairId: sendId,
+        sealedNote,
+      },
+      sendSteps,
+    )
+    return sent
+  })
   facts.attempts.set(attemptId(request), found(books.changes.newTransactions.get(sendId)))
   return send
 }

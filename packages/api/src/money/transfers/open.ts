@@ -27,7 +27,7 @@ export interface Started {
 async function requireFewPending({ tx }: Books, method: LinkedMethodRow): Promise<void> {
   // Members who share a number hold different wallet locks, so the number needs one of its own.
   await tx.rows(sql`select pg_advisory_xact_lock(hashtextextended(${method.accountDigest}, 0))`)
-  const isPending = sql`${transactions.status} = 'pending'`
+  const isPending = sql`${transactions.type} = 'deposit' and ${transactions.status} = 'pending'`
   const ofMember = await tx.$count(
     transactions,
     and(eq(transactions.userId, method.userId), isPending),

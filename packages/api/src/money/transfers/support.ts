@@ -5,6 +5,7 @@ import { secondsAfter } from '../../platform/clock'
 import type { Deps } from '../../platform/deps'
 import { refuse } from '../../platform/refusal'
 import type { Books } from '../ledger/books'
+import { hasStateWhere } from '../ledger/read'
 import { providerNamed } from '../providers'
 import { readTransfer } from './read'
 import { settle } from './settle'
@@ -33,5 +34,5 @@ export function settleByHand(
 /** A condition on `transactions`, for lists and counts. */
 export function isStuck(now: Date): SQL {
   const since = secondsAfter(now, -transferLimits.stuckAfterSeconds)
-  return sql`${transactions.status} in ('pending', 'processing') and ${lte(transactions.createdAt, since)}`
+  return sql`${hasStateWhere(({ awaits }) => awaits === 'provider')} and ${lte(transactions.createdAt, since)}`
 }

@@ -1,12 +1,6 @@
 import type { TransferRow } from '@snp/db'
-import {
-  adjustmentsAccount,
-  type Books,
-  clearingAccountOf,
-  type Owner,
-  postToHouse,
-  suspenseAccount,
-} from '../ledger/books'
+import { type Books, moveBetweenHouseAccounts, type Owner } from '../ledger/books'
+import { adjustmentsAccount, clearingAccountOf, suspenseAccount } from '../ledger/movements'
 import type { Transfer } from './read'
 
 /** `credit` pays the wallet what it is owed. `adjust` records a settlement outside the wallets. */
@@ -19,8 +13,8 @@ export function bookSuspense(books: Books, { transaction, job }: Transfer): void
   const unbooked = Number(job.verdict === 'succeeded') - Number(status === 'completed')
   const delta = unbooked * (type === 'deposit' ? amount : -amount) - job.suspense - job.adjusted
   if (delta === 0) return
-  postToHouse(books, id, suspenseAccount, delta)
-  postToHouse(books, id, clearingAccountOf(job.providerId), -delta)
+  const from = clearingAccountOf(job.providerId)
+  moveBetweenHouseAccounts(books, id, { from, to: suspenseAccount, amount: delta })
   job.suspense += delta
 }
 
@@ -33,8 +27,8 @@ export function remediesFor(job: TransferRow, owner: Pick<Owner, 'status'>): Rem
 }
 
 export function adjustSuspense(books: Books, { job }: Transfer): void {
-  postToHouse(books, job.transactionId, suspenseAccount, -job.suspense)
-  postToHouse(books, job.transactionId, adjustmentsAccount, job.suspense)
+  const move = { from: suspenseAccount, to: adjustmentsAccount, amount: job.suspense }
+  moveBetweenHouseAccounts(books, job.transactionId, move)
   job.adjusted += job.suspense
   job.suspense = 0
 }

@@ -1,11 +1,12 @@
 import { chartDays, dayOf, type Transaction, walletRoutes } from '@snp/contract'
 import { transactions, type WalletRow, wallets } from '@snp/db'
-import { eq, sql } from 'drizzle-orm'
+import { eq } from 'drizzle-orm'
 import { day, secondsAfter } from '../../platform/clock'
 import type { Api } from '../../platform/domain'
 import { onlyPage } from '../../platform/paging'
 import { found } from '../../platform/refusal'
 import { closeAttempt } from '../ledger/cancel'
+import { hasStateWhere } from '../ledger/read'
 import { toWallet } from '../ledger/views'
 import { readHistory, readTransactions } from './history'
 import { streamStatement } from './statement'
@@ -52,7 +53,7 @@ export function registerWallet({ deps, route }: Api): void {
       await readTransactions(
         deps,
         caller.id,
-        sql`${transactions.status} in ('pending', 'processing')`,
+        hasStateWhere(({ awaits }) => awaits !== undefined),
       ),
     ),
   )

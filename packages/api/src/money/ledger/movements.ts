@@ -1,0 +1,24 @@
+import type { EntryRow } from '@snp/db'
+import { newId } from '../../platform/random'
+
+/** Holds what a provider moved but no wallet shows, until support has sorted it out. */
+export const suspenseAccount = 'suspense'
+
+/** Holds what support paid out, recovered or wrote off outside the wallets. */
+export const adjustmentsAccount = 'adjustments'
+
+export function clearingAccountOf(providerId: string): string {
+  return `clearing:${providerId}`
+}
+
+/** An entry on a wallet or on a house account, before it is part of a movement. */
+export type Leg = Omit<EntryRow, 'movementId' | 'createdAt'>
+
+/** Gives the legs one id. The database checks their sum too, but a fault thrown here has a stack. */
+export function toMovement(legs: Leg[], createdAt: Date): EntryRow[] {
+  if (legs.length === 0) return []
+  const sum = legs.reduce((total, { delta }) => total + delta, 0)
+  if (sum !== 0) throw new Error(`A movement sums to ${sum}, not to zero`)
+  const movementId = newId()
+  return legs.map((leg) => ({ ...leg, movementId, createdAt }))
+}
