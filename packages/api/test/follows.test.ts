@@ -27,7 +27,7 @@ describe('follows', () => {
     await awa.put(`/users/${koffi.id}/follow`)
     const back = await koffi.put(`/users/${awa.id}/follow`)
 
-    expect(back.body).toEqual({ isFollowing: true, followsYou: true })
+    expect(back.body).toEqual({ isFollowing: true, followsYou: true, version: expect.any(Number) })
     for (const [live, other] of [
       [awaLive, koffi],
       [koffiLive, awa],
@@ -55,7 +55,7 @@ describe('follows', () => {
     await awa.put(`/users/${koffi.id}/follow`)
     await koffi.put(`/users/${awa.id}/follow`)
     const { body } = await koffi.delete(`/me/followers/${awa.id}`)
-    expect(body).toEqual({ isFollowing: true, followsYou: false })
+    expect(body).toEqual({ isFollowing: true, followsYou: false, version: expect.any(Number) })
   })
 
   it('refuse oneself, a stranger’s id and the 5,001st', async () => {

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import { describe, expect, test } from 'vitest'
+import { inCommit } from '../src/platform/commit'
 import { removePostsOfMember, setCommentSight, setPostSight } from '../src/posts/removal'
 import { idsOf, readAll, startServer } from './support'
 import { readFixture, upload, uploadPhoto } from './support/media'
@@ -80,7 +81,8 @@ describe('publishing', () => {
 describe('who sees a post', () => {
   const endings = {
     deleted: ({ awa, post }) => awa.delete(`/posts/${post.id}`),
-    hidden: ({ post }) => setPostSight(server.db, post.id, 'hidden'),
+    hidden: ({ post }) =>
+      inCommit(server.deps, (commit) => setPostSight(commit, post.id, 'hidden')),
     unfriended: ({ awa, friend }) => awa.delete(`/users/${friend.id}/follow`),
     'blocked by its author': ({ awa, friend }) => awa.put(`/users/${friend.id}/block`),
     'blocked by its reader': ({ awa, friend }) => friend.put(`/users/${awa.id}/block`),
@@ -175,7 +177,10 @@ describe('likes and comments', () => {
     }
     const { body } = await fan.post(path, { text: '🇨🇮'.repeat(500) })
     expect((await bystander.delete(`/comments/${body.id}`)).status).toBe(404)
-    expect((await awa.delete(`/comments/${body.id}`)).body).toEqual({ commentCount: 0 })
+    expect((await awa.delete(`/comments/${body.id}`)).body).toEqual({
+      commentCount: 0,
+      post: expect.objectContaining({ commentCount: 0 }),
+    })
   })
 
   test('hiding a comment, then removing its writer, takes each thing off the counts once', async () => {
@@ -188,7 +193,7 @@ describe('likes and comments', () => {
     }
     const rude = (await leaver.post(`${path}/comments`, { text: 'Deux' })).body
     for (const _ of [1, 2])
-      await server.db.atomically((tx) => setCommentSight(tx, rude.id, 'hidden'))
+      await inCommit(server.deps, (commit) => setCommentSight(commit, rude.id, 'hidden'))
     expect((await awa.get(path)).body.commentCount).toBe(2)
     expect(idsOf(await readAll(awa, `${path}/comments`))).not.toContain(rude.id)
 

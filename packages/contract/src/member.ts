@@ -1,7 +1,8 @@
 import { z } from 'zod'
+import { alertKinds } from './alerts/definition'
 import { languageSchema } from './core/language'
 import { problem } from './core/problems'
-import { defineRoute, idSchema, pageOf, timeSchema } from './core/route'
+import { defineRoute, idSchema, openEnum, pageOf, timeSchema, versionSchema } from './core/route'
 import { interestIds, interestSchema } from './rules/interests'
 import { requiredTextSchema, textSchema } from './rules/text'
 
@@ -24,6 +25,8 @@ export const personSchema = z.object({
   handle: z.string(),
   displayName: z.string(),
   avatarUrl: z.string().nullable(),
+  /** Also rises when the member follows, is followed, blocks or is blocked. */
+  version: versionSchema,
 })
 export type Person = z.infer<typeof personSchema>
 
@@ -34,18 +37,21 @@ export const meSchema = personSchema.extend({
   status: z.enum(['active', 'suspended', 'deleted']),
   theme: themeSchema,
   language: languageSchema,
+  mutedKinds: z.array(openEnum(alertKinds)),
   hasProfile: z.boolean(),
   hasPin: z.boolean(),
   createdAt: timeSchema,
 })
 export type Me = z.infer<typeof meSchema>
 
+const bioSchema = textSchema(profileLimits.bio)
+
 export const profileFormSchema = z.object({
   handle: handleSchema,
   displayName: requiredTextSchema(profileLimits.displayName).overwrite((name) =>
     name.replace(/\s+/g, ' '),
   ),
-  bio: textSchema(profileLimits.bio).default(''),
+  bio: bioSchema.default(''),
   interests: z
     .array(interestSchema)
     .max(interestIds.length)
@@ -57,6 +63,9 @@ export const profileFormSchema = z.object({
   avatarKey: idSchema.nullish(),
 })
 export type ProfileForm = z.output<typeof profileFormSchema>
+
+const profileEditSchema = profileFormSchema.extend({ bio: bioSchema }).partial()
+export type ProfileEdit = z.output<typeof profileEditSchema>
 
 export const memberRoutes = {
   interests: defineRoute({
@@ -78,6 +87,13 @@ export const memberRoutes = {
     summary: 'Create or replace one’s profile',
     access: 'session',
     body: profileFormSchema,
+    reply: meSchema,
+  }),
+  editProfile: defineRoute({
+    method: 'PATCH',
+    path: '/me/profile',
+    summary: 'Change some fields of one’s profile, and leave the others as they are',
+    body: profileEditSchema,
     reply: meSchema,
   }),
   savePreferences: defineRoute({

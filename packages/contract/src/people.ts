@@ -7,6 +7,7 @@ import {
   pageQuery,
   type Rate,
   timeSchema,
+  versionSchema,
 } from './core/route'
 import { handleSchema, personSchema } from './member'
 import { interestSchema } from './rules/interests'
@@ -44,8 +45,12 @@ export type Profile = z.infer<typeof profileSchema>
 export const peopleLists = ['followers', 'following', 'friends', 'mutual-friends'] as const
 export type PeopleList = (typeof peopleLists)[number]
 
+/** With the other member’s version, which orders it among their other copies. */
+const relationNewsSchema = relationSchema.extend({ version: versionSchema })
+export type RelationNews = z.infer<typeof relationNewsSchema>
+
 export const peopleFrames = [
-  relationSchema.extend({ type: z.literal('relation.changed'), userId: idSchema }),
+  relationNewsSchema.extend({ type: z.literal('relation.changed'), userId: idSchema }),
   /** Goes to the blocker's own sessions only. */
   z.object({ type: z.literal('block.changed'), userId: idSchema, isBlocked: z.boolean() }),
 ] as const
@@ -101,21 +106,21 @@ export const peopleRoutes = {
     path: '/users/:id/follow',
     summary: 'Follow a member',
     params: idParams,
-    reply: relationSchema,
+    reply: relationNewsSchema,
   }),
   unfollow: defineRoute({
     method: 'DELETE',
     path: '/users/:id/follow',
     summary: 'Stop following a member',
     params: idParams,
-    reply: relationSchema,
+    reply: relationNewsSchema,
   }),
   removeFollower: defineRoute({
     method: 'DELETE',
     path: '/me/followers/:id',
     summary: 'Remove one of one’s followers',
     params: idParams,
-    reply: relationSchema,
+    reply: relationNewsSchema,
   }),
   block: defineRoute({
     method: 'PUT',

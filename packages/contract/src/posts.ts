@@ -1,5 +1,13 @@
 import { z } from 'zod'
-import { defineRoute, idParams, idSchema, pageOf, pageQuery, timeSchema } from './core/route'
+import {
+  defineRoute,
+  idParams,
+  idSchema,
+  pageOf,
+  pageQuery,
+  timeSchema,
+  versionSchema,
+} from './core/route'
 import { mediaLimits, mediaSchema } from './media'
 import { personSchema } from './member'
 import { interestSchema } from './rules/interests'
@@ -15,25 +23,27 @@ export type Audience = z.infer<typeof audienceSchema>
 
 export const captionSchema = textSchema(postLimits.caption)
 
-export const likeStateSchema = z.object({ likeCount: z.int(), isLiked: z.boolean() })
-export type LikeState = z.infer<typeof likeStateSchema>
-
-export const postSchema = likeStateSchema.extend({
+export const postSchema = z.object({
   id: idSchema,
   authorId: idSchema,
   author: personSchema,
   /** What the author is to the caller. */
   relation: z.enum(['self', 'friend', 'following', 'none']),
+  followsYou: z.boolean(),
   sharedInterests: z.array(interestSchema),
   kind: postKindSchema,
   audience: audienceSchema,
   caption: z.string(),
   media: z.array(mediaSchema),
+  likeCount: z.int(),
+  isLiked: z.boolean(),
   commentCount: z.int(),
   status: z.enum(['visible', 'hidden', 'deleted']),
   createdAt: timeSchema,
   editedAt: timeSchema.nullable(),
   expiresAt: timeSchema.nullable(),
+  /** Also rises with the author’s, since who may see a post depends on both. */
+  version: versionSchema,
 })
 export type Post = z.infer<typeof postSchema>
 
@@ -70,7 +80,8 @@ export const newCommentSchema = z.object({
 })
 export type NewComment = z.output<typeof newCommentSchema>
 
-const commentTally = { commentCount: z.int() }
+/** The post is null when the caller can no longer see it. */
+const commentTally = { commentCount: z.int(), post: postSchema.nullable() }
 
 export const postRoutes = {
   create: defineRoute({
@@ -116,14 +127,14 @@ export const postRoutes = {
     path: '/posts/:id/like',
     summary: 'Like a post',
     params: idParams,
-    reply: likeStateSchema,
+    reply: postSchema,
   }),
   unlike: defineRoute({
     method: 'DELETE',
     path: '/posts/:id/like',
     summary: 'Take a like back',
     params: idParams,
-    reply: likeStateSchema,
+    reply: postSchema,
   }),
   likers: defineRoute({
     method: 'GET',

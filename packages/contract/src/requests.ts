@@ -7,6 +7,7 @@ import {
   pageQuery,
   type Rate,
   timeSchema,
+  versionSchema,
 } from './core/route'
 import { personSchema, pinSchema } from './member'
 import { noteSchema } from './sends'
@@ -28,6 +29,7 @@ export const moneyRequestSchema = z.object({
   transactionId: idSchema.nullable(),
   createdAt: timeSchema,
   expiresAt: timeSchema,
+  version: versionSchema,
 })
 export type MoneyRequest = z.infer<typeof moneyRequestSchema>
 

@@ -6,6 +6,7 @@ import { peopleFrames } from './people'
 import { requestFrames } from './requests'
 import { transactionSchema } from './transaction'
 import { walletSchema } from './wallet'
+import { watchAnswers, watchFrame } from './watch'
 
 export const socketPath = '/ws'
 
@@ -21,6 +22,7 @@ export const clientFrameSchema = z.discriminatedUnion('type', [
     token: z.string().max(200),
   }),
   z.object({ type: z.literal('ping') }),
+  watchFrame,
   ...chatClientFrames,
 ])
 export type ClientFrame = z.infer<typeof clientFrameSchema>
@@ -28,6 +30,7 @@ export type ClientFrame = z.infer<typeof clientFrameSchema>
 export const serverFrameSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('ready') }),
   z.object({ type: z.literal('pong') }),
+  ...watchAnswers,
   ...peopleFrames,
   ...requestFrames,
   refusalSchema.extend({ type: z.literal('error') }),

@@ -1,6 +1,6 @@
 import { z } from 'zod'
 import { problem } from './core/problems'
-import { idSchema, timeSchema } from './core/route'
+import { idSchema, timeSchema, versionSchema } from './core/route'
 import { personSchema } from './member'
 import { parseAmount } from './rules/amounts'
 import { transactionStatusSchema, transactionTypeSchema } from './transaction-states'
@@ -91,7 +91,6 @@ export const transactionSchema = z.object({
   checkedAt: timeSchema.nullable(),
   createdAt: timeSchema,
   completedAt: timeSchema.nullable(),
-  /** Rises with each change. Keep the highest, whether it came by socket or by REST. */
-  version: z.int(),
+  version: versionSchema,
 })
 export type Transaction = z.infer<typeof transactionSchema>

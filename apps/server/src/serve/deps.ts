@@ -23,6 +23,7 @@ export async function createServeDeps(
     makeCode: () => String(randomInt(1_000_000)).padStart(6, '0'),
     publicUrl: settings.PUBLIC_URL,
     isRateLimited: true,
+    oldestAppVersion: settings.OLDEST_APP_VERSION,
     ...(await openMedia(settings.S3, dataDir)),
     ...createGateways(settings, log),
     live: await openSharedBus(settings.DATABASE_URL, { vault, log }),

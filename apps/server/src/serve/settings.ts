@@ -1,3 +1,4 @@
+import { appVersion } from '@snp/contract'
 import { kannelSettingsSchema, operatorSettings, secureAddressSchema } from '@snp/providers/real'
 import { z } from 'zod'
 import { s3SettingsSchema } from './media'
@@ -45,6 +46,7 @@ export const settingsSchema = z.object({
     .enum(['debug', 'info', 'warn', 'error'], 'must be debug, info, warn or error')
     .default('info'),
   AUDIT_EVERY_MINUTES: wholeNumberSchema(1, 10_080).default(60),
+  OLDEST_APP_VERSION: wholeNumberSchema(1, appVersion).default(1),
   METRICS: z
     .object({ PORT: wholeNumberSchema(0, 65_535), HOST: z.string().default('127.0.0.1') })
     .optional(),

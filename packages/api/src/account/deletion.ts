@@ -7,6 +7,7 @@ import { requireOpenAccount } from '../money/ledger/limits'
 import { requirePin, updatePinState } from '../money/ledger/pin'
 import { toWallet } from '../money/ledger/views'
 import { writeBooks } from '../money/ledger/write'
+import { tellWatchers } from '../platform/commit'
 import type { Deps } from '../platform/deps'
 import { refuse } from '../platform/refusal'
 
@@ -38,6 +39,7 @@ export function deleteAccount(deps: Deps, userId: string, pin: string): Promise<
     await tx.update(users).set(anonymous).where(eq(users.id, userId))
     await tx.insert(erasures).values({ userId, deletedAt: now, dueAt: now })
     updatePinState(books, userId, { pinHash: null })
+    tellWatchers(books, userId)
     await endSessions(books, eq(sessions.userId, userId))
   })
 }

@@ -1,4 +1,5 @@
 import { accountRoutes, memberRoutes } from '@snp/contract'
+import { raiseVersions } from '../members/lookups'
 import { readMe } from '../members/profile'
 import { changePin, setFirstPin } from '../money/ledger/pin'
 import { writeBooks } from '../money/ledger/write'
@@ -21,7 +22,10 @@ export function registerAccount({ deps, route, scheduler }: Api): void {
   }
 
   route(memberRoutes.setPin, ({ caller, body }) =>
-    writeBooks(deps, [caller.id], (books) => setFirstPin(books, caller.id, body.pin)),
+    writeBooks(deps, [caller.id], async (books) => {
+      setFirstPin(books, caller.id, body.pin)
+      await raiseVersions(books.tx, [caller.id])
+    }),
   )
 
   route(memberRoutes.changePin, ({ caller, body }) =>

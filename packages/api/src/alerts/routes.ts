@@ -1,6 +1,7 @@
 import { alertRoutes, isAlwaysOn } from '@snp/contract'
 import { alerts, users } from '@snp/db'
-import { and, eq, lte, not, type SQL } from 'drizzle-orm'
+import { and, eq, lte, not, type SQL, sql } from 'drizzle-orm'
+import { readMe, saveSettings } from '../members/profile'
 import type { Api } from '../platform/domain'
 import { found, refuse } from '../platform/refusal'
 import { saveDevice } from './devices'
@@ -37,8 +38,16 @@ export function registerAlerts({ deps, route }: Api): void {
   route(alertRoutes.saveSettings, async ({ caller, body }) => {
     if (body.mutedKinds.some(isAlwaysOn)) throw refuse('alert_required')
     const settings = { mutedKinds: [...new Set(body.mutedKinds)] }
-    await db.update(users).set(settings).where(eq(users.id, caller.id))
+    await saveSettings(deps, caller.id, settings)
     return settings
+  })
+  route(alertRoutes.setKind, async ({ caller, params: { kind }, body: { isOn } }) => {
+    if (!isOn && isAlwaysOn(kind)) throw refuse('alert_required')
+    const others = sql`array_remove(${users.mutedKinds}, ${kind})`
+    await saveSettings(deps, caller.id, {
+      mutedKinds: isOn ? others : sql`array_append(${others}, ${kind})`,
+    })
+    return readMe(db, caller.id)
   })
 
   route(alertRoutes.registerDevice, async ({ caller, body }) => {

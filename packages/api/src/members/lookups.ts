@@ -27,6 +27,14 @@ export async function lockMembers(tx: Db, ids: string[]): Promise<void> {
     .for('no key update')
 }
 
+/** For a change that members' replies show but that is stored outside their rows, such as a block. */
+export async function raiseVersions(tx: Db, ids: string[]): Promise<void> {
+  await tx
+    .update(users)
+    .set({ version: sql`${users.version} + 1` })
+    .where(inArray(users.id, ids))
+}
+
 export async function isHandleFree(db: Db, callerId: string, handle: string): Promise<boolean> {
   return (await db.$count(users, and(eq(users.handle, handle), ne(users.id, callerId)))) === 0
 }

@@ -7,10 +7,17 @@ export const personColumns = {
   handle: users.handle,
   displayName: users.displayName,
   avatarKey: users.avatarKey,
+  version: users.version,
 }
 
 export type PersonRow = Pick<UserRow, keyof typeof personColumns>
 
-export function toPerson({ id, handle, displayName, avatarKey }: PersonRow): Person {
-  return { id, handle: handle ?? '', displayName, avatarUrl: avatarKey && mediaPath(avatarKey) }
+export function toPerson({ id, handle, displayName, avatarKey, version }: PersonRow): Person {
+  return {
+    id,
+    handle: handle ?? '',
+    displayName,
+    avatarUrl: avatarKey && mediaPath(avatarKey),
+    version,
+  }
 }

@@ -2,11 +2,13 @@ import {
   foldText,
   fromInterestMask,
   type Me,
-  type ProfileForm,
+  type ProfileEdit,
   toInterestMask,
 } from '@snp/contract'
 import { type Db, users, violates, wallets } from '@snp/db'
 import { and, eq } from 'drizzle-orm'
+import type { PgUpdateSetSource } from 'drizzle-orm/pg-core'
+import { inCommit, tellWatchers } from '../platform/commit'
 import type { Deps } from '../platform/deps'
 import { found, refuse } from '../platform/refusal'
 import { setAvatar } from './avatar'
@@ -27,33 +29,49 @@ export async function readMe(db: Db, id: string): Promise<Me> {
     status: user.status,
     theme: user.theme,
     language: user.language,
+    mutedKinds: user.mutedKinds,
     hasProfile: user.handle !== null,
     hasPin: pinHash !== null,
     createdAt: user.createdAt.toISOString(),
   }
 }
 
-export function saveProfile({ db }: Deps, id: string, form: ProfileForm): Promise<void> {
-  return db.atomically((tx) => writeProfile(tx, id, form))
+/** A field that is left out stays as it is. */
+export function saveProfile(deps: Deps, id: string, edit: ProfileEdit): Promise<void> {
+  const { handle, displayName, bio, interests, avatarKey } = edit
+  return inCommit(deps, async (commit) => {
+    const [saved] = await commit.tx
+      .update(users)
+      .set({
+        // An edit of the photo alone must still lock the row and check its status.
+        status: 'active',
+        handle,
+        displayName,
+        foldedName: displayName && foldText(displayName),
+        bio,
+        interestMask: interests && toInterestMask(interests),
+      })
+      .where(and(eq(users.id, id), eq(users.status, 'active')))
+      .returning({ avatarKey: users.avatarKey })
+      .catch((error: unknown) => {
+        throw violates(error, 'users_handle_unique') ? refuse('handle_taken') : error
+      })
+    if (!saved) throw refuse('account_suspended')
+    if (avatarKey !== undefined && avatarKey !== saved.avatarKey) {
+      await setAvatar(commit.tx, id, avatarKey)
+    }
+    tellWatchers(commit, id)
+  })
 }
 
-async function writeProfile(db: Db, id: string, form: ProfileForm): Promise<void> {
-  const saved = await db
-    .update(users)
-    .set({
-      handle: form.handle,
-      displayName: form.displayName,
-      foldedName: foldText(form.displayName),
-      bio: form.bio,
-      interestMask: toInterestMask(form.interests),
-    })
-    .where(and(eq(users.id, id), eq(users.status, 'active')))
-    .returning({ avatarKey: users.avatarKey })
-    .catch((error: unknown) => {
-      throw violates(error, 'users_handle_unique') ? refuse('handle_taken') : error
-    })
-  if (saved.length === 0) throw refuse('account_suspended')
-  if (form.avatarKey !== undefined && form.avatarKey !== saved[0]?.avatarKey) {
-    await setAvatar(db, id, form.avatarKey)
-  }
+/** Changes what only the member sees, and tells their other devices. */
+export function saveSettings(
+  deps: Deps,
+  id: string,
+  settings: Pick<PgUpdateSetSource<typeof users>, 'theme' | 'language' | 'mutedKinds'>,
+): Promise<void> {
+  return inCommit(deps, async (commit) => {
+    await commit.tx.update(users).set(settings).where(eq(users.id, id))
+    tellWatchers(commit, id, [id])
+  })
 }

@@ -1,10 +1,8 @@
-import { interestIds, interestLabels, memberRoutes } from '@snp/contract'
-import { users } from '@snp/db'
-import { eq } from 'drizzle-orm'
+import { interestIds, interestLabels, type Me, memberRoutes, type ProfileEdit } from '@snp/contract'
 import type { Api } from '../platform/domain'
 import { onlyPage } from '../platform/paging'
 import { markActive } from './lookups'
-import { readMe, saveProfile } from './profile'
+import { readMe, saveProfile, saveSettings } from './profile'
 
 export function registerMembers({ deps, route }: Api): void {
   route(memberRoutes.interests, async ({ language }) =>
@@ -16,13 +14,15 @@ export function registerMembers({ deps, route }: Api): void {
     return readMe(deps.db, caller.id)
   })
 
-  route(memberRoutes.saveProfile, async ({ caller, body }) => {
-    await saveProfile(deps, caller.id, body)
-    await markActive(deps, caller.id)
-    return readMe(deps.db, caller.id)
-  })
+  async function save(id: string, edit: ProfileEdit): Promise<Me> {
+    await saveProfile(deps, id, edit)
+    await markActive(deps, id)
+    return readMe(deps.db, id)
+  }
 
-  route(memberRoutes.savePreferences, async ({ caller, body }) => {
-    await deps.db.update(users).set(body).where(eq(users.id, caller.id))
-  })
+  route(memberRoutes.saveProfile, ({ caller, body }) => save(caller.id, body))
+
+  route(memberRoutes.editProfile, ({ caller, body }) => save(caller.id, body))
+
+  route(memberRoutes.savePreferences, ({ caller, body }) => saveSettings(deps, caller.id, body))
 }

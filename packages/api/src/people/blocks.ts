@@ -1,16 +1,20 @@
 import type { Page, PageQuery, Person } from '@snp/contract'
 import { blocks, type Db, users } from '@snp/db'
 import { and, desc, eq } from 'drizzle-orm'
-import { findMemberId } from '../members/lookups'
+import { findMemberId, raiseVersions } from '../members/lookups'
 import { personColumns, toPerson } from '../members/person'
-import { tell } from '../platform/commit'
+import { tell, tellWatchers } from '../platform/commit'
 import type { Deps } from '../platform/deps'
 import { isPast, toPage } from '../platform/paging'
 import { found } from '../platform/refusal'
 import { changePair, type Pair, setRelation } from './follows'
 
-function announce(pair: Pair, isBlocked: boolean): void {
-  tell(pair, pair.callerId, { type: 'block.changed', userId: pair.otherId, isBlocked })
+/** The other member hears only what a deletion or a suspension would also tell them. */
+async function announce(pair: Pair, isBlocked: boolean): Promise<void> {
+  const { tx, callerId, otherId } = pair
+  await raiseVersions(tx, [callerId, otherId])
+  tell(pair, callerId, { type: 'block.changed', userId: otherId, isBlocked })
+  tellWatchers(pair, callerId, [otherId])
 }
 
 /** Also works on a member who blocked first, so that lifting theirs does not reopen the door. */
@@ -20,7 +24,7 @@ export function block(deps: Deps, blockerId: string, blockedId: string): Promise
     found(await findMemberId(tx, blockedId))
     await tx.insert(blocks).values({ blockerId, blockedId, createdAt: now }).onConflictDoNothing()
     await setRelation(pair, { isFollowing: false, followsYou: false })
-    announce(pair, true)
+    await announce(pair, true)
   })
 }
 
@@ -29,7 +33,7 @@ export function unblock(deps: Deps, blockerId: string, blockedId: string): Promi
     await pair.tx
       .delete(blocks)
       .where(and(eq(blocks.blockerId, blockerId), eq(blocks.blockedId, blockedId)))
-    announce(pair, false)
+    await announce(pair, false)
   })
 }
 

@@ -22,7 +22,7 @@ export function isFriendOf(viewerId: string, id: SQL): SQL<boolean> {
 /** A select list over `users` that gives a `CardRow`. Nobody has things in common with themselves. */
 export function cardFields(viewerId: string): SQL {
   return sql`users.id, users.handle, users.display_name as "displayName",
-    users.avatar_key as "avatarKey",
+    users.avatar_key as "avatarKey", users.version,
     ${isFollowing(viewerId, users.id)} as "isFollowing",
     ${isFollowing(users.id, viewerId)} as "followsYou",
     case when users.id = ${viewerId} then 0 else

@@ -21,7 +21,7 @@ export async function readProfile(db: Db, viewerId: string, which: SQL): Promise
       friend_count as "friendCount", to_json(created_at) as "createdAt",
       (select json_agg(mutual) from (
          select other.id, other.handle, other.display_name as "displayName",
-           other.avatar_key as "avatarKey"
+           other.avatar_key as "avatarKey", other.version
          from follows theirs join users other on other.id = theirs.followee_id
          where theirs.follower_id = users.id and theirs.is_mutual and users.id <> ${viewerId}
            and ${isFriendOf(viewerId, sql`theirs.followee_id`)}

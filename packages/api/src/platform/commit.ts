@@ -32,3 +32,8 @@ export async function inCommit<Result>(
 export function tell({ events }: Commit, memberId: string, frame: ServerFrame): void {
   events.push({ memberId, frame })
 }
+
+/** Tells whoever watches a member or a post to look again, or only the given members among them. */
+export function tellWatchers({ events }: Commit, changedId: string, only?: string[]): void {
+  events.push(...(only ?? [null]).map((memberId) => ({ memberId, changedId })))
+}

@@ -26,4 +26,6 @@ export interface Deps {
   /** Where providers reach this server, with no final slash. Empty in a demo: paths stay relative. */
   publicUrl: string
   isRateLimited: boolean
+  /** An app that gives a lower version is told to update. */
+  oldestAppVersion: number
 }

@@ -6,7 +6,7 @@ import { raiseAlert } from '../alerts/raise'
 import { personColumns, toPerson } from '../members/person'
 import { isSelfOrVisibleTo } from '../members/visibility'
 import type { Viewer } from '../platform/callers'
-import { inCommit } from '../platform/commit'
+import { type Commit, inCommit, tellWatchers } from '../platform/commit'
 import type { Deps } from '../platform/deps'
 import { isPast, toPage } from '../platform/paging'
 import { found } from '../platform/refusal'
@@ -58,8 +58,13 @@ export async function readComments(
 }
 
 /** Returns the new count. */
-export async function shiftCommentCount(tx: Db, postId: string, by: number): Promise<number> {
-  const [post] = await tx
+export async function shiftCommentCount(
+  commit: Commit,
+  postId: string,
+  by: number,
+): Promise<number> {
+  tellWatchers(commit, postId)
+  const [post] = await commit.tx
     .update(posts)
     .set({ commentCount: sql`${posts.commentCount} + ${by}` })
     .where(eq(posts.id, postId))
@@ -81,7 +86,7 @@ export function addComment(
       .values({ id: uuid(), postId, authorId: writer.id, text, clientId, createdAt: writer.now })
       .onConflictDoNothing()
       .returning({ id: comments.id })
-    const commentCount = await shiftCommentCount(tx, postId, added.length)
+    const commentCount = await shiftCommentCount(commit, postId, added.length)
     const isThis = and(
       eq(comments.authorId, writer.id),
       eq(comments.clientId, clientId),
@@ -117,12 +122,17 @@ export async function lockPostOfComment(
   return post?.id
 }
 
-/** Returns the post's new count. */
-export function deleteComment(db: Db, memberId: string, id: string): Promise<number> {
-  return db.atomically(async (tx) => {
+export function deleteComment(
+  deps: Deps,
+  memberId: string,
+  id: string,
+): Promise<{ postId: string; commentCount: number }> {
+  return inCommit(deps, async (commit) => {
+    const { tx } = commit
     const mayDelete = or(eq(comments.authorId, memberId), eq(posts.authorId, memberId))
     const postId = found(await lockPostOfComment(tx, and(eq(comments.id, id), mayDelete)))
     const [removed] = await tx.delete(comments).where(eq(comments.id, id)).returning()
-    return shiftCommentCount(tx, postId, removed?.status === 'visible' ? -1 : 0)
+    const by = removed?.status === 'visible' ? -1 : 0
+    return { postId, commentCount: await shiftCommentCount(commit, postId, by) }
   })
 }

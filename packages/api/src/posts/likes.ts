@@ -1,9 +1,8 @@
-import type { LikeState } from '@snp/contract'
 import { likes, posts } from '@snp/db'
 import { and, eq } from 'drizzle-orm'
 import { raiseAlert } from '../alerts/raise'
 import type { Viewer } from '../platform/callers'
-import { inCommit } from '../platform/commit'
+import { inCommit, tellWatchers } from '../platform/commit'
 import type { Deps } from '../platform/deps'
 import { lockVisiblePost } from './visibility'
 
@@ -13,7 +12,7 @@ export function setLike(
   member: Viewer,
   postId: string,
   isLiked: boolean,
-): Promise<LikeState> {
+): Promise<void> {
   return inCommit(deps, async (commit) => {
     const { tx } = commit
     const post = await lockVisiblePost(tx, member, postId)
@@ -27,11 +26,13 @@ export function setLike(
           .delete(likes)
           .where(and(eq(likes.postId, postId), eq(likes.userId, member.id)))
           .returning()
-    if (changed.length === 0) return { likeCount: post.likeCount, isLiked }
+    if (changed.length === 0) return
 
     const likeCount = post.likeCount + (isLiked ? 1 : -1)
     await tx.update(posts).set({ likeCount }).where(eq(posts.id, postId))
-    if (!isLiked) return { likeCount, isLiked }
+    // Not everyone: each like of a popular post would make all of its readers ask again.
+    tellWatchers(commit, postId, [post.authorId, member.id])
+    if (!isLiked) return
     await raiseAlert(
       { ...commit, now: member.now },
       {
@@ -42,6 +43,5 @@ export function setLike(
         onceKey: `like ${postId} ${member.id}`,
       },
     )
-    return { likeCount, isLiked }
   })
 }

@@ -10,6 +10,9 @@ import { isPast, toPage } from '../platform/paging'
 import { found } from '../platform/refusal'
 import { maySee } from './visibility'
 
+/** In a query that joins `users` as the author. */
+export const postVersion = sql<number>`${posts.version} + ${users.version}`
+
 /** Posts as one member sees them, newest first, in two queries. It applies no visibility rule. */
 export async function selectPosts(
   db: Db,
@@ -25,6 +28,8 @@ export async function selectPosts(
       relation: sql<Post['relation']>`case when ${users.id} = ${viewerId} then 'self'
         when not ${isFollowing(viewerId, users.id)} then 'none'
         when ${isFollowing(users.id, viewerId)} then 'friend' else 'following' end`,
+      followsYou: isFollowing(users.id, viewerId),
+      version: postVersion,
       isLiked: sql<boolean>`exists (select from ${likes}
         where ${likes.userId} = ${viewerId} and ${likes.postId} = ${posts.id})`,
     })
@@ -35,12 +40,11 @@ export async function selectPosts(
     .limit(limit)
   const ids = rows.map(({ post }) => post.id)
   const mediaByPost = await readMediaOf(db, 'post', ids)
-  return rows.map(({ post: { clientId, ...post }, author, sharedMask, relation, isLiked }) => ({
+  return rows.map(({ post: { clientId, ...post }, author, sharedMask, ...asSeen }) => ({
     ...post,
+    ...asSeen,
     author: toPerson(author),
-    relation,
     sharedInterests: fromInterestMask(sharedMask),
-    isLiked,
     media: mediaByPost.get(post.id) ?? [],
     createdAt: post.createdAt.toISOString(),
     editedAt: post.editedAt?.toISOString() ?? null,

@@ -1,5 +1,6 @@
 import { comments, type Db, likes, posts, storyViews } from '@snp/db'
 import { and, eq, sql } from 'drizzle-orm'
+import { type Commit, tellWatchers } from '../platform/commit'
 import { lockPostOfComment, shiftCommentCount } from './comments'
 import { erasePosts } from './write'
 
@@ -8,15 +9,17 @@ type Sight = 'visible' | 'hidden'
 const opposite = { visible: 'hidden', hidden: 'visible' } as const
 
 /** Takes a post or story, and its media, out of every member's sight, or back. A deleted one stays so. */
-export async function setPostSight(tx: Db, id: string, status: Sight): Promise<void> {
-  await tx
+export async function setPostSight(commit: Commit, id: string, status: Sight): Promise<void> {
+  tellWatchers(commit, id)
+  await commit.tx
     .update(posts)
     .set({ status })
     .where(and(eq(posts.id, id), eq(posts.status, opposite[status])))
 }
 
-/** Like `setPostSight`. Call it in a transaction. */
-export async function setCommentSight(tx: Db, id: string, status: Sight): Promise<void> {
+/** Like `setPostSight`. */
+export async function setCommentSight(commit: Commit, id: string, status: Sight): Promise<void> {
+  const { tx } = commit
   const postId = await lockPostOfComment(tx, eq(comments.id, id))
   if (!postId) return
   const { length: changed } = await tx
@@ -24,7 +27,7 @@ export async function setCommentSight(tx: Db, id: string, status: Sight): Promis
     .set({ status })
     .where(and(eq(comments.id, id), eq(comments.status, opposite[status])))
     .returning({ id: comments.id })
-  await shiftCommentCount(tx, postId, status === 'visible' ? changed : -changed)
+  await shiftCommentCount(commit, postId, status === 'visible' ? changed : -changed)
 }
 
 /** Removes a member's posts, stories, comments, likes and views, and corrects others' counts. */

@@ -13,6 +13,7 @@ import { v7 as uuid } from 'uuid'
 import { attachMedia, releaseMedia } from '../media'
 import type { Viewer } from '../platform/callers'
 import { day, hour, secondsAfter } from '../platform/clock'
+import { inCommit, tellWatchers } from '../platform/commit'
 import type { Deps } from '../platform/deps'
 import { spendQuota } from '../platform/quota'
 import { found, refuse } from '../platform/refusal'
@@ -73,12 +74,19 @@ export async function createPost(deps: Deps, author: Viewer, draft: NewPost): Pr
   return found(await findMade(deps.db, author.id, isThisDraft))
 }
 
-export function editCaption(db: Db, author: Viewer, id: string, caption: string): Promise<Post> {
-  return db.atomically(async (tx) => {
+export function editCaption(
+  deps: Deps,
+  author: Viewer,
+  id: string,
+  caption: string,
+): Promise<Post> {
+  return inCommit(deps, async (commit) => {
+    const { tx } = commit
     const before = await lockVisiblePost(tx, author, id)
     if (before.authorId !== author.id) throw refuse('not_found')
     if (caption !== before.caption) {
       await tx.update(posts).set({ caption, editedAt: author.now }).where(eq(posts.id, id))
+      tellWatchers(commit, id)
     }
     const post = await readPost(tx, author, id)
     if (!caption && post.media.length === 0) throw refuse('post_empty')
@@ -103,9 +111,11 @@ export async function erasePosts(tx: Db, which: SQL | undefined): Promise<number
 }
 
 /** Safe to repeat. */
-export async function deletePost(db: Db, authorId: string, id: string): Promise<void> {
+export async function deletePost(deps: Deps, authorId: string, id: string): Promise<void> {
   const isOwn = and(eq(posts.id, id), eq(posts.authorId, authorId))
-  const [post] = await db.select({ id: posts.id }).from(posts).where(isOwn)
+  const [post] = await deps.db.select({ id: posts.id }).from(posts).where(isOwn)
   found(post)
-  await db.atomically((tx) => erasePosts(tx, isOwn))
+  await inCommit(deps, async (commit) => {
+    if ((await erasePosts(commit.tx, isOwn)) > 0) tellWatchers(commit, id)
+  })
 }

@@ -5,6 +5,7 @@ import { and, eq, gt } from 'drizzle-orm'
 import { raiseAlert } from '../alerts/raise'
 import { toPerson } from '../members/person'
 import type { Books, Owner } from '../money/ledger/books'
+import { tellWatchers } from '../platform/commit'
 import { readCursor, toPage } from '../platform/paging'
 import { found, refuse } from '../platform/refusal'
 import { logAction } from './log'
@@ -24,6 +25,7 @@ export async function setMemberStatus(
   if (before === 'deleted') throw refuse('action_unavailable')
   if (before === status) return
   await books.tx.update(users).set({ status }).where(eq(users.id, userId))
+  tellWatchers(books, userId)
   const event = `member.${status}` as const
   await logAction(books, operatorId, event, { targetId: userId, reason })
   await raiseAlert(books, { userId, event, refId: userId })

@@ -28,6 +28,7 @@ export function createClient(url: string, token?: string) {
     get: (path: string, headers = {}) => call('GET', path, undefined, headers),
     post: (path: string, body?: unknown, headers = {}) => call('POST', path, body, headers),
     put: (path: string, body?: unknown) => call('PUT', path, body),
+    patch: (path: string, body?: unknown) => call('PATCH', path, body),
     delete: (path: string, body?: unknown) => call('DELETE', path, body),
     /** A money route, with a fresh idempotency key unless one is given. */
     pay: (path: string, body: unknown, key: string = randomUUID()) =>

@@ -1,5 +1,6 @@
-import type { Alert, AlertKind } from '@snp/contract'
+import type { Alert } from '@snp/contract'
 import { Column, type Glyph, IconDisc, Meta, Row, Text, Touch } from '@snp/ui'
+import Bell from 'lucide-react-native/icons/bell'
 import Heart from 'lucide-react-native/icons/heart'
 import MessageCircle from 'lucide-react-native/icons/message-circle'
 import MessageSquare from 'lucide-react-native/icons/message-square'
@@ -14,7 +15,7 @@ import { textOfAlert } from './describe'
 import { openAlert } from './open'
 import { alertStrings } from './strings'
 
-const icons: Record<AlertKind, Glyph> = {
+const icons: Record<string, Glyph | undefined> = {
   txn: Wallet,
   follow: UserPlus,
   like: Heart,
@@ -26,7 +27,7 @@ const icons: Record<AlertKind, Glyph> = {
 export function AlertRow({ alert }: { alert: Alert }): ReactNode {
   const t = useStrings(alertStrings)
   const body = textOfAlert(alert, useLanguage())
-  const icon = icons[alert.kind]
+  const icon = icons[alert.kind] ?? Bell
   const age = formatAge(alert.createdAt)
   return (
     <Touch

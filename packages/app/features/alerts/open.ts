@@ -1,4 +1,4 @@
-import { type Alert, alertPath } from '@snp/contract'
+import type { Alert } from '@snp/contract'
 import { showToast } from '@snp/ui'
 import SearchX from 'lucide-react-native/icons/search-x'
 import { commonStrings } from '../../i18n/common'
@@ -9,6 +9,5 @@ import { markRead } from './queries'
 /** Offline, the target still opens and the alert stays unread. */
 export function openAlert(alert: Alert): void {
   if (!alert.read) markRead(alert.id).catch(() => undefined)
-  if (!openPath(alertPath(alert)))
-    showToast({ text: translate(commonStrings, 'gone'), icon: SearchX })
+  if (!openPath(alert.path)) showToast({ text: translate(commonStrings, 'gone'), icon: SearchX })
 }

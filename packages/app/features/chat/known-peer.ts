@@ -12,6 +12,6 @@ export function findKnownPeer(peerId: string): Person | undefined {
     findConversation(peerId)?.peer ??
     findLoadedProfile(peerId)
   if (!known) return undefined
-  const { id, handle, displayName, avatarUrl } = known
-  return { id, handle, displayName, avatarUrl }
+  const { id, handle, displayName, avatarUrl, version } = known
+  return { id, handle, displayName, avatarUrl, version }
 }

@@ -1,4 +1,4 @@
-import { type LikeState, type Post, postRoutes } from '@snp/contract'
+import { type Post, postRoutes } from '@snp/contract'
 import { createToggle } from '../../provider/query/toggle'
 import { call } from '../../services/http'
 import { notePostChange } from './latest'
@@ -12,7 +12,7 @@ const liking = createToggle(async (id, isLiked) => {
 export const setLiked = liking.set
 
 /** The heart and its count, a tap that is still on its way included. */
-export function useLikes(post: Post): LikeState {
+export function useLikes(post: Post): Pick<Post, 'isLiked' | 'likeCount'> {
   const isLiked = liking.useWish(post.id) ?? post.isLiked
   return { isLiked, likeCount: post.likeCount + Number(isLiked) - Number(post.isLiked) }
 }

@@ -1,4 +1,3 @@
-import { alertPath } from '@snp/contract'
 import { haptic, showToast } from '@snp/ui'
 import Bell from 'lucide-react-native/icons/bell'
 import Wallet from 'lucide-react-native/icons/wallet'
@@ -15,7 +14,7 @@ export function useAlertToasts(): void {
     // Alerts still come by the socket if this fails, and it is tried again at the next start.
     pushService.register().catch(() => undefined)
     return pushService.onMessage((alert) => {
-      const path = alertPath(alert)
+      const path = alert.path
       // The end of a payment is always announced; its start shows as the pill over the tabs.
       if (alert.kind === 'txn' ? /\.(pending|processing)$/.test(alert.event) : isShowing(path))
         return

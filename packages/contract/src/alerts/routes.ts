@@ -1,18 +1,28 @@
 import { z } from 'zod'
 import { type Language, say } from '../core/language'
-import { defineRoute, idParams, idSchema, pageOf, pageQuery, timeSchema } from '../core/route'
-import { type Person, personSchema } from '../member'
-import { type AlertEvent, type AlertKind, alertCatalog, alertKinds } from './catalog'
+import {
+  defineRoute,
+  idParams,
+  idSchema,
+  openEnum,
+  pageOf,
+  pageQuery,
+  timeSchema,
+} from '../core/route'
+import { meSchema, type Person, personSchema } from '../member'
+import { type AlertEvent, alertCatalog, alertKinds, definitionOf } from './catalog'
 
 export const alertSchema = z.object({
   id: idSchema,
   userId: idSchema,
-  kind: z.enum(alertKinds),
-  event: z.enum(Object.keys(alertCatalog) as AlertEvent[]),
+  kind: openEnum(alertKinds),
+  event: openEnum(Object.keys(alertCatalog) as AlertEvent[]),
   refId: idSchema,
   actor: personSchema.nullable(),
   amount: z.int().nullable(),
   body: z.string(),
+  /** The app path that it opens, such as `transactions/<id>`. */
+  path: z.string(),
   read: z.boolean(),
   createdAt: timeSchema,
 })
@@ -28,16 +38,11 @@ export function describeAlert(
   { event, actor, amount }: Pick<Alert, 'event' | 'actor' | 'amount'>,
   language: Language,
 ): string {
-  return say(alertCatalog[event], language, { name: nameOf(actor, language), amount })
-}
-
-/** The app path that an alert opens. */
-export function alertPath({ event, refId }: Pick<Alert, 'event' | 'refId'>): string {
-  return alertCatalog[event].path.replace('{id}', refId)
+  return say(definitionOf(event), language, { name: nameOf(actor, language), amount })
 }
 
 /** Alerts about a member's money and account. Neither a setting nor a block hides them. */
-export function isAlwaysOn(kind: AlertKind): boolean {
+export function isAlwaysOn(kind: Alert['kind']): boolean {
   return kind === 'txn' || kind === 'security'
 }
 
@@ -98,6 +103,15 @@ export const alertRoutes = {
     access: 'session',
     body: alertSettingsSchema,
     reply: alertSettingsSchema,
+  }),
+  setKind: defineRoute({
+    method: 'PUT',
+    path: '/notifications/settings/:kind',
+    summary: 'Turn one kind of alert on or off, and leave the others as they are',
+    access: 'session',
+    params: z.object({ kind: z.enum(alertKinds) }),
+    body: z.object({ isOn: z.boolean() }),
+    reply: meSchema,
   }),
   registerDevice: defineRoute({
     method: 'POST',

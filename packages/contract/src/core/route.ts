@@ -7,7 +7,7 @@ export interface Rate {
 
 /** One REST route. The server validates with it, the app types its calls by it, OpenAPI shows it. */
 export interface Route {
-  method: 'GET' | 'POST' | 'PUT' | 'DELETE'
+  method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE'
   path: string
   summary: string
   /**
@@ -50,6 +50,16 @@ export type RouteReply<R extends Route> = R['reply'] extends z.ZodType ? z.outpu
 export const idSchema = z.guid().toLowerCase()
 export const idParams = z.object({ id: idSchema })
 export const timeSchema = z.iso.datetime()
+
+/** Rises with each change. Keep the copy with the highest, whether it came by socket or by REST. */
+export const versionSchema = z.int()
+
+/** One of these values today. A newer server may send another, and the type makes a reader allow for it. */
+export function openEnum<Known extends string>(
+  known: readonly Known[],
+): z.ZodType<Known | (string & {})> {
+  return z.string().meta({ examples: [...known] })
+}
 
 export const maxPageSize = 100
 

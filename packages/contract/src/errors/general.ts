@@ -22,6 +22,11 @@ export const generalErrors = {
     en: 'This is too large to send.',
     fr: 'C’est trop volumineux pour être envoyé.',
   },
+  app_too_old: {
+    status: 426,
+    en: 'This version of the app is too old. Update it to go on.',
+    fr: 'Cette version de l’application est trop ancienne. Mettez-la à jour pour continuer.',
+  },
   rate_limited: {
     status: 429,
     en: 'Too many attempts. Wait a moment, then try again.',

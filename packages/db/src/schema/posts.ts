@@ -10,7 +10,7 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core'
-import { time } from './columns'
+import { time, version } from './columns'
 import { users } from './users'
 
 /** Posts and stories. A deleted one keeps an empty row, so that a late retry cannot bring it back. */
@@ -32,6 +32,7 @@ export const posts = pgTable(
     expiresAt: time(),
     clientId: uuid(),
     caption: text().notNull().default(''),
+    version: version(),
   },
   // No index holds a count, so that a like rewrites no index entry.
   (table) => [

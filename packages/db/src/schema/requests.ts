@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm'
 import { check, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core'
-import { time } from './columns'
+import { time, version } from './columns'
 import { memberId } from './people'
 
 export const moneyRequests = pgTable(
@@ -18,6 +18,7 @@ export const moneyRequests = pgTable(
     receiptId: uuid(),
     createdAt: time().notNull(),
     expiresAt: time().notNull(),
+    version: version(),
   },
   (table) => [
     uniqueIndex('money_requests_one_per_key').on(table.requesterId, table.attemptKey),

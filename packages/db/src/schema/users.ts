@@ -1,7 +1,7 @@
 import type { AlertKind, Language, Me, ThemeChoice } from '@snp/contract'
 import { sql } from 'drizzle-orm'
 import { check, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core'
-import { time } from './columns'
+import { time, version } from './columns'
 
 export const users = pgTable(
   'users',
@@ -27,6 +27,7 @@ export const users = pgTable(
     /** When they last opened the app or saved their profile, to the hour. */
     activeAt: time().notNull().default(sql`'epoch'`),
     createdAt: time().notNull(),
+    version: version(),
   },
   (table) => [
     index('users_recently_active').on(table.activeAt, table.id, table.interestMask),

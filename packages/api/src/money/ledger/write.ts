@@ -32,7 +32,8 @@ const lockWallets: Statement = {
 /** Apart from the lock, so that it sees what the lock's last holder committed. */
 const readOwners: Statement = {
   name: 'read_owners',
-  text: `select id, handle, display_name as "displayName", avatar_key as "avatarKey", status, language
+  text: `select id, handle, display_name as "displayName", avatar_key as "avatarKey", version,
+           status, language
          from users where id = any(${arrayAt(1, 'uuid')})`,
 }
 

@@ -4,7 +4,7 @@ import { eq } from 'drizzle-orm'
 import { raiseAlert } from '../../alerts/raise'
 import { type Commit, inCommit } from '../../platform/commit'
 import type { Deps } from '../../platform/deps'
-import { refuse } from '../../platform/refusal'
+import { found, refuse } from '../../platform/refusal'
 import type { Attempt } from '../ledger/attempts'
 import { writeBooks } from '../ledger/write'
 import { bookSend, findSendReplay, readSendFacts, type SendRequest } from '../sends/decide'
@@ -16,8 +16,12 @@ function requireOpen(now: Date, row: MoneyRequestRow): void {
 }
 
 async function save(commit: Commit, row: MoneyRequestRow): Promise<void> {
-  await commit.tx.update(moneyRequests).set(row).where(eq(moneyRequests.id, row.id))
-  await announce(commit, row)
+  const [saved] = await commit.tx
+    .update(moneyRequests)
+    .set(row)
+    .where(eq(moneyRequests.id, row.id))
+    .returning()
+  await announce(commit, found(saved))
 }
 
 /** Pays a request as an ordinary send. The request closes in the commit that moves the money. */

@@ -51,6 +51,7 @@ export function createRequest(deps: Deps, { note, ...ask }: Ask): Promise<string
       receiptId: null,
       createdAt: now,
       expiresAt: secondsAfter(now, requestLimits.lifeDays * day),
+      version: 1,
     }
     await tx.insert(moneyRequests).values(row)
     const alert = { userId: payerId, actorId: requesterId, refId: row.id, amount }

@@ -16,6 +16,7 @@ export function toMoneyRequest(
   row: MoneyRequestRow,
   counterparty: PersonRow,
 ): MoneyRequest {
+  const status = statusAt(now, row)
   const isIncoming = counterparty.id === row.requesterId
   return {
     id: row.id,
@@ -23,10 +24,12 @@ export function toMoneyRequest(
     counterparty: toPerson(counterparty),
     amount: row.amount,
     note: row.sealedNote && vault.open(row.sealedNote),
-    status: statusAt(now, row),
+    status,
     transactionId: isIncoming ? row.sendId : row.receiptId,
     createdAt: row.createdAt.toISOString(),
     expiresAt: row.expiresAt.toISOString(),
+    // Time alone expires a request, and no write raises its version then.
+    version: row.version + Number(status === 'expired'),
   }
 }
 

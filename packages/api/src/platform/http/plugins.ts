@@ -2,6 +2,7 @@ import compress from '@fastify/compress'
 import rateLimit from '@fastify/rate-limit'
 import swagger from '@fastify/swagger'
 import swaggerUi from '@fastify/swagger-ui'
+import { appVersionHeader } from '@snp/contract'
 import type { FastifyInstance } from 'fastify'
 import { jsonSchemaTransform } from 'fastify-type-provider-zod'
 import type { Deps } from '../deps'
@@ -19,6 +20,11 @@ const compressFromBytes = 1_024
 
 export async function addPlugins(app: FastifyInstance, deps: Deps): Promise<void> {
   checkSchemas(app)
+
+  app.addHook('onRequest', ({ headers }, _, done) => {
+    const isTooOld = Number(headers[appVersionHeader]) < deps.oldestAppVersion
+    done(isTooOld ? refuse('app_too_old') : undefined)
+  })
 
   // Many clients label a PUT or DELETE as JSON although it has no body.
   const parseJson = app.getDefaultJsonParser('error', 'error')

@@ -1,7 +1,10 @@
 import type { ServerFrame } from '@snp/contract'
 
 export type LiveEvent =
-  { memberId: string; frame: ServerFrame } | { memberId: string; endedSessionId: string }
+  | { memberId: string; frame: ServerFrame }
+  | { memberId: string; endedSessionId: string }
+  /** For the sockets that watch this member or post: all of them, or only one member's. */
+  | { memberId: string | null; changedId: string }
 
 /** Carries events to members' sockets. Publish only after the commit: a lost event only delays. */
 export interface LiveBus {

@@ -2,18 +2,19 @@ import type { Writable } from 'node:stream'
 import { type ServerFrame, unauthenticatedCloseCode } from '@snp/contract'
 import { gatherWrites } from '@snp/db'
 import type { WebSocket } from 'ws'
-import type { Caller } from '../callers'
-import type { LiveBus } from './bus'
+import type { LiveBus, LiveEvent } from './bus'
 
 const maxSocketsPerMember = 10
 const maxUnsentBytes = 1024 * 1024
 const reconnectCloseCode = 1012
 const reconnectsPerSecond = 1_000
 
-interface Joined {
+export interface Joined {
   sessionId: string
   /** The connection under the socket. */
   stream: Writable
+  /** Ids of the members and posts whose next change the socket is to hear of. */
+  watched: Set<string>
 }
 
 export function sendFrame(socket: WebSocket, frame: ServerFrame): void {
@@ -25,17 +26,26 @@ export function sendFrame(socket: WebSocket, frame: ServerFrame): void {
 /** Hands events to the sockets open on this node. Returns how a signed-in socket joins. */
 export function createHub(
   live: LiveBus,
-): (caller: Caller, socket: WebSocket, stream: Writable) => void {
+): (memberId: string, socket: WebSocket, joined: Joined) => void {
   const socketsByMember = new Map<string, Map<WebSocket, Joined>>()
+
+  function deliver(event: LiveEvent, sockets?: Map<WebSocket, Joined>): void {
+    for (const [socket, { sessionId, stream, watched }] of sockets ?? []) {
+      if ('changedId' in event && !watched.delete(event.changedId)) continue
+      // A payment's status and its alert then share a packet.
+      gatherWrites(stream)
+      if ('frame' in event) sendFrame(socket, event.frame)
+      else if ('changedId' in event)
+        sendFrame(socket, { type: 'watch.changed', id: event.changedId })
+      else if (event.endedSessionId === sessionId) socket.close(unauthenticatedCloseCode)
+    }
+  }
 
   live.subscribe((events) => {
     for (const event of events) {
-      for (const [socket, { sessionId, stream }] of socketsByMember.get(event.memberId) ?? []) {
-        // A payment's status and its alert then share a packet.
-        gatherWrites(stream)
-        if ('frame' in event) sendFrame(socket, event.frame)
-        else if (event.endedSessionId === sessionId) socket.close(unauthenticatedCloseCode)
-      }
+      if (event.memberId) deliver(event, socketsByMember.get(event.memberId))
+      // Asking each socket costs less memory than an index of everything that is watched.
+      else for (const sockets of socketsByMember.values()) deliver(event, sockets)
     }
   })
 
@@ -48,11 +58,11 @@ export function createHub(
     }
   })
 
-  return (caller, socket, stream) => {
-    const sockets = socketsByMember.get(caller.id) ?? new Map<WebSocket, Joined>()
-    socketsByMember.set(caller.id, sockets.set(socket, { sessionId: caller.sessionId, stream }))
+  return (memberId, socket, joined) => {
+    const sockets = socketsByMember.get(memberId) ?? new Map<WebSocket, Joined>()
+    socketsByMember.set(memberId, sockets.set(socket, joined))
     socket.once('close', () => {
-      if (sockets.delete(socket) && sockets.size === 0) socketsByMember.delete(caller.id)
+      if (sockets.delete(socket) && sockets.size === 0) socketsByMember.delete(memberId)
     })
     const [oldest] = sockets.keys()
     if (oldest && sockets.size > maxSocketsPerMember) {

@@ -14,13 +14,14 @@ import type { Caller, FindCaller } from '../callers'
 import type { Deps } from '../deps'
 import { toRefusalBody } from '../http/errors'
 import { isRefusal, refuse } from '../refusal'
-import { createHub, sendFrame } from './hub'
+import { createHub, type Joined, sendFrame } from './hub'
 
 export interface FrameCall<Frame> {
   frame: Frame
   /** As at the socket's sign-in: read the member's present status where it matters. */
   caller: Caller
   answer(frame: ServerFrame): void
+  watched: Joined['watched']
 }
 
 export type OnFrame = <Type extends ClientFrame['type']>(
@@ -78,6 +79,7 @@ export async function serveSocket(
     let caller: Caller | null = null
     let turn = Promise.resolve()
     const waiting = { frames: 0, characters: 0 }
+    const watched = new Set<string>()
     dropWhenSilent(socket)
 
     async function signIn(frame: ClientFrame): Promise<void> {
@@ -87,7 +89,7 @@ export async function serveSocket(
       if (socket.readyState !== socket.OPEN) return
       clearTimeout(deadline)
       request.caller = caller
-      join(caller, socket, request.socket)
+      join(caller.id, socket, { sessionId: caller.sessionId, stream: request.socket, watched })
       answer({ type: 'ready' })
       // A session that ended just before the socket joined was announced to nobody.
       if (!(await findCaller(token))) socket.close(unauthenticatedCloseCode)
@@ -98,7 +100,7 @@ export async function serveSocket(
       const count = caller && (await countFrame?.(request))
       if (count && !count.isAllowed && count.isExceeded) throw refuse('rate_limited')
       const frame = readFrame(text)
-      if (caller) await handlers.get(frame.type)?.({ frame, caller, answer })
+      if (caller) await handlers.get(frame.type)?.({ frame, caller, answer, watched })
       else await signIn(frame)
     }
 

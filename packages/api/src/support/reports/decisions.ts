@@ -40,8 +40,8 @@ export function decideReport(
     if (before !== 'open') return
 
     const sight = decision === 'dismiss' ? 'visible' : 'hidden'
-    if (targetType === 'post') await setPostSight(tx, targetId, sight)
-    if (targetType === 'comment') await setCommentSight(tx, targetId, sight)
+    if (targetType === 'post') await setPostSight(books, targetId, sight)
+    if (targetType === 'comment') await setCommentSight(books, targetId, sight)
     await tx
       .update(reports)
       .set({ state, closedAt: now })
