@@ -1,0 +1,23 @@
+import type { Reply } from './recording'
+
+/** Worked out afresh for each reply, from the time or from the rules and wording of the release. */
+const unstoredFields = ['asOf', 'nextCursor', 'body', 'message', 'actions']
+
+/**
+ * Where today's release answers otherwise on purpose. Each is given every object of a recorded
+ * reply, and rewrites those that it is about. Each has its line in the changelog.
+ */
+const deliberateChanges: ((recorded, ids: Record<string, string>) => void)[] = []
+
+/** What today's release must answer at least, given what an earlier one answered. */
+export function expectedToday({ body, ...reply }: Reply, ids: Record<string, string>): Reply {
+  const expected = JSON.parse(JSON.stringify(body), (_, value) => {
+    if (!value || typeof value !== 'object' || Array.isArray(value)) return value
+    for (const change of deliberateChanges) change(value, ids)
+    // A dispute's message is the member's own, and a refusal's is wording.
+    const isKept = (field) => field === 'message' && !('code' in value)
+    for (const field of unstoredFields) if (!isKept(field)) delete value[field]
+    return value
+  })
+  return { ...reply, body: expected }
+}
