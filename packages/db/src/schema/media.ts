@@ -1,4 +1,4 @@
-import type { MediaType, PictureWidth } from '@snp/contract'
+import type { ErrorCode, ErrorDetails, MediaType, PictureWidth, UploadQuery } from '@snp/contract'
 import { sql } from 'drizzle-orm'
 import { check, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core'
 import { time } from './columns'
@@ -47,3 +47,28 @@ export const media = pgTable(
 )
 
 export type MediaRow = typeof media.$inferSelect
+
+export type UploadOutcome = { key: string } | { refusal: ErrorCode; details?: ErrorDetails }
+
+/** A file that arrives in parts. Once it is whole and converted, it is a row of `media`. */
+export const uploads = pgTable(
+  'uploads',
+  {
+    id: uuid().primaryKey(),
+    uploaderId: uuid()
+      .notNull()
+      .references(() => users.id),
+    options: jsonb().$type<UploadQuery>().notNull(),
+    sizeBytes: integer().notNull(),
+    receivedBytes: integer().notNull().default(0),
+    /** Each request that brings bytes takes the next number, and only the latest may add its part. */
+    lastPart: integer().notNull().default(0),
+    /** The numbers of the parts that make up the file, in order. */
+    parts: integer().array().notNull().default([]),
+    outcome: jsonb().$type<UploadOutcome>(),
+    purgeAt: time().notNull(),
+  },
+  (table) => [index().on(table.uploaderId), index().on(table.purgeAt)],
+)
+
+export type UploadRow = typeof uploads.$inferSelect
