@@ -4,7 +4,7 @@ import { eq } from 'drizzle-orm'
 import { endSessions } from '../members/sessions'
 import { walletOf } from '../money/ledger/books'
 import { requireOpenAccount } from '../money/ledger/limits'
-import { requirePin, updatePinState } from '../money/ledger/pin'
+import { type PinTry, requirePin, updatePinState } from '../money/ledger/pin'
 import { toWallet } from '../money/ledger/views'
 import { writeBooks } from '../money/ledger/write'
 import { tellWatchers } from '../platform/commit'
@@ -26,11 +26,12 @@ const anonymous: Partial<typeof users.$inferInsert> = {
  * Under the wallet's lock, a payment has either arrived, and stops this, or will find the account
  * closed. The member vanishes in this commit; the erasure job removes what they made.
  */
-export function deleteAccount(deps: Deps, userId: string, pin: string): Promise<void> {
+export function deleteAccount(deps: Deps, pinTry: PinTry): Promise<void> {
+  const { userId } = pinTry
   return writeBooks(deps, [userId], async (books) => {
     const { tx, now } = books
     requireOpenAccount(books, userId)
-    requirePin(books, userId, pin)
+    requirePin(books, pinTry)
     const wallet = walletOf(books, userId)
     // Every pending top-up and processing withdrawal reserves room.
     const obstacle = checkDeletion(toWallet(wallet, now), wallet.reserved > 0)

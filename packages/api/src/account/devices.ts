@@ -3,7 +3,7 @@ import { type Db, sessions } from '@snp/db'
 import { and, desc, eq, inArray } from 'drizzle-orm'
 import { raiseAlert } from '../alerts/raise'
 import { endSessions, readOwnSession } from '../members/sessions'
-import { requirePin } from '../money/ledger/pin'
+import { pinTryOf, requirePin } from '../money/ledger/pin'
 import { writeBooks } from '../money/ledger/write'
 import type { Caller } from '../platform/callers'
 import type { Commit } from '../platform/commit'
@@ -55,7 +55,7 @@ export function revokeSession(deps: Deps, caller: Caller, id: string, pin: strin
     if (reset && target && (!canCancel(own, reset) || target.createdAt < own.createdAt)) {
       throw refuse('pin_reset_pending', { until: reset.heldUntil.toISOString() })
     }
-    requirePin(books, caller.id, pin)
+    requirePin(books, pinTryOf(caller, pin))
     if (target) await endSessions(books, eq(sessions.id, target.id))
   })
 }

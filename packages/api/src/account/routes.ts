@@ -1,7 +1,7 @@
 import { accountRoutes, memberRoutes } from '@snp/contract'
 import { raiseVersions } from '../members/lookups'
 import { readMe } from '../members/profile'
-import { changePin, setFirstPin } from '../money/ledger/pin'
+import { changePin, pinTryOf, setFirstPin } from '../money/ledger/pin'
 import { writeBooks } from '../money/ledger/write'
 import { minute } from '../platform/clock'
 import type { Api } from '../platform/domain'
@@ -29,7 +29,9 @@ export function registerAccount({ deps, route, scheduler }: Api): void {
   )
 
   route(memberRoutes.changePin, ({ caller, body }) =>
-    writeBooks(deps, [caller.id], (books) => changePin(books, caller.id, body)),
+    writeBooks(deps, [caller.id], (books) =>
+      changePin(books, pinTryOf(caller, body.currentPin), body.pin),
+    ),
   )
 
   route(accountRoutes.sessions, async ({ caller }) => onlyPage(await listSessions(deps.db, caller)))
@@ -53,7 +55,9 @@ export function registerAccount({ deps, route, scheduler }: Api): void {
 
   route(accountRoutes.cancelPinReset, ({ caller }) => cancelPinReset(deps, caller))
 
-  route(accountRoutes.deleteAccount, ({ caller, body }) => deleteAccount(deps, caller.id, body.pin))
+  route(accountRoutes.deleteAccount, ({ caller, body }) =>
+    deleteAccount(deps, pinTryOf(caller, body.pin)),
+  )
 
   scheduler.add({ name: 'erase-members', everySeconds: 10, run: () => eraseDeletedMembers(deps) })
   scheduler.add({

@@ -1,6 +1,6 @@
 import { stateOf, type TimelineStep, type Transaction } from '@snp/contract'
 import type { AlertRow, EntryRow, TransactionRow, UserRow, WalletRow } from '@snp/db'
-import { toAlertRow } from '../../alerts/raise'
+import { type NewAlert, toAlertRow } from '../../alerts/raise'
 import { toAlert } from '../../alerts/view'
 import type { PersonRow } from '../../members/person'
 import { type Commit, tell } from '../../platform/commit'
@@ -188,15 +188,18 @@ function post(books: Books, before: TransactionRow | null, row: TransactionRow):
 
   const transaction = viewTransaction(books, row)
   tell(books, row.userId, { type: 'txn.status', transaction, wallet: toWallet(wallet, now) })
-  if (hasNewStatus) alertOwner(books, row)
+  if (hasNewStatus) {
+    const { id: refId, userId, counterpartyId: actorId, amount } = row
+    bookAlert(books, { userId, event: stateOf(row), refId, actorId, amount })
+  }
   return transaction
 }
 
-function alertOwner(books: Books, row: TransactionRow): void {
-  const { id: refId, userId, counterpartyId: actorId, amount } = row
-  const alert = toAlertRow({ userId, event: stateOf(row), refId, actorId, amount }, books.now)
-  const language = books.owners.get(userId)?.language ?? 'en'
-  const notification = toAlert(alert, counterpartyOf(books, row), language)
-  books.changes.alerts.push(alert)
-  tell(books, userId, { type: 'notification.new', notification })
+/** `raiseAlert` with no I/O, for a kind that cannot be muted and a wallet that these books change. */
+export function bookAlert(books: Books, alert: Omit<NewAlert, 'onceKey'>): void {
+  const row = toAlertRow(alert, books.now)
+  const actor = (row.actorId && books.owners.get(row.actorId)) || null
+  const notification = toAlert(row, actor, books.owners.get(row.userId)?.language ?? 'en')
+  books.changes.alerts.push(row)
+  tell(books, row.userId, { type: 'notification.new', notification })
 }

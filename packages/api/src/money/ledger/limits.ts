@@ -1,7 +1,7 @@
 import { checkAmount, checkOutgoing } from '@snp/contract'
 import { refuse } from '../../platform/refusal'
 import { type Books, walletOf } from './books'
-import { requirePin } from './pin'
+import { type PinTry, requirePin } from './pin'
 import { toWallet } from './views'
 
 /** Read under the wallet's lock, so it also catches a suspension or deletion of a moment ago. */
@@ -15,10 +15,11 @@ export function requireAmount(amount: number): void {
 }
 
 /** Everything that must hold before money leaves a wallet, by a send or a withdrawal. */
-export function requireOutgoing(books: Books, userId: string, amount: number, pin: string): void {
+export function requireOutgoing(books: Books, order: PinTry & { amount: number }): void {
+  const { userId, amount } = order
   requireOpenAccount(books, userId)
   requireAmount(amount)
-  requirePin(books, userId, pin)
+  requirePin(books, order)
   const wallet = toWallet(walletOf(books, userId), books.now)
   if (wallet.outgoingHeldUntil)
     throw refuse('outgoing_on_hold', { until: wallet.outgoingHeldUntil })

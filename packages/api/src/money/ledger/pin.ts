@@ -1,5 +1,6 @@
 import { randomBytes, timingSafeEqual } from 'node:crypto'
 import type { WalletRow } from '@snp/db'
+import type { Caller } from '../../platform/callers'
 import { minute, secondsAfter } from '../../platform/clock'
 import { type Refusal, refuse } from '../../platform/refusal'
 import type { Vault } from '../../platform/vault'
@@ -7,6 +8,17 @@ import { type Books, keepIfRefused, walletOf } from './books'
 
 const maxWrongAttempts = 5
 const lockSeconds = 30 * minute
+
+/** A PIN as one session typed it. */
+export interface PinTry {
+  userId: string
+  sessionId: string
+  pin: string
+}
+
+export function pinTryOf({ id, sessionId }: Caller, pin: string): PinTry {
+  return { userId: id, sessionId, pin }
+}
 
 type PinState = Pick<WalletRow, 'pinHash' | 'pinFailCount' | 'pinLockedUntil' | 'outgoingHeldUntil'>
 
@@ -34,7 +46,7 @@ export function updatePinState(books: Books, userId: string, state: Partial<PinS
 }
 
 /** Every route that takes a PIN comes here under the wallet's lock, so the count is exact. */
-export function requirePin(books: Books, userId: string, pin: string): void {
+export function requirePin(books: Books, { userId, pin }: PinTry): void {
   const { pinHash, pinFailCount, pinLockedUntil } = walletOf(books, userId)
   const count = (state: Partial<PinState>): void =>
     keepIfRefused(books, (kept) => updatePinState(kept, userId, state))
@@ -60,11 +72,7 @@ export function setFirstPin(books: Books, userId: string, pin: string): void {
   updatePinState(books, userId, { pinHash: hashPin(books.vault, pin) })
 }
 
-export function changePin(
-  books: Books,
-  userId: string,
-  { currentPin, pin }: { currentPin: string; pin: string },
-): void {
-  requirePin(books, userId, currentPin)
-  updatePinState(books, userId, { pinHash: hashPin(books.vault, pin) })
+export function changePin(books: Books, current: PinTry, pin: string): void {
+  requirePin(books, current)
+  updatePinState(books, current.userId, { pinHash: hashPin(books.vault, pin) })
 }

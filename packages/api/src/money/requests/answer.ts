@@ -6,6 +6,7 @@ import { type Commit, inCommit } from '../../platform/commit'
 import type { Deps } from '../../platform/deps'
 import { found, refuse } from '../../platform/refusal'
 import type { Attempt } from '../ledger/attempts'
+import type { PinTry } from '../ledger/pin'
 import { writeBooks } from '../ledger/write'
 import { bookSend, findSendReplay, readSendFacts, type SendRequest } from '../sends/decide'
 import { lockRequest, readRequest } from './read'
@@ -27,7 +28,7 @@ async function save(commit: Commit, row: MoneyRequestRow): Promise<void> {
 /** Pays a request as an ordinary send. The request closes in the commit that moves the money. */
 export async function payRequest(
   deps: Deps,
-  { requestId, ...attempt }: Attempt & { requestId: string; pin: string },
+  { requestId, ...attempt }: Attempt & PinTry & { requestId: string },
 ): Promise<Transaction> {
   // Read whatever the blocks, so that a replay still finds its payment.
   const [asked] = await deps.db.select().from(moneyRequests).where(eq(moneyRequests.id, requestId))

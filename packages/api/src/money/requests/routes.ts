@@ -1,6 +1,7 @@
 import { requestRate, requestRoutes } from '@snp/contract'
 import type { Api } from '../../platform/domain'
 import { spendQuota } from '../../platform/quota'
+import { pinTryOf } from '../ledger/pin'
 import { closeRequest, payRequest } from './answer'
 import { createRequest } from './create'
 import { listRequests, readRequest } from './read'
@@ -17,7 +18,7 @@ export function registerRequests({ deps, route }: Api): void {
   route(requestRoutes.read, ({ caller, params }) => readRequest(deps, caller.id, params.id))
 
   route(requestRoutes.pay, ({ caller, key, params, body }) =>
-    payRequest(deps, { userId: caller.id, key, requestId: params.id, pin: body.pin }),
+    payRequest(deps, { ...pinTryOf(caller, body.pin), key, requestId: params.id }),
   )
 
   for (const [close, status] of [

@@ -13,12 +13,12 @@ import {
 } from '../ledger/attempts'
 import { type Books, inOneMovement, openTransaction } from '../ledger/books'
 import { hasRoomFor, requireOutgoing } from '../ledger/limits'
+import type { PinTry } from '../ledger/pin'
 
-export interface SendRequest extends Attempt {
+export interface SendRequest extends Attempt, PinTry {
   recipientId: string
   amount: number
   note: string | null
-  pin: string
   /** The receipt that this send returns. */
   refundOfId?: string
 }
@@ -71,7 +71,7 @@ export function findSendReplay(
 /** Books a send and its receipt against the running balances, or throws a refusal. No I/O. */
 export function bookSend(books: Books, facts: SendFacts, request: SendRequest): Transaction {
   const { userId, recipientId, amount, note } = request
-  requireOutgoing(books, userId, amount, request.pin)
+  requireOutgoing(books, request)
   // One answer for a block, a closed account and a full wallet, so that none is revealed.
   const isReachable = recipientId !== userId && !facts.unreachable.has(request)
   if (!isReachable || !hasRoomFor(books, recipientId, amount)) throw refuse('recipient_unavailable')

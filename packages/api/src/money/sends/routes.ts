@@ -1,6 +1,7 @@
 import { sendRoutes } from '@snp/contract'
 import type { Api } from '../../platform/domain'
 import { onlyPage } from '../../platform/paging'
+import { pinTryOf } from '../ledger/pin'
 import { readContacts, readPayee } from './payees'
 import { sendBack } from './send-back'
 import { createSender } from './sender'
@@ -9,11 +10,11 @@ export function registerSends({ deps, route }: Api): void {
   const send = createSender(deps)
 
   route(sendRoutes.send, ({ caller, key, body }) =>
-    send({ ...body, userId: caller.id, key, note: body.note || null }),
+    send({ ...body, ...pinTryOf(caller, body.pin), key, note: body.note || null }),
   )
 
   route(sendRoutes.sendBack, ({ caller, key, params, body }) =>
-    sendBack(deps, { userId: caller.id, key, receiptId: params.id, pin: body.pin }),
+    sendBack(deps, { ...pinTryOf(caller, body.pin), key, receiptId: params.id }),
   )
 
   route(sendRoutes.contacts, async ({ caller }) => onlyPage(await readContacts(deps, caller.id)))

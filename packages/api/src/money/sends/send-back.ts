@@ -3,6 +3,7 @@ import type { Deps } from '../../platform/deps'
 import { refuse } from '../../platform/refusal'
 import type { Attempt } from '../ledger/attempts'
 import { changeTransaction } from '../ledger/books'
+import type { PinTry } from '../ledger/pin'
 import { readTransactionRow } from '../ledger/read'
 import { writeBooks } from '../ledger/write'
 import { bookSend, findSendReplay, readSendFacts, type SendRequest } from './decide'
@@ -10,7 +11,7 @@ import { bookSend, findSendReplay, readSendFacts, type SendRequest } from './dec
 /** Returns a receipt in full as a new send. A payment is returned once, by anyone. */
 export async function sendBack(
   deps: Deps,
-  { receiptId, ...attempt }: Attempt & { receiptId: string; pin: string },
+  { receiptId, ...attempt }: Attempt & PinTry & { receiptId: string },
 ): Promise<Transaction> {
   const { userId, type, counterpartyId, amount } = await readTransactionRow(deps.db, receiptId)
   if (userId !== attempt.userId || type !== 'receipt' || !counterpartyId) throw refuse('not_found')

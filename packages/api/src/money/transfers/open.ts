@@ -8,6 +8,7 @@ import { refuse } from '../../platform/refusal'
 import { type Attempt, findReplay, readAttempts } from '../ledger/attempts'
 import { type Books, changeTransaction, openTransaction, viewTransaction } from '../ledger/books'
 import { hasRoomFor, requireAmount, requireOpenAccount, requireOutgoing } from '../ledger/limits'
+import type { PinTry } from '../ledger/pin'
 import { writeBooks } from '../ledger/write'
 import { findMethod, providerOfMethod } from '../methods/store'
 import { readTransfer } from './read'
@@ -15,7 +16,7 @@ import { awaitsCode, dueAtOnce } from './schedule'
 
 export type TransferRequest = Attempt & { methodId: string; amount: number } & (
     | { type: 'deposit' }
-    | { type: 'withdrawal'; pin: string }
+    | ({ type: 'withdrawal' } & PinTry)
   )
 
 /** A transfer as its member sees it, and whose worker has something to do. */
@@ -73,7 +74,7 @@ export async function openTransfer(deps: Deps, request: TransferRequest): Promis
     if (!method) throw refuse('not_found')
     if (!provider) throw refuse('method_unavailable')
     if (request.type === 'deposit') await requireTopUp(books, method, amount)
-    else if (provider.canPayOut) requireOutgoing(books, userId, amount, request.pin)
+    else if (provider.canPayOut) requireOutgoing(books, request)
     else throw refuse('payout_unavailable')
 
     const isTopUp = type === 'deposit'

@@ -1,6 +1,7 @@
 import { type Transaction, transferRoutes } from '@snp/contract'
 import { minute } from '../../platform/clock'
 import type { Api } from '../../platform/domain'
+import { pinTryOf } from '../ledger/pin'
 import { serveCallbacks } from './callbacks'
 import { giveCode, openTransfer, type Started } from './open'
 import { expireOrphans } from './orphans'
@@ -37,7 +38,9 @@ export async function registerTransfers({ app, deps, route, scheduler }: Api): P
   )
 
   route(transferRoutes.withdraw, async ({ caller, key, body }) =>
-    follow(await openTransfer(deps, { ...body, type: 'withdrawal', userId: caller.id, key })),
+    follow(
+      await openTransfer(deps, { ...body, ...pinTryOf(caller, body.pin), type: 'withdrawal', key }),
+    ),
   )
 
   route(transferRoutes.submitCode, async ({ caller, params, body }) =>
