@@ -3,6 +3,7 @@ import { alertKinds } from './alerts/definition'
 import { languageSchema } from './core/language'
 import { problem } from './core/problems'
 import { defineRoute, idSchema, openEnum, pageOf, timeSchema, versionSchema } from './core/route'
+import { privacySchema } from './privacy'
 import { interestIds, interestSchema } from './rules/interests'
 import { requiredTextSchema, textSchema } from './rules/text'
 
@@ -38,6 +39,7 @@ export const meSchema = personSchema.extend({
   theme: themeSchema,
   language: languageSchema,
   mutedKinds: z.array(openEnum(alertKinds)),
+  ...privacySchema.shape,
   hasProfile: z.boolean(),
   hasPin: z.boolean(),
   createdAt: timeSchema,

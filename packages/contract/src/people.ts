@@ -9,7 +9,8 @@ import {
   timeSchema,
   versionSchema,
 } from './core/route'
-import { handleSchema, personSchema } from './member'
+import { handleSchema, meSchema, personSchema } from './member'
+import { privacyEditSchema } from './privacy'
 import { interestSchema } from './rules/interests'
 import { textSchema } from './rules/text'
 
@@ -133,6 +134,15 @@ export const peopleRoutes = {
     path: '/users/:id/block',
     summary: 'Lift one’s block of a member',
     params: idParams,
+  }),
+  savePrivacy: defineRoute({
+    method: 'PUT',
+    path: '/me/privacy',
+    summary: 'Change some privacy settings, and leave the others as they are',
+    access: 'session',
+    body: privacyEditSchema,
+    reply: meSchema,
+    rate: { max: 30, perSeconds: 60 },
   }),
   blocked: defineRoute({
     method: 'GET',

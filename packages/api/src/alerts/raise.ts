@@ -11,6 +11,8 @@ export interface NewAlert {
   refId: string
   actorId?: string | null
   amount?: number
+  /** The list shows this comment's words, and leaves the alert out once the comment is gone. */
+  commentId?: string
   /** A second alert with the same key is dropped, so a toggled like or follow alerts once. */
   onceKey?: string
 }
@@ -23,6 +25,7 @@ export function toAlertRow(alert: NewAlert, now: Date): AlertRow {
     refId: alert.refId,
     actorId: alert.actorId ?? null,
     amount: alert.amount ?? null,
+    commentId: alert.commentId ?? null,
     onceKey: alert.onceKey ?? null,
     isRead: false,
     createdAt: now,

@@ -1,10 +1,4 @@
-import {
-  foldText,
-  fromInterestMask,
-  type Me,
-  type ProfileEdit,
-  toInterestMask,
-} from '@snp/contract'
+import { fromInterestMask, type Me, type ProfileEdit, toInterestMask, wordsOf } from '@snp/contract'
 import { type Db, users, violates, wallets } from '@snp/db'
 import { and, eq } from 'drizzle-orm'
 import type { PgUpdateSetSource } from 'drizzle-orm/pg-core'
@@ -30,6 +24,10 @@ export async function readMe(db: Db, id: string): Promise<Me> {
     theme: user.theme,
     language: user.language,
     mutedKinds: user.mutedKinds,
+    isPrivate: user.isPrivate,
+    isFoundByNumber: user.isFoundByNumber,
+    whoMayMessage: user.whoMayMessage,
+    whoMayComment: user.whoMayComment,
     hasProfile: user.handle !== null,
     hasPin: pinHash !== null,
     createdAt: user.createdAt.toISOString(),
@@ -47,7 +45,7 @@ export function saveProfile(deps: Deps, id: string, edit: ProfileEdit): Promise<
         status: 'active',
         handle,
         displayName,
-        foldedName: displayName && foldText(displayName),
+        foldedName: displayName && wordsOf(displayName).join(' '),
         bio,
         interestMask: interests && toInterestMask(interests),
       })

@@ -26,6 +26,11 @@ export function isVisibleTo(
     and not ${isBlockedEitherWay(viewer, member.id)})`
 }
 
+/** For a query of `users`: whether the viewer may see this member's posts, stories and lists. */
+export function sharesWith(viewerId: string): SQL<boolean> {
+  return sql`(not users.is_private or users.id = ${viewerId} or ${isFollowing(viewerId, sql`users.id`)})`
+}
+
 /** A member always sees themselves, also while suspended. */
 export function isSelfOrVisibleTo(viewerId: string): SQL {
   return sql`(${users.id} = ${viewerId} or ${isVisibleTo(viewerId)})`

@@ -2,12 +2,14 @@ import { dismissRate, followRate, interestIds, peopleRoutes, toInterestMask } fr
 import { users } from '@snp/db'
 import { eq } from 'drizzle-orm'
 import { isHandleFree } from '../members/lookups'
+import { readMe } from '../members/profile'
 import { hour } from '../platform/clock'
 import type { Api } from '../platform/domain'
 import { spendQuota } from '../platform/quota'
 import { block, readBlocked, unblock } from './blocks'
 import { changePair, follow, setRelation } from './follows'
 import { readPeopleList } from './lists'
+import { savePrivacy } from './privacy'
 import { readProfile } from './profile'
 import { searchPeople } from './search'
 import { toSearchText } from './search-terms'
@@ -66,6 +68,11 @@ export function registerPeople({ deps, route, scheduler }: Api): void {
   route(peopleRoutes.block, ({ caller, params }) => block(deps, caller.id, params.id))
 
   route(peopleRoutes.unblock, ({ caller, params }) => unblock(deps, caller.id, params.id))
+
+  route(peopleRoutes.savePrivacy, async ({ caller, body }) => {
+    await savePrivacy(deps, caller.id, body)
+    return readMe(db, caller.id)
+  })
 
   route(peopleRoutes.blocked, ({ caller, query }) => readBlocked(db, caller.id, query))
 }

@@ -25,7 +25,7 @@ async function readList(db: Db, userId: string, id: string): Promise<string[]> {
     .from(suggestionLists)
     .where(and(eq(suggestionLists.id, id), eq(suggestionLists.userId, userId)))
   if (!list) throw refuse('suggestions_expired')
-  return list.memberIds
+  return list.ids
 }
 
 /** Follows, dismissals and blocks are checked again, since the ranking may be hours old. */
@@ -55,8 +55,8 @@ export async function readSuggestions(
   if (hasMore && addedIds.length > 0) {
     await db
       .insert(suggestionLists)
-      .values({ id, userId, memberIds, createdAt: clock.now() })
-      .onConflictDoUpdate({ target: suggestionLists.id, set: { memberIds } })
+      .values({ id, userId, ids: memberIds, createdAt: clock.now() })
+      .onConflictDoUpdate({ target: suggestionLists.id, set: { ids: memberIds } })
   }
   const cards = await readCards(db, userId, memberIds.slice(start, end))
   return { items: cards.map(toCard), nextCursor: hasMore ? writeCursor([id, end]) : null }

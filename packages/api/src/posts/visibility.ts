@@ -1,6 +1,6 @@
 import { type Db, type PostRow, posts, users } from '@snp/db'
 import { and, eq, type SQL, type SQLWrapper, sql } from 'drizzle-orm'
-import { isFollowing, isSelfOrVisibleTo } from '../members/visibility'
+import { isFollowing, isSelfOrVisibleTo, sharesWith } from '../members/visibility'
 import type { Viewer } from '../platform/callers'
 import { found } from '../platform/refusal'
 
@@ -14,7 +14,7 @@ export function isOpenTo({ id, now }: Viewer): SQL {
 
 /** The one rule for seeing a post or story, in a query that joins `users` as its author. */
 export function maySee(viewer: Viewer): SQL {
-  return sql`(${isOpenTo(viewer)} and ${isSelfOrVisibleTo(viewer.id)})`
+  return sql`(${isOpenTo(viewer)} and ${isSelfOrVisibleTo(viewer.id)} and ${sharesWith(viewer.id)})`
 }
 
 export function maySeePostWithId(viewer: Viewer, postId: SQLWrapper): SQL {

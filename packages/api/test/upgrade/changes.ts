@@ -7,13 +7,21 @@ const unstoredFields = ['asOf', 'nextCursor', 'body', 'message', 'actions']
  * Where today's release answers otherwise on purpose. Each is given every object of a recorded
  * reply, and rewrites those that it is about. Each has its line in the changelog.
  */
-const deliberateChanges: ((recorded, ids: Record<string, string>) => void)[] = []
+const deliberateChanges: ((recorded, ids: Record<string, string>, asked) => void)[] = [
+  // The two likes of Awa's album are one alert.
+  (recorded, _, { reader, path }) => {
+    if (!reader.startsWith('awa') || !path.startsWith('/notifications')) return
+    if ('count' in recorded) recorded.count -= 1
+    const olderLike = recorded.items?.findLast(({ event }) => event === 'post.liked')
+    if (olderLike) recorded.items = recorded.items.filter((alert) => alert !== olderLike)
+  },
+]
 
 /** What today's release must answer at least, given what an earlier one answered. */
 export function expectedToday({ body, ...reply }: Reply, ids: Record<string, string>): Reply {
   const expected = JSON.parse(JSON.stringify(body), (_, value) => {
     if (!value || typeof value !== 'object' || Array.isArray(value)) return value
-    for (const change of deliberateChanges) change(value, ids)
+    for (const change of deliberateChanges) change(value, ids, reply)
     // A dispute's message is the member's own, and a refusal's is wording.
     const isKept = (field) => field === 'message' && !('code' in value)
     for (const field of unstoredFields) if (!isKept(field)) delete value[field]

@@ -1,6 +1,15 @@
 import type { AlertEvent, Device } from '@snp/contract'
 import { sql } from 'drizzle-orm'
-import { boolean, integer, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core'
+import {
+  boolean,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core'
 import { sessions } from './auth'
 import { time } from './columns'
 
@@ -14,6 +23,8 @@ export const alerts = pgTable(
     refId: uuid().notNull(),
     actorId: uuid(),
     amount: integer(),
+    /** The comment whose words the alert shows. */
+    commentId: uuid(),
     /** Alerts with the same key are raised once. */
     onceKey: text(),
     isRead: boolean().notNull(),
@@ -24,6 +35,10 @@ export const alerts = pgTable(
     uniqueIndex('notifications_once')
       .on(table.userId, table.onceKey)
       .where(sql`${table.onceKey} is not null`),
+    // For pruning. A payment's alert has an amount, so no payment pays for this index.
+    index('notifications_by_age')
+      .on(table.event, table.createdAt)
+      .where(sql`${table.amount} is null`),
   ],
 )
 

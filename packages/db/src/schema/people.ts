@@ -1,3 +1,4 @@
+import type { PostKind } from '@snp/contract'
 import { type NotNull, sql } from 'drizzle-orm'
 import {
   boolean,
@@ -39,6 +40,32 @@ export const follows = pgTable(
   ],
 )
 
+/** Follows of a private account that wait for its answer. */
+export const followRequests = pgTable(
+  'follow_requests',
+  {
+    followerId: memberId(),
+    followeeId: memberId(),
+    /** The account has become public, so a job is to accept this. */
+    isDue: boolean().notNull().default(false),
+    createdAt: time().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.followerId, table.followeeId] }),
+    index('follow_requests_received').on(table.followeeId, table.createdAt, table.followerId),
+    index('follow_requests_due').on(table.followeeId).where(sql`${table.isDue}`),
+  ],
+)
+
+export const mutes = pgTable(
+  'mutes',
+  { userId: memberId(), mutedId: memberId(), kind: text().$type<PostKind>().notNull() },
+  (table) => [
+    primaryKey({ columns: [table.userId, table.mutedId, table.kind] }),
+    index().on(table.mutedId),
+  ],
+)
+
 export const blocks = pgTable(
   'blocks',
   { blockerId: memberId(), blockedId: memberId(), createdAt: time().notNull() },
@@ -57,13 +84,13 @@ export const dismissals = pgTable(
   ],
 )
 
-/** The order in which suggestions were ranked, so that any node pages them without repeats. */
+/** The order in which people or posts were suggested, so that any node pages them without repeats. */
 export const suggestionLists = pgTable(
   'suggestion_lists',
   {
     id: uuid().primaryKey(),
     userId: uuid().notNull(),
-    memberIds: uuid().array().notNull(),
+    ids: uuid('member_ids').array().notNull(),
     createdAt: time().notNull(),
   },
   (table) => [index().on(table.createdAt)],

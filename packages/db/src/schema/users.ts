@@ -1,6 +1,6 @@
-import type { AlertKind, Language, Me, ThemeChoice } from '@snp/contract'
+import type { AlertKind, Circle, Language, Me, ThemeChoice } from '@snp/contract'
 import { sql } from 'drizzle-orm'
-import { check, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core'
+import { boolean, check, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core'
 import { time, version } from './columns'
 
 export const users = pgTable(
@@ -21,6 +21,11 @@ export const users = pgTable(
     theme: text().$type<ThemeChoice>().notNull().default('system'),
     language: text().$type<Language>().notNull().default('en'),
     mutedKinds: text().array().$type<AlertKind[]>().notNull().default([]),
+    isPrivate: boolean().notNull().default(false),
+    /** Null until the member has been asked. */
+    isFoundByNumber: boolean(),
+    whoMayMessage: text().$type<Circle>().notNull().default('everyone'),
+    whoMayComment: text().$type<Circle>().notNull().default('everyone'),
     followerCount: integer().notNull().default(0),
     followingCount: integer().notNull().default(0),
     friendCount: integer().notNull().default(0),
