@@ -4,7 +4,7 @@ import shipped from '../../package.json' with { type: 'json' }
 export const bundleOptions = {
   entryPoints: {
     snp: 'src/snp.ts',
-    'copy-process': '../../packages/api/src/media/copy-process.ts',
+    decoder: '../../packages/api/src/media/decoder/program.ts',
   },
   outdir: 'dist/bin',
   bundle: true,

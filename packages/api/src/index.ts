@@ -1,4 +1,4 @@
-export { isFfmpegInstalled } from './media/ffmpeg'
+export { isFfmpegInstalled } from './media/convert/ffmpeg'
 export { auditBooks } from './money/audit/audit'
 export { createSender } from './money/sends/sender'
 export { scheduleAudits } from './ops/audits'

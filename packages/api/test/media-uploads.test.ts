@@ -4,7 +4,7 @@ import fc from 'fast-check'
 import sharp from 'sharp'
 import { describe, expect, test } from 'vitest'
 import { cleanFileName } from '../src/media/file-name'
-import { drawPhoto, listFiles, readFixture, signIn, startServer, upload } from './support'
+import { colourOf, drawPhoto, listFiles, readFixture, signIn, startServer, upload } from './support'
 
 const server = await startServer()
 const awa = await server.member()
@@ -42,6 +42,8 @@ describe('pictures', () => {
     ['PNG with transparency', () => drawPhoto().ensureAlpha(0.5).png()],
     ['16-bit PNG', () => drawPhoto().toColourspace('rgb16').png()],
     ['WebP', () => drawPhoto().webp()],
+    ['GIF', () => drawPhoto().gif()],
+    ['AVIF', () => drawPhoto().avif({ effort: 0 })],
     ['CMYK JPEG', () => drawPhoto().toColourspace('cmyk')],
     ['grey JPEG', () => drawPhoto().toColourspace('b-w')],
     ['one-pixel-high strip', () => drawPhoto(4000, 1)],
@@ -51,6 +53,34 @@ describe('pictures', () => {
     const served = await sharp((await awa.get(body.url)).bytes).metadata()
     expect(served).toMatchObject({ width: body.width, height: body.height })
   })
+
+  test.each([
+    ['dark', '#000', 255],
+    ['pale', '#fff', 17],
+  ])('a %s drawing on nothing gets a ground that shows it', async (_, ink, ground) => {
+    const margin = { right: 64, background: '#0000' }
+    const logo = await drawPhoto(64, 48, ink).ensureAlpha().extend(margin).png().toBuffer()
+    const { bytes } = await awa.get((await upload(awa, logo)).body.url)
+    expect((await sharp(bytes).metadata()).hasAlpha).toBe(false)
+    const corner = await sharp(bytes).extract({ left: 112, top: 0, width: 8, height: 8 }).toBuffer()
+    expect(Math.abs((await colourOf(corner))[0] - ground)).toBeLessThan(4)
+  })
+
+  test.each(['gif', 'webp'])(
+    'a moving %s moves, and has stills for small places',
+    async (format) => {
+      const colours = ['red', 'green', 'blue']
+      const frames = await Promise.all(colours.map((ink) => drawPhoto(800, 40, ink).toBuffer()))
+      const moving = sharp(frames, { join: { animated: true } })[format]({ delay: [100, 200, 300] })
+      const { body } = await upload(awa, await moving.toBuffer())
+      expect(body).toMatchObject({ type: 'image', isMoving: true, width: 800, height: 40 })
+      const { bytes } = await awa.get(body.url)
+      expect(bytes).toHaveLength(body.sizeBytes)
+      expect(await sharp(bytes).metadata()).toMatchObject({ width: 720, delay: [100, 200, 300] })
+      const still = await sharp((await awa.get(`${body.url}?width=360`)).bytes).metadata()
+      expect(still.pages).toBeUndefined()
+    },
+  )
 })
 
 describe('recordings', () => {
@@ -145,6 +175,13 @@ describe('refusals', async () => {
     ['a video cut before its index', cut(await readFixture('clip.mp4')), '', 'media_damaged'],
     ['a video cut after it', cut(await readFixture('rotated-silent.mov')), '', 'media_damaged'],
     ['62 seconds of video', await readFixture('too-long.mp4'), '', 'media_too_long'],
+    [
+      'MPEG-4 Part 2 with no ffmpeg',
+      await readFixture('older-phone.mp4'),
+      '',
+      'media_needs_converting',
+    ],
+    ['a trimmed video with no ffmpeg', await readFixture('trimmed.mp4'), '', 'media_trimmed'],
     ['sound as a video', await readFixture('voice.webm'), '', 'media_unsupported'],
     ['122 seconds of voice', await readFixture('too-long.m4a'), '?as=voice', 'media_too_long'],
     ['a photo as a voice note', photo, '?as=voice', 'voice_unsupported'],

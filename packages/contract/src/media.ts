@@ -15,6 +15,14 @@ export const mediaLimits = {
   fileName: 120,
 } as const
 
+/** The most that the small copy of a video keeps, so a phone gains nothing by sending more. */
+export const compactVideo = {
+  longSide: 1280,
+  shortSide: 720,
+  bitsPerSecond: 1_200_000,
+  soundBitsPerSecond: 64_000,
+} as const
+
 /** The widths at which every picture, and every video's poster, is stored. */
 export const pictureWidths = [128, 360, 720, 1440] as const
 export type PictureWidth = (typeof pictureWidths)[number]
@@ -48,6 +56,8 @@ export const mediaSchema = z.object({
   /** A tiny picture as a `data:` address. Null when there is no picture, and so no poster. */
   placeholder: z.string().nullable(),
   altText: z.string(),
+  /** A picture that moves at `url`, and stands still at `url?width=`. */
+  isMoving: z.literal(true).optional(),
   /** Only a file keeps its name. */
   fileName: z.string().nullable(),
 })

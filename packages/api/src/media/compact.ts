@@ -3,23 +3,25 @@ import { stat } from 'node:fs/promises'
 import { join } from 'node:path'
 import { pipeline } from 'node:stream/promises'
 import { type MediaRow, media } from '@snp/db'
-import { and, eq, isNotNull, lte, sql } from 'drizzle-orm'
+import { and, desc, eq, isNotNull, lte, sql } from 'drizzle-orm'
 import { minute, secondsAfter } from '../platform/clock'
 import type { Deps } from '../platform/deps'
 import { withScratch } from '../platform/files/scratch'
 import { found } from '../platform/refusal'
-import { compactTimeoutSeconds, writeCompactCopy } from './ffmpeg'
-import { storedName } from './variants'
+import { decode } from './convert/decode'
+import { writeCompactCopy } from './convert/ffmpeg'
+import { slowLane } from './convert/lanes'
+import { storedName, wholeVariantOf } from './variants'
 
 const maxAttempts = 3
-const leaseSeconds = compactTimeoutSeconds + 5 * minute
+const leaseSeconds = slowLane.seconds + 5 * minute
 
 async function leaseNext({ db, clock }: Deps): Promise<MediaRow | undefined> {
   const next = db
     .select({ key: media.key })
     .from(media)
     .where(lte(media.compactAt, clock.now()))
-    .orderBy(media.compactAt)
+    .orderBy(desc(media.compactAt))
     .limit(1)
     .for('update', { skipLocked: true })
   const [row] = await db
@@ -33,26 +35,42 @@ async function leaseNext({ db, clock }: Deps): Promise<MediaRow | undefined> {
   return row
 }
 
-async function makeCopy({ db, files }: Deps, row: MediaRow, signal: AbortSignal): Promise<void> {
-  const name = storedName(row.key, 'compact')
-  const compact = await withScratch(files, async (folder) => {
+/** Makes the small copy if it is missing, and gives the variants that may be served from now on. */
+async function settleVariants(
+  { files }: Deps,
+  row: MediaRow,
+  signal: AbortSignal,
+): Promise<MediaRow['variants']> {
+  const { main, ...others } = row.variants
+  if (!main) return others
+  return withScratch(files, async (folder) => {
     const [source, target] = [join(folder, 'main'), join(folder, 'compact')]
     await pipeline(found(await files.read(storedName(row.key, 'main'))), createWriteStream(source))
-    await writeCompactCopy(source, target, signal)
-    const { size } = await stat(target)
-    await files.put(name, target)
-    return size
+    const type = row.type === 'video' ? 'video' : 'voice'
+    const { highRange, hiddenSeconds } = found(await decode('inspectRecording', { source, type }))
+    if (!others.compact) {
+      await writeCompactCopy({ source, target, highRange }, type, signal)
+      others.compact = (await stat(target)).size
+      await files.put(storedName(row.key, 'compact'), target)
+    }
+    // Release 0.1.0 stored trimmed videos with the footage that was cut off.
+    return hiddenSeconds > 0 ? others : { ...others, main }
   })
-  const recorded = await db
+}
+
+async function makeCopy(deps: Deps, row: MediaRow, signal: AbortSignal): Promise<void> {
+  const variants = await settleVariants(deps, row, signal)
+  const recorded = await deps.db
     .update(media)
-    .set({ variants: { ...row.variants, compact }, compactAt: null })
+    .set({ variants, sizeBytes: variants[wholeVariantOf({ variants })], compactAt: null })
     .where(and(eq(media.key, row.key), isNotNull(media.compactAt)))
     .returning({ key: media.key })
   // Released meanwhile: the sweep may have been and gone.
-  if (recorded.length === 0) await files.remove(name)
+  if (recorded.length === 0) await deps.files.remove(storedName(row.key, 'compact'))
+  if (!variants.main) await deps.files.remove(storedName(row.key, 'main'))
 }
 
-/** Makes the small copies that are due, one at a time. Until one exists, the upload itself plays. */
+/** Makes the small copies that are due, the newest first. Until one exists, the upload itself plays. */
 export async function makeCompactCopies(deps: Deps, signal: AbortSignal): Promise<void> {
   while (!signal.aborted) {
     const row = await leaseNext(deps)

@@ -1,19 +1,21 @@
 import { randomUUID } from 'node:crypto'
 import { stat } from 'node:fs/promises'
 import { join } from 'node:path'
-import { largestPictureWidth, type Media, type MediaType, type UploadQuery } from '@snp/contract'
+import type { Media, MediaType, UploadQuery } from '@snp/contract'
 import { type MediaRow, type MediaVariant, media } from '@snp/db'
 import { eq } from 'drizzle-orm'
 import { day, secondsAfter } from '../platform/clock'
 import type { Deps } from '../platform/deps'
 import { withScratch } from '../platform/files/scratch'
 import { found } from '../platform/refusal'
+import { decode } from './convert/decode'
+import type { Prepared } from './convert/prepared'
+import { prepareRecording } from './convert/recording'
+import { inMembersTurn } from './convert/turns'
 import { cleanFileName } from './file-name'
 import { releaseWhere } from './ownership'
-import { preparePicture } from './picture'
 import { type Chunks, type Received, receive } from './receive'
-import { prepareRecording } from './recording'
-import { type Prepared, storedName } from './variants'
+import { storedName, wholeVariantOf } from './variants'
 import { toMedia } from './views'
 
 interface IngestOptions extends UploadQuery {
@@ -42,7 +44,7 @@ async function keep(
     uploaderId,
     type,
     variants,
-    sizeBytes: variants.main ?? variants[`w${largestPictureWidth}`] ?? 0,
+    sizeBytes: variants[wholeVariantOf({ variants })] ?? 0,
     purgeAt: secondsAfter(now, unattachedSeconds),
     createdAt: now,
   })
@@ -70,11 +72,12 @@ export function ingestMedia(
     await admit?.(received)
 
     async function prepare(type: MediaType): Promise<Prepared> {
-      if (type === 'image') return preparePicture(source, folder)
+      if (type === 'image') return decode('writePicture', { source, folder })
       if (type === 'file') return { paths: { main: source }, fileName: cleanFileName(name) }
       const limit = type === 'video' && usedIn === 'chat' ? 'chatVideo' : type
-      return prepareRecording(deps, limit, source, folder)
+      return prepareRecording({ source, folder, type, limit, hasFfmpeg: deps.hasFfmpeg })
     }
-    return toMedia(await keep(deps, uploaderId, received.type, await prepare(received.type)))
+    const prepared = await inMembersTurn(uploaderId, () => prepare(received.type))
+    return toMedia(await keep(deps, uploaderId, received.type, prepared))
   })
 }

@@ -1,9 +1,4 @@
-import {
-  largestPictureWidth,
-  type MediaQuery,
-  type MediaType,
-  pictureWidthFor,
-} from '@snp/contract'
+import { type MediaQuery, type MediaType, pictureWidthFor } from '@snp/contract'
 import type { MediaRow, MediaVariant } from '@snp/db'
 import { create as contentDisposition } from 'content-disposition'
 import type { FastifyReply } from 'fastify'
@@ -12,7 +7,7 @@ import { day } from '../platform/clock'
 import type { Deps } from '../platform/deps'
 import type { ByteRange } from '../platform/files/file-store'
 import { found } from '../platform/refusal'
-import { storedName } from './variants'
+import { storedName, wholeVariantOf } from './variants'
 
 const contentTypes: Record<MediaType, string> = {
   image: 'image/webp',
@@ -29,9 +24,9 @@ const fixedHeaders = {
   'x-content-type-options': 'nosniff',
 }
 
-function variantOf({ type }: MediaRow, { width, copy }: MediaQuery): MediaVariant {
+function variantOf(row: MediaRow, { width, copy }: MediaQuery): MediaVariant {
   if (width) return `w${pictureWidthFor(width)}`
-  return type === 'image' ? `w${largestPictureWidth}` : (copy ?? 'main')
+  return copy && row.type !== 'image' ? copy : wholeVariantOf(row)
 }
 
 /** HTTP lets a server ignore a range that is malformed, stale or in several parts. */

@@ -5,8 +5,8 @@ import { refuse } from '../platform/refusal'
 /** Enough for every signature below. */
 export const sniffBytes = 4100
 
-const pictures = ['jpg', 'png', 'apng', 'webp']
-const containers = ['mp4', 'm4v', 'mov', '3gp', 'webm']
+const pictures = ['jpg', 'png', 'apng', 'webp', 'gif', 'avif']
+const containers = ['mp4', 'm4v', 'mov', '3gp', '3g2', 'webm', 'mkv', 'avi']
 const soundContainers = [...containers, 'm4a', 'ogg', 'oga', 'opus']
 
 /** Tells the type from the first bytes. The file's name and declared type count for nothing. */

@@ -8,8 +8,8 @@ import type { Deps } from '../platform/deps'
 import { requireActive } from '../platform/http/router'
 import { spendQuota } from '../platform/quota'
 import { refuse } from '../platform/refusal'
+import { refuseDamaged } from './decoder/faults'
 import { ingestMedia } from './ingest'
-import { refuseDamaged } from './picture'
 import { checkSize } from './receive'
 
 const uploadRate: Rate = { max: 300, perSeconds: hour }
@@ -59,6 +59,8 @@ export async function acceptUpload(
       usedIn,
       name: name ?? part.filename,
       async admit({ type, sizeBytes }) {
+        // The sender is rightly silent while the file is converted.
+        request.raw.setTimeout(0)
         // A newcomer has no profile yet, and uploads only its picture.
         if (type !== 'image') requireActive(caller)
         const megabytes = Math.ceil(sizeBytes / bytesPerMegabyte)

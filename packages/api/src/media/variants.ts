@@ -1,4 +1,4 @@
-import { pictureWidths } from '@snp/contract'
+import { largestPictureWidth, pictureWidths } from '@snp/contract'
 import type { MediaRow, MediaVariant } from '@snp/db'
 
 export const allVariants: MediaVariant[] = [
@@ -7,12 +7,10 @@ export const allVariants: MediaVariant[] = [
   ...pictureWidths.map((width) => `w${width}` as const),
 ]
 
-/** What an upload became, before it is stored. */
-export type Prepared = Partial<
-  Pick<MediaRow, 'width' | 'height' | 'durationSec' | 'placeholder' | 'fileName'>
-> & {
-  paths: Partial<Record<MediaVariant, string>>
-  wantsCompactCopy?: boolean
+/** What `GET /media/:key` serves. A recording that had to be encoded again has only its small copy. */
+export function wholeVariantOf({ variants }: Pick<MediaRow, 'variants'>): MediaVariant {
+  if (variants.main) return 'main'
+  return variants.compact ? 'compact' : `w${largestPictureWidth}`
 }
 
 /** Keys are random, so their first digits spread files evenly over folders. */

@@ -5,7 +5,14 @@ import { and, eq, inArray } from 'drizzle-orm'
 export function toMedia(row: MediaRow): Media {
   const { key, type, width, height, durationSec, sizeBytes, placeholder, altText, fileName } = row
   const url = mediaPath(key)
-  return { key, type, url, width, height, durationSec, sizeBytes, placeholder, altText, fileName }
+  const facts = { width, height, durationSec, sizeBytes, placeholder, altText, fileName }
+  return {
+    key,
+    type,
+    url,
+    ...facts,
+    ...(type === 'image' && row.variants.main && { isMoving: true }),
+  }
 }
 
 /** The media of many owners in one query, by owner id, each list in the order it was attached. */

@@ -35,6 +35,11 @@ export async function drawDetailedPhoto(width: number, height: number) {
     .toBuffer()
 }
 
+/** The average red, green and blue of a picture. */
+export async function colourOf(picture: Uint8Array) {
+  return (await sharp(picture).stats()).channels.slice(0, 3).map(({ mean }) => Math.round(mean))
+}
+
 /** Always names the file photo.jpg unless told otherwise, since only the bytes may count. */
 export function upload(member: Client, bytes: Uint8Array, query = '', name = 'photo.jpg') {
   const form = new FormData()

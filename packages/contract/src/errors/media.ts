@@ -9,13 +9,23 @@ export const mediaErrors = {
   media_empty: { status: 422, en: 'This file is empty.', fr: 'Ce fichier est vide.' },
   media_unsupported: {
     status: 415,
-    en: 'This is not a photo or video that we can show. Use JPEG, PNG, WebP, MP4, MOV or WebM.',
-    fr: 'Ce n’est pas une photo ou une vidéo lisible. Utilisez JPEG, PNG, WebP, MP4, MOV ou WebM.',
+    en: 'This is not a photo or video that we can show. Photos can be JPEG, PNG, WebP, GIF or AVIF, and videos must be in a format that phones record.',
+    fr: 'Ce n’est pas une photo ou une vidéo lisible. Les photos peuvent être en JPEG, PNG, WebP, GIF ou AVIF, et les vidéos doivent être dans un format de téléphone.',
   },
   media_heic: {
     status: 415,
     en: 'This photo is in HEIC format. Save it as JPEG, then try again.',
     fr: 'Cette photo est au format HEIC. Enregistrez-la en JPEG, puis réessayez.',
+  },
+  media_needs_converting: {
+    status: 415,
+    en: 'This recording has to be converted, and this server has no converter (ffmpeg).',
+    fr: 'Cet enregistrement doit être converti, et ce serveur n’a pas de convertisseur (ffmpeg).',
+  },
+  media_trimmed: {
+    status: 415,
+    en: 'This recording still holds the part that you cut off, and this server has no converter (ffmpeg) to remove it.',
+    fr: 'Cet enregistrement contient encore la partie coupée, et ce serveur n’a pas de convertisseur (ffmpeg) pour la retirer.',
   },
   voice_unsupported: {
     status: 415,
@@ -41,6 +51,11 @@ export const mediaErrors = {
     status: 422,
     en: 'This has too many pixels. The limit is {megapixels} megapixels.',
     fr: 'La définition est trop élevée. La limite est de {megapixels} mégapixels.',
+  },
+  media_too_heavy: {
+    status: 422,
+    en: 'This file takes too much memory or time to convert. Save a smaller copy, and send that.',
+    fr: 'Ce fichier demande trop de mémoire ou de temps à convertir. Enregistrez une copie plus petite, puis envoyez-la.',
   },
   media_unavailable: {
     status: 422,

@@ -1,0 +1,60 @@
+import type { ChildProcess } from 'node:child_process'
+import { constants, getPriority, setPriority } from 'node:os'
+import { bytesPerMegabyte } from '@snp/contract'
+import pLimit, { type LimitFunction } from 'p-limit'
+import pidusage from 'pidusage'
+import { isRefusal, refuse } from '../../platform/refusal'
+
+/** How many converting processes run at once, and how large and long each may grow. */
+export interface Lane {
+  inTurn: LimitFunction
+  megabytes: number
+  seconds: number
+}
+
+export const quickLane: Lane = { inTurn: pLimit(2), megabytes: 300, seconds: 20 }
+/** A progressive JPEG of 120 megapixels needs nearly all of this. */
+export const slowLane: Lane = { inTurn: pLimit(1), megabytes: 850, seconds: 600 }
+
+const measureEveryMs = 40
+
+/** Most files are light. One that turns out heavy starts again where it holds up no others. */
+export async function inEitherLane<Result>(work: (lane: Lane) => Promise<Result>): Promise<Result> {
+  try {
+    return await quickLane.inTurn(work, quickLane)
+  } catch (error) {
+    if (!isRefusal(error) || error.refusal !== 'media_too_heavy') throw error
+    return slowLane.inTurn(work, slowLane)
+  }
+}
+
+/** Waits for a process's work, which yields the processor to payments and is killed past its lane's limits. */
+export async function withinLimits<Result>(
+  child: ChildProcess,
+  { megabytes, seconds }: Lane,
+  work: Promise<Result>,
+): Promise<Result> {
+  const { pid } = child
+  if (pid === undefined) return work
+  setPriority(pid, Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL))
+  const deadlineMs = performance.now() + seconds * 1000
+  let isWorking = true
+  let hasOutgrown = false
+  const meter = setInterval(async () => {
+    const usage = await pidusage(pid).catch(() => undefined)
+    const isTooLarge = (usage?.memory ?? 0) > megabytes * bytesPerMegabyte
+    if (!isWorking || !(isTooLarge || performance.now() > deadlineMs)) return
+    hasOutgrown = true
+    child.kill('SIGKILL')
+  }, measureEveryMs)
+  try {
+    return await work
+  } catch (error) {
+    if (hasOutgrown) throw refuse('media_too_heavy')
+    // The system kills a process when the machine is out of memory, which says nothing of the file.
+    throw child.signalCode === 'SIGKILL' ? refuse('busy') : error
+  } finally {
+    isWorking = false
+    clearInterval(meter)
+  }
+}
