@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { defineRoute, idSchema, timeSchema } from './core/route'
+import { defineRoute, idParams, idSchema, timeSchema } from './core/route'
 
 export const mediaTypeSchema = z.enum(['image', 'video', 'voice', 'file'])
 export type MediaType = z.infer<typeof mediaTypeSchema>
@@ -101,5 +101,49 @@ export const mediaRoutes = {
     summary: 'A short-lived address for players and downloads, which cannot send a token',
     params: mediaParams,
     reply: z.object({ url: z.string(), expiresAt: timeSchema }),
+  }),
+}
+
+export const tusHeaders = { 'tus-resumable': '1.0.0' } as const
+export const uploadPartType = 'application/offset+octet-stream'
+
+/** Uploads that resume. All but `finish` are the tus protocol, which speaks in headers. */
+export const uploadRoutes = {
+  create: defineRoute({
+    method: 'POST',
+    path: '/uploads',
+    summary: 'Start an upload of Upload-Length bytes (tus 1.0.0). Location gives its address',
+    access: 'session',
+    query: uploadQuery,
+    status: 201,
+  }),
+  offset: defineRoute({
+    method: 'HEAD',
+    path: '/uploads/:id',
+    summary: 'How many bytes have arrived, in Upload-Offset',
+    access: 'session',
+    params: idParams,
+  }),
+  append: defineRoute({
+    method: 'PATCH',
+    path: '/uploads/:id',
+    summary: 'Add the bytes that start at Upload-Offset (tus 1.0.0)',
+    access: 'session',
+    params: idParams,
+  }),
+  cancel: defineRoute({
+    method: 'DELETE',
+    path: '/uploads/:id',
+    summary: 'Give up an upload (tus 1.0.0)',
+    access: 'session',
+    params: idParams,
+  }),
+  finish: defineRoute({
+    method: 'POST',
+    path: '/uploads/:id/finish',
+    summary: 'Turn a whole upload into media. Safe to repeat; ask again while media is null',
+    access: 'session',
+    params: idParams,
+    reply: z.object({ media: mediaSchema.nullable() }),
   }),
 }

@@ -1,5 +1,5 @@
 import type { Media, MediaType } from '@snp/contract'
-import { type Db, type MediaOwnerType, media } from '@snp/db'
+import { type Db, type MediaOwnerType, media, uploads } from '@snp/db'
 import { and, eq, gt, inArray, type SQL, type SQLWrapper, sql } from 'drizzle-orm'
 import { refuse } from '../platform/refusal'
 import { toMedia } from './views'
@@ -64,7 +64,8 @@ export function releaseMedia(
   return releaseWhere(db, and(eq(media.ownerType, ownerType), inArray(media.ownerId, ownerIds)))
 }
 
-/** Releases everything that a member uploaded, attached or not. */
-export function releaseMediaOfMember(db: Db, uploaderId: string): Promise<void> {
-  return releaseWhere(db, eq(media.uploaderId, uploaderId))
+/** Releases everything that a member uploaded, attached or not, whole or in part. */
+export async function releaseMediaOfMember(db: Db, uploaderId: string): Promise<void> {
+  await db.update(uploads).set({ purgeAt: released }).where(eq(uploads.uploaderId, uploaderId))
+  await releaseWhere(db, eq(media.uploaderId, uploaderId))
 }

@@ -9,6 +9,7 @@ import { refuse } from '../platform/refusal'
 import { findVisibleMedia, type MediaRules } from './access'
 import { makeCompactCopies } from './compact'
 import { findGrantee, signAddress } from './grants'
+import { registerUploads } from './resumable/routes'
 import { sendMedia } from './send'
 import { sweepMedia } from './sweep'
 import { acceptUpload } from './upload'
@@ -57,6 +58,7 @@ export async function registerMedia(api: Api, rules: MediaRules): Promise<void> 
     signAddress(deps, await findMedia(caller.id, params.key), caller.sessionId),
   )
 
+  registerUploads(api)
   serveBytes(api, findMedia)
 
   scheduler.add({ name: 'sweep-media', everySeconds: minute, run: () => sweepMedia(deps) })

@@ -47,6 +47,13 @@ export function upload(member: Client, bytes: Uint8Array, query = '', name = 'ph
   return member.post(`/media${query}`, form)
 }
 
+export async function startUpload(member: Client, size: number, query = '') {
+  const headers = { 'tus-resumable': '1.0.0', 'upload-length': String(size) }
+  const reply = await member.post(`/uploads${query}`, undefined, headers)
+  const path = reply.headers.get('location') ?? ''
+  return { ...reply, path, id: path.split('/').at(-1) }
+}
+
 /** Uploads a small photo and returns its key. */
 export async function uploadPhoto(member: Client): Promise<string> {
   return (await upload(member, await drawPhoto().toBuffer())).body.key

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import { expect } from 'vitest'
-import { type startServer, uploadPhoto } from '../support'
+import { type startServer, startUpload, uploadPhoto } from '../support'
 import { sendMessage } from '../support/chat'
 import { publish } from '../support/posts'
 
@@ -49,6 +49,7 @@ export async function createHousehold(server: Awaited<ReturnType<typeof startSer
     postPhoto,
     chatPhoto,
     looseUpload,
+    unfinishedUpload: (await startUpload(owner, 100)).id,
   }
   expect(Object.keys(ids).filter((name) => !ids[name])).toEqual([])
 

@@ -7,7 +7,7 @@ export interface Rate {
 
 /** One REST route. The server validates with it, the app types its calls by it, OpenAPI shows it. */
 export interface Route {
-  method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE'
+  method: 'GET' | 'HEAD' | 'POST' | 'PUT' | 'PATCH' | 'DELETE'
   path: string
   summary: string
   /**

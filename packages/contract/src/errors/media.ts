@@ -62,6 +62,21 @@ export const mediaErrors = {
     en: 'This upload has expired or is already in use. Upload it again.',
     fr: 'Ce fichier a expiré ou est déjà utilisé. Envoyez-le à nouveau.',
   },
+  upload_malformed: {
+    status: 400,
+    en: 'This request does not follow the tus 1.0.0 upload protocol: {problem}.',
+    fr: 'Cette requête ne suit pas le protocole d’envoi tus 1.0.0 : {problem}.',
+  },
+  upload_out_of_step: {
+    status: 409,
+    en: 'This upload is at another point. Ask how much has arrived, and go on from there.',
+    fr: 'Cet envoi en est à un autre point. Demandez ce qui est arrivé, puis reprenez de là.',
+  },
+  upload_too_many_parts: {
+    status: 422,
+    en: 'This upload came in too many pieces. The limit is {parts}.',
+    fr: 'Cet envoi est arrivé en trop de morceaux. La limite est de {parts}.',
+  },
   media_wrong_type: {
     status: 422,
     en: 'This kind of file cannot be used here.',

@@ -1,0 +1,54 @@
+import { type Media, statusOf } from '@snp/contract'
+import { media, type UploadOutcome, type UploadRow, uploads } from '@snp/db'
+import { and, eq, isNull } from 'drizzle-orm'
+import pTimeout from 'p-timeout'
+import type { Caller } from '../../platform/callers'
+import type { Deps } from '../../platform/deps'
+import { found, isRefusal, refuse } from '../../platform/refusal'
+import { requireMaySend } from '../admit'
+import { ingestMedia } from '../ingest'
+import { toMedia } from '../views'
+import { findUpload, readParts, removeParts } from './parts'
+
+/** A weak network drops a request that stays silent for long, so the caller is told to ask again. */
+const patienceMs = 10_000
+
+const converting = new Map<string, Promise<void>>()
+
+/** Only what is wrong with the file is final. After a fault of the server, the parts serve again. */
+function keepVerdict(error: unknown): UploadOutcome {
+  if (!isRefusal(error) || statusOf(error.refusal) >= 500) throw error
+  return { refusal: error.refusal, details: error.details }
+}
+
+async function convert(deps: Deps, caller: Caller, upload: UploadRow): Promise<void> {
+  const outcome = await ingestMedia(deps, caller.id, readParts(deps, upload), {
+    ...upload.options,
+    admit: async ({ type }) => requireMaySend(caller, type),
+  }).then(({ key }) => ({ key }), keepVerdict)
+  // If two nodes were asked, the first outcome stands, and the other's media is swept unattached.
+  await deps.db
+    .update(uploads)
+    .set({ outcome })
+    .where(and(eq(uploads.id, upload.id), isNull(uploads.outcome)))
+  await removeParts(deps, upload)
+}
+
+/** The media that a whole upload became, however often it is asked. Null while it is converted. */
+export async function finishUpload(deps: Deps, caller: Caller, id: string): Promise<Media | null> {
+  let upload = await findUpload(deps, caller, id)
+  if (upload.receivedBytes < upload.sizeBytes) throw refuse('upload_out_of_step')
+  if (!upload.outcome) {
+    const work =
+      converting.get(id) ?? convert(deps, caller, upload).finally(() => converting.delete(id))
+    converting.set(id, work)
+    await pTimeout(work, { milliseconds: patienceMs, message: false })
+    upload = await findUpload(deps, caller, id)
+  }
+
+  const { outcome } = upload
+  if (!outcome) return null
+  if ('refusal' in outcome) throw refuse(outcome.refusal, outcome.details)
+  const [row] = await deps.db.select().from(media).where(eq(media.key, outcome.key))
+  return toMedia(found(row))
+}
