@@ -1,6 +1,7 @@
+import { open } from 'node:fs/promises'
+import { type Mp4Layout, readMp4Layout } from '@snp/contract'
 import { type Input, type InputTrack, IsobmffInputFormat } from 'mediabunny'
 import { refuse } from '../../platform/refusal'
-import { type Layout, readLayout } from './boxes'
 import { blameFile, checkPixels, refuseDamaged } from './faults'
 import { openRecording } from './tracks'
 
@@ -22,17 +23,26 @@ export interface Recording {
 /** Frames start on rounded times, and sound encoders pad both ends of every recording. */
 const paddingSeconds = { video: 0.02, audio: 0.4 }
 
-async function hiddenSecondsOf(track: InputTrack, { playedSeconds }: Layout): Promise<number> {
+async function hiddenSecondsOf(track: InputTrack, { edits }: Mp4Layout): Promise<number> {
   const [first, end] = [await track.getFirstTimestamp(), await track.computeDuration()]
-  const played = playedSeconds.get(track.id) ?? end - Math.max(0, first)
+  const played = edits.get(track.id)?.playedSeconds ?? end - Math.max(0, first)
   return end - first - played - paddingSeconds[track.isVideoTrack() ? 'video' : 'audio']
 }
 
+async function readLayout(path: string): Promise<Mp4Layout> {
+  const file = await open(path)
+  const read = async (position: number, length: number): Promise<Buffer> => {
+    const { buffer, bytesRead } = await file.read(Buffer.alloc(length), { position })
+    return buffer.subarray(0, bytesRead)
+  }
+  return readMp4Layout(read, (await file.stat()).size).finally(() => file.close())
+}
+
 /** The demuxer quietly plays what is left of a file that was cut, so it cannot be asked. */
-async function layoutOf(input: Input, source: string): Promise<Layout> {
+async function layoutOf(input: Input, source: string): Promise<Mp4Layout> {
   if ((await input.getFormat()) instanceof IsobmffInputFormat) return readLayout(source)
   const promised = (await input.getDurationFromMetadata()) ?? 0
-  return { isCutShort: promised - (await input.computeDuration()) > 1, playedSeconds: new Map() }
+  return { isCutShort: promised - (await input.computeDuration()) > 1, edits: new Map() }
 }
 
 async function inspect(input: Input, source: string, type: RecordingType): Promise<Recording> {
@@ -50,7 +60,7 @@ async function inspect(input: Input, source: string, type: RecordingType): Promi
   const tracks = [video, audio].filter((track) => track !== null)
   const start = Math.max(0, await input.getFirstTimestamp(tracks))
   const heldSeconds = (await input.computeDuration(tracks)) - start
-  const playedSeconds = tracks.map(({ id }) => layout.playedSeconds.get(id) ?? heldSeconds)
+  const playedSeconds = tracks.map(({ id }) => layout.edits.get(id)?.playedSeconds ?? heldSeconds)
   const transfer: unknown = (await video?.getColorSpace())?.transfer
   const hidden = await Promise.all(tracks.map((track) => hiddenSecondsOf(track, layout)))
   return {
