@@ -1,7 +1,12 @@
 import { mkdtemp, rm } from 'node:fs/promises'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
-import { createClient, createPostgresDatabase, pin, randomPhone } from '@snp/api/testing'
+import {
+  createClient,
+  createPostgresDatabase,
+  uncommonPin as pin,
+  randomPhone,
+} from '@snp/api/testing'
 import { connectPostgres } from '@snp/db'
 import { createKannel } from '@snp/providers/real'
 import { freePorts, startKannel } from '@snp/providers/testing'

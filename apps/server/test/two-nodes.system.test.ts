@@ -1,6 +1,12 @@
 import { copyFile, readFile, stat } from 'node:fs/promises'
 import { join } from 'node:path'
-import { createClient, openSocket, pin, startObjectStore, uploadPhoto } from '@snp/api/testing'
+import {
+  createClient,
+  openSocket,
+  uncommonPin as pin,
+  startObjectStore,
+  uploadPhoto,
+} from '@snp/api/testing'
 import { connectPostgres } from '@snp/db'
 import { afterAll, expect, onTestFinished, test } from 'vitest'
 import { launch, runCommand } from './launch'

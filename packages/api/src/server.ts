@@ -1,6 +1,5 @@
 import { domains } from './domains'
-import { createCallerFinder } from './members/sessions'
-import type { Gate } from './platform/callers'
+import { createGate } from './gate'
 import { hour } from './platform/clock'
 import type { Deps } from './platform/deps'
 import type { Api, Domain } from './platform/domain'
@@ -12,7 +11,6 @@ import type { Transport } from './platform/http/transport'
 import { serveSocket } from './platform/live/socket'
 import { sweepQuotas } from './platform/quota'
 import { createScheduler } from './platform/scheduler'
-import { requireOperator } from './support/sign-in'
 
 /** Builds the API. The caller listens on `app` and starts `scheduler`; closing `app` stops both. */
 export async function buildServer(
@@ -23,15 +21,12 @@ export async function buildServer(
   const app = createApp(deps.log, transport)
   await addPlugins(app, deps)
 
-  const gate: Gate = {
-    findCaller: createCallerFinder(deps.db),
-    requireOperator: (token) => requireOperator(deps, token),
-  }
+  const gate = createGate(deps)
   const api: Api = {
     app,
     deps,
     route: createRouter(app, gate),
-    onFrame: await serveSocket(app, deps, gate.findCaller),
+    onFrame: await serveSocket(app, deps, gate),
     scheduler: createScheduler(deps),
     gate,
   }

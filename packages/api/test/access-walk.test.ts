@@ -6,7 +6,8 @@ import { WebSocket } from 'ws'
 import { z } from 'zod'
 import { addSampleOperators } from '../src/demo'
 import { createClient, startServer } from './support'
-import { drain } from './support/chat'
+import { drain, sendMessage } from './support/chat'
+import { newDevice } from './support/devices'
 import { createHousehold, secret } from './walk/household'
 import { listOperations, perform } from './walk/operations'
 import { badBodies, badCursors, badTexts, badValues, sampleOf } from './walk/samples'
@@ -100,6 +101,58 @@ describe('every route', () => {
     await walk({ member: household.owner.id })
   })
 
+  test('refuses a session with a code and no PIN, except the few that it needs', async () => {
+    const stopped = vi.spyOn(server.deps.clock, 'now').mockReturnValue(server.deps.clock.now())
+    onTestFinished(() => stopped.mockRestore())
+    const household = await createHousehold(server)
+    const { owner, friend, ids } = household
+    const { token } = await newDevice(server, owner)
+    const before = await household.snapshot()
+    const open = new Set()
+    for (const operation of operations.filter((each) => !each.isPublic && !isForOperators(each))) {
+      const { name, takesId, sample } = operation
+      const takesPin = sample(owner.id).body?.pin
+      if (takesPin || isOnOneself(operation)) {
+        // A guess counts, and the others change the account, so each has a member of its own.
+        const device = await newDevice(server, await server.member())
+        const request = sample(friend.id)
+        if (takesPin) request.body = { ...request.body, pin: '0000', currentPin: '0000' }
+        const { text } = await call(device.token, operation, request)
+        if (!text.includes(takesPin ? 'wrong_pin' : 'confirmation_required')) open.add(name)
+        continue
+      }
+      for (const id of takesId ? [owner.id, friend.id, ...Object.values(ids)] : [owner.id]) {
+        const { status, text } = await call(token, operation, sample(id))
+        if (status !== 403 || !text.includes('confirmation_required')) open.add(name)
+        expect.soft(status, name).toBeLessThan(500)
+        expect.soft(text.replace(owner.phone, ''), name).not.toMatch(leaksOf(household))
+      }
+    }
+    expect(await household.snapshot()).toEqual(before)
+    expect([...open].sort()).toEqual([
+      'DELETE /me/number-change',
+      'DELETE /me/pin-reset',
+      'GET /discover',
+      'GET /feed',
+      'GET /handles/{handle}',
+      'GET /me',
+      'GET /me/pin-reset',
+      'GET /me/standing',
+      'GET /posts/{id}',
+      'GET /posts/{id}/comments',
+      'GET /stories',
+      'GET /users/{id}',
+      'GET /users/{id}/posts',
+      'GET /users/{id}/{list}',
+      'POST /auth/sign-out',
+      'POST /me/help',
+      'POST /me/pin',
+      'POST /me/pin-reset',
+      'POST /me/pin-reset/code',
+      'POST /stand-in/clock',
+    ])
+  })
+
   test('answers malformed input without a fault', { timeout: 300_000 }, async () => {
     const { owner, friend, ids } = await createHousehold(server)
     const spoil = (part, names, values) =>
@@ -172,6 +225,25 @@ describe('every socket frame', () => {
     await drain(socket)
     expect(JSON.stringify(socket.frames)).not.toMatch(leaksOf(household))
     expect(socket.frames.filter(({ message }) => message?.attachment)).toEqual([])
+  })
+
+  test('from a session with a code and no PIN is refused, and it hears nothing', async () => {
+    const household = await createHousehold(server)
+    const { owner, friend, ids } = household
+    const socket = await (await newDevice(server, owner)).listen()
+    const before = await household.snapshot()
+    for (const schema of frameSchemas) {
+      for (const id of [friend.id, ids.post, ids.message]) socket.send(sampleOf(schema, id))
+    }
+    await drain(socket)
+    await expect.poll(() => socket.ofType('pong')).toHaveLength(4)
+    expect(await household.snapshot()).toEqual(before)
+
+    await owner.send(friend, 100, { note: secret })
+    await sendMessage(await friend.listen(), owner, { text: secret })
+    await drain(socket)
+    const heard = new Set(socket.frames.map(({ type, code }) => code ?? type))
+    expect([...heard].sort()).toEqual(['confirmation_required', 'pong', 'ready'])
   })
 
   test('that is malformed gets a refusal, and the socket lives on', async () => {

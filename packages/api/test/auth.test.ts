@@ -34,7 +34,7 @@ describe('signing in', () => {
 
     test('only the same request gets the same session, and for five minutes', async () => {
       const { phone, verify, first, client } = await verifyOnce()
-      expect(await verify()).toEqual({ token: first.token, isNew: true })
+      expect(await verify()).toEqual({ token: first.token, isNew: true, isConfirmed: true })
       const others = [
         { retrySecret: crypto.randomUUID() },
         { retrySecret: undefined },
@@ -108,6 +108,15 @@ describe('signing in', () => {
       message: 'Dans ce pays, les numéros mobiles ont 10 chiffres.',
       details: { field: 'phone' },
     })
+  })
+
+  test('requests with a wrong token count against their address', async () => {
+    const forged = createClient(server.url, 'forged')
+    const statuses = []
+    while (statuses.length < 61) statuses.push((await forged.put('/notifications/read')).status)
+    expect(statuses).toEqual([...Array(60).fill(401), 429])
+    const member = await server.member()
+    expect((await member.put('/notifications/read', { upToId: member.id })).status).not.toBe(429)
   })
 
   test('signing out ends the token and its sockets', async () => {

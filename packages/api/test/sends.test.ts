@@ -141,6 +141,7 @@ describe('races between nodes', () => {
   const send = (index, from, to, amount, extra = {}) =>
     nodes[index % 4]({
       userId: from.id,
+      sessionId: from.id,
       recipientId: to.id,
       key: randomUUID(),
       amount,

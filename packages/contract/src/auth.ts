@@ -1,6 +1,7 @@
 import { z } from 'zod'
 import { problem } from './core/problems'
 import { defineRoute, timeSchema } from './core/route'
+import { pinSchema } from './member'
 import { phoneSchema } from './rules/phones'
 import { textSchema } from './rules/text'
 
@@ -11,6 +12,16 @@ export const codeSchema = z
   .string()
   .overwrite((typed) => typed.replace(/[\s-]/g, ''))
   .regex(/^\d{6}$/, problem('digits', { count: codeLength }))
+
+/** Why a token no longer works: `details.reason` of `unauthenticated`, and its socket's close reason. */
+export type SessionEnding =
+  | 'signed_out'
+  | 'by_other_device'
+  | 'by_support'
+  | 'wrong_pins'
+  | 'number_changed'
+  | 'too_many_devices'
+  | 'account_deleted'
 
 export const authRoutes = {
   health: defineRoute({
@@ -39,7 +50,14 @@ export const authRoutes = {
       /** With it, a request whose reply was lost can be repeated. */
       retrySecret: z.uuidv4().optional(),
     }),
-    reply: z.object({ token: z.string(), isNew: z.boolean() }),
+    reply: z.object({ token: z.string(), isNew: z.boolean(), isConfirmed: z.boolean() }),
+  }),
+  confirm: defineRoute({
+    method: 'POST',
+    path: '/auth/confirm',
+    summary: 'Confirm a new session with the PIN. Until then, private routes refuse it',
+    access: 'session',
+    body: z.object({ pin: pinSchema }),
   }),
   signOut: defineRoute({
     method: 'POST',

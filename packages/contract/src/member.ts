@@ -108,7 +108,7 @@ export const memberRoutes = {
   setPin: defineRoute({
     method: 'POST',
     path: '/me/pin',
-    summary: 'Set the first wallet PIN',
+    summary: 'Set the first wallet PIN. On a wallet that holds money, it waits like a reset',
     access: 'session',
     body: z.object({ pin: pinSchema }),
   }),

@@ -30,6 +30,8 @@ export type ClientFrame = z.infer<typeof clientFrameSchema>
 export const serverFrameSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('ready') }),
   z.object({ type: z.literal('pong') }),
+  /** Read `/me/standing` again. It is the one event that an unconfirmed session hears. */
+  z.object({ type: z.literal('standing.changed') }),
   ...watchAnswers,
   ...peopleFrames,
   ...requestFrames,

@@ -1,7 +1,7 @@
 import { mkdtemp, rm } from 'node:fs/promises'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
-import { createClient, linkOwnNumber, pin, randomPhone } from '@snp/api/testing'
+import { createClient, linkOwnNumber, uncommonPin as pin, randomPhone } from '@snp/api/testing'
 import { connectPostgres } from '@snp/db'
 import { freePorts, startKannel, startMtn } from '@snp/providers/testing'
 import { afterAll, inject, vi } from 'vitest'

@@ -1,6 +1,6 @@
 import { randomInt, randomUUID } from 'node:crypto'
 import { setTimeout } from 'node:timers/promises'
-import { pin } from '@snp/api/testing'
+import { uncommonPin as pin } from '@snp/api/testing'
 import { afterAll, expect, vi } from 'vitest'
 import { WebSocket } from 'ws'
 import { runCommand } from '../launch'

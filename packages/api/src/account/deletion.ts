@@ -1,10 +1,11 @@
 import { checkDeletion } from '@snp/contract'
-import { erasures, sessions, users } from '@snp/db'
+import { erasures, users } from '@snp/db'
 import { eq } from 'drizzle-orm'
 import { endSessions } from '../members/sessions'
 import { walletOf } from '../money/ledger/books'
 import { requireOpenAccount } from '../money/ledger/limits'
-import { type PinTry, requirePin, updatePinState } from '../money/ledger/pin'
+import { type PinTry, requirePin } from '../money/ledger/pin'
+import { updatePinState } from '../money/ledger/pin-state'
 import { toWallet } from '../money/ledger/views'
 import { writeBooks } from '../money/ledger/write'
 import { tellWatchers } from '../platform/commit'
@@ -39,8 +40,8 @@ export function deleteAccount(deps: Deps, pinTry: PinTry): Promise<void> {
 
     await tx.update(users).set(anonymous).where(eq(users.id, userId))
     await tx.insert(erasures).values({ userId, deletedAt: now, dueAt: now })
-    updatePinState(books, userId, { pinHash: null })
+    updatePinState(books, userId, { pinHash: null, pinTrouble: null })
     tellWatchers(books, userId)
-    await endSessions(books, eq(sessions.userId, userId))
+    await endSessions(books, userId, 'account_deleted')
   })
 }

@@ -2,9 +2,9 @@ import { reportReasons } from '@snp/contract'
 import {
   disputes,
   erasures,
+  helpRequests,
   linkedMethods,
   methodDrafts,
-  pinResets,
   reports,
   sessions,
   transactions,
@@ -82,7 +82,7 @@ async function eraseTraces(deps: Deps, userId: string, isLast: boolean): Promise
   await releaseMediaOfMember(db, userId)
   await eraseAlertsOf(db, userId)
   await db.delete(sessions).where(eq(sessions.userId, userId))
-  await db.delete(pinResets).where(eq(pinResets.userId, userId))
+  await db.delete(helpRequests).where(eq(helpRequests.userId, userId))
   await eraseReports(deps, userId)
   await db.update(disputes).set({ sealedMessage: null }).where(eq(disputes.userId, userId))
   await eraseNotes(deps, userId)

@@ -1,93 +1,142 @@
 import type { PinReset } from '@snp/contract'
-import { type Db, type PinResetRow, pinResets, type SessionRow, sessions } from '@snp/db'
-import { and, eq, gt, gte, sql } from 'drizzle-orm'
-import { raiseAlert } from '../alerts/raise'
-import { endSessions, readOwnSession } from '../members/sessions'
-import { walletOf } from '../money/ledger/books'
-import { hashPin, updatePinState } from '../money/ledger/pin'
+import {
+  type Db,
+  endedSessions,
+  numberChanges,
+  type PendingReset,
+  type SessionRow,
+  sessions,
+  users,
+  type WalletRow,
+  wallets,
+} from '@snp/db'
+import { and, eq, isNotNull, ne, sql } from 'drizzle-orm'
+import { raiseVersions } from '../members/lookups'
+import { readOwnSession, setConfirmed, tellStanding } from '../members/sessions'
+import { type Books, bookAlert, walletOf } from '../money/ledger/books'
+import { newDeviceCounter } from '../money/ledger/pin'
+import { dropReset, hashPin, updatePinState, updateTrouble } from '../money/ledger/pin-state'
 import { writeBooks } from '../money/ledger/write'
 import type { Caller } from '../platform/callers'
 import { day, secondsAfter } from '../platform/clock'
 import type { Deps } from '../platform/deps'
 import { refuse } from '../platform/refusal'
+import { markConfirmed } from './confirmation'
+import { queueNotice } from './notices'
 
-const holdSeconds = day
+/** For a new PIN or number: time for the owner to see the warning and cancel. */
+export const waitSeconds = day
+/** Operators give an idle number to someone else after about three months. */
+const dormantSeconds = 60 * day
 
-export async function findPendingReset(
-  db: Db,
-  userId: string,
-  now: Date,
-): Promise<PinResetRow | undefined> {
-  const [reset] = await db
-    .select()
-    .from(pinResets)
-    .where(and(eq(pinResets.userId, userId), gt(pinResets.heldUntil, now)))
-  return reset
-}
-
-export function canCancel(session: SessionRow, reset: PinResetRow): boolean {
-  return session.createdAt < reset.askerSince
-}
-
-function toPinReset(reset: PinResetRow, viewer: SessionRow): PinReset {
+export function toPinReset(reset: PendingReset, sessionId: string | null): PinReset {
   return {
-    askedAt: reset.askedAt.toISOString(),
-    heldUntil: reset.heldUntil.toISOString(),
-    canCancel: canCancel(viewer, reset),
+    askedAt: reset.askedAt,
+    heldUntil: reset.dueAt,
+    canCancel: !reset.isBySupport,
+    isOwn: reset.sessionId === sessionId,
   }
 }
 
-export async function readPinReset({ db, clock }: Deps, caller: Caller): Promise<PinReset | null> {
-  const reset = await findPendingReset(db, caller.id, clock.now())
-  return reset ? toPinReset(reset, await readOwnSession(db, caller)) : null
+/** Whether a code is too little proof for a reset from this session. */
+export async function needsSupport(
+  db: Db,
+  now: Date,
+  { userId, pinReset, pinTrouble }: WalletRow,
+  { isConfirmed }: Pick<SessionRow, 'isConfirmed'>,
+): Promise<boolean> {
+  if (pinReset?.isBySupport) return false
+  if (pinTrouble?.isContested) return true
+  const lastUse = sql`greatest(${users.createdAt}, ${users.activeAt},
+    (select max(used_at) from ${sessions} where user_id = ${userId} and is_confirmed),
+    (select max(used_at) from ${endedSessions} where user_id = ${userId}))`
+  const isDormant = sql<boolean>`${lastUse} <= ${secondsAfter(now, -dormantSeconds).toISOString()}`
+  const [user] = await db
+    .select({ status: users.status, isDormant })
+    .from(users)
+    .where(eq(users.id, userId))
+  return user?.status !== 'active' || (user.isDormant && !isConfirmed)
 }
 
-/** Call it once the SMS code is redeemed. A PIN lock and the count of wrong PINs stay as they are. */
-export function resetPin(deps: Deps, caller: Caller, pin: string): Promise<PinReset> {
-  const userId = caller.id
-  return writeBooks(deps, [userId], async (books) => {
-    const { tx, now, vault } = books
-    const asker = await readOwnSession(tx, caller)
-    const { pinHash } = walletOf(books, userId)
-    if (!pinHash) throw refuse('pin_required')
+/** A reset is never replaced from another session: its asker would take the warning for her own. */
+export async function requireResettable(
+  db: Db,
+  now: Date,
+  wallet: WalletRow,
+  session: Pick<SessionRow, 'id' | 'isConfirmed'>,
+): Promise<void> {
+  const { userId, pinReset } = wallet
+  if (await needsSupport(db, now, wallet, session)) throw refuse('reset_needs_support')
+  const isMoving = (await db.$count(numberChanges, eq(numberChanges.userId, userId))) > 0
+  if (isMoving || (pinReset?.pinHash && pinReset.sessionId !== session.id)) {
+    throw refuse('pin_reset_pending', { until: wallet.outgoingHeldUntil?.toISOString() })
+  }
+}
 
-    const pending = await findPendingReset(tx, userId, now)
-    const reset: PinResetRow = {
-      userId,
-      // Otherwise a second reset, cancelled, would leave the first one's PIN with no wait.
-      earlierPinHash: pending?.earlierPinHash ?? pinHash,
-      askerSince: asker.createdAt,
-      askedAt: now,
-      heldUntil: secondsAfter(now, holdSeconds),
-      isSmsSent: false,
-    }
-    await tx
-      .insert(pinResets)
-      .values(reset)
-      .onConflictDoUpdate({ target: pinResets.userId, set: reset })
-    updatePinState(books, userId, {
-      pinHash: hashPin(vault, pin),
-      outgoingHeldUntil: reset.heldUntil,
-    })
-    await raiseAlert(books, { userId, event: 'pin.reset', refId: asker.id })
-    return toPinReset(reset, asker)
-  })
+/** The present PIN goes on working meanwhile, and giving it cancels the reset. */
+export async function startReset(
+  books: Books,
+  session: SessionRow,
+  pin: string,
+): Promise<PinReset> {
+  const { tx, now, vault } = books
+  const { id: sessionId, userId } = session
+  const wallet = walletOf(books, userId)
+  await requireResettable(tx, now, wallet, session)
+  const dueAt = secondsAfter(now, waitSeconds)
+  const pinReset: PendingReset = {
+    isBySupport: false,
+    earlierHold: wallet.outgoingHeldUntil?.toISOString() ?? null,
+    ...wallet.pinReset,
+    pinHash: hashPin(vault, pin),
+    sessionId,
+    askedAt: now.toISOString(),
+    dueAt: dueAt.toISOString(),
+  }
+  updatePinState(books, userId, { pinReset, outgoingHeldUntil: dueAt })
+  bookAlert(books, { userId, event: 'pin.reset', refId: sessionId })
+  tellStanding(books, userId)
+  await queueNotice(books, userId, 'pinReset')
+  return toPinReset(pinReset, sessionId)
 }
 
 export function cancelPinReset(deps: Deps, caller: Caller): Promise<void> {
-  const userId = caller.id
-  return writeBooks(deps, [userId], async (books) => {
-    const { tx, now } = books
-    const own = await readOwnSession(tx, caller)
-    const reset = await findPendingReset(tx, userId, now)
-    if (!reset) throw refuse('no_pin_reset')
-    if (!canCancel(own, reset)) throw refuse('cannot_cancel_reset')
-
-    await tx.delete(pinResets).where(eq(pinResets.userId, userId))
-    updatePinState(books, userId, { pinHash: reset.earlierPinHash, outgoingHeldUntil: null })
-    // Later sessions go too: whoever could ask for the reset could also sign in again.
-    const isAskerOrLater = sql`${eq(sessions.userId, userId)} and ${gte(sessions.createdAt, reset.askerSince)}`
-    await endSessions(books, isAskerOrLater)
-    await raiseAlert(books, { userId, event: 'pin.reset_cancelled', refId: own.id })
+  return writeBooks(deps, [caller.id], async (books) => {
+    await readOwnSession(books.tx, caller)
+    const { pinReset, pinHash } = walletOf(books, caller.id)
+    if (!pinReset) throw refuse('no_pin_reset')
+    if (pinReset.isBySupport) throw refuse('cannot_cancel_reset')
+    dropReset(books, caller.id, pinReset.sessionId !== caller.sessionId)
+    if (!pinHash) await raiseVersions(books.tx, [caller.id])
   })
+}
+
+/** New devices get their ten tries back, but a lock runs on. */
+async function finishReset(books: Books, userId: string): Promise<void> {
+  const wallet = walletOf(books, userId)
+  const { pinReset } = wallet
+  if (!pinReset || new Date(pinReset.dueAt) > books.now) return
+  const { pinHash, sessionId } = pinReset
+  if (!pinHash) return dropReset(books, userId, true)
+
+  updatePinState(books, userId, { pinHash, pinReset: null })
+  updateTrouble(books, userId, { strikes: {}, isContested: false })
+  newDeviceCounter.write(books, userId, { ...newDeviceCounter.read(wallet), wrong: 0 })
+  if (sessionId) await markConfirmed(books, userId, sessionId)
+  // As when a first PIN is set at once.
+  if (sessionId && !wallet.pinHash)
+    await setConfirmed(books, userId, ne(sessions.id, sessionId), false)
+  bookAlert(books, { userId, event: 'pin.reset_done', refId: userId })
+  tellStanding(books, userId)
+}
+
+export async function finishDueResets(deps: Deps): Promise<void> {
+  const isDue = sql`(${wallets.pinReset} ->> 'dueAt')::timestamptz <= ${deps.clock.now().toISOString()}`
+  const due = await deps.db
+    .select({ userId: wallets.userId })
+    .from(wallets)
+    .where(and(isNotNull(wallets.pinReset), isDue))
+  for (const { userId } of due) {
+    await writeBooks(deps, [userId], (books) => finishReset(books, userId))
+  }
 }

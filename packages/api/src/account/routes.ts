@@ -1,71 +1,106 @@
-import { accountRoutes, memberRoutes } from '@snp/contract'
-import { raiseVersions } from '../members/lookups'
+import { accountRoutes, memberRoutes, type Rate } from '@snp/contract'
+import { noteNumberProved } from '../members/accounts'
 import { readMe } from '../members/profile'
-import { changePin, pinTryOf, setFirstPin } from '../money/ledger/pin'
+import { readOwnSession } from '../members/sessions'
+import { pinTryOf } from '../money/ledger/pin'
 import { writeBooks } from '../money/ledger/write'
-import { minute } from '../platform/clock'
+import type { Caller } from '../platform/callers'
+import { day } from '../platform/clock'
 import type { Api } from '../platform/domain'
 import { onlyPage } from '../platform/paging'
+import { spendQuota } from '../platform/quota'
 import { refuse } from '../platform/refusal'
 import { deleteAccount } from './deletion'
 import { listSessions, revokeSession } from './devices'
 import { eraseDeletedMembers } from './erasure'
-import { cancelPinReset, readPinReset, resetPin } from './pin-reset'
-import { sendResetNotices, sweepResets } from './reset-notices'
+import { askForHelp } from './help'
+import { sendDueNotices } from './notices'
+import { askForNumberChange, cancelNumberChange, finishDueNumberChanges } from './number'
+import { changePin, requireUncommon, setFirstPin } from './pin-choice'
+import { cancelPinReset, finishDueResets, requireResettable, startReset } from './pin-reset'
 import { type CodeSubject, redeemCode, sendCode } from './sign-in/codes'
+import { readStanding, readWalletRow } from './standing'
 
-export function registerAccount({ deps, route, scheduler }: Api): void {
-  async function resetSubjectOf(userId: string): Promise<CodeSubject> {
-    const { phone, hasPin } = await readMe(deps.db, userId)
-    if (!hasPin) throw refuse('pin_required')
+/** These codes go to any number that a member types. */
+const numberCodeRate: Rate = { max: 5, perSeconds: day }
+
+function registerPins({ deps, route, scheduler }: Api): void {
+  /** Refuses first, so that no code is sent or spent for a reset that cannot be made. */
+  async function resetSubjectOf({ id, sessionId, isConfirmed }: Caller): Promise<CodeSubject> {
+    const { db, clock } = deps
+    const [{ phone }, wallet] = await Promise.all([readMe(db, id), readWalletRow(db, id)])
+    if (!wallet.pinHash && !wallet.pinReset) throw refuse('pin_required')
+    if (!phone) throw refuse('reset_needs_support')
+    await requireResettable(db, clock.now(), wallet, { id: sessionId, isConfirmed })
     return { purpose: 'resetPin', phone }
   }
 
-  route(memberRoutes.setPin, ({ caller, body }) =>
-    writeBooks(deps, [caller.id], async (books) => {
-      setFirstPin(books, caller.id, body.pin)
-      await raiseVersions(books.tx, [caller.id])
-    }),
-  )
+  route(memberRoutes.setPin, ({ caller, body }) => {
+    requireUncommon(deps, body.pin)
+    return setFirstPin(deps, caller, body.pin)
+  })
 
-  route(memberRoutes.changePin, ({ caller, body }) =>
-    writeBooks(deps, [caller.id], (books) =>
-      changePin(books, pinTryOf(caller, body.currentPin), body.pin),
-    ),
-  )
-
-  route(accountRoutes.sessions, async ({ caller }) => onlyPage(await listSessions(deps.db, caller)))
-
-  route(accountRoutes.revokeSession, ({ caller, params, body }) =>
-    revokeSession(deps, caller, params.id, body.pin),
-  )
+  route(memberRoutes.changePin, ({ caller, body }) => {
+    requireUncommon(deps, body.pin)
+    return changePin(deps, pinTryOf(caller, body.currentPin), body.pin)
+  })
 
   route(accountRoutes.requestResetCode, async ({ caller, language, request }) =>
-    sendCode(deps, await resetSubjectOf(caller.id), { language, address: request.ip }),
+    sendCode(deps, await resetSubjectOf(caller), { language, address: request.ip }),
   )
 
   route(accountRoutes.resetPin, async ({ caller, body }) => {
-    await redeemCode(deps, await resetSubjectOf(caller.id), body.code)
-    const reset = await resetPin(deps, caller, body.pin)
-    await sendResetNotices(deps, caller.id)
-    return reset
+    requireUncommon(deps, body.pin)
+    await redeemCode(deps, await resetSubjectOf(caller), body.code)
+    return writeBooks(deps, [caller.id], async (books) => {
+      const session = await readOwnSession(books.tx, caller)
+      if (session.isConfirmed) await noteNumberProved(books.tx, caller.id, books.now)
+      return startReset(books, session, body.pin)
+    })
   })
 
-  route(accountRoutes.pinReset, async ({ caller }) => ({ reset: await readPinReset(deps, caller) }))
+  route(accountRoutes.pinReset, ({ caller }) => readStanding(deps, caller))
 
   route(accountRoutes.cancelPinReset, ({ caller }) => cancelPinReset(deps, caller))
+
+  scheduler.add({ name: 'pin-resets', run: () => finishDueResets(deps) })
+}
+
+function registerNumbers({ deps, route, scheduler }: Api): void {
+  route(accountRoutes.requestNumberCode, async ({ caller, body: { phone }, language, request }) => {
+    if ((await readMe(deps.db, caller.id)).phone === phone) throw refuse('number_unchanged')
+    await spendQuota(deps, `number-codes ${caller.id}`, numberCodeRate)
+    await sendCode(deps, { purpose: 'changeNumber', phone }, { language, address: request.ip })
+  })
+
+  route(accountRoutes.changeNumber, ({ caller, body }) => askForNumberChange(deps, caller, body))
+
+  route(accountRoutes.cancelNumberChange, ({ caller }) => cancelNumberChange(deps, caller))
+
+  scheduler.add({ name: 'number-changes', run: () => finishDueNumberChanges(deps) })
+}
+
+export function registerAccount(api: Api): void {
+  const { deps, route, scheduler } = api
+  registerPins(api)
+  registerNumbers(api)
+
+  route(accountRoutes.standing, ({ caller }) => readStanding(deps, caller))
+
+  route(accountRoutes.askForHelp, ({ caller, body }) => askForHelp(deps, caller, body))
+
+  route(accountRoutes.sessions, async ({ caller }) =>
+    onlyPage(await listSessions(deps.db, caller.id, caller.sessionId)),
+  )
+
+  route(accountRoutes.revokeSession, ({ caller, params, body }) =>
+    revokeSession(deps, caller, params.id, body?.pin),
+  )
 
   route(accountRoutes.deleteAccount, ({ caller, body }) =>
     deleteAccount(deps, pinTryOf(caller, body.pin)),
   )
 
+  scheduler.add({ name: 'notices', run: () => sendDueNotices(deps) })
   scheduler.add({ name: 'erase-members', everySeconds: 10, run: () => eraseDeletedMembers(deps) })
-  scheduler.add({
-    name: 'pin-resets',
-    everySeconds: minute,
-    async run() {
-      await sweepResets(deps)
-      await sendResetNotices(deps)
-    },
-  })
 }

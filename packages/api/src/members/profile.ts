@@ -10,11 +10,11 @@ import { toPerson } from './person'
 
 export async function readMe(db: Db, id: string): Promise<Me> {
   const [row] = await db
-    .select({ user: users, pinHash: wallets.pinHash })
+    .select({ user: users, pinHash: wallets.pinHash, pinReset: wallets.pinReset })
     .from(users)
     .innerJoin(wallets, eq(wallets.userId, users.id))
     .where(eq(users.id, id))
-  const { user, pinHash } = found(row)
+  const { user, pinHash, pinReset } = found(row)
   return {
     ...toPerson(user),
     phone: user.phone ?? '',
@@ -29,7 +29,7 @@ export async function readMe(db: Db, id: string): Promise<Me> {
     whoMayMessage: user.whoMayMessage,
     whoMayComment: user.whoMayComment,
     hasProfile: user.handle !== null,
-    hasPin: pinHash !== null,
+    hasPin: pinHash !== null || pinReset !== null,
     createdAt: user.createdAt.toISOString(),
   }
 }

@@ -10,7 +10,7 @@ export function registerMembers({ deps, route }: Api): void {
   )
 
   route(memberRoutes.me, async ({ caller }) => {
-    await markActive(deps, caller.id)
+    if (caller.isConfirmed) await markActive(deps, caller.id)
     return readMe(deps.db, caller.id)
   })
 

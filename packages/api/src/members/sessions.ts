@@ -1,18 +1,34 @@
 import { createHash, randomBytes } from 'node:crypto'
-import { arrayAt, type Db, type SessionRow, type Statement, sessions } from '@snp/db'
+import type { SessionEnding } from '@snp/contract'
+import { arrayAt, type Db, endedSessions, type SessionRow, type Statement, sessions } from '@snp/db'
 import DataLoader from 'dataloader'
-import { eq, type SQL } from 'drizzle-orm'
+import { and, eq, inArray, lte, type SQL } from 'drizzle-orm'
 import { v7 as uuid } from 'uuid'
 import type { Caller, FindCaller } from '../platform/callers'
-import type { Commit } from '../platform/commit'
-import { found, refuse } from '../platform/refusal'
+import { day, hour, secondsAfter } from '../platform/clock'
+import { type Commit, tell } from '../platform/commit'
+import type { Deps } from '../platform/deps'
+import { found, type Refusal, refuse } from '../platform/refusal'
+
+/** Longer than it takes an account to count as dormant. */
+const endedKeptSeconds = 90 * day
 
 const findCallers: Statement = {
   name: 'find_callers',
-  text: `select s.token_hash as "tokenHash", s.id as "sessionId", u.id, u.status, u.language,
+  text: `select s.token_hash as "tokenHash", s.id as "sessionId", s.is_confirmed as "isConfirmed",
+           s.used_at < $2 as "isUseUnnoted", u.id, u.status, u.language,
            u.handle is not null as "hasProfile"
          from sessions s join users u on u.id = s.user_id
          where s.token_hash = any(${arrayAt(1, 'text')}) and u.status <> 'deleted'`,
+}
+
+const moveToEnded: Statement = {
+  name: 'end_sessions',
+  text: `with ended as (delete from sessions where id = any($1::uuid[]) returning *)
+         insert into ended_sessions (token_hash, user_id, ending, used_at, ended_at)
+         select token_hash, user_id, ($2::text[])[1], case when is_confirmed then used_at end,
+           ($3::timestamptz[])[1]
+         from ended on conflict do nothing`,
 }
 
 export function createToken(): string {
@@ -24,11 +40,28 @@ export function hashToken(token: string): string {
   return createHash('sha256').update(token).digest('base64url')
 }
 
+/** No request waits for this, and it waits for no lock. */
+function noteUse({ db, clock, log }: Deps, ids: string[]): void {
+  const free = db
+    .select({ id: sessions.id })
+    .from(sessions)
+    .where(inArray(sessions.id, ids))
+    .for('no key update', { skipLocked: true })
+  db.update(sessions)
+    .set({ usedAt: clock.now() })
+    .where(inArray(sessions.id, free))
+    .catch((error: unknown) => log.warn({ err: error }, 'use of sessions not noted'))
+}
+
 /** Requests that arrive together share one query. Nothing is cached, so revoking is immediate. */
-export function createCallerFinder(db: Db): FindCaller {
+export function createSessionFinder(deps: Deps): FindCaller {
+  type Row = Caller & { tokenHash: string; isUseUnnoted: boolean }
   const loader = new DataLoader<string, Caller | null>(
     async (hashes) => {
-      const rows = await db.run<Caller & { tokenHash: string }>(findCallers, [hashes])
+      const anHourAgo = secondsAfter(deps.clock.now(), -hour).toISOString()
+      const rows = await deps.db.run<Row>(findCallers, [hashes, anHourAgo])
+      const unnoted = rows.filter((row) => row.isUseUnnoted).map((row) => row.sessionId)
+      if (unnoted.length > 0) noteUse(deps, unnoted)
       const byHash = new Map(rows.map((row) => [row.tokenHash, row]))
       return hashes.map((hash) => byHash.get(hash) ?? null)
     },
@@ -37,18 +70,27 @@ export function createCallerFinder(db: Db): FindCaller {
   return async (token) => (token ? loader.load(hashToken(token)) : null)
 }
 
-/** Returns the session's id. A token that is already a session's keeps that one. */
+export async function explainToken(db: Db, token: string | undefined): Promise<Refusal> {
+  const [ended] = token
+    ? await db
+        .select()
+        .from(endedSessions)
+        .where(eq(endedSessions.tokenHash, hashToken(token)))
+    : []
+  return refuse('unauthenticated', ended && { reason: ended.ending })
+}
+
+/** A token that is already a session's keeps that one. */
 export async function startSession(
-  db: Db,
-  now: Date,
-  { userId, token, device }: Record<'userId' | 'token' | 'device', string>,
-): Promise<string> {
-  const [session] = await db
+  { tx, now }: Commit,
+  { token, ...session }: Pick<SessionRow, 'userId' | 'device' | 'isConfirmed'> & { token: string },
+): Promise<SessionRow> {
+  const [started] = await tx
     .insert(sessions)
-    .values({ id: uuid(), userId, tokenHash: hashToken(token), device, createdAt: now })
-    .onConflictDoUpdate({ target: sessions.tokenHash, set: { device } })
-    .returning({ id: sessions.id })
-  return found(session).id
+    .values({ ...session, id: uuid(), tokenHash: hashToken(token), createdAt: now, usedAt: now })
+    .onConflictDoUpdate({ target: sessions.tokenHash, set: { device: session.device } })
+    .returning()
+  return found(started)
 }
 
 /** Read again under the wallet's lock, it also tells of a revocation of a moment ago. */
@@ -58,8 +100,60 @@ export async function readOwnSession(db: Db, caller: Caller): Promise<SessionRow
   return session
 }
 
-/** Deletes the matching sessions, and closes their sockets after the commit. */
-export async function endSessions({ tx, events }: Commit, which: SQL): Promise<void> {
-  const ended = await tx.delete(sessions).where(which).returning()
-  events.push(...ended.map(({ id, userId }) => ({ memberId: userId, endedSessionId: id })))
+/** Has every session of the member, confirmed or not, read its standing again. */
+export function tellStanding(commit: Commit, userId: string): void {
+  tell(commit, userId, { type: 'standing.changed' })
+}
+
+/** Opens the account to the matching sessions and their sockets, or closes it. Returns them. */
+export async function setConfirmed(
+  commit: Commit,
+  userId: string,
+  which: SQL,
+  isConfirmed: boolean,
+): Promise<SessionRow[]> {
+  const changed = await commit.tx
+    .update(sessions)
+    .set({ isConfirmed, ...(isConfirmed && { usedAt: commit.now }) })
+    .where(and(eq(sessions.userId, userId), eq(sessions.isConfirmed, !isConfirmed), which))
+    .returning()
+  commit.events.push(...changed.map(({ id }) => ({ memberId: userId, sessionId: id, isConfirmed })))
+  if (changed.length > 0) tellStanding(commit, userId)
+  return changed
+}
+
+/** Ends these sessions with the commit, and then closes their sockets. No I/O. */
+export function dropSessions(
+  { now, events, lastWrites }: Commit,
+  memberId: string,
+  ids: string[],
+  ending: SessionEnding,
+): void {
+  if (ids.length === 0) return
+  lastWrites.push([moveToEnded, [ids, [ending], [now.toISOString()]]])
+  events.push(...ids.map((endedSessionId) => ({ memberId, endedSessionId, ending })))
+}
+
+/** Ends a member's sessions: all of them, or those that match. */
+export async function endSessions(
+  commit: Commit,
+  userId: string,
+  ending: SessionEnding,
+  which?: SQL,
+): Promise<void> {
+  const rows = await commit.tx
+    .select({ id: sessions.id })
+    .from(sessions)
+    .where(and(eq(sessions.userId, userId), which))
+  dropSessions(
+    commit,
+    userId,
+    rows.map(({ id }) => id),
+    ending,
+  )
+}
+
+export async function sweepEndedSessions({ db, clock }: Deps): Promise<void> {
+  const oldest = secondsAfter(clock.now(), -endedKeptSeconds)
+  await db.delete(endedSessions).where(lte(endedSessions.endedAt, oldest))
 }

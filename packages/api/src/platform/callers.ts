@@ -1,9 +1,12 @@
 import type { Language, Me } from '@snp/contract'
+import type { Refusal } from './refusal'
 
 /** The member behind a request or a socket. */
 export interface Caller {
   id: string
   sessionId: string
+  /** The session has given the PIN. Only the routes of `roleBeforePin` ever see false. */
+  isConfirmed: boolean
   status: Me['status']
   hasProfile: boolean
   language: Language
@@ -24,8 +27,24 @@ export interface Viewer {
 
 export type FindCaller = (token: string | undefined) => Promise<Caller | null>
 
-/** How tokens are turned into callers. The domains that own the sessions supply both. */
+/** An unconfirmed session reads under its own id, which no member, follow or post has. */
+export function viewerIdOf(caller: Pick<Caller, 'id' | 'sessionId' | 'isConfirmed'>): string {
+  return caller.isConfirmed ? caller.id : caller.sessionId
+}
+
+/** Unconfirmed sessions are counted apart, so that a stranger cannot use up the owner's limits. */
+export function limitKeyOf({ id, isConfirmed }: Caller): string {
+  return isConfirmed ? id : `${id} unconfirmed`
+}
+
+/** How tokens are turned into callers. The domains that own the sessions supply it. */
 export interface Gate {
+  /** Refuses an unconfirmed session. For what is served outside the router. */
   findCaller: FindCaller
-  requireOperator(token: string | undefined): Promise<Operator>
+  /** Confirmed or not. */
+  findSession: FindCaller
+  /** The refusal for a token that is no session's, with the reason if it once was. */
+  explainToken(token: string | undefined): Promise<Refusal>
+  confirm(caller: Caller, pin: string): Promise<void>
+  findOperator(token: string | undefined): Promise<Operator | null>
 }

@@ -22,6 +22,8 @@ export interface Deps {
   makeCode(): string
   /** Only a demo has it: a fixed code in place of its sample operators' authenticator. */
   isSampleOperatorCode?(name: string, code: string): boolean
+  /** Only a demo does, since its sample members have 1234. */
+  takesCommonPins?: boolean
   providers: Provider[]
   /** Where providers reach this server, with no final slash. Empty in a demo: paths stay relative. */
   publicUrl: string

@@ -73,10 +73,10 @@ export async function signInOperator(
   return { token, expiresAt: expiresAt.toISOString() }
 }
 
-export async function requireOperator(
+export async function findOperator(
   { db, clock }: Deps,
   token: string | undefined,
-): Promise<Operator> {
+): Promise<Operator | null> {
   const [operator] = await db
     .select({ id: operators.id, name: operators.name, tokenHash: operatorSessions.tokenHash })
     .from(operatorSessions)
@@ -88,8 +88,7 @@ export async function requireOperator(
         isNull(operators.disabledAt),
       ),
     )
-  if (!operator) throw refuse('unauthenticated')
-  return operator
+  return operator ?? null
 }
 
 export function signOutOperator(deps: Deps, { id, tokenHash }: Operator): Promise<void> {

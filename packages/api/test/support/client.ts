@@ -3,6 +3,8 @@ import { once } from 'node:events'
 import { WebSocket } from 'ws'
 
 export const pin = '1234'
+/** For `serve`, which refuses the commonest PINs. */
+export const uncommonPin = '7391'
 
 /** Calls the API over real HTTP, as an outside client would. */
 export function createClient(url: string, token?: string) {
@@ -55,11 +57,20 @@ export function randomPhone() {
   return `+22505${String(randomInt(10_000_000)).padStart(7, '0')}${randomInt(9)}`
 }
 
-export async function signIn(url: string, phone = randomPhone()) {
+/** With an SMS code alone, which leaves a returning member's session unconfirmed. */
+export async function signInByCode(url: string, phone = randomPhone()) {
   const anonymous = createClient(url)
   await anonymous.post('/auth/otp', { phone })
   const { body } = await anonymous.post('/auth/verify', { phone, code: '123456' })
-  return { ...createClient(url, body.token), phone, token: body.token, isNew: body.isNew }
+  const { token, isNew, isConfirmed } = body
+  return { ...createClient(url, token), phone, token, isNew, isConfirmed }
+}
+
+/** As the owner does: a returning member also gives the PIN. */
+export async function signIn(url: string, phone = randomPhone()) {
+  const client = await signInByCode(url, phone)
+  if (client.isConfirmed === false) await client.post('/auth/confirm', { pin })
+  return client
 }
 
 type Client = Awaited<ReturnType<typeof signIn>>

@@ -15,6 +15,10 @@ const deliberateChanges: ((recorded, ids: Record<string, string>, asked) => void
     const olderLike = recorded.items?.findLast(({ event }) => event === 'post.liked')
     if (olderLike) recorded.items = recorded.items.filter((alert) => alert !== olderLike)
   },
+  // Any session can cancel a PIN reset, the one that asked included.
+  (recorded) => {
+    if ('canCancel' in recorded) recorded.canCancel = true
+  },
 ]
 
 /** What today's release must answer at least, given what an earlier one answered. */

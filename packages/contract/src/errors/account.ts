@@ -3,13 +3,33 @@ import type { ErrorCatalog } from './definition'
 export const accountErrors = {
   pin_reset_pending: {
     status: 423,
-    en: 'Your PIN was reset, so this must wait 24 hours.',
-    fr: 'Votre code PIN a été réinitialisé : il faut attendre 24 heures.',
+    en: 'A PIN reset or a change of number is under way. This must wait for its 24 hours.',
+    fr: 'Un changement de code PIN ou de numéro est en cours. Il faut attendre la fin des 24 heures.',
+  },
+  reset_needs_support: {
+    status: 403,
+    en: 'To keep this account safe, only support can reset its PIN now.',
+    fr: 'Pour protéger ce compte, seule l’assistance peut maintenant réinitialiser son code PIN.',
   },
   cannot_cancel_reset: {
     status: 403,
-    en: 'Only a device that signed in before the one that asked can cancel this reset.',
-    fr: 'Seul un appareil connecté avant celui qui l’a demandée peut annuler cette réinitialisation.',
+    en: 'Support made this reset, and only support can cancel it.',
+    fr: 'L’assistance a fait cette réinitialisation. Elle seule peut l’annuler.',
+  },
+  number_unchanged: {
+    status: 422,
+    en: 'This is already the account’s number.',
+    fr: 'C’est déjà le numéro du compte.',
+  },
+  number_taken: {
+    status: 409,
+    en: 'Another account uses this number.',
+    fr: 'Un autre compte utilise ce numéro.',
+  },
+  no_number_change: {
+    status: 409,
+    en: 'There is no change of number left to cancel.',
+    fr: 'Il n’y a plus de changement de numéro à annuler.',
   },
   no_pin_reset: {
     status: 409,

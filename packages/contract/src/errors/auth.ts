@@ -16,6 +16,11 @@ export const authErrors = {
     en: 'We could not send the SMS. Please try again.',
     fr: 'Nous n’avons pas pu envoyer le SMS. Veuillez réessayer.',
   },
+  confirmation_required: {
+    status: 403,
+    en: 'Enter your PIN to confirm this device.',
+    fr: 'Saisissez votre code PIN pour confirmer cet appareil.',
+  },
   profile_required: {
     status: 403,
     en: 'Finish your profile first.',
@@ -32,10 +37,30 @@ export const authErrors = {
     en: 'Set your wallet PIN first.',
     fr: 'Choisissez d’abord votre code PIN.',
   },
+  pin_needed: {
+    status: 403,
+    en: 'Enter your PIN to sign this device out.',
+    fr: 'Saisissez votre code PIN pour déconnecter cet appareil.',
+  },
   pin_already_set: {
     status: 409,
     en: 'You already have a PIN. You can change it in Settings.',
     fr: 'Vous avez déjà un code PIN. Vous pouvez le changer dans les réglages.',
+  },
+  pin_too_common: {
+    status: 422,
+    en: 'This PIN is too easy to guess. Choose another.',
+    fr: 'Ce code PIN est trop facile à deviner. Choisissez-en un autre.',
+  },
+  pin_unchanged: {
+    status: 422,
+    en: 'This is your current PIN. Choose another.',
+    fr: 'C’est votre code PIN actuel. Choisissez-en un autre.',
+  },
+  pin_tries_used_up: {
+    status: 423,
+    en: 'Too many wrong PINs were tried on new devices. Reset the PIN to confirm this one.',
+    fr: 'Trop de codes PIN erronés sur de nouveaux appareils. Réinitialisez le code PIN pour confirmer celui-ci.',
   },
   wrong_pin: {
     status: 403,
@@ -49,7 +74,7 @@ export const authErrors = {
   },
   outgoing_on_hold: {
     status: 423,
-    en: 'Your PIN was reset, so money can leave your wallet again after 24 hours.',
-    fr: 'Votre code PIN a été réinitialisé : les sorties d’argent reprendront après 24 heures.',
+    en: 'No money leaves your wallet for 24 hours after a PIN reset or a change of number.',
+    fr: 'Aucune sortie d’argent pendant les 24 heures qui suivent un changement de code PIN ou de numéro.',
   },
 } satisfies ErrorCatalog

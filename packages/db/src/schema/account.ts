@@ -1,22 +1,75 @@
+import type { HelpTopic } from '@snp/contract'
+import { sql } from 'drizzle-orm'
 import { boolean, index, pgTable, text, uuid } from 'drizzle-orm/pg-core'
 import { time } from './columns'
 import { users } from './users'
 
-/** A forgotten PIN's replacement, while it can still be cancelled. Change it under the wallet's lock. */
-export const pinResets = pgTable(
-  'pin_resets',
+/** A move to a new number, while it can still be cancelled. Change it under the wallet's lock. */
+export const numberChanges = pgTable(
+  'number_changes',
   {
     userId: uuid()
       .primaryKey()
       .references(() => users.id),
-    earlierPinHash: text().notNull(),
-    /** When the asking session began. A copy, so that signing it out hides nothing. */
-    askerSince: time().notNull(),
+    sealedPhone: text().notNull(),
+    /** When the code proved the new number. */
     askedAt: time().notNull(),
-    heldUntil: time().notNull(),
-    isSmsSent: boolean().notNull(),
+    dueAt: time().notNull(),
   },
-  (table) => [index().on(table.heldUntil)],
+  (table) => [index().on(table.dueAt)],
+)
+
+export type NoticeKind = 'pinReset' | 'pinVoided' | 'numberChangeAsked' | 'numberChanged'
+
+/** Warnings by SMS that the gateway has not taken yet. */
+export const notices = pgTable(
+  'notices',
+  {
+    id: uuid().primaryKey(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    /** Only for a number that the member no longer has. */
+    sealedPhone: text(),
+    kind: text().$type<NoticeKind>().notNull(),
+    createdAt: time().notNull(),
+    dueAt: time().notNull(),
+  },
+  (table) => [index().on(table.dueAt)],
+)
+
+/** What a session told support about the account that it opened. */
+export const helpRequests = pgTable(
+  'help_requests',
+  {
+    id: uuid().primaryKey(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    sessionId: uuid().notNull(),
+    wasConfirmed: boolean().notNull(),
+    topic: text().$type<HelpTopic>().notNull(),
+    sealedMessage: text().notNull(),
+    createdAt: time().notNull(),
+    closedAt: time(),
+  },
+  (table) => [
+    index().on(table.userId),
+    index('help_requests_open').on(table.id).where(sql`${table.closedAt} is null`),
+  ],
+)
+
+/** Handles that were given up, as keyed hashes: a deleted member's is kept from others too. */
+export const formerHandles = pgTable(
+  'former_handles',
+  {
+    handleHash: text().primaryKey(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    keptUntil: time().notNull(),
+  },
+  (table) => [index().on(table.userId)],
 )
 
 /** Deleted members whose traces are still to be removed. */
@@ -32,4 +85,4 @@ export const erasures = pgTable(
   (table) => [index().on(table.dueAt)],
 )
 
-export type PinResetRow = typeof pinResets.$inferSelect
+export type NumberChangeRow = typeof numberChanges.$inferSelect

@@ -22,6 +22,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core'
 import { time } from './columns'
+import type { PendingReset, PinTrouble } from './pins'
 import { users } from './users'
 
 /** XOF by the UTC day on which the transactions were made. */
@@ -43,11 +44,17 @@ export const wallets = pgTable(
     pinHash: text(),
     pinFailCount: integer().notNull().default(0),
     pinLockedUntil: time(),
+    /** Both are null for almost every wallet, so a payment pays nothing to read them. */
+    pinReset: json().$type<PendingReset>(),
+    pinTrouble: json().$type<PinTrouble>(),
     outgoingHeldUntil: time(),
     version: integer().notNull().default(0),
     updatedAt: time().notNull(),
   },
-  (table) => [check('wallets_not_negative', sql`${table.balance} >= 0 and ${table.reserved} >= 0`)],
+  (table) => [
+    index('wallets_resetting').on(table.userId).where(sql`${table.pinReset} is not null`),
+    check('wallets_not_negative', sql`${table.balance} >= 0 and ${table.reserved} >= 0`),
+  ],
 )
 
 /** References from this table and the next are checked per statement: see the guards migration. */

@@ -7,13 +7,17 @@ export const users = pgTable(
   'users',
   {
     id: uuid().primaryKey(),
-    /** Null once the account is deleted. */
+    /** Null once the account is deleted, or support has detached the number. */
     phone: text().unique(),
+    /** When a confirmed session last proved the number with a code. Null if support set it. */
+    phoneProvedAt: time(),
     /** Null until the profile is made, and once the account is deleted. */
     handle: text().unique(),
     displayName: text().notNull().default(''),
     /** The display name as search compares it. */
     foldedName: text().notNull().default(''),
+    /** When the handle or the display name last changed, after the first. */
+    renamedAt: time(),
     bio: text().notNull().default(''),
     avatarKey: uuid(),
     interestMask: integer().notNull().default(0),

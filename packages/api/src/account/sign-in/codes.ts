@@ -1,6 +1,7 @@
-import { type Language, say, type Wording } from '@snp/contract'
+import type { Language } from '@snp/contract'
 import { type Db, smsCodes } from '@snp/db'
 import { and, eq, gt, lt, lte, sql } from 'drizzle-orm'
+import { sendText } from '../../members/texts'
 import { day, hour, minute, secondsAfter } from '../../platform/clock'
 import type { Deps } from '../../platform/deps'
 import { spendQuota } from '../../platform/quota'
@@ -15,20 +16,9 @@ const codeRates = {
   address: { max: 2_000, perSeconds: hour },
 }
 
-const smsTexts = {
-  signIn: {
-    en: 'SNP sign-in code: {code}. Never share it.',
-    fr: 'Code de connexion SNP : {code}. Ne le partagez jamais.',
-  },
-  resetPin: {
-    en: 'SNP code to reset your PIN: {code}. Never share it.',
-    fr: 'Code SNP pour changer votre PIN : {code}. Ne le partagez jamais.',
-  },
-} satisfies Record<string, Wording>
-
 /** A code works only for the purpose that it was sent for. */
 export interface CodeSubject {
-  purpose: keyof typeof smsTexts
+  purpose: 'signIn' | 'resetPin' | 'changeNumber'
   phone: string
 }
 
@@ -37,23 +27,22 @@ export async function sendCode(
   { purpose, phone }: CodeSubject,
   { language, address }: { language: Language; address: string },
 ): Promise<void> {
-  const { db, vault, clock, sms, log } = deps
+  const { db, vault, clock, log } = deps
+  // By purpose, since anyone can ask for a number's sign-in codes.
   async function countForNumber(codes: 1 | -1): Promise<void> {
-    await spendQuota(deps, `codes-hourly ${phone}`, codeRates.numberHourly, codes)
-    await spendQuota(deps, `codes-daily ${phone}`, codeRates.numberDaily, codes)
+    await spendQuota(deps, `codes-hourly ${purpose} ${phone}`, codeRates.numberHourly, codes)
+    await spendQuota(deps, `codes-daily ${purpose} ${phone}`, codeRates.numberDaily, codes)
   }
   await countForNumber(1)
   await spendQuota(deps, `codes-from ${address}`, codeRates.address)
 
   const code = deps.makeCode()
-  await sms
-    .send(phone, say(smsTexts[purpose], language, { code }))
-    .catch(async (error: unknown) => {
-      log.error({ err: error }, 'SMS not sent')
-      // An outage must not lock the number out. The code is never stored, so this gives no guesses.
-      await countForNumber(-1)
-      throw refuse('sms_unavailable')
-    })
+  await sendText(deps, { phone, kind: purpose, language, code }).catch(async (error: unknown) => {
+    log.error({ err: error }, 'SMS not sent')
+    // An outage must not lock the number out. The code is never stored, so this gives no guesses.
+    await countForNumber(-1)
+    throw refuse('sms_unavailable')
+  })
 
   const subjectHash = vault.digest(purpose, phone)
   const fresh = {

@@ -1,10 +1,11 @@
 import { authRoutes } from '@snp/contract'
 import { sessions } from '@snp/db'
 import { eq } from 'drizzle-orm'
-import { endSessions } from '../../members/sessions'
+import { endSessions, sweepEndedSessions } from '../../members/sessions'
 import { hour } from '../../platform/clock'
 import { inCommit } from '../../platform/commit'
 import type { Api } from '../../platform/domain'
+import { confirmSession } from '../confirmation'
 import { sendCode, sweepCodes } from './codes'
 import { signIn } from './sign-in'
 
@@ -15,9 +16,14 @@ export function registerSignIn({ deps, route, scheduler }: Api): void {
 
   route(authRoutes.verifyCode, ({ body, language }) => signIn(deps, body, language))
 
+  route(authRoutes.confirm, ({ caller, body }) => confirmSession(deps, caller, body.pin))
+
   route(authRoutes.signOut, ({ caller }) =>
-    inCommit(deps, (commit) => endSessions(commit, eq(sessions.id, caller.sessionId))),
+    inCommit(deps, (commit) =>
+      endSessions(commit, caller.id, 'signed_out', eq(sessions.id, caller.sessionId)),
+    ),
   )
 
   scheduler.add({ name: 'sweep-codes', everySeconds: hour, run: () => sweepCodes(deps) })
+  scheduler.add({ name: 'sweep-sessions', everySeconds: hour, run: () => sweepEndedSessions(deps) })
 }

@@ -1,7 +1,7 @@
 import type { authRoutes, Language, RouteReply, RouteRequest } from '@snp/contract'
 import { sessions, users } from '@snp/db'
 import { and, eq, gt } from 'drizzle-orm'
-import { openAccount } from '../../members/accounts'
+import { isBare, noteNumberProved, openAccount } from '../../members/accounts'
 import { createToken, hashToken, startSession } from '../../members/sessions'
 import { secondsAfter } from '../../platform/clock'
 import { inCommit } from '../../platform/commit'
@@ -16,10 +16,10 @@ type Verify = typeof authRoutes.verifyCode
 async function findJustSignedIn(
   { db, clock }: Deps,
   token: string,
-): Promise<{ handle: string | null } | undefined> {
+): Promise<{ handle: string | null; isConfirmed: boolean } | undefined> {
   const isRecent = gt(sessions.createdAt, secondsAfter(clock.now(), -codeLifeSeconds))
   const [user] = await db
-    .select({ handle: users.handle })
+    .select({ handle: users.handle, isConfirmed: sessions.isConfirmed })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
     .where(and(eq(sessions.tokenHash, hashToken(token)), isRecent))
@@ -43,12 +43,19 @@ export async function signIn(
     const problem = await tryCode({ db: tx, vault, clock }, { purpose: 'signIn', phone }, code)
     if (problem) return { problem }
     const user = await openAccount(tx, now, phone, language)
-    const sessionId = await startSession(tx, now, { userId: user.id, token, device })
-    await announceSignIn(commit, user.id, sessionId)
-    return { user }
+    const hasNothing = (await tx.$count(users, and(eq(users.id, user.id), isBare))) > 0
+    if (hasNothing) await noteNumberProved(tx, user.id, now)
+    const session = await startSession(commit, {
+      userId: user.id,
+      token,
+      device,
+      isConfirmed: hasNothing,
+    })
+    await announceSignIn(commit, session)
+    return { user: { handle: user.handle, isConfirmed: session.isConfirmed } }
   })
 
   const user = outcome.user ?? (await findJustSignedIn(deps, token))
   if (!user) throw refuse(found(outcome.problem))
-  return { token, isNew: user.handle === null }
+  return { token, isNew: user.handle === null, isConfirmed: user.isConfirmed }
 }

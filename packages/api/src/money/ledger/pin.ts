@@ -1,13 +1,18 @@
-import { randomBytes, timingSafeEqual } from 'node:crypto'
-import type { WalletRow } from '@snp/db'
+import type { AlertEvent } from '@snp/contract'
+import { dropSessions, tellStanding } from '../../members/sessions'
 import type { Caller } from '../../platform/callers'
 import { minute, secondsAfter } from '../../platform/clock'
 import { type Refusal, refuse } from '../../platform/refusal'
-import type { Vault } from '../../platform/vault'
-import { type Books, keepIfRefused, walletOf } from './books'
+import { type Books, bookAlert, keepIfRefused, walletOf } from './books'
+import { dropReset, matchesPin, type PinState, updatePinState, updateTrouble } from './pin-state'
 
-const maxWrongAttempts = 5
+const wrongPinsPerLock = 5
 const lockSeconds = 30 * minute
+/** In a row, for one session. The count of wrong PINs stops one that never goes as far as a lock. */
+const sessionEndsAt = { locks: 2, wrong: 10 }
+/** For all unconfirmed sessions together, since a stranger with the SIM card can open any number. */
+const maxWrongOnNewDevices = 10
+const maxSessionsWithStrikes = 200
 
 /** A PIN as one session typed it. */
 export interface PinTry {
@@ -20,59 +25,106 @@ export function pinTryOf({ id, sessionId }: Caller, pin: string): PinTry {
   return { userId: id, sessionId, pin }
 }
 
-type PinState = Pick<WalletRow, 'pinHash' | 'pinFailCount' | 'pinLockedUntil' | 'outgoingHeldUntil'>
-
-/** No hash is slow enough for 10,000 possible values: the key outside the database protects it. */
-export function hashPin(
-  vault: Vault,
-  pin: string,
-  salt = randomBytes(12).toString('base64url'),
-): string {
-  return `${salt}.${vault.digest('pin', `${salt}:${pin}`)}`
+interface Count {
+  wrong: number
+  lockedUntil: Date | null
 }
 
-function matchesPin(vault: Vault, pinHash: string, pin: string): boolean {
-  const [salt] = pinHash.split('.')
-  return timingSafeEqual(Buffer.from(pinHash), Buffer.from(hashPin(vault, pin, salt)))
+/** Where wrong PINs are counted. There are two, so that neither side can lock the other out. */
+export interface Counter {
+  read(state: PinState): Count
+  write(books: Books, userId: string, count: Count): void
+  maxWrong: number
+  lockAlert: AlertEvent
 }
 
-function lockedUntil(time: Date): Refusal {
-  return refuse('pin_locked', { lockedUntil: time.toISOString() })
+export const confirmedCounter: Counter = {
+  read: ({ pinFailCount, pinLockedUntil }) => ({
+    wrong: pinFailCount,
+    lockedUntil: pinLockedUntil,
+  }),
+  write: (books, userId, { wrong, lockedUntil }) =>
+    updatePinState(books, userId, {
+      pinFailCount: wrong % wrongPinsPerLock,
+      pinLockedUntil: lockedUntil,
+    }),
+  maxWrong: Number.POSITIVE_INFINITY,
+  lockAlert: 'pin.locked',
 }
 
-export function updatePinState(books: Books, userId: string, state: Partial<PinState>): void {
-  const wallet = walletOf(books, userId)
-  books.changes.wallets.set(userId, { ...wallet, ...state, version: wallet.version + 1 })
+export const newDeviceCounter: Counter = {
+  read({ pinTrouble }) {
+    const { wrong = 0, lockedUntil } = pinTrouble?.newDevices ?? {}
+    return { wrong, lockedUntil: lockedUntil ? new Date(lockedUntil) : null }
+  },
+  write(books, userId, { wrong, lockedUntil }) {
+    const count = { wrong, lockedUntil: lockedUntil?.toISOString() ?? null }
+    updateTrouble(books, userId, { newDevices: wrong > 0 || lockedUntil ? count : undefined })
+  },
+  maxWrong: maxWrongOnNewDevices,
+  lockAlert: 'pin.locked_on_new_device',
 }
 
-/** Every route that takes a PIN comes here under the wallet's lock, so the count is exact. */
-export function requirePin(books: Books, { userId, pin }: PinTry): void {
-  const { pinHash, pinFailCount, pinLockedUntil } = walletOf(books, userId)
-  const count = (state: Partial<PinState>): void =>
-    keepIfRefused(books, (kept) => updatePinState(kept, userId, state))
-  if (!pinHash) throw refuse('pin_required')
-  if (pinLockedUntil && pinLockedUntil > books.now) throw lockedUntil(pinLockedUntil)
+/** Why this count takes no PIN now, not even the right one. */
+function barrierOf(
+  { maxWrong }: Counter,
+  { wrong, lockedUntil }: Count,
+  now: Date,
+): Refusal | null {
+  if (wrong >= maxWrong) return refuse('pin_tries_used_up')
+  if (!lockedUntil || lockedUntil <= now) return null
+  return refuse('pin_locked', { lockedUntil: lockedUntil.toISOString() })
+}
 
-  if (matchesPin(books.vault, pinHash, pin)) {
-    if (pinFailCount > 0) count({ pinFailCount: 0 })
-    return
+function strikeSession(books: Books, { userId, sessionId }: PinTry, isLock: boolean): void {
+  const { [sessionId]: own, ...others } = walletOf(books, userId).pinTrouble?.strikes ?? {}
+  const struck = { wrong: (own?.wrong ?? 0) + 1, locks: (own?.locks ?? 0) + Number(isLock) }
+  const strikes = Object.fromEntries(Object.entries(others).slice(1 - maxSessionsWithStrikes))
+  updateTrouble(books, userId, { strikes: { ...strikes, [sessionId]: struck } })
+  if (struck.locks < sessionEndsAt.locks && struck.wrong < sessionEndsAt.wrong) return
+  dropSessions(books, userId, [sessionId], 'wrong_pins')
+}
+
+function countWrongPin(books: Books, pinTry: PinTry, counter: Counter, wrong: number): Refusal {
+  const { userId } = pinTry
+  const isLock = wrong % wrongPinsPerLock === 0
+  const count = { wrong, lockedUntil: isLock ? secondsAfter(books.now, lockSeconds) : null }
+  keepIfRefused(books, (kept) => {
+    counter.write(kept, userId, count)
+    strikeSession(kept, pinTry, isLock)
+    if (!isLock) return
+    bookAlert(kept, { userId, event: counter.lockAlert, refId: userId })
+    tellStanding(kept, userId)
+  })
+  const triesLeft = wrongPinsPerLock - (wrong % wrongPinsPerLock)
+  return barrierOf(counter, count, books.now) ?? refuse('wrong_pin', { triesLeft })
+}
+
+/** Whoever knows the PIN has not forgotten it, so a pending reset is someone else's or needless. */
+function acceptPin(books: Books, { userId, sessionId }: PinTry, counter: Counter): void {
+  const { [sessionId]: _, ...strikes } = walletOf(books, userId).pinTrouble?.strikes ?? {}
+  counter.write(books, userId, { wrong: 0, lockedUntil: null })
+  updateTrouble(books, userId, { strikes, isContested: false })
+  dropReset(books, userId, false)
+}
+
+/** Every PIN comes here under the wallet's lock, so the counts are exact. No I/O. */
+export function requirePin(books: Books, pinTry: PinTry, counter = confirmedCounter): void {
+  const wallet = walletOf(books, pinTry.userId)
+  const { pinHash, pinReset, pinTrouble } = wallet
+  const isPin = (hash: string | null): boolean =>
+    !!hash && matchesPin(books.vault, hash, pinTry.pin)
+  const count = counter.read(wallet)
+  const barrier = barrierOf(counter, count, books.now)
+  if (barrier) throw barrier
+  // Before the present PIN, or asking for a reset to a guess would test that guess for free.
+  if (pinReset && isPin(pinReset.pinHash))
+    throw refuse('outgoing_on_hold', { until: pinReset.dueAt })
+  if (!pinHash && !pinReset) throw refuse('pin_required')
+  if (!isPin(pinHash)) throw countWrongPin(books, pinTry, counter, count.wrong + 1)
+
+  const hasTrouble = pinTrouble?.isContested || pinTrouble?.strikes?.[pinTry.sessionId]
+  if (count.wrong > 0 || pinReset || hasTrouble) {
+    keepIfRefused(books, (kept) => acceptPin(kept, pinTry, counter))
   }
-  const triesLeft = maxWrongAttempts - pinFailCount - 1
-  if (triesLeft > 0) {
-    count({ pinFailCount: pinFailCount + 1 })
-    throw refuse('wrong_pin', { triesLeft })
-  }
-  const until = secondsAfter(books.now, lockSeconds)
-  count({ pinFailCount: 0, pinLockedUntil: until })
-  throw lockedUntil(until)
-}
-
-export function setFirstPin(books: Books, userId: string, pin: string): void {
-  if (walletOf(books, userId).pinHash) throw refuse('pin_already_set')
-  updatePinState(books, userId, { pinHash: hashPin(books.vault, pin) })
-}
-
-export function changePin(books: Books, current: PinTry, pin: string): void {
-  requirePin(books, current)
-  updatePinState(books, current.userId, { pinHash: hashPin(books.vault, pin) })
 }

@@ -5,6 +5,7 @@ import swaggerUi from '@fastify/swagger-ui'
 import { appVersionHeader } from '@snp/contract'
 import type { FastifyInstance } from 'fastify'
 import { jsonSchemaTransform } from 'fastify-type-provider-zod'
+import { limitKeyOf } from '../callers'
 import type { Deps } from '../deps'
 import { refuse } from '../refusal'
 import { checkSchemas } from './schemas'
@@ -47,7 +48,7 @@ export async function addPlugins(app: FastifyInstance, deps: Deps): Promise<void
       timeWindow: 60_000,
       cache: 100_000,
       max: (request) => (request.caller ? requestsPerMinute.member : requestsPerMinute.address),
-      keyGenerator: (request) => request.caller?.id ?? request.ip,
+      keyGenerator: (request) => (request.caller ? limitKeyOf(request.caller) : request.ip),
       errorResponseBuilder: () => refuse('rate_limited'),
     })
   }

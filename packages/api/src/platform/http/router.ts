@@ -2,14 +2,16 @@ import {
   idSchema,
   type Language,
   pickLanguage,
+  pinSchema,
   type Route,
   type RouteReply,
   type RouteRequest,
   refusalSchema,
+  roleBeforePin,
 } from '@snp/contract'
 import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from 'fastify'
 import { z } from 'zod'
-import type { Caller, Gate, Operator } from '../callers'
+import { type Caller, type Gate, type Operator, viewerIdOf } from '../callers'
 import { refuse } from '../refusal'
 
 declare module 'fastify' {
@@ -33,6 +35,7 @@ export type AddRoute = <R extends Route>(
 ) => void
 
 const keyHeader = z.object({ 'idempotency-key': idSchema })
+const carriedPin = z.object({ pin: pinSchema, currentPin: pinSchema.optional() })
 
 export function languageOf(request: FastifyRequest): Language {
   return pickLanguage(request.headers['accept-language']?.split(',') ?? [])
@@ -71,14 +74,26 @@ export function createRouter(app: FastifyInstance, gate: Gate): AddRoute {
   app.decorateRequest('operator', null)
 
   return <R extends Route>(route: R, handle: (call: Call<R>) => Promise<RouteReply<R>>) => {
-    async function authenticate(request: FastifyRequest): Promise<void> {
-      if (route.access === 'operator') {
-        request.operator = await gate.requireOperator(bearerTokenOf(request))
-        return
+    const role = roleBeforePin(route)
+
+    async function identify(request: FastifyRequest): Promise<void> {
+      const token = bearerTokenOf(request)
+      if (route.access === 'operator') request.operator = await gate.findOperator(token)
+      else request.caller = await gate.findSession(token)
+    }
+
+    /** Runs after the rate limit, so that what it refuses has been counted. */
+    async function admit(request: FastifyRequest): Promise<void> {
+      const { caller, operator, body } = request
+      if (operator) return
+      if (!caller) throw await gate.explainToken(bearerTokenOf(request))
+      if (!caller.isConfirmed && !role) {
+        const given = carriedPin.safeParse(body).data
+        if (!given) throw refuse('confirmation_required')
+        await gate.confirm(caller, given.currentPin ?? given.pin)
+        request.caller = { ...caller, isConfirmed: true }
       }
-      request.caller = await gate.findCaller(bearerTokenOf(request))
-      if (!request.caller) throw refuse('unauthenticated')
-      if (route.method !== 'GET' && route.access !== 'session') requireActive(request.caller)
+      if (route.method !== 'GET' && route.access !== 'session') requireActive(caller)
     }
 
     app.route({
@@ -88,7 +103,7 @@ export function createRouter(app: FastifyInstance, gate: Gate): AddRoute {
       config: route.rate
         ? { rateLimit: { max: route.rate.max, timeWindow: route.rate.perSeconds * 1000 } }
         : {},
-      onRequest: route.access === 'public' ? [] : [authenticate],
+      ...(route.access !== 'public' && { onRequest: [identify], preValidation: [admit] }),
       async handler(request, reply) {
         const { params, query, body, caller, operator, headers } = request
         const key = headers['idempotency-key']
@@ -97,7 +112,7 @@ export function createRouter(app: FastifyInstance, gate: Gate): AddRoute {
           query,
           body,
           key,
-          caller,
+          caller: caller && role === 'stranger' ? { ...caller, id: viewerIdOf(caller) } : caller,
           operator,
           request,
           reply,

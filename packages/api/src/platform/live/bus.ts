@@ -1,8 +1,9 @@
-import type { ServerFrame } from '@snp/contract'
+import type { ServerFrame, SessionEnding } from '@snp/contract'
 
 export type LiveEvent =
   | { memberId: string; frame: ServerFrame }
-  | { memberId: string; endedSessionId: string }
+  | { memberId: string; endedSessionId: string; ending: SessionEnding }
+  | { memberId: string; sessionId: string; isConfirmed: boolean }
   /** For the sockets that watch this member or post: all of them, or only one member's. */
   | { memberId: string | null; changedId: string }
 

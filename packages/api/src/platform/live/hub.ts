@@ -11,6 +11,7 @@ const reconnectsPerSecond = 1_000
 
 export interface Joined {
   sessionId: string
+  isConfirmed: boolean
   /** The connection under the socket. */
   stream: Writable
   /** Ids of the members and posts whose next change the socket is to hear of. */
@@ -23,6 +24,13 @@ export function sendFrame(socket: WebSocket, frame: ServerFrame): void {
   else socket.send(JSON.stringify(frame))
 }
 
+function hand(socket: WebSocket, { isConfirmed, stream }: Joined, frame: ServerFrame): void {
+  if (!isConfirmed && frame.type !== 'standing.changed') return
+  // A payment's status and its alert then share a packet.
+  gatherWrites(stream)
+  sendFrame(socket, frame)
+}
+
 /** Hands events to the sockets open on this node. Returns how a signed-in socket joins. */
 export function createHub(
   live: LiveBus,
@@ -30,14 +38,17 @@ export function createHub(
   const socketsByMember = new Map<string, Map<WebSocket, Joined>>()
 
   function deliver(event: LiveEvent, sockets?: Map<WebSocket, Joined>): void {
-    for (const [socket, { sessionId, stream, watched }] of sockets ?? []) {
-      if ('changedId' in event && !watched.delete(event.changedId)) continue
-      // A payment's status and its alert then share a packet.
-      gatherWrites(stream)
-      if ('frame' in event) sendFrame(socket, event.frame)
-      else if ('changedId' in event)
-        sendFrame(socket, { type: 'watch.changed', id: event.changedId })
-      else if (event.endedSessionId === sessionId) socket.close(unauthenticatedCloseCode)
+    for (const [socket, joined] of sockets ?? []) {
+      if ('endedSessionId' in event) {
+        if (event.endedSessionId !== joined.sessionId) continue
+        socket.close(unauthenticatedCloseCode, event.ending)
+      } else if ('sessionId' in event) {
+        if (event.sessionId === joined.sessionId) joined.isConfirmed = event.isConfirmed
+      } else if ('frame' in event) {
+        hand(socket, joined, event.frame)
+      } else if (joined.watched.delete(event.changedId)) {
+        hand(socket, joined, { type: 'watch.changed', id: event.changedId })
+      }
     }
   }
 
@@ -64,8 +75,10 @@ export function createHub(
     socket.once('close', () => {
       if (sockets.delete(socket) && sockets.size === 0) socketsByMember.delete(memberId)
     })
-    const [oldest] = sockets.keys()
-    if (oldest && sockets.size > maxSocketsPerMember) {
+    // Counted apart, so that a stranger's sockets never close the owner's.
+    const alike = [...sockets].filter(([, other]) => other.isConfirmed === joined.isConfirmed)
+    const [oldest] = alike[0] ?? []
+    if (oldest && alike.length > maxSocketsPerMember) {
       sockets.delete(oldest)
       oldest.terminate()
     }

@@ -10,7 +10,7 @@ import {
 } from '@snp/contract'
 import type { FastifyInstance } from 'fastify'
 import type { WebSocket } from 'ws'
-import type { Caller, FindCaller } from '../callers'
+import type { Caller, Gate } from '../callers'
 import type { Deps } from '../deps'
 import { toRefusalBody } from '../http/errors'
 import { isRefusal, refuse } from '../refusal'
@@ -64,7 +64,7 @@ function dropWhenSilent(socket: WebSocket): void {
 export async function serveSocket(
   app: FastifyInstance,
   { live, log, isRateLimited }: Deps,
-  findCaller: FindCaller,
+  { findSession, explainToken }: Gate,
 ): Promise<OnFrame> {
   await app.register(websocket, { options: { maxPayload: maxFrameBytes } })
   const join = createHub(live)
@@ -80,19 +80,26 @@ export async function serveSocket(
     let turn = Promise.resolve()
     const waiting = { frames: 0, characters: 0 }
     const watched = new Set<string>()
+    const joined: Joined = { sessionId: '', isConfirmed: false, stream: request.socket, watched }
     dropWhenSilent(socket)
 
     async function signIn(frame: ClientFrame): Promise<void> {
       const token = frame.type === 'auth' ? frame.token : undefined
-      caller = await findCaller(token)
-      if (!caller) throw refuse('unauthenticated')
+      caller = await findSession(token)
+      if (!caller) throw await explainToken(token)
       if (socket.readyState !== socket.OPEN) return
       clearTimeout(deadline)
       request.caller = caller
-      join(caller.id, socket, { sessionId: caller.sessionId, stream: request.socket, watched })
+      join(
+        caller.id,
+        socket,
+        Object.assign(joined, { sessionId: caller.sessionId, isConfirmed: caller.isConfirmed }),
+      )
       answer({ type: 'ready' })
-      // A session that ended just before the socket joined was announced to nobody.
-      if (!(await findCaller(token))) socket.close(unauthenticatedCloseCode)
+      // What changed just before the socket joined was announced to nobody.
+      const present = await findSession(token)
+      if (!present) socket.close(unauthenticatedCloseCode)
+      else if (present.isConfirmed !== caller.isConfirmed) joined.isConfirmed = present.isConfirmed
     }
 
     async function receive(text: string): Promise<void> {
@@ -100,8 +107,10 @@ export async function serveSocket(
       const count = caller && (await countFrame?.(request))
       if (count && !count.isAllowed && count.isExceeded) throw refuse('rate_limited')
       const frame = readFrame(text)
-      if (caller) await handlers.get(frame.type)?.({ frame, caller, answer, watched })
-      else await signIn(frame)
+      if (!caller) return signIn(frame)
+      caller.isConfirmed = joined.isConfirmed
+      if (!caller.isConfirmed && frame.type !== 'ping') throw refuse('confirmation_required')
+      await handlers.get(frame.type)?.({ frame, caller, answer, watched })
     }
 
     function report(error: unknown, language: Language): void {
