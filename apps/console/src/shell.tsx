@@ -16,6 +16,7 @@ const sections = [
   { name: 'disputes', path: '/disputes', page: <QueuePage queue='disputes' /> },
   { name: 'approvals', path: '/approvals', page: <QueuePage queue='approvals' /> },
   { name: 'suspense', path: '/suspense', page: <QueuePage queue='suspense' /> },
+  { name: 'debts', path: '/debts', page: <QueuePage queue='debts' /> },
   { name: 'reports', path: '/reports', page: <ReportsPage /> },
   { name: 'hidden', path: '/hidden', page: <HiddenPage /> },
   { name: 'suspended', path: '/suspended', page: <SuspendedPage /> },

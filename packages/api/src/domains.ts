@@ -8,6 +8,7 @@ import { maySeeAvatar } from './members/avatar'
 import { registerMembers } from './members/routes'
 import { registerDisputes } from './money/disputes/routes'
 import { registerMethods } from './money/methods/routes'
+import { registerRefunds } from './money/refunds/routes'
 import { registerRequests } from './money/requests/routes'
 import { registerSends } from './money/sends/routes'
 import { registerTransfers } from './money/transfers/routes'
@@ -33,6 +34,7 @@ export const domains: Domain[] = [
   registerWallet,
   registerSends,
   registerRequests,
+  registerRefunds,
   registerMethods,
   registerTransfers,
   registerDisputes,

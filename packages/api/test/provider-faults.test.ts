@@ -2,10 +2,14 @@ import { transactions, transfers, users } from '@snp/db'
 import { and, eq, inArray } from 'drizzle-orm'
 import fc from 'fast-check'
 import { afterAll, describe, expect, test } from 'vitest'
+import { grantPlayMoney } from '../src/demo/members'
 import { auditBooks } from '../src/money/audit/audit'
+import { giveBack, writeOff } from '../src/money/ledger/debts'
+import { readTransactionRow } from '../src/money/ledger/read'
 import { writeBooks } from '../src/money/ledger/write'
 import { readTransfer } from '../src/money/transfers/read'
 import { settle } from '../src/money/transfers/settle'
+import { askForStatus } from '../src/money/transfers/step'
 import { isStuck, recheckTransfer, settleByHand } from '../src/money/transfers/support'
 import { randomPhone, startServer } from './support'
 import { payer } from './support/payer'
@@ -220,67 +224,88 @@ test('a provider that has left the settings has its top-ups expire, and is asked
   expect(await statuses()).toEqual(['completed', 'completed'])
 })
 
-describe('the suspense account', () => {
+describe('the provider’s last word', () => {
   test.each([
-    ['topUp', 'completed', 'failed', 11_000, -3_000],
-    ['topUp', 'failed', 'succeeded', 8_000, 3_000],
-    ['withdraw', 'completed', 'failed', 5_000, 3_000],
-    ['withdraw', 'failed', 'succeeded', 8_000, -3_000],
-    ['withdraw', 'completed', 'succeeded', 5_000, 0],
-  ])(
-    'after a %s is %s by hand and the provider says %s',
-    async (act, outcome, state, balance, suspense) => {
-      const { member, account, byHand, job, id } = await started(act, silence)
-      await byHand(outcome)
-      await expect(byHand(outcome)).rejects.toMatchObject({ refusal: 'already_settled' })
-      account.answer = { state, reason: 'declined' }
-      await server.advance(0)
-      expect((await job()).suspense).toBe(suspense)
-      await recheckTransfer(server.deps, id)
-      expect([await member.balance(), (await job()).suspense]).toEqual([balance, suspense])
-    },
-  )
+    ['topUp', 'completed', 'failed', 8_000],
+    ['topUp', 'failed', 'succeeded', 11_000],
+    ['withdraw', 'completed', 'failed', 8_000],
+    ['withdraw', 'failed', 'succeeded', 5_000],
+    ['withdraw', 'completed', 'succeeded', 5_000],
+  ])('wins after a %s is %s by hand and it says %s', async (act, outcome, state, balance) => {
+    const { member, account, byHand, job, id } = await started(act, silence)
+    await byHand(outcome)
+    await expect(byHand(outcome)).rejects.toMatchObject({ refusal: 'already_settled' })
+    account.answer = { state, reason: 'declined' }
+    await server.advance(0)
+    expect(await member.balance()).toBe(balance)
+    await recheckTransfer(server.deps, id)
+    expect([await member.balance(), (await job()).suspense]).toEqual([balance, 0])
+  })
 
-  test('no order of answers and remedies pays twice, or takes from a wallet', async () => {
+  test('is asked for before an approval without the order being sent again', async () => {
+    const member = await payer(server, {}, 8_000)
+    const moov = await member.link(randomPhone().replace('+22505', '+22501'), 'moov')
+    const account = { answer: silence, calls: [] }
+    accounts.set(moov.msisdn, account)
+    const { body } = await member.withdraw(3_000, { methodId: moov.id })
+    await server.advance(0)
+    await askForStatus(server.deps, body.id)
+    expect(account.calls).toEqual(['submit', 'check'])
+  })
+
+  test('leaves a member with what it says, in any order of answers, spending and pardons', async () => {
+    const shop = await server.member()
     const stories = fc.tuple(
       fc.constantFrom('topUp', 'withdraw'),
       fc.constantFrom('completed', 'failed'),
-      fc.array(fc.constantFrom('succeeded', 'failed', 'credit', 'adjust'), { minLength: 4 }),
+      fc.array(fc.constantFrom('succeeded', 'failed', 'spend', 'earn', 'writeOff', 'giveBack'), {
+        minLength: 4,
+      }),
     )
     const property = fc.asyncProperty(stories, async ([act, outcome, steps]) => {
-      const { member, account, byHand, remedy, job, id } = await started(act, silence)
+      const { member, account, byHand, job, id } = await started(act, silence)
       await byHand(outcome)
-      const sign = act === 'topUp' ? 1 : -1
-      const balanceIf = (hasMoved) => 8_000 + sign * 3_000 * Number(hasMoved)
-      let [balance, adjusted, verdict] = [balanceIf(outcome === 'completed'), 0, null]
-      const gap = () => (verdict ? balanceIf(verdict === 'succeeded') - balance - adjusted : 0)
+      let [rest, verdict] = [8_000, null]
 
       for (const step of steps) {
+        const [balance, { debt }] = [await member.balance(), await member.read({ id })]
         if (step === 'succeeded' || step === 'failed') {
           account.answer = { state: step, reason: 'declined' }
           await recheckTransfer(server.deps, id)
           if (verdict !== 'succeeded') verdict = step
-        } else if (step === 'credit' ? gap() > 0 && adjusted === 0 : gap() !== 0) {
-          await remedy(step)
-          if (step === 'credit') balance += gap()
-          else adjusted += gap()
-        } else await expect(remedy(step)).rejects.toMatchObject({ refusal: 'action_unavailable' })
-        expect(await member.balance()).toBe(balance)
-        expect(await job()).toMatchObject({ suspense: gap(), adjusted })
+        } else if (step === 'spend' && balance > 1_000) {
+          await member.send(shop, balance - 900)
+          rest -= balance - 900
+        } else if (step === 'earn') {
+          await grantPlayMoney(server.deps, member.id, 700)
+          rest += 700
+        } else if (debt && step !== 'spend') {
+          await writeBooks(server.deps, [member.id], async (books) =>
+            ({ writeOff, giveBack })[step](books, await readTransactionRow(books.tx, id)),
+          )
+        }
+        const hasMoved = verdict ? verdict === 'succeeded' : outcome === 'completed'
+        const pardoned = (await member.read({ id })).debt?.writtenOff ?? 0
+        const worth = rest + (act === 'topUp' ? 3_000 : -3_000) * Number(hasMoved) + pardoned
+        expect(await member.wallet()).toMatchObject({
+          balance: Math.max(worth, 0),
+          owed: Math.max(-worth, 0),
+        })
+        expect((await job()).suspense).toBe(0)
       }
     })
     await fc.assert(property, {
       seed: 1,
       numRuns: 20,
       examples: [
-        [['topUp', 'failed', ['succeeded', 'credit', 'credit', 'adjust']]],
-        [['topUp', 'completed', ['failed', 'adjust', 'succeeded', 'credit', 'adjust']]],
-        [['withdraw', 'completed', ['failed', 'credit', 'succeeded', 'credit', 'adjust']]],
+        [['topUp', 'completed', ['spend', 'failed', 'earn', 'writeOff', 'succeeded']]],
+        [['topUp', 'completed', ['spend', 'failed', 'giveBack', 'succeeded']]],
+        [['withdraw', 'completed', ['failed', 'spend', 'succeeded', 'earn', 'giveBack']]],
       ],
     })
   })
 
-  test('takes a late success whose wallet is gone', async () => {
+  test('goes to suspense when its wallet is gone', async () => {
     const { member, account, remedy, id } = await started('topUp', silence, 0)
     await server.advance(day)
     await server.db.update(users).set({ status: 'deleted' }).where(eq(users.id, member.id))

@@ -104,4 +104,30 @@ describe('a money request', () => {
     await payer.delete(`/users/${asker.id}/follow`)
     expect((await ask()).body.code).toBe('not_friends')
   })
+
+  it('names the request that a reused key made', async () => {
+    const { ask } = await openRequest()
+    const key = crypto.randomUUID()
+    const { body: made } = await ask({}, key)
+    expect((await ask({ amount: 3_000 }, key)).body).toMatchObject({
+      code: 'idempotency_key_reused',
+      details: { requestId: made.id },
+    })
+  })
+
+  it.each([
+    ['cancelled', ({ asker, path }) => asker.post(`${path}/cancel`)],
+    ['declined', ({ payer, path }) => payer.post(`${path}/decline`)],
+    ['paid', ({ pay }) => pay()],
+    ['expired', () => server.advance(14 * 86_400)],
+  ])('stops asking in its payer’s alert once %s', async (status, close) => {
+    const request = await openRequest()
+    const live = await request.payer.listen()
+    await close(request)
+    await expect.poll(() => live.ofType('request.status')[0]?.request.status).toBe(status)
+    const { items } = (await request.payer.get('/notifications')).body
+    const alerts = items.filter(({ path }) => `/${path}` === request.path)
+    expect(alerts).toMatchObject([{ event: `request.received.${status}` }])
+    expect(alerts[0].body).not.toContain('asks you')
+  })
 })

@@ -25,6 +25,10 @@ test(`${operations} operations with seed ${seed} agree with the model`, {
       'answer crash',
       'callback',
       'insufficient_balance',
+      'money_owed',
+      'partial reversal',
+      'debt on a withdrawal',
+      'debt on a deposit',
     ]),
   )
 })

@@ -96,6 +96,26 @@ describe('a top-up', () => {
     expect((await c.topUp(100, other)).body.code).toBe('too_many_pending')
   })
 
+  test('no longer counts toward the three once it is late, but keeps its room', async () => {
+    const a = await payer(server, { outcome: 'PENDING' })
+    for (const amount of [100, 200, 300]) await a.topUp(amount)
+    await server.advance(14 * 60)
+    expect((await a.topUp(400)).body.code).toBe('too_many_pending')
+    await server.advance(60)
+    expect((await a.topUp(400)).status).toBe(201)
+    expect((await a.wallet()).room).toBe(1_999_000)
+  })
+
+  test('tells two numbers that end alike apart', async () => {
+    const a = await payer(server, { outcome: 'PENDING' })
+    const lastDigitsOf = async (number) =>
+      (await a.topUp(100, { methodId: (await a.link(number)).id })).body.method.lastDigits
+    expect([await lastDigitsOf('+2250501020342'), await lastDigitsOf('+2250501020742')]).toEqual([
+      '0342',
+      '0742',
+    ])
+  })
+
   test('waits for the operator’s code, and takes only the first', async () => {
     const a = await payer(server, { outcome: 'SUCCESSFUL', nextStep: 'code' })
     const [right, wrong, never] = [await a.topUp(500), await a.topUp(600), await a.topUp(700)].map(

@@ -117,6 +117,23 @@ test('open proposals are carried out by the second operator', async () => {
   ])
 })
 
+test('what was left in suspense is recovered or credited on two operators’ word', async () => {
+  const { items } = (await as('sample_first').get('/support/queues/suspense')).body
+  const before = await balanceOf('stuck')
+  for (const [amount, action] of [
+    [4_300, 'recover'],
+    [4_500, 'credit'],
+  ]) {
+    const { id } = items.find((line) => line.amount === amount)
+    const { body } = await as('sample_first').post(`/support/transactions/${id}/proposals`, {
+      action,
+      reason: 'Checked',
+    })
+    await as('sample_second').post(`/support/proposals/${body.id}/approval`)
+  }
+  expect(await balanceOf('stuck')).toBe(before - 4_300 + 4_500)
+})
+
 test('open top-ups and withdrawals end as their provider says', async () => {
   const before = await balanceOf('payer')
   await as('payer').post(`/transactions/${ids.topUpWithCode}/code`, { code: '123456' })

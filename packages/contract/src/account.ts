@@ -58,15 +58,17 @@ export const helpTopics = ['not_my_account', 'locked_out'] as const
 export type HelpTopic = (typeof helpTopics)[number]
 export const maxHelpLength = 500
 
-export type DeletionObstacle = 'pin_reset_pending' | 'payment_under_way' | 'balance_not_zero'
+export type DeletionObstacle =
+  'pin_reset_pending' | 'payment_under_way' | 'money_owed' | 'balance_not_zero'
 
 /** What keeps an account from being deleted now, if anything. */
 export function checkDeletion(
-  wallet: Pick<Wallet, 'balance' | 'outgoingHeldUntil'>,
+  wallet: Pick<Wallet, 'balance' | 'owed' | 'outgoingHeldUntil'>,
   hasPaymentUnderWay: boolean,
 ): DeletionObstacle | null {
   if (wallet.outgoingHeldUntil) return 'pin_reset_pending'
   if (hasPaymentUnderWay) return 'payment_under_way'
+  if (wallet.owed > 0) return 'money_owed'
   return wallet.balance > 0 ? 'balance_not_zero' : null
 }
 

@@ -24,7 +24,9 @@ export const moneyRequestSchema = z.object({
   counterparty: personSchema,
   amount: z.int(),
   note: z.string().nullable(),
-  status: z.enum(['open', 'paid', 'declined', 'cancelled', 'expired']),
+  /** `refunded` when it was paid, and all of the payment was then sent back or reversed. */
+  status: z.enum(['open', 'paid', 'refunded', 'declined', 'cancelled', 'expired']),
+  refundedAmount: z.int(),
   /** The caller's own send or receipt, once paid. */
   transactionId: idSchema.nullable(),
   createdAt: timeSchema,

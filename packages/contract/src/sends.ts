@@ -40,10 +40,14 @@ export const sendRoutes = {
   sendBack: defineRoute({
     method: 'POST',
     path: '/transactions/:id/send-back',
-    summary: 'Return a receipt to its sender, once and in full',
+    summary: 'Return to its sender all that stands of a receipt, once',
     isIdempotent: true,
     params: idParams,
-    body: z.object({ pin: pinSchema }),
+    body: z.object({
+      pin: pinSchema,
+      /** What the member was shown. If another amount is left by now, nothing is paid. */
+      amount: amountSchema.optional(),
+    }),
     reply: transactionSchema,
     status: 201,
   }),

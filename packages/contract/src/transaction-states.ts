@@ -1,6 +1,14 @@
 import { z } from 'zod'
+import { lookUp } from './core/look-up'
 
-export const transactionTypeSchema = z.enum(['deposit', 'send', 'receipt', 'withdrawal'])
+/** A `recovery` takes back part of a top-up or withdrawal that its member was paid twice for. */
+export const transactionTypeSchema = z.enum([
+  'deposit',
+  'send',
+  'receipt',
+  'withdrawal',
+  'recovery',
+])
 export type TransactionType = z.infer<typeof transactionTypeSchema>
 
 export const transactionStatusSchema = z.enum([
@@ -12,8 +20,8 @@ export const transactionStatusSchema = z.enum([
 ])
 export type TransactionStatus = z.infer<typeof transactionStatusSchema>
 
-/** `counterparty` is the other member's wallet, and `clearing` the account of the provider. */
-export type OppositeAccount = 'counterparty' | 'clearing'
+/** The other member's wallet, the account of the provider, or that of what members owe. */
+export type OppositeAccount = 'counterparty' | 'clearing' | 'debts'
 
 /** What a transaction does while it has one status. A change of status applies the difference. */
 export interface StateRule {
@@ -62,6 +70,13 @@ export const transactionRules = {
       reversed: {},
     },
   },
+  recovery: {
+    direction: 'out',
+    states: {
+      completed: { opposite: 'debts' },
+      reversed: {},
+    },
+  },
 } as const satisfies Record<TransactionType, TypeRule>
 
 /** `type.status`, for each pair in the table. */
@@ -69,20 +84,32 @@ export type TransactionState = {
   [Type in TransactionType]: `${Type}.${keyof (typeof transactionRules)[Type]['states'] & string}`
 }[TransactionType]
 
+/** As text, since a newer release may have stored a type or a status that this one does not know. */
 interface TypeAndStatus {
-  type: TransactionType
-  status: TransactionStatus
+  type: string
+  status: string
 }
 
-export function ruleOf({ type, status }: TypeAndStatus): StateRule {
-  const { states }: TypeRule = transactionRules[type]
-  const rule = states[status]
-  if (!rule) throw new Error(`A ${type} cannot be ${status}`)
+export function findRule({ type, status }: TypeAndStatus): StateRule | undefined {
+  return lookUp(lookUp<TypeRule>(transactionRules, type)?.states ?? {}, status)
+}
+
+export function ruleOf(state: TypeAndStatus): StateRule {
+  const rule = findRule(state)
+  if (!rule) throw new Error(`A ${state.type} cannot be ${state.status}`)
   return rule
 }
 
-export function stateOf({ type, status }: TypeAndStatus): TransactionState {
-  return `${type}.${status}` as TransactionState
+/** The amount, less what support has reversed of it. Every rule applies to this much. */
+export function standingAmountOf(transaction: { amount: number; reversedAmount: number }): number {
+  return transaction.amount - transaction.reversedAmount
+}
+
+/** What is left of a send for its recipient to send back, or for support to reverse. */
+export function refundableOf(
+  half: Record<'amount' | 'reversedAmount' | 'returnedAmount', number>,
+): number {
+  return standingAmountOf(half) - half.returnedAmount
 }
 
 /** The pairs of type and status whose rule passes a test, for a query to select by. */
@@ -90,14 +117,14 @@ export function statesWhere(isWanted: (rule: StateRule) => boolean): TypeAndStat
   return transactionTypeSchema.options.flatMap((type) =>
     Object.entries<StateRule>(transactionRules[type].states)
       .filter(([, rule]) => isWanted(rule))
-      .map(([status]) => ({ type, status: status as TransactionStatus })),
+      .map(([status]) => ({ type, status })),
   )
 }
 
-export function isUnderWay({ status }: { status: TransactionStatus }): boolean {
+export function isUnderWay({ status }: { status: string }): boolean {
   return status === 'pending' || status === 'processing'
 }
 
-export function isOutgoing({ type }: { type: TransactionType }): boolean {
-  return transactionRules[type].direction === 'out'
+export function isOutgoing({ type }: { type: string }): boolean {
+  return lookUp<TypeRule>(transactionRules, type)?.direction === 'out'
 }

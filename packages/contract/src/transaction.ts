@@ -32,8 +32,18 @@ const stepSchema = z.enum([
   'completed',
   'failed',
   'reversed',
+  'partly_reversed',
+  'sent_back',
+  'return_reversed',
+  'contradicted',
+  'confirmed',
+  'written_off',
 ])
 export type TimelineStep = z.infer<typeof stepSchema>
+
+/** The three parts add up to the amount that was paid twice. */
+const debtSchema = z.object({ owed: z.int(), recovered: z.int(), writtenOff: z.int() })
+export type Debt = z.infer<typeof debtSchema>
 
 export const failureReasonSchema = z.enum([
   'declined',
@@ -75,9 +85,16 @@ export const transactionSchema = z.object({
   counterparty: personSchema.nullable(),
   /** The other half of a send and receipt pair. */
   pairId: idSchema.nullable(),
-  /** On a send-back: the receipt that it returns. */
+  /** On either half of a send-back, and on a recovery: one's own transaction that it refunds. */
   refundOfId: idSchema.nullable(),
+  /** What support has reversed of a send. The status is `reversed` once that is all of it. */
+  reversedAmount: z.int(),
+  /** What its recipient has sent back. */
+  returnedAmount: z.int(),
+  /** Those two add up to the amount. */
   isRefunded: z.boolean(),
+  /** On a top-up or withdrawal, when its provider's last word means that it was paid twice. */
+  debt: debtSchema.nullable(),
   methodId: idSchema.nullable(),
   method: z.object({ kind: methodKindSchema, lastDigits: z.string() }).nullable(),
   note: z.string().nullable(),
@@ -86,7 +103,7 @@ export const transactionSchema = z.object({
   failureReason: failureReasonSchema.nullable(),
   disputeState: disputeStateSchema.nullable(),
   balanceAfter: z.int().nullable(),
-  timeline: z.array(z.object({ step: stepSchema, at: timeSchema })),
+  timeline: z.array(z.object({ step: stepSchema, at: timeSchema, amount: z.int().optional() })),
   /** When the provider was last asked about it. */
   checkedAt: timeSchema.nullable(),
   createdAt: timeSchema,

@@ -7,6 +7,8 @@ export const chartDays = 30
 
 export const walletSchema = z.object({
   balance: z.int(),
+  /** It comes out of the next money in, and meanwhile nothing goes out. */
+  owed: z.int(),
   spentToday: z.int(),
   /** What may still go out today under the daily limit. */
   remainingToday: z.int(),
@@ -25,11 +27,13 @@ const dayOrTime = z
   .union([z.iso.date(), z.iso.datetime({ offset: true })])
   .refine((text) => text >= '1970' && text < '9999')
 
-/** A bare date means that whole day in UTC+0. Both ends are included. */
+/** A bare date means that whole day. Both ends are included. */
 export const historyFilter = z.object({
   type: transactionTypeSchema.optional(),
   from: dayOrTime.optional(),
   to: dayOrTime.optional(),
+  /** Of bare dates, and of a statement's times: 60 in Benin, and 0 by default. */
+  utcOffsetMinutes: z.coerce.number<number>().int().min(-720).max(840).optional(),
 })
 export type HistoryFilter = z.infer<typeof historyFilter>
 
@@ -58,7 +62,8 @@ export const walletRoutes = {
   statement: defineRoute({
     method: 'GET',
     path: '/transactions/statement',
-    summary: 'The same history as CSV text, written for spreadsheets in the caller’s language',
+    summary:
+      'Each change of balance in a period, as CSV text for spreadsheets in the caller’s language',
     query: historyFilter,
     reply: z.string(),
     rate: { max: 10, perSeconds: 60 },

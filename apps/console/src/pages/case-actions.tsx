@@ -8,7 +8,8 @@ import { type Choice, ReasonForm } from '../parts/reason-form'
 import { formatMoment, t } from '../words/language'
 import { effectOf, term } from '../words/terms'
 
-export function Proposal({ proposal, transaction }: CaseFile): ReactNode {
+export function Proposal(file: CaseFile): ReactNode {
+  const { proposal } = file
   const approval = useMutation({
     mutationFn: (id: string) => call(caseRoutes.approve, { params: { id } }),
   })
@@ -22,7 +23,7 @@ export function Proposal({ proposal, transaction }: CaseFile): ReactNode {
   }
   return (
     <section className='proposal'>
-      <h2>{t('proposed', { name: proposerName, action: effectOf(action, transaction) })}</h2>
+      <h2>{t('proposed', { name: proposerName, action: effectOf(action, file) })}</h2>
       <blockquote dir='auto'>{proposal.reason}</blockquote>
       {isOwn ? (
         <p>{t('awaitsSecond')}</p>
@@ -81,7 +82,7 @@ export function CaseActions(file: CaseFile): ReactNode {
   }
   const proposals = file.actions.map(
     (action): Choice => ({
-      label: t('propose', { action: effectOf(action, transaction) }),
+      label: t('propose', { action: effectOf(action, file) }),
       run: (reason) => call(caseRoutes.propose, { params, body: { action, reason } }),
     }),
   )

@@ -1,7 +1,8 @@
-import { methodNames } from '@snp/contract'
+import { labelOfMethod } from '@snp/contract'
 import { type CaseFile, caseRoutes } from '@snp/contract/support'
 import { useQuery } from '@tanstack/react-query'
 import type { ReactNode } from 'react'
+import { Link } from 'wouter'
 import { call } from '../api'
 import { Loaded } from '../parts/loaded'
 import { Member } from '../parts/member'
@@ -12,16 +13,25 @@ import { CaseActions, Dispute, Proposal } from './case-actions'
 import { renderLog } from './log'
 
 function Summary({ transaction, owner, counterparty }: CaseFile): ReactNode {
-  const { status, isRefunded, method, note, reference } = transaction
-  const isSentBack = isRefunded && status === 'completed'
+  const { status, method, note, reference, debt, refundOfId } = transaction
+  const ifAny = (amount = 0): ReactNode => amount > 0 && formatAmount(amount)
   return (
     <Facts
       of={[
-        [t('status'), isSentBack ? t('refunded') : term(status)],
+        [t('status'), term(status)],
+        [t('reversed'), ifAny(transaction.reversedAmount)],
+        [t('returned'), ifAny(transaction.returnedAmount)],
+        [t('recovered'), ifAny(debt?.recovered)],
+        [t('owed'), ifAny(debt?.owed)],
+        [t('writtenOff'), ifAny(debt?.writtenOff)],
+        [
+          t('refundOf'),
+          refundOfId && <Link href={`/transactions/${refundOfId}`}>{t('firstPayment')}</Link>,
+        ],
         [t('reference'), reference],
         [t('member'), <Member key='owner' of={owner} />],
         [t('otherParty'), counterparty && <Member of={counterparty} />],
-        [t('method'), method && `${methodNames[method.kind][language]} ··${method.lastDigits}`],
+        [t('method'), method && labelOfMethod(method, language)],
         [t('note'), note],
       ]}
     />
@@ -64,9 +74,9 @@ function Case(file: CaseFile): ReactNode {
         <section>
           <h2>{t('timeline')}</h2>
           <ol className='timeline'>
-            {timeline.map(({ step, at }) => (
+            {timeline.map(({ step, at, amount: part }) => (
               <li key={step + at}>
-                <strong>{term(step)}</strong>
+                <strong>{part ? `${term(step)} · ${formatAmount(part)}` : term(step)}</strong>
                 <span className='muted'>{formatMoment(at)}</span>
               </li>
             ))}

@@ -1,15 +1,16 @@
 import {
   type DisputeReason,
   type DisputeState,
+  lookUp,
   type ReportTargetType,
+  refundableOf,
   say,
   type TimelineStep,
-  type Transaction,
   type TransactionStatus,
   type TransactionType,
   type Wording,
 } from '@snp/contract'
-import type { LoggedAction, MoneyAction } from '@snp/contract/support'
+import type { CaseFile, LoggedAction, MoneyAction } from '@snp/contract/support'
 import { formatAmount, language } from './language'
 
 type Term =
@@ -27,6 +28,7 @@ const terms: Record<Term, Wording> = {
   send: { en: 'Send', fr: 'Envoi' },
   receipt: { en: 'Receipt', fr: 'Réception' },
   withdrawal: { en: 'Withdrawal', fr: 'Retrait' },
+  recovery: { en: 'Recovery', fr: 'Reprise' },
 
   pending: { en: 'Pending', fr: 'En attente' },
   processing: { en: 'Processing', fr: 'En cours' },
@@ -37,6 +39,15 @@ const terms: Record<Term, Wording> = {
   debited: { en: 'Taken from the wallet', fr: 'Débité du portefeuille' },
   submitted: { en: 'Sent to the provider', fr: 'Transmis au prestataire' },
   accepted: { en: 'Received by the provider', fr: 'Reçu par le prestataire' },
+  partly_reversed: { en: 'Partly reversed', fr: 'Annulé en partie' },
+  sent_back: { en: 'Sent back', fr: 'Remboursé' },
+  return_reversed: { en: 'The send-back was reversed', fr: 'Remboursement annulé' },
+  contradicted: { en: 'Contradicted by the provider', fr: 'Contredit par le prestataire' },
+  confirmed: {
+    en: 'Confirmed by the provider after all',
+    fr: 'Finalement confirmé par le prestataire',
+  },
+  written_off: { en: 'Debt written off', fr: 'Dette passée en perte' },
   succeeded: { en: 'Succeeded', fr: 'Réussite' },
 
   wrong_recipient: { en: 'Wrong recipient', fr: 'Mauvais destinataire' },
@@ -72,20 +83,37 @@ const terms: Record<Term, Wording> = {
   'proposal.reverse': { en: 'Proposed to reverse', fr: 'Annulation proposée' },
   'proposal.credit': { en: 'Proposed to credit', fr: 'Crédit proposé' },
   'proposal.adjust': { en: 'Proposed an adjustment', fr: 'Régularisation proposée' },
+  'proposal.recover': { en: 'Proposed to recover', fr: 'Reprise proposée' },
+  'proposal.give_back': { en: 'Proposed to give back', fr: 'Restitution proposée' },
+  'proposal.write_off': { en: 'Proposed to write off', fr: 'Passage en perte proposé' },
   'proposal.approved': { en: 'Approved a proposal', fr: 'Proposition approuvée' },
   'proposal.rejected': { en: 'Rejected a proposal', fr: 'Proposition rejetée' },
 }
 
-export function term(name: Term): string {
-  return terms[name][language]
+/** A name that only a newer server knows is shown as it is. */
+export function term(name: Term | (string & {})): string {
+  return lookUp(terms, name)?.[language] ?? name
 }
 
 /** Each says what happens to the money, since "complete" and "fail" do not. */
 const effects = {
   reverse: {
-    en: 'take {amount} back from the recipient and return it to the sender',
-    fr: 'reprendre {amount} au destinataire et les rendre à l’expéditeur',
+    en: 'take {refundable} back from the recipient and return it to the sender',
+    fr: 'reprendre {refundable} au destinataire et les rendre à l’expéditeur',
   },
+  reversePart: {
+    en: 'return to the sender what the recipient has of {refundable} (now {reversible})',
+    fr: 'rendre à l’expéditeur ce que le destinataire a encore de {refundable} (à présent {reversible})',
+  },
+  recover: {
+    en: 'take {amount} from the wallet, and leave the rest owed',
+    fr: 'reprendre {amount} sur le portefeuille, le reste étant dû',
+  },
+  give_back: {
+    en: 'give the {recovered} recovered back, and cancel the debt',
+    fr: 'rendre les {recovered} repris, et annuler la dette',
+  },
+  write_off: { en: 'write off the {owed} still owed', fr: 'passer en perte les {owed} encore dus' },
   credit: {
     en: 'pay the {amount} in suspense into the wallet',
     fr: 'verser au portefeuille les {amount} en attente',
@@ -104,8 +132,12 @@ const effects = {
   },
 }
 
-export function effectOf(action: MoneyAction, { type, amount }: Transaction): string {
+export function effectOf(action: MoneyAction, { transaction, reversible }: CaseFile): string {
+  const { type, amount, debt } = transaction
+  const refundable = refundableOf(transaction)
+  const reverse = reversible < refundable ? effects.reversePart : effects.reverse
   const ofTransfer = type === 'deposit' ? effects.deposit : effects.withdrawal
-  const effect = action === 'complete' || action === 'fail' ? ofTransfer[action] : effects[action]
-  return say(effect, language, { amount: formatAmount(amount) })
+  const amounts = Object.entries({ amount, refundable, reversible, ...debt })
+  const values = Object.fromEntries(amounts.map(([name, value]) => [name, formatAmount(value)]))
+  return say({ ...effects, ...ofTransfer, reverse }[action], language, values)
 }

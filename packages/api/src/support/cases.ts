@@ -13,7 +13,7 @@ import type { Deps } from '../platform/deps'
 import { found, refuse } from '../platform/refusal'
 import { logAction, penOf, readLog } from './log'
 import { toMemberFile } from './members'
-import { actionsFor } from './money-actions'
+import { actionsFor, readReversible } from './money-actions'
 
 /** Payments are private, so a look is logged too: once an hour, as the console keeps asking. */
 async function logView(deps: Deps, operatorId: string, targetId: string): Promise<void> {
@@ -71,6 +71,7 @@ export async function readCase(deps: Deps, operatorId: string, id: string): Prom
       message: sealedMessage && vault.open(sealedMessage),
       createdAt: createdAt.toISOString(),
     })),
+    reversible: await readReversible(db, row),
     actions: await actionsFor(db, deps.clock.now(), row),
     proposal: pending
       ? {

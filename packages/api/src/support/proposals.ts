@@ -9,7 +9,7 @@ import type { Deps } from '../platform/deps'
 import { found, refuse } from '../platform/refusal'
 import { endDispute } from './cases'
 import { logAction } from './log'
-import { actionsFor, carryOut } from './money-actions'
+import { actionsFor, carryOut, prepare } from './money-actions'
 
 /** Returns the proposal's id. Its own proposer asking again gets the same one. */
 export async function propose(
@@ -46,32 +46,38 @@ interface Verdict {
   reason?: string
 }
 
+async function readProposal({ db }: Deps, id: string): Promise<ProposalRow> {
+  const [proposal] = await db.select().from(proposals).where(eq(proposals.id, id))
+  return found(proposal)
+}
+
 /** The verdict, its effect and its log line are one commit, so a repeat finds nothing to do. */
 async function decide(
   deps: Deps,
   id: string,
   { deciderId, state, reason }: Verdict,
-  apply?: (books: Books, proposal: ProposalRow) => Promise<void>,
+  apply?: (books: Books) => Promise<void>,
 ): Promise<void> {
   const isThis = eq(proposals.id, id)
-  const { transactionId } = found((await deps.db.select().from(proposals).where(isThis))[0])
+  const { transactionId } = await readProposal(deps, id)
   await writeBooks(deps, await partiesOf(deps.db, transactionId), async (books) => {
     // Locked too, since disabling its proposer rejects it without any wallet.
     const proposal = found((await books.tx.select().from(proposals).where(isThis).for('update'))[0])
     if (proposal.state === state) return
     if (proposal.state !== 'pending') throw refuse('already_decided')
-    await apply?.(books, proposal)
+    await apply?.(books)
     await books.tx.update(proposals).set({ state, deciderId }).where(isThis)
     await logAction(books, deciderId, `proposal.${state}`, { targetId: transactionId, reason })
   })
 }
 
-export function approveProposal(deps: Deps, deciderId: string, id: string): Promise<void> {
-  return decide(deps, id, { deciderId, state: 'approved' }, async (books, proposal) => {
-    if (proposal.proposerId === deciderId) throw refuse('second_operator_needed')
-    const moved = await carryOut(books, proposal.action, proposal.transactionId)
-    // The member's receipt has not changed, so their dispute needs an answer of its own.
-    if (proposal.action === 'adjust') return
+export async function approveProposal(deps: Deps, deciderId: string, id: string): Promise<void> {
+  const { action, transactionId, proposerId, state } = await readProposal(deps, id)
+  if (state === 'pending' && proposerId !== deciderId) await prepare(deps, action, transactionId)
+  await decide(deps, id, { deciderId, state: 'approved' }, async (books) => {
+    if (proposerId === deciderId) throw refuse('second_operator_needed')
+    if (!(await carryOut(books, action, transactionId))) return
+    const moved = await readTransactionRow(books.tx, transactionId)
     const other = moved.pairId ? [await readTransactionRow(books.tx, moved.pairId)] : []
     for (const half of [moved, ...other]) {
       if (half.disputeState === 'open') await endDispute(books, half.id, 'resolved')

@@ -16,6 +16,9 @@ function queuesAt(now: Date): Record<CaseQueue, SQL> {
     disputes: among(sql`select transaction_id from disputes where state = 'open'`),
     stuck: among(sql`select id from ${transactions} where ${isStuck(now)}`),
     suspense: among(sql`select transaction_id from transfers where suspense <> 0`),
+    debts: among(
+      sql`select id from ${transactions} where debt is not null and (debt->>'owed')::int > 0`,
+    ),
     approvals: among(sql`select transaction_id from proposals where state = 'pending'`),
   }
 }

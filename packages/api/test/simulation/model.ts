@@ -5,17 +5,51 @@ export const day = 86_400
 const dayOf = (seconds: number) => Math.floor(seconds / day)
 
 export function newMember(id: string, balance: number) {
-  return { id, balance, wrongPins: 0, lockedUntil: 0, out: new Map(), underWay: new Set() }
+  const pin = { wrongPins: 0, lockedUntil: 0 }
+  return { id, balance, ...pin, out: new Map(), underWay: new Set(), debts: [], recoveries: [] }
 }
 
-export const reservedOf = (member) =>
-  [...member.underWay].reduce((sum, { amount }) => sum + amount, 0)
+const sum = (amounts: number[]) => amounts.reduce((total, amount) => total + amount, 0)
+
+export const owedBy = (member) => sum(member.debts.map(({ debt }) => debt.owed))
+
+export const reservedOf = (member) => sum([...member.underWay].map(({ amount }) => amount))
 export const roomOf = (member) => 2_000_000 - member.balance - reservedOf(member)
 export const outOn = (member, time: number) => member.out.get(dayOf(time)) ?? 0
 
 function payOut(member, amount: number, madeAt: number) {
   member.balance -= amount
   member.out.set(dayOf(madeAt), outOn(member, madeAt) + amount)
+}
+
+/** Repays the oldest debts first, from money that `source` just brought or else from the balance. */
+function collect(member, source = null, atMost = member.balance) {
+  let left = Math.min(atMost, member.balance)
+  for (const transfer of member.debts) {
+    const amount = Math.min(left, transfer.debt.owed)
+    if (amount === 0) continue
+    left -= amount
+    member.balance -= amount
+    transfer.debt.owed -= amount
+    transfer.debt.recovered += amount
+    member.recoveries.push({ transfer, source, amount, stands: true })
+  }
+}
+
+/** Puts some recoveries back in the wallet, and so on their debts. Gives their amounts. */
+function undoRecoveries(member, isWanted) {
+  const undone = member.recoveries.filter((each) => each.stands && isWanted(each))
+  for (const recovery of undone) {
+    recovery.stands = false
+    member.balance += recovery.amount
+    recovery.transfer.debt.owed += recovery.amount
+    recovery.transfer.debt.recovered -= recovery.amount
+  }
+  return undone.map(({ amount }) => amount)
+}
+
+function collectEach(member, amounts: number[]) {
+  for (const amount of amounts) collect(member, null, amount)
 }
 
 function sizeRefusal(amount: number) {
@@ -34,6 +68,7 @@ function pinRefusal(member, isPinRight: boolean, now: number) {
 function outgoingRefusal(member, amount: number, isPinRight: boolean, now: number) {
   const refusal = sizeRefusal(amount) ?? pinRefusal(member, isPinRight, now)
   if (refusal) return refusal
+  if (owedBy(member) > 0) return 'money_owed'
   if (amount > member.balance) return 'insufficient_balance'
   if (outOn(member, now) + amount > 1_000_000) return 'daily_limit'
 }
@@ -44,28 +79,53 @@ export function trySend(from, to, amount: number, isPinRight: boolean, now: numb
   if (from === to || amount > roomOf(to)) return 'recipient_unavailable'
   payOut(from, amount, now)
   to.balance += amount
-  return { type: 'send', from, to, amount, madeAt: now, isRefunded: false }
-}
-
-export function trySendBack(send, now: number) {
-  if (send.isRefunded) return 'already_refunded'
-  const refund = trySend(send.to, send.from, send.amount, true, now)
-  send.isRefunded = typeof refund !== 'string'
-  return refund
-}
-
-export function tryReverse(send) {
-  if (send.isRefunded) return 'already_refunded'
-  if (send.to.balance < send.amount) return 'reversal_not_covered'
-  if (roomOf(send.from) < send.amount) return 'reversal_not_receivable'
-  send.to.balance -= send.amount
-  payOut(send.from, -send.amount, send.madeAt)
-  send.isRefunded = true
+  const send = { type: 'send', from, to, amount, madeAt: now, reversed: 0, returned: 0 }
+  collect(to, send, amount)
   return send
 }
 
+export const refundableOf = (send) => send.amount - send.reversed - send.returned
+
+export function trySendBack(send, now: number) {
+  if (send.first) return 'return_not_returnable'
+  if (send.returned > 0 || refundableOf(send) === 0) return 'already_refunded'
+  const refund = trySend(send.to, send.from, refundableOf(send), true, now)
+  if (typeof refund === 'string') return refund
+  send.returned = refund.amount
+  return Object.assign(refund, { first: send })
+}
+
+export function tryReverse(send) {
+  const { from, to } = send
+  if (refundableOf(send) === 0) return 'already_refunded'
+  const isFromIt = ({ source }) => source === send
+  const repaid = sum(
+    to.recoveries.filter((each) => each.stands && isFromIt(each)).map(({ amount }) => amount),
+  )
+  const amount = Math.min(refundableOf(send), to.balance + repaid)
+  if (amount === 0) return 'reversal_not_covered'
+  if (roomOf(from) < amount) return 'reversal_not_receivable'
+  const reopened = amount > to.balance ? undoRecoveries(to, isFromIt) : []
+  to.balance -= amount
+  payOut(from, -amount, send.madeAt)
+  send.reversed += amount
+  if (send.first) send.first.returned -= amount
+  collectEach(to, reopened)
+  collect(from)
+  return { isPartial: refundableOf(send) > 0, hasReopened: reopened.length > 0 }
+}
+
 function start(member, type: string, status: string, amount: number, now: number) {
-  const transfer = { member, type, status, amount, madeAt: now, verdict: null, closedAt: null }
+  const transfer = {
+    member,
+    type,
+    status,
+    amount,
+    madeAt: now,
+    verdict: null,
+    closedAt: null,
+    debt: null,
+  }
   member.underWay.add(transfer)
   return transfer
 }
@@ -74,7 +134,9 @@ export function tryTopUp(member, amount: number, now: number) {
   const refusal = sizeRefusal(amount)
   if (refusal) return refusal
   if (amount > roomOf(member)) return 'balance_limit'
-  const pending = [...member.underWay].filter(({ type }) => type === 'deposit')
+  const pending = [...member.underWay].filter(
+    ({ type, madeAt }) => type === 'deposit' && now < madeAt + 900,
+  )
   if (pending.length >= 3) return 'too_many_pending'
   return start(member, 'deposit', 'pending', amount, now)
 }
@@ -94,6 +156,7 @@ function end(transfer, isPaid: boolean) {
   if (type === 'deposit' && isPaid) member.balance += amount
   if (type === 'withdrawal' && !isPaid) payOut(member, -amount, madeAt)
   transfer.status = isPaid ? 'completed' : { deposit: 'failed', withdrawal: 'reversed' }[type]
+  collect(member)
 }
 
 export function trySettleByHand(transfer, isPaid: boolean, now: number) {
@@ -102,24 +165,47 @@ export function trySettleByHand(transfer, isPaid: boolean, now: number) {
   return Object.assign(transfer, { closedAt: now, isByHand: true })
 }
 
+function owe(transfer) {
+  const { member, amount } = transfer
+  transfer.debt = { owed: amount, recovered: 0, writtenOff: 0 }
+  member.debts = [...member.debts, transfer].sort((one, other) => one.serial - other.serial)
+  collect(member)
+}
+
+/** The provider paid after all, so the top-up was never owed. */
+function dropDebt(transfer) {
+  const { member } = transfer
+  const returned = undoRecoveries(member, (recovery) => recovery.transfer === transfer)
+  member.debts = member.debts.filter((other) => other !== transfer)
+  transfer.debt = null
+  collectEach(member, returned)
+}
+
+export function tryPardon(transfer, givesBack: boolean) {
+  const { member, debt } = transfer
+  if (!(givesBack ? debt.recovered : debt.owed)) return 'action_unavailable'
+  const returned = undoRecoveries(member, (recovery) => givesBack && recovery.transfer === transfer)
+  Object.assign(debt, { owed: 0, writtenOff: debt.writtenOff + debt.owed })
+  collectEach(member, returned)
+  return transfer
+}
+
 /** The server heard from the provider: a true and final `verdict`, or nothing of use. */
 export function hear(transfer, verdict: string | null, now: number) {
-  if (verdict && !transfer.verdict) {
+  if (verdict && verdict !== transfer.verdict && transfer.verdict !== 'succeeded') {
     transfer.verdict = verdict
     const isPaid = verdict === 'succeeded'
-    if (isUnderWay(transfer) || (isPaid && !transfer.isByHand)) end(transfer, isPaid)
+    const isContradicted = isPaid !== (transfer.status === 'completed')
+    const isInHerFavour = isPaid === (transfer.type === 'withdrawal')
+    if (isUnderWay(transfer)) end(transfer, isPaid)
+    else if (transfer.debt) dropDebt(transfer)
+    else if (isContradicted && isInHerFavour) owe(transfer)
+    else if (isContradicted) end(transfer, isPaid)
   }
   if (transfer.status === 'pending' && now >= transfer.madeAt + day) {
     end(transfer, false)
     transfer.closedAt = now
   }
-}
-
-/** What the transfer adds to the suspense account. */
-export function suspenseOf({ verdict, status, type, amount }) {
-  const inward = type === 'deposit' ? amount : -amount
-  if (verdict === 'succeeded' && status !== 'completed') return inward
-  return verdict === 'failed' && status === 'completed' ? -inward : 0
 }
 
 /** The longest that the server may leave the provider unasked, or null when it may stop. */

@@ -2,7 +2,23 @@ import { createDice } from './dice'
 import { day, hear } from './model'
 
 const silence = { state: 'unknown', cause: 'timeout' }
-const delays = [0, 0, 0, 0, 0, 0, 5, 5, 40, 40, 600, 2 * day, 20 * day, Number.POSITIVE_INFINITY]
+const delays = [
+  0,
+  0,
+  0,
+  0,
+  0,
+  5,
+  5,
+  40,
+  40,
+  600,
+  600,
+  day,
+  2 * day,
+  20 * day,
+  Number.POSITIVE_INFINITY,
+]
 
 /** Reading it throws, so the step dies with its lease held, as if its process had been killed. */
 const fatalAnswer = {
@@ -40,7 +56,8 @@ export function createOperator(world, kind: string, refusesRepeats: boolean) {
     return { state: dice.pick(['succeeded', 'failed']), reason: 'declined', echo }
   }
 
-  function deliver(transfer, order, report, dice) {
+  function deliver(transfer, order, answer, dice) {
+    const report = world.isHeldBack(transfer) ? silence : answer
     const weights = { intact: 80, lost: 7, thrown: 3, mixedUp: 5, crash: 5 }
     const delivery = world.isCalm ? 'intact' : dice.weighted(weights)
     world.count(`answer ${delivery}`, `${transfer.name} ${world.now}`)

@@ -17,11 +17,12 @@ async function compareWallets(world, members) {
   const rows = new Map((await world.db.select().from(wallets)).map((row) => [row.userId, row]))
   for (const member of members) {
     const row = rows.get(member.id)
-    const { balance, remainingToday } = toWallet(row, new Date(world.now * 1000))
+    const { balance, owed, remainingToday } = toWallet(row, new Date(world.now * 1000))
     assert.deepEqual(
-      { balance, reserved: row.reserved, out: 1_000_000 - remainingToday },
+      { balance, owed, reserved: row.reserved, out: 1_000_000 - remainingToday },
       {
         balance: member.balance,
+        owed: model.owedBy(member),
         reserved: model.reservedOf(member),
         out: model.outOn(member, world.now),
       },
@@ -44,24 +45,57 @@ async function compareTransfers(world) {
       assert.ok(world.now - askedAt < patience, `transfer ${name} was not polled in time`)
       assert.ok(status !== 'pending' || world.now < madeAt + day, `top-up ${name} outlived its day`)
     }
-    if (!patience) world.watched.delete(transfer)
+    if (!patience) for (const set of [world.watched, member.byHand]) set.delete(transfer)
     member.mayArriveLate[status === 'failed' && !transfer.verdict ? 'add' : 'delete'](transfer)
   }
 }
 
-/** Every franc that an operator said it moved is in a wallet or in suspense, and no other. */
-async function reconcile(world) {
+/**
+ * Which debt a sum repays depends on the order of a member's endings, and racing workers have none.
+ * So where a debt is open or may open, one transfer at a time gets a final answer.
+ */
+function dealTurns(world, members) {
+  const isExposed = (member) =>
+    model.owedBy(member) > 0 ||
+    [...member.byHand].some(
+      ({ order, status }) => (order?.fate === 'succeeded') !== (status === 'completed'),
+    )
+  const candidates = new Map(members.filter(isExposed).map((member) => [member, []]))
+  for (const transfer of world.watched) candidates.get(transfer.member)?.push(transfer)
+  for (const [member, transfers] of candidates) {
+    world.turns.set(member, createDice(world.seed, member.name, world.now).pick(transfers) ?? {})
+  }
+}
+
+async function compareDebts(world, members) {
+  const rows = await world.db.rows(sql`select id, debt from transactions where debt is not null`)
+  const debts = members.flatMap((member) => member.debts)
+  assert.deepEqual(...[rows, debts].map((list) => new Map(list.map(({ id, debt }) => [id, debt]))))
+}
+
+/** Every franc that an operator said it moved is in a wallet, owed or written off, and no other. */
+async function reconcile(world, members) {
   const report = await auditBooks(world.db)
   assert.deepEqual(report.faults, [])
-  assert.equal(report.transactions, world.transactionCount)
-  const expected = { suspense: 0, 'clearing:mtn': 0, 'clearing:orange': 0 }
+  const recoveries = members.flatMap((member) => member.recoveries)
+  assert.equal(report.transactions, world.transactionCount + recoveries.length)
+  world.counts.recovery = recoveries.length
+  const expected = {
+    suspense: 0,
+    debts: 0,
+    'write-offs': 0,
+    'clearing:mtn': 0,
+    'clearing:orange': 0,
+  }
   for (const transfer of world.transfers.values()) {
-    const { verdict, order, status, type, amount, member, name } = transfer
+    const { verdict, order, status, type, amount, member, name, debt } = transfer
     assert.ok(!(order?.times > 1), `transfer ${name} was paid twice`)
     const booked = status === 'completed' || status === 'processing' ? amount : 0
     const moved = verdict === 'succeeded' ? order.amount : 0
     expected[`clearing:${member.kind}`] -= verdict ? moved : booked * (type === 'deposit' ? 1 : -1)
-    expected.suspense += model.suspenseOf(transfer)
+    expected.debts -= debt?.owed ?? 0
+    expected['write-offs'] -= debt?.writtenOff ?? 0
+    if (debt) world.count(`debt on a ${type}`)
     if (verdict === 'succeeded' && transfer.closedAt) world.count('late or contradicting success')
   }
   for (const [name, total] of Object.entries(expected))
@@ -86,12 +120,15 @@ export async function simulate(
   )
   const members = villages.flatMap((village) => village.members)
 
-  async function work(racers: Promise<void>[] = []) {
-    await Promise.all([...racers, world.drain()])
+  async function work(racing = []) {
+    dealTurns(world, members)
+    await Promise.all([...racing.map((village) => village.interfere()), world.drain()])
     await world.drain()
+    world.turns.clear()
     assert.deepEqual(world.faults, [])
     await compareTransfers(world)
     await compareWallets(world, members)
+    await compareDebts(world, members)
   }
 
   for (let done = 0; done < operations; done += size * operationsPerTurn) {
@@ -100,7 +137,7 @@ export async function simulate(
         for (let turn = 0; turn < operationsPerTurn; turn++) await village.act()
       }),
     )
-    await work(villages.map((village) => village.interfere()))
+    await work(villages)
     onProgress(done + size * operationsPerTurn)
     world.advance(Number(dice.weighted(jumps)))
     if (dice.chance(0.2)) world.restart()
@@ -111,6 +148,6 @@ export async function simulate(
     world.advance(seconds)
     await work()
   }
-  const { transactions, accounts } = await reconcile(world)
+  const { transactions, accounts } = await reconcile(world, members)
   return { fingerprint: fingerprintOf(members), transactions, accounts, counts: world.counts }
 }

@@ -1,28 +1,31 @@
 import assert from 'node:assert/strict'
 import { randomUUID } from 'node:crypto'
 import { samplePin } from '../../src/demo/members'
-import { reverseSend } from '../../src/money/disputes/reverse-send'
 import { closeAttempt } from '../../src/money/ledger/cancel'
 import { writeBooks } from '../../src/money/ledger/write'
-import { sendBack } from '../../src/money/sends/send-back'
+import { reverseSend } from '../../src/money/refunds/reverse-send'
+import { sendBack } from '../../src/money/refunds/send-back'
 import { noteHint } from '../../src/money/transfers/hints'
 import { openTransfer } from '../../src/money/transfers/open'
 import { readTransfer } from '../../src/money/transfers/read'
-import { recheckTransfer, settleByHand } from '../../src/money/transfers/support'
+import { recheckTransfer } from '../../src/money/transfers/support'
 import { keepRefusal } from '../../src/platform/refusal'
+import { carryOut, prepare } from '../../src/support/money-actions'
 import { createDice } from './dice'
 import * as model from './model'
 
 const remembered = 12
 const mix = {
-  send: 740,
+  send: 700,
   replay: 40,
   callback: 35,
   topUp: 50,
   withdraw: 45,
   sendBack: 30,
   reverse: 30,
-  byHand: 30,
+  byHand: 40,
+  pardon: 15,
+  changeOfMind: 15,
 }
 
 /**
@@ -95,7 +98,7 @@ export function createVillage(world, name: number, members) {
 
   async function keep(made, { id, pairId }, attempt, call) {
     if (typeof made === 'string') return
-    Object.assign(made, { id, pairId, name: `${name}.${serial}` })
+    Object.assign(made, { id, pairId, serial, name: `${name}.${serial}` })
     world.transactionCount += made.type === 'send' ? 2 : 1
     remember(recent.requests, { id, again: (node) => call(node, { ...attempt, pin: '0000' }) })
     remember(made.type === 'send' ? recent.sends : recent.transfers, made)
@@ -119,6 +122,16 @@ export function createVillage(world, name: number, members) {
     )
   }
 
+  const survive = (call: Promise<unknown>) =>
+    call.catch((error) => assert.equal(error.message, 'simulated crash'))
+
+  /** An approval: the provider is asked first, and what it says may change what is expected. */
+  async function approve({ deps }, action: string, moved, predict) {
+    await survive(prepare(deps, action, moved.id))
+    const done = writeBooks(deps, [moved.member.id], (books) => carryOut(books, action, moved.id))
+    await expectAnswer(predict(), done)
+  }
+
   const actions = {
     send: ({ member, amount, isPinRight }) => send(member, dice.pick(members), amount, isPinRight),
     topUp: ({ member, amount }) =>
@@ -134,29 +147,61 @@ export function createVillage(world, name: number, members) {
         () => model.trySendBack(sent, world.now),
         ({ deps }, attempt) => sendBack(deps, { ...attempt, receiptId: sent.pairId }),
       ),
-    reverse: ({ sent, node }) =>
-      expectAnswer(
-        model.tryReverse(sent),
+    async reverse({ sent, node }) {
+      const expected = model.tryReverse(sent)
+      if (expected.isPartial) world.count('partial reversal')
+      if (expected.hasReopened) world.count('debt reopened')
+      const answer = await expectAnswer(
+        expected,
         writeBooks(node.deps, [sent.from.id, sent.to.id], (books) => reverseSend(books, sent.id)),
-      ),
+      )
+      if (!answer.refusal) assert.equal(answer.reversedAmount, sent.reversed)
+    },
     async replay({ node }) {
       const { id, again } = dice.pick(recent.requests)
       assert.equal((await again(node)).id, id, 'a replay made a new transaction')
     },
     callback: ({ moved, node }) =>
       noteHint(node.deps, dice.chance(0.1) ? randomUUID() : moved.reference),
-    byHand({ moved, node }) {
+    async byHand({ moved, node }) {
       const sentOff = members.flatMap(({ underWay }) =>
         [...underWay].filter(({ askedAt }) => askedAt),
       )
       const stuck = dice.pick(sentOff) ?? moved
-      const isPaid = dice.chance(0.5)
-      return expectAnswer(
-        model.trySettleByHand(stuck, isPaid, world.now),
-        writeBooks(node.deps, [stuck.member.id], (books) =>
-          settleByHand(books, stuck.id, isPaid ? 'completed' : 'failed'),
-        ),
+      // Mostly in the member's favour, and she then spends: that is what makes debts.
+      const isPaid = dice.chance(stuck.type === 'deposit' ? 0.75 : 0.25)
+      if (stuck.order?.endsAt > world.now && dice.chance(0.5)) {
+        const fate = isPaid ? 'failed' : 'succeeded'
+        Object.assign(stuck.order, { fate, endsAt: world.now + dice.pick([1, 300]) })
+      }
+      await approve(node, isPaid ? 'complete' : 'fail', stuck, () => {
+        if (model.isUnderWay(stuck)) stuck.member.byHand.add(stuck)
+        return model.trySettleByHand(stuck, isPaid, world.now)
+      })
+      const { member } = stuck
+      await send(member, dice.pick(members), Math.min(member.balance, 500_000), true)
+    },
+    async pardon({ node }) {
+      const owing = dice.pick(members.flatMap(({ debts }) => debts.slice(-2)))
+      const givesBack = dice.chance(0.5)
+      if (!owing) return
+      await approve(node, givesBack ? 'give_back' : 'write_off', owing, () =>
+        owing.debt ? model.tryPardon(owing, givesBack) : 'action_unavailable',
       )
+    },
+    /** The operator takes back its own refusal, and support asks it again. */
+    async changeOfMind({ member, node }) {
+      const refused = [...recent.transfers, ...member.debts.slice(-2)].filter(
+        ({ verdict, order }) => verdict === 'failed' && order,
+      )
+      const moved = dice.pick(refused)
+      if (!moved) return
+      const before = { ...moved.order }
+      Object.assign(moved.order, { fate: 'succeeded', endsAt: 0 })
+      await survive(recheckTransfer(node.deps, moved.id))
+      // Unheard, it would come out at a time that the model cannot tell.
+      if (moved.verdict === 'failed') Object.assign(moved.order, before)
+      else world.count('refusal taken back')
     },
   }
 
@@ -165,7 +210,8 @@ export function createVillage(world, name: number, members) {
     async act() {
       serial += 1
       const member = dice.pick(members)
-      const refunded = dice.chance(0.3) && recent.sends.findLast(({ isRefunded }) => isRefunded)
+      const refunded =
+        dice.chance(0.3) && recent.sends.findLast((sent) => sent.reversed + sent.returned > 0)
       const [sent, moved] = [refunded || dice.pick(recent.sends), dice.pick(recent.transfers)]
       const action = (!sent && 'send') || (!moved && 'topUp') || dice.weighted(mix)
       // The first member is forgetful, so that the PIN lock is met too.
@@ -186,6 +232,8 @@ export function createVillage(world, name: number, members) {
       const [from, to] = [dice.pick(members), dice.pick(members)]
       const late = [...to.mayArriveLate].reduce((sum, { amount }) => sum + amount, 0)
       const isSure =
+        !world.turns.has(from) &&
+        !world.turns.has(to) &&
         from.balance >= 100 &&
         model.outOn(from, world.now) <= 999_900 &&
         model.roomOf(to) - late >= 100
@@ -193,9 +241,7 @@ export function createVillage(world, name: number, members) {
       const races = moved && dice.chance(0.3) && (moved.askedAt || moved.member.kind === 'orange')
       const race = async ({ deps }) => {
         await noteHint(deps, moved.reference)
-        await recheckTransfer(deps, moved.id).catch((error) =>
-          assert.equal(error.message, 'simulated crash'),
-        )
+        await survive(recheckTransfer(deps, moved.id))
       }
       await Promise.all([
         isSure && send(from, to, 100, true),

@@ -40,6 +40,9 @@ export function createWorld(base, seed: string) {
     transactionCount: 0,
     counts: {},
     faults: [],
+    /** While workers race: for each member who may meet a debt, the one transfer that may end. */
+    turns: new Map(),
+    isHeldBack: (transfer) => (world.turns.get(transfer.member) ?? transfer) !== transfer,
     /** Events with the same `once` count as one, however many racing calls met them. */
     count(event: string, once?: string) {
       if (once && counted.has(event + once)) return
@@ -67,9 +70,11 @@ export function createWorld(base, seed: string) {
         const method = await linkNumber(deps, { id: lookupId, userId }, 'Sample')
         members.push({
           ...newMember(userId, balance),
+          name: digits,
           kind,
           methodId: method.id,
           mayArriveLate: new Set(),
+          byHand: new Set(),
         })
         world.transactionCount += Number(balance > 0)
       }

@@ -1,3 +1,4 @@
+import { moneyChanges } from './money-changes'
 import type { Reply } from './recording'
 
 /** Worked out afresh for each reply, from the time or from the rules and wording of the release. */
@@ -8,6 +9,7 @@ const unstoredFields = ['asOf', 'nextCursor', 'body', 'message', 'actions']
  * reply, and rewrites those that it is about. Each has its line in the changelog.
  */
 const deliberateChanges: ((recorded, ids: Record<string, string>, asked) => void)[] = [
+  ...moneyChanges,
   // The two likes of Awa's album are one alert.
   (recorded, _, { reader, path }) => {
     if (!reader.startsWith('awa') || !path.startsWith('/notifications')) return

@@ -35,10 +35,12 @@ function Filters({
     <Column gap={4} paddingVertical={8}>
       <ChipChoice
         label={t('type')}
-        options={[undefined, ...transactionTypeSchema.options].map((value) => ({
-          value,
-          label: t(value ?? 'all'),
-        }))}
+        options={[undefined, ...transactionTypeSchema.exclude(['recovery']).options].map(
+          (value) => ({
+            value,
+            label: t(value ?? 'all'),
+          }),
+        )}
         chosen={type}
         onChoose={(type) => onChange({ ...filter, type })}
       />

@@ -17,6 +17,7 @@ export const requestStrings = defineStrings('requests', {
   'paid.incoming': { en: 'You paid it', fr: 'Vous l’avez payée' },
   'paid.outgoing': { en: 'Paid to you', fr: 'Vous a été payée' },
   declined: { en: 'Declined', fr: 'Refusée' },
+  refunded: { en: 'Paid, then returned', fr: 'Payée, puis remboursée' },
   cancelled: { en: 'Cancelled', fr: 'Annulée' },
   expired: { en: 'Expired', fr: 'Expirée' },
   note: { en: 'Note', fr: 'Note' },

@@ -23,7 +23,7 @@ function wordFor(step: TimelineStep, transaction: Transaction): StepWord {
   if (step === 'debited') return isReceipt ? 'senderDebited' : 'debited'
   if (step === 'reversed') return isReceipt ? 'returnedToSender' : 'returned'
   if (step === 'completed') return isOutgoing(transaction) ? 'delivered' : 'credited'
-  return step
+  return step as StepWord
 }
 
 const dot = {

@@ -4,10 +4,12 @@ import type { AlertCatalog } from './definition'
 import { moneyAlerts } from './money'
 import { peopleAlerts } from './people'
 import { postsAlerts } from './posts'
+import { requestAlerts } from './requests'
 import { supportAlerts } from './support'
 
 export const alertCatalog = {
   ...moneyAlerts,
+  ...requestAlerts,
   ...accountAlerts,
   ...peopleAlerts,
   ...postsAlerts,

@@ -1,9 +1,8 @@
-import type { TransactionState } from '../transaction-states'
 import type { AlertCatalog } from './definition'
 
 const receipt = { kind: 'txn', path: 'transactions/{id}' } as const
 
-/** Named `type.status`: every change of status tells the owner. */
+/** Named after outcomes: `alertOf` says which one a change raises. */
 export const moneyAlerts = {
   'send.completed': {
     ...receipt,
@@ -15,6 +14,21 @@ export const moneyAlerts = {
     en: 'The {amount} XOF you sent to {name} is back in your wallet',
     fr: 'Les {amount} XOF envoyés à {name} sont de retour dans votre portefeuille',
   },
+  'send.partlyReversed': {
+    ...receipt,
+    en: 'Support returned {amount} XOF of what you sent to {name}',
+    fr: 'L’assistance vous a retourné {amount} XOF de votre envoi à {name}',
+  },
+  'send.return': {
+    ...receipt,
+    en: 'You sent {amount} XOF back to {name}',
+    fr: 'Vous avez remboursé {amount} XOF à {name}',
+  },
+  'send.returnReversed': {
+    ...receipt,
+    en: 'The {amount} XOF you sent back to {name} is in your wallet again',
+    fr: 'Les {amount} XOF remboursés à {name} sont de retour dans votre portefeuille',
+  },
   'receipt.completed': {
     ...receipt,
     en: '{name} sent you {amount} XOF',
@@ -24,6 +38,21 @@ export const moneyAlerts = {
     ...receipt,
     en: 'Support returned {amount} XOF to {name}',
     fr: 'L’assistance a retourné {amount} XOF à {name}',
+  },
+  'receipt.partlyReversed': {
+    ...receipt,
+    en: 'Support returned {amount} XOF of a payment to {name}',
+    fr: 'L’assistance a retourné à {name} {amount} XOF d’un paiement',
+  },
+  'receipt.return': {
+    ...receipt,
+    en: '{name} sent back your {amount} XOF',
+    fr: '{name} vous a remboursé {amount} XOF',
+  },
+  'receipt.returnReversed': {
+    ...receipt,
+    en: 'Support reversed the {amount} XOF that {name} sent back to you',
+    fr: 'L’assistance a annulé le remboursement de {amount} XOF de {name}',
   },
   'deposit.pending': {
     ...receipt,
@@ -40,6 +69,11 @@ export const moneyAlerts = {
     en: 'Your top-up of {amount} XOF did not go through',
     fr: 'Votre recharge de {amount} XOF n’a pas abouti',
   },
+  'deposit.unpaid': {
+    ...receipt,
+    en: 'Your operator never paid your top-up of {amount} XOF. It comes out of your balance, and you owe any rest',
+    fr: 'Votre opérateur n’a jamais payé votre recharge de {amount} XOF. Elle est reprise sur votre solde, et tout reste est dû',
+  },
   'withdrawal.processing': {
     ...receipt,
     en: 'Your withdrawal of {amount} XOF is on its way',
@@ -55,4 +89,29 @@ export const moneyAlerts = {
     en: 'Your withdrawal failed. {amount} XOF is back in your wallet',
     fr: 'Votre retrait a échoué. {amount} XOF sont de retour dans votre portefeuille',
   },
-} satisfies Record<TransactionState, AlertCatalog[string]>
+  'withdrawal.paidTwice': {
+    ...receipt,
+    en: 'Your withdrawal of {amount} XOF was paid after all. Its refund comes out of your balance, and you owe any rest',
+    fr: 'Votre retrait de {amount} XOF a finalement été versé. Son remboursement est repris sur votre solde, et tout reste est dû',
+  },
+  'recovery.completed': {
+    ...receipt,
+    en: '{amount} XOF was taken from your balance to repay what you owed',
+    fr: '{amount} XOF ont été repris sur votre solde pour régler votre dette',
+  },
+  'recovery.reversed': {
+    ...receipt,
+    en: 'A repayment of {amount} XOF was undone',
+    fr: 'Une reprise de {amount} XOF a été annulée',
+  },
+  'debt.reopened': {
+    ...receipt,
+    en: 'A payment that repaid your debt was reversed. You owe {amount} XOF',
+    fr: 'Un paiement qui réglait votre dette a été annulé. Vous devez {amount} XOF',
+  },
+  'debt.cleared': {
+    ...receipt,
+    en: 'You owe nothing more for the transfer of {amount} XOF',
+    fr: 'Vous ne devez plus rien pour l’opération de {amount} XOF',
+  },
+} satisfies AlertCatalog

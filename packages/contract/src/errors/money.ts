@@ -15,6 +15,11 @@ export const moneyErrors = {
   amount_too_small: { status: 422, en: `Minimum ${min.en}`, fr: `Minimum ${min.fr}` },
   amount_too_large: { status: 422, en: `Maximum ${max.en}`, fr: `Maximum ${max.fr}` },
   insufficient_balance: { status: 422, en: 'Insufficient balance', fr: 'Solde insuffisant' },
+  money_owed: {
+    status: 422,
+    en: 'You still owe money that you were paid twice. Top up to repay it first.',
+    fr: 'Vous devez encore une somme reçue en double. Rechargez d’abord pour la rembourser.',
+  },
   daily_limit: {
     status: 422,
     en: `This would pass your daily limit of ${daily.en}.`,
@@ -44,5 +49,15 @@ export const moneyErrors = {
     status: 422,
     en: 'This payment has already been returned.',
     fr: 'Ce paiement a déjà été remboursé.',
+  },
+  refund_changed: {
+    status: 422,
+    en: 'Support has reversed part of this payment. {amount} XOF is left to send back.',
+    fr: 'L’assistance a annulé une partie de ce paiement. Il reste {amount} XOF à rembourser.',
+  },
+  return_not_returnable: {
+    status: 422,
+    en: 'This money was sent back to you, so it cannot be sent back again. Send a new payment.',
+    fr: 'Cet argent vous a été remboursé : il ne se rembourse pas à son tour. Faites un nouvel envoi.',
   },
 } satisfies ErrorCatalog

@@ -43,8 +43,8 @@ export const transfersErrors = {
   },
   too_many_pending: {
     status: 422,
-    en: '{max} top-ups are already waiting for you or for this number. Finish one first.',
-    fr: '{max} recharges sont déjà en attente pour vous ou pour ce numéro. Terminez-en une d’abord.',
+    en: '{max} top-ups are already waiting for you or for this number. Finish one, or wait 15 minutes.',
+    fr: '{max} recharges sont déjà en attente pour vous ou pour ce numéro. Terminez-en une, ou attendez 15 minutes.',
   },
   provider_unreachable: {
     status: 503,
@@ -53,13 +53,13 @@ export const transfersErrors = {
   },
   already_settled: {
     status: 422,
-    en: 'This transfer has already ended.',
-    fr: 'Cette opération est déjà terminée.',
+    en: 'This transfer has already ended, so nothing was moved.',
+    fr: 'Cette opération est déjà terminée : rien n’a été déplacé.',
   },
   reversal_not_covered: {
     status: 422,
-    en: 'The recipient’s balance does not cover this payment.',
-    fr: 'Le solde du destinataire ne couvre pas ce paiement.',
+    en: 'The recipient’s wallet is empty, so nothing can be taken back yet.',
+    fr: 'Le portefeuille du destinataire est vide : rien ne peut encore être repris.',
   },
   reversal_not_receivable: {
     status: 422,

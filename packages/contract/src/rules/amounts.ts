@@ -32,10 +32,11 @@ export function checkAmount(amount: number): 'amount_too_small' | 'amount_too_la
 /** Why this amount cannot leave a wallet, or null when it can. */
 export function checkOutgoing(
   amount: number,
-  wallet: { balance: number; remainingToday: number },
-): ReturnType<typeof checkAmount> | 'insufficient_balance' | 'daily_limit' {
+  wallet: { balance: number; owed: number; remainingToday: number },
+): ReturnType<typeof checkAmount> | 'money_owed' | 'insufficient_balance' | 'daily_limit' {
   const sizeRefusal = checkAmount(amount)
   if (sizeRefusal) return sizeRefusal
+  if (wallet.owed > 0) return 'money_owed'
   if (amount > wallet.balance) return 'insufficient_balance'
   if (amount > wallet.remainingToday) return 'daily_limit'
   return null

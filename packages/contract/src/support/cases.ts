@@ -20,7 +20,7 @@ export const referenceSchema = z
   )
   .regex(/^\w{4}-\w{4}$/, problem('reference_format'))
 
-const caseQueueSchema = z.enum(['disputes', 'stuck', 'suspense', 'approvals'])
+const caseQueueSchema = z.enum(['disputes', 'stuck', 'suspense', 'debts', 'approvals'])
 export type CaseQueue = z.infer<typeof caseQueueSchema>
 
 /** A line of a list. The note is left out: only opening a case shows it, and that is logged. */
@@ -29,7 +29,16 @@ const caseLineSchema = transactionSchema
   .extend({ owner: memberFileSchema })
 export type CaseLine = z.infer<typeof caseLineSchema>
 
-const moneyActionSchema = z.enum(['complete', 'fail', 'reverse', 'credit', 'adjust'])
+const moneyActionSchema = z.enum([
+  'complete',
+  'fail',
+  'reverse',
+  'credit',
+  'recover',
+  'adjust',
+  'give_back',
+  'write_off',
+])
 export type MoneyAction = z.infer<typeof moneyActionSchema>
 
 const proposalFormSchema = reasonBody.extend({ action: moneyActionSchema })
@@ -61,6 +70,8 @@ const caseFileSchema = z.object({
       createdAt: timeSchema,
     }),
   ),
+  /** What a reversal of this send would take from its recipient now. */
+  reversible: z.int(),
   /** What may be proposed now. */
   actions: z.array(moneyActionSchema),
   proposal: z
@@ -126,7 +137,7 @@ export const caseRoutes = {
     method: 'POST',
     path: '/support/transactions/:id/proposals',
     summary:
-      'Propose to settle a stuck transfer, reverse a send or clear suspense. Nothing moves yet',
+      'Propose to settle a stuck transfer, reverse a send, or clear suspense or a debt. Nothing moves yet',
     body: proposalFormSchema,
     reply: z.object({ id: idSchema }),
     status: 201,
@@ -135,7 +146,8 @@ export const caseRoutes = {
     ...onOne,
     method: 'POST',
     path: '/support/proposals/:id/approval',
-    summary: 'As a second operator, carry a proposal out. It happens once, however often asked',
+    summary:
+      'As a second operator, carry a proposal out, once. A transfer’s provider is asked first',
   }),
   reject: defineRoute({
     ...onOne,

@@ -35,7 +35,10 @@ const loggedActionSchema = z.enum([
   'proposal.fail',
   'proposal.reverse',
   'proposal.credit',
+  'proposal.recover',
   'proposal.adjust',
+  'proposal.give_back',
+  'proposal.write_off',
   'proposal.approved',
   'proposal.rejected',
 ])
@@ -57,7 +60,10 @@ export const maxQueueCount = 1000
 
 const overviewSchema = z.object({
   operatorName: z.string(),
-  waiting: z.record(z.enum(['reports', 'disputes', 'stuck', 'suspense', 'approvals']), z.int()),
+  waiting: z.record(
+    z.enum(['reports', 'disputes', 'stuck', 'suspense', 'debts', 'approvals']),
+    z.int(),
+  ),
 })
 export type Overview = z.infer<typeof overviewSchema>
 

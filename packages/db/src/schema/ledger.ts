@@ -1,4 +1,5 @@
 import type {
+  Debt,
   DisputeState,
   FailureReason,
   MethodKind,
@@ -10,7 +11,6 @@ import type {
 import { sql } from 'drizzle-orm'
 import {
   bigint,
-  boolean,
   check,
   index,
   integer,
@@ -36,6 +36,8 @@ export const wallets = pgTable(
       .primaryKey()
       .references(() => users.id),
     balance: integer().notNull().default(0),
+    /** The sum of its transactions' debts. While it is above zero, the balance is zero. */
+    owed: integer().notNull().default(0),
     /** Room kept under the cap for pending top-ups and processing withdrawals. */
     reserved: integer().notNull().default(0),
     spentByDay: json().$type<DayTotals>().notNull().default({}),
@@ -53,9 +55,15 @@ export const wallets = pgTable(
   },
   (table) => [
     index('wallets_resetting').on(table.userId).where(sql`${table.pinReset} is not null`),
-    check('wallets_not_negative', sql`${table.balance} >= 0 and ${table.reserved} >= 0`),
+    check(
+      'wallets_not_negative',
+      sql`${table.balance} >= 0 and ${table.reserved} >= 0 and ${table.owed} >= 0`,
+    ),
   ],
 )
+
+/** A send that is no send-back, and of which nothing came back: it shows that a payee is known. */
+export const isKeptPayment = sql`type = 'send' and status = 'completed' and refund_of_id is null and reversed_amount = 0 and returned_amount = 0`
 
 /** References from this table and the next are checked per statement: see the guards migration. */
 export const transactions = pgTable(
@@ -71,7 +79,11 @@ export const transactions = pgTable(
     counterpartyId: uuid(),
     pairId: uuid(),
     refundOfId: uuid(),
-    isRefunded: boolean().notNull(),
+    reversedAmount: integer().notNull().default(0),
+    returnedAmount: integer().notNull().default(0),
+    debt: json().$type<Debt>(),
+    /** On a recovery: the transaction whose money it took as that came in. */
+    takenFromId: uuid(),
     methodId: uuid(),
     methodKind: text().$type<MethodKind>(),
     methodLastDigits: text(),
@@ -91,16 +103,23 @@ export const transactions = pgTable(
   },
   (table) => [
     check('transactions_amount_positive', sql`${table.amount} > 0`),
+    check(
+      'transactions_refunded_once',
+      sql`${table.reversedAmount} + ${table.returnedAmount} <= ${table.amount}`,
+    ),
     uniqueIndex('transactions_one_per_key')
       .on(table.userId, table.attemptKey)
       .where(sql`${table.attemptKey} is not null`),
     uniqueIndex('transactions_one_refund')
       .on(table.refundOfId)
-      .where(sql`${table.refundOfId} is not null`),
+      .where(
+        sql`${table.refundOfId} is not null and ${table.type} = 'send' and ${table.status} = 'completed'`,
+      ),
     index('transactions_history').on(table.userId, table.type, table.createdAt, table.id),
     index('transactions_payees')
       .on(table.userId, table.counterpartyId, table.createdAt)
-      .where(sql`${table.type} = 'send'`),
+      .where(isKeptPayment),
+    index('transactions_debts').on(table.userId).where(sql`${table.debt} is not null`),
     index('transactions_under_way')
       .on(table.userId)
       .where(sql`${table.status} in ('pending', 'processing')`),
@@ -110,8 +129,8 @@ export const transactions = pgTable(
 
 /**
  * Append-only. An entry is on a member's wallet or on a house account (`clearing:<provider>`,
- * `suspense`, `adjustments`). A house account's balance is the sum of its entries, so it has no
- * row to queue on.
+ * `suspense`, `adjustments`, `debts`, `write-offs`). A house account's balance is the sum of its
+ * entries, so it has no row to queue on.
  */
 export const ledgerEntries = pgTable(
   'ledger_entries',
@@ -131,6 +150,9 @@ export const ledgerEntries = pgTable(
       'ledger_entries_one_account',
       sql`(${table.walletId} is null) <> (${table.houseAccount} is null)`,
     ),
+    index('ledger_entries_statement')
+      .on(table.walletId, table.createdAt)
+      .where(sql`${table.walletId} is not null`),
   ],
 )
 

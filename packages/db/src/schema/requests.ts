@@ -12,10 +12,12 @@ export const moneyRequests = pgTable(
     attemptKey: uuid().notNull(),
     amount: integer().notNull(),
     sealedNote: text(),
-    /** An open request past `expiresAt` is expired, with no job to wait for. */
-    status: text().$type<'open' | 'paid' | 'declined' | 'cancelled'>().notNull(),
+    /** An open request past `expiresAt` is expired, also before the job has come to it. */
+    status: text().$type<'open' | 'paid' | 'declined' | 'cancelled' | 'expired'>().notNull(),
     sendId: uuid(),
     receiptId: uuid(),
+    /** What has been sent back or reversed of its payment. */
+    refundedAmount: integer().notNull().default(0),
     createdAt: time().notNull(),
     expiresAt: time().notNull(),
     version: version(),
@@ -24,6 +26,8 @@ export const moneyRequests = pgTable(
     uniqueIndex('money_requests_one_per_key').on(table.requesterId, table.attemptKey),
     index('money_requests_made').on(table.requesterId, table.createdAt, table.id),
     index('money_requests_received').on(table.payerId, table.createdAt, table.id),
+    index('money_requests_open').on(table.expiresAt).where(sql`${table.status} = 'open'`),
+    index('money_requests_payment').on(table.sendId).where(sql`${table.sendId} is not null`),
     check('money_requests_paid', sql`(${table.status} = 'paid') = (${table.sendId} is not null)`),
   ],
 )

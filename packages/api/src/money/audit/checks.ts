@@ -28,13 +28,18 @@ export const checks = {
     where t.type in ('send', 'receipt')
       and (p.pair_id = t.id and p.type in ('send', 'receipt') and p.type <> t.type
         and p.user_id = t.counterparty_id and p.user_id <> t.user_id and p.amount = t.amount
-        and p.status = t.status and p.is_refunded = t.is_refunded) is not true`,
+        and p.status = t.status and (p.refund_of_id is null) = (t.refund_of_id is null)
+        and (p.reversed_amount, p.returned_amount) = (t.reversed_amount, t.returned_amount)) is not true`,
 
   refunds: `
-    select r.id from transactions r left join transactions back on back.refund_of_id = r.id
-    where r.type = 'receipt'
-      and ((back.id is not null)::int + (r.status = 'reversed')::int <> r.is_refunded::int
-        or (back.user_id, back.counterparty_id, back.amount) <> (r.user_id, r.counterparty_id, r.amount))`,
+    select t.id from transactions t
+    left join (select refund_of_id as id, user_id, counterparty_id, sum(amount - reversed_amount) as total
+               from transactions where type in ('send', 'receipt') and refund_of_id is not null
+               group by 1, 2, 3) back using (id, user_id, counterparty_id)
+    where t.returned_amount <> coalesce(back.total, 0) or t.reversed_amount < 0
+      or t.reversed_amount + t.returned_amount > t.amount
+      or case when t.type in ('send', 'receipt') then (t.status = 'reversed') <> (t.reversed_amount = t.amount)
+           else t.reversed_amount <> 0 end`,
 
   statuses: `
     select t.id from transactions t
@@ -43,10 +48,13 @@ export const checks = {
       ('receipt', 'completed', 1, 1), ('receipt', 'reversed', 0, 2),
       ('deposit', 'pending', 0, 0), ('deposit', 'failed', 0, 0), ('deposit', 'completed', 1, 1),
       ('withdrawal', 'processing', -1, 1), ('withdrawal', 'completed', -1, 1),
-      ('withdrawal', 'reversed', 0, 2)) as rule(type, status, sign, entries) using (type, status)
+      ('withdrawal', 'reversed', 0, 2),
+      ('recovery', 'completed', -1, 1), ('recovery', 'reversed', 0, 2)) as rule(type, status, sign, entries) using (type, status)
     left join (select transaction_id as id, wallet_id as user_id, sum(delta) as total, count(*) as entries
                from ledger_entries where wallet_id is not null group by 1, 2) e using (id, user_id)
-    where (coalesce(e.total, 0) = rule.sign * t.amount and coalesce(e.entries, 0) = rule.entries) is not true`,
+    where (coalesce(e.total, 0) = rule.sign * (t.amount - t.reversed_amount)
+      and case t.reversed_amount when 0 then coalesce(e.entries, 0) = rule.entries else e.entries > 1 end
+    ) is not true`,
 
   provider_verdicts: `
     select f.transaction_id as id from transfers f
@@ -60,9 +68,36 @@ export const checks = {
       or case f.verdict
         when 'succeeded' then e.cleared is distinct from case t.type when 'deposit' then -t.amount else t.amount end
         when 'failed' then coalesce(e.cleared, 0) <> 0
-        else f.suspense <> 0 or f.adjusted <> 0
+        else f.suspense <> 0 or f.adjusted <> 0 or t.debt is not null
           or (t.status in ('pending', 'processing')) <> (f.closed_at is null)
           or (t.status in ('completed', 'reversed') and not f.is_closed_by_hand) end`,
+
+  // What a debt says of itself, against its recoveries and the two house accounts.
+  debts: `
+    with debts as (
+      select id, user_id, type, status, amount, (debt->>'owed')::int as owed,
+        (debt->>'recovered')::int as recovered, (debt->>'writtenOff')::int as written_off
+      from transactions where debt is not null
+    ), recovered as (
+      select refund_of_id as id, user_id, sum(amount) as total from transactions
+      where type = 'recovery' and status = 'completed' group by 1, 2
+    ), booked as (
+      select case t.type when 'recovery' then t.refund_of_id else t.id end as id, t.user_id,
+        coalesce(-sum(delta) filter (where house_account = 'debts'), 0) as owed,
+        coalesce(-sum(delta) filter (where house_account = 'write-offs'), 0) as written_off
+      from ledger_entries e join transactions t on t.id = e.transaction_id
+      where house_account in ('debts', 'write-offs') group by 1, 2)
+    select id from debts d full join recovered r using (id, user_id) full join booked b using (id, user_id)
+    where (coalesce(d.owed, 0), coalesce(d.recovered, 0), coalesce(d.written_off, 0))
+        <> (coalesce(b.owed, 0), coalesce(r.total, 0), coalesce(b.written_off, 0))
+      or d.owed + d.recovered + d.written_off <> d.amount or least(d.owed, d.recovered, d.written_off) < 0
+      or (d.type, d.status) not in (('deposit', 'completed'), ('withdrawal', 'reversed'))`,
+
+  owed: `
+    select user_id as id from wallets
+    left join (select user_id, sum((debt->>'owed')::int) as total from transactions
+               where debt is not null group by 1) t using (user_id)
+    where owed <> coalesce(total, 0) or (owed > 0 and balance > 0)`,
 
   forgotten_transfers: `
     select t.id from transactions t left join transfers f on f.transaction_id = t.id
@@ -83,7 +118,8 @@ export const checks = {
       union all
       select user_id, 'processing', key::date, value::bigint from wallets, json_each_text(leaving_by_day)
     ), made as (
-      select user_id, status, (created_at at time zone 'UTC')::date as day, sum(amount) as total
+      select user_id, status, (created_at at time zone 'UTC')::date as day,
+        sum(amount - reversed_amount) as total
       from transactions where type in ('send', 'withdrawal') and status in ('completed', 'processing')
       group by 1, 2, 3)
     select user_id as id from kept full join made using (user_id, status, day) join wallets using (user_id)

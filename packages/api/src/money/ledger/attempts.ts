@@ -14,8 +14,8 @@ export interface Attempt {
 export type AttemptLog = Map<string, TransactionRow | 'cancelled'>
 
 /** What must be the same for a repeated key to count as the same payment. */
-export type Terms = Pick<Transaction, 'type' | 'amount'> &
-  Partial<Pick<Transaction, 'counterpartyUserId' | 'methodId' | 'note' | 'refundOfId'>>
+export type Terms = Pick<Transaction, 'type'> &
+  Partial<Pick<Transaction, 'amount' | 'counterpartyUserId' | 'methodId' | 'note' | 'refundOfId'>>
 
 // Subqueries keep this to one index probe per key, whatever the planner thinks of the tables.
 const findUsedKeys: Statement = {

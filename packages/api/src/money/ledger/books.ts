@@ -1,4 +1,4 @@
-import { stateOf, type TimelineStep, type Transaction } from '@snp/contract'
+import { alertOf, type TimelineStep, type Transaction } from '@snp/contract'
 import type { AlertRow, EntryRow, TransactionRow, UserRow, WalletRow } from '@snp/db'
 import { type NewAlert, toAlertRow } from '../../alerts/raise'
 import { toAlert } from '../../alerts/view'
@@ -44,7 +44,9 @@ export type TransactionChange = Partial<
   Pick<
     TransactionRow,
     | 'status'
-    | 'isRefunded'
+    | 'reversedAmount'
+    | 'returnedAmount'
+    | 'debt'
     | 'providerRef'
     | 'nextStep'
     | 'failureReason'
@@ -52,6 +54,9 @@ export type TransactionChange = Partial<
     | 'checkedAt'
   >
 >
+
+/** A step of a timeline, with an amount when it is not about the whole of the transaction's. */
+export type Step = TimelineStep | { step: TimelineStep; amount: number }
 
 export function noChanges(): Changes {
   return {
@@ -83,24 +88,23 @@ function counterpartyOf(books: Books, row: TransactionRow): Owner | null {
   return (row.counterpartyId && books.owners.get(row.counterpartyId)) || null
 }
 
-function stepsNow(books: Books, steps: TimelineStep[]): Transaction['timeline'] {
+function stepsNow(books: Books, steps: Step[]): Transaction['timeline'] {
   const at = books.now.toISOString()
-  return steps.map((step) => ({ step, at }))
+  return steps.map((step) => (typeof step === 'string' ? { step, at } : { ...step, at }))
 }
 
 /** Books a new transaction. A send and its receipt must be booked `inOneMovement`. */
-export function openTransaction(
-  books: Books,
-  draft: TransactionDraft,
-  steps: TimelineStep[],
-): Transaction {
+export function openTransaction(books: Books, draft: TransactionDraft, steps: Step[]): Transaction {
   return post(books, null, {
     reference: draft.reference ?? referenceOf(draft.id),
     attemptKey: null,
     counterpartyId: null,
     pairId: null,
     refundOfId: null,
-    isRefunded: false,
+    reversedAmount: 0,
+    returnedAmount: 0,
+    debt: null,
+    takenFromId: null,
     methodId: null,
     methodKind: null,
     methodLastDigits: null,
@@ -120,15 +124,19 @@ export function openTransaction(
   })
 }
 
+/** A row that was read from the database, with what these books have decided about it since. */
+export function latestOf({ changes }: Books, read: TransactionRow): TransactionRow {
+  return changes.newTransactions.get(read.id) ?? changes.changedTransactions.get(read.id) ?? read
+}
+
 /** Changes a transaction that was read after its wallet was locked. Money follows the status. */
 export function changeTransaction(
   books: Books,
   read: TransactionRow,
   change: TransactionChange,
-  steps: TimelineStep[] = [],
+  steps: Step[] = [],
 ): Transaction {
-  const { newTransactions, changedTransactions } = books.changes
-  const before = newTransactions.get(read.id) ?? changedTransactions.get(read.id) ?? read
+  const before = latestOf(books, read)
   return post(books, before, {
     ...before,
     ...change,
@@ -171,9 +179,9 @@ function post(books: Books, before: TransactionRow | null, row: TransactionRow):
   const previous = walletOf(books, row.userId)
   const wallet = applyToWallet(previous, before, row, now)
   const delta = wallet.balance - previous.balance
-  const hasNewStatus = before?.status !== row.status
+  const alert = alertOf(before, row)
 
-  if (hasNewStatus && row.status === 'completed') row.completedAt = now
+  if (row.status === 'completed' && before?.status !== 'completed') row.completedAt = now
   if (delta !== 0) row.balanceAfter = wallet.balance
   const ownLeg = {
     transactionId: row.id,
@@ -188,10 +196,8 @@ function post(books: Books, before: TransactionRow | null, row: TransactionRow):
 
   const transaction = viewTransaction(books, row)
   tell(books, row.userId, { type: 'txn.status', transaction, wallet: toWallet(wallet, now) })
-  if (hasNewStatus) {
-    const { id: refId, userId, counterpartyId: actorId, amount } = row
-    bookAlert(books, { userId, event: stateOf(row), refId, actorId, amount })
-  }
+  if (alert)
+    bookAlert(books, { ...alert, userId: row.userId, refId: row.id, actorId: row.counterpartyId })
   return transaction
 }
 

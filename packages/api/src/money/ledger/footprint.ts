@@ -5,16 +5,18 @@ import {
   type OppositeAccount,
   ruleOf,
   type StateRule,
+  standingAmountOf,
 } from '@snp/contract'
 import type { DayTotals, TransactionRow, WalletRow } from '@snp/db'
 import { day, secondsAfter } from '../../platform/clock'
 import { found } from '../../platform/refusal'
-import { clearingAccountOf, type Leg } from './movements'
+import { clearingAccountOf, debtsAccount, type Leg } from './movements'
 
 /** The other member's wallet has no name here: the other half of the pair makes that entry. */
 const houseAccounts: Record<OppositeAccount, ((row: TransactionRow) => string) | null> = {
   counterparty: null,
   clearing: ({ providerId }) => clearingAccountOf(found(providerId)),
+  debts: () => debtsAccount,
 }
 
 /** By how much a new or changed transaction moves a figure that counts it while `isCounted`. */
@@ -23,8 +25,10 @@ function changeOf(
   after: TransactionRow,
   isCounted: (rule: StateRule) => boolean,
 ): number {
+  // Checked first, so that a state from a newer release can still have a dispute opened on it.
+  if (before?.status === after.status && before.reversedAmount === after.reversedAmount) return 0
   const share = (row: TransactionRow | null): number =>
-    row && isCounted(ruleOf(row)) ? row.amount : 0
+    row && isCounted(ruleOf(row)) ? standingAmountOf(row) : 0
   return share(after) - share(before)
 }
 
@@ -55,6 +59,7 @@ export function applyToWallet(
   return {
     ...wallet,
     balance: wallet.balance + signOf(after) * change(({ opposite }) => opposite !== undefined),
+    owed: wallet.owed + (after.debt?.owed ?? 0) - (before?.debt?.owed ?? 0),
     reserved: wallet.reserved + change(({ awaits }) => awaits !== undefined),
     spentByDay: addToDay(wallet.spentByDay, after.createdAt, spent, now),
     leavingByDay: addToDay(wallet.leavingByDay, after.createdAt, leaving, now),

@@ -7,6 +7,12 @@ export const suspenseAccount = 'suspense'
 /** Holds what support paid out, recovered or wrote off outside the wallets. */
 export const adjustmentsAccount = 'adjustments'
 
+/** Below zero by all that members owe. */
+export const debtsAccount = 'debts'
+
+/** Below zero by the debts that support cancelled. */
+export const writeOffsAccount = 'write-offs'
+
 export function clearingAccountOf(providerId: string): string {
   return `clearing:${providerId}`
 }

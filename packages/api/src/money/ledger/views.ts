@@ -1,4 +1,4 @@
-import { dayOf, moneyLimits, type Transaction, type Wallet } from '@snp/contract'
+import { dayOf, moneyLimits, refundableOf, type Transaction, type Wallet } from '@snp/contract'
 import type { TransactionRow, WalletRow } from '@snp/db'
 import { type PersonRow, toPerson } from '../../members/person'
 import type { Vault } from '../../platform/vault'
@@ -11,6 +11,7 @@ export function toWallet(row: WalletRow, now: Date): Wallet {
     time && time > now ? time.toISOString() : null
   return {
     balance: row.balance,
+    owed: row.owed,
     spentToday,
     remainingToday: Math.max(0, moneyLimits.maxDailyOutgoing - outgoingToday),
     room: Math.max(0, moneyLimits.maxBalance - row.balance - row.reserved),
@@ -40,7 +41,10 @@ export function toTransaction(
     counterparty: counterparty && toPerson(counterparty),
     pairId: row.pairId,
     refundOfId: row.refundOfId,
-    isRefunded: row.isRefunded,
+    reversedAmount: row.reversedAmount,
+    returnedAmount: row.returnedAmount,
+    isRefunded: refundableOf(row) === 0,
+    debt: row.debt,
     methodId: row.methodId,
     method: row.methodKind && { kind: row.methodKind, lastDigits: row.methodLastDigits ?? '' },
     note: row.sealedNote && vault.open(row.sealedNote),

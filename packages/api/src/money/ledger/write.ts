@@ -16,6 +16,7 @@ import type { Deps } from '../../platform/deps'
 import { isRefusal, keepRefusal, type Refusal } from '../../platform/refusal'
 import { rememberSealed } from '../../platform/vault'
 import { type Books, type Changes, noChanges, type Owner } from './books'
+import { collectDebts } from './debts'
 
 const walletRows = bulk(wallets)
 const transactionRows = bulk(transactions)
@@ -80,9 +81,9 @@ function undo(books: Books): void {
 
 /**
  * The only way that a balance changes: locks these members' wallets, lets `decide` fill the books,
- * commits, and only then tells anyone. A refusal undoes everything except what was to be kept, such
- * as the count of wrong PINs, and a fault undoes all. The statements of `readFacts` go out right
- * behind the lock's, so they run under it with no round trip of their own.
+ * collects what is owed, commits, and only then tells anyone. A refusal undoes everything except
+ * what was to be kept, such as the count of wrong PINs, and a fault undoes all. The statements of
+ * `readFacts` go out right behind the lock's, so they run under it with no round trip of their own.
  */
 export async function writeBooks<Result, Facts = undefined>(
   deps: Deps,
@@ -112,6 +113,7 @@ export async function writeBooks<Result, Facts = undefined>(
     let decided: Result | Refusal
     try {
       decided = await decide(books, facts as Facts)
+      await collectDebts(books)
     } catch (error) {
       decided = keepRefusal(error)
       undo(books)

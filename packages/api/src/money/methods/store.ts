@@ -4,6 +4,7 @@ import type { Provider } from '@snp/providers'
 import { and, desc, eq } from 'drizzle-orm'
 import type { Deps } from '../../platform/deps'
 import { refuse } from '../../platform/refusal'
+import type { Vault } from '../../platform/vault'
 import { meetProvider, operatorOf, providerNamed } from '../providers'
 
 export async function findMethod(
@@ -45,6 +46,11 @@ export async function providerOfMethod(
       ? providerNamed(deps, method.cardProviderId)
       : operatorOf(deps, method.kind, deps.vault.open(method.sealedAccount))
   return provider && meetProvider(provider, method.userId)
+}
+
+/** What a receipt keeps in the clear. With two digits, a member's own numbers often end alike. */
+export function lastDigitsOf(vault: Vault, method: LinkedMethodRow): string {
+  return method.kind === 'card' ? method.lastDigits : vault.open(method.sealedAccount).slice(-4)
 }
 
 export async function viewMethod(deps: Deps, method: LinkedMethodRow): Promise<LinkedMethod> {

@@ -2,27 +2,19 @@ import type { Transaction } from '@snp/contract'
 import { type MoneyRequestRow, moneyRequests } from '@snp/db'
 import { eq } from 'drizzle-orm'
 import { raiseAlert } from '../../alerts/raise'
-import { type Commit, inCommit } from '../../platform/commit'
+import { inCommit } from '../../platform/commit'
 import type { Deps } from '../../platform/deps'
-import { found, refuse } from '../../platform/refusal'
+import { refuse } from '../../platform/refusal'
 import type { Attempt } from '../ledger/attempts'
 import type { PinTry } from '../ledger/pin'
 import { writeBooks } from '../ledger/write'
 import { bookSend, findSendReplay, readSendFacts, type SendRequest } from '../sends/decide'
+import { changeRequests } from './changes'
 import { lockRequest, readRequest } from './read'
-import { announce, statusAt } from './view'
+import { statusAt } from './view'
 
 function requireOpen(now: Date, row: MoneyRequestRow): void {
   if (statusAt(now, row) !== 'open') throw refuse('request_closed')
-}
-
-async function save(commit: Commit, row: MoneyRequestRow): Promise<void> {
-  const [saved] = await commit.tx
-    .update(moneyRequests)
-    .set(row)
-    .where(eq(moneyRequests.id, row.id))
-    .returning()
-  await announce(commit, found(saved))
 }
 
 /** Pays a request as an ordinary send. The request closes in the commit that moves the money. */
@@ -49,8 +41,8 @@ export async function payRequest(
 
     requireOpen(books.now, row)
     const send = bookSend(books, facts, request)
-    const paid = { ...row, status: 'paid' as const, sendId: send.id, receiptId: send.pairId }
-    await save(books, paid)
+    const paid = { status: 'paid' as const, sendId: send.id, receiptId: send.pairId }
+    await changeRequests(books, eq(moneyRequests.id, requestId), paid)
     return send
   })
 }
@@ -69,7 +61,7 @@ export async function closeRequest(
     const row = await lockRequest(commit.tx, id)
     if (row.status === status) return
     requireOpen(commit.now, row)
-    await save(commit, { ...row, status })
+    await changeRequests(commit, eq(moneyRequests.id, id), { status })
     if (status === 'cancelled') return
     const alert = { userId: row.requesterId, actorId: memberId, refId: id, amount: row.amount }
     await raiseAlert(commit, { ...alert, event: 'request.declined' })

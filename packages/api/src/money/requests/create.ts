@@ -8,6 +8,7 @@ import { day, secondsAfter } from '../../platform/clock'
 import type { Deps } from '../../platform/deps'
 import { refuse } from '../../platform/refusal'
 import { requireAmount } from '../ledger/limits'
+import { askingKeyOf } from './changes'
 import { isOpenAt } from './read'
 import { announce } from './view'
 
@@ -31,7 +32,7 @@ export function createRequest(deps: Deps, { note, ...ask }: Ask): Promise<string
       const earlierNote = earlier.sealedNote && vault.open(earlier.sealedNote)
       const isSame =
         earlier.payerId === payerId && earlier.amount === amount && earlierNote === note
-      if (!isSame) throw refuse('idempotency_key_reused')
+      if (!isSame) throw refuse('idempotency_key_reused', { requestId: earlier.id })
       return earlier.id
     }
 
@@ -49,6 +50,7 @@ export function createRequest(deps: Deps, { note, ...ask }: Ask): Promise<string
       status: 'open',
       sendId: null,
       receiptId: null,
+      refundedAmount: 0,
       createdAt: now,
       expiresAt: secondsAfter(now, requestLimits.lifeDays * day),
       version: 1,
@@ -56,7 +58,7 @@ export function createRequest(deps: Deps, { note, ...ask }: Ask): Promise<string
     await tx.insert(moneyRequests).values(row)
     const alert = { userId: payerId, actorId: requesterId, refId: row.id, amount }
     await announce(pair, row)
-    await raiseAlert(pair, { ...alert, event: 'request.received' })
+    await raiseAlert(pair, { ...alert, event: 'request.received', onceKey: askingKeyOf(row) })
     return row.id
   })
 }

@@ -3,10 +3,13 @@ import type { Api } from '../../platform/domain'
 import { spendQuota } from '../../platform/quota'
 import { pinTryOf } from '../ledger/pin'
 import { closeRequest, payRequest } from './answer'
+import { expireRequests } from './changes'
 import { createRequest } from './create'
 import { listRequests, readRequest } from './read'
 
-export function registerRequests({ deps, route }: Api): void {
+export function registerRequests({ deps, route, scheduler }: Api): void {
+  scheduler.add({ name: 'expire-requests', everySeconds: 5, run: () => expireRequests(deps) })
+
   route(requestRoutes.create, async ({ caller, key, body }) => {
     await spendQuota(deps, `request ${caller.id}`, requestRate)
     const ask = { ...body, requesterId: caller.id, attemptKey: key, note: body.note || null }

@@ -6,6 +6,7 @@ import { type Commit, tell } from '../../platform/commit'
 import type { Vault } from '../../platform/vault'
 
 export function statusAt(now: Date, row: MoneyRequestRow): MoneyRequest['status'] {
+  if (row.refundedAmount === row.amount) return 'refunded'
   return row.status === 'open' && row.expiresAt <= now ? 'expired' : row.status
 }
 
@@ -25,11 +26,12 @@ export function toMoneyRequest(
     amount: row.amount,
     note: row.sealedNote && vault.open(row.sealedNote),
     status,
+    refundedAmount: row.refundedAmount,
     transactionId: isIncoming ? row.sendId : row.receiptId,
     createdAt: row.createdAt.toISOString(),
     expiresAt: row.expiresAt.toISOString(),
-    // Time alone expires a request, and no write raises its version then.
-    version: row.version + Number(status === 'expired'),
+    // Time alone expires a request, before the write that raises its version.
+    version: row.version + Number(status === 'expired' && row.status === 'open'),
   }
 }
 

@@ -1,5 +1,5 @@
 import type { TimelineStep, Transaction } from '@snp/contract'
-import { arrayAt, type Db, prepared, users } from '@snp/db'
+import { arrayAt, type Db, prepared, type TransactionRow, users } from '@snp/db'
 import { sql } from 'drizzle-orm'
 import { isVisibleTo } from '../../members/visibility'
 import { newId } from '../../platform/random'
@@ -20,7 +20,7 @@ export interface SendRequest extends Attempt, PinTry {
   amount: number
   note: string | null
   /** The receipt that this send returns. */
-  refundOfId?: string
+  returned?: TransactionRow
 }
 
 /** What deciding needs beyond the wallets, read once for a whole batch. */
@@ -58,19 +58,19 @@ export function findSendReplay(
   facts: SendFacts,
   request: SendRequest,
 ): Transaction | null {
-  const { recipientId: counterpartyUserId, amount, note, refundOfId = null } = request
+  const { recipientId: counterpartyUserId, amount, note } = request
   return findReplay(books, facts.attempts, request, {
     type: 'send',
     counterpartyUserId,
     amount,
     note,
-    refundOfId,
+    refundOfId: null,
   })
 }
 
 /** Books a send and its receipt against the running balances, or throws a refusal. No I/O. */
 export function bookSend(books: Books, facts: SendFacts, request: SendRequest): Transaction {
-  const { userId, recipientId, amount, note } = request
+  const { userId, recipientId, amount, note, returned } = request
   requireOutgoing(books, request)
   // One answer for a block, a closed account and a full wallet, so that none is revealed.
   const isReachable = recipientId !== userId && !facts.unreachable.has(request)
@@ -91,7 +91,7 @@ export function bookSend(books: Books, facts: SendFacts, request: SendRequest): 
         attemptKey: request.key,
         counterpartyId: recipientId,
         pairId: receiptId,
-        refundOfId: request.refundOfId ?? null,
+        refundOfId: returned?.id ?? null,
         sealedNote,
       },
       sendSteps,
@@ -107,6 +107,7 @@ export function bookSend(books: Books, facts: SendFacts, request: SendRequest): 
         reference: sent.reference,
         counterpartyId: userId,
         pairId: sendId,
+        refundOfId: returned?.pairId ?? null,
         sealedNote,
       },
       sendSteps,

@@ -1,5 +1,5 @@
 import { maxCountedPayments, type Payee, repeatWindowSeconds } from '@snp/contract'
-import { users } from '@snp/db'
+import { isKeptPayment, users } from '@snp/db'
 import { and, eq, ne, type SQL, sql } from 'drizzle-orm'
 import { personColumns, toPerson } from '../../members/person'
 import { isFollowing, isVisibleTo } from '../../members/visibility'
@@ -19,7 +19,7 @@ function relationOf(isFollowed: boolean, followsPayer: boolean): Payee['relation
 async function readPayees({ db, clock }: Deps, payerId: string, which: SQL): Promise<Payee[]> {
   const repeatSince = secondsAfter(clock.now(), -repeatWindowSeconds).toISOString()
   const fromSends = sql`from transactions
-    where user_id = ${payerId} and counterparty_id = ${users.id} and type = 'send'`
+    where user_id = ${payerId} and counterparty_id = ${users.id} and ${isKeptPayment}`
   const isFollowed = isFollowing(payerId, users.id)
   const followsPayer = isFollowing(users.id, payerId)
   const rows = await db
@@ -64,7 +64,7 @@ export function readContacts(deps: Deps, payerId: string): Promise<Payee[]> {
     deps,
     payerId,
     sql`${users.id} = any(array(
-      (select counterparty_id from transactions where user_id = ${payerId} and type = 'send'
+      (select counterparty_id from transactions where user_id = ${payerId} and ${isKeptPayment}
        order by created_at desc limit ${scannedSends})
       union
       (select followee_id from follows where follower_id = ${payerId} and is_mutual

@@ -3,7 +3,6 @@ import type { Api } from '../../platform/domain'
 import { onlyPage } from '../../platform/paging'
 import { pinTryOf } from '../ledger/pin'
 import { readContacts, readPayee } from './payees'
-import { sendBack } from './send-back'
 import { createSender } from './sender'
 
 export function registerSends({ deps, route }: Api): void {
@@ -11,10 +10,6 @@ export function registerSends({ deps, route }: Api): void {
 
   route(sendRoutes.send, ({ caller, key, body }) =>
     send({ ...body, ...pinTryOf(caller, body.pin), key, note: body.note || null }),
-  )
-
-  route(sendRoutes.sendBack, ({ caller, key, params, body }) =>
-    sendBack(deps, { ...pinTryOf(caller, body.pin), key, receiptId: params.id }),
   )
 
   route(sendRoutes.contacts, async ({ caller }) => onlyPage(await readContacts(deps, caller.id)))

@@ -10,9 +10,10 @@ import { type Books, changeTransaction, openTransaction, viewTransaction } from 
 import { hasRoomFor, requireAmount, requireOpenAccount, requireOutgoing } from '../ledger/limits'
 import type { PinTry } from '../ledger/pin'
 import { writeBooks } from '../ledger/write'
-import { findMethod, providerOfMethod } from '../methods/store'
+import { findMethod, lastDigitsOf, providerOfMethod } from '../methods/store'
 import { readTransfer } from './read'
 import { awaitsCode, dueAtOnce } from './schedule'
+import { isStuck } from './support'
 
 export type TransferRequest = Attempt & { methodId: string; amount: number } & (
     | { type: 'deposit' }
@@ -25,10 +26,11 @@ export interface Started {
   providerId: string | null
 }
 
-async function requireFewPending({ tx }: Books, method: LinkedMethodRow): Promise<void> {
+/** A late top-up does not count, so that an operator's silence never blocks the next one. */
+async function requireFewPending({ tx, now }: Books, method: LinkedMethodRow): Promise<void> {
   // Members who share a number hold different wallet locks, so the number needs one of its own.
   await tx.rows(sql`select pg_advisory_xact_lock(hashtextextended(${method.accountDigest}, 0))`)
-  const isPending = sql`${transactions.type} = 'deposit' and ${transactions.status} = 'pending'`
+  const isPending = sql`${transactions.type} = 'deposit' and ${transactions.status} = 'pending' and not (${isStuck(now)})`
   const ofMember = await tx.$count(
     transactions,
     and(eq(transactions.userId, method.userId), isPending),
@@ -89,7 +91,7 @@ export async function openTransfer(deps: Deps, request: TransferRequest): Promis
         attemptKey: key,
         methodId,
         methodKind: method.kind,
-        methodLastDigits: method.lastDigits,
+        methodLastDigits: lastDigitsOf(books.vault, method),
         providerId: provider.id,
         nextStep: isTopUp ? firstStepOf(provider) : null,
       },

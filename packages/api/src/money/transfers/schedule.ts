@@ -42,19 +42,17 @@ export function isWorthRepeating(transaction: TransactionRow, now: Date): boolea
 /** When to look at a transfer next, or null when there is nothing more to learn. */
 export function nextLookAt({ transaction, job }: Transfer, now: Date): Date | null {
   if (job.verdict) return null
-  const waited = secondsWaited(transaction, now)
   if (job.closedAt) {
     const isWatched =
       job.submissions > 0 && now < secondsAfter(job.closedAt, watchAfterClosingSeconds)
-    return isWatched
-      ? secondsAfter(now, waited < day && job.isClosedByHand ? patientEverySeconds : day)
-      : null
+    const mayBeWrong = job.isClosedByHand && now < secondsAfter(job.closedAt, day)
+    return isWatched ? secondsAfter(now, mayBeWrong ? patientEverySeconds : day) : null
   }
   const deadline = deadlineOf(transaction)
   if (awaitsCode(transaction)) return deadline
   const poll = secondsAfter(
     now,
-    waited < eager.forSeconds ? eager.everySeconds : patientEverySeconds,
+    secondsWaited(transaction, now) < eager.forSeconds ? eager.everySeconds : patientEverySeconds,
   )
   return deadline && deadline < poll ? deadline : poll
 }

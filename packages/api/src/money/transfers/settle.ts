@@ -1,17 +1,19 @@
 import { type FailureReason, isUnderWay, type TimelineStep, type Transaction } from '@snp/contract'
-import { transfers } from '@snp/db'
+import { type TransactionRow, transfers } from '@snp/db'
 import type { Report } from '@snp/providers'
 import { eq, sql } from 'drizzle-orm'
 import { found, refuse } from '../../platform/refusal'
 import {
   type Books,
   changeTransaction,
+  latestOf,
   type TransactionChange,
   viewTransaction,
 } from '../ledger/books'
+import { dropDebt, openDebt } from '../ledger/debts'
 import { aliasDigestOf, isAccepted, memoOf, readTransfer, type Transfer } from './read'
 import { isOverdue, nextLookAt } from './schedule'
-import { adjustSuspense, bookSuspense, type Remedy, remediesFor } from './suspense'
+import { adjustSuspense, bookSuspense, type Remedy, remediesFor, walletRemedyFor } from './suspense'
 
 /** What was learned about a transfer. A callback is never one: it only leads to a `check`. */
 export type Finding =
@@ -22,6 +24,7 @@ export type Finding =
 
 /** A transfer as it is being decided, with what its member will be told. */
 interface Decision extends Transfer {
+  stored: TransactionRow
   change: TransactionChange
   steps: TimelineStep[]
 }
@@ -75,20 +78,18 @@ function keepFacts({ vault, now }: Books, decision: Decision, report: Report): v
   }
 }
 
-function hearProvider(books: Books, decision: Decision, report: Report): void {
+/** Gives true when this is a final answer that the provider had not given before. */
+function hearProvider(books: Books, decision: Decision, report: Report): boolean {
   const { job, transaction } = decision
-  if (job.verdict === 'succeeded') return
+  if (job.verdict === 'succeeded') return false
   keepFacts(books, decision, report)
-  if (report.state !== 'succeeded' && report.state !== 'failed') return
+  if (report.state !== 'succeeded' && report.state !== 'failed') return false
+  const isNews = job.verdict !== report.state
   job.verdict = report.state
-
-  if (report.state === 'failed') {
-    if (isUnderWay(transaction)) fail(decision, report.reason)
-    return
-  }
-  const hasWallet = books.owners.get(transaction.userId)?.status !== 'deleted'
-  const isLateTopUp = transaction.status === 'failed' && !job.isClosedByHand
-  if (isUnderWay(transaction) || (isLateTopUp && hasWallet)) complete(decision)
+  if (!isUnderWay(transaction)) return isNews
+  if (report.state === 'failed') fail(decision, report.reason)
+  else complete(decision)
+  return isNews
 }
 
 function hearOperator({ now }: Books, decision: Decision, outcome: 'completed' | 'failed'): void {
@@ -99,13 +100,26 @@ function hearOperator({ now }: Books, decision: Decision, outcome: 'completed' |
   else fail(decision, 'support_decision')
 }
 
-function hearRemedy(books: Books, decision: Decision, remedy: Remedy): void {
+/** Writes what has been decided so far into the books. */
+function book(books: Books, decision: Decision): void {
+  const { stored, change, steps } = decision
+  if (Object.keys(change).length > 0) changeTransaction(books, stored, change, steps)
+  Object.assign(decision, { transaction: latestOf(books, stored), change: {}, steps: [] })
+}
+
+async function applyRemedy(
+  books: Books,
+  decision: Decision,
+  remedy: Remedy,
+  report?: Report,
+): Promise<void> {
   const { transaction, job } = decision
-  const owner = found(books.owners.get(transaction.userId))
-  if (!remediesFor(job, owner).includes(remedy)) throw refuse('action_unavailable')
   if (remedy === 'adjust') adjustSuspense(books, decision)
+  else if (remedy === 'recover') openDebt(books, transaction)
+  else if (transaction.debt) await dropDebt(books, transaction)
   else if (job.verdict === 'succeeded') complete(decision)
-  else fail(decision, 'provider_error')
+  else fail(decision, report?.state === 'failed' ? report.reason : 'provider_error')
+  book(books, decision)
 }
 
 async function saveJob({ tx }: Books, decision: Decision, dueAt: Date | null): Promise<void> {
@@ -138,23 +152,29 @@ export async function settle(
   transactionId: string,
   finding: Finding,
 ): Promise<Transaction> {
-  const { transaction, job } = await readTransfer(books.tx, transactionId)
-  const decision: Decision = { transaction, job, change: {}, steps: [] }
+  const { transaction: stored, job } = await readTransfer(books.tx, transactionId)
+  const decision: Decision = { stored, transaction: stored, job, change: {}, steps: [] }
+  const owner = found(books.owners.get(stored.userId))
 
   if (finding.from === 'operator') hearOperator(books, decision, finding.outcome)
-  if (finding.from === 'suspense') hearRemedy(books, decision, finding.remedy)
-  if ('report' in finding)
-    hearProvider(books, decision, vet(decision, finding.from, finding.report))
+  const report = 'report' in finding ? vet(decision, finding.from, finding.report) : undefined
+  const hasNewVerdict = report && hearProvider(books, decision, report)
   if (isOverdue(decision.transaction, books.now)) {
     job.closedAt = books.now
     fail(decision, 'expired')
+  }
+  book(books, decision)
+
+  // The provider's final word outranks the clock's and the operators', and its own earlier one.
+  const correction = hasNewVerdict && walletRemedyFor(decision, owner)
+  if (correction) await applyRemedy(books, decision, correction, report)
+  if (finding.from === 'suspense') {
+    if (!remediesFor(decision, owner).includes(finding.remedy)) throw refuse('action_unavailable')
+    await applyRemedy(books, decision, finding.remedy)
   }
   bookSuspense(books, decision)
   const dueAt = nextLookAt(decision, books.now)
   // An operator's word is checked at once, so that a mistake shows while they are still there.
   await saveJob(books, decision, dueAt && finding.from === 'operator' ? books.now : dueAt)
-
-  const { change, steps } = decision
-  if (Object.keys(change).length === 0) return viewTransaction(books, transaction)
-  return changeTransaction(books, transaction, change, steps)
+  return viewTransaction(books, decision.transaction)
 }

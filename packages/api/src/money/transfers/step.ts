@@ -1,12 +1,12 @@
 import { isUnderWay, type Transaction } from '@snp/contract'
 import { transfers, users } from '@snp/db'
-import type { Order, Provider } from '@snp/providers'
+import type { Order, Provider, Report } from '@snp/providers'
 import { eq } from 'drizzle-orm'
 import type { Deps } from '../../platform/deps'
 import { found } from '../../platform/refusal'
 import { changeTransaction } from '../ledger/books'
 import { writeBooks } from '../ledger/write'
-import { askProvider, meetProvider, returnUrlOf } from '../providers'
+import { askProvider, meetProvider, providerNamed, returnUrlOf } from '../providers'
 import { memoOf, readTransfer, type Transfer } from './read'
 import { awaitsCode, isOverdue, isWorthRepeating } from './schedule'
 import { type Finding, settle } from './settle'
@@ -65,6 +65,25 @@ async function submit(deps: Deps, provider: Provider, seen: Transfer): Promise<T
   return record(deps, marked, { from: 'submit', report })
 }
 
+async function check(
+  deps: Deps,
+  provider: Provider,
+  transfer: Transfer,
+): Promise<[Report, Transaction]> {
+  const order = await orderOf(deps, transfer)
+  const report = await askProvider(deps, () => provider.check(order))
+  return [report, await record(deps, transfer, { from: 'check', report })]
+}
+
+/** Asks for the status and books the answer. Unlike a step, it never sends the order. */
+export async function askForStatus(deps: Deps, transactionId: string): Promise<void> {
+  const transfer = await readTransfer(deps.db, transactionId)
+  const { transaction, job } = transfer
+  const configured = providerNamed(deps, job.providerId)
+  if (!configured || job.submissions === 0 || job.verdict === 'succeeded') return
+  await check(deps, await meetProvider(configured, transaction.userId), transfer)
+}
+
 /** Moves a transfer on by one step. No lock is held while its provider is called. */
 export async function takeStep(
   deps: Deps,
@@ -77,9 +96,7 @@ export async function takeStep(
   const provider = await meetProvider(configured, transaction.userId)
   if (job.submissions === 0) return submit(deps, provider, transfer)
 
-  const order = await orderOf(deps, transfer)
-  const report = await askProvider(deps, () => provider.check(order))
-  const checked = await record(deps, transfer, { from: 'check', report })
+  const [report, checked] = await check(deps, provider, transfer)
   const mayNotHaveArrived =
     report.state === 'unknown' &&
     isUnderWay(checked) &&

@@ -21,7 +21,7 @@ export async function recheckTransfer(deps: Deps, transactionId: string): Promis
 
 /**
  * Ends a transfer on an operator's word, in books that hold its member's wallet. The provider is
- * still asked afterwards, and an answer that contradicts the operator goes to suspense.
+ * still asked afterwards, and its answer wins.
  */
 export function settleByHand(
   books: Books,

@@ -1,29 +1,43 @@
-import type { TransferRow } from '@snp/db'
 import { type Books, moveBetweenHouseAccounts, type Owner } from '../ledger/books'
 import { adjustmentsAccount, clearingAccountOf, suspenseAccount } from '../ledger/movements'
 import type { Transfer } from './read'
 
-/** `credit` pays the wallet what it is owed. `adjust` records a settlement outside the wallets. */
-export type Remedy = 'credit' | 'adjust'
+/**
+ * `credit` pays the member what she is short of, `recover` makes her owe what she was paid twice,
+ * and `adjust` records a settlement outside the wallets.
+ */
+export type Remedy = 'credit' | 'recover' | 'adjust'
 
-/** Whatever the provider moved and the wallet did not, or the reverse, sits in suspense. */
-export function bookSuspense(books: Books, { transaction, job }: Transfer): void {
-  if (!job.verdict) return
-  const { id, type, status, amount } = transaction
+/** What the provider's word gives the member, beyond what the books already give her. */
+function gapOf({ transaction, job }: Transfer): number {
+  if (!job.verdict) return 0
+  const { type, status, amount, debt } = transaction
   const unbooked = Number(job.verdict === 'succeeded') - Number(status === 'completed')
-  const delta = unbooked * (type === 'deposit' ? amount : -amount) - job.suspense - job.adjusted
-  if (delta === 0) return
-  const from = clearingAccountOf(job.providerId)
-  moveBetweenHouseAccounts(books, id, { from, to: suspenseAccount, amount: delta })
-  job.suspense += delta
+  return unbooked * (type === 'deposit' ? amount : -amount) + (debt ? amount : 0) - job.adjusted
 }
 
-/** No remedy takes money from a wallet: its member was told that it is theirs. */
-export function remediesFor(job: TransferRow, owner: Pick<Owner, 'status'>): Remedy[] {
-  if (job.suspense === 0) return []
-  // After an adjustment, a surplus only means that the provider changed its answer.
-  const isOwed = job.suspense > 0 && job.adjusted === 0 && owner.status !== 'deleted'
-  return isOwed ? ['credit', 'adjust'] : ['adjust']
+/** A gap that no wallet has taken sits in suspense. */
+export function bookSuspense(books: Books, transfer: Transfer): void {
+  const { job } = transfer
+  const amount = gapOf(transfer) - job.suspense
+  if (amount === 0) return
+  const from = clearingAccountOf(job.providerId)
+  moveBetweenHouseAccounts(books, job.transactionId, { from, to: suspenseAccount, amount })
+  job.suspense += amount
+}
+
+/** How the wallet can close the gap, if there is one and it can. */
+export function walletRemedyFor(transfer: Transfer, owner: Pick<Owner, 'status'>): Remedy | null {
+  const gap = gapOf(transfer)
+  // After an adjustment, a gap only means that the provider changed its answer.
+  if (gap === 0 || transfer.job.adjusted !== 0 || owner.status === 'deleted') return null
+  return gap > 0 ? 'credit' : 'recover'
+}
+
+export function remediesFor(transfer: Transfer, owner: Pick<Owner, 'status'>): Remedy[] {
+  if (transfer.job.suspense === 0) return []
+  const inWallet = walletRemedyFor(transfer, owner)
+  return inWallet ? [inWallet, 'adjust'] : ['adjust']
 }
 
 export function adjustSuspense(books: Books, { job }: Transfer): void {

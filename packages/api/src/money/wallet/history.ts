@@ -4,14 +4,14 @@ import {
   type Page,
   type PageQuery,
   type Transaction,
-  transactionTypeSchema,
 } from '@snp/contract'
 import { transactions, users } from '@snp/db'
-import { and, desc, eq, gte, lte, type SQL, sql } from 'drizzle-orm'
+import { and, desc, eq, type SQL, sql } from 'drizzle-orm'
 import { personColumns } from '../../members/person'
 import type { Deps } from '../../platform/deps'
 import { isPast, toPage } from '../../platform/paging'
 import { toTransaction } from '../ledger/views'
+import { isInPeriod } from './period'
 
 const newestFirst = [desc(transactions.createdAt), desc(transactions.id)]
 
@@ -31,27 +31,31 @@ export async function readTransactions(
   return rows.map(({ row, counterparty }) => toTransaction(vault, row, counterparty))
 }
 
-function endOf(dayOrTime: string): Date {
-  return new Date(dayOrTime.includes('T') ? dayOrTime : `${dayOrTime}T23:59:59.999Z`)
+/** Read from the index, one probe for each, so that a newer release's types are listed too. */
+function typesOf(userId: string): SQL {
+  const firstAfter = (previous: SQL): SQL =>
+    sql`(select min(type) from ${transactions} where user_id = ${userId} and type > ${previous})`
+  return sql`with recursive used(name) as (
+      select ${firstAfter(sql`''`)}
+      union all select ${firstAfter(sql`used.name`)} from used where name is not null)
+    select name from used`
 }
 
 export async function readHistory(
   deps: Deps,
   userId: string,
-  { type, from, to, cursor, limit }: HistoryFilter & PageQuery,
+  { cursor, limit, ...filter }: HistoryFilter & PageQuery,
 ): Promise<Page<Transaction>> {
   const inRange = and(
     eq(transactions.userId, userId),
-    from ? gte(transactions.createdAt, new Date(from)) : undefined,
-    to ? lte(transactions.createdAt, endOf(to)) : undefined,
+    isInPeriod(transactions.createdAt, filter),
     isPast(cursor, transactions.createdAt, transactions.id),
   )
   // One index serves every filter: "all" merges the newest rows of each type.
-  const newestOfEachType = (type ? [type] : transactionTypeSchema.options).map(
-    (each) => sql`(select id from ${transactions} where ${inRange} and type = ${each}
-                   order by created_at desc, id desc limit ${limit + 1})`,
-  )
-  const ids = sql.join(newestOfEachType, sql` union all `)
+  const types = filter.type ? sql`select ${filter.type}::text` : typesOf(userId)
+  const ids = sql`select id from (${types}) wanted(name), lateral (
+    select id from ${transactions} where ${inRange} and type = wanted.name
+    order by created_at desc, id desc limit ${limit + 1}) newest`
   const items = await readTransactions(
     deps,
     userId,

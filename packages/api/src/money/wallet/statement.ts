@@ -1,102 +1,110 @@
 import { Readable } from 'node:stream'
 import {
   type HistoryFilter,
-  isOutgoing,
   type Language,
-  methodNames,
+  lineKindOf,
+  partyOf,
   type Transaction,
-  type TransactionStatus,
-  type TransactionType,
   type Wording,
 } from '@snp/contract'
-import { stringify } from 'csv-stringify/sync'
+import { type EntryRow, ledgerEntries, transactions, users } from '@snp/db'
+import { and, desc, eq, sql } from 'drizzle-orm'
+import { personColumns } from '../../members/person'
+import { minute, secondsAfter } from '../../platform/clock'
 import type { Deps } from '../../platform/deps'
-import { readHistory } from './history'
+import { toTransaction } from '../ledger/views'
+import { asText, toCsv } from './csv'
+import { isInPeriod } from './period'
 
-const rowsPerRead = 500
+const linesPerRead = 500
 
-const typeNames: Record<TransactionType, Wording> = {
-  deposit: { en: 'Top-up', fr: 'Recharge' },
-  send: { en: 'Sent', fr: 'Envoi' },
-  receipt: { en: 'Received', fr: 'Réception' },
-  withdrawal: { en: 'Withdrawal', fr: 'Retrait' },
+/** One change of balance. It shows nothing of its transaction that could change later. */
+interface Line extends Pick<EntryRow, 'delta' | 'balanceAfter' | 'createdAt'> {
+  id: number
+  transaction: Transaction
 }
 
-const statusNames: Record<TransactionStatus, Wording> = {
-  pending: { en: 'Pending', fr: 'En attente' },
-  processing: { en: 'Processing', fr: 'En cours' },
-  completed: { en: 'Completed', fr: 'Terminé' },
-  failed: { en: 'Failed', fr: 'Échoué' },
-  reversed: { en: 'Reversed', fr: 'Annulé' },
+async function readLines(
+  { db, vault }: Deps,
+  userId: string,
+  filter: HistoryFilter,
+  after?: Line,
+): Promise<Line[]> {
+  const { id, walletId, createdAt } = ledgerEntries
+  const rows = await db
+    .select({ entry: ledgerEntries, row: transactions, counterparty: personColumns })
+    .from(ledgerEntries)
+    .innerJoin(transactions, eq(transactions.id, ledgerEntries.transactionId))
+    .leftJoin(users, eq(users.id, transactions.counterpartyId))
+    .where(
+      and(
+        eq(walletId, userId),
+        isInPeriod(createdAt, filter),
+        filter.type && eq(transactions.type, filter.type),
+        after && sql`(${createdAt}, ${id}) < (${after.createdAt.toISOString()}, ${after.id})`,
+      ),
+    )
+    .orderBy(desc(createdAt), desc(id))
+    .limit(linesPerRead)
+  return rows.map(({ entry, row, counterparty }) => ({
+    ...entry,
+    transaction: toTransaction(vault, row, counterparty),
+  }))
 }
 
-/** What it does to the balance today, so that the column of a whole statement sums to the balance. */
-function effectOf(row: Transaction): number {
-  if (row.status !== 'completed' && row.status !== 'processing') return 0
-  return isOutgoing(row) ? -row.amount : row.amount
+function zoneNameOf(offsetMinutes: number): string {
+  if (offsetMinutes === 0) return 'UTC'
+  const [hours, minutes] = [Math.trunc(Math.abs(offsetMinutes) / 60), Math.abs(offsetMinutes) % 60]
+  return `UTC${offsetMinutes < 0 ? '-' : '+'}${hours}${minutes ? `:${String(minutes).padStart(2, '0')}` : ''}`
 }
 
-function partyOf({ counterparty, method }: Transaction, language: Language): string {
-  if (method) return `${methodNames[method.kind][language]} ••${method.lastDigits}`
-  return counterparty?.handle ? `${counterparty.displayName} (@${counterparty.handle})` : ''
+type Column = Wording & { cell(line: Line): string | number }
+
+function columnsFor(language: Language, offsetMinutes: number): Column[] {
+  const date = `Date (${zoneNameOf(offsetMinutes)})`
+  const timeOf = ({ createdAt }: Line): string =>
+    secondsAfter(createdAt, offsetMinutes * minute)
+      .toISOString()
+      .slice(0, 19)
+      .replace('T', ' ')
+  const kindOf = ({ transaction, delta }: Line): ReturnType<typeof lineKindOf> =>
+    lineKindOf(transaction, delta)
+  function whoOf({ transaction }: Line): string {
+    const handle = transaction.counterparty?.handle
+    return partyOf(transaction, language) + (handle ? ` (@${handle})` : '')
+  }
+  return [
+    { en: date, fr: date, cell: timeOf },
+    { en: 'Reference', fr: 'Référence', cell: ({ transaction }) => transaction.reference },
+    { en: 'Type', fr: 'Type', cell: (line) => kindOf(line).type[language] },
+    { en: 'Status', fr: 'Statut', cell: (line) => kindOf(line).status[language] },
+    { en: 'To or from', fr: 'Contrepartie', cell: whoOf },
+    { en: 'Amount (XOF)', fr: 'Montant (XOF)', cell: ({ delta }) => Math.abs(delta) },
+    { en: 'Fee (XOF)', fr: 'Frais (XOF)', cell: ({ transaction }) => transaction.fee },
+    { en: 'Balance change (XOF)', fr: 'Effet sur le solde (XOF)', cell: ({ delta }) => delta },
+    { en: 'Note', fr: 'Note', cell: ({ transaction }) => asText(transaction.note ?? '') },
+    { en: 'Balance after (XOF)', fr: 'Solde après (XOF)', cell: (line) => line.balanceAfter ?? '' },
+  ]
 }
 
-/** A spreadsheet would turn a note such as 0707 or 12/03 into a number or a date. */
-function noteOf({ note }: Transaction): string {
-  return note && /^\d[\d\s.,:/%e-]*$/i.test(note) ? `'${note}` : (note ?? '')
-}
-
-const columns: (Wording & { cell(row: Transaction, language: Language): string | number })[] = [
-  {
-    en: 'Date (UTC)',
-    fr: 'Date (UTC)',
-    cell: (row) => row.createdAt.slice(0, 19).replace('T', ' '),
-  },
-  { en: 'Reference', fr: 'Référence', cell: (row) => row.reference },
-  { en: 'Type', fr: 'Type', cell: (row, language) => typeNames[row.type][language] },
-  { en: 'Status', fr: 'Statut', cell: (row, language) => statusNames[row.status][language] },
-  { en: 'To or from', fr: 'Contrepartie', cell: partyOf },
-  { en: 'Amount (XOF)', fr: 'Montant (XOF)', cell: (row) => row.amount },
-  { en: 'Fee (XOF)', fr: 'Frais (XOF)', cell: (row) => row.fee },
-  { en: 'Balance change (XOF)', fr: 'Effet sur le solde (XOF)', cell: effectOf },
-  { en: 'Note', fr: 'Note', cell: noteOf },
-]
-
-/** A spreadsheet set to the other language starts a cell at the other separator, even in quotes. */
-function defuseInnerFormulas(text: string): string {
-  return text.replace(/(?<=[,;\t\n][ "]*)(?=[=+@-])/g, "'")
-}
-
-function toCsv(rows: (string | number)[][], language: Language, hasBom = false): string {
-  return stringify(rows, {
-    // Excel reads UTF-8 only after a byte order mark, and in French it splits on semicolons.
-    bom: hasBom,
-    delimiter: language === 'fr' ? ';' : ',',
-    record_delimiter: 'windows',
-    quoted_match: /[,;\t\n]/,
-    escape_formulas: true,
-    cast: { string: defuseInnerFormulas },
-  })
-}
-
-/** Reads a page at a time, so that a long history costs no more memory than a short one. */
+/** Newest first, and a page at a time, so that a long history costs no more memory. */
 export function streamStatement(
   deps: Deps,
   userId: string,
   filter: HistoryFilter,
   language: Language,
 ): Readable {
+  const columns = columnsFor(language, filter.utcOffsetMinutes ?? 0)
   async function* chunks(): AsyncGenerator<string> {
     yield toCsv([columns.map((column) => column[language])], language, true)
-    let cursor: string | undefined
+    let lines: Line[] = []
     do {
-      const page = await readHistory(deps, userId, { ...filter, cursor, limit: rowsPerRead })
+      lines = await readLines(deps, userId, filter, lines.at(-1))
       yield toCsv(
-        page.items.map((row) => columns.map(({ cell }) => cell(row, language))),
+        lines.map((line) => columns.map(({ cell }) => cell(line))),
         language,
       )
-      cursor = page.nextCursor ?? undefined
-    } while (cursor)
+    } while (lines.length === linesPerRead)
   }
   return Readable.from(chunks(), { objectMode: false })
 }

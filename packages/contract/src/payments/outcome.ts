@@ -1,0 +1,57 @@
+import type { Transaction } from '../transaction'
+import { findRule, refundableOf, type TransactionState } from '../transaction-states'
+
+/** What a stored row and a reply have in common, so that the server can ask too. */
+export type PaymentFacts = Pick<
+  Transaction,
+  'type' | 'status' | 'amount' | 'refundOfId' | 'reversedAmount' | 'returnedAmount' | 'debt'
+>
+
+type Half = 'send' | 'receipt'
+type Refund = 'partlyReversed' | 'returned' | 'partlyReturned' | 'return' | 'returnReversed'
+
+/** Where the money is. It refines `type.status` with all that happened to a payment afterwards. */
+export type Outcome =
+  TransactionState | `${Half}.${Refund}` | 'deposit.unpaid' | 'withdrawal.paidTwice' | 'unknown'
+
+function refundOf(half: PaymentFacts): Refund | null {
+  if (half.returnedAmount > 0) return refundableOf(half) > 0 ? 'partlyReturned' : 'returned'
+  if (half.status === 'reversed') return half.refundOfId ? 'returnReversed' : null
+  if (half.reversedAmount > 0) return 'partlyReversed'
+  return half.refundOfId ? 'return' : null
+}
+
+export function isHalfOfSend(type: string): type is Half {
+  return type === 'send' || type === 'receipt'
+}
+
+export function outcomeOf(facts: PaymentFacts): Outcome {
+  const { type, status, debt } = facts
+  if (!findRule(facts)) return 'unknown'
+  if (debt) return type === 'deposit' ? 'deposit.unpaid' : 'withdrawal.paidTwice'
+  return `${type}.${(isHalfOfSend(type) && refundOf(facts)) || status}` as Outcome
+}
+
+/** Money that came back is told by the alert of the send-back itself. */
+export type PaymentEvent =
+  | Exclude<Outcome, `${Half}.${'returned' | 'partlyReturned'}` | 'unknown'>
+  | 'debt.reopened'
+  | 'debt.cleared'
+
+/** The alert that a new or changed transaction raises, if it raises one. */
+export function alertOf(
+  before: PaymentFacts | null,
+  after: PaymentFacts,
+): { event: PaymentEvent; amount: number } | null {
+  const { type, amount, debt } = after
+  const reversed = after.reversedAmount - (before?.reversedAmount ?? 0)
+  if (isHalfOfSend(type) && reversed > 0 && reversed < amount) {
+    return { event: `${type}.partlyReversed`, amount: reversed }
+  }
+  if (before?.status !== after.status || (debt && !before.debt)) {
+    return { event: outcomeOf(after) as PaymentEvent, amount }
+  }
+  if (!before.debt) return null
+  if (!debt || debt.writtenOff > before.debt.writtenOff) return { event: 'debt.cleared', amount }
+  return debt.owed > before.debt.owed ? { event: 'debt.reopened', amount: debt.owed } : null
+}
