@@ -13,6 +13,17 @@ const serverGroups = [
   ['platform'],
 ]
 
+const appLayers = [
+  ['shell'],
+  ['features'],
+  ['components'],
+  ['data'],
+  ['navigation'],
+  ['services'],
+  ['i18n'],
+  ['stores'],
+]
+
 function inOrder(root, levels) {
   return levels.flatMap((level, depth) =>
     level.map((group) => {
@@ -40,10 +51,18 @@ export default {
       to: { circular: true },
     },
     ...inOrder('packages/api/src', serverGroups),
+    ...inOrder('packages/app', appLayers),
+    {
+      name: 'features-meet-by-navigating',
+      comment: 'What two features draw belongs in components/, and what they read in data/.',
+      severity: 'error',
+      from: { path: '^packages/app/features/([^/]+)/' },
+      to: { path: '^packages/app/features/', pathNot: '^packages/app/features/$1/' },
+    },
   ],
   options: {
     tsPreCompilationDeps: true,
     includeOnly: '^(apps|packages)/',
-    exclude: '/(node_modules|dist|test)/|^packages/app/',
+    exclude: '/(node_modules|dist|test)/',
   },
 }

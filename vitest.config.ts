@@ -18,6 +18,19 @@ export default defineConfig({
         },
       },
       {
+        // The app's data layer with no screens, against a real server.
+        test: {
+          ...shared,
+          name: 'data',
+          include: ['packages/app/test/**/*.test.ts'],
+          setupFiles: [
+            'packages/app/test/support/phone.ts',
+            'packages/app/test/support/network.ts',
+          ],
+          globalSetup: 'packages/api/test/support/embedded-template.ts',
+        },
+      },
+      {
         // The same tests on real PostgreSQL, where races are real, and those that need programs.
         test: {
           ...shared,

@@ -2,7 +2,7 @@ import { uploadPhoto } from '@snp/api/testing/media'
 import { button, expect, expectAccessible, shown, test, untilLive } from './support'
 import { message, say } from './support/chat'
 
-test('each kind of alert arrives live and opens its target, or says that it is gone', async ({
+test('each kind of alert arrives live and opens its target, and leaves with it', async ({
   member,
   openApp,
 }) => {
@@ -41,8 +41,10 @@ test('each kind of alert arrives live and opens its target, or says that it is g
   await expect(unread).toHaveCount(0)
 
   await awa.delete(`/posts/${post.id}`)
-  await bob.put(`/users/${awa.id}/block`)
+  await expect(button(page, /^Bob.*your post/)).toHaveCount(0)
   await open('message')
+  await expect(message(page, 'Salut')).toBeVisible()
+  await bob.put(`/users/${awa.id}/block`)
   await expect(shown(page, 'This is no longer available')).toBeVisible()
   await expect(message(page, 'Salut')).toHaveCount(0)
 })

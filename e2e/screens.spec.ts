@@ -32,7 +32,7 @@ const viewport = { width: 320, height: 568 }
 /** The link of each screen and tab, as a pattern. */
 async function readScreenPaths() {
   const read = (name: string) =>
-    readFile(new URL(`../packages/app/navigation/${name}.ts`, import.meta.url), 'utf8')
+    readFile(new URL(`../packages/app/shell/${name}.ts`, import.meta.url), 'utf8')
   const source = (await read('screens')) + (await read('tabs'))
   return [...source.matchAll(/path: '(.+?)'/g)].map(
     ([, path]) => new RegExp(`^${path.replace(/:\w+/g, '[^/]+')}(\\?|$)`),

@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test'
+import type { Page } from '@playwright/test'
 
 export function gate() {
   let release = () => {}
@@ -13,20 +13,4 @@ export async function holdBack(page: Page, url: RegExp) {
   const { released, release } = gate()
   await page.route(url, (route) => released.then(() => route.continue()).catch(() => {}))
   return release
-}
-
-/** Lets the server answer the next matching read, and holds that answer until `release`. */
-export async function holdReply(page: Page, url: RegExp) {
-  const { released, release } = gate()
-  let isAnswered = false
-  let isTaken = false
-  await page.route(url, async (route) => {
-    if (isTaken || route.request().method() !== 'GET') return route.fallback()
-    isTaken = true
-    const response = await route.fetch()
-    isAnswered = true
-    await released
-    await route.fulfill({ response }).catch(() => {})
-  })
-  return { release, answered: () => expect.poll(() => isAnswered).toBe(true) }
 }

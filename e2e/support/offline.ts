@@ -5,7 +5,7 @@ export const apiCalls = /^http:\/\/[^/]+\/(?!app\b)/
 
 export function savedQueries(page: Page) {
   return page.evaluate(
-    () => localStorage[Object.keys(localStorage).find((key) => key.endsWith('/queries'))] ?? '',
+    () => localStorage[Object.keys(localStorage).find((key) => key.endsWith('/data'))] ?? '',
   )
 }
 

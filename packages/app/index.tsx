@@ -1,8 +1,8 @@
 // uuid needs crypto.getRandomValues, which Hermes lacks.
 import 'react-native-get-random-values'
 import type { ReactNode } from 'react'
-import { Root } from './navigation/root'
-import { Provider } from './provider'
+import { Provider } from './shell/providers'
+import { Root } from './shell/root'
 
 export function App(): ReactNode {
   return (

@@ -1,6 +1,6 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker'
 import { linkOwnNumber } from '@snp/api/testing/client'
-import { editAmountText } from '@snp/app/features/payment/amount-text'
+import { editAmountText } from '@snp/app/components/payment/amount-text'
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { Linking, Platform } from 'react-native'
 import { member, openApp, serverUrl, tap, tapDigits, type } from './support/app'

@@ -1,4 +1,4 @@
-import { forgetSession } from '@snp/app/services/session'
+import { forgetSession } from '@snp/app/data/session'
 import { createMemberStore } from '@snp/app/stores/member-store'
 import { usePreferences } from '@snp/app/stores/preferences'
 import { act, cleanupAsync, fireEvent, screen, waitFor } from '@testing-library/react-native'

@@ -1,9 +1,9 @@
 import { Column, Notice, Spinner } from '@snp/ui'
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import { type ReactNode, useEffect, useState } from 'react'
+import { signedAddress } from '../data/media'
 import { defineStrings, useStrings } from '../i18n/strings'
 import { type PlaybackProps, VideoView } from '../services/av/video'
-import { signedAddress } from '../services/media/addresses'
 import { useIsOffline } from '../stores/connection'
 import { type MediaFrameProps, MediaImage } from './media-image'
 

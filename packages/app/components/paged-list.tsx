@@ -1,70 +1,70 @@
-import type { Page } from '@snp/contract'
-import { Button, Column, List, type ListProps, Spinner } from '@snp/ui'
-import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query'
-import { type ReactElement, type ReactNode, useMemo, useState } from 'react'
+import { Button, Column, type ListProps, List as Rows, Spinner } from '@snp/ui'
+import { type ReactElement, type ReactNode, useState } from 'react'
+import type { List } from '../data/core/lists'
 import { commonStrings } from '../i18n/common'
 import { useStrings } from '../i18n/strings'
-import { itemsOf, readNextPage } from '../provider/query/pages'
 import { Loaded } from './loaded'
 
 interface PagedListProps<Item> extends Omit<ListProps<Item>, 'data' | 'onRefresh'> {
-  query: UseInfiniteQueryResult<InfiniteData<Page<Item>, unknown>>
-  /** In place of the query's own items, when the screen filters or adds to them. */
+  list: List<Item>
+  /** In place of the list's own items, when the screen adds to them. */
   items?: Item[]
   empty: ReactElement
   skeleton?: ReactNode
   onRefresh?(): Promise<unknown>
 }
 
+/** What follows a list that has another page. */
+export function MoreButton({ list }: { list: List<unknown> }): ReactNode {
+  const t = useStrings(commonStrings)
+  if (list.more === 'none') return null
+  return (
+    <Column padding={12} alignItems='center'>
+      {list.more === 'reading' ? (
+        <Spinner />
+      ) : (
+        <Button
+          label={t(list.more === 'failed' ? 'retry' : 'more')}
+          kind='link'
+          isSmall
+          onPress={list.readMore}
+        />
+      )}
+    </Column>
+  )
+}
+
 /** A list of the API, with its skeleton, empty and failed states, pull to refresh and paging. */
-export function PagedList<Item>({
-  query,
-  items,
+export function PagedList<Item extends { id: string }>({
+  list,
+  items = list.items,
   empty,
   skeleton,
-  onRefresh,
-  ...list
+  onRefresh = list.refresh,
+  ...rows
 }: PagedListProps<Item>): ReactNode {
-  const t = useStrings(commonStrings)
   const [isRefreshing, setIsRefreshing] = useState(false)
-  const fetched = useMemo(() => itemsOf(query.data), [query.data])
 
   async function refresh(): Promise<void> {
     setIsRefreshing(true)
-    await (onRefresh ?? query.refetch)().finally(() => setIsRefreshing(false))
+    await onRefresh().finally(() => setIsRefreshing(false))
   }
 
   return (
-    <List
-      data={items ?? fetched}
+    <Rows
+      data={items}
+      keyExtractor={({ id }) => id}
       refreshing={isRefreshing}
       onRefresh={refresh}
       onEndReachedThreshold={1}
-      onEndReached={() => {
-        if (query.hasNextPage && !query.isFetchingNextPage) void readNextPage(query)
-      }}
+      onEndReached={list.readMore}
       ListEmptyComponent={
-        <Loaded query={query} skeleton={skeleton}>
+        <Loaded of={list} skeleton={skeleton}>
           {() => empty}
         </Loaded>
       }
-      ListFooterComponent={
-        query.hasNextPage ? (
-          <Column padding={12} alignItems='center'>
-            {query.isFetchingNextPage ? (
-              <Spinner />
-            ) : (
-              <Button
-                label={t(query.isFetchNextPageError ? 'retry' : 'more')}
-                kind='link'
-                isSmall
-                onPress={() => readNextPage(query)}
-              />
-            )}
-          </Column>
-        ) : null
-      }
-      {...list}
+      ListFooterComponent={<MoreButton list={list} />}
+      {...rows}
     />
   )
 }

@@ -1,14 +1,14 @@
 import { Touch } from '@snp/ui'
 import type { ReactNode } from 'react'
-import { Bell } from '../features/alerts/bell'
-import { useMe } from '../features/profile/me'
-import { useAccountNotice } from '../features/settings/account-notice'
+import { useMe } from '../data/me'
 import { useStrings } from '../i18n/strings'
 import { go } from '../navigation/go'
 import type { TabRoutes } from '../navigation/routes'
 import { navigationStrings } from '../navigation/strings'
+import { useAccountNotice } from './account-notice'
+import { Bell } from './bell'
 import { Page, type PageProps } from './page'
-import { PersonAvatar } from './person-avatar'
+import { PersonAvatar } from './people/person-avatar'
 
 /** A tab's screen: one's own avatar on the left, the bell on the right. */
 export function TabPage({

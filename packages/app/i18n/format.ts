@@ -38,6 +38,11 @@ export function formatMoment(time: Time): string {
   return `${formatTime(time, 'date')}, ${formatTime(time, 'seconds')}`
 }
 
+/** "7 Jan, 14:02" */
+export function formatDayAndClock(time: string): string {
+  return `${formatTime(time, 'day')}, ${formatTime(time, 'clock')}`.replaceAll(' ', '\u00a0')
+}
+
 /** "14:02", "Yesterday", "Monday", "2 Jan": for rows in a list. */
 export function formatWhen(time: Time): string {
   const daysAgo = differenceInCalendarDays(serverNow(), time)

@@ -6,12 +6,15 @@ interface Connection {
   isServerReachable: boolean
   /** The socket is signed in, so changes arrive as they happen. */
   isLive: boolean
+  /** The server no longer serves this version of the app. */
+  isAppTooOld: boolean
 }
 
 export const useConnection = create<Connection>(() => ({
   hasNetwork: true,
   isServerReachable: true,
   isLive: false,
+  isAppTooOld: false,
 }))
 
 export function isOffline({ hasNetwork, isServerReachable }: Connection): boolean {

@@ -50,15 +50,21 @@ export function memberStorage(
 /**
  * State that belongs to the signed-in member: loaded before their first screen, and wiped at
  * sign-out. With a `name` it is saved across restarts. Create it when its module loads.
+ * When its shape changes, append a step to `upgrades`: what an older release saved goes through the
+ * steps that it lacks.
  */
 export function createMemberStore<State extends object>(
   initial: State,
   name?: string,
+  upgrades: ((saved: never) => object)[] = [],
 ): UseBoundStore<StoreApi<State>> {
   const store = create(
     persist(() => initial, {
       name: name ?? '',
       storage: name ? savedStorage : forgetful,
+      version: upgrades.length,
+      migrate: (saved, version) =>
+        upgrades.slice(version).reduce((state, upgrade) => upgrade(state as never), saved) as State,
     }),
   )
   stores.push({ load: () => store.persist.rehydrate(), reset: () => store.setState(initial, true) })

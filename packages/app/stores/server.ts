@@ -1,9 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
-import { authRoutes } from '@snp/contract'
 import { useEffect, useState } from 'react'
 import { create } from 'zustand'
 import { createJSONStorage, persist } from 'zustand/middleware'
-import { call } from '../services/http'
 
 /** What the server last said of itself. */
 export const useServer = create(
@@ -19,14 +17,6 @@ export function syncClock(serverTime: string): void {
   const clockAheadMs = Date.parse(serverTime) - Date.now()
   const isNetworkDelay = Math.abs(clockAheadMs - useServer.getState().clockAheadMs) < 2_000
   if (!isNetworkDelay) useServer.setState({ clockAheadMs })
-}
-
-/** Never rejects: `call` has already noted whether the server can be reached. */
-export async function checkServer(): Promise<void> {
-  const health = await call(authRoutes.health).catch(() => null)
-  if (!health) return
-  useServer.setState({ isDemo: health.mode === 'demo' })
-  syncClock(health.time)
 }
 
 /** The server's time in milliseconds. Phones' clocks are often wrong. */

@@ -1,4 +1,4 @@
-import { forgetSession } from '@snp/app/services/session'
+import { forgetSession } from '@snp/app/data/session'
 import { usePreferences } from '@snp/app/stores/preferences'
 import { cleanupAsync, configure } from '@testing-library/react-native'
 import { getLinkingURL } from 'expo-linking'

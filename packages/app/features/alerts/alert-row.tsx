@@ -1,4 +1,3 @@
-import type { Alert } from '@snp/contract'
 import { Column, type Glyph, IconDisc, Meta, Row, Text, Touch } from '@snp/ui'
 import Bell from 'lucide-react-native/icons/bell'
 import Heart from 'lucide-react-native/icons/heart'
@@ -8,7 +7,10 @@ import Shield from 'lucide-react-native/icons/shield'
 import UserPlus from 'lucide-react-native/icons/user-plus'
 import Wallet from 'lucide-react-native/icons/wallet'
 import type { ReactNode } from 'react'
-import { PersonAvatar } from '../../components/person-avatar'
+import { PersonAvatar } from '../../components/people/person-avatar'
+import type { AlertEntry } from '../../data/alerts'
+import { useWatch } from '../../data/core/watch'
+import { useName } from '../../data/members'
 import { formatAge } from '../../i18n/format'
 import { useLanguage, useStrings } from '../../i18n/strings'
 import { textOfAlert } from './describe'
@@ -24,9 +26,11 @@ const icons: Record<string, Glyph | undefined> = {
   security: Shield,
 }
 
-export function AlertRow({ alert }: { alert: Alert }): ReactNode {
+export function AlertRow({ alert }: { alert: AlertEntry }): ReactNode {
   const t = useStrings(alertStrings)
-  const body = textOfAlert(alert, useLanguage())
+  const actor = useName(alert.actorId)
+  useWatch(alert.path.startsWith('posts/') ? alert.refId : null)
+  const body = textOfAlert({ ...alert, actor }, useLanguage())
   const icon = icons[alert.kind] ?? Bell
   const age = formatAge(alert.createdAt)
   return (
@@ -35,7 +39,7 @@ export function AlertRow({ alert }: { alert: Alert }): ReactNode {
       onPress={() => openAlert(alert)}
     >
       <Row gap={12} paddingVertical={9}>
-        {alert.actor ? <PersonAvatar person={alert.actor} /> : <IconDisc of={icon} />}
+        {actor ? <PersonAvatar person={actor} /> : <IconDisc of={icon} />}
         <Column flex={1} gap={1}>
           <Text kind={alert.read ? 'caption' : 'captionStrong'} fontSize={15} lineHeight={20}>
             {body}

@@ -1,6 +1,13 @@
-import { type Alert, describeAlert, type Language } from '@snp/contract'
+import { type Alert, describeAlert, isKnownAlert, type Language } from '@snp/contract'
 import { keepTogether } from '../../i18n/strings'
 
-export function textOfAlert(alert: Alert, language: Language): string {
-  return keepTogether(describeAlert(alert, language), language)
+/** An event that this release does not know shows in the server's own words. */
+export function textOfAlert(
+  alert: Pick<Alert, 'event' | 'actor' | 'amount' | 'body'>,
+  language: Language,
+): string {
+  return keepTogether(
+    isKnownAlert(alert.event) ? describeAlert(alert, language) : alert.body,
+    language,
+  )
 }

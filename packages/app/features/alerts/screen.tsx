@@ -1,23 +1,22 @@
 import { EmptyState, IconButton } from '@snp/ui'
-import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query'
+import { useMutation } from '@tanstack/react-query'
 import BellIcon from 'lucide-react-native/icons/bell'
 import CheckCheck from 'lucide-react-native/icons/check-check'
 import type { ReactNode } from 'react'
 import { Page } from '../../components/page'
 import { PagedList } from '../../components/paged-list'
-import { showFailure } from '../../components/toasts'
+import { markAllRead, refreshAlerts, useAlerts, useUnreadAlerts } from '../../data/alerts'
 import { useStrings } from '../../i18n/strings'
-import { itemsOf } from '../../provider/query/pages'
+import { showFailure } from '../../services/toasts'
 import { AlertRow } from './alert-row'
-import { alertsQuery, markAllRead, refreshAlerts, unreadAlertsQuery } from './queries'
 import { alertStrings } from './strings'
 
 export function AlertsScreen(): ReactNode {
   const t = useStrings(alertStrings)
-  const alerts = useInfiniteQuery(alertsQuery)
-  const unreadCount = useQuery({ ...unreadAlertsQuery, staleTime: 0 }).data?.count ?? 0
+  const alerts = useAlerts()
+  const unreadCount = useUnreadAlerts({ freshMs: 0 })
   const marking = useMutation({ mutationFn: markAllRead, onError: showFailure })
-  const items = itemsOf(alerts.data)
+  const { items } = alerts
   const [newest] = items
   const hasUnread = unreadCount > 0 || items.some(({ read }) => !read)
 
@@ -38,9 +37,8 @@ export function AlertsScreen(): ReactNode {
       }
     >
       <PagedList
-        query={alerts}
+        list={alerts}
         onRefresh={refreshAlerts}
-        keyExtractor={({ id }) => id}
         renderItem={({ item }) => <AlertRow alert={item} />}
         empty={<EmptyState icon={BellIcon} title={t('empty')} body={t('emptyHelp')} />}
       />

@@ -1,14 +1,15 @@
-import type { Conversation } from '@snp/contract'
 import { Badge, Column, ListRow, Meta, Text } from '@snp/ui'
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import Clock from 'lucide-react-native/icons/clock'
 import type { ReactNode } from 'react'
-import { PersonAvatar } from '../../components/person-avatar'
+import { PersonAvatar } from '../../components/people/person-avatar'
+import type { ConversationEntry } from '../../data/conversations'
+import { useMember } from '../../data/members'
 import { formatWhen } from '../../i18n/format'
 import { useStrings } from '../../i18n/strings'
 import { go } from '../../navigation/go'
 import { attachmentIcons } from './attachments/icons'
-import { type Outgoing, useOutbox } from './outbox/store'
+import { useOutbox } from './outbox/store'
 import { chatStrings } from './strings'
 
 /** What the outbox has to say of a conversation. Null when nothing waits. */
@@ -21,9 +22,9 @@ function useWaitingLine(peerId: string): ReactNode {
   return waiting.length > 0 ? <Meta icon={Clock} text={t('queued')} /> : null
 }
 
-function Preview({ peer, lastMessage, unreadCount }: Conversation): ReactNode {
+function Preview({ id: peerId, lastMessage, unreadCount }: ConversationEntry): ReactNode {
   const t = useStrings(chatStrings)
-  const waitingLine = useWaitingLine(peer.id)
+  const waitingLine = useWaitingLine(peerId)
   if (waitingLine) return waitingLine
 
   const { attachment, senderId } = lastMessage
@@ -32,14 +33,16 @@ function Preview({ peer, lastMessage, unreadCount }: Conversation): ReactNode {
     <Meta
       icon={attachment ? attachmentIcons[attachment.type] : undefined}
       tone={unreadCount > 0 ? 'color' : 'muted'}
-      text={senderId === peer.id ? text : t('yours', { text })}
+      text={senderId === peerId ? text : t('yours', { text })}
     />
   )
 }
 
-export function ConversationRow({ conversation }: { conversation: Conversation }): ReactNode {
+export function ConversationRow({ conversation }: { conversation: ConversationEntry }): ReactNode {
   const t = useStrings(chatStrings)
-  const { peer, lastMessageAt, unreadCount: count } = conversation
+  const { id, lastMessage, unreadCount: count } = conversation
+  const peer = useMember(id)
+  if (!peer) return null
   return (
     <ListRow
       title={peer.displayName}
@@ -48,7 +51,7 @@ export function ConversationRow({ conversation }: { conversation: Conversation }
       trailing={
         <Column alignItems='flex-end' gap={4} flexShrink={0}>
           <Text kind='small' tone={count > 0 ? 'accent' : 'muted'}>
-            {formatWhen(lastMessageAt)}
+            {formatWhen(lastMessage.sentAt)}
           </Text>
           {count > 0 && (
             <Column role='img' aria-label={t('unread', { count })}>
@@ -62,9 +65,10 @@ export function ConversationRow({ conversation }: { conversation: Conversation }
   )
 }
 
-/** A conversation that only the outbox knows of. */
-export function WaitingRow({ item: { recipientId, recipient } }: { item: Outgoing }): ReactNode {
+/** A conversation that only the outbox knows of. It has no name once its member is gone. */
+export function WaitingRow({ recipientId }: { recipientId: string }): ReactNode {
   const t = useStrings(chatStrings)
+  const recipient = useMember(recipientId)
   return (
     <ListRow
       title={recipient?.displayName ?? t('chat')}

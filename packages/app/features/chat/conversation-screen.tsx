@@ -1,31 +1,34 @@
 import { IconButton, Notice, Touch } from '@snp/ui'
 import Banknote from 'lucide-react-native/icons/banknote'
 import SearchX from 'lucide-react-native/icons/search-x'
-import type { ReactNode } from 'react'
-import { isGone } from '../../components/loaded'
+import { type ReactNode, useEffect } from 'react'
+import { hasGone } from '../../components/loaded'
 import { Page } from '../../components/page'
-import { PersonAvatar } from '../../components/person-avatar'
+import { PersonAvatar } from '../../components/people/person-avatar'
+import { useMember } from '../../data/members'
+import { useThread } from '../../data/threads'
 import { commonStrings } from '../../i18n/common'
 import { useStrings } from '../../i18n/strings'
 import { go } from '../../navigation/go'
 import type { RouteProps } from '../../navigation/routes'
 import { useIsOffline } from '../../stores/connection'
 import { Composer } from './composer'
-import { findKnownPeer } from './known-peer'
 import { MessageList } from './message-list'
+import { settleOutgoing } from './outbox/store'
 import { useIsPeerTyping, useReadMark } from './signals'
 import { chatStrings } from './strings'
-import { useThread } from './thread'
 
 export function ConversationScreen({ route }: RouteProps<'Conversation'>): ReactNode {
   const t = useStrings(chatStrings)
   const common = useStrings(commonStrings)
   const peerId = route.params.userId
   const thread = useThread(peerId)
-  const peer = isGone(thread.error) ? undefined : (thread.data?.peer ?? findKnownPeer(peerId))
+  const peer = useMember(peerId)
   const isTyping = useIsPeerTyping(peerId)
   const isOffline = useIsOffline()
-  useReadMark(peerId, thread.data?.messages ?? [])
+  const messages = thread.data?.messages
+  useReadMark(peerId, messages ?? [])
+  useEffect(() => settleOutgoing(messages ?? []), [messages])
 
   return (
     <Page
@@ -54,7 +57,7 @@ export function ConversationScreen({ route }: RouteProps<'Conversation'>): React
         )
       }
       footer={
-        isGone(thread.error) ? (
+        hasGone(thread) ? (
           <Notice icon={SearchX} text={common('gone')} />
         ) : (
           <Composer peerId={peerId} />

@@ -1,19 +1,20 @@
 import type { Message } from '@snp/contract'
 import { Button, Column, EmptyState, metrics, Text } from '@snp/ui'
-import { type UseQueryResult, useMutation } from '@tanstack/react-query'
+import { useMutation } from '@tanstack/react-query'
 import { isSameDay } from 'date-fns/isSameDay'
 import MessageCircle from 'lucide-react-native/icons/message-circle'
 import { type ReactNode, useEffect, useRef } from 'react'
 import { FlatList } from 'react-native'
-import { isGone, Loaded } from '../../components/loaded'
-import { showFailure } from '../../components/toasts'
+import { hasGone, Loaded } from '../../components/loaded'
+import type { Loading } from '../../data/core/reads'
+import { loadEarlier, type Thread } from '../../data/threads'
 import { formatWhen } from '../../i18n/format'
 import { useStrings } from '../../i18n/strings'
+import { showFailure } from '../../services/toasts'
 import { serverNow } from '../../stores/server'
 import { MessageBubble, OutgoingBubble } from './bubbles'
 import { type Outgoing, useOutbox } from './outbox/store'
 import { chatStrings } from './strings'
-import { loadEarlier, type Thread } from './thread'
 
 type Entry = Message | Outgoing
 
@@ -28,7 +29,7 @@ function DayLabel({ time }: { time: string }): ReactNode {
 
 interface MessageListProps {
   peerId: string
-  thread: UseQueryResult<Thread>
+  thread: Loading<Thread>
 }
 
 export function MessageList({ peerId, thread }: MessageListProps): ReactNode {
@@ -64,8 +65,8 @@ export function MessageList({ peerId, thread }: MessageListProps): ReactNode {
   if (entries.length === 0) {
     return (
       <Column flex={1} justifyContent='center' padding={metrics.gutter}>
-        {!isGone(thread.error) && (
-          <Loaded query={thread}>
+        {!hasGone(thread) && (
+          <Loaded of={thread}>
             {() => <EmptyState icon={MessageCircle} title={t('noMessages')} />}
           </Loaded>
         )}

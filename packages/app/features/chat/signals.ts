@@ -1,23 +1,11 @@
-import { useIsFocused } from '@react-navigation/native'
 import type { Message } from '@snp/contract'
-import { useEffect, useRef, useState, useSyncExternalStore } from 'react'
-import { AppState } from 'react-native'
+import { useEffect, useRef, useState } from 'react'
+import { useIsInView } from '../../components/in-view'
 import { sendFrame, useFrame } from '../../services/socket'
 import { useConnection } from '../../stores/connection'
 
 const typingEveryMs = 3_000
 const typingShownMs = 5_000
-
-function watchAppState(onChange: () => void): () => void {
-  const subscription = AppState.addEventListener('change', onChange)
-  return () => subscription.remove()
-}
-
-/** This screen is on top, and the app is in front. */
-export function useIsInView(): boolean {
-  const isAway = useSyncExternalStore(watchAppState, () => AppState.currentState === 'background')
-  return useIsFocused() && !isAway
-}
 
 /** Marks messages as read only while the member can really see them. */
 export function useReadMark(peerId: string, messages: Message[]): void {

@@ -1,11 +1,11 @@
 import { isCancel } from 'axios'
 import { useEffect } from 'react'
 import { v4 as uuid } from 'uuid'
-import { showDone } from '../../components/toasts'
+import { showOwnPost } from '../../data/feed'
 import { translate } from '../../i18n/strings'
 import { isUnreachable, messageOf } from '../../services/http'
+import { showDone } from '../../services/toasts'
 import { useConnection } from '../../stores/connection'
-import { showOwnPost } from '../posts/changes'
 import { recoverLostPick } from './add-media'
 import { changeDraft, currentDraft, dropFiles, emptyDraft } from './draft'
 import {

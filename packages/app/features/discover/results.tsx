@@ -1,17 +1,17 @@
-import { Column, RowsSkeleton } from '@snp/ui'
+import { Column } from '@snp/ui'
 import type { ReactNode } from 'react'
 import { Keyboard } from 'react-native'
 import { PagedList } from '../../components/paged-list'
+import { FollowButton } from '../../components/people/follow-button'
+import { PersonRow } from '../../components/people/person-row'
+import { NoMatch } from '../../components/people/search'
+import { usePeopleSearch } from '../../data/people'
 import { go } from '../../navigation/go'
-import { FollowButton } from '../people/follow-button'
-import { PersonRow } from '../people/person-row'
-import { NoMatch } from '../people/search'
 import { SharedInterests } from './card'
-import { useSearch } from './queries'
 import { rememberSearch } from './recent'
 
 export function SearchResults({ text }: { text: string }): ReactNode {
-  const query = useSearch(text)
+  const list = usePeopleSearch(text, { keepsPrevious: true })
 
   function open(id: string): void {
     rememberSearch(text)
@@ -21,19 +21,18 @@ export function SearchResults({ text }: { text: string }): ReactNode {
 
   return (
     <PagedList
-      query={query}
-      keyExtractor={(person) => person.id}
-      renderItem={({ item: person }) => (
-        <Column paddingBottom={person.sharedInterests.length > 0 ? 8 : 0}>
+      list={list}
+      renderItem={({ item }) => (
+        <Column paddingBottom={item.sharedInterests.length > 0 ? 8 : 0}>
           <PersonRow
-            person={person}
-            action={<FollowButton person={person} />}
-            onPress={() => open(person.id)}
+            entry={item}
+            action={(person) => <FollowButton person={person} />}
+            onPress={() => open(item.id)}
           />
-          <SharedInterests person={person} />
+          <SharedInterests card={item} />
         </Column>
       )}
-      empty={query.isPlaceholderData ? <RowsSkeleton /> : <NoMatch text={text} />}
+      empty={<NoMatch text={text} />}
     />
   )
 }

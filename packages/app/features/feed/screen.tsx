@@ -1,25 +1,22 @@
 import { useScrollToTop } from '@react-navigation/native'
-import type { Post } from '@snp/contract'
 import { Button, EmptyState, type ListRef } from '@snp/ui'
 import Users from 'lucide-react-native/icons/users'
-import { type ReactNode, useEffect, useMemo, useRef, useState } from 'react'
+import { type ComponentType, memo, type ReactNode, useEffect, useRef, useState } from 'react'
+import { useIsInView } from '../../components/in-view'
 import { PagedList } from '../../components/paged-list'
+import { PostCard } from '../../components/posts/post-card'
+import { stopTappedVideo } from '../../components/posts/post-video'
+import { PostSkeleton } from '../../components/posts/skeleton'
 import { TabPage } from '../../components/tab-page'
-import { showFailure } from '../../components/toasts'
+import type { FeedEntry } from '../../data/feed'
+import { isFeedOutdated, refreshFeed, useFeed } from '../../data/feed'
+import { findPost, usePost } from '../../data/posts'
+import { refreshStories, refreshStoriesIfStale } from '../../data/stories'
 import { defineStrings, useStrings } from '../../i18n/strings'
 import { goToTab } from '../../navigation/go'
-import { itemsOf } from '../../provider/query/pages'
 import { isRefusedWith } from '../../services/http'
+import { showFailure } from '../../services/toasts'
 import { useIsOffline } from '../../stores/connection'
-import { useOutbox } from '../composer/outbox'
-import { UploadStrip } from '../composer/upload-strip'
-import { PostCard } from '../posts/post-card'
-import { stopTappedVideo } from '../posts/post-video'
-import { PostSkeleton } from '../posts/skeleton'
-import { useIsWatched } from '../posts/watching'
-import { refreshStories, refreshStoriesIfStale } from '../stories/queries'
-import { StoriesRow } from '../stories/row'
-import { isFeedOutdated, refreshFeed, useFeed, useOwnNewPosts } from './queries'
 
 const strings = defineStrings('feed', {
   empty: { en: 'Follow people to fill your feed', fr: 'Suivez des gens pour remplir votre fil' },
@@ -43,41 +40,46 @@ function EmptyFeed(): ReactNode {
   )
 }
 
-function FeedHeader(): ReactNode {
-  return (
-    <>
-      <StoriesRow />
-      <UploadStrip />
-    </>
-  )
-}
-
-async function refreshAll(): Promise<void> {
+function refreshAll(): Promise<void> {
   void refreshStories()
-  // A post whose upload ends during the read stays on top.
-  const earlier = useOwnNewPosts.getState().posts
-  const dropEarlier = (): void =>
-    useOwnNewPosts.setState(({ posts }) => ({
-      posts: posts.filter((post) => !earlier.includes(post)),
-    }))
-  await refreshFeed().then(dropEarlier, showFailure)
+  return refreshFeed().catch(showFailure)
 }
 
-export function FeedScreen(): ReactNode {
-  const query = useFeed()
-  const ownPosts = useOwnNewPosts(({ posts }) => posts)
-  const sharedCount = ownPosts.length + useOutbox(({ outgoing }) => outgoing.length)
-  const ranked = useMemo(() => itemsOf(query.data), [query.data])
-  const posts = useMemo(() => [...ownPosts, ...ranked], [ownPosts, ranked])
+const FeedRow = memo(function FeedRow({
+  entry: { id, isSuggested },
+  ...card
+}: {
+  entry: FeedEntry
+  isInView: boolean
+  isFar: boolean
+}): ReactNode {
+  const post = usePost(id)
+  return post && <PostCard post={post} place='feed' isSuggested={isSuggested} {...card} />
+})
+
+function kindOf({ id }: FeedEntry): string {
+  return findPost(id)?.media[0]?.type ?? 'text'
+}
+
+interface FeedScreenProps {
+  /** Scrolls with the posts, above them. */
+  header: ComponentType
+  /** How many of the member's own posts are on their way. One more brings the top into view. */
+  sharingCount: number
+}
+
+export function FeedScreen({ header, sharingCount }: FeedScreenProps): ReactNode {
+  const feed = useFeed()
   const [videoInView, setVideoInView] = useState<string>()
   // The list mounts rows well past the screen. Until the first scroll, those fetch no pictures.
   const [lastNearIndex, setLastNearIndex] = useState(1)
-  const list = useRef<ListRef<Post>>(null)
+  const list = useRef<ListRef<FeedEntry>>(null)
   const isNearTop = useRef(true)
-  const isWatched = useIsWatched()
+  const isOnScreen = useIsInView()
   const isOffline = useIsOffline()
-  const isEmpty = ranked.length === 0
-  const hasExpired = isRefusedWith(query.error, 'feed_expired')
+  const isEmpty = feed.items.length === 0
+  const hasOnlyOwn = !isEmpty && feed.items.every(({ isOwnNew }) => isOwnNew)
+  const hasExpired = isRefusedWith(feed.error, 'feed_expired')
 
   // A browser has no pull to refresh, so the tab's own button refreshes too.
   useScrollToTop(
@@ -91,39 +93,34 @@ export function FeedScreen(): ReactNode {
 
   // On each return to the screen or to the network.
   useEffect(() => {
-    if (!isWatched || isOffline) return
+    if (!isOnScreen || isOffline) return
     refreshStoriesIfStale()
-    // The query shows its own failure.
+    // The list shows its own failure.
     if (isEmpty || (isNearTop.current && isFeedOutdated())) refreshFeed().catch(() => undefined)
-  }, [isWatched, isOffline])
+  }, [isOnScreen, isOffline])
 
   useEffect(() => {
     if (hasExpired) void refreshAll().then(() => list.current?.scrollToOffset({ offset: 0 }))
   }, [hasExpired])
 
+  const sharingBefore = useRef(0)
   useEffect(() => {
-    if (sharedCount > 0) list.current?.scrollToOffset({ offset: 0 })
-  }, [sharedCount])
+    if (sharingCount > sharingBefore.current) list.current?.scrollToOffset({ offset: 0 })
+    sharingBefore.current = sharingCount
+  }, [sharingCount])
 
   return (
     <TabPage tab='Feed' layout='list'>
       <PagedList
         ref={list}
-        query={query}
-        items={posts}
+        list={feed}
         extraData={`${videoInView} ${lastNearIndex}`}
-        keyExtractor={({ id }) => id}
-        getItemType={({ media }) => media[0]?.type ?? 'text'}
+        getItemType={kindOf}
         renderItem={({ item, index }) => (
-          <PostCard
-            post={item}
-            place='feed'
-            isInView={item.id === videoInView}
-            isFar={index > lastNearIndex}
-          />
+          <FeedRow entry={item} isInView={item.id === videoInView} isFar={index > lastNearIndex} />
         )}
-        ListHeaderComponent={FeedHeader}
-        {...(isEmpty && ownPosts.length > 0 && { ListFooterComponent: EmptyFeed })}
+        ListHeaderComponent={header}
+        {...(hasOnlyOwn && { ListFooterComponent: EmptyFeed })}
         skeleton={<PostSkeleton />}
         empty={<EmptyFeed />}
         onRefresh={refreshAll}
@@ -133,7 +130,8 @@ export function FeedScreen(): ReactNode {
         }}
         viewabilityConfig={viewability}
         onViewableItemsChanged={({ viewableItems, changed }) => {
-          const isVideo = ({ item }: { item?: Post }): boolean => item?.media[0]?.type === 'video'
+          const isVideo = ({ item }: { item?: FeedEntry }): boolean =>
+            item !== undefined && kindOf(item) === 'video'
           setLastNearIndex((last) =>
             Math.max(last, ...viewableItems.map(({ index }) => (index ?? 0) + 1)),
           )

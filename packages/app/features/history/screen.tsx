@@ -8,13 +8,13 @@ import { type ReactNode, useState } from 'react'
 import { DateField } from '../../components/date-field'
 import { Page } from '../../components/page'
 import { PagedList } from '../../components/paged-list'
-import { showFailure } from '../../components/toasts'
+import { TransactionRow } from '../../components/transaction/row'
+import { useHistory } from '../../data/transactions'
 import { useStrings } from '../../i18n/strings'
 import { call } from '../../services/http'
 import { shareCsv } from '../../services/share'
+import { showFailure } from '../../services/toasts'
 import { serverNow } from '../../stores/server'
-import { TransactionRow } from '../transaction/row'
-import { useHistory } from '../wallet/queries'
 import { SpendingChart } from './spending-chart'
 import { historyStrings } from './strings'
 
@@ -98,9 +98,8 @@ export function HistoryScreen(): ReactNode {
       }
     >
       <PagedList
-        query={useHistory(filter)}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <TransactionRow transaction={item} />}
+        list={useHistory(filter)}
+        renderItem={({ item }) => <TransactionRow id={item.id} />}
         empty={<EmptyState icon={SearchX} title={t('empty')} body={t('emptyHelp')} />}
         ListHeaderComponent={
           <>

@@ -1,10 +1,9 @@
 import { Bone, Column, Row, SectionLabel, Skeleton, Text, usePalette } from '@snp/ui'
-import { useQuery } from '@tanstack/react-query'
 import { type ReactNode, useState } from 'react'
 import { BarChart } from 'react-native-chart-kit'
+import { useSpending } from '../../data/wallet'
 import { formatCount, formatTime } from '../../i18n/format'
 import { useStrings } from '../../i18n/strings'
-import { spendingQuery } from '../wallet/queries'
 import { historyStrings } from './strings'
 
 const chartHeight = 120
@@ -53,10 +52,10 @@ function Bars({ totals }: { totals: number[] }): ReactNode {
 
 export function SpendingChart(): ReactNode {
   const t = useStrings(historyStrings)
-  const { data, isError } = useQuery(spendingQuery)
+  const { data, error } = useSpending()
   if (!data)
     return (
-      !isError && (
+      !error && (
         <Skeleton>
           <Bone height={190} />
         </Skeleton>

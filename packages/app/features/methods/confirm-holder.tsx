@@ -3,11 +3,11 @@ import { Button, Column, ErrorText, Field, IconDisc, Text, useBackButton } from 
 import { useMutation } from '@tanstack/react-query'
 import Smartphone from 'lucide-react-native/icons/smartphone'
 import { type ReactNode, useState } from 'react'
+import { methodStrings } from '../../components/methods/strings'
 import { Page } from '../../components/page'
 import { useLanguage, useStrings } from '../../i18n/strings'
 import { call, messageOf } from '../../services/http'
-import { finishLinking } from './queries'
-import { methodStrings } from './strings'
+import { finishLinking } from './finish-linking'
 
 interface ConfirmHolderProps {
   kind: OperatorKind

@@ -1,17 +1,17 @@
 import { type CardLink, methodRoutes } from '@snp/contract'
 import { Button, Column, EmptyState, Spinner } from '@snp/ui'
-import { useQuery } from '@tanstack/react-query'
 import CreditCard from 'lucide-react-native/icons/credit-card'
 import { type ReactNode, useEffect, useId } from 'react'
 import { HostedPage } from '../../components/hosted-page'
 import { Loaded } from '../../components/loaded'
+import { methodStrings } from '../../components/methods/strings'
 import { Page } from '../../components/page'
+import { failureStrings } from '../../components/transaction/strings'
+import { useRead } from '../../data/core/reads'
 import { commonStrings } from '../../i18n/common'
 import { useStrings } from '../../i18n/strings'
 import { call } from '../../services/http'
-import { failureStrings } from '../transaction/strings'
-import { finishLinking } from './queries'
-import { methodStrings } from './strings'
+import { finishLinking } from './finish-linking'
 
 const pollMs = 3_000
 
@@ -26,10 +26,10 @@ function CardForm({
   const t = useStrings(methodStrings)
   const common = useStrings(commonStrings)
   const reasons = useStrings(failureStrings)
-  const { data, refetch } = useQuery({
-    queryKey: ['card-link', id],
-    queryFn: () => call(methodRoutes.cardLink, { params: { id } }),
-    refetchInterval: ({ state }) => (state.data?.status ?? 'pending') === 'pending' && pollMs,
+  const { data, refresh } = useRead({
+    key: ['card-link', id],
+    read: () => call(methodRoutes.cardLink, { params: { id } }),
+    pollMs: (link) => (link?.status ?? 'pending') === 'pending' && pollMs,
   })
   const method = data?.method
   useEffect(() => {
@@ -37,7 +37,7 @@ function CardForm({
   }, [method])
 
   if (data?.status !== 'failed')
-    return <HostedPage url={url} title={t('cardTitle')} onReturn={() => refetch()} />
+    return <HostedPage url={url} title={t('cardTitle')} onReturn={refresh} />
   return (
     <EmptyState
       icon={CreditCard}
@@ -51,25 +51,24 @@ function CardForm({
 
 export function LinkCardScreen(): ReactNode {
   const t = useStrings(methodStrings)
-  const link = useQuery({
-    queryKey: ['card-form', useId()],
-    queryFn: () => call(methodRoutes.startCardLink),
+  const link = useRead({
+    key: ['card-form', useId()],
+    read: () => call(methodRoutes.startCardLink),
     // A new form would wipe what the member has typed.
-    staleTime: Number.POSITIVE_INFINITY,
-    gcTime: 0,
-    meta: { skipsCatchUp: true },
+    freshMs: Number.POSITIVE_INFINITY,
+    skipsCatchUp: true,
   })
   return (
     <Page title={t('cardTitle')} isMoney layout='fill'>
       <Loaded
-        query={link}
+        of={link}
         skeleton={
           <Column padding={32}>
             <Spinner />
           </Column>
         }
       >
-        {(data) => <CardForm link={data} onRestart={link.refetch} />}
+        {(data) => <CardForm link={data} onRestart={link.refresh} />}
       </Loaded>
     </Page>
   )

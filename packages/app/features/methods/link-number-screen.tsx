@@ -19,19 +19,19 @@ import {
   SectionLabel,
   Text,
 } from '@snp/ui'
-import { useMutation, useQuery } from '@tanstack/react-query'
+import { useMutation } from '@tanstack/react-query'
 import Info from 'lucide-react-native/icons/info'
 import { type ReactNode, useState } from 'react'
 import { Loaded } from '../../components/loaded'
+import { methodStrings } from '../../components/methods/strings'
 import { Page } from '../../components/page'
 import { PhoneField } from '../../components/phone-field'
+import { useMe } from '../../data/me'
+import { useMethodOptions } from '../../data/methods'
 import { commonStrings } from '../../i18n/common'
 import { useLanguage, useStrings } from '../../i18n/strings'
 import { call, messageOf } from '../../services/http'
-import { useMe } from '../profile/me'
 import { ConfirmHolder } from './confirm-holder'
-import { methodOptionsQuery } from './queries'
-import { methodStrings } from './strings'
 
 export function LinkNumberScreen(): ReactNode {
   const t = useStrings(methodStrings)
@@ -43,7 +43,7 @@ export function LinkNumberScreen(): ReactNode {
   const [typed, setTyped] = useState(phone.replace(`+${countries[ownCountry].dialCode}`, ''))
   const [kind, setKind] = useState<OperatorKind>()
   const [hasTried, setHasTried] = useState(false)
-  const options = useQuery(methodOptionsQuery)
+  const options = useMethodOptions()
   const lookUp = useMutation({
     mutationFn: (body: { kind: OperatorKind; msisdn: string }) =>
       call(methodRoutes.lookUp, { body }),
@@ -75,7 +75,7 @@ export function LinkNumberScreen(): ReactNode {
     >
       <Column>
         <SectionLabel label={t('operator')} />
-        <Loaded query={options} skeleton={<RowsSkeleton count={1} />}>
+        <Loaded of={options} skeleton={<RowsSkeleton count={1} />}>
           {() =>
             offered.length === 0 ? (
               <Text tone='muted'>{t('noOperator')}</Text>

@@ -1,17 +1,16 @@
 import type { LinkedMethod } from '@snp/contract'
 import { Column, confirm, EmptyState, IconButton, RowsSkeleton, SectionLabel } from '@snp/ui'
-import { useQuery } from '@tanstack/react-query'
 import Link from 'lucide-react-native/icons/link'
 import Trash from 'lucide-react-native/icons/trash-2'
 import type { ReactNode } from 'react'
 import { Loaded } from '../../components/loaded'
+import { LinkRows } from '../../components/methods/link-rows'
+import { labelOfLinked, MethodRow } from '../../components/methods/method-row'
+import { methodStrings } from '../../components/methods/strings'
 import { Page } from '../../components/page'
-import { showFailure } from '../../components/toasts'
+import { removeMethod, useMethods } from '../../data/methods'
 import { useStrings } from '../../i18n/strings'
-import { LinkRows } from './link-rows'
-import { labelOfLinked, MethodRow } from './method-row'
-import { methodsQuery, removeMethod } from './queries'
-import { methodStrings } from './strings'
+import { showFailure } from '../../services/toasts'
 
 function RemovableMethod({ method }: { method: LinkedMethod }): ReactNode {
   const t = useStrings(methodStrings)
@@ -37,10 +36,10 @@ function RemovableMethod({ method }: { method: LinkedMethod }): ReactNode {
 
 export function MethodsScreen(): ReactNode {
   const t = useStrings(methodStrings)
-  const query = useQuery(methodsQuery)
+  const linked = useMethods()
   return (
     <Page title={t('title')} isMoney>
-      <Loaded query={query} skeleton={<RowsSkeleton count={2} />}>
+      <Loaded of={linked} skeleton={<RowsSkeleton count={2} />}>
         {(methods) =>
           methods.length === 0 ? (
             <EmptyState icon={Link} title={t('empty')} body={t('emptyHelp')} />
@@ -54,7 +53,7 @@ export function MethodsScreen(): ReactNode {
           )
         }
       </Loaded>
-      {query.data && (
+      {linked.data && (
         <Column>
           <SectionLabel label={t('add')} />
           <LinkRows />

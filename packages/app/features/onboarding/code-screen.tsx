@@ -6,9 +6,9 @@ import { Platform } from 'react-native'
 import { v4 as uuid } from 'uuid'
 import { Page } from '../../components/page'
 import { SmsCodeForm } from '../../components/sms-code-form'
+import { beginSession } from '../../data/session'
 import { useStrings } from '../../i18n/strings'
 import { call } from '../../services/http'
-import { beginSession } from '../../services/session'
 import { onboardingStrings } from './strings'
 
 /** Names this sign-in in the member's list of devices. */

@@ -1,9 +1,9 @@
 import type { Me } from '@snp/contract'
 import type { ReactNode } from 'react'
+import { ProfileForm } from '../../components/profile-form'
+import { signOut } from '../../data/session'
 import { commonStrings } from '../../i18n/common'
 import { useStrings } from '../../i18n/strings'
-import { signOut } from '../../services/session'
-import { ProfileForm } from '../profile/profile-form'
 import { onboardingStrings } from './strings'
 
 export function ProfileSetupScreen({ me }: { me: Me }): ReactNode {

@@ -3,19 +3,19 @@ import { Text } from '@snp/ui'
 import { useMutation } from '@tanstack/react-query'
 import type { ReactNode } from 'react'
 import { Page } from '../../components/page'
+import { NewPin } from '../../components/pin/new-pin'
+import { useMeLoading } from '../../data/me'
 import { useStrings } from '../../i18n/strings'
 import { call, messageOf } from '../../services/http'
-import { NewPin } from '../pin/new-pin'
-import { useMeQuery } from '../profile/me'
 import { onboardingStrings } from './strings'
 
 export function SetPinScreen(): ReactNode {
   const t = useStrings(onboardingStrings)
-  const me = useMeQuery()
+  const me = useMeLoading()
   const save = useMutation({
     mutationFn: (pin: string) => call(memberRoutes.setPin, { body: { pin } }),
     // Also after a failure: the PIN may be set although the reply was lost.
-    onSettled: () => me.refetch(),
+    onSettled: me.refresh,
     gcTime: 0,
   })
   return (

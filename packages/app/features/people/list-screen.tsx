@@ -1,4 +1,4 @@
-import { type PersonCard, peopleLimits, peopleLists } from '@snp/contract'
+import { type Person, peopleLimits, peopleLists } from '@snp/contract'
 import { Button, ChipChoice, ChipStrip, EmptyState, IconButton, Row, SearchField } from '@snp/ui'
 import UserMinus from 'lucide-react-native/icons/user-minus'
 import Users from 'lucide-react-native/icons/users'
@@ -6,16 +6,16 @@ import { type ReactElement, type ReactNode, useState } from 'react'
 import { useWindowDimensions } from 'react-native'
 import { Page } from '../../components/page'
 import { PagedList } from '../../components/paged-list'
+import { askToRemoveFollower } from '../../components/people/actions'
+import { FollowButton } from '../../components/people/follow-button'
+import { PersonRow } from '../../components/people/person-row'
+import { NoMatch, useSettledText } from '../../components/people/search'
+import { peopleStrings } from '../../components/people/strings'
+import { usePeopleList, useProfile } from '../../data/people'
 import { useStrings } from '../../i18n/strings'
 import { goToTab } from '../../navigation/go'
 import type { RouteProps } from '../../navigation/routes'
 import { useMemberId } from '../../stores/session'
-import { removeFollower } from './actions'
-import { FollowButton } from './follow-button'
-import { PersonRow } from './person-row'
-import { usePeopleList, useProfile } from './queries'
-import { NoMatch, useSettledText } from './search'
-import { peopleStrings } from './strings'
 
 /** A member's followers, following and friends. */
 export function PeopleListScreen({ route, navigation }: RouteProps<'PeopleList'>): ReactNode {
@@ -29,8 +29,8 @@ export function PeopleListScreen({ route, navigation }: RouteProps<'PeopleList'>
   const people = usePeopleList(id, list, text)
   const owner = useProfile(id).data
 
-  function renderPerson({ item: person }: { item: PersonCard }): ReactElement {
-    const action = (
+  function renderActions(person: Person): ReactElement {
+    return (
       <Row>
         <FollowButton person={person} />
         {isMine && list === 'followers' && hasRoomToRemove && (
@@ -38,12 +38,11 @@ export function PeopleListScreen({ route, navigation }: RouteProps<'PeopleList'>
             icon={UserMinus}
             tone='muted'
             label={t('withName', { action: t('removeFollower'), name: person.displayName })}
-            onPress={() => removeFollower(person)}
+            onPress={() => askToRemoveFollower(person)}
           />
         )}
       </Row>
     )
-    return <PersonRow person={person} action={action} />
   }
 
   return (
@@ -73,9 +72,8 @@ export function PeopleListScreen({ route, navigation }: RouteProps<'PeopleList'>
     >
       <PagedList
         key={`${list} ${text}`}
-        query={people}
-        keyExtractor={(person) => person.id}
-        renderItem={renderPerson}
+        list={people}
+        renderItem={({ item }) => <PersonRow entry={item} action={renderActions} />}
         empty={
           text ? (
             <NoMatch text={text} />

@@ -4,12 +4,12 @@ import { Button, ChipChoice, Column, ErrorText, SheetFrame, Text } from '@snp/ui
 import type { ReactNode } from 'react'
 import { useController, useForm } from 'react-hook-form'
 import { describeFieldError, FormField } from '../../components/form-field'
-import { showDone } from '../../components/toasts'
+import { peopleStrings } from '../../components/people/strings'
 import { useLanguage, useStrings } from '../../i18n/strings'
 import { goBack } from '../../navigation/go'
 import type { RouteProps } from '../../navigation/routes'
 import { call, messageOf } from '../../services/http'
-import { peopleStrings } from './strings'
+import { showDone } from '../../services/toasts'
 
 /** Reports a member, a post or a comment: `go('Report', { targetType, targetId })`. */
 export function ReportScreen({ route }: RouteProps<'Report'>): ReactNode {

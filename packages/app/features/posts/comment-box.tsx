@@ -4,11 +4,11 @@ import { useMutation } from '@tanstack/react-query'
 import ArrowUp from 'lucide-react-native/icons/arrow-up'
 import type { ReactNode } from 'react'
 import { v4 as uuid } from 'uuid'
+import { postStrings } from '../../components/posts/strings'
+import { addComment } from '../../data/comments'
 import { useLanguage, useStrings } from '../../i18n/strings'
 import { messageOf } from '../../services/http'
 import { createMemberStore } from '../../stores/member-store'
-import { addComment } from './queries'
-import { postStrings } from './strings'
 
 interface Draft {
   text: string

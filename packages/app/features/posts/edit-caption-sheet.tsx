@@ -5,30 +5,32 @@ import type { ReactNode } from 'react'
 import { useForm } from 'react-hook-form'
 import { FormField } from '../../components/form-field'
 import { Loaded } from '../../components/loaded'
+import { postStrings } from '../../components/posts/strings'
+import { saveCaption, usePostLoading } from '../../data/posts'
 import { commonStrings } from '../../i18n/common'
 import { useStrings } from '../../i18n/strings'
 import { goBack } from '../../navigation/go'
 import type { RouteProps } from '../../navigation/routes'
 import { messageOf } from '../../services/http'
-import { useLatest } from './latest'
-import { saveCaption, usePost } from './queries'
-import { postStrings } from './strings'
 
 function CaptionForm({ post }: { post: Post }): ReactNode {
   const t = useStrings(postStrings)
   const common = useStrings(commonStrings)
   const { control, handleSubmit, setError, formState } = useForm({
     resolver: zodResolver(postRoutes.editCaption.body),
-    defaultValues: { caption: useLatest(post).caption },
+    // Until the member types, the field follows an edit made on another device.
+    values: { caption: post.caption },
+    resetOptions: { keepDirtyValues: true },
     mode: 'onChange',
   })
   const { isDirty, isSubmitting } = formState
 
-  const save = handleSubmit((body) =>
-    saveCaption(post.id, body).then(goBack, (error) =>
+  const save = handleSubmit(async (body) => {
+    if (!isDirty) return goBack()
+    await saveCaption(post.id, body).then(goBack, (error) =>
       setError('caption', { type: 'server', message: messageOf(error) }),
-    ),
-  )
+    )
+  })
 
   async function close(): Promise<void> {
     const question = { title: t('discardTitle'), body: t('discardBody'), action: t('discard') }
@@ -55,11 +57,11 @@ function CaptionForm({ post }: { post: Post }): ReactNode {
 
 export function EditCaptionSheet({ route }: RouteProps<'EditCaption'>): ReactNode {
   const t = useStrings(postStrings)
-  const query = usePost(route.params.id)
-  if (query.data) return <CaptionForm post={query.data} />
+  const post = usePostLoading(route.params.id)
+  if (post.data) return <CaptionForm post={post.data} />
   return (
     <SheetFrame label={t('editCaption')} onClose={goBack}>
-      <Loaded query={query}>{() => null}</Loaded>
+      <Loaded of={post}>{() => null}</Loaded>
     </SheetFrame>
   )
 }

@@ -5,16 +5,16 @@ import X from 'lucide-react-native/icons/x'
 import { type ReactNode, useState } from 'react'
 import { useWindowDimensions } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useIsInView } from '../../components/in-view'
 import { Loaded } from '../../components/loaded'
 import { MediaImage } from '../../components/media-image'
 import { MediaVideo } from '../../components/media-video'
+import { Pager } from '../../components/posts/pager'
+import { usePostLoading } from '../../data/posts'
 import { commonStrings } from '../../i18n/common'
 import { useStrings } from '../../i18n/strings'
 import { goBack } from '../../navigation/go'
 import type { RouteProps } from '../../navigation/routes'
-import { Pager } from './pager'
-import { usePost } from './queries'
-import { useIsWatched } from './watching'
 import { Zoomable } from './zoomable'
 
 /** A zoomed photo is laid out this much larger and scaled back, so that a sharper copy is fetched. */
@@ -30,11 +30,11 @@ function WholeMedia({
   height: number
 }): ReactNode {
   const frame = { width: useAppWidth(), height }
-  const isWatched = useIsWatched()
+  const isOnScreen = useIsInView()
   const [zoomedKey, setZoomedKey] = useState<string | null>(null)
   const [first] = post.media
   if (first?.type === 'video') {
-    return <MediaVideo media={first} {...frame} fit='contain' isPlaying={isWatched} hasControls />
+    return <MediaVideo media={first} {...frame} fit='contain' isPlaying={isOnScreen} hasControls />
   }
   return (
     <Pager
@@ -80,7 +80,7 @@ export function PostMediaScreen({ route: { params } }: RouteProps<'PostMedia'>):
         height={height}
         justifyContent='center'
       >
-        <Loaded query={usePost(params.id)} skeleton={<Spinner />}>
+        <Loaded of={usePostLoading(params.id)} skeleton={<Spinner />}>
           {(post) => <WholeMedia post={post} index={Number(params.index)} height={height} />}
         </Loaded>
         <Row position='absolute' top={4} left={8} borderRadius={22} backgroundColor='$glass'>

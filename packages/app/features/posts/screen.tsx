@@ -1,4 +1,4 @@
-import type { Post, PostComment } from '@snp/contract'
+import type { Post } from '@snp/contract'
 import {
   Button,
   Column,
@@ -16,30 +16,31 @@ import { type ReactNode, useRef, useState } from 'react'
 import { Loaded } from '../../components/loaded'
 import { Page } from '../../components/page'
 import { PagedList } from '../../components/paged-list'
-import { PersonAvatar } from '../../components/person-avatar'
+import { PersonAvatar } from '../../components/people/person-avatar'
+import { peopleStrings } from '../../components/people/strings'
+import { showCommentMenu } from '../../components/posts/menus'
+import { PostCard } from '../../components/posts/post-card'
+import { PostSkeleton } from '../../components/posts/skeleton'
+import { postStrings } from '../../components/posts/strings'
+import type { CommentEntry } from '../../data/comments'
+import { useComments } from '../../data/comments'
+import { useMe } from '../../data/me'
+import { useMember } from '../../data/members'
+import { useLikes, usePostLoading } from '../../data/posts'
 import { formatAge } from '../../i18n/format'
 import { useStrings } from '../../i18n/strings'
 import { go } from '../../navigation/go'
 import type { RouteProps } from '../../navigation/routes'
-import { isRefusedWith } from '../../services/http'
-import { peopleStrings } from '../people/strings'
-import { useMe } from '../profile/me'
 import { CommentBox } from './comment-box'
-import { useLatest } from './latest'
-import { useLikes } from './likes'
-import { showCommentMenu } from './menus'
-import { PostCard } from './post-card'
-import { useComments, usePost } from './queries'
-import { PostSkeleton } from './skeleton'
-import { postStrings } from './strings'
 
 /** Past this much scrolling, most of the post's video is out of sight. */
 const videoInViewPoints = 250
 
-function CommentRow({ comment, post }: { comment: PostComment; post: Post }): ReactNode {
+function CommentRow({ comment, post }: { comment: CommentEntry; post: Post }): ReactNode {
   const t = useStrings(postStrings)
   const me = useMe()
-  const { author } = comment
+  const author = useMember(comment.authorId)
+  if (!author) return null
   return (
     <Row gap={4} alignItems='flex-start' paddingVertical={4} marginRight={-10}>
       <Touch aria-label={author.displayName} onPress={() => go('Profile', { id: author.id })}>
@@ -60,7 +61,7 @@ function CommentRow({ comment, post }: { comment: PostComment; post: Post }): Re
         icon={Ellipsis}
         tone='muted'
         label={t('commentOptions', { name: author.displayName })}
-        onPress={() => showCommentMenu(comment, post, me.id)}
+        onPress={() => showCommentMenu(comment, author, post, me.id)}
       />
     </Row>
   )
@@ -68,7 +69,7 @@ function CommentRow({ comment, post }: { comment: PostComment; post: Post }): Re
 
 function PostHead({ post, isInView }: { post: Post; isInView: boolean }): ReactNode {
   const t = useStrings(postStrings)
-  const { likeCount } = useLikes(useLatest(post))
+  const { likeCount } = useLikes(post)
   const likers = (
     <Button
       label={t('likeCount', { count: likeCount })}
@@ -91,7 +92,7 @@ function PostPage({ post, onRefresh }: { post: Post; onRefresh(): Promise<unknow
   const t = useStrings(postStrings)
   const people = useStrings(peopleStrings)
   const comments = useComments(post.id)
-  const list = useRef<ListRef<PostComment>>(null)
+  const list = useRef<ListRef<CommentEntry>>(null)
   const [isInView, setIsInView] = useState(true)
   const report = (
     <IconButton
@@ -113,13 +114,12 @@ function PostPage({ post, onRefresh }: { post: Post; onRefresh(): Promise<unknow
     >
       <PagedList
         ref={list}
-        query={comments}
-        keyExtractor={({ id }) => id}
+        list={comments}
         renderItem={({ item }) => <CommentRow comment={item} post={post} />}
         ListHeaderComponent={<PostHead post={post} isInView={isInView} />}
         skeleton={<RowsSkeleton count={2} />}
         empty={<Text tone='muted'>{t('noComments')}</Text>}
-        onRefresh={() => Promise.all([onRefresh(), comments.refetch()])}
+        onRefresh={() => Promise.all([onRefresh(), comments.refresh()])}
         onScroll={({ nativeEvent }) => setIsInView(nativeEvent.contentOffset.y < videoInViewPoints)}
       />
     </Page>
@@ -128,13 +128,13 @@ function PostPage({ post, onRefresh }: { post: Post; onRefresh(): Promise<unknow
 
 export function PostScreen({ route }: RouteProps<'Post'>): ReactNode {
   const t = useStrings(postStrings)
-  const query = usePost(route.params.id)
-  if (query.data && !isRefusedWith(query.error, 'not_found')) {
-    return <PostPage post={query.data} onRefresh={query.refetch} />
+  const post = usePostLoading(route.params.id)
+  if (post.data) {
+    return <PostPage post={post.data} onRefresh={post.refresh} />
   }
   return (
     <Page title={t('post')}>
-      <Loaded query={query} skeleton={<PostSkeleton />}>
+      <Loaded of={post} skeleton={<PostSkeleton />}>
         {() => null}
       </Loaded>
     </Page>

@@ -13,17 +13,17 @@ import Sun from 'lucide-react-native/icons/sun'
 import SunMoon from 'lucide-react-native/icons/sun-moon'
 import UserMinus from 'lucide-react-native/icons/user-minus'
 import type { ReactNode } from 'react'
-import { showDone } from '../../components/toasts'
+import { askToRemoveFollower, blockMember } from '../../components/people/actions'
+import { FollowButton } from '../../components/people/follow-button'
+import { peopleStrings } from '../../components/people/strings'
+import { useRelation } from '../../data/relations'
 import { commonStrings } from '../../i18n/common'
 import { useStrings } from '../../i18n/strings'
 import { go, goBack } from '../../navigation/go'
 import { linkTo } from '../../navigation/links'
+import { showDone } from '../../services/toasts'
 import { usePreferences } from '../../stores/preferences'
 import { useMemberId } from '../../stores/session'
-import { blockMember, removeFollower } from '../people/actions'
-import { FollowButton } from '../people/follow-button'
-import { useRelation } from '../people/relations'
-import { peopleStrings } from '../people/strings'
 import { profileStrings } from './strings'
 
 const themeIcons = { system: SunMoon, light: Sun, dark: Moon }
@@ -54,7 +54,7 @@ export function OwnActions(): ReactNode {
 export function OtherActions({ profile }: { profile: Profile }): ReactNode {
   const t = useStrings(profileStrings)
   const common = useStrings(commonStrings)
-  const { isFollowing, isFriend } = useRelation(profile)
+  const { isFollowing, isFriend } = useRelation(profile.id)
   const { id } = profile
   return (
     <Column gap={8}>
@@ -93,7 +93,7 @@ export function OtherActions({ profile }: { profile: Profile }): ReactNode {
 export function ProfileMenu({ profile }: { profile: Profile }): ReactNode {
   const t = useStrings(profileStrings)
   const people = useStrings(peopleStrings)
-  const { followsYou } = useRelation(profile)
+  const { followsYou } = useRelation(profile.id)
   const { id, displayName: name } = profile
 
   async function copyLink(): Promise<void> {
@@ -108,7 +108,7 @@ export function ProfileMenu({ profile }: { profile: Profile }): ReactNode {
   const remove: MenuItem = {
     label: people('removeFollower'),
     icon: UserMinus,
-    onPress: () => removeFollower(profile),
+    onPress: () => askToRemoveFollower(profile),
   }
   const items: MenuItem[] = [
     link,

@@ -1,14 +1,12 @@
 import { usePreventRemove } from '@react-navigation/native'
 import { confirm } from '@snp/ui'
 import { type ReactNode, useRef, useState } from 'react'
+import { ProfileForm } from '../../components/profile-form'
+import { useMe } from '../../data/me'
 import { commonStrings } from '../../i18n/common'
 import { useStrings } from '../../i18n/strings'
 import { goBack } from '../../navigation/go'
 import type { RouteProps } from '../../navigation/routes'
-import { refresh } from '../../provider/query/refresh'
-import { peopleKey } from '../people/relations'
-import { useMe } from './me'
-import { ProfileForm } from './profile-form'
 import { profileStrings } from './strings'
 
 export function EditProfileScreen({ navigation }: RouteProps<'EditProfile'>): ReactNode {
@@ -26,7 +24,6 @@ export function EditProfileScreen({ navigation }: RouteProps<'EditProfile'>): Re
 
   function leave(): void {
     isSaved.current = true
-    void refresh([peopleKey])
     goBack()
   }
 

@@ -1,23 +1,24 @@
-import { interestLabels, type Profile } from '@snp/contract'
+import { interestLabels, type Person, type Profile } from '@snp/contract'
 import { Chip, Column, Meta, Row, SectionLabel, Text, Touch } from '@snp/ui'
 import Check from 'lucide-react-native/icons/check'
 import Tag from 'lucide-react-native/icons/tag'
 import UserCheck from 'lucide-react-native/icons/user-check'
 import Users from 'lucide-react-native/icons/users'
 import type { ReactNode } from 'react'
-import { PersonAvatar } from '../../components/person-avatar'
+import { PersonAvatar } from '../../components/people/person-avatar'
+import { peopleStrings } from '../../components/people/strings'
+import { useMe } from '../../data/me'
+import { useRelation } from '../../data/relations'
 import { formatCount } from '../../i18n/format'
 import { useLanguage, useStrings } from '../../i18n/strings'
 import { go } from '../../navigation/go'
 import { useMemberId } from '../../stores/session'
-import { useRelation } from '../people/relations'
-import { peopleStrings } from '../people/strings'
 import { OtherActions, OwnActions } from './actions'
 import { profileStrings } from './strings'
 
 function Counts({ profile }: { profile: Profile }): ReactNode {
   const t = useStrings(profileStrings)
-  const now = useRelation(profile)
+  const now = useRelation(profile.id)
   // The viewer's own tap counts at once, before the profile is read again.
   const gain = (tie: keyof typeof now): number => Number(now[tie]) - Number(profile[tie])
   const counts = [
@@ -78,13 +79,11 @@ function Interests({ profile }: { profile: Profile }): ReactNode {
   )
 }
 
-/** Everything on a profile above its posts. */
-export function ProfileHeader({ profile }: { profile: Profile }): ReactNode {
+function Identity({ profile }: { profile: Person & Pick<Profile, 'bio'> }): ReactNode {
   const people = useStrings(peopleStrings)
-  const { isFriend, followsYou } = useRelation(profile)
-  const isMine = useMemberId() === profile.id
+  const { isFriend, followsYou } = useRelation(profile.id)
   return (
-    <Column gap={12} paddingBottom={16}>
+    <>
       <Row gap={16}>
         <PersonAvatar person={profile} size={80} />
         <Column flex={1} gap={2}>
@@ -100,6 +99,26 @@ export function ProfileHeader({ profile }: { profile: Profile }): ReactNode {
         </Column>
       </Row>
       {profile.bio !== '' && <Text userSelect='text'>{profile.bio}</Text>}
+    </>
+  )
+}
+
+/** One's own profile until its counts have loaded, so that Settings can be reached offline. */
+export function OwnHeader(): ReactNode {
+  return (
+    <Column gap={12} paddingBottom={16}>
+      <Identity profile={useMe()} />
+      <OwnActions />
+    </Column>
+  )
+}
+
+/** Everything on a profile above its posts. */
+export function ProfileHeader({ profile }: { profile: Profile }): ReactNode {
+  const isMine = useMemberId() === profile.id
+  return (
+    <Column gap={12} paddingBottom={16}>
+      <Identity profile={profile} />
       <Counts profile={profile} />
       <MutualFriends profile={profile} />
       {isMine ? <OwnActions /> : <OtherActions profile={profile} />}

@@ -1,14 +1,14 @@
 import { Bone, Column, Row, Skeleton } from '@snp/ui'
 import type { ReactNode } from 'react'
-import { Loaded } from '../../components/loaded'
+import { hasGone, Loaded } from '../../components/loaded'
 import { Page } from '../../components/page'
+import { PostGrid } from '../../components/posts/grid'
+import { useProfile } from '../../data/people'
 import { useStrings } from '../../i18n/strings'
 import type { RouteProps } from '../../navigation/routes'
-import { isRefusedWith } from '../../services/http'
-import { useProfile } from '../people/queries'
-import { PostGrid } from '../posts/grid'
+import { useMemberId } from '../../stores/session'
 import { ProfileMenu } from './actions'
-import { ProfileHeader } from './header'
+import { OwnHeader, ProfileHeader } from './header'
 import { profileStrings } from './strings'
 
 const skeleton = (
@@ -26,21 +26,27 @@ const skeleton = (
 
 export function ProfileScreen({ route }: RouteProps<'Profile'>): ReactNode {
   const t = useStrings(profileStrings)
-  const query = useProfile(route.params.id)
+  const profile = useProfile(route.params.id)
+  const isOwn = useMemberId() === route.params.id
+  const isShown = profile.data !== undefined && !hasGone(profile)
   return (
     <Page
       title={t('title')}
       layout='list'
-      right={query.data && <ProfileMenu profile={query.data} />}
+      right={profile.data && <ProfileMenu profile={profile.data} />}
     >
       <PostGrid
-        memberId={query.data?.id ?? route.params.id}
-        isShown={Boolean(query.data) && !isRefusedWith(query.error, 'not_found')}
-        onRefresh={query.refetch}
+        memberId={profile.data?.id ?? route.params.id}
+        isShown={isShown || isOwn}
+        onRefresh={profile.refresh}
       >
-        <Loaded query={query} skeleton={skeleton}>
-          {(profile) => <ProfileHeader profile={profile} />}
-        </Loaded>
+        {isOwn && !isShown ? (
+          <OwnHeader />
+        ) : (
+          <Loaded of={profile} skeleton={skeleton}>
+            {(data) => <ProfileHeader profile={data} />}
+          </Loaded>
+        )}
       </PostGrid>
     </Page>
   )

@@ -24,12 +24,6 @@ export const profileStrings = defineStrings('profile', {
   current: { en: 'In use', fr: 'Utilisé' },
   copyLink: { en: 'Copy profile link', fr: 'Copier le lien du profil' },
   linkCopied: { en: 'Link copied', fr: 'Lien copié' },
-  addPhoto: { en: 'Add a photo', fr: 'Ajouter une photo' },
-  changePhoto: { en: 'Change photo', fr: 'Changer la photo' },
-  removePhoto: { en: 'Remove photo', fr: 'Retirer la photo' },
-  camera: { en: 'Take a photo', fr: 'Prendre une photo' },
-  gallery: { en: 'Choose from gallery', fr: 'Choisir dans la galerie' },
-  sendingPhoto: { en: 'Sending your photo', fr: 'Envoi de votre photo' },
   discard: { en: 'Discard changes', fr: 'Abandonner les modifications' },
   discardBody: {
     en: 'Your changes have not been saved.',

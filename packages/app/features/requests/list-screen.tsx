@@ -3,12 +3,12 @@ import HandCoins from 'lucide-react-native/icons/hand-coins'
 import type { ReactNode } from 'react'
 import { Page } from '../../components/page'
 import { PagedList } from '../../components/paged-list'
+import { RequestRow } from '../../components/requests/row'
+import { requestStrings } from '../../components/requests/strings'
+import { useRequests } from '../../data/requests'
 import { useStrings } from '../../i18n/strings'
 import { go } from '../../navigation/go'
 import { useIsOffline } from '../../stores/connection'
-import { useRequests } from './queries'
-import { RequestRow } from './row'
-import { requestStrings } from './strings'
 
 export function RequestListScreen(): ReactNode {
   const t = useStrings(requestStrings)
@@ -22,9 +22,8 @@ export function RequestListScreen(): ReactNode {
       }
     >
       <PagedList
-        query={useRequests()}
-        keyExtractor={(request) => request.id}
-        renderItem={({ item }) => <RequestRow request={item} />}
+        list={useRequests()}
+        renderItem={({ item }) => <RequestRow id={item.id} />}
         empty={<EmptyState icon={HandCoins} title={t('none')} body={t('noneHelp')} />}
       />
     </Page>

@@ -6,36 +6,35 @@ import { type ReactNode, useState } from 'react'
 import { v4 as uuid } from 'uuid'
 import { Loaded } from '../../components/loaded'
 import { OfflineNotice } from '../../components/page'
+import { MoreButton } from '../../components/paged-list'
+import { type AmountEntry, AmountForm } from '../../components/payment/amount-form'
+import { PayeeRow } from '../../components/payment/payee-row'
+import { PersonRow } from '../../components/people/person-row'
+import { NoMatch, useSettledText } from '../../components/people/search'
+import { peopleStrings } from '../../components/people/strings'
+import { requestStrings } from '../../components/requests/strings'
+import { usePayee } from '../../data/payees'
+import { usePeopleList } from '../../data/people'
+import { hearRequest } from '../../data/requests'
 import { commonStrings } from '../../i18n/common'
 import { useStrings } from '../../i18n/strings'
 import { goBack, goInstead, goToTab } from '../../navigation/go'
 import type { RouteProps } from '../../navigation/routes'
-import { itemsOf, readNextPage } from '../../provider/query/pages'
 import { call, messageOf } from '../../services/http'
 import { useMemberId } from '../../stores/session'
-import { type AmountEntry, AmountForm } from '../payment/amount-form'
-import { PersonRow } from '../people/person-row'
-import { usePeopleList } from '../people/queries'
-import { NoMatch, useSettledText } from '../people/search'
-import { peopleStrings } from '../people/strings'
-import { PayeeRow } from '../send/payee-row'
-import { usePayee } from '../send/queries'
-import { hearRequest } from './queries'
-import { requestStrings } from './strings'
 
 function FriendStep({ onPick }: { onPick(id: string): void }): ReactNode {
   const t = useStrings(requestStrings)
   const people = useStrings(peopleStrings)
-  const common = useStrings(commonStrings)
   const [typed, setTyped] = useState('')
   const text = useSettledText(typed)
-  const query = usePeopleList(useMemberId(), 'friends', text)
-  const friends = itemsOf(query.data)
+  const list = usePeopleList(useMemberId(), 'friends', text)
+  const friends = list.items
 
   function renderFriends(): ReactNode {
     if (friends.length > 0) {
       return friends.map((friend) => (
-        <PersonRow key={friend.id} person={friend} onPress={() => onPick(friend.id)} />
+        <PersonRow key={friend.id} entry={friend} onPress={() => onPick(friend.id)} />
       ))
     }
     if (text) return <NoMatch text={text} />
@@ -54,10 +53,8 @@ function FriendStep({ onPick }: { onPick(id: string): void }): ReactNode {
         onChangeText={setTyped}
         maxLength={peopleLimits.searchLength}
       />
-      <Loaded query={query}>{renderFriends}</Loaded>
-      {query.hasNextPage && (
-        <Button label={common('more')} kind='link' onPress={() => readNextPage(query)} />
-      )}
+      <Loaded of={list}>{renderFriends}</Loaded>
+      <MoreButton list={list} />
     </>
   )
 }
@@ -72,7 +69,7 @@ function AmountStep({ payerId }: { payerId: string }): ReactNode {
     onSuccess: hearRequest,
   })
   return (
-    <Loaded query={usePayee(payerId)}>
+    <Loaded of={usePayee(payerId)}>
       {(payer) => (
         <>
           <PayeeRow payee={payer} />

@@ -5,17 +5,17 @@ import type { ReactNode } from 'react'
 import { Amount } from '../../components/amount'
 import { Loaded } from '../../components/loaded'
 import { Page } from '../../components/page'
-import { showFailure } from '../../components/toasts'
+import { PersonRow } from '../../components/people/person-row'
+import { describeRequest } from '../../components/requests/row'
+import { requestStrings } from '../../components/requests/strings'
+import { hearRequest, useRequestLoading } from '../../data/requests'
 import { formatCount, formatMoment } from '../../i18n/format'
 import { useStrings } from '../../i18n/strings'
 import { go } from '../../navigation/go'
 import type { RouteProps } from '../../navigation/routes'
 import { call } from '../../services/http'
+import { showFailure } from '../../services/toasts'
 import { useIsOffline } from '../../stores/connection'
-import { PersonRow } from '../people/person-row'
-import { hearRequest, useRequest } from './queries'
-import { describeRequest } from './row'
-import { requestStrings } from './strings'
 
 function Answers({ request, onStale }: { request: MoneyRequest; onStale(): unknown }): ReactNode {
   const t = useStrings(requestStrings)
@@ -65,17 +65,17 @@ function Answers({ request, onStale }: { request: MoneyRequest; onStale(): unkno
 /** One request, followed live by both of its members. */
 export function RequestScreen({ route }: RouteProps<'MoneyRequest'>): ReactNode {
   const t = useStrings(requestStrings)
-  const query = useRequest(route.params.id)
+  const loading = useRequestLoading(route.params.id)
   return (
     <Page
       title={t('request')}
       isMoney
-      footer={query.data && <Answers request={query.data} onStale={query.refetch} />}
+      footer={loading.data && <Answers request={loading.data} onStale={loading.refresh} />}
     >
-      <Loaded query={query}>
+      <Loaded of={loading}>
         {(request) => (
           <>
-            <PersonRow person={request.counterparty} />
+            <PersonRow entry={request.counterparty} />
             <Amount
               text={formatCount(request.amount)}
               isStruck={request.status !== 'open' && request.status !== 'paid'}

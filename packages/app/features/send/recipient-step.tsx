@@ -15,11 +15,12 @@ import { type ReactNode, useState } from 'react'
 import { Keyboard } from 'react-native'
 import { useDebounce } from 'use-debounce'
 import { Loaded } from '../../components/loaded'
+import { PayeeRow } from '../../components/payment/payee-row'
+import { useContacts, useNamed } from '../../data/payees'
+import { usePeopleSearch } from '../../data/people'
 import { useStrings } from '../../i18n/strings'
 import { goInstead } from '../../navigation/go'
 import { useMemberId } from '../../stores/session'
-import { PayeeRow } from './payee-row'
-import { useContacts, useMemberSearch } from './queries'
 import { sendStrings } from './strings'
 
 const maxContactsShown = 30
@@ -30,8 +31,9 @@ export function RecipientStep({ onPick }: { onPick(id: string): void }): ReactNo
   const [typed, setTyped] = useState('')
   const wanted = foldText(typed).replace(/^@/, '')
   const contacts = useContacts()
-  const search = useMemberSearch(useDebounce(wanted, 250)[0])
-  const known = (contacts.data?.items ?? [])
+  const search = usePeopleSearch(useDebounce(wanted, 250)[0])
+  const found = useNamed(search)
+  const known = useNamed(contacts)
     .filter(({ handle, displayName }) => `${handle} ${foldText(displayName)}`.includes(wanted))
     .slice(0, maxContactsShown)
 
@@ -54,7 +56,7 @@ export function RecipientStep({ onPick }: { onPick(id: string): void }): ReactNo
     )
   }
 
-  function renderStrangers(found: Person[]): ReactNode {
+  function renderStrangers(): ReactNode {
     const strangers = found.filter(
       ({ id }) => id !== myId && !known.some((contact) => contact.id === id),
     )
@@ -73,12 +75,12 @@ export function RecipientStep({ onPick }: { onPick(id: string): void }): ReactNo
       </Row>
       {renderGroup(t('contacts'), known)}
       {wanted ? (
-        <Loaded query={search} skeleton={<RowsSkeleton count={2} />}>
-          {({ items }) => renderStrangers(items)}
+        <Loaded of={search} skeleton={<RowsSkeleton count={2} />}>
+          {renderStrangers}
         </Loaded>
       ) : (
-        <Loaded query={contacts}>
-          {({ items }) =>
+        <Loaded of={contacts}>
+          {(items) =>
             items.length === 0 && (
               <EmptyState icon={Users} title={t('noContacts')} body={t('noContactsHelp')} />
             )

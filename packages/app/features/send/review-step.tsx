@@ -1,20 +1,19 @@
 import { checkOutgoing, describeError, type Payee, type Wallet } from '@snp/contract'
 import { Button, Column, confirm, ErrorText, Fact, Notice } from '@snp/ui'
-import type { UseQueryResult } from '@tanstack/react-query'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import { type ReactNode, useState } from 'react'
 import { Amount } from '../../components/amount'
-import { showFailure } from '../../components/toasts'
+import type { AmountEntry } from '../../components/payment/amount-form'
+import { transactionStrings } from '../../components/transaction/strings'
+import { readPayee } from '../../data/payees'
 import { formatCount } from '../../i18n/format'
 import { useLanguage, useStrings } from '../../i18n/strings'
+import { showFailure } from '../../services/toasts'
 import { useIsOffline } from '../../stores/connection'
-import type { AmountEntry } from '../payment/amount-form'
-import { transactionStrings } from '../transaction/strings'
 import { sendStrings } from './strings'
 
 interface ReviewStepProps {
   payee: Payee
-  refetchPayee: UseQueryResult<Payee>['refetch']
   entry: AmountEntry
   wallet: Wallet
   onConfirm(): void
@@ -22,7 +21,6 @@ interface ReviewStepProps {
 
 export function ReviewStep({
   payee,
-  refetchPayee,
   entry: { amount, note },
   wallet,
   onConfirm,
@@ -36,11 +34,11 @@ export function ReviewStep({
 
   async function confirmUnlessRepeat(): Promise<void> {
     setIsChecking(true)
-    const { data, error } = await refetchPayee()
+    const latest = await readPayee(payee.id).catch(showFailure)
     setIsChecking(false)
-    if (error) return showFailure(error)
+    if (!latest) return
     const body = t('repeatBody', { amount, name: payee.displayName })
-    const isRepeat = data?.justPaid.includes(amount)
+    const isRepeat = latest.justPaid.includes(amount)
     if (!isRepeat || (await confirm({ title: t('repeatTitle'), body, action: t('repeatAction') })))
       onConfirm()
   }

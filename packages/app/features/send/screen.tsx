@@ -1,19 +1,19 @@
 import { requestRoutes, walletRoutes } from '@snp/contract'
 import { EmptyState } from '@snp/ui'
-import { useQuery } from '@tanstack/react-query'
 import Ban from 'lucide-react-native/icons/ban'
 import { type ReactNode, useState } from 'react'
 import { Loaded } from '../../components/loaded'
+import { type AmountEntry, AmountForm } from '../../components/payment/amount-form'
+import { PayeeRow } from '../../components/payment/payee-row'
+import type { Payment } from '../../components/payment/payment'
+import { type PaymentContext, PaymentSheet } from '../../components/payment/payment-sheet'
+import { AskPin } from '../../components/pin/ask-pin'
+import { useRead } from '../../data/core/reads'
+import { usePayee } from '../../data/payees'
 import { useStrings } from '../../i18n/strings'
 import type { RouteProps, Routes } from '../../navigation/routes'
 import { call } from '../../services/http'
 import { useMemberId } from '../../stores/session'
-import { type AmountEntry, AmountForm } from '../payment/amount-form'
-import type { Payment } from '../payment/payment'
-import { type PaymentContext, PaymentSheet } from '../payment/payment-sheet'
-import { AskPin } from '../pin/ask-pin'
-import { PayeeRow } from './payee-row'
-import { usePayee } from './queries'
 import { RecipientStep } from './recipient-step'
 import { ReviewStep } from './review-step'
 import { sendStrings } from './strings'
@@ -56,11 +56,11 @@ function Steps({
   onStep,
 }: StepsProps): ReactNode {
   const t = useStrings(sendStrings)
-  const query = usePayee(to)
+  const loading = usePayee(to)
   if (to === useMemberId()) return <EmptyState icon={Ban} title={t('ownCode')} />
 
   return (
-    <Loaded query={query}>
+    <Loaded of={loading}>
       {(payee) => {
         if (step === 'amount' || !entry) {
           return (
@@ -81,7 +81,6 @@ function Steps({
               <PayeeRow payee={payee} />
               <ReviewStep
                 payee={payee}
-                refetchPayee={query.refetch}
                 entry={entry}
                 wallet={wallet}
                 onConfirm={() => onStep('pin', entry)}
@@ -109,9 +108,9 @@ function FixedSteps({
   fixed,
   ...steps
 }: Pick<StepsProps, 'step' | 'sheet' | 'onStep'> & { fixed: FixedSend }): ReactNode {
-  const terms = useQuery({ queryKey: ['fixed-send', fixed], queryFn: () => readFixedTerms(fixed) })
+  const terms = useRead({ key: ['fixed-send', fixed], read: () => readFixedTerms(fixed) })
   return (
-    <Loaded query={terms}>
+    <Loaded of={terms}>
       {({ to, ...entry }) => <Steps to={to} entry={entry} fixed={fixed} {...steps} />}
     </Loaded>
   )

@@ -17,13 +17,6 @@ export const sendStrings = defineStrings('send', {
     en: 'You cannot send money to yourself',
     fr: 'Vous ne pouvez pas vous envoyer de l’argent',
   },
-  friend: { en: 'Friend', fr: 'Ami' },
-  following: { en: 'You follow them', fr: 'Vous suivez ce compte' },
-  follower: { en: 'Follows you', fr: 'Vous suit' },
-  none: { en: 'Not in your network', fr: 'Hors de votre réseau' },
-  paid_one: { en: 'paid once', fr: '{count} paiement' },
-  paid_other: { en: 'paid {count} times', fr: '{count} paiements' },
-  paidOften: { en: 'paid {count}+ times', fr: 'au moins {count} paiements' },
   firstPayment: {
     en: 'You have never paid @{handle}. Check the name and handle: a payment cannot be undone.',
     fr: 'Vous n’avez jamais payé @{handle}. Vérifiez le nom et le pseudo : un paiement ne s’annule pas.',

@@ -1,22 +1,24 @@
-import { nameOf, type Person, peopleRoutes } from '@snp/contract'
+import { nameOf } from '@snp/contract'
 import { Button, EmptyState, ListRow } from '@snp/ui'
-import { useInfiniteQuery, useMutation } from '@tanstack/react-query'
+import { useMutation } from '@tanstack/react-query'
 import Ban from 'lucide-react-native/icons/ban'
 import type { ReactNode } from 'react'
 import { Page } from '../../components/page'
 import { PagedList } from '../../components/paged-list'
-import { PersonAvatar } from '../../components/person-avatar'
-import { showFailure } from '../../components/toasts'
+import { PersonAvatar } from '../../components/people/person-avatar'
+import { useName } from '../../data/members'
+import { useBlocked } from '../../data/people'
+import { unblock } from '../../data/relations'
 import { useLanguage, useStrings } from '../../i18n/strings'
-import { byCursor } from '../../provider/query/pages'
-import { call } from '../../services/http'
-import { unblockMember } from '../people/actions'
+import { showFailure } from '../../services/toasts'
 import { settingsStrings } from './strings'
 
-function BlockedRow({ person }: { person: Person }): ReactNode {
+function BlockedRow({ id }: { id: string }): ReactNode {
   const t = useStrings(settingsStrings)
+  const person = useName(id)
   const name = nameOf(person, useLanguage())
-  const unblock = useMutation({ mutationFn: () => unblockMember(person.id), onError: showFailure })
+  const lifting = useMutation({ mutationFn: () => unblock(id), onError: showFailure })
+  if (!person) return null
   return (
     <ListRow
       title={name}
@@ -28,8 +30,8 @@ function BlockedRow({ person }: { person: Person }): ReactNode {
           spokenLabel={t('unblockName', { name })}
           kind='secondary'
           isSmall
-          isLoading={unblock.isPending}
-          onPress={unblock.mutate}
+          isLoading={lifting.isPending}
+          onPress={lifting.mutate}
         />
       }
     />
@@ -38,17 +40,11 @@ function BlockedRow({ person }: { person: Person }): ReactNode {
 
 export function BlockedScreen(): ReactNode {
   const t = useStrings(settingsStrings)
-  const blocked = useInfiniteQuery({
-    queryKey: ['blocked'],
-    queryFn: ({ pageParam: cursor }) => call(peopleRoutes.blocked, { query: { cursor } }),
-    ...byCursor,
-  })
   return (
     <Page title={t('blocked')} layout='list'>
       <PagedList
-        query={blocked}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <BlockedRow key={item.id} person={item} />}
+        list={useBlocked()}
+        renderItem={({ item }) => <BlockedRow key={item.id} id={item.id} />}
         empty={<EmptyState icon={Ban} title={t('noneBlocked')} body={t('noneBlockedHelp')} />}
       />
     </Page>

@@ -6,20 +6,20 @@ import {
   moneyLimits,
 } from '@snp/contract'
 import { Button, Notice, Text } from '@snp/ui'
-import { useQuery } from '@tanstack/react-query'
 import { isCancel } from 'axios'
 import Coins from 'lucide-react-native/icons/coins'
 import Hourglass from 'lucide-react-native/icons/hourglass'
 import { type ReactNode, useState } from 'react'
 import { Loaded } from '../../components/loaded'
 import { Page } from '../../components/page'
-import { showDone } from '../../components/toasts'
+import { AskPin } from '../../components/pin/ask-pin'
+import { forgetSession } from '../../data/session'
+import { useUnderWay } from '../../data/transactions'
+import { useWallet } from '../../data/wallet'
 import { translate, useLanguage, useStrings } from '../../i18n/strings'
 import { go } from '../../navigation/go'
 import { call } from '../../services/http'
-import { forgetSession } from '../../services/session'
-import { AskPin } from '../pin/ask-pin'
-import { useUnderWay, walletQuery } from '../wallet/queries'
+import { showDone } from '../../services/toasts'
 import { settingsStrings } from './strings'
 
 async function deleteAccount(pin: string): Promise<void> {
@@ -56,7 +56,7 @@ function WayOut({ obstacle, balance }: { obstacle: DeletionObstacle; balance: nu
 
 export function DeleteAccountScreen(): ReactNode {
   const t = useStrings(settingsStrings)
-  const wallet = useQuery({ ...walletQuery, refetchOnMount: 'always' })
+  const wallet = useWallet({ freshMs: 0 })
   const hasPaymentUnderWay = useUnderWay().length > 0
   const [isAskingPin, setIsAskingPin] = useState(false)
   const obstacle = wallet.data && checkDeletion(wallet.data, hasPaymentUnderWay)
@@ -73,7 +73,7 @@ export function DeleteAccountScreen(): ReactNode {
       <Text kind='title'>{t('deleteTitle')}</Text>
       <Text>{t('deleteGoes')}</Text>
       <Text tone='muted'>{t('deleteStays')}</Text>
-      <Loaded query={wallet}>
+      <Loaded of={wallet}>
         {({ balance }) =>
           obstacle ? (
             <WayOut obstacle={obstacle} balance={balance} />

@@ -1,29 +1,29 @@
 import { accountRoutes, type DeviceSession } from '@snp/contract'
 import { Button, Column, IconDisc, ListRow, Meta, Sheet, Text } from '@snp/ui'
-import { useQuery } from '@tanstack/react-query'
 import Check from 'lucide-react-native/icons/check'
 import Smartphone from 'lucide-react-native/icons/smartphone'
 import { type ReactNode, useState } from 'react'
+import { useAccountNotice } from '../../components/account-notice'
 import { Loaded } from '../../components/loaded'
 import { Page } from '../../components/page'
-import { showDone } from '../../components/toasts'
+import { AskPin } from '../../components/pin/ask-pin'
+import { useSessions } from '../../data/security'
+import { formatDayAndClock } from '../../i18n/format'
 import { useStrings } from '../../i18n/strings'
 import { call } from '../../services/http'
-import { AskPin } from '../pin/ask-pin'
-import { formatDayAndClock, useAccountNotice } from './account-notice'
-import { sessionsQuery } from './queries'
+import { showDone } from '../../services/toasts'
 import { settingsStrings } from './strings'
 
 export function DevicesScreen(): ReactNode {
   const t = useStrings(settingsStrings)
-  const sessions = useQuery(sessionsQuery)
+  const sessions = useSessions()
   const [target, setTarget] = useState<DeviceSession | null>(null)
   const close = (): void => setTarget(null)
   const nameOf = ({ device }: DeviceSession): string => device || t('unnamedDevice')
 
   async function revoke(session: DeviceSession, pin: string): Promise<void> {
     await call(accountRoutes.revokeSession, { params: { id: session.id }, body: { pin } })
-    await sessions.refetch()
+    await sessions.refresh()
     close()
     showDone(t('revoked', { device: nameOf(session) }))
   }
@@ -61,7 +61,7 @@ export function DevicesScreen(): ReactNode {
   return (
     <Page title={t('devices')} pinned={useAccountNotice()}>
       <Text tone='muted'>{t('devicesHelp')}</Text>
-      <Loaded query={sessions}>{({ items }) => <Column>{items.map(renderSession)}</Column>}</Loaded>
+      <Loaded of={sessions}>{({ items }) => <Column>{items.map(renderSession)}</Column>}</Loaded>
       {target && (
         <Sheet label={t('revokeDevice', { device: nameOf(target) })} onClose={close} isTall>
           <AskPin onPin={(pin) => revoke(target, pin)} onForgot={close} />

@@ -15,10 +15,6 @@ export const settingsStrings = defineStrings('settings', {
     en: 'Your money stays in your wallet. What is saved on this phone is removed, with any message or post not yet sent.',
     fr: 'Votre argent reste dans votre portefeuille. Ce qui est enregistré sur ce téléphone est effacé, y compris les messages et publications non envoyés.',
   },
-  suspended: {
-    en: 'Your account is suspended. You cannot post, message or pay. Your balance is kept.',
-    fr: 'Votre compte est suspendu. Vous ne pouvez ni publier, ni écrire, ni payer. Votre solde est conservé.',
-  },
 
   blocked: { en: 'Blocked people', fr: 'Personnes bloquées' },
   noneBlocked: { en: 'You have blocked nobody', fr: 'Vous n’avez bloqué personne' },
@@ -61,15 +57,6 @@ export const settingsStrings = defineStrings('settings', {
     en: 'You can send and withdraw again on {time}.',
     fr: 'Vous pourrez de nouveau envoyer et retirer le {time}.',
   },
-  resetHere: {
-    en: 'Your PIN was reset. You can send and withdraw again on {time}.',
-    fr: 'Code PIN réinitialisé. Envois et retraits reprendront le {time}.',
-  },
-  resetElsewhere: {
-    en: 'Your PIN was reset on another device. Not you? Cancel it before {time}.',
-    fr: 'Votre code PIN a été réinitialisé sur un autre appareil. Pas vous ? Annulez avant le {time}.',
-  },
-  cancelReset: { en: 'Cancel the reset', fr: 'Annuler la réinitialisation' },
 
   deleteAccount: { en: 'Delete account', fr: 'Supprimer le compte' },
   deleteTitle: { en: 'This cannot be undone', fr: 'Cette action est définitive' },

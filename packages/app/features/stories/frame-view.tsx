@@ -2,13 +2,13 @@ import { Column, Gradient, StageBar, Text, useAppWidth } from '@snp/ui'
 import { type ReactNode, useEffect, useState } from 'react'
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native'
 import { useSharedValue } from 'react-native-reanimated'
+import { useIsInView } from '../../components/in-view'
 import { MediaImage } from '../../components/media-image'
 import { MediaVideo } from '../../components/media-video'
-import { useIsWatched } from '../posts/watching'
+import { markSeen } from '../../data/stories'
 import { StoryFooter, StoryHeader } from './controls'
 import type { Frame } from './frames'
 import { glide, ProgressBars, useCountdown } from './progress'
-import { markSeen } from './queries'
 import { type Moves, TouchArea } from './touch-area'
 
 const showMs = { least: 5_000, most: 30_000, perCharacter: 60 }
@@ -37,7 +37,7 @@ export function FrameView({
   const progress = useSharedValue(0)
   const [isShown, setIsShown] = useState(!media)
   const [isHeld, setIsHeld] = useState(false)
-  const isRunning = useIsWatched() && !isPaused && !isHeld
+  const isRunning = useIsInView() && !isPaused && !isHeld
   const isVideo = media?.type === 'video'
   const isPoster = !media && story.caption.length <= maxPosterCharacters
   const next = (): void => moves.onStep(1)

@@ -3,12 +3,12 @@ import { Column, Gradient, IconDisc, metrics, Text, Touch, useScheme } from '@sn
 import Plus from 'lucide-react-native/icons/plus'
 import type { ReactNode } from 'react'
 import { FlatList, StyleSheet } from 'react-native'
-import { PersonAvatar } from '../../components/person-avatar'
+import { PersonAvatar } from '../../components/people/person-avatar'
+import { useWatch } from '../../data/core/watch'
+import { useMe } from '../../data/me'
+import { useStories } from '../../data/stories'
 import { useStrings } from '../../i18n/strings'
 import { go } from '../../navigation/go'
-import { readNextPage } from '../../provider/query/pages'
-import { useMe } from '../profile/me'
-import { useStories } from './queries'
 import { storyStrings } from './strings'
 
 const ringSize = 66
@@ -67,6 +67,7 @@ function Bubble({ name, label, isNew, onPress, children }: BubbleProps): ReactNo
 function AuthorBubble({ group: { author, stories } }: { group: StoryGroup }): ReactNode {
   const t = useStrings(storyStrings)
   const isOwn = author.id === useMe().id
+  useWatch(author.id, ...stories.map(({ id }) => id))
   const isNew = stories.some(({ isSeen }) => !isSeen)
   const name = author.displayName
   return (
@@ -83,7 +84,7 @@ function AuthorBubble({ group: { author, stories } }: { group: StoryGroup }): Re
 
 export function StoriesRow(): ReactNode {
   const t = useStrings(storyStrings)
-  const { groups, query } = useStories()
+  const { groups, list } = useStories()
   const hasOwn = groups[0]?.author.id === useMe().id
   return (
     <FlatList
@@ -96,9 +97,7 @@ export function StoriesRow(): ReactNode {
       showsHorizontalScrollIndicator={false}
       style={{ marginHorizontal: -metrics.gutter, marginBottom: 8 }}
       contentContainerStyle={{ paddingHorizontal: metrics.gutter - 5 }}
-      onEndReached={() => {
-        if (query.hasNextPage && !query.isFetchingNextPage) void readNextPage(query)
-      }}
+      onEndReached={list.readMore}
       ListHeaderComponent={
         <Bubble
           name={t(hasOwn ? 'add' : 'yours')}

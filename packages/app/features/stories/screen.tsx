@@ -3,22 +3,22 @@ import { StatusBar } from 'expo-status-bar'
 import Hourglass from 'lucide-react-native/icons/hourglass'
 import { type ReactNode, useEffect, useRef, useState } from 'react'
 import { LoadFailure } from '../../components/loaded'
+import { useWatch } from '../../data/core/watch'
+import { refreshStories, useStories } from '../../data/stories'
 import { commonStrings } from '../../i18n/common'
 import { useStrings } from '../../i18n/strings'
 import { goBack } from '../../navigation/go'
 import type { RouteProps } from '../../navigation/routes'
-import { readNextPage } from '../../provider/query/pages'
 import { preloadPicture } from '../../services/media/addresses'
 import { FrameView } from './frame-view'
 import { type Frame, firstFrameOf, framesOf } from './frames'
-import { refreshStories, useStories } from './queries'
 import { storyStrings } from './strings'
 
 export function StoriesScreen({ route }: RouteProps<'Stories'>): ReactNode {
   const t = useStrings(storyStrings)
   const common = useStrings(commonStrings)
   const width = useAppWidth()
-  const { groups, query } = useStories()
+  const { groups, list } = useStories()
   const [place, setPlace] = useState<{ authorId: string; key?: string }>(route.params)
   const [isPaused, setIsPaused] = useState(false)
 
@@ -34,6 +34,7 @@ export function StoriesScreen({ route }: RouteProps<'Stories'>): ReactNode {
   // Held in place, since it would move on as soon as this story counts as seen.
   if (frame && frame.key !== place.key) setPlace({ ...place, key: frame.key })
   const index = frames.findIndex(({ key }) => key === frame?.key)
+  useWatch(frame?.story.id, frame?.story.authorId)
   const neighbour = (by: number): Frame | undefined => firstFrameOf(queue[groupIndex + by])
   const upcoming = (frames[index + 1] ?? neighbour(1))?.media
 
@@ -42,10 +43,10 @@ export function StoriesScreen({ route }: RouteProps<'Stories'>): ReactNode {
   }, [upcoming, width])
 
   const wantsMore =
-    groupIndex >= queue.length - 2 && query.hasNextPage && !query.isFetching && !query.isError
+    groupIndex >= queue.length - 2 && list.more === 'ready' && !list.isReading && !list.error
   useEffect(() => {
-    if (wantsMore) void readNextPage(query)
-  }, [wantsMore, query.fetchNextPage])
+    if (wantsMore) list.readMore()
+  }, [wantsMore])
 
   // One's own stories show how many saw them, which no event announces.
   const isOwn = frame?.story.relation === 'self'
@@ -59,8 +60,8 @@ export function StoriesScreen({ route }: RouteProps<'Stories'>): ReactNode {
     else if (by > 0) goBack()
   }
 
-  const absence = query.error ? (
-    <LoadFailure error={query.error} onRetry={() => query.refetch()} />
+  const absence = list.error ? (
+    <LoadFailure of={list} />
   ) : (
     <EmptyState icon={Hourglass} title={t('ended')} />
   )
@@ -82,7 +83,7 @@ export function StoriesScreen({ route }: RouteProps<'Stories'>): ReactNode {
       )}
       {!frame && (
         <Column alignItems='center' gap={16}>
-          {query.isFetching ? <Spinner /> : absence}
+          {list.isReading ? <Spinner /> : absence}
           <Button label={common('close')} kind='secondary' onPress={goBack} />
         </Column>
       )}

@@ -4,13 +4,13 @@ import Flag from 'lucide-react-native/icons/flag'
 import Repeat from 'lucide-react-native/icons/repeat-2'
 import Undo from 'lucide-react-native/icons/undo-2'
 import { type ReactNode, useState } from 'react'
+import { isUndone } from '../../components/transaction/describe'
+import { disputeStrings, transactionStrings } from '../../components/transaction/strings'
 import { commonStrings } from '../../i18n/common'
 import { useStrings } from '../../i18n/strings'
 import { go, goInstead } from '../../navigation/go'
 import { useIsOffline } from '../../stores/connection'
-import { isUndone } from './describe'
 import { DisputeForm } from './dispute-form'
-import { disputeStrings, transactionStrings } from './strings'
 
 export function TransactionActions({ transaction }: { transaction: Transaction }): ReactNode {
   const t = useStrings(transactionStrings)

@@ -10,10 +10,10 @@ import { Button, ChipChoice, Column, ErrorText } from '@snp/ui'
 import type { ReactNode } from 'react'
 import { useController, useForm } from 'react-hook-form'
 import { FormField } from '../../components/form-field'
+import { disputeStrings } from '../../components/transaction/strings'
+import { hearTransaction } from '../../data/transactions'
 import { useStrings } from '../../i18n/strings'
 import { call, messageOf } from '../../services/http'
-import { acceptTransaction } from '../wallet/queries'
-import { disputeStrings } from './strings'
 
 export function DisputeForm({
   transaction,
@@ -33,7 +33,7 @@ export function DisputeForm({
 
   const submit = handleSubmit(async (body) => {
     try {
-      acceptTransaction(await call(disputeRoutes.open, { params: { id: transaction.id }, body }))
+      hearTransaction(await call(disputeRoutes.open, { params: { id: transaction.id }, body }))
       onDone()
     } catch (error) {
       setError('root', { message: messageOf(error) })

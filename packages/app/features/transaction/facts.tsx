@@ -1,10 +1,10 @@
 import { isOutgoing, type Transaction } from '@snp/contract'
 import { Column, Fact } from '@snp/ui'
 import type { ReactNode } from 'react'
+import { otherSideOf } from '../../components/transaction/describe'
+import { transactionStrings } from '../../components/transaction/strings'
 import { formatMoment } from '../../i18n/format'
 import { useStrings } from '../../i18n/strings'
-import { otherSideOf } from './describe'
-import { transactionStrings } from './strings'
 
 export function TransactionFacts({ transaction }: { transaction: Transaction }): ReactNode {
   const t = useStrings(transactionStrings)

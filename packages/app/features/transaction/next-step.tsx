@@ -5,11 +5,11 @@ import { type ReactNode, useState } from 'react'
 import { useForm } from 'react-hook-form'
 import { FormField } from '../../components/form-field'
 import { HostedPage } from '../../components/hosted-page'
+import { otherSideOf } from '../../components/transaction/describe'
+import { transactionStrings } from '../../components/transaction/strings'
+import { hearTransaction } from '../../data/transactions'
 import { useStrings } from '../../i18n/strings'
 import { call, messageOf } from '../../services/http'
-import { acceptTransaction } from '../wallet/queries'
-import { otherSideOf } from './describe'
-import { transactionStrings } from './strings'
 
 function OperatorCode({ id }: { id: string }): ReactNode {
   const t = useStrings(transactionStrings)
@@ -19,7 +19,7 @@ function OperatorCode({ id }: { id: string }): ReactNode {
   })
   const submit = handleSubmit((body) =>
     call(transferRoutes.submitCode, { params: { id }, body }).then(
-      acceptTransaction,
+      hearTransaction,
       (error: unknown) => setError('code', { type: 'server', message: messageOf(error) }),
     ),
   )

@@ -5,25 +5,25 @@ import Share from 'lucide-react-native/icons/share'
 import { type ReactNode, type Ref, useRef } from 'react'
 import { View } from 'react-native'
 import { Loaded } from '../../components/loaded'
+import { iconOfMethod } from '../../components/methods/method-row'
 import { Page } from '../../components/page'
-import { showFailure } from '../../components/toasts'
+import { paymentStrings } from '../../components/payment/strings'
+import { describeSituation, isUndone, signedAmountOf } from '../../components/transaction/describe'
+import { Hero } from '../../components/transaction/hero'
+import { statusIcons } from '../../components/transaction/row'
+import { failureStrings, transactionStrings } from '../../components/transaction/strings'
+import { useTransactionLoading } from '../../data/transactions'
 import { commonStrings } from '../../i18n/common'
 import { formatCount } from '../../i18n/format'
 import { useStrings } from '../../i18n/strings'
 import { goBack, goToTab } from '../../navigation/go'
 import type { RouteProps } from '../../navigation/routes'
 import { sharePicture } from '../../services/share'
+import { showFailure } from '../../services/toasts'
 import { useServer } from '../../stores/server'
-import { iconOfMethod } from '../methods/method-row'
-import { paymentStrings } from '../payment/strings'
-import { useTransaction } from '../wallet/queries'
 import { TransactionActions } from './actions'
-import { describeSituation, isUndone, signedAmountOf } from './describe'
 import { TransactionFacts } from './facts'
-import { Hero } from './hero'
 import { NextStep } from './next-step'
-import { statusIcons } from './row'
-import { failureStrings, transactionStrings } from './strings'
 import { Timeline } from './timeline'
 
 function Status({ transaction }: { transaction: Transaction }): ReactNode {
@@ -104,9 +104,9 @@ function titleOf(transaction: Transaction): 'receiptTitle' | 'deposit' | 'withdr
 export function TransactionScreen({ route }: RouteProps<'Transaction'>): ReactNode {
   const t = useStrings(transactionStrings)
   const common = useStrings(commonStrings)
-  const query = useTransaction(route.params.id)
+  const loading = useTransactionLoading(route.params.id)
   const shared = useRef<View>(null)
-  const { data } = query
+  const { data } = loading
   const isOpen = data !== undefined && isUnderWay(data)
   // Until the payment has loaded, nothing may suggest that it has ended.
   const neutralTitle = useStrings(paymentStrings)('title')
@@ -134,7 +134,7 @@ export function TransactionScreen({ route }: RouteProps<'Transaction'>): ReactNo
         )
       }
     >
-      <Loaded query={query}>
+      <Loaded of={loading}>
         {(transaction) => (
           <>
             {isOpen ? (

@@ -9,11 +9,11 @@ import { Column, Icon, Pulse, Row, Text } from '@snp/ui'
 import Check from 'lucide-react-native/icons/check'
 import X from 'lucide-react-native/icons/x'
 import type { ReactNode } from 'react'
+import { stepStrings, transactionStrings } from '../../components/transaction/strings'
 import { formatTime } from '../../i18n/format'
 import { useLanguage, useStrings } from '../../i18n/strings'
 import { useConnection, useIsOffline } from '../../stores/connection'
 import { useServerNow } from '../../stores/server'
-import { stepStrings, transactionStrings } from './strings'
 
 type StepWord = keyof typeof stepStrings.table
 

@@ -1,14 +1,14 @@
 import { Column, Icon, metrics, Pulse, Row, Text, Touch } from '@snp/ui'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import type { ReactNode } from 'react'
+import { useAttempts } from '../../components/payment/attempts'
+import { paymentStrings } from '../../components/payment/strings'
+import { summaryOf } from '../../components/transaction/describe'
+import { transactionStrings } from '../../components/transaction/strings'
+import { useUnderWay } from '../../data/transactions'
 import { formatCount } from '../../i18n/format'
 import { useStrings } from '../../i18n/strings'
 import { go } from '../../navigation/go'
-import { useAttempts } from '../payment/attempts'
-import { paymentStrings } from '../payment/strings'
-import { useUnderWay } from '../wallet/queries'
-import { summaryOf } from './describe'
-import { transactionStrings } from './strings'
 
 /** An unanswered payment comes first, since it may need the member. */
 function usePill(): { text: string; open(): void } | null {

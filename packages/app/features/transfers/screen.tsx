@@ -1,21 +1,21 @@
 import { checkAmount, type ErrorCode, type LinkedMethod, type Wallet } from '@snp/contract'
 import { Column, EmptyState, Notice, RowsSkeleton } from '@snp/ui'
-import { useMutation, useQuery } from '@tanstack/react-query'
+import { useMutation } from '@tanstack/react-query'
 import Info from 'lucide-react-native/icons/info'
 import Link from 'lucide-react-native/icons/link'
 import { type ReactNode, useState } from 'react'
 import { Loaded } from '../../components/loaded'
+import { LinkRows } from '../../components/methods/link-rows'
+import { labelOfLinked, MethodRow } from '../../components/methods/method-row'
+import { methodStrings } from '../../components/methods/strings'
+import { AmountForm } from '../../components/payment/amount-form'
+import type { Payment } from '../../components/payment/payment'
+import { PaymentSheet } from '../../components/payment/payment-sheet'
+import { AskPin } from '../../components/pin/ask-pin'
+import { useMethods } from '../../data/methods'
 import { defineStrings, useStrings } from '../../i18n/strings'
 import type { RouteProps } from '../../navigation/routes'
 import { messageOf } from '../../services/http'
-import { LinkRows } from '../methods/link-rows'
-import { labelOfLinked, MethodRow } from '../methods/method-row'
-import { methodsQuery } from '../methods/queries'
-import { methodStrings } from '../methods/strings'
-import { AmountForm } from '../payment/amount-form'
-import type { Payment } from '../payment/payment'
-import { PaymentSheet } from '../payment/payment-sheet'
-import { AskPin } from '../pin/ask-pin'
 
 const strings = defineStrings('transfers', {
   topUpFrom: { en: 'Top up from', fr: 'Recharger depuis' },
@@ -40,10 +40,10 @@ function MethodStep({
   onPick(method: LinkedMethod): void
 }): ReactNode {
   const t = useStrings(methodStrings)
-  const query = useQuery(methodsQuery)
+  const linked = useMethods()
   return (
     <Column>
-      <Loaded query={query} skeleton={<RowsSkeleton count={2} />}>
+      <Loaded of={linked} skeleton={<RowsSkeleton count={2} />}>
         {(methods) => {
           const usable = methods.filter((method) => method[needs])
           if (usable.length === 0)
@@ -53,7 +53,7 @@ function MethodStep({
           ))
         }}
       </Loaded>
-      {query.data && <LinkRows />}
+      {linked.data && <LinkRows />}
     </Column>
   )
 }

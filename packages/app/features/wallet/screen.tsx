@@ -9,23 +9,22 @@ import {
   SectionLabel,
   Skeleton,
 } from '@snp/ui'
-import { useQuery } from '@tanstack/react-query'
 import ArrowUp from 'lucide-react-native/icons/arrow-up'
 import Plus from 'lucide-react-native/icons/plus'
 import WalletIcon from 'lucide-react-native/icons/wallet'
 import { type ReactNode, useEffect } from 'react'
 import { useWindowDimensions } from 'react-native'
 import { Loaded } from '../../components/loaded'
+import { OpenRequests } from '../../components/requests/row'
 import { TabPage } from '../../components/tab-page'
+import { TransactionRow } from '../../components/transaction/row'
+import { useHistory } from '../../data/transactions'
+import { useWallet } from '../../data/wallet'
 import { useStrings } from '../../i18n/strings'
 import { go } from '../../navigation/go'
-import { itemsOf } from '../../provider/query/pages'
 import { useIsOffline } from '../../stores/connection'
 import { useServerNow } from '../../stores/server'
-import { OpenRequests } from '../requests/row'
-import { TransactionRow } from '../transaction/row'
 import { Balance } from './balance'
-import { useHistory, walletQuery } from './queries'
 import { Shortcuts } from './shortcuts'
 import { walletStrings } from './strings'
 
@@ -79,20 +78,22 @@ function WalletActions(): ReactNode {
 export function WalletScreen(): ReactNode {
   const t = useStrings(walletStrings)
   const isOffline = useIsOffline()
-  const wallet = useQuery(walletQuery)
+  const wallet = useWallet()
   const history = useHistory()
   const today = dayOf(new Date(useServerNow(60_000)))
   const isFromEarlierDay = wallet.data !== undefined && wallet.data.asOf < today
-  const { refetch } = wallet
   useEffect(() => {
-    if (isFromEarlierDay) void refetch()
-  }, [isFromEarlierDay, refetch])
+    if (isFromEarlierDay) void wallet.refresh()
+  }, [isFromEarlierDay])
 
   return (
     <TabPage tab='Wallet' isMoney>
-      <Loaded query={wallet} skeleton={balanceSkeleton}>
+      <Loaded of={wallet} skeleton={balanceSkeleton}>
         {(data) => (
-          <Balance wallet={data} isCached={isOffline || isFromEarlierDay || wallet.isError} />
+          <Balance
+            wallet={data}
+            isCached={isOffline || isFromEarlierDay || Boolean(wallet.error)}
+          />
         )}
       </Loaded>
       <WalletActions />
@@ -102,14 +103,12 @@ export function WalletScreen(): ReactNode {
           label={t('latest')}
           action={<Button label={t('history')} kind='link' isSmall onPress={() => go('History')} />}
         />
-        <Loaded query={history} skeleton={<RowsSkeleton count={latestCount} />}>
-          {(pages) => {
-            const latest = itemsOf(pages).slice(0, latestCount)
+        <Loaded of={history} skeleton={<RowsSkeleton count={latestCount} />}>
+          {(entries) => {
+            const latest = entries.slice(0, latestCount)
             if (latest.length === 0)
               return <EmptyState icon={WalletIcon} title={t('empty')} body={t('emptyHelp')} />
-            return latest.map((transaction) => (
-              <TransactionRow key={transaction.id} transaction={transaction} />
-            ))
+            return latest.map(({ id }) => <TransactionRow key={id} id={id} />)
           }}
         </Loaded>
       </Column>

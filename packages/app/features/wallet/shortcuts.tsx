@@ -4,10 +4,10 @@ import HandCoins from 'lucide-react-native/icons/hand-coins'
 import QrCode from 'lucide-react-native/icons/qr-code'
 import ScanLine from 'lucide-react-native/icons/scan-line'
 import type { ReactNode } from 'react'
+import { requestStrings } from '../../components/requests/strings'
 import { useStrings } from '../../i18n/strings'
 import { go } from '../../navigation/go'
 import { useIsOffline } from '../../stores/connection'
-import { requestStrings } from '../requests/strings'
 import { walletStrings } from './strings'
 
 interface ShortcutProps {

@@ -1,4 +1,11 @@
-import { fillPath, type Route, type RouteInput, type RouteReply } from '@snp/contract'
+import {
+  appVersion,
+  appVersionHeader,
+  fillPath,
+  type Route,
+  type RouteInput,
+  type RouteReply,
+} from '@snp/contract'
 import axios, { CanceledError } from 'axios'
 import { currentLanguage } from '../../i18n/strings'
 import { useConnection } from '../../stores/connection'
@@ -12,7 +19,6 @@ export { serverUrl }
 const http = axios.create({ baseURL: serverUrl, timeout: 20_000 })
 
 interface CallOptions {
-  signal?: AbortSignal
   /** For the one call that is made before the session is stored. */
   token?: string
 }
@@ -46,9 +52,9 @@ export async function call<R extends Route>(
       url: fillPath(route, params),
       params: query,
       data: body,
-      signal: options?.signal,
       headers: {
         ...requestHeaders(options?.token),
+        [appVersionHeader]: appVersion,
         'Content-Type': 'application/json',
         'Idempotency-Key': key as string | undefined,
       },
@@ -59,6 +65,7 @@ export async function call<R extends Route>(
     return data
   } catch (error) {
     if (!axios.isCancel(error)) useConnection.setState({ isServerReachable: !isUnreachable(error) })
+    if (isRefusedWith(error, 'app_too_old')) useConnection.setState({ isAppTooOld: true })
     if (isRefusedWith(error, 'unauthenticated') && isSameSession())
       useSession.setState({ isRevoked: true })
     throw error

@@ -1,13 +1,10 @@
-import { type Media, mediaRoutes, pictureWidthFor } from '@snp/contract'
+import { type Media, pictureWidthFor } from '@snp/contract'
 import { Image, type ImageSource } from 'expo-image'
 import { PixelRatio, Platform } from 'react-native'
-import { queryClient } from '../../provider/query/client'
-import { call, requestHeaders, serverUrl } from '../http'
+import { requestHeaders, serverUrl } from '../http'
 
 /** Sharper than this is hard to see, and costs the member twice the data. */
 const maxPixelsPerPoint = 1.7
-/** The server's addresses last 15 minutes at least. */
-const addressFreshMs = 5 * 60_000
 
 /** A picture or poster for this many points across. The address is stable, so caches keep it. */
 export function pictureSource(url: string, points: number): ImageSource & { uri: string } {
@@ -25,15 +22,4 @@ export function preloadPicture(media: Media, points: number): void {
       ? fetch(uri, { headers }).then((reply) => reply.blob())
       : Image.prefetch(uri, { headers })
   loading.catch(() => undefined)
-}
-
-/** A short-lived address that needs no token, for a player or a download. */
-export async function signedAddress(key: string): Promise<string> {
-  const { url } = await queryClient.fetchQuery({
-    queryKey: ['media-address', key],
-    queryFn: () => call(mediaRoutes.address, { params: { key } }),
-    staleTime: addressFreshMs,
-    meta: { skipsCatchUp: true },
-  })
-  return serverUrl + url
 }

@@ -1,6 +1,6 @@
 import * as Clipboard from 'expo-clipboard'
-import { showDone } from '../../components/toasts'
 import { defineStrings, translate } from '../../i18n/strings'
+import { showDone } from '../toasts'
 
 const strings = defineStrings('share', { copied: { en: 'Link copied', fr: 'Lien copié' } })
 

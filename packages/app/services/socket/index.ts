@@ -7,9 +7,9 @@ import {
 } from '@snp/contract'
 import { useEffect, useRef } from 'react'
 import { useConnection } from '../../stores/connection'
-import { checkServer } from '../../stores/server'
 import { useSession } from '../../stores/session'
 import { serverUrl } from '../http'
+import { checkServer } from '../http/health'
 
 const backoff = { firstMs: 500, maxMs: 15_000 }
 const quietBeforePingMs = 25_000
@@ -50,6 +50,16 @@ function ping(): void {
   after(answerWithinMs, retryLater)
 }
 
+/** A frame from a newer server may trip one listener. That must stop neither the others nor the app. */
+function deliver(listener: (frame: ServerFrame) => void, frame: ServerFrame): void {
+  try {
+    listener(frame)
+  } catch (error) {
+    // biome-ignore lint/suspicious/noConsole: the phone's log is the only place for it
+    console.error(error)
+  }
+}
+
 function connect(): void {
   drop()
   const opened = new WebSocket(serverUrl.replace(/^http/, 'ws') + socketPath)
@@ -69,7 +79,7 @@ function connect(): void {
       isServerReachable: true,
       ...(frame.type === 'ready' && { isLive: true }),
     })
-    for (const listener of listeners) listener(frame)
+    for (const listener of listeners) deliver(listener, frame)
   }
 }
 

@@ -46,6 +46,11 @@ export function isAlwaysOn(kind: Alert['kind']): boolean {
   return kind === 'txn' || kind === 'security'
 }
 
+/** Records of money moved outlast a block. A request is only a message, and goes with it. */
+export function outlastsBlock({ kind, event }: Pick<Alert, 'kind' | 'event'>): boolean {
+  return isAlwaysOn(kind) && !event.startsWith('request.')
+}
+
 /** Counting stops here, and a badge then reads "99+". */
 export const maxUnreadCount = 100
 

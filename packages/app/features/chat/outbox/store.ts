@@ -2,10 +2,11 @@ import type { MediaType, Message, Person } from '@snp/contract'
 import { showToast } from '@snp/ui'
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import { v4 as uuid } from 'uuid'
+import { acceptName } from '../../../data/members'
+import { keepRowsOf } from '../../../data/saved'
 import { translate } from '../../../i18n/strings'
 import { dropKeptFile } from '../../../services/media/kept-files'
 import { createMemberStore } from '../../../stores/member-store'
-import { findKnownPeer } from '../known-peer'
 import { chatStrings } from '../strings'
 
 export interface OutgoingFile {
@@ -19,8 +20,6 @@ export interface OutgoingFile {
 export interface Outgoing {
   id: string
   recipientId: string
-  /** Names the row in Chats while the server has no conversation to list. */
-  recipient?: Person
   localState: 'queued' | 'failed'
   text?: string
   file?: OutgoingFile
@@ -31,7 +30,16 @@ export interface Outgoing {
 
 const maxOutgoing = 200
 
-export const useOutbox = createMemberStore<{ items: Outgoing[] }>({ items: [] }, 'chat-outbox')
+/** Release 0.1.0 kept a copy of the recipient in each message. */
+function storeRecipients({ items }: { items: (Outgoing & { recipient?: Person })[] }): object {
+  for (const { recipient } of items) if (recipient) acceptName({ ...recipient, version: 0 })
+  return { items: items.map(({ recipient, ...item }) => item) }
+}
+
+export const useOutbox = createMemberStore<{ items: Outgoing[] }>({ items: [] }, 'chat-outbox', [
+  storeRecipients,
+])
+keepRowsOf(useOutbox.getState)
 
 /** From 0 to 1, by message id. Kept apart so that an upload does not write to storage all along. */
 export const useUploadProgress = createMemberStore<Record<string, number>>({})
@@ -46,9 +54,8 @@ export function enqueue(recipientId: string, content: Pick<Outgoing, 'text' | 'f
     })
     return false
   }
-  const recipient = findKnownPeer(recipientId)
   useOutbox.setState({
-    items: [...items, { ...content, id: uuid(), recipientId, recipient, localState: 'queued' }],
+    items: [...items, { ...content, id: uuid(), recipientId, localState: 'queued' }],
   })
   return true
 }

@@ -4,10 +4,10 @@ import Pause from 'lucide-react-native/icons/pause'
 import Play from 'lucide-react-native/icons/play'
 import { type ReactNode, useEffect, useId, useRef, useState } from 'react'
 import { create } from 'zustand'
+import { useIsInView } from '../../../components/in-view'
 import { formatDuration } from '../../../i18n/format'
 import { translate, useStrings } from '../../../i18n/strings'
 import { playSound } from '../../../services/av/sound'
-import { useIsInView } from '../signals'
 import { chatStrings } from '../strings'
 
 /** One note plays at a time. */

@@ -1,0 +1,21 @@
+import { useNetInfo } from '@react-native-community/netinfo'
+import { useIsFocused } from '@react-navigation/native'
+import { useSyncExternalStore } from 'react'
+import { AppState } from 'react-native'
+
+function followAppState(onChange: () => void): () => void {
+  const subscription = AppState.addEventListener('change', onChange)
+  return () => subscription.remove()
+}
+
+/** This screen is on top, and the app is in the foreground. */
+export function useIsInView(): boolean {
+  const isAway = useSyncExternalStore(followAppState, () => AppState.currentState === 'background')
+  return useIsFocused() && !isAway
+}
+
+/** Where the phone cannot tell, data is taken to cost money. */
+export function useIsDataFree(): boolean {
+  const { type, details } = useNetInfo()
+  return (type === 'wifi' || type === 'ethernet') && !details.isConnectionExpensive
+}

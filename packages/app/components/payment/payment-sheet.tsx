@@ -1,0 +1,126 @@
+import { useIsFocused } from '@react-navigation/native'
+import type { Wallet } from '@snp/contract'
+import {
+  Button,
+  Column,
+  EmptyState,
+  Notice,
+  SheetFrame,
+  type SheetFrameProps,
+  showToast,
+} from '@snp/ui'
+import CircleAlert from 'lucide-react-native/icons/circle-alert'
+import Clock from 'lucide-react-native/icons/clock'
+import { type ReactNode, useEffect, useRef, useState } from 'react'
+import { v4 as uuid } from 'uuid'
+import { useWallet } from '../../data/wallet'
+import { commonStrings } from '../../i18n/common'
+import { formatMoment } from '../../i18n/format'
+import { translate, useStrings } from '../../i18n/strings'
+import { goBack, goInstead } from '../../navigation/go'
+import { messageOf } from '../../services/http'
+import { useSession } from '../../stores/session'
+import { Loaded } from '../loaded'
+import { OfflineNotice } from '../page'
+import { pay, useAttempts } from './attempts'
+import type { Payment } from './payment'
+import { paymentStrings } from './strings'
+
+export interface PaymentContext {
+  wallet: Wallet
+  /** Uses the sheet's one idempotency key, so it makes at most one payment. Rejects if refused. */
+  submit(payment: Payment, pin?: string): Promise<void>
+}
+
+interface PaymentSheetProps extends Pick<SheetFrameProps, 'label'> {
+  onBack?(): void
+  isOutgoing?: boolean
+  children(context: PaymentContext): ReactNode
+}
+
+function announceRefusal({ amount, label }: Payment, error: unknown): void {
+  // Refused by a sign-out: the welcome screen must show nothing of the member.
+  if (!useSession.getState().session) return
+  const text = translate(paymentStrings, 'refused', {
+    amount,
+    name: label,
+    reason: messageOf(error),
+  })
+  showToast({ text, icon: CircleAlert, tone: 'danger' })
+}
+
+/** The frame of Send, Top up and Withdraw. It gives way to the payment once that has left. */
+export function PaymentSheet({
+  label,
+  onBack,
+  isOutgoing,
+  children,
+}: PaymentSheetProps): ReactNode {
+  const t = useStrings(paymentStrings)
+  const common = useStrings(commonStrings)
+  const [key] = useState(() => uuid())
+  const wallet = useWallet({ freshMs: 0 })
+  const isFocused = useIsFocused()
+  const { isLoaded, open, outcomes } = useAttempts()
+  const unresolved = open.find((attempt) => attempt.key !== key)
+  const own = open.find((attempt) => attempt.key === key)
+  const isUnanswered = own !== undefined && own.state !== 'sending'
+  const id = outcomes[key]
+
+  useEffect(() => {
+    if (!isFocused) return
+    if (id) goInstead('Transaction', { id })
+    else if (isUnanswered) goInstead('Attempt', { key })
+  }, [isFocused, id, isUnanswered, key])
+
+  const isInView = useRef(false)
+  useEffect(() => {
+    isInView.current = isFocused
+    return () => {
+      isInView.current = false
+    }
+  }, [isFocused])
+
+  async function submit(payment: Payment, pin?: string): Promise<void> {
+    try {
+      await pay(key, payment, pin)
+    } catch (error) {
+      // A member who left while it was in flight would take silence for success.
+      if (!isInView.current) announceRefusal(payment, error)
+      throw error
+    }
+  }
+
+  const heldUntil = isOutgoing ? wallet.data?.outgoingHeldUntil : null
+  return (
+    <SheetFrame
+      label={label}
+      isTall
+      isSticky
+      onClose={goBack}
+      back={onBack && !own ? { label: common('back'), onPress: onBack } : undefined}
+    >
+      <Column flexGrow={1} gap={6}>
+        <OfflineNotice />
+        {heldUntil && (
+          <Notice
+            icon={Clock}
+            tone='danger'
+            text={t('heldUntil', { time: formatMoment(heldUntil) })}
+          />
+        )}
+        {unresolved ? (
+          <EmptyState icon={Clock} title={t('checking')} body={t('unresolved')}>
+            <Button
+              label={t('seeIt')}
+              isSmall
+              onPress={() => goInstead('Attempt', { key: unresolved.key })}
+            />
+          </EmptyState>
+        ) : (
+          isLoaded && <Loaded of={wallet}>{(data) => children({ wallet: data, submit })}</Loaded>
+        )}
+      </Column>
+    </SheetFrame>
+  )
+}

@@ -1,0 +1,108 @@
+import type { Post } from '@snp/contract'
+import { Chip, Column, type Glyph, haptic, Icon, Row, Text, Touch } from '@snp/ui'
+import ArrowUp from 'lucide-react-native/icons/arrow-up'
+import Heart from 'lucide-react-native/icons/heart'
+import MessageCircle from 'lucide-react-native/icons/message-circle'
+import type { ReactNode } from 'react'
+import { setLiked, useLikes } from '../../data/posts'
+import { commonStrings } from '../../i18n/common'
+import { formatCount } from '../../i18n/format'
+import { useStrings } from '../../i18n/strings'
+import { go, goBack } from '../../navigation/go'
+import { Byline } from './byline'
+import { Caption } from './caption'
+import { showPostMenu } from './menus'
+import { PostMedia } from './post-media'
+import { postStrings } from './strings'
+
+function Tally({ icon, count, isOn }: { icon: Glyph; count: number; isOn?: boolean }): ReactNode {
+  return (
+    <Row gap={6} paddingRight={14}>
+      <Icon of={icon} size={22} tone={isOn ? 'danger' : 'color'} isFilled={isOn} />
+      <Text maxFontSizeMultiplier={1.2}>{formatCount(count)}</Text>
+    </Row>
+  )
+}
+
+interface PostCardProps {
+  post: Post
+  place: 'feed' | 'detail'
+  isSuggested?: boolean
+  /** Lets its video play. */
+  isInView: boolean
+  /** Keeps its picture's place, but fetches nothing yet. */
+  isFar?: boolean
+}
+
+export function PostCard({ post, place, isSuggested, isInView, isFar }: PostCardProps): ReactNode {
+  const t = useStrings(postStrings)
+  const common = useStrings(commonStrings)
+  const { id, author, commentCount } = post
+  const { isLiked, likeCount } = useLikes(post)
+  const isInFeed = place === 'feed'
+  const hasMedia = post.media.length > 0
+  const comments = <Tally icon={MessageCircle} count={commentCount} />
+  // Lists reuse a card for other posts; the keys below start each one afresh.
+  const caption = (
+    <Caption key={`caption ${id}`} text={post.caption} isWhole={!isInFeed} isAlone={!hasMedia} />
+  )
+
+  function like(isOn: boolean): void {
+    haptic('tap')
+    void setLiked(id, isOn)
+  }
+
+  return (
+    <Column
+      role='article'
+      aria-label={t('postBy', { name: author.displayName })}
+      gap={4}
+      paddingBottom={isInFeed ? 18 : 4}
+    >
+      <Byline
+        post={post}
+        isSuggested={isSuggested}
+        onMenu={() => showPostMenu(post, isInFeed ? undefined : goBack)}
+      />
+      {hasMedia ? (
+        <PostMedia
+          key={id}
+          post={post}
+          isInView={isInView}
+          isFar={isFar}
+          onLike={() => like(true)}
+        />
+      ) : (
+        caption
+      )}
+      <Row>
+        <Touch
+          aria-label={`${t(isLiked ? 'unlike' : 'like')}, ${t('likeCount', { count: likeCount })}`}
+          onPress={() => like(!isLiked)}
+        >
+          <Tally icon={Heart} count={likeCount} isOn={isLiked} />
+        </Touch>
+        {isInFeed ? (
+          <Touch
+            aria-label={t('commentCount', { count: commentCount })}
+            onPress={() => go('Post', { id })}
+          >
+            {comments}
+          </Touch>
+        ) : (
+          comments
+        )}
+        <Column flex={1} alignItems='flex-end'>
+          {post.relation !== 'self' && (
+            <Chip
+              icon={ArrowUp}
+              label={common('sendMoney')}
+              onPress={() => go('Send', { to: author.id })}
+            />
+          )}
+        </Column>
+      </Row>
+      {hasMedia && caption}
+    </Column>
+  )
+}

@@ -1,0 +1,78 @@
+import {
+  Column,
+  type Glyph,
+  Gradient,
+  Icon,
+  IconDisc,
+  Pulse,
+  Text,
+  useIsShortScreen,
+} from '@snp/ui'
+import { type ReactNode, useEffect } from 'react'
+import { AccessibilityInfo } from 'react-native'
+import { Amount } from '../amount'
+
+interface HeroProps {
+  icon: Glyph
+  mood: 'waiting' | 'done' | 'undone'
+  amount: string
+  over?: string
+  headline: string
+  detail: string
+}
+
+/** The top of a payment's screen. A new headline is read out. */
+export function Hero({ icon, mood, amount, over, headline, detail }: HeroProps): ReactNode {
+  useEffect(() => AccessibilityInfo.announceForAccessibility(headline), [headline])
+  const discSize = useIsShortScreen() ? 48 : 76
+  const haloSize = discSize * 1.25
+  const halo = (
+    <Column width={haloSize} height={haloSize} borderRadius={haloSize} backgroundColor='$halo' />
+  )
+  return (
+    <Column alignItems='center' gap={4}>
+      <Column
+        width={haloSize}
+        height={haloSize}
+        alignItems='center'
+        justifyContent='center'
+        marginBottom={6}
+      >
+        <Column position='absolute'>
+          {mood === 'waiting' ? <Pulse>{halo}</Pulse> : mood === 'done' && halo}
+        </Column>
+        {mood === 'undone' ? (
+          <IconDisc of={icon} size={discSize} tone='danger' />
+        ) : (
+          <Gradient
+            style={{
+              width: discSize,
+              height: discSize,
+              borderRadius: discSize,
+              alignItems: 'center',
+              justifyContent: 'center',
+            }}
+          >
+            <Icon of={icon} size={discSize / 2} tone='onAccent' />
+          </Gradient>
+        )}
+      </Column>
+      {over && (
+        <Text kind='strong' textAlign='center'>
+          {over}
+        </Text>
+      )}
+      <Amount
+        text={amount}
+        tone={mood === 'undone' ? 'muted' : 'color'}
+        isStruck={mood === 'undone'}
+      />
+      <Text aria-live='polite' kind='heading' textAlign='center'>
+        {headline}
+      </Text>
+      <Text kind='caption' tone='muted' textAlign='center'>
+        {detail}
+      </Text>
+    </Column>
+  )
+}

@@ -1,0 +1,94 @@
+import type { FrameOf, ServerFrame } from '@snp/contract'
+import { onFrame } from '../services/socket'
+import { useSession } from '../stores/session'
+import { hearAlert, refreshAlerts } from './alerts'
+import { noteMessage, noteOwnRead } from './conversations'
+import { isGone, markGone } from './core/presence'
+import { markAllStale, markStale } from './core/stale'
+import { watchAgain } from './core/watch'
+import { markFeedOutdated } from './feed'
+import { meKey } from './me'
+import { acceptMember, findName } from './members'
+import { acceptPost, postIdsBy } from './posts'
+import { acceptRelation, hearBlock, hearRelation } from './relations'
+import { hearRequest } from './requests'
+import { refreshSecurity } from './security'
+import { addToThread } from './threads'
+import { hearTransaction } from './transactions'
+import { acceptWallet } from './wallet'
+
+type Handlers = { [Type in ServerFrame['type']]?: (frame: FrameOf<Type>) => void }
+
+function isMe(id: string): boolean {
+  return id === useSession.getState().session?.memberId
+}
+
+/** What each frame does to the data. A frame of an unknown type does nothing. */
+const handlers: Handlers = {
+  ready() {
+    // Whatever happened while the socket was down went unheard.
+    watchAgain()
+    void markAllStale()
+  },
+
+  'watch.changed'({ id }) {
+    // Who may see a post also depends on its author.
+    watchAgain([id, ...postIdsBy(id)])
+    void markStale(['posts', 'about', id])
+    if (findName(id)) void markStale(['people', 'profile'])
+    if (isMe(id)) void markStale(meKey)
+  },
+  'watch.news'({ members, posts, gone }) {
+    for (const member of members) {
+      acceptMember(member)
+      acceptRelation(member)
+    }
+    for (const post of posts) acceptPost(post)
+    const isMemberLost = gone.some(({ id }) => findName(id) && !isGone(id))
+    for (const { id, version } of gone) markGone(id, version)
+    // Counts change with her, and a deleted member's payments lose her name.
+    if (isMemberLost) void markAllStale()
+  },
+
+  'relation.changed'({ userId, ...news }) {
+    hearRelation(userId, news)
+    watchAgain(postIdsBy(userId))
+    markFeedOutdated()
+  },
+  'block.changed'({ userId }) {
+    hearBlock(userId)
+    watchAgain(postIdsBy(userId))
+  },
+
+  'txn.status'({ transaction, wallet }) {
+    acceptWallet(wallet)
+    hearTransaction(transaction, { hasWallet: true })
+  },
+  'request.status': ({ request }) => hearRequest(request),
+
+  'notification.new'({ notification: alert }) {
+    hearAlert(alert)
+    if (alert.kind === 'security') void refreshSecurity()
+  },
+
+  'message.new'({ message }) {
+    const peerId = isMe(message.senderId) ? message.recipientId : message.senderId
+    addToThread(peerId, { messages: [message] })
+    noteMessage(peerId, message)
+  },
+  'message.read'(frame) {
+    if (!isMe(frame.readerId)) return addToThread(frame.readerId, { peerReadSeq: frame.upToSeq })
+    noteOwnRead(frame)
+    void refreshAlerts()
+  },
+}
+
+/** Takes every frame into the data, until the returned function is called. */
+export function hearFrames(): () => void {
+  const stops = Object.entries(handlers).map(([type, handle]) =>
+    onFrame(type as ServerFrame['type'], handle as (frame: ServerFrame) => void),
+  )
+  return () => {
+    for (const stop of stops) stop()
+  }
+}

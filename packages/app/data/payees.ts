@@ -1,0 +1,49 @@
+import { type Payee, type Person, sendRoutes } from '@snp/contract'
+import { call } from '../services/http'
+import { entriesOf, type List, type ListSource, useList } from './core/lists'
+import type { Entry } from './core/overlays'
+import { askAbout } from './core/presence'
+import { type Loading, useRead } from './core/reads'
+import { useStored } from './core/tables'
+import { acceptMember, findMember, useIsGone, useMember } from './members'
+
+type PayeeEntry = Entry & Omit<Payee, keyof Person>
+
+function acceptPayee(payee: Payee): PayeeEntry {
+  const { handle, displayName, avatarUrl, version, ...history } = payee
+  return { ...history, ...acceptMember(payee) }
+}
+
+export const contactsList: ListSource<Payee, PayeeEntry> = {
+  key: ['payees', 'contacts'],
+  read: () => call(sendRoutes.contacts),
+  accept: acceptPayee,
+  freshMs: 0,
+  isKeptOffline: true,
+}
+
+/** The members of a list with their names, for a screen that searches or groups them itself. */
+export function useNamed<Listed extends Entry>({ items }: List<Listed>): (Listed & Person)[] {
+  return useStored(() =>
+    items.flatMap((entry) => {
+      const person = findMember(entry.id)
+      return person ? { ...entry, ...person } : []
+    }),
+  )
+}
+
+export function useContacts(): List<PayeeEntry> {
+  return useList(contactsList)
+}
+
+export async function readPayee(id: string): Promise<PayeeEntry> {
+  return acceptPayee(await askAbout(id, () => call(sendRoutes.payee, { params: { id } })))
+}
+
+/** Always read afresh, since it says whether this person was paid a moment ago. */
+export function usePayee(id: string): Loading<Payee> {
+  const read = useRead({ key: ['payees', 'one', id], read: () => readPayee(id), freshMs: 0 })
+  const history = read.data ?? entriesOf(contactsList).find((contact) => contact.id === id)
+  const person = useMember(id)
+  return { ...read, data: history && person && { ...history, ...person }, isGone: useIsGone(id) }
+}

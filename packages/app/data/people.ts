@@ -1,0 +1,121 @@
+import {
+  type Interest,
+  type PeopleList,
+  type Person,
+  type PersonCard,
+  type Profile,
+  peopleRoutes,
+} from '@snp/contract'
+import { call } from '../services/http'
+import { showFailure } from '../services/toasts'
+import { createMemberStore } from '../stores/member-store'
+import { useMemberId } from '../stores/session'
+import { type List, useList } from './core/lists'
+import type { Entry } from './core/overlays'
+import { askAbout } from './core/presence'
+import { type Loading, useRead } from './core/reads'
+import { type Row, tableNamed, useStored } from './core/tables'
+import { useMe } from './me'
+import { acceptMember, acceptName, findMember, useIsGone, useMember } from './members'
+import { acceptRelation } from './relations'
+
+/** A member in a list, with what she has in common with the viewer. */
+export type CardEntry = Entry & Pick<PersonCard, 'sharedInterests' | 'mutualFriendCount'>
+
+/** Its relation is the one that its counts include, which may be older than the one shown. */
+type StoredProfile = Row &
+  Omit<Profile, keyof Person | 'mutualFriends'> & { mutualFriendIds: string[] }
+
+const profiles = tableNamed<StoredProfile>('profiles')
+
+export function acceptCard(card: PersonCard): CardEntry {
+  const { sharedInterests, mutualFriendCount } = card
+  acceptRelation(card)
+  return { ...acceptMember(card), sharedInterests, mutualFriendCount }
+}
+
+function acceptProfile(profile: Profile): string {
+  const { handle, displayName, avatarUrl, mutualFriends, ...details } = profile
+  profiles.accept({
+    ...details,
+    mutualFriendIds: mutualFriends.map((each) => acceptMember(each).id),
+  })
+  return acceptCard(profile).id
+}
+
+function readProfile(idOrHandle: string): Promise<Profile> {
+  if (idOrHandle.startsWith('@')) {
+    return call(peopleRoutes.profileByHandle, { params: { handle: idOrHandle } })
+  }
+  return askAbout(idOrHandle, () => call(peopleRoutes.profile, { params: { id: idOrHandle } }))
+}
+
+/** By a member's id, or by `@handle` as in a shared link. */
+export function useProfile(idOrHandle: string): Loading<Profile> {
+  const read = useRead({
+    key: ['people', 'profile', idOrHandle],
+    read: async () => acceptProfile(await readProfile(idOrHandle)),
+    isKeptOffline: idOrHandle === useMemberId(),
+  })
+  const id = read.data ?? idOrHandle
+  const person = useMember(id)
+  const data = useStored(() => {
+    const stored = profiles.get(id)
+    if (!stored || !person) return undefined
+    const { mutualFriendIds, ...details } = stored
+    return {
+      ...details,
+      ...person,
+      mutualFriends: mutualFriendIds.flatMap((each) => findMember(each) ?? []),
+    }
+  })
+  return { ...read, data, isGone: useIsGone(id) }
+}
+
+export function usePeopleList(id: string, list: PeopleList, q: string): List<CardEntry> {
+  return useList({
+    key: ['people', 'list', id, list, q],
+    read: (cursor) => call(peopleRoutes.list, { params: { id, list }, query: { q, cursor } }),
+    accept: acceptCard,
+  })
+}
+
+export function useBlocked(): List<Entry> {
+  return useList({
+    key: ['people', 'blocked'],
+    read: (cursor) => call(peopleRoutes.blocked, { query: { cursor } }),
+    accept: (person) => ({ id: acceptName(person), needs: [] }),
+  })
+}
+
+/** Each text has a key of its own, so a slow reply to an older one is never shown for a newer. */
+export function usePeopleSearch(q: string, { keepsPrevious = false } = {}): List<CardEntry> {
+  return useList({
+    key: ['people', 'search', q],
+    read: (cursor) => call(peopleRoutes.discover, { query: { q, cursor } }),
+    accept: acceptCard,
+    isEnabled: q !== '',
+    keepsPrevious,
+  })
+}
+
+const useDismissed = createMemberStore<Record<string, boolean>>({})
+
+export function useSuggestions(interest: Interest | undefined): List<CardEntry> {
+  const dismissed = useDismissed()
+  return useList({
+    // One's own interests are in the key, so that changing them ranks afresh.
+    key: ['people', 'suggestions', interest, useMe().interests],
+    read: (cursor) => call(peopleRoutes.discover, { query: { interest, cursor } }),
+    accept: acceptCard,
+    arrange: (entries) => entries.filter(({ id }) => !dismissed[id]),
+  })
+}
+
+export async function dismiss(id: string): Promise<void> {
+  useDismissed.setState({ [id]: true })
+  await call(peopleRoutes.dismiss, { params: { id } }).catch((error: unknown) => {
+    useDismissed.setState({ [id]: false })
+    showFailure(error)
+  })
+}

@@ -1,0 +1,107 @@
+import { type Post, postRoutes } from '@snp/contract'
+import { call } from '../services/http'
+import { useSession } from '../stores/session'
+import { type List, useList } from './core/lists'
+import type { Entry } from './core/overlays'
+import { askAbout, isGone, markGone, markPresent } from './core/presence'
+import { type Loading, useRead } from './core/reads'
+import { tableNamed, useStored } from './core/tables'
+import { createToggle } from './core/toggle'
+import { useWatch } from './core/watch'
+import { acceptMember, findMember } from './members'
+import { acceptRelation, relationWith } from './relations'
+
+type StoredPost = Omit<Post, 'author' | 'relation' | 'followsYou'>
+
+const gridPageSize = 18
+
+const posts = tableNamed<StoredPost>('posts')
+
+export function acceptPost({ author, relation, followsYou, ...post }: Post): Entry {
+  const isFollowing = relation === 'friend' || relation === 'following'
+  acceptMember(author)
+  acceptRelation({ ...author, isFollowing, followsYou })
+  posts.accept(post)
+  markPresent(post)
+  return { id: post.id, needs: [post.id, author.id] }
+}
+
+function relationOf(authorId: string): Pick<Post, 'relation' | 'followsYou'> {
+  const { isFollowing, followsYou } = relationWith(authorId)
+  if (authorId === useSession.getState().session?.memberId) return { relation: 'self', followsYou }
+  if (!isFollowing) return { relation: 'none', followsYou }
+  return { relation: followsYou ? 'friend' : 'following', followsYou }
+}
+
+/** Undefined when it or its author is gone, or it has not been loaded. */
+export function findPost(id: string): Post | undefined {
+  const post = isGone(id) ? undefined : posts.get(id)
+  const author = post && findMember(post.authorId)
+  return author && { ...post, author, ...relationOf(author.id) }
+}
+
+export function postIdsBy(authorId: string): string[] {
+  return posts.all().flatMap((post) => (post.authorId === authorId ? post.id : []))
+}
+
+export function usePost(id: string): Post | undefined {
+  const post = useStored(() => findPost(id))
+  useWatch(id, post?.authorId)
+  return post
+}
+
+/** For a post's own screens. They open at once, and offline, with the copy that is held. */
+export function usePostLoading(id: string): Loading<Post> {
+  const read = useRead({
+    key: ['posts', 'one', id],
+    read: async () =>
+      acceptPost(await askAbout(id, () => call(postRoutes.read, { params: { id } }))),
+    freshMs: 0,
+  })
+  const hasGone = useStored(() => isGone(id) || isGone(posts.get(id)?.authorId ?? ''))
+  return { ...read, data: usePost(id), isGone: hasGone }
+}
+
+export function usePostsOf(id: string): List<Entry> {
+  return useList({
+    key: ['posts', 'of', id],
+    read: (cursor) =>
+      call(postRoutes.ofMember, { params: { id }, query: { cursor, limit: gridPageSize } }),
+    accept: acceptPost,
+    // A profile opened by `@handle` learns its id first.
+    isEnabled: !id.startsWith('@'),
+  })
+}
+
+export function useLikers(id: string): List<Entry> {
+  return useList({
+    key: ['posts', 'about', id, 'likers'],
+    read: (cursor) =>
+      askAbout(id, () => call(postRoutes.likers, { params: { id }, query: { cursor } })),
+    accept: acceptMember,
+    freshMs: 0,
+  })
+}
+
+const liking = createToggle(async (id, isLiked) => {
+  const route = isLiked ? postRoutes.like : postRoutes.unlike
+  acceptPost(await askAbout(id, () => call(route, { params: { id } })))
+})
+
+export const setLiked = liking.set
+
+/** The heart and its count, a tap that is still on its way included. */
+export function useLikes(post: Post): Pick<Post, 'isLiked' | 'likeCount'> {
+  const isLiked = liking.useWish(post.id) ?? post.isLiked
+  return { isLiked, likeCount: post.likeCount + Number(isLiked) - Number(post.isLiked) }
+}
+
+export async function saveCaption(id: string, body: { caption: string }): Promise<void> {
+  acceptPost(await askAbout(id, () => call(postRoutes.editCaption, { params: { id }, body })))
+}
+
+/** Deletes a post or a story. */
+export async function deletePost(id: string): Promise<void> {
+  await call(postRoutes.remove, { params: { id } })
+  markGone(id)
+}

@@ -1,0 +1,131 @@
+import {
+  type HistoryFilter,
+  isUnderWay,
+  type Page,
+  type Transaction,
+  walletRoutes,
+} from '@snp/contract'
+import { call } from '../services/http'
+import { useConnection } from '../stores/connection'
+import { entriesOf, type List, type ListSource, useList } from './core/lists'
+import { type Entry, showInList } from './core/overlays'
+import { type Loading, useRead } from './core/reads'
+import { markStale } from './core/stale'
+import { tableNamed, useStored } from './core/tables'
+import { useWatch } from './core/watch'
+import { acceptName, findName } from './members'
+import { spendingKey, walletKey } from './wallet'
+
+const pollWithoutSocketMs = 3_000
+
+const transactions = tableNamed<Omit<Transaction, 'counterparty'>>('transactions')
+
+/** A payment is never left out, whatever becomes of its other side. */
+function acceptTransaction({ counterparty, ...transaction }: Transaction): Entry {
+  if (counterparty) acceptName(counterparty)
+  transactions.accept(transaction)
+  return { id: transaction.id, needs: [] }
+}
+
+function findTransaction(id: string): Transaction | undefined {
+  const stored = transactions.get(id)
+  return stored && { ...stored, counterparty: findName(stored.counterpartyUserId) }
+}
+
+export function useTransaction(id: string): Transaction | undefined {
+  const transaction = useStored(() => findTransaction(id))
+  useWatch(transaction?.counterpartyUserId)
+  return transaction
+}
+
+function newestFirst(entries: Entry[]): Entry[] {
+  const placeOf = ({ id }: Entry): string => `${transactions.get(id)?.createdAt} ${id}`
+  return [...entries].sort((one, other) => (placeOf(one) < placeOf(other) ? 1 : -1))
+}
+
+export const historyList: ListSource<Transaction, Entry> = {
+  key: ['transactions', 'history'],
+  read: (cursor) => call(walletRoutes.history, { query: { cursor } }),
+  accept: acceptTransaction,
+  arrange: newestFirst,
+  isKeptOffline: true,
+}
+
+export function useHistory(filter: HistoryFilter = {}): List<Entry> {
+  const isWhole = Object.values(filter).every((value) => value === undefined)
+  return useList(
+    isWhole
+      ? historyList
+      : {
+          key: ['transactions', 'filtered', filter],
+          read: (cursor) => call(walletRoutes.history, { query: { ...filter, cursor } }),
+          accept: acceptTransaction,
+        },
+  )
+}
+
+export async function readTransaction(id: string): Promise<Transaction> {
+  const transaction = await call(walletRoutes.transaction, { params: { id } })
+  if (transaction.version !== transactions.get(id)?.version) hearTransaction(transaction)
+  return transaction
+}
+
+function isStillUnderWay({ id }: Entry): boolean {
+  const transaction = transactions.get(id)
+  return transaction !== undefined && isUnderWay(transaction)
+}
+
+/** One that has left the server's list ended unheard, so it is read for every screen to learn how. */
+async function readUnderWay(): Promise<Page<Transaction>> {
+  const page = await call(walletRoutes.underWay)
+  const ended = entriesOf(underWayList)
+    .filter(isStillUnderWay)
+    .filter(({ id }) => !page.items.some((listed) => listed.id === id))
+  await Promise.allSettled(ended.map(({ id }) => readTransaction(id)))
+  return page
+}
+
+export const underWayList: ListSource<Transaction, Entry> = {
+  key: ['transactions', 'under-way'],
+  read: readUnderWay,
+  accept: acceptTransaction,
+  arrange: (entries) => newestFirst(entries.filter(isStillUnderWay)),
+  isKeptOffline: true,
+}
+
+/** While the socket is down, what is under way is asked about this often. */
+function usePollMs(isOpen: boolean, everyMs: number): number | false {
+  return !useConnection((connection) => connection.isLive) && isOpen && everyMs
+}
+
+export function useUnderWay(): Transaction[] {
+  const isOpen = useStored(() => entriesOf(underWayList).some(isStillUnderWay))
+  const { items } = useList({ ...underWayList, pollMs: usePollMs(isOpen, 3 * pollWithoutSocketMs) })
+  return useStored(() => items.flatMap(({ id }) => findTransaction(id) ?? []))
+}
+
+/** For a payment's own screen. */
+export function useTransactionLoading(id: string): Loading<Transaction> {
+  const data = useTransaction(id)
+  const read = useRead({
+    key: ['transactions', 'one', id],
+    read: async () => (await readTransaction(id)).id,
+    pollMs: usePollMs(data !== undefined && isUnderWay(data), pollWithoutSocketMs),
+  })
+  return { ...read, data }
+}
+
+/** For a payment that has just been made or changed. A frame brings the wallet along. */
+export function hearTransaction(transaction: Transaction, { hasWallet = false } = {}): void {
+  const entry = acceptTransaction(transaction)
+  const isListed = ({ id }: Entry): boolean => id === entry.id
+  if (isUnderWay(transaction) && !entriesOf(underWayList).some(isListed))
+    showInList(underWayList.key, entry)
+  if (!entriesOf(historyList).some(isListed)) {
+    // One that is not new may be older than the pages that are loaded.
+    if (transaction.version === 1) showInList(historyList.key, entry)
+    else void markStale(historyList.key)
+  }
+  if (!hasWallet) void markStale(walletKey)
+  void markStale(['transactions', 'filtered'], spendingKey, ['payees'])
+}

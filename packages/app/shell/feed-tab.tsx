@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react'
+import { useOutbox } from '../features/composer/outbox'
+import { UploadStrip } from '../features/composer/upload-strip'
+import { FeedScreen } from '../features/feed/screen'
+import { StoriesRow } from '../features/stories/row'
+
+function FeedHeader(): ReactNode {
+  return (
+    <>
+      <StoriesRow />
+      <UploadStrip />
+    </>
+  )
+}
+
+/** The feed under the stories row and the member's own uploads, which other features draw. */
+export function FeedTab(): ReactNode {
+  const sharingCount = useOutbox(({ outgoing }) => outgoing.length)
+  return <FeedScreen header={FeedHeader} sharingCount={sharingCount} />
+}

@@ -1,0 +1,26 @@
+import { type ReactNode, useEffect } from 'react'
+import { useAttemptChecks } from '../components/payment/attempts'
+import { useWatch } from '../data/core/watch'
+import { usePreferenceSync } from '../data/me'
+import { useLiveChat } from '../features/chat/live'
+import { usePostSending } from '../features/composer/sending'
+import { keepSocketOpen } from '../services/socket'
+import { useMemberId, useSession } from '../stores/session'
+import { useAlertToasts } from './alert-toasts'
+
+/** What runs for as long as a member is signed in, whatever the screen. */
+export function Live(): ReactNode {
+  const token = useSession((state) => state.session?.token ?? null)
+  useEffect(() => {
+    keepSocketOpen(token)
+    return () => keepSocketOpen(null)
+  }, [token])
+
+  usePreferenceSync()
+  useAlertToasts()
+  useWatch(useMemberId())
+  usePostSending()
+  useLiveChat()
+  useAttemptChecks()
+  return null
+}

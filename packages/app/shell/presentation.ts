@@ -1,0 +1,19 @@
+import type { NativeStackNavigationOptions } from '@react-navigation/native-stack'
+import type { RouteProps, Routes } from '../navigation/routes'
+import { asSheet, screens } from './screens'
+
+/**
+ * On iOS, a screen opened over a sheet would be a system modal. That covers the app's own toasts
+ * and dialogs, and moves the keyboard's edge. A contained one stays under them.
+ */
+export function presentationOf({
+  route,
+  navigation,
+}: RouteProps<keyof Routes>): NativeStackNavigationOptions {
+  const { routes } = navigation.getState()
+  const place = routes.findIndex(({ key }) => key === route.key)
+  const isOverSheet = routes
+    .slice(0, place < 0 ? undefined : place)
+    .some(({ name }) => name !== 'Tabs' && screens[name].options === asSheet)
+  return isOverSheet ? { presentation: 'containedModal' } : {}
+}

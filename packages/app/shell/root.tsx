@@ -1,0 +1,100 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  useIsFocused,
+} from '@react-navigation/native'
+import { createNativeStackNavigator } from '@react-navigation/native-stack'
+import { Column, IsCoveredContext, usePalette, useScheme } from '@snp/ui'
+import type { ComponentType, ReactNode } from 'react'
+import { Platform } from 'react-native'
+import { Loaded } from '../components/loaded'
+import { useMeLoading } from '../data/me'
+import { ProfileSetupScreen } from '../features/onboarding/profile-setup-screen'
+import { SetPinScreen } from '../features/onboarding/set-pin-screen'
+import { SignIn } from '../features/onboarding/sign-in'
+import { navigationRef } from '../navigation/go'
+import { createLinking } from '../navigation/links'
+import type { Routes } from '../navigation/routes'
+import { useConnection } from '../stores/connection'
+import { useSession } from '../stores/session'
+import { ScreenBoundary, UpdateNeeded } from './fallbacks'
+import { Live } from './live'
+import { presentationOf } from './presentation'
+import { screens } from './screens'
+import { Tabs } from './tab-bar'
+import { tabs } from './tabs'
+
+const Stack = createNativeStackNavigator<Routes>()
+
+const linking = createLinking({
+  Tabs: { screens: Object.fromEntries(tabs.map(({ name, path }) => [name, path])) },
+  ...Object.fromEntries(Object.entries(screens).map(([name, { path }]) => [name, path])),
+})
+
+/** A browser's address is where the last member left off. A later one starts on their own feed. */
+let isAddressSpent = false
+
+function StackedScreen({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <IsCoveredContext value={!useIsFocused()}>
+      <ScreenBoundary>{children}</ScreenBoundary>
+    </IsCoveredContext>
+  )
+}
+
+/** Mounted only after sign-in, so a link that opened the app is followed then. */
+function MemberNavigation(): ReactNode {
+  const base = useScheme() === 'dark' ? DarkTheme : DefaultTheme
+  const theme = { ...base, colors: { ...base.colors, background: usePalette().background } }
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      linking={linking}
+      initialState={isAddressSpent ? { routes: [{ name: 'Tabs' }] } : undefined}
+      onReady={() => {
+        isAddressSpent = Platform.OS === 'web'
+      }}
+      theme={theme}
+      documentTitle={{ enabled: false }}
+    >
+      <Live />
+      <Stack.Navigator
+        screenOptions={(screen) => ({ headerShown: false, ...presentationOf(screen) })}
+        screenLayout={({ children }) => <StackedScreen>{children}</StackedScreen>}
+      >
+        <Stack.Screen name='Tabs' component={Tabs} />
+        {Object.entries(screens).map(([name, { getComponent, options }]) => (
+          <Stack.Screen
+            key={name}
+            name={name as keyof Routes}
+            getComponent={getComponent as () => ComponentType}
+            options={options}
+          />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  )
+}
+
+function SignedIn(): ReactNode {
+  const me = useMeLoading()
+  if (!me.data) {
+    return (
+      <Column flex={1} justifyContent='center' padding={16}>
+        <Loaded of={me}>{() => null}</Loaded>
+      </Column>
+    )
+  }
+  if (!me.data.hasProfile) return <ProfileSetupScreen me={me.data} />
+  if (!me.data.hasPin) return <SetPinScreen />
+  return <MemberNavigation />
+}
+
+export function Root(): ReactNode {
+  const { session, isReady } = useSession()
+  const isAppTooOld = useConnection((connection) => connection.isAppTooOld)
+  if (isAppTooOld) return <UpdateNeeded />
+  if (!isReady) return null
+  return <ScreenBoundary key={session?.token}>{session ? <SignedIn /> : <SignIn />}</ScreenBoundary>
+}

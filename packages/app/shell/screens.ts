@@ -1,0 +1,106 @@
+import type { NativeStackNavigationOptions } from '@react-navigation/native-stack'
+import type { ComponentType } from 'react'
+import { AlertsScreen } from '../features/alerts/screen'
+import { AttemptScreen } from '../features/attempt/screen'
+import { ConversationScreen } from '../features/chat/conversation-screen'
+import { ComposerScreen } from '../features/composer/screen'
+import { ScanScreen } from '../features/get-paid/scan-screen'
+import { GetPaidScreen } from '../features/get-paid/screen'
+import { HistoryScreen } from '../features/history/screen'
+import { LinkCardScreen } from '../features/methods/link-card-screen'
+import { LinkNumberScreen } from '../features/methods/link-number-screen'
+import { MethodsScreen } from '../features/methods/screen'
+import { PeopleListScreen } from '../features/people/list-screen'
+import { ReportScreen } from '../features/people/report-screen'
+import { EditCaptionSheet } from '../features/posts/edit-caption-sheet'
+import { LikesScreen } from '../features/posts/likes-screen'
+import { PostMediaScreen } from '../features/posts/media-screen'
+import { PostScreen } from '../features/posts/screen'
+import { EditProfileScreen } from '../features/profile/edit-screen'
+import { ProfileScreen } from '../features/profile/screen'
+import { RequestListScreen } from '../features/requests/list-screen'
+import { NewRequestScreen } from '../features/requests/new-screen'
+import { RequestScreen } from '../features/requests/screen'
+import { SendScreen } from '../features/send/screen'
+import { BlockedScreen } from '../features/settings/blocked-screen'
+import { ChangePinScreen } from '../features/settings/change-pin-screen'
+import { DeleteAccountScreen } from '../features/settings/delete-account-screen'
+import { DevicesScreen } from '../features/settings/devices-screen'
+import { ForgotPinScreen } from '../features/settings/forgot-pin-screen'
+import { SettingsScreen } from '../features/settings/screen'
+import { StoriesScreen } from '../features/stories/screen'
+import { StoryViewersScreen } from '../features/stories/viewers-screen'
+import { TransactionScreen } from '../features/transaction/screen'
+import { TopUpScreen, WithdrawScreen } from '../features/transfers/screen'
+import type { RouteProps, Routes } from '../navigation/routes'
+
+type Screens = {
+  [Name in Exclude<keyof Routes, 'Tabs'>]: {
+    /** A function, so that the screen's code runs only once it is opened. */
+    getComponent(): ComponentType<RouteProps<Name>>
+    /** Its link: `snp://<path>` on a phone, `/app/<path>` on the web. */
+    path: string
+    options?: NativeStackNavigationOptions
+  }
+}
+
+/** For a screen that draws a `SheetFrame` over the one before. */
+export const asSheet: NativeStackNavigationOptions = {
+  presentation: 'containedTransparentModal',
+  animation: 'fade',
+  contentStyle: { backgroundColor: 'transparent' },
+}
+
+export const screens: Screens = {
+  // Money
+  Send: { getComponent: () => SendScreen, path: 'send', options: asSheet },
+  TopUp: { getComponent: () => TopUpScreen, path: 'top-up', options: asSheet },
+  Withdraw: { getComponent: () => WithdrawScreen, path: 'withdraw', options: asSheet },
+  Attempt: { getComponent: () => AttemptScreen, path: 'attempts/:key' },
+  Transaction: { getComponent: () => TransactionScreen, path: 'transactions/:id' },
+  History: { getComponent: () => HistoryScreen, path: 'history' },
+  Methods: { getComponent: () => MethodsScreen, path: 'methods' },
+  LinkNumber: { getComponent: () => LinkNumberScreen, path: 'methods/number' },
+  LinkCard: { getComponent: () => LinkCardScreen, path: 'methods/card' },
+  GetPaid: { getComponent: () => GetPaidScreen, path: 'get-paid' },
+  Scan: { getComponent: () => ScanScreen, path: 'scan' },
+  // People
+  Profile: { getComponent: () => ProfileScreen, path: 'people/:id' },
+  EditProfile: { getComponent: () => EditProfileScreen, path: 'profile/edit' },
+  PeopleList: { getComponent: () => PeopleListScreen, path: 'people/:id/:list' },
+  RequestMoney: { getComponent: () => NewRequestScreen, path: 'request', options: asSheet },
+  MoneyRequest: { getComponent: () => RequestScreen, path: 'requests/:id' },
+  MoneyRequests: { getComponent: () => RequestListScreen, path: 'requests' },
+  Report: {
+    getComponent: () => ReportScreen,
+    path: 'report/:targetType/:targetId',
+    options: asSheet,
+  },
+  // Posts
+  Post: { getComponent: () => PostScreen, path: 'posts/:id' },
+  PostMedia: {
+    getComponent: () => PostMediaScreen,
+    path: 'posts/:id/media/:index',
+    options: { animation: 'fade' },
+  },
+  EditCaption: { getComponent: () => EditCaptionSheet, path: 'posts/:id/edit', options: asSheet },
+  Likes: { getComponent: () => LikesScreen, path: 'posts/:id/likes' },
+  Stories: {
+    getComponent: () => StoriesScreen,
+    path: 'stories/of/:authorId',
+    options: { animation: 'fade', gestureEnabled: false },
+  },
+  StoryViewers: { getComponent: () => StoryViewersScreen, path: 'stories/:id/viewers' },
+  // Composer
+  Composer: { getComponent: () => ComposerScreen, path: 'new/:kind' },
+  // Chat and alerts
+  Conversation: { getComponent: () => ConversationScreen, path: 'chats/:userId' },
+  Notifications: { getComponent: () => AlertsScreen, path: 'notifications' },
+  // Settings
+  Settings: { getComponent: () => SettingsScreen, path: 'settings' },
+  ChangePin: { getComponent: () => ChangePinScreen, path: 'settings/pin' },
+  ForgotPin: { getComponent: () => ForgotPinScreen, path: 'settings/forgotten-pin' },
+  Blocked: { getComponent: () => BlockedScreen, path: 'settings/blocked' },
+  Devices: { getComponent: () => DevicesScreen, path: 'settings/devices' },
+  DeleteAccount: { getComponent: () => DeleteAccountScreen, path: 'settings/delete-account' },
+}

@@ -1,0 +1,98 @@
+import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs'
+import { Column, FloatingBarContext, metrics, showMenu, TabButton, TabPill } from '@snp/ui'
+import ArrowUp from 'lucide-react-native/icons/arrow-up'
+import CirclePlus from 'lucide-react-native/icons/circle-fading-plus'
+import ImageIcon from 'lucide-react-native/icons/image'
+import Plus from 'lucide-react-native/icons/plus'
+import type { ReactNode } from 'react'
+import { UnderWayPill, useUnderWayPillHeight } from '../features/transaction/under-way-pill'
+import { commonStrings } from '../i18n/common'
+import { translate, useStrings } from '../i18n/strings'
+import { go } from '../navigation/go'
+import type { TabRoutes } from '../navigation/routes'
+import { navigationStrings } from '../navigation/strings'
+import { ScreenBoundary } from './fallbacks'
+import { type Tab, tabs } from './tabs'
+
+const Navigator = createBottomTabNavigator<TabRoutes>()
+const barMargin = 10
+
+function showCreateMenu(): void {
+  showMenu(translate(navigationStrings, 'create'), [
+    { label: translate(commonStrings, 'sendMoney'), icon: ArrowUp, onPress: () => go('Send') },
+    {
+      label: translate(navigationStrings, 'post'),
+      icon: ImageIcon,
+      onPress: () => go('Composer', { kind: 'post' }),
+    },
+    {
+      label: translate(navigationStrings, 'story'),
+      icon: CirclePlus,
+      onPress: () => go('Composer', { kind: 'story' }),
+    },
+  ])
+}
+
+function TabItem({
+  tab,
+  state,
+  navigation,
+}: { tab: Tab } & Pick<BottomTabBarProps, 'state' | 'navigation'>): ReactNode {
+  const t = useStrings(navigationStrings)
+  const { name, icon, useBadge = () => 0 } = tab
+  const target = state.routes.find((route) => route.name === name)?.key
+  return (
+    <TabButton
+      icon={icon}
+      label={t(name)}
+      badge={useBadge()}
+      isActive={state.routes[state.index]?.name === name}
+      onPress={() => {
+        // Lists listen for this to scroll back to their top.
+        navigation.emit({ type: 'tabPress', target, canPreventDefault: true })
+        navigation.navigate(name)
+      }}
+    />
+  )
+}
+
+function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const t = useStrings(navigationStrings)
+  const items = tabs.map((tab) => (
+    <TabItem key={tab.name} tab={tab} state={state} navigation={navigation} />
+  ))
+  const middle = Math.floor(items.length / 2)
+  return (
+    <Column
+      position='absolute'
+      left={barMargin}
+      right={barMargin}
+      bottom={insets.bottom + barMargin}
+      gap={8}
+      pointerEvents='box-none'
+    >
+      <UnderWayPill />
+      <TabPill>
+        {items.slice(0, middle)}
+        <TabButton icon={Plus} label={t('create')} onPress={showCreateMenu} />
+        {items.slice(middle)}
+      </TabPill>
+    </Column>
+  )
+}
+
+export function Tabs(): ReactNode {
+  return (
+    <FloatingBarContext value={metrics.tabBarHeight + barMargin + useUnderWayPillHeight()}>
+      <Navigator.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
+        tabBar={(props) => <TabBar {...props} />}
+      >
+        {tabs.map(({ name, getComponent }) => (
+          <Navigator.Screen key={name} name={name} getComponent={getComponent} />
+        ))}
+      </Navigator.Navigator>
+    </FloatingBarContext>
+  )
+}
