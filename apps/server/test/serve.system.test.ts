@@ -169,11 +169,10 @@ describe('providers check', () => {
     output
       .trim()
       .split('\n')
+      .filter((line) => !/ account |^WARNING/.test(line))
       .map((line) => line.split(/ +/, 2).join(' '))
-  const subjects =
-    'mtn-ci mtn-ci mtn-bj mtn-bj orange-ci orange-ml orange-sn orange-sn moov-bj moov-bf kannel'.split(
-      ' ',
-    )
+  const subjects = `mtn-ci mtn-ci mtn-bj mtn-bj orange-ci orange-ml orange-ml orange-bf orange-sn
+    orange-sn moov-bj moov-bf moov-ml kannel`.split(/\s+/)
 
   test('passes right credentials, and asks no account for money', async () => {
     const result = await runCommand(['providers', 'check'], env)
@@ -183,6 +182,18 @@ describe('providers check', () => {
       payments.filter(({ msisdn }) => msisdn),
     )
     expect(charged).toEqual([])
+  })
+
+  test('warns of an operator that nobody can withdraw to, and of a float that is low', async () => {
+    simulators['orange-sn'].float = 12_000
+    const kept = Object.entries(env).filter(([name]) => !name.startsWith('MTN_BJ_DISBURSEMENT'))
+    const { output } = await runCommand(['providers', 'check'], Object.fromEntries(kept))
+    expect(output).toContain('ok      mtn-ci withdrawal account holds 5,000,000 XOF')
+    expect(output.match(/^WARNING.*/gm)).toEqual([
+      'WARNING mtn-bj takes top-ups, but nobody can withdraw to it: set the three MTN_BJ_DISBURSEMENT keys',
+      'WARNING orange-ci takes top-ups, but nobody can withdraw to it: set the ORANGE_BUSINESS_CI settings',
+      'WARNING orange-sn withdrawal account holds 12,000 XOF, less than the largest withdrawal',
+    ])
   })
 
   test('names every wrong credential', async () => {

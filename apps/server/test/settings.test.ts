@@ -23,6 +23,12 @@ const collection = {
   MTN_BJ_COLLECTION_API_USER: 'u',
   MTN_BJ_COLLECTION_API_KEY: 'k',
 }
+const moov = {
+  MOOV_ML_URL: 'https://pay.example:38443/apiaccess',
+  MOOV_ML_USERNAME: 'u',
+  MOOV_ML_PASSWORD: 'p',
+}
+const nameIt = 'If it moves real money, name its host in this operator’s REAL_MONEY_HOST'
 const read = (env) => readEnvironment(settingsSchema, { ...required, ...env })
 const providersOf = (env) => createGateways(read(env), pino({ enabled: false })).providers
 
@@ -57,6 +63,31 @@ describe('settings', () => {
     [{ PUBLIC_URL: 'https://wallet.example/api' }, 'PUBLIC_URL must have no path'],
     [{ ...collection, MTN_BJ_URL: 'http://mtn.example' }, 'MTN_BJ_URL must be an https address'],
     [
+      { ...collection, MTN_BJ_URL: 'https://sandbox.momodeveloper.mtn.com' },
+      `MTN_BJ_URL is not the operator’s live host. ${nameIt}`,
+    ],
+    [
+      {
+        ...collection,
+        MTN_BJ_URL: 'https://proxy.momoapi.mtn.com:2010',
+        MTN_BJ_REAL_MONEY_HOST: 'true',
+      },
+      `MTN_BJ_URL is not the operator’s live host. ${nameIt}`,
+    ],
+    [moov, `MOOV_ML_URL could be a test host. ${nameIt}`],
+    [
+      {
+        ...moov,
+        MOOV_ML_REAL_MONEY_HOST: 'pay.example',
+        MOOV_ML_STATUS_URL: 'https://test.example',
+      },
+      `MOOV_ML_STATUS_URL could be a test host. ${nameIt}`,
+    ],
+    [
+      { ...collection, MTN_BJ_CA_FILE: '/missing.pem' },
+      'MTN_BJ_CA_FILE must be a readable file of PEM certificates',
+    ],
+    [
       { ENCRYPTION_KEYS: `a:${'1'.repeat(64)},a:${'3'.repeat(64)}` },
       'ENCRYPTION_KEYS repeats an id',
     ],
@@ -74,6 +105,12 @@ describe('settings', () => {
       ['new', 32],
       ['a', 32],
     ])
+  })
+
+  test('a host is taken when it is the live one, or is asked for by name', () => {
+    const live = { ...collection, MTN_BJ_URL: 'https://proxy.momoapi.mtn.com/' }
+    const providers = providersOf({ ...live, ...moov, MOOV_ML_REAL_MONEY_HOST: 'Pay.Example' })
+    expect(providers.map(({ id }) => id)).toEqual(['mtn-bj', 'moov-ml'])
   })
 
   test('an operator is offered only where it is set up, and pays out only with the keys for it', () => {

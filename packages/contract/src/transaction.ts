@@ -60,7 +60,8 @@ export type FailureReason = z.infer<typeof failureReasonSchema>
 /** What the member must do for a top-up to go on. */
 export const nextStepSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('approve') }),
-  z.object({ kind: z.literal('page'), url: z.string() }),
+  /** With `opensApp`, the address leads into the operator's own app and cannot be shown inside ours. */
+  z.object({ kind: z.literal('page'), url: z.string(), opensApp: z.literal(true).optional() }),
   z.object({ kind: z.literal('code') }),
 ])
 export type NextStep = z.infer<typeof nextStepSchema>

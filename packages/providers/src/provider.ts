@@ -1,14 +1,18 @@
 import type { Country, FailureReason, Language, MethodKind, NextStep } from '@snp/contract'
 
+export type Direction = 'collect' | 'payout'
+
 /** One top-up or withdrawal, as a provider needs to know it. */
 export interface Order {
   /** Ours: a UUID v4, committed before the first call. An adapter may shorten it one-to-one. */
   reference: string
-  direction: 'collect' | 'payout'
+  direction: Direction
   /** Whole XOF. */
   amount: number
   /** A mobile number in E.164, or a card's reusable token. */
   account: string
+  /** Since the member asked for it. */
+  ageSeconds: number
   language: Language
   callbackUrl: string
   /** Where a hosted page sends the member back. Arriving there proves nothing. */
@@ -29,19 +33,39 @@ export interface ReportFacts {
   echo?: { reference?: string; amount?: number; currency?: string }
 }
 
-/** `failed` means that the money certainly did not move. Any doubt is `unknown`. */
+export interface Failure {
+  state: 'failed'
+  /** What the member is told. */
+  reason: FailureReason
+  /** The operator's own code or words, for support. It holds no number or secret. */
+  cause?: string
+  /** The service's own account is at fault: it has too little money, or its PIN was refused. */
+  ourFault?: 'float' | 'pin'
+  /** A top-up that is over for its member, but that the operator might yet confirm. */
+  isProvisional?: boolean
+}
+
+export interface Silence {
+  state: 'unknown'
+  cause: string
+}
+
+/** `failed` means that the money has certainly not moved. Any doubt is `unknown`. */
 export type Report = ReportFacts &
   (
     | { state: 'succeeded' }
-    | { state: 'failed'; reason: FailureReason }
-    | { state: 'pending'; pageUrl?: string }
-    | { state: 'unknown'; cause: string }
+    | Failure
+    | { state: 'pending'; pageUrl?: string; opensApp?: true }
+    | Silence
   )
 
-export type Holder =
-  { state: 'found'; name: string } | { state: 'missing' } | { state: 'unknown'; cause: string }
+export type Holder = { state: 'found'; name: string } | { state: 'missing' } | Silence
+
+export type Balance = { state: 'known'; amount: number } | Silence
 
 export interface CallbackRequest {
+  /** What follows the provider's callback address, such as `notifications`. Often empty. */
+  path: string
   headers: Record<string, string | string[] | undefined>
   query: Record<string, unknown>
   body: unknown
@@ -63,15 +87,12 @@ export type CardFormReport =
   | { state: 'linked'; card: Card }
   | { state: 'failed'; reason: FailureReason }
   | { state: 'pending' }
-  | { state: 'unknown'; cause: string }
+  | Silence
 
 export interface CardForms {
   open(
     form: CardForm,
-  ): Promise<
-    | { state: 'opened'; pageUrl: string; memo?: Record<string, string> }
-    | { state: 'unknown'; cause: string }
-  >
+  ): Promise<{ state: 'opened'; pageUrl: string; memo?: Record<string, string> } | Silence>
   check(form: CardForm): Promise<CardFormReport>
 }
 
@@ -86,6 +107,12 @@ export interface Provider {
   canPayOut: boolean
   /** Known to refuse a repeated reference. Only then may an order be submitted twice. */
   refusesRepeats: boolean
+  /** Payouts carry a PIN that a few wrong tries would block, so they are made one at a time. */
+  hasPayoutPin?: boolean
+  /** Whether the operator answers and takes our keys, by a call that moves no money. */
+  probe?(direction: Direction): Promise<{ state: 'answered' } | Silence>
+  /** What the service holds at the operator, for each account that it has a call for. */
+  balances?: Partial<Record<Direction, () => Promise<Balance>>>
   /** Absent where the operator has no look-up. */
   lookUpHolder?(msisdn: string): Promise<Holder>
   /** Present on a card provider. */
@@ -96,4 +123,6 @@ export interface Provider {
   check(order: Order): Promise<Report>
   /** The reference or alias that a callback is about. It is a hint to `check`, nothing more. */
   readCallback(request: CallbackRequest): string | null
+  /** For an operator that tests whether we refuse a callback without the agreed password. */
+  admitsCallback?(request: CallbackRequest): boolean
 }

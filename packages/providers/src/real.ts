@@ -1,10 +1,12 @@
 import type { z } from 'zod'
 import { createMoovBenin, moovBeninSettingsSchema } from './moov/benin'
-import { createMoovBurkina, moovBurkinaSettingsSchema } from './moov/burkina'
+import { createMoovGateway, moovGatewaySettingsSchema } from './moov/gateway'
 import { createMtn } from './mtn/momo'
 import { mtnSettingsSchema } from './mtn/product'
+import { businessSettingsSchema } from './orange/business'
+import { createOrange } from './orange/country'
 import { createSonatel, sonatelSettingsSchema } from './orange/sonatel'
-import { createOrangeWebPayment, webPaymentSettingsSchema } from './orange/web-payment'
+import { webPaymentSettingsSchema } from './orange/web-payment'
 import type { RealProvider } from './shared/adapter'
 import type { WireOptions } from './shared/wire'
 
@@ -19,23 +21,31 @@ export const operatorSettings = {
   MTN_BJ: mtnSettingsSchema.optional(),
   ORANGE_CI: webPaymentSettingsSchema.optional(),
   ORANGE_ML: webPaymentSettingsSchema.optional(),
+  ORANGE_BUSINESS_CI: businessSettingsSchema.optional(),
+  ORANGE_BUSINESS_ML: businessSettingsSchema.optional(),
+  ORANGE_BUSINESS_BF: businessSettingsSchema.optional(),
+  ORANGE_BUSINESS_GW: businessSettingsSchema.optional(),
   ORANGE_SN: sonatelSettingsSchema.optional(),
   MOOV_BJ: moovBeninSettingsSchema.optional(),
-  MOOV_BF: moovBurkinaSettingsSchema.optional(),
+  MOOV_BF: moovGatewaySettingsSchema.optional(),
+  MOOV_ML: moovGatewaySettingsSchema.optional(),
 }
 
 export function createOperators(
   settings: z.infer<z.ZodObject<typeof operatorSettings>>,
   options: WireOptions & { publicUrl: string },
 ): RealProvider[] {
-  const { MTN_CI, MTN_BJ, ORANGE_CI, ORANGE_ML, ORANGE_SN, MOOV_BJ, MOOV_BF } = settings
+  const { MTN_CI, MTN_BJ, ORANGE_CI, ORANGE_ML, ORANGE_SN, MOOV_BJ, MOOV_BF, MOOV_ML } = settings
   return [
     MTN_CI && createMtn('CI', MTN_CI, options),
     MTN_BJ && createMtn('BJ', MTN_BJ, options),
-    ORANGE_CI && createOrangeWebPayment('CI', ORANGE_CI, options),
-    ORANGE_ML && createOrangeWebPayment('ML', ORANGE_ML, options),
+    createOrange('CI', { page: ORANGE_CI, business: settings.ORANGE_BUSINESS_CI }, options),
+    createOrange('ML', { page: ORANGE_ML, business: settings.ORANGE_BUSINESS_ML }, options),
+    createOrange('BF', { business: settings.ORANGE_BUSINESS_BF }, options),
+    createOrange('GW', { business: settings.ORANGE_BUSINESS_GW }, options),
     ORANGE_SN && createSonatel(ORANGE_SN, options),
     MOOV_BJ && createMoovBenin(MOOV_BJ, options),
-    MOOV_BF && createMoovBurkina(MOOV_BF, options),
+    MOOV_BF && createMoovGateway('BF', MOOV_BF, options),
+    MOOV_ML && createMoovGateway('ML', MOOV_ML, options),
   ].filter((provider) => provider !== undefined)
 }

@@ -1,26 +1,32 @@
+import { generateKeyPairSync } from 'node:crypto'
 import { once } from 'node:events'
 import { createServer } from 'node:http'
 import fc from 'fast-check'
 import { afterAll, afterEach, beforeEach, describe, expect, test, vi } from 'vitest'
 import { createMoovBenin } from '../src/moov/benin'
-import { createMoovBurkina } from '../src/moov/burkina'
+import { createMoovGateway } from '../src/moov/gateway'
 import { readEnvelope } from '../src/moov/soap'
 import { createMtn } from '../src/mtn/momo'
+import { createOrange } from '../src/orange/country'
 import { createSonatel } from '../src/orange/sonatel'
-import { shorten } from '../src/shared/formats'
+import { lengthen, shorten } from '../src/shared/formats'
 import { withToken } from '../src/shared/token'
 import { createWire } from '../src/shared/wire'
 import { freePorts } from './simulators'
 import { moovBeninReply } from './simulators/moov-benin'
+import { sonatelProblem } from './simulators/sonatel'
 
 // Replies that the simulators never give, from a server that says what each test scripts.
 let script: (request) => [number, unknown, object?] | undefined
 let tokensGiven = 0
+const publicKey = generateKeyPairSync('rsa', { modulusLength: 1024 })
+  .publicKey.export({ format: 'der', type: 'spki' })
+  .toString('base64')
 const server = createServer((request, response) => {
   const isToken = request.url.includes('token')
-  const reply = isToken
-    ? [200, { access_token: `t${++tokensGiven}`, expires_in: 100 }]
-    : script(request)
+  const granted = isToken && { access_token: `t${++tokensGiven}`, expires_in: 100 }
+  const opening = granted || (request.url.endsWith('publicKeys') && { key: publicKey })
+  const reply = opening ? [200, opening] : script(request)
   if (!reply) return
   const [status, body, headers] = reply
   response.writeHead(status, { connection: 'close', ...headers })
@@ -41,6 +47,7 @@ const orderOf = (direction, memo = {}) => ({
   direction,
   amount: 5000,
   account: '+2290195000001',
+  ageSeconds: 0,
   language: 'fr',
   callbackUrl: url,
   returnUrl: url,
@@ -52,8 +59,14 @@ const keys = { SUBSCRIPTION_KEY: 's', API_USER: 'u', API_KEY: 'k' }
 const login = { USERNAME: 'u', PASSWORD: 'p', ENCRYPTION_KEY: 'k'.repeat(32) }
 const mtnAt = (URL) => createMtn('BJ', { URL, COLLECTION: keys, DISBURSEMENT: keys }, options)
 const beninAt = (URL) => createMoovBenin({ URL, ...login }, options)
+const createMoovBurkina = (...args) => createMoovGateway('BF', ...args)
 const burkina = createMoovBurkina({ URL: url, ...login }, options)
-const sonatel = createSonatel({ URL: url, CLIENT_ID: 'c', CLIENT_SECRET: 's' }, options)
+const client = { URL: url, CLIENT_ID: 'c', CLIENT_SECRET: 's' }
+const sonatel = createSonatel(
+  { ...client, DISTRIBUTOR: { NUMBER: '771234567', PIN: '1' } },
+  options,
+)
+const business = createOrange('BF', { business: { ...client, TOP_UP_SERVICE: 'debit' } }, options)
 
 describe('calls', () => {
   const wire = createWire('test', options)
@@ -99,14 +112,29 @@ describe('calls', () => {
     expect(tokensGiven).toBe(3)
   })
 
-  test('a refused connection fails an order, unless an earlier try may have arrived', async () => {
+  test('a refused connection fails an order, and says nothing of an earlier one', async () => {
     const closed = `http://127.0.0.1:${(await freePorts(1))[0]}`
-    expect(await beninAt(closed).submit(payout)).toEqual({
-      state: 'failed',
-      reason: 'provider_error',
+    for (const provider of [beninAt(closed), mtnAt(closed)]) {
+      expect(await provider.submit(payout)).toMatchObject({
+        state: 'failed',
+        reason: 'provider_error',
+        cause: expect.stringContaining('ECONNREFUSED'),
+      })
+      expect((await provider.check(payout)).state).toBe('unknown')
+    }
+  })
+
+  test('an MTN that goes down between an order and its status may have taken the order', async () => {
+    const dying = createServer((request, response) => {
+      const isToken = request.url.includes('token')
+      if (!isToken) dying.close()
+      response.writeHead(isToken ? 200 : 500).end('{"access_token":"t","expires_in":100}')
     })
-    expect((await beninAt(closed).check(payout)).state).toBe('unknown')
-    expect((await mtnAt(closed).submit(payout)).state).toBe('unknown')
+    await once(dying.listen(0, '127.0.0.1'), 'listening')
+    expect(await mtnAt(`http://127.0.0.1:${dying.address().port}`).submit(payout)).toEqual({
+      state: 'unknown',
+      cause: 'status: ECONNREFUSED',
+    })
   })
 })
 
@@ -145,7 +173,6 @@ describe('verdicts', () => {
       expect(await beninAt(url).check(payout)).toEqual({
         state: 'unknown',
         cause: `status ${status}`,
-        echo: {},
       })
     },
   )
@@ -154,6 +181,67 @@ describe('verdicts', () => {
     script = () => [200, { status: 12 }]
     expect((await burkina.check(topUp)).state).toBe('failed')
     expect((await burkina.check(payout)).state).toBe('unknown')
+  })
+
+  test('Moov Benin’s payout whose reply was lost is asked about by our reference', async () => {
+    const answer = (fields) => {
+      script = () => [200, moovBeninReply('getTransactionStatus', 'response', fields)]
+      return beninAt(url).check(payout)
+    }
+    expect(await answer({ status: 0, description: 'SUCCESS', referenceid: '0920' })).toEqual({
+      state: 'succeeded',
+      providerRef: '0920',
+    })
+    expect((await answer({ status: 0, description: 'FAILED' })).state).toBe('unknown')
+  })
+
+  test('Moov Burkina’s status 11 refuses an order, and proves nothing in a search', async () => {
+    script = () => [200, { status: '11' }]
+    expect(await burkina.submit(payout)).toMatchObject({ reason: 'account_unavailable' })
+    expect((await burkina.check(payout)).state).toBe('unknown')
+    expect(await burkina.probe('payout')).toEqual({ state: 'answered' })
+  })
+
+  test.each([
+    [400, [2000, 2001, 2043], { reason: 'account_unavailable' }],
+    [400, [2010, 2011, 2012, 2013], { reason: 'provider_error', ourFault: 'pin' }],
+    [400, [2020, 2021, 2031], { reason: 'provider_error', ourFault: 'float' }],
+    [400, [2022, 2023, 2025, 2030, 2040], { reason: 'operator_limit' }],
+    [400, [2024, 2041, 2042, 2050, 2051, 2052, 4003, 4099], { reason: 'provider_error' }],
+    [400, [20, 21, 22, 23, 24, 25, 26, 27, 28], { reason: 'provider_error' }],
+    [403, [11], { reason: 'provider_error' }],
+    [429, [9], { reason: 'provider_error' }],
+    [400, [2999], { state: 'unknown' }],
+    [500, [1, 50, 51, 2020], { state: 'unknown' }],
+    [503, [5], { state: 'unknown' }],
+  ])('Sonatel answers a payout with HTTP %i and a code of %j: %j', async (status, codes, told) => {
+    for (const code of codes) {
+      script = () => [status, sonatelProblem(status, `${code}`).body]
+      expect(await sonatel.submit(payout)).toMatchObject(told)
+    }
+  })
+
+  test.each([
+    [[403, { code: 70 }], 'failed'],
+    [[429, { code: 53 }], 'failed'],
+    [[400, { code: 30 }], 'unknown'],
+    [[403, '<html>Forbidden</html>'], 'unknown'],
+    [[500, { code: 1 }], 'unknown'],
+  ])('Orange’s Business API answers a payout with %j: %s', async (reply, state) => {
+    script = () => reply
+    expect((await business.submit(payout)).state).toBe(state)
+  })
+
+  test('the Business API’s other form of status is read, and its words keep no number', async () => {
+    const ids = { requestId: shorten(reference), transactionId: 'CI1.A2', amount: 5000 }
+    script = () => [200, { ...ids, status: 'SUCCESSFUL' }]
+    expect(await business.check(payout)).toMatchObject({
+      state: 'succeeded',
+      providerRef: 'CI1.A2',
+      echo: { reference, amount: 5000 },
+    })
+    script = () => [200, { ...ids, status: 'FAILED', message: 'Compte 70123456 bloqué' }]
+    expect((await business.check(payout)).cause).toBe('Compte … bloqué')
   })
 
   test('a reply about another payment names that payment', async () => {
@@ -181,12 +269,8 @@ describe('formats', () => {
     fc.assert(
       fc.property(fc.uuid(), (uuid) => {
         const short = shorten(uuid)
-        const value = [...short].reduce(
-          (sum, digit) => sum * 36n + BigInt(Number.parseInt(digit, 36)),
-          0n,
-        )
         expect(short).toMatch(/^[0-9a-z]{25}$/)
-        expect(value.toString(16).padStart(32, '0')).toBe(uuid.replaceAll('-', ''))
+        expect(lengthen(short)).toBe(uuid)
       }),
       { seed: 7 },
     )
@@ -201,7 +285,7 @@ describe('formats', () => {
   })
 
   test('no stray reply settles a payout', async () => {
-    const providers = [mtnAt(url), beninAt(url), burkina, sonatel]
+    const providers = [mtnAt(url), beninAt(url), burkina, sonatel, business]
     const body = fc.oneof(fc.json(), fc.string())
     await fc.assert(
       fc.asyncProperty(fc.constantFrom(200, 404, 500, 502), body, async (status, text) => {

@@ -1,13 +1,13 @@
 import { mkdtemp, rm } from 'node:fs/promises'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
-import { buildServer } from '@snp/api'
+import { auditBooks, buildServer } from '@snp/api'
 import { createDemoDeps, grantPlayMoney } from '@snp/api/demo'
 import { openTestDatabase, pin, signUp } from '@snp/api/testing'
 import { createOperators, operatorSettings } from '@snp/providers/real'
-import { freePorts, sonatelCode } from '@snp/providers/testing'
+import { freePorts } from '@snp/providers/testing'
 import { pino } from 'pino'
-import { afterAll } from 'vitest'
+import { afterAll, afterEach, expect } from 'vitest'
 import { z } from 'zod'
 import { readEnvironment } from '../../src/serve/environment'
 import { startOperators } from './operators'
@@ -20,8 +20,26 @@ const numberPrefixes = {
   'orange-sn': '+221771',
   'moov-bj': '+2290195',
   'moov-bf': '+22670',
+  'moov-ml': '+22366',
+  'orange-bf': '+22676',
 }
 let numbersGiven = 0
+
+// Each member starts with 10,000 XOF and moves 3,000.
+export const topUp = {
+  name: 'top-up',
+  path: '/topups',
+  open: ['pending', 10_000],
+  done: ['completed', 13_000],
+  undone: ['failed', 10_000],
+}
+export const withdrawal = {
+  name: 'withdrawal',
+  path: '/withdrawals',
+  open: ['processing', 7_000],
+  done: ['completed', 7_000],
+  undone: ['reversed', 10_000],
+}
 
 export function freshNumber(providerId: string, lastDigits = '11') {
   return `${numberPrefixes[providerId]}${String(++numbersGiven).padStart(4, '0')}${lastDigits}`
@@ -59,6 +77,14 @@ export async function startConformanceServer() {
     await rm(dataDir, { recursive: true })
   })
 
+  afterEach(async () => {
+    for (const simulator of Object.values(simulators)) {
+      expect(simulator.violations.splice(0)).toEqual([])
+      simulator.recover()
+    }
+    expect((await auditBooks(db)).faults).toEqual([])
+  })
+
   /** Moves the clock, and waits until the workers have nothing left to do. */
   async function advance(seconds = 0) {
     deps.clock.advance(seconds)
@@ -76,25 +102,48 @@ export async function startConformanceServer() {
     const { body: method } = await member.post('/methods', { lookupId, ...typed })
 
     /** Orders 3,000 XOF, and gives a function that reads the transaction. */
-    async function order(path: string, code = sonatelCode) {
+    async function order(path: string) {
       const { body } = await member.pay(path, { methodId: method.id, amount: 3_000, pin })
-      if (body.nextStep?.kind === 'code')
-        await member.post(`/transactions/${body.id}/code`, { code })
       return async () => (await member.get(`/transactions/${body.id}`)).body
     }
     return { ...member, msisdn, method, order }
   }
 
+  function timeOutCalls() {
+    deadline.abort()
+    deadline = new AbortController()
+  }
+
+  /** Starts a transfer, and waits until the operator has been told. */
+  async function begin(id: string, { path }, simulator = simulators[id]) {
+    const member = await customerOf(id)
+    const known = simulator.payments.length
+    simulator.events.once('silence', timeOutCalls)
+    const read = await member.order(path)
+    await advance()
+    simulator.events.removeAllListeners()
+    return {
+      member,
+      read,
+      payments: () => simulator.payments.slice(known),
+      standing: async () => [(await read()).status, await member.balance()],
+      /** The operator ends it, and the next poll comes. */
+      async end(outcome, pollSeconds = 10) {
+        simulator.payments[known].outcome = outcome
+        await advance(pollSeconds)
+      },
+    }
+  }
+
   return {
     url,
     db,
+    deps,
+    begin,
     simulators,
     logLines,
     advance,
     customerOf,
-    timeOutCalls() {
-      deadline.abort()
-      deadline = new AbortController()
-    },
+    timeOutCalls,
   }
 }

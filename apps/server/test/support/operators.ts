@@ -1,7 +1,8 @@
 import {
   startMoovBenin,
-  startMoovBurkina,
+  startMoovGateway,
   startMtn,
+  startOrangeBusiness,
   startOrangeWebPayment,
   startSonatel,
 } from '@snp/providers/testing'
@@ -14,13 +15,19 @@ export async function startOperators() {
     'mtn-bj': await startMtn('BJ'),
     'orange-ci': await startOrangeWebPayment(),
     'orange-ml': await startOrangeWebPayment(),
+    // Mali has both of Orange's interfaces, Côte d'Ivoire only the page, and Burkina Faso no page.
+    'orange-business-ml': await startOrangeBusiness('ml'),
+    'orange-bf': await startOrangeBusiness('bf'),
     'orange-sn': await startSonatel(),
     'moov-bj': await startMoovBenin(),
-    'moov-bf': await startMoovBurkina(),
+    'moov-bf': await startMoovGateway('BF'),
+    'moov-ml': await startMoovGateway('ML'),
   }
   afterAll(() => Promise.all(Object.values(simulators).map(({ close }) => close())))
   const environments = Object.entries(simulators).map(([id, simulator]) =>
-    simulator.environment(id.replace('-', '_').toUpperCase()),
+    simulator.environment(
+      id.replace('orange-bf', 'orange-business-bf').replaceAll('-', '_').toUpperCase(),
+    ),
   )
   return { simulators, environment: Object.assign({}, ...environments) }
 }

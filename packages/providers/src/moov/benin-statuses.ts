@@ -1,8 +1,4 @@
-import type { FailureReason } from '@snp/contract'
-
-function meaning(reason: FailureReason, statuses: number[]): [string, FailureReason][] {
-  return statuses.map((status) => [String(status), reason])
-}
+import { meaning } from '../shared/adapter'
 
 /** Statuses that say how a payment ended. */
 export const failures = new Map([
@@ -20,4 +16,4 @@ export const refusals = new Map([
   ...meaning('provider_error', [1, 2, 4, 91, 98]),
 ])
 
-export const statuses = { done: '0', pending: '100', unknownTransaction: '94' }
+export const statuses = { done: '0', pending: '100', promptEnded: '92', unknownTransaction: '94' }

@@ -4,30 +4,41 @@ import type { Holder, Order, Report } from '../provider'
 import { defineProvider, failed, holderNamed, type RealProvider, unknown } from '../shared/adapter'
 import { fault } from '../shared/fault'
 import { echoOf, labelOf, shorten, withoutPlus } from '../shared/formats'
-import { codeSchema, optionalCodeSchema, readReply } from '../shared/replies'
-import { secureAddressSchema } from '../shared/settings'
+import { amountSchema, codeSchema, optionalCodeSchema, readReply } from '../shared/replies'
+import { operatorSchema, secureAddressSchema } from '../shared/settings'
 import { createWire, timeoutsMs, type WireOptions } from '../shared/wire'
 import { failures, refusals, statuses } from './benin-statuses'
 import { readEnvelope, writeEnvelope } from './soap'
 
-export const moovBeninSettingsSchema = z.object({
-  URL: secureAddressSchema.default('https://apimarchand.moov-africa.bj'),
-  USERNAME: z.string(),
-  PASSWORD: z.string(),
-  ENCRYPTION_KEY: z.string().regex(/^[ -~]{32}$/, 'must be the 32 characters that Moov gave'),
-})
+const liveUrl = 'https://apimarchand.moov-africa.bj'
+
+export const moovBeninSettingsSchema = operatorSchema(
+  {
+    URL: secureAddressSchema.default(liveUrl),
+    USERNAME: z.string(),
+    PASSWORD: z.string(),
+    ENCRYPTION_KEY: z.string().regex(/^[ -~]{32}$/, 'must be the 32 characters that Moov gave'),
+    /** The service's own account, whose balance is then read. */
+    ACCOUNT_NUMBER: z
+      .string()
+      .regex(/^229\d{8,10}$/, 'must be digits that start with 229')
+      .optional(),
+  },
+  liveUrl,
+)
 type Settings = z.infer<typeof moovBeninSettingsSchema>
 
-/**
- * Answered once the member has accepted or refused. `PushWithPending` is not used: its pending
- * reply may carry no reference, so a payment approved later could never be found.
- */
+/** Answered once the member has accepted or refused, unlike `PushWithPending`. */
 const pushOperation = 'Push'
 
 const answerSchema = z.object({
   status: codeSchema,
+  description: z.string().optional(),
+  /** Moov's own id. */
   referenceid: optionalCodeSchema,
+  /** Our reference, in the reply to a payout. */
   transactionid: optionalCodeSchema,
+  balance: amountSchema.optional().catch(undefined),
   firstname: z.string().optional(),
   lastname: z.string().optional(),
   subscriberstatus: z.string().optional(),
@@ -45,12 +56,12 @@ function verdictOf(order: Order, { status }: Answer, reasons: typeof failures): 
   if (status === statuses.done) return { state: 'succeeded' }
   if (status === statuses.pending) return { state: 'pending' }
   const reason = reasons.get(status)
-  return reason ? failed(order, reason) : unknown(`status ${status}`)
+  return reason ? failed(order, reason, `status ${status}`) : unknown(`status ${status}`)
 }
 
 export function createMoovBenin(settings: Settings, options: WireOptions): RealProvider {
   const id = 'moov-bj'
-  const wire = createWire(id, options)
+  const wire = createWire(id, options, settings)
   const token = tokenOf(settings)
 
   async function call(operation: string, children: object): Promise<Answer> {
@@ -95,21 +106,33 @@ export function createMoovBenin(settings: Settings, options: WireOptions): RealP
   async function submit(order: Order): Promise<Report> {
     const answer = await (order.direction === 'collect' ? push(order) : transfer(order))
     const { referenceid, transactionid } = answer
-    return {
+    const report: Report = {
       ...verdictOf(order, answer, refusals),
-      providerRef: transactionid ?? referenceid,
+      providerRef: referenceid,
       memo: referenceid ? { referenceid } : undefined,
+      echo: { reference: echoOf(order, shorten(order.reference), transactionid) },
     }
+    // Moov also says this when it has only stopped waiting for the member, who may still approve.
+    const mayBePaid = order.direction === 'collect' && answer.status === statuses.promptEnded
+    return report.state === 'failed' ? { ...report, isProvisional: mayBePaid } : report
   }
 
   async function check(order: Order): Promise<Report> {
-    // A payout is filed under our reference, and a push only under Moov's.
-    const ours = order.direction === 'payout' ? shorten(order.reference) : undefined
-    const asked = order.memo.referenceid ?? ours
-    if (!asked) return unknown('Moov’s reference for the push never arrived: see its statement')
-    const answer = await askStatus(asked)
-    const echo = { reference: echoOf(order, asked, answer.referenceid) }
-    return { ...verdictOf(order, answer, failures), echo }
+    const moovId = order.memo.referenceid
+    const answer = await askStatus(moovId ?? shorten(order.reference))
+    const { status, description, referenceid } = answer
+    // Status 0 could mean only that the question was answered.
+    if (
+      status === statuses.done &&
+      description &&
+      !/^(succ|transaction complet)/i.test(description)
+    ) {
+      return unknown('status 0, but not described as a success')
+    }
+    const facts = moovId
+      ? { echo: { reference: echoOf(order, moovId, referenceid) } }
+      : { providerRef: referenceid }
+    return { ...verdictOf(order, answer, failures), ...facts }
   }
 
   async function lookUpHolder(msisdn: string): Promise<Holder> {
@@ -128,6 +151,14 @@ export function createMoovBenin(settings: Settings, options: WireOptions): RealP
       throw fault(`getTransactionStatus: status ${status}`)
   }
 
+  async function readBalance(msisdn: string): Promise<number> {
+    const { status, balance } = await call('getBalance', { request: { msisdn } })
+    if (status !== statuses.done || balance === undefined)
+      throw fault(`getBalance: status ${status}`)
+    return balance
+  }
+
+  const { ACCOUNT_NUMBER } = settings
   return defineProvider({
     id,
     kind: 'moov',
@@ -139,6 +170,7 @@ export function createMoovBenin(settings: Settings, options: WireOptions): RealP
     check,
     lookUpHolder,
     readCallback: () => null,
-    probes: { 'user name, password and key': probe },
+    probes: [{ subject: 'user name, password and key', run: probe }],
+    balances: { payout: ACCOUNT_NUMBER ? () => readBalance(ACCOUNT_NUMBER) : undefined },
   })
 }

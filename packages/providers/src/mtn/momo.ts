@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto'
 import { z } from 'zod'
-import type { Holder, Order, Report } from '../provider'
+import type { Direction, Holder, Order, Report } from '../provider'
 import { defineProvider, failed, holderNamed, type RealProvider, unknown } from '../shared/adapter'
-import { fault } from '../shared/fault'
+import { fault, stopAfterSending } from '../shared/fault'
 import { labelOf, withoutPlus } from '../shared/formats'
 import {
   amountSchema,
@@ -18,8 +18,8 @@ import { connectProduct, type MtnCountry, type MtnSettings } from './product'
 import { failures, refusals } from './reasons'
 
 const forms = {
-  collect: { path: 'requesttopay', party: 'payer' },
-  payout: { path: 'transfer', party: 'payee' },
+  collect: { path: 'requesttopay', party: 'payer', keys: 'collection keys' },
+  payout: { path: 'transfer', party: 'payee', keys: 'disbursement keys' },
 }
 
 const statusSchema = z.object({
@@ -37,6 +37,7 @@ const activeSchema = z.union([
   z.boolean(),
   z.object({ result: z.boolean() }).transform(({ result }) => result),
 ])
+const balanceSchema = z.object({ availableBalance: amountSchema, currency: z.literal('XOF') })
 const nameSchema = z.object({ given_name: z.string().nullish(), family_name: z.string().nullish() })
 
 function errorCodeOf(reply: Reply): string | undefined {
@@ -56,27 +57,28 @@ function reportOf(order: Order, reply: Reply): Report {
   if (status === 'SUCCESSFUL') return { ...facts, state: 'succeeded' }
   if (status === 'PENDING' || status === 'CREATED') return { ...facts, state: 'pending' }
   if (status !== 'FAILED') return unknown(`status: ${status}`)
-  return { ...facts, ...failed(order, failures.get(reason) ?? 'provider_error') }
+  return { ...facts, ...failed(order, failures.get(reason) ?? 'provider_error', reason ?? status) }
 }
 
 export function createMtn(
   country: MtnCountry,
-  { URL, COLLECTION, DISBURSEMENT }: MtnSettings,
+  settings: MtnSettings,
   options: WireOptions,
 ): RealProvider {
   const id = `mtn-${country.toLowerCase()}`
-  const wire = createWire(id, options)
+  const { URL, COLLECTION, DISBURSEMENT } = settings
+  const wire = createWire(id, options, settings)
   const collection = connectProduct(wire, country, `${URL}/collection`, COLLECTION)
   const disbursement =
     DISBURSEMENT && connectProduct(wire, country, `${URL}/disbursement`, DISBURSEMENT)
 
-  function productFor(direction: Order['direction']): typeof wire {
+  function productFor(direction: Direction): typeof wire {
     const product = direction === 'collect' ? collection : disbursement
     if (!product) throw fault('disbursement is not set up')
     return product
   }
 
-  function askStatus(direction: Order['direction'], reference: string): Promise<Reply> {
+  function askStatus(direction: Direction, reference: string): Promise<Reply> {
     const url = `${forms[direction].path}/${reference}`
     return productFor(direction)({ operation: 'status', url })
   }
@@ -102,11 +104,11 @@ export function createMtn(
     const code = errorCodeOf(reply)
     if (code) options.log.warn({ peer: id, code }, 'order not accepted')
     // This may be a repeat of a try that did arrive, so MTN's record outranks its refusal.
-    const record = await askStatus(order.direction, order.reference)
+    const record = await askStatus(order.direction, order.reference).catch(stopAfterSending)
     if (!isUnknownToMtn(record)) return reportOf(order, record)
     const reason = refusals.get(code) ?? (reply.status === 400 ? 'provider_error' : undefined)
     if (!reason) throw unexpected(reply)
-    return failed(order, reason)
+    return failed(order, reason, code ?? `HTTP ${reply.status}`)
   }
 
   async function lookUpHolder(msisdn: string): Promise<Holder> {
@@ -120,26 +122,35 @@ export function createMtn(
     return holderNamed(given_name, family_name)
   }
 
-  async function probe(direction: Order['direction']): Promise<void> {
+  async function probe(direction: Direction): Promise<void> {
     const reply = await askStatus(direction, randomUUID())
     if (isUnknownToMtn(reply)) return
     throw fault(`status: HTTP ${reply.status} ${errorCodeOf(reply) ?? 'with no code'}`)
   }
 
+  async function readBalance(direction: Direction): Promise<number> {
+    const reply = await productFor(direction)({ operation: 'balance', url: 'account/balance' })
+    return readReply(reply, balanceSchema).availableBalance
+  }
+
+  const directions: Direction[] = disbursement ? ['collect', 'payout'] : ['collect']
   return defineProvider({
     id,
     kind: 'mtn',
     countries: [country],
     nextStep: 'approve',
     canPayOut: disbursement !== undefined,
+    payoutNeeds: `the three MTN_${country}_DISBURSEMENT keys`,
     refusesRepeats: true,
     submit,
     check: async (order) => reportOf(order, await askStatus(order.direction, order.reference)),
     lookUpHolder,
     readCallback: ({ body }) => fieldOf(body, 'externalId') ?? null,
-    probes: {
-      'collection keys': () => probe('collect'),
-      ...(disbursement && { 'disbursement keys': () => probe('payout') }),
-    },
+    probes: directions.map((direction) => ({
+      subject: forms[direction].keys,
+      direction,
+      run: () => probe(direction),
+    })),
+    balances: Object.fromEntries(directions.map((each) => [each, () => readBalance(each)])),
   })
 }

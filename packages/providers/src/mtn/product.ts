@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { secureAddressSchema } from '../shared/settings'
+import { operatorSchema, secureAddressSchema } from '../shared/settings'
 import { withToken } from '../shared/token'
 import type { Wire } from '../shared/wire'
 
@@ -9,11 +9,16 @@ const credentialsSchema = z.object({
   API_KEY: z.string(),
 })
 
-export const mtnSettingsSchema = z.object({
-  URL: secureAddressSchema.default('https://proxy.momoapi.mtn.com'),
-  COLLECTION: credentialsSchema,
-  DISBURSEMENT: credentialsSchema.optional(),
-})
+const liveUrl = 'https://proxy.momoapi.mtn.com'
+
+export const mtnSettingsSchema = operatorSchema(
+  {
+    URL: secureAddressSchema.default(liveUrl),
+    COLLECTION: credentialsSchema,
+    DISBURSEMENT: credentialsSchema.optional(),
+  },
+  liveUrl,
+)
 export type MtnSettings = z.infer<typeof mtnSettingsSchema>
 
 const targets = { CI: 'mtnivorycoast', BJ: 'mtnbenin' }

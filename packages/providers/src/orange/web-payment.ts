@@ -1,23 +1,30 @@
 import { randomUUID } from 'node:crypto'
+import type { Country } from '@snp/contract'
 import { z } from 'zod'
 import type { Order, Report } from '../provider'
-import { defineProvider, failed, type RealProvider, unknown } from '../shared/adapter'
+import { type Adapter, failed, unknown } from '../shared/adapter'
 import { stopBeforeSending } from '../shared/fault'
 import { echoOf, labelOf, shorten } from '../shared/formats'
 import { codeSchema, fieldOf, optionalCodeSchema, readReply } from '../shared/replies'
-import { secureAddressSchema } from '../shared/settings'
-import { withToken } from '../shared/token'
-import { createWire, type WireOptions } from '../shared/wire'
+import { operatorSchema, secureAddressSchema } from '../shared/settings'
+import type { WireOptions } from '../shared/wire'
+import { connectOrange, orangeLiveUrl, reportUnpaid } from './shared'
 
-export const webPaymentSettingsSchema = z.object({
-  URL: secureAddressSchema.default('https://api.orange.com'),
-  CLIENT_ID: z.string(),
-  CLIENT_SECRET: z.string(),
-  MERCHANT_KEY: z.string(),
-  COUNTRY_PATH: z
-    .string()
-    .regex(/^(?!dev$)[a-z]{2,10}$/, 'must be the live country part of Orange’s address, not "dev"'),
-})
+export const webPaymentSettingsSchema = operatorSchema(
+  {
+    URL: secureAddressSchema.default(orangeLiveUrl),
+    CLIENT_ID: z.string(),
+    CLIENT_SECRET: z.string(),
+    MERCHANT_KEY: z.string(),
+    COUNTRY_PATH: z
+      .string()
+      .regex(
+        /^(?!dev$)[a-z]{2,10}$/,
+        'must be the live country part of Orange’s address, not "dev"',
+      ),
+  },
+  orangeLiveUrl,
+)
 
 const pageSchema = z.object({
   pay_token: z.string().min(1),
@@ -31,19 +38,13 @@ const statusSchema = z.object({
 })
 
 /** Top-ups on a page of Orange's, where the member types a code obtained by USSD. */
-export function createOrangeWebPayment(
-  country: 'CI' | 'ML',
+export function adaptWebPayment(
+  country: Country,
   settings: z.infer<typeof webPaymentSettingsSchema>,
   options: WireOptions & { publicUrl: string },
-): RealProvider {
+): Adapter {
   const id = `orange-${country.toLowerCase()}`
-  const wire = withToken(createWire(id, options), {
-    operation: 'token',
-    method: 'POST',
-    url: `${settings.URL}/oauth/v3/token`,
-    auth: { username: settings.CLIENT_ID, password: settings.CLIENT_SECRET },
-    data: new URLSearchParams({ grant_type: 'client_credentials' }),
-  })
+  const wire = connectOrange(id, settings, options)
 
   async function post<Body>(
     operation: string,
@@ -77,41 +78,48 @@ export function createOrangeWebPayment(
 
   async function check(order: Order): Promise<Report> {
     const { payToken } = order.memo
-    if (!payToken) return failed(order, 'provider_error')
+    if (!payToken) return failed(order, 'provider_error', 'its page never reached us')
     const orderId = shorten(order.reference)
     const query = { order_id: orderId, amount: order.amount, pay_token: payToken }
     const { status, order_id, txnid } = await post('transactionstatus', query, statusSchema)
     const facts = { providerRef: txnid, echo: { reference: echoOf(order, orderId, order_id) } }
     if (status === 'SUCCESS') return { ...facts, state: 'succeeded' }
-    if (status === 'INITIATED' || status === 'PENDING') return { ...facts, state: 'pending' }
-    if (status === 'FAILED') return { ...facts, ...failed(order, 'declined') }
-    if (status === 'EXPIRED') return { ...facts, ...failed(order, 'expired') }
+    if (status === 'INITIATED') return { ...facts, ...reportUnpaid(order) }
+    if (status === 'PENDING') return { ...facts, state: 'pending' }
+    if (status === 'FAILED') return { ...facts, ...failed(order, 'declined', status) }
+    if (status === 'EXPIRED') return { ...facts, ...failed(order, 'expired', status) }
     return unknown(`transactionstatus: ${status}`)
   }
 
-  return defineProvider({
+  return {
     id,
     kind: 'orange',
     countries: [country],
     nextStep: 'page',
     canPayOut: false,
+    payoutNeeds: `the ORANGE_BUSINESS_${country} settings`,
     refusesRepeats: false,
     // Nobody can pay on a page whose address never reached us, so here silence is a failure.
     submit: (order) => openPage(order).catch(stopBeforeSending),
     check,
     readCallback: ({ body }) => fieldOf(body, 'notif_token') ?? null,
-    probes: {
-      'client and merchant keys (opens a page that nobody sees)': () =>
-        openPage({
-          reference: randomUUID(),
-          direction: 'collect',
-          amount: 100,
-          account: '',
-          language: 'fr',
-          callbackUrl: options.publicUrl,
-          returnUrl: options.publicUrl,
-          memo: {},
-        }),
-    },
-  })
+    probes: [
+      {
+        subject: 'client and merchant keys (opens a page that nobody sees)',
+        direction: 'collect',
+        run: () =>
+          openPage({
+            reference: randomUUID(),
+            direction: 'collect',
+            amount: 100,
+            account: '',
+            ageSeconds: 0,
+            language: 'fr',
+            callbackUrl: options.publicUrl,
+            returnUrl: options.publicUrl,
+            memo: {},
+          }),
+      },
+    ],
+  }
 }

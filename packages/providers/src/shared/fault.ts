@@ -26,3 +26,8 @@ export function isUnsent(error: unknown): boolean {
 export function stopBeforeSending(error: unknown): never {
   throw fault(causeOf(error), { isUnsent: true })
 }
+
+/** For the `catch` of a step that comes after it: that this step never left says nothing of that one. */
+export function stopAfterSending(error: unknown): never {
+  throw fault(causeOf(error))
+}

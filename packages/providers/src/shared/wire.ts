@@ -1,5 +1,7 @@
 import axios, { type AxiosRequestConfig, isAxiosError } from 'axios'
+import { createConnector } from './connection'
 import { fault } from './fault'
+import type { ConnectionSettings } from './settings'
 
 export interface WireOptions {
   log: Record<'debug' | 'warn', (fields: object, message: string) => void>
@@ -33,7 +35,6 @@ export const timeoutsMs = {
 }
 
 const maxReplyBytes = 1024 * 1024
-const neverConnected = ['ECONNREFUSED', 'ENOTFOUND', 'EAI_AGAIN']
 
 const http = axios.create({
   responseType: 'text',
@@ -44,17 +45,23 @@ const http = axios.create({
   proxy: false,
 })
 
-export function createWire(peer: string, { log, startDeadline }: WireOptions): Wire {
+export function createWire(
+  peer: string,
+  { log, startDeadline }: WireOptions,
+  { CA_FILE }: ConnectionSettings = {},
+): Wire {
+  const connect = createConnector(CA_FILE)
   return async ({ operation, timeoutMs = timeoutsMs.usual, ...request }) => {
     const signal = startDeadline(timeoutMs)
+    const transport = connect()
     try {
-      const { status, data } = await http.request<string>({ ...request, signal })
+      const { status, data } = await http.request<string>({ ...request, signal, transport })
       log[status >= 500 ? 'warn' : 'debug']({ peer, operation, status }, 'call answered')
       return { operation, status, text: data }
     } catch (error) {
       const code = signal.aborted ? 'timed out' : (isAxiosError(error) && error.code) || 'no reply'
       log.warn({ peer, operation, code }, 'call failed')
-      throw fault(`${operation}: ${code}`, { isUnsent: neverConnected.includes(code) })
+      throw fault(`${operation}: ${code}`, { isUnsent: !transport.hasConnected })
     }
   }
 }

@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import type { Probes } from '../shared/adapter'
+import type { Probe } from '../shared/adapter'
 import { fault } from '../shared/fault'
 import { addressSchema } from '../shared/settings'
 import { createWire, timeoutsMs, type WireOptions } from '../shared/wire'
@@ -20,7 +20,7 @@ const gsmText = /^[\n A-Za-z0-9!"#$%&'()*+,\-./:;<=>?@_àäèéìñòöùüÉÇ]
 export function createKannel(
   settings: z.infer<typeof kannelSettingsSchema>,
   options: WireOptions,
-): SmsGateway & { probes: Probes } {
+): SmsGateway & { probes: Probe[] } {
   const wire = createWire('kannel', options)
 
   async function call(fields: Record<string, string>, expectedStatus: number): Promise<void> {
@@ -43,6 +43,6 @@ export function createKannel(
       return call({ from: settings.SENDER, to: phone, text, coding, charset: 'UTF-8' }, 202)
     },
     // Kannel checks the password (403) before it misses the recipient (400).
-    probes: { 'user name and password': () => call({}, 400) },
+    probes: [{ subject: 'user name and password', run: () => call({}, 400) }],
   }
 }

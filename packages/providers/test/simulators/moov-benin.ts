@@ -4,9 +4,10 @@ import { z } from 'zod'
 import { hasAccount, holder, startOperator } from './operator'
 
 const key = '0123456789abcdef0123456789abcdef'
+const ownNumber = '2290195000001'
 const soap = 'http://schemas.xmlsoap.org/soap/envelope/'
 const api = 'http://api.merchant.tlc.com/'
-const statuses = { pending: 100, succeeded: 0, declined: 92, expired: 92 }
+const statuses = { pending: 100, succeeded: 0, declined: 92, expired: 92, 'no-funds': 10 }
 
 const parser = new XMLParser({ ignoreAttributes: false, parseTagValue: false })
 const msisdn = z.string().regex(/^22901\d{8}$/)
@@ -38,16 +39,15 @@ export function moovBeninReply(operation, wrapper, fields) {
 
 export function startMoovBenin() {
   return startOperator((books) => {
-    const filedUnder = ({ direction, id, reference }) => (direction === 'collect' ? id : reference)
+    // No source shows that a payout can be found by the merchant's reference.
+    const namesOf = ({ direction, id, reference }) =>
+      direction === 'collect' ? [id, reference] : [id]
 
     function accept(direction, reference, msisdn, amount) {
       if (!hasAccount(msisdn)) return { status: 555 }
       const payment = books.accept({ direction, reference, msisdn, amount })
-      const ids = {
-        referenceid: filedUnder(payment),
-        ...(direction === 'payout' && { transactionid: payment.id }),
-      }
-      return { ...ids, status: statuses[payment.outcome] }
+      const echo = { [direction === 'payout' ? 'transactionid' : 'transid']: reference }
+      return { ...echo, referenceid: payment.id, status: statuses[payment.outcome] }
     }
 
     const operations = {
@@ -81,11 +81,21 @@ export function startMoovBenin() {
         wrapper: 'response',
         schema: inRequest({ transid: text.min(1) }),
         run({ transid }) {
-          const payment = books.payments.find((candidate) => filedUnder(candidate) === transid)
+          const payment = books.payments.find((candidate) => namesOf(candidate).includes(transid))
           return payment
-            ? { referenceid: transid, status: statuses[payment.outcome] }
+            ? {
+                description: payment.outcome === 'succeeded' ? 'SUCCESS' : 'OTHER',
+                referenceid: payment.id,
+                status: statuses[payment.outcome],
+              }
             : { status: 94 }
         },
+      },
+      getBalance: {
+        kind: 'balance',
+        wrapper: 'return',
+        schema: inRequest({ msisdn: z.literal(ownNumber) }),
+        run: () => ({ balance: `${books.float}.00`, status: 0 }),
       },
       getMobileAccountStatus: {
         kind: 'holder',
@@ -133,6 +143,7 @@ export function startMoovBenin() {
         USERNAME: 'merchant',
         PASSWORD: 'merchant-secret',
         ENCRYPTION_KEY: key,
+        ACCOUNT_NUMBER: ownNumber,
       }),
     }
   })

@@ -14,6 +14,7 @@ const standings = {
   pending: { status: 'PENDING' },
   succeeded: { status: 'SUCCESSFUL' },
   declined: { status: 'FAILED', reason: { code: 'APPROVAL_REJECTED', message: 'Rejected' } },
+  'no-funds': { status: 'FAILED', reason: 'NOT_ENOUGH_FUNDS' },
   expired: { status: 'FAILED', reason: 'EXPIRED' },
 }
 
@@ -99,6 +100,13 @@ export function startMtn(country: keyof typeof countries = 'CI') {
       const line = `${method} ${path}`
       if (line === 'POST token/') return guard('token', () => token(request, name))
       if (line === `POST v1_0/${product.path}`) return guard('order', () => order(request, product))
+      if (line === 'GET v1_0/account/balance') {
+        const availableBalance = String(name === 'disbursement' ? books.float : 0)
+        return guard('balance', () => ({
+          status: 200,
+          body: { availableBalance, currency: 'XOF' },
+        }))
+      }
 
       const [, reference] = line.match(`^GET v1_0/${product.path}/(.+)$`) ?? []
       if (reference) return guard('status', () => status(reference, product))

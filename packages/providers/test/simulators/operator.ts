@@ -4,7 +4,8 @@ import { createServer } from 'node:http'
 import type { AddressInfo } from 'node:net'
 import { text } from 'node:stream/consumers'
 
-export type Outcome = 'pending' | 'succeeded' | 'declined' | 'expired'
+/** On a page or link, `pending` is unpaid and `confirming` is paid but not yet final. */
+export type Outcome = 'pending' | 'confirming' | 'succeeded' | 'declined' | 'expired' | 'no-funds'
 
 export interface Payment {
   /** The operator's own id. */
@@ -38,23 +39,32 @@ const brokenReplies = {
   },
 }
 
+/** How an operator behaves until a test says otherwise. */
+const goodDay = {
+  /** How payments stand when they are accepted. */
+  firstOutcome: 'pending' as Outcome,
+  /** Happens to the reply to the next order, after or instead of its acceptance. */
+  nextMishap: undefined as { kind: Mishap; isAccepted: boolean } | undefined,
+  /** Happens to every status reply while it is set. */
+  statusMishap: undefined as Mishap | undefined,
+  /** Happens to every call while it is set, and nothing is accepted. */
+  outage: undefined as Mishap | undefined,
+  /** The service's balance. A larger payout is refused; a smaller one does not lower it. */
+  float: 5_000_000,
+  /** Runs between accepting an order and answering it. */
+  beforeReply: undefined as ((payment: Payment) => Promise<unknown>) | undefined,
+}
+
 /** What an operator knows, and the controls that a test has over it. */
 function createBooks() {
   const tokens = new Map<string, string>()
   const payments: Payment[] = []
   return {
+    ...goodDay,
     payments,
-    /** How payments stand when they are accepted. */
-    firstOutcome: 'pending' as Outcome,
-    /** Happens to the reply to the next order, after or instead of its acceptance. */
-    nextMishap: undefined as { kind: Mishap; isAccepted: boolean } | undefined,
-    /** Happens to every status reply while it is set. */
-    statusMishap: undefined as Mishap | undefined,
-    /** Runs between accepting an order and answering it. */
-    beforeReply: undefined as ((payment: Payment) => Promise<unknown>) | undefined,
     /** Requests that broke the wire format. */
     violations: [] as string[],
-    counts: { token: 0, order: 0, status: 0, holder: 0 },
+    counts: { token: 0, order: 0, status: 0, holder: 0, balance: 0 },
     events: new EventEmitter(),
     issueToken(scope = '') {
       const token = randomUUID()
@@ -64,9 +74,13 @@ function createBooks() {
     isAuthorized: (headers, scope = '') => tokens.get(headers.authorization) === scope,
     expireTokens: () => tokens.clear(),
     find: (reference: string) => payments.find((payment) => payment.reference === reference),
+    isShortOf(direction: Payment['direction'], amount: number) {
+      return direction === 'payout' && amount > this.float
+    },
     accept(order: Omit<Payment, 'id' | 'outcome'>) {
-      const id = `00${randomUUID().replace(/\D/g, '')}`
-      const payment = { ...order, id, outcome: this.firstOutcome }
+      const id = `00${randomUUID().replace(/\D/g, '')}`.padEnd(20, '0').slice(0, 20)
+      const isShort = this.isShortOf(order.direction, order.amount)
+      const payment: Payment = { ...order, id, outcome: isShort ? 'no-funds' : this.firstOutcome }
       payments.push(payment)
       return payment
     },
@@ -79,7 +93,7 @@ interface Dialect {
   settings(url: string): Record<string, string>
   /** Throws on a request that breaks the format. `answer` runs unless a mishap prevents it. */
   route(request): { kind: keyof Books['counts']; answer(): { status: number; type?; body? } }
-  callback?(payment: Payment): { method: string; body: object; headers?: object }
+  callback?(payment: Payment): { method: string; body: object; headers?: object; path?: string }
 }
 
 /** Serves one operator's wire format on loopback. */
@@ -90,6 +104,7 @@ export async function startOperator(createDialect: (books: Books) => Dialect) {
   async function handle(request) {
     const { kind, answer } = dialect.route(request)
     books.counts[kind]++
+    if (books.outage) return books.outage
     if (kind === 'status' && books.statusMishap) return books.statusMishap
     if (kind !== 'order') return answer()
 
@@ -142,19 +157,27 @@ export async function startOperator(createDialect: (books: Books) => Dialect) {
 
   return Object.assign(books, {
     url,
+    recover: () => void Object.assign(books, goodDay),
     /** Environment variables for `serve`, under a prefix such as `MTN_CI`. */
     environment: (prefix: string) =>
       Object.fromEntries(
-        Object.entries(dialect.settings(url)).map(([name, value]) => [`${prefix}_${name}`, value]),
+        Object.entries({ ...dialect.settings(url), REAL_MONEY_HOST: '127.0.0.1' }).map(
+          ([name, value]) => [`${prefix}_${name}`, value],
+        ),
       ),
     /** Tells the server about a payment, truly or not. Returns the HTTP status. */
     async callBack(payment: Payment, address = payment.callbackUrl) {
       if (new URL(address).hostname !== '127.0.0.1') throw new Error('Callbacks stay on loopback')
-      const { method, body, headers } = dialect.callback?.(payment) ?? {
+      const {
+        method,
+        body,
+        headers,
+        path = '',
+      } = dialect.callback?.(payment) ?? {
         method: 'POST',
         body: payment,
       }
-      const reply = await fetch(address, {
+      const reply = await fetch(address + path, {
         method,
         headers: { 'content-type': 'application/json', ...headers },
         body: JSON.stringify(body),

@@ -4,6 +4,7 @@ import { basic, startOperator } from './operator'
 const base = '/orange-money-webpay/xx/v1'
 const statuses = {
   pending: 'INITIATED',
+  confirming: 'PENDING',
   succeeded: 'SUCCESS',
   declined: 'FAILED',
   expired: 'EXPIRED',
@@ -24,15 +25,16 @@ const pageSchema = z.strictObject({
 })
 const querySchema = z.strictObject({ order_id: shortText, amount: z.int(), pay_token: z.string() })
 
+/** The token call of api.orange.com. */
+export function issueOrangeToken(books, request) {
+  z.strictObject({ grant_type: z.literal('client_credentials') }).parse(request.form())
+  if (request.headers.authorization !== basic('client', 'client-secret')) return { status: 401 }
+  const body = { token_type: 'Bearer', access_token: books.issueToken(), expires_in: '3600' }
+  return { status: 200, body }
+}
+
 export function startOrangeWebPayment() {
   return startOperator((books) => {
-    function token(request) {
-      z.strictObject({ grant_type: z.literal('client_credentials') }).parse(request.form())
-      if (request.headers.authorization !== basic('client', 'client-secret')) return { status: 401 }
-      const body = { token_type: 'Bearer', access_token: books.issueToken(), expires_in: '3600' }
-      return { status: 200, body }
-    }
-
     function order(request) {
       if (!books.isAuthorized(request.headers)) return { status: 401 }
       const { merchant_key, order_id, amount, notif_url } = pageSchema.parse(request.json())
@@ -59,7 +61,7 @@ export function startOrangeWebPayment() {
     }
 
     const routes = {
-      'POST /oauth/v3/token': ['token', token],
+      'POST /oauth/v3/token': ['token', (request) => issueOrangeToken(books, request)],
       [`POST ${base}/webpayment`]: ['order', order],
       [`POST ${base}/transactionstatus`]: ['status', status],
     }

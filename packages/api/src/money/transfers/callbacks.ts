@@ -4,11 +4,16 @@ import type { CallbackRequest } from '@snp/providers'
 import type { FastifyInstance } from 'fastify'
 import type { Deps } from '../../platform/deps'
 import { type PlainPage, sendPlainPage } from '../../platform/http/plain-page'
-import { found, keepRefusal } from '../../platform/refusal'
+import { found, keepRefusal, refuse } from '../../platform/refusal'
 import { providerNamed } from '../providers'
 import { noteHint } from './hints'
 
 const maxCallbackBytes = 64 * 1024
+
+interface CallbackParams {
+  providerId: string
+  '*'?: string
+}
 
 const returnWords = {
   title: { en: 'You can go back to the app', fr: 'Vous pouvez revenir à l’application' },
@@ -35,19 +40,23 @@ export async function serveCallbacks(
     // XML, and whatever else an operator sends, reaches its adapter as text.
     scope.addContentTypeParser('*', { parseAs: 'string' }, (_, text, done) => done(null, text))
 
-    scope.route<{ Params: { providerId: string }; Querystring: CallbackRequest['query'] }>({
-      method: ['POST', 'PUT'],
-      url: '/callbacks/:providerId',
-      schema: { hide: true },
-      bodyLimit: maxCallbackBytes,
-      async handler({ params, headers, query, body }) {
-        const provider = found(providerNamed(deps, params.providerId))
-        const name = provider.readCallback({ headers, query, body })
-        if (name) wake(await noteHint(deps, name, provider.id))
-        // The same answer whether or not it named a transfer, so that it reveals none.
-        return {}
-      },
-    })
+    for (const url of ['/callbacks/:providerId', '/callbacks/:providerId/*']) {
+      scope.route<{ Params: CallbackParams; Querystring: CallbackRequest['query'] }>({
+        method: ['POST', 'PUT'],
+        url,
+        schema: { hide: true },
+        bodyLimit: maxCallbackBytes,
+        async handler({ params, headers, query, body }) {
+          const provider = found(providerNamed(deps, params.providerId))
+          const request = { path: params['*'] ?? '', headers, query, body }
+          if (provider.admitsCallback?.(request) === false) throw refuse('unauthenticated')
+          const name = provider.readCallback(request)
+          if (name) wake(await noteHint(deps, name, provider.id))
+          // The same answer whether or not it named a transfer, so that it reveals none.
+          return {}
+        },
+      })
+    }
 
     scope.route<{ Params: { language: string; reference: string } }>({
       method: ['GET', 'POST'],

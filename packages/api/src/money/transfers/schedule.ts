@@ -42,17 +42,17 @@ export function isWorthRepeating(transaction: TransactionRow, now: Date): boolea
 /** When to look at a transfer next, or null when there is nothing more to learn. */
 export function nextLookAt({ transaction, job }: Transfer, now: Date): Date | null {
   if (job.verdict) return null
+  const isFresh = secondsWaited(transaction, now) < eager.forSeconds
+  const poll = secondsAfter(now, isFresh ? eager.everySeconds : patientEverySeconds)
   if (job.closedAt) {
     const isWatched =
       job.submissions > 0 && now < secondsAfter(job.closedAt, watchAfterClosingSeconds)
-    const mayBeWrong = job.isClosedByHand && now < secondsAfter(job.closedAt, day)
-    return isWatched ? secondsAfter(now, mayBeWrong ? patientEverySeconds : day) : null
+    if (!isWatched) return null
+    // It may well be wrong for a day: an operator's word, or a top-up that was ended early.
+    const since = job.isClosedByHand ? job.closedAt : transaction.createdAt
+    return now < secondsAfter(since, day) ? poll : secondsAfter(now, day)
   }
   const deadline = deadlineOf(transaction)
   if (awaitsCode(transaction)) return deadline
-  const poll = secondsAfter(
-    now,
-    secondsWaited(transaction, now) < eager.forSeconds ? eager.everySeconds : patientEverySeconds,
-  )
   return deadline && deadline < poll ? deadline : poll
 }

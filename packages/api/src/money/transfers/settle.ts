@@ -74,7 +74,7 @@ function keepFacts({ vault, now }: Books, decision: Decision, report: Report): v
   const isTaken = report.state === 'pending' || report.state === 'succeeded'
   if (isTaken && !isAccepted(transaction)) tell(decision, {}, 'accepted')
   if (report.state === 'pending' && report.pageUrl) {
-    tell(decision, { nextStep: { kind: 'page', url: report.pageUrl } })
+    tell(decision, { nextStep: { kind: 'page', url: report.pageUrl, opensApp: report.opensApp } })
   }
 }
 
@@ -84,6 +84,12 @@ function hearProvider(books: Books, decision: Decision, report: Report): boolean
   if (job.verdict === 'succeeded') return false
   keepFacts(books, decision, report)
   if (report.state !== 'succeeded' && report.state !== 'failed') return false
+  if (report.state === 'failed' && report.isProvisional) {
+    if (transaction.status !== 'pending') return false
+    job.closedAt = books.now
+    fail(decision, report.reason)
+    return false
+  }
   const isNews = job.verdict !== report.state
   job.verdict = report.state
   if (!isUnderWay(transaction)) return isNews

@@ -12,7 +12,7 @@ import { awaitsCode, isOverdue, isWorthRepeating } from './schedule'
 import { type Finding, settle } from './settle'
 
 async function orderOf(deps: Deps, { transaction, job }: Transfer): Promise<Order> {
-  const { db, vault, publicUrl } = deps
+  const { db, clock, vault, publicUrl } = deps
   const [member] = await db
     .select({ language: users.language })
     .from(users)
@@ -23,6 +23,7 @@ async function orderOf(deps: Deps, { transaction, job }: Transfer): Promise<Orde
     direction: transaction.type === 'deposit' ? 'collect' : 'payout',
     amount: transaction.amount,
     account: vault.open(job.sealedAccount),
+    ageSeconds: (clock.now().getTime() - transaction.createdAt.getTime()) / 1000,
     language,
     callbackUrl: `${publicUrl}/callbacks/${job.providerId}`,
     returnUrl: returnUrlOf(deps, language, job.reference),
