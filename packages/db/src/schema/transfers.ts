@@ -24,6 +24,8 @@ export const transfers = pgTable(
     verdict: text().$type<'succeeded' | 'failed'>(),
     /** Why the provider's last answer told us nothing. */
     doubt: text(),
+    /** Why it failed, in the provider's own code or words. Members are told less. */
+    failureCause: text(),
     /** Set when it ended without the provider's word: by time, or by an operator. */
     closedAt: time(),
     isClosedByHand: boolean().notNull().default(false),
