@@ -35,6 +35,7 @@ export function SmsCodeForm({ phone, onCode, onResend }: SmsCodeFormProps): Reac
   const verify = useMutation({ mutationFn: onCode, gcTime: 0 })
   const resend = useMutation({
     mutationFn: onResend,
+    onMutate: () => verify.reset(),
     onSuccess: () => showDone(t('resent')),
     onError: showFailure,
   })

@@ -31,7 +31,7 @@ export function Keypad({ onDigits, onErase, extraKey = '', isDisabled }: KeypadP
       onDigits(digits)
     }
     return (
-      <Touch key={digits} disabled={isDisabled} style={style} onPress={press}>
+      <Touch key={digits} isRepeatable disabled={isDisabled} style={style} onPress={press}>
         <Text fontSize={26} lineHeight={32} maxFontSizeMultiplier={1.2} userSelect='none'>
           {digits}
         </Text>
@@ -46,7 +46,13 @@ export function Keypad({ onDigits, onErase, extraKey = '', isDisabled }: KeypadP
       ))}
       <Row>
         {[extraKey, '0'].map(renderKey)}
-        <Touch aria-label={labels.erase} disabled={isDisabled} style={style} onPress={onErase}>
+        <Touch
+          aria-label={labels.erase}
+          isRepeatable
+          disabled={isDisabled}
+          style={style}
+          onPress={onErase}
+        >
           <Icon of={Delete} size={24} />
         </Touch>
       </Row>

@@ -2,11 +2,13 @@ import { PortalProvider } from '@gorhom/portal'
 import { TamaguiProvider, Theme } from '@tamagui/core'
 import { useFonts } from 'expo-font'
 import type { ReactNode } from 'react'
+import { View } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context'
 import { type Labels, LabelsContext } from './labels'
 import { DialogHost } from './overlays/dialogs'
 import { ToastHost } from './overlays/toast'
+import { TapShield } from './tap-shield'
 import { tamaguiConfig } from './theme/config'
 import { fontFiles } from './theme/font-files'
 import { palettes, type Scheme } from './theme/palettes'
@@ -25,7 +27,7 @@ export function UiProvider({ scheme, labels, children }: UiProviderProps): React
   return (
     <SafeAreaProvider
       initialMetrics={initialWindowMetrics}
-      style={{ backgroundColor: palettes[scheme].control }}
+      style={{ backgroundColor: palettes[scheme].control, overflow: 'hidden' }}
     >
       <GestureHandlerRootView
         style={{
@@ -40,13 +42,19 @@ export function UiProvider({ scheme, labels, children }: UiProviderProps): React
         <TamaguiProvider config={tamaguiConfig} defaultTheme={scheme}>
           <Theme name={scheme}>
             <LabelsContext value={labels}>
-              <PortalProvider>{(hasFonts || fontError) && children}</PortalProvider>
+              <PortalProvider>
+                {/* A layer of its own, so that no header rises above a toast or a sheet. */}
+                <View collapsable={false} style={{ flex: 1, zIndex: 0 }}>
+                  {(hasFonts || fontError) && children}
+                </View>
+              </PortalProvider>
               <DialogHost />
               <ToastHost />
             </LabelsContext>
           </Theme>
         </TamaguiProvider>
       </GestureHandlerRootView>
+      <TapShield />
     </SafeAreaProvider>
   )
 }

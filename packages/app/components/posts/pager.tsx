@@ -56,6 +56,7 @@ export function Pager({
         <Touch
           aria-label={t('nextPhoto', { position: index + 1, total })}
           style={{ position: 'absolute', top: 2, right: 12, alignItems: 'flex-end' }}
+          isRepeatable
           onPress={() => show((index + 1) % total, index + 1 < total)}
         >
           <MediaTag>{`${index + 1}/${total}`}</MediaTag>

@@ -78,6 +78,7 @@ export function PostCard({ post, place, isSuggested, isInView, isFar }: PostCard
       <Row>
         <Touch
           aria-label={`${t(isLiked ? 'unlike' : 'like')}, ${t('likeCount', { count: likeCount })}`}
+          isRepeatable
           onPress={() => like(!isLiked)}
         >
           <Tally icon={Heart} count={likeCount} isOn={isLiked} />

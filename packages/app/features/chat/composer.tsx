@@ -27,7 +27,12 @@ function EmojiRow({ onPick }: { onPick(emoji: string): void }): ReactNode {
       showsHorizontalScrollIndicator={false}
     >
       {quickEmoji.map((emoji) => (
-        <Touch key={emoji} style={{ alignItems: 'center' }} onPress={() => onPick(emoji)}>
+        <Touch
+          key={emoji}
+          isRepeatable
+          style={{ alignItems: 'center' }}
+          onPress={() => onPick(emoji)}
+        >
           <Text kind='title'>{emoji}</Text>
         </Touch>
       ))}

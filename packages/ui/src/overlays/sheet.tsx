@@ -12,6 +12,7 @@ import { useBackButton } from '../back-button'
 import { IconButton } from '../button'
 import { useLabels } from '../labels'
 import { Column, Row } from '../layout'
+import { useTapShield } from '../tap-shield'
 import { Text } from '../text'
 import { metrics, usePalette } from '../theme/config'
 import { useSheetFocus } from './sheet-focus'
@@ -62,6 +63,7 @@ export function SheetFrame({
   const labels = useLabels()
   const maxHeight = useWindowDimensions().height - safe.top - 8
   const frame = useRef<View>(null)
+  const shield = useTapShield()
   useSheetFocus(frame)
   useBackButton(back?.onPress ?? onClose)
 
@@ -77,7 +79,11 @@ export function SheetFrame({
       <Pressable
         aria-hidden
         tabIndex={-1}
-        onPress={isSticky ? undefined : onClose}
+        onPress={(event) => {
+          if (isSticky) return
+          shield(event)
+          onClose()
+        }}
         style={[StyleSheet.absoluteFill, { backgroundColor: '#000000A6' }]}
       />
       <BottomSheet

@@ -1,0 +1,63 @@
+import type { Locator } from '@playwright/test'
+import { randomPhone } from '@snp/api/testing/client'
+import { drawPhoto } from '@snp/api/testing/media'
+import { button, expect, shown, tapDigits, test } from './support'
+
+/** As a finger does it: the second tap falls on the same spot, whatever is there by then. */
+async function doubleTap(target: Locator) {
+  await target.hover()
+  const { x, y, width, height } = await target.boundingBox()
+  await target.page().mouse.dblclick(x + width / 2, y + height / 2)
+}
+
+test('the second half of a double tap lands on nothing that has just appeared', async ({
+  member,
+  openApp,
+}) => {
+  const [a, b, c] = await Promise.all([member({ balance: 5_000 }), member(), member()])
+  for (const { id } of [b, c]) await a.put(`/users/${id}/block`)
+  const page = await openApp(a, 'withdraw')
+  await page.getByRole('dialog').getByRole('button', { name: /··\d+/ }).click()
+  await tapDigits(page, '1000')
+  await doubleTap(button(page, 'Continue'))
+  await tapDigits(page, '1234')
+  await expect(shown(page, 'Withdrawal complete')).toBeVisible()
+
+  await page.goto('/app/settings/blocked')
+  const unblock = button(page, /^Unblock /)
+  await expect(unblock).toHaveCount(2)
+  await doubleTap(unblock.first())
+  await expect(unblock).toHaveCount(1)
+
+  await page.goto('/app/discover')
+  const dismissals = []
+  page.on(
+    'request',
+    (request) =>
+      request.method() !== 'GET' && request.url().includes('dismiss') && dismissals.push(request),
+  )
+  await doubleTap(button(page, /^Stop suggesting/).first())
+  await button(page, 'New').click()
+  await button(page, 'Post').click()
+  const chooser = page.waitForEvent('filechooser')
+  await button(page, 'Gallery').click()
+  const buffer = await drawPhoto(100, 100).toBuffer()
+  await (await chooser).setFiles({ name: 'a.jpg', mimeType: 'image/jpeg', buffer })
+  await expect(button(page, 'Share')).toBeEnabled()
+  await doubleTap(button(page, 'Share'))
+  await expect(page.getByRole('article')).toBeVisible()
+  await expect(page.getByRole('dialog')).toHaveCount(0)
+  expect([dismissals.length, (await a.get('/me/blocks')).body.items.length]).toEqual([1, 1])
+})
+
+test('a new code clears the old error, under a toast that can be read', async ({ openApp }) => {
+  const page = await openApp(null)
+  await page.getByLabel('Phone number').fill(randomPhone())
+  await button(page, 'Continue').click()
+  await page.getByLabel('6-digit code').fill('000000')
+  await expect(page.getByRole('alert')).toBeVisible()
+  await button(page, 'Send a new code').click()
+  await expect(page.getByRole('alert')).toHaveCount(0)
+  // A click fails on whatever another layer covers.
+  await button(page, 'A new code is on its way.').click()
+})

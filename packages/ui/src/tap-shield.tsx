@@ -1,0 +1,67 @@
+import { type ReactNode, useEffect, useLayoutEffect, useRef } from 'react'
+import { type GestureResponderEvent, View } from 'react-native'
+import { create } from 'zustand'
+
+// A tap often replaces what was tapped: a step gives way to a keypad, or a row to the next row. The
+// second half of a double tap would land on that. So for a moment, a patch under the finger takes
+// every touch. Browser tests need no pause for it, since Playwright waits for a covered target.
+
+const shieldMs = 400
+const shieldSize = 56
+/** What goes away later than this is no longer under a waiting finger. */
+const waitingMs = 5_000
+
+interface Tap {
+  x: number
+  y: number
+  at: number
+}
+
+const useShield = create<{ tap: Tap | null }>(() => ({ tap: null }))
+let lastTap: Tap | undefined
+
+/**
+ * Gives a function for a control to call when it is tapped. The spot is shielded at once, unless
+ * the control is meant to be tapped again, and also when the control goes away.
+ */
+export function useTapShield(isRepeatable?: boolean): (event?: GestureResponderEvent) => void {
+  const own = useRef<Tap>(undefined)
+  useLayoutEffect(
+    () => () => {
+      const tap = own.current
+      if (tap && tap === lastTap && Date.now() - tap.at < waitingMs) {
+        useShield.setState({ tap: { ...tap } })
+      }
+    },
+    [],
+  )
+  return (event) => {
+    const { pageX: x, pageY: y } = event?.nativeEvent ?? {}
+    // A keyboard or a screen reader has no finger.
+    lastTap = x && y ? { x, y, at: Date.now() } : undefined
+    own.current = lastTap
+    if (lastTap && !isRepeatable) useShield.setState({ tap: lastTap })
+  }
+}
+
+/** Draw it last, in a view that fills the window. */
+export function TapShield(): ReactNode {
+  const { tap } = useShield()
+  useEffect(() => {
+    if (!tap) return
+    // Started here, so that a slow phone's time to draw the new screen does not count.
+    const timer = setTimeout(() => useShield.setState({ tap: null }), shieldMs)
+    return () => clearTimeout(timer)
+  }, [tap])
+
+  if (!tap) return null
+  const [left, top] = [tap.x - shieldSize / 2, tap.y - shieldSize / 2]
+  return (
+    <View
+      aria-hidden
+      collapsable={false}
+      onStartShouldSetResponder={() => true}
+      style={{ position: 'absolute', left, top, width: shieldSize, height: shieldSize }}
+    />
+  )
+}
