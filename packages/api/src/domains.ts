@@ -13,8 +13,12 @@ import { registerRequests } from './money/requests/routes'
 import { registerSends } from './money/sends/routes'
 import { registerTransfers } from './money/transfers/routes'
 import { registerWallet } from './money/wallet/routes'
+import { followAlerts } from './people/alert-subject'
 import { registerPeople } from './people/routes'
 import type { Domain } from './platform/domain'
+import { postAlerts } from './posts/alert-subject'
+import { readRecentPictures } from './posts/explore/pictures'
+import { registerExplore } from './posts/explore/routes'
 import { registerFeed } from './posts/feed/routes'
 import { registerPosts } from './posts/routes'
 import { registerStories } from './posts/stories/routes'
@@ -28,8 +32,8 @@ const mediaRules = { avatar: maySeeAvatar, post: maySeePostWithId, message: mayS
 export const domains: Domain[] = [
   (api) => registerMedia(api, mediaRules),
   registerMembers,
-  registerAlerts,
-  registerPeople,
+  (api) => registerAlerts(api, [followAlerts, postAlerts]),
+  (api) => registerPeople(api, readRecentPictures),
 
   registerWallet,
   registerSends,
@@ -42,6 +46,7 @@ export const domains: Domain[] = [
   registerPosts,
   registerFeed,
   registerStories,
+  registerExplore,
 
   registerChat,
 

@@ -2,8 +2,9 @@ import { blocks, devices } from '@snp/db'
 import { eq } from 'drizzle-orm'
 import { expect, test } from 'vitest'
 import { eraseAlertsOf } from '../src/alerts/erase'
-import { signIn, startServer } from './support'
+import { readAll, signIn, startServer, uploadPhoto } from './support'
 import { sendMessage } from './support/chat'
+import { publish } from './support/posts'
 
 const server = await startServer()
 const pair = () => Promise.all([server.member({ balance: 5_000 }), server.member()])
@@ -77,4 +78,65 @@ test('erasing a member removes their alerts and devices only', async () => {
   await eraseAlertsOf(server.db, awa.id)
   expect([await kindsOf(awa), await kindsOf(bob)]).toEqual([[], ['txn']])
   expect(await holdersOf('erased-phone')).toEqual([])
+})
+
+test('eleven likes are one alert with the picture, which stays true', async () => {
+  const [payer, awa] = await pair()
+  const post = await publish(awa, { mediaKeys: [await uploadPhoto(awa)] })
+  const fans = await Promise.all(
+    Array.from({ length: 11 }, (_, n) => server.member({ displayName: `Fan ${n}` })),
+  )
+  const like = (fan, method = 'PUT') => fan.call(method, `/posts/${post.id}/like`)
+  const live = await awa.listen()
+  await payer.send(awa, 100)
+  for (const fan of [...fans, awa]) await like(fan)
+  const [group, payment, ...others] = await alertsOf(awa)
+  expect(group).toMatchObject({
+    body: 'Fan 10 and 10 others liked your post',
+    otherCount: 10,
+    picture: post.media[0],
+  })
+  expect([payment.kind, others, await unreadOf(awa)]).toEqual(['txn', [], 2])
+
+  await awa.put(`/notifications/${group.id}/read`)
+  for (const method of ['DELETE', 'PUT']) await like(fans[10], method)
+  expect(await unreadOf(awa)).toBe(1)
+  for (const fan of fans.slice(2)) await like(fan, 'DELETE')
+  const inFrench = await awa.get('/notifications', { 'accept-language': 'fr' })
+  expect(inFrench.body.items[0].body).toBe('Fan 1 et 1 autre personne ont aimé votre publication')
+  await expect.poll(() => live.ofType('notification.changed').length).toBe(11)
+  for (const fan of fans.slice(0, 2)) await like(fan, 'DELETE')
+  expect(await kindsOf(awa)).toEqual(['txn'])
+})
+
+test('a comment’s alert shows its words, and goes with the comment or the post', async () => {
+  const [bob, awa] = await pair()
+  const post = await publish(awa, { caption: 'Pagnes' })
+  const comment = async (text) => (await bob.post(`/posts/${post.id}/comments`, { text })).body
+  const excerpts = async () => (await alertsOf(awa)).map(({ excerpt }) => excerpt)
+  await bob.put(`/posts/${post.id}/like`)
+  const first = await comment('Combien ?')
+  await comment(`Très\n\nbeau ${'👩🏿‍🌾'.repeat(200)}`)
+  expect(await excerpts()).toEqual([`Très beau ${'👩🏿‍🌾'.repeat(90)}…`, 'Combien ?', 'Pagnes'])
+  await bob.delete(`/comments/${first.id}`)
+  expect(await excerpts()).toHaveLength(2)
+  await awa.delete(`/posts/${post.id}`)
+  expect([await excerpts(), await unreadOf(awa)]).toEqual([[], 0])
+})
+
+test('money has its own filter, and outlasts the pruning of social alerts', async () => {
+  const [awa, bob] = await pair()
+  const filtered = async (filter) =>
+    (await readAll(bob, `/notifications?limit=1&filter=${filter}`)).map(({ kind }) => kind)
+  await awa.send(bob, 100)
+  await awa.put(`/users/${bob.id}/follow`)
+  await server.advance(89 * 86_400)
+  await sendMessage(await awa.listen(), bob, { text: 'hi' })
+  expect([await filtered('money'), await filtered('social')]).toEqual([
+    ['txn'],
+    ['message', 'follow'],
+  ])
+  expect((await alertsOf(bob))[1].ties).toMatchObject({ followsYou: true, isFollowing: false })
+  await server.advance(2 * 86_400)
+  expect(await kindsOf(bob)).toEqual(['message', 'txn'])
 })

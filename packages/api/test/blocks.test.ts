@@ -64,6 +64,7 @@ const reads = {
   '/users/{id}/posts': (_, other) => [`/users/${other.id}/posts`],
   '/users/{id}/messages': (_, other) => [`/users/${other.id}/messages`],
   '/conversations': () => ['/conversations'],
+  '/explore': () => ['', '?q=bonjour', '?interest=music'].map((query) => `/explore${query}`),
   '/feed': () => ['/feed'],
   '/stories': () => ['/stories'],
   '/stories/{id}/viewers': (me) => [`/stories/${me.story.id}/viewers`],

@@ -170,6 +170,65 @@ describe('search', () => {
     expect(idsOf(await search(viewer, 'Fatou'))).toEqual([exact, followed, ...matches, typo])
   })
 
+  it.each([
+    ['🌸Mariam Cissé🌸', ['Mariam', 'cisse mariam', '🌸Mariam']],
+    [
+      'Aminata Fatou Diallo',
+      ['Diallo Fatou Aminata', 'Ami Diallo', 'dia fat ami', 'A. Diallo', 'am di'],
+    ],
+    ['Cheikh Ahmadou Bamba Mbacké Ndiaye', ['Cheikh Ndiaye', 'Ndiaye Bamba']],
+    ['DJ_Arafat Junior', ['Arafat', 'DJ_Arafat', 'junior dj']],
+    ['꧁Ba★Sy꧂ (100% Wax)', ['sy ba', '100%', 'wax']],
+  ])('finds %s, also among one’s followers', async (displayName, texts) => {
+    const [viewer, member] = [await server.member(), await server.member({ displayName })]
+    await member.put(`/users/${viewer.id}/follow`)
+    for (const text of texts) {
+      expect(idsOf(await search(viewer, text)), text).toEqual([member.id])
+      const followers = `/users/${viewer.id}/followers?q=${encodeURIComponent(text)}`
+      expect(idsOf(await readAll(viewer, followers)), text).toEqual([member.id])
+    }
+    for (const text of ['@', '.', '🌸', `${texts[0]} Zongo`])
+      expect(await search(viewer, text), text).toEqual([])
+  })
+
+  it('finds any name by the starts of its words, in any order, once', async () => {
+    const viewer = await server.member()
+    const word = fc.stringMatching(/^[abk]{1,6}$/)
+    const words = fc
+      .uniqueArray(word, { minLength: 1, maxLength: 7 })
+      .filter((all) =>
+        all.every((one) =>
+          all.every((other) => one === other || one[0] !== other[0] || one[1] !== other[1]),
+        ),
+      )
+    const typed = words.chain((all) =>
+      fc.tuple(
+        fc.constant(all),
+        fc.shuffledSubarray(all, { minLength: 1 }),
+        fc.integer({ min: 2, max: 6 }),
+        fc.boolean(),
+      ),
+    )
+    await fc.assert(
+      fc.asyncProperty(typed, async ([all, some, length, isFollowed]) => {
+        const [id] = await addMembers([{ foldedName: all.join(' ') }])
+        if (isFollowed) await follow(server.deps, viewer.id, id)
+        const ids = idsOf(await search(viewer, some.map((each) => each.slice(0, length)).join(' ')))
+        expect(ids).toContain(id)
+        expect(new Set(ids).size).toBe(ids.length)
+      }),
+      { seed: 20, numRuns: 25, endOnFailure: true },
+    )
+  })
+
+  it('lifts someone followed, whose name has more words, above namesakes', async () => {
+    const viewer = await server.member()
+    const namesakes = await addMembers([1, 2, 3].map(() => ({ foldedName: 'cheikh ndiaye' })))
+    const [followed] = await addMembers([{ foldedName: 'cheikh ahmadou bamba mbacke ndiaye' }])
+    await follow(server.deps, viewer.id, followed)
+    expect(idsOf(await search(viewer, 'Cheikh Ndiaye'))).toEqual([followed, ...namesakes.sort()])
+  })
+
   it('follows a change of name', async () => {
     const [viewer, member] = [await server.member(), await server.member({ displayName: 'Binta' })]
     const interests = ['music', 'art', 'books']
@@ -199,6 +258,7 @@ describe('lists', () => {
     const found = async (text) =>
       idsOf(await readAll(star, `/users/${star.id}/followers?limit=1&q=${text}`)).sort()
     expect(await found('kof')).toEqual(ids.slice(1, 5).sort())
+    expect(await found('ya kof')).toEqual(ids.slice(1, 3).sort())
     expect(await found('Yao')).toEqual(ids.slice(1, 3).sort())
   })
 })

@@ -58,6 +58,16 @@ test('everything reads as it did, but for what upgrade/changes.ts lists', async 
   }
 })
 
+test('earlier posts and names are found by today’s search', async () => {
+  const found = async (path: string) => (await as('moussa').get(path)).body.items
+  for (const query of ['q=marche', 'tag=treichville']) {
+    expect(await found(`/explore?${query}`)).toMatchObject([{ authorId: ids.awa }])
+  }
+  const { displayName } = (await as('awa').get('/me')).body
+  const starts = displayName.split(' ').map((word) => word.slice(0, 3))
+  expect(await found(`/discover?q=${starts.reverse().join(' ')}`)).toMatchObject([{ id: ids.awa }])
+})
+
 test('each earlier entry is in a movement with the other side of its own payment', async () => {
   const earlier = JSON.parse(recording.tables['public.ledger_entries'])
   const movements = await db.rows(sql`

@@ -51,3 +51,5 @@ export const storyRoutes = {
     reply: pageOf(personSchema.extend({ seenAt: timeSchema })),
   }),
 }
+
+export * from './explore'

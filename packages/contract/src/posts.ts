@@ -38,6 +38,8 @@ export const postSchema = z.object({
   likeCount: z.int(),
   isLiked: z.boolean(),
   commentCount: z.int(),
+  /** Whether the author takes comments from the caller. */
+  canComment: z.boolean(),
   status: z.enum(['visible', 'hidden', 'deleted']),
   createdAt: timeSchema,
   editedAt: timeSchema.nullable(),

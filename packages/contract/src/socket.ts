@@ -38,6 +38,8 @@ export const serverFrameSchema = z.discriminatedUnion('type', [
   refusalSchema.extend({ type: z.literal('error') }),
   z.object({ type: z.literal('txn.status'), transaction: transactionSchema, wallet: walletSchema }),
   z.object({ type: z.literal('notification.new'), notification: alertSchema }),
+  /** The list of alerts now reads differently, though nothing in it is new. */
+  z.object({ type: z.literal('notification.changed') }),
   ...chatServerFrames,
 ])
 export type ServerFrame = z.infer<typeof serverFrameSchema>

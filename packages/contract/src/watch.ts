@@ -1,7 +1,6 @@
 import { z } from 'zod'
 import { idSchema, versionSchema } from './core/route'
-import { personSchema } from './member'
-import { relationSchema } from './people'
+import { knownPersonSchema } from './people'
 import { postSchema } from './posts'
 
 export const watchLimits = { perFrame: 100, perSocket: 500 } as const
@@ -20,7 +19,7 @@ export const watchAnswers = [
   /** Answers a `watch`, unless everything in it is as the phone holds it. */
   z.object({
     type: z.literal('watch.news'),
-    members: z.array(personSchema.extend(relationSchema.shape)),
+    members: z.array(knownPersonSchema),
     posts: z.array(postSchema),
     /** Blocked, suspended, hidden and deleted all look the same. */
     gone: z.array(heldSchema),

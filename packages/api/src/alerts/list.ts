@@ -1,56 +1,113 @@
 import {
   type Alert,
-  type AlertEvent,
+  type AlertQuery,
   alertCatalog,
+  alertEvents,
   idSchema,
   isAlwaysOn,
+  isGrouped,
   type Language,
   maxUnreadCount,
+  outlastsBlock,
   type Page,
-  type PageQuery,
 } from '@snp/contract'
-import { alerts, type Db, users } from '@snp/db'
-import { and, desc, eq, inArray, isNull, lt, or } from 'drizzle-orm'
-import { personColumns } from '../members/person'
+import { type AlertRow, alerts, type Db, users } from '@snp/db'
+import { and, desc, eq, inArray, isNull, lt, notInArray, or, type SQL, sql } from 'drizzle-orm'
+import { type PersonRow, personColumns } from '../members/person'
 import { isVisibleTo } from '../members/visibility'
+import type { Viewer } from '../platform/callers'
+import { day, secondsAfter } from '../platform/clock'
 import { readCursor, toPage } from '../platform/paging'
+import type { AlertSubject } from './subjects'
 import { toAlert } from './view'
 
-/** Records of money moved outlast a block. A request is only a message, and goes with it. */
-const alwaysOnEvents = (Object.keys(alertCatalog) as AlertEvent[]).filter(
-  (event) => isAlwaysOn(alertCatalog[event].kind) && !event.startsWith('request.'),
+const socialLifeSeconds = 90 * day
+const pruneBatchSize = 5_000
+
+const eventsByFilter = {
+  money: alertEvents.filter((event) => alertCatalog[event].kind === 'txn'),
+  social: alertEvents.filter((event) => !isAlwaysOn(alertCatalog[event].kind)),
+}
+
+/** Listed even when their last actor is hidden. A group then shows another of its members. */
+const lastingEvents = alertEvents.filter(
+  (event) => outlastsBlock({ event, kind: alertCatalog[event].kind }) || isGrouped(event),
 )
 
-export async function listAlerts(
+function selectAlerts(
   db: Db,
-  userId: string,
-  { cursor, limit }: PageQuery,
-  language: Language,
-): Promise<Page<Alert>> {
-  const beforeId = readCursor(idSchema, cursor)
-  const rows = await db
+  subjects: AlertSubject[],
+  viewer: Viewer,
+  limit: number,
+  which?: SQL,
+): Promise<{ row: AlertRow; actor: PersonRow | null }[]> {
+  return db
     .select({ row: alerts, actor: personColumns })
     .from(alerts)
     .leftJoin(users, eq(users.id, alerts.actorId))
     .where(
       and(
-        eq(alerts.userId, userId),
-        beforeId ? lt(alerts.id, beforeId) : undefined,
-        or(isNull(alerts.actorId), inArray(alerts.event, alwaysOnEvents), isVisibleTo(userId)),
+        eq(alerts.userId, viewer.id),
+        which,
+        or(isNull(alerts.actorId), inArray(alerts.event, lastingEvents), isVisibleTo(viewer.id)),
+        ...subjects.map(({ events, isTrue }) =>
+          or(notInArray(alerts.event, events), isTrue(viewer)),
+        ),
       ),
     )
     .orderBy(desc(alerts.id))
-    .limit(limit + 1)
+    .limit(limit)
+}
+
+export async function listAlerts(
+  db: Db,
+  subjects: AlertSubject[],
+  viewer: Viewer,
+  { cursor, limit, filter }: AlertQuery,
+  language: Language,
+): Promise<Page<Alert>> {
+  const beforeId = readCursor(idSchema, cursor)
+  const which = and(
+    beforeId ? lt(alerts.id, beforeId) : undefined,
+    filter && inArray(alerts.event, eventsByFilter[filter]),
+  )
+  const listed = await selectAlerts(db, subjects, viewer, limit + 1, which)
+  const found = await Promise.all(
+    subjects.map(async ({ events, readDetails }) => {
+      const rows = listed.map(({ row }) => row).filter(({ event }) => events.includes(event))
+      return rows.length > 0 ? [...(await readDetails(db, viewer, rows))] : []
+    }),
+  )
+  const detailsById = new Map(found.flat())
   return toPage(
-    rows,
+    listed,
     limit,
     ({ row }) => row.id,
-    ({ row, actor }) => toAlert(row, actor, language),
+    ({ row, actor }) => toAlert(row, actor, language, detailsById.get(row.id)),
   )
 }
 
 /** Looks only at the newest: an index of unread alerts would be paid for by every payment. */
-export async function countUnreadAlerts(db: Db, userId: string): Promise<number> {
-  const { items } = await listAlerts(db, userId, { limit: maxUnreadCount }, 'en')
-  return items.filter(({ read }) => !read).length
+export async function countUnreadAlerts(
+  db: Db,
+  subjects: AlertSubject[],
+  viewer: Viewer,
+): Promise<number> {
+  const listed = await selectAlerts(db, subjects, viewer, maxUnreadCount)
+  return listed.filter(({ row }) => !row.isRead).length
+}
+
+/** Alerts about money and security are kept. */
+export async function pruneSocialAlerts(db: Db, now: Date): Promise<void> {
+  const isOld = and(
+    inArray(alerts.event, eventsByFilter.social),
+    isNull(alerts.amount),
+    lt(alerts.createdAt, secondsAfter(now, -socialLifeSeconds)),
+  )
+  let pruned = pruneBatchSize
+  while (pruned === pruneBatchSize) {
+    const rows = await db.rows(sql`delete from ${alerts} where ctid = any(array(
+      select ctid from ${alerts} where ${isOld} limit ${pruneBatchSize} for update skip locked)) returning 1`)
+    pruned = rows.length
+  }
 }

@@ -1,6 +1,6 @@
-import { type AlertEvent, alertCatalog } from '@snp/contract'
-import { type AlertRow, alerts, users } from '@snp/db'
-import { inArray } from 'drizzle-orm'
+import { type AlertEvent, alertCatalog, isGrouped } from '@snp/contract'
+import { type AlertRow, alerts, type Db, users } from '@snp/db'
+import { inArray, isNotNull, sql } from 'drizzle-orm'
 import { type Commit, tell } from '../platform/commit'
 import { newId } from '../platform/random'
 import { toAlert } from './view'
@@ -13,8 +13,10 @@ export interface NewAlert {
   amount?: number
   /** The list shows this comment's words, and leaves the alert out once the comment is gone. */
   commentId?: string
-  /** A second alert with the same key is dropped, so a toggled like or follow alerts once. */
+  /** A second alert with the same key is dropped, so a toggled follow alerts once. */
   onceKey?: string
+  /** Listed as read and not announced: it follows from what the member just did. */
+  isQuiet?: boolean
 }
 
 export function toAlertRow(alert: NewAlert, now: Date): AlertRow {
@@ -27,9 +29,25 @@ export function toAlertRow(alert: NewAlert, now: Date): AlertRow {
     amount: alert.amount ?? null,
     commentId: alert.commentId ?? null,
     onceKey: alert.onceKey ?? null,
-    isRead: false,
+    isRead: alert.isQuiet ?? false,
     createdAt: now,
   }
+}
+
+/** A group is one row, which moves to the top and is unread again when someone else joins it. */
+function store(tx: Db, row: AlertRow): Promise<AlertRow[]> {
+  if (!isGrouped(row.event)) return tx.insert(alerts).values(row).onConflictDoNothing().returning()
+  const group = { ...row, onceKey: `${row.event} ${row.refId}` }
+  return tx
+    .insert(alerts)
+    .values(group)
+    .onConflictDoUpdate({
+      target: [alerts.userId, alerts.onceKey],
+      targetWhere: isNotNull(alerts.onceKey),
+      set: group,
+      setWhere: sql`${alerts.actorId} <> excluded.actor_id`,
+    })
+    .returning()
 }
 
 /**
@@ -48,13 +66,15 @@ export async function raiseAlert(commit: Commit, alert: NewAlert): Promise<void>
   if (!owner || owner.status === 'deleted') return
   if (owner.mutedKinds.includes(alertCatalog[alert.event].kind)) return
 
-  const rows = await tx
-    .insert(alerts)
-    .values(toAlertRow(alert, now))
-    .onConflictDoNothing()
-    .returning()
+  const rows = await store(tx, toAlertRow(alert, now))
+  if (rows.length === 0 || alert.isQuiet) return tellAlertsChanged(commit, alert.userId)
   for (const row of rows) {
     const notification = toAlert(row, actor, owner.language)
     tell(commit, row.userId, { type: 'notification.new', notification })
   }
+}
+
+/** Tells a member's open apps that her list now reads differently, as after a like is taken back. */
+export function tellAlertsChanged(commit: Commit, userId: string): void {
+  tell(commit, userId, { type: 'notification.changed' })
 }

@@ -2,13 +2,20 @@ import { alertRoutes, isAlwaysOn } from '@snp/contract'
 import { alerts, users } from '@snp/db'
 import { and, eq, lte, not, type SQL, sql } from 'drizzle-orm'
 import { readMe, saveSettings } from '../members/profile'
+import { hour } from '../platform/clock'
 import type { Api } from '../platform/domain'
 import { found, refuse } from '../platform/refusal'
 import { saveDevice } from './devices'
-import { countUnreadAlerts, listAlerts } from './list'
+import { countUnreadAlerts, listAlerts, pruneSocialAlerts } from './list'
+import type { AlertSubject } from './subjects'
 
-export function registerAlerts({ deps, route }: Api): void {
-  const { db } = deps
+export function registerAlerts({ deps, route, scheduler }: Api, subjects: AlertSubject[]): void {
+  const { db, clock } = deps
+  scheduler.add({
+    name: 'prune-alerts',
+    everySeconds: hour,
+    run: () => pruneSocialAlerts(db, clock.now()),
+  })
 
   async function markRead(userId: string, which: SQL): Promise<void> {
     await db
@@ -18,10 +25,10 @@ export function registerAlerts({ deps, route }: Api): void {
   }
 
   route(alertRoutes.list, ({ caller, query, language }) =>
-    listAlerts(db, caller.id, query, language),
+    listAlerts(db, subjects, { id: caller.id, now: clock.now() }, query, language),
   )
   route(alertRoutes.unread, async ({ caller }) => ({
-    count: await countUnreadAlerts(db, caller.id),
+    count: await countUnreadAlerts(db, subjects, { id: caller.id, now: clock.now() }),
   }))
   route(alertRoutes.markRead, ({ caller, params }) => markRead(caller.id, eq(alerts.id, params.id)))
   route(alertRoutes.markAllRead, ({ caller, body }) =>

@@ -1,10 +1,16 @@
 import { type Alert, definitionOf, describeAlert, type Language } from '@snp/contract'
 import type { AlertRow } from '@snp/db'
 import { type PersonRow, toPerson } from '../members/person'
+import type { AlertDetails } from './subjects'
 
-export function toAlert(row: AlertRow, actorRow: PersonRow | null, language: Language): Alert {
+export function toAlert(
+  row: AlertRow,
+  actorRow: PersonRow | null,
+  language: Language,
+  details?: AlertDetails,
+): Alert {
   const { id, userId, event, refId, amount } = row
-  const actor = actorRow && toPerson(actorRow)
+  const actor = details?.actor ?? (actorRow && toPerson(actorRow))
   const { kind, path } = definitionOf(event)
   return {
     id,
@@ -14,9 +20,10 @@ export function toAlert(row: AlertRow, actorRow: PersonRow | null, language: Lan
     refId,
     actor,
     amount,
-    body: describeAlert({ event, actor, amount }, language),
+    body: describeAlert({ event, actor, amount, otherCount: details?.otherCount }, language),
     path: path.replace('{id}', refId),
     read: row.isRead,
     createdAt: row.createdAt.toISOString(),
+    ...details,
   }
 }

@@ -11,7 +11,7 @@ import { conversations, type Db, inboxRows, messages, users, violates } from '@s
 import { eq, inArray, sql } from 'drizzle-orm'
 import { v7 as uuid } from 'uuid'
 import { attachMedia } from '../media'
-import { isVisibleTo } from '../members/visibility'
+import { isVisibleTo, takesMessagesFrom } from '../members/visibility'
 import { type Commit, inCommit, tell } from '../platform/commit'
 import type { Deps } from '../platform/deps'
 import { spendQuota } from '../platform/quota'
@@ -35,7 +35,12 @@ function readText({ text, mediaKey }: Draft): string | null {
 /** The lock makes a deletion of either account wait, so that no message outlives its erasure. */
 async function lockMembers(tx: Db, { senderId, recipientId }: Draft): Promise<void> {
   const members = await tx
-    .select({ id: users.id, status: users.status, isVisible: isVisibleTo(senderId) })
+    .select({
+      id: users.id,
+      status: users.status,
+      isVisible: isVisibleTo(senderId),
+      isOpen: takesMessagesFrom(senderId),
+    })
     .from(users)
     .where(inArray(users.id, [senderId, recipientId]))
     .for('key share')
@@ -45,6 +50,7 @@ async function lockMembers(tx: Db, { senderId, recipientId }: Draft): Promise<vo
   if (!members.some(({ id, isVisible }) => id !== senderId && isVisible)) {
     throw refuse('chat_unavailable')
   }
+  if (!members.every(({ isOpen }) => isOpen)) throw refuse('messages_restricted')
 }
 
 async function attach(tx: Db, { id, senderId, mediaKey }: Draft): Promise<Media | undefined> {

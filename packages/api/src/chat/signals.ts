@@ -1,5 +1,6 @@
 import { conversations, inboxRows, messages } from '@snp/db'
 import { and, between, eq, sql } from 'drizzle-orm'
+import { takesMessagesFrom } from '../members/visibility'
 import { inCommit, tell } from '../platform/commit'
 import type { Deps } from '../platform/deps'
 import { found } from '../platform/refusal'
@@ -12,7 +13,8 @@ export async function tellTyping(
   senderId: string,
   recipientId: string,
 ): Promise<void> {
-  const allowed = await db.rows(sql`select where ${canTalk(senderId, recipientId)}`)
+  const allowed = await db.rows(sql`select from users
+    where id = ${recipientId} and ${takesMessagesFrom(senderId)} and ${canTalk(senderId, recipientId)}`)
   if (allowed.length > 0)
     live.publish([{ memberId: recipientId, frame: { type: 'typing', senderId } }])
 }

@@ -1,3 +1,4 @@
+import type { PostKind } from '@snp/contract'
 import { users } from '@snp/db'
 import { type SQL, type SQLWrapper, sql } from 'drizzle-orm'
 
@@ -29,6 +30,29 @@ export function isVisibleTo(
 /** For a query of `users`: whether the viewer may see this member's posts, stories and lists. */
 export function sharesWith(viewerId: string): SQL<boolean> {
   return sql`(not users.is_private or users.id = ${viewerId} or ${isFollowing(viewerId, sql`users.id`)})`
+}
+
+export function hasMuted(viewer: MemberId, member: MemberId, kind: PostKind): SQL<boolean> {
+  return sql`exists (select from mutes m
+    where m.user_id = ${viewer} and m.muted_id = ${member} and m.kind = ${kind})`
+}
+
+function isInCircle(writerId: string, circle: SQL): SQL<boolean> {
+  const member = sql`users.id`
+  return sql`(${circle} = 'everyone' or ${member} = ${writerId} or (${isFollowing(member, writerId)}
+    and (${circle} = 'following' or ${isFollowing(writerId, member)})))`
+}
+
+/** For a query of `users`. */
+export function takesCommentsFrom(writerId: string): SQL<boolean> {
+  return isInCircle(writerId, sql`users.who_may_comment`)
+}
+
+/** For a query of `users`. Whatever her setting, a member can be answered by anyone she wrote to. */
+export function takesMessagesFrom(writerId: string): SQL<boolean> {
+  return sql`(${isInCircle(writerId, sql`users.who_may_message`)} or exists (
+    select from inbox_rows side join messages sent using (conversation_id)
+    where side.user_id = users.id and side.peer_id = ${writerId} and sent.sender_id = side.user_id))`
 }
 
 /** A member always sees themselves, also while suspended. */

@@ -7,7 +7,7 @@ import { tell, tellWatchers } from '../platform/commit'
 import type { Deps } from '../platform/deps'
 import { isPast, toPage } from '../platform/paging'
 import { found } from '../platform/refusal'
-import { changePair, type Pair, setRelation } from './follows'
+import { changePair, type Pair, setRelation } from './pair'
 
 /** The other member hears only what a deletion or a suspension would also tell them. */
 async function announce(pair: Pair, isBlocked: boolean): Promise<void> {

@@ -1,12 +1,12 @@
-import { fromInterestMask, type PersonCard, type Relation } from '@snp/contract'
-import { users } from '@snp/db'
+import { fromInterestMask, type PersonCard, type Ties } from '@snp/contract'
 import { type SQL, sql } from 'drizzle-orm'
 import { interestMaskOf } from '../members/lookups'
-import { type PersonRow, toPerson } from '../members/person'
-import { isFollowing } from '../members/visibility'
-import { isFriendship } from './follows'
+import type { PersonRow } from '../members/person'
+import { isFriendship } from './pair'
+import { tiesColumns, toKnownPerson } from './ties'
 
-export interface CardRow extends PersonRow, Relation {
+export interface CardRow extends PersonRow, Ties {
+  bio: string
   sharedMask: number
   mutualFriendCount: number
 }
@@ -21,10 +21,11 @@ export function isFriendOf(viewerId: string, id: SQL): SQL<boolean> {
 
 /** A select list over `users` that gives a `CardRow`. Nobody has things in common with themselves. */
 export function cardFields(viewerId: string): SQL {
+  const ties = Object.entries(tiesColumns(viewerId)).map(
+    ([name, column]) => sql`${column} as ${sql.identifier(name)}`,
+  )
   return sql`users.id, users.handle, users.display_name as "displayName",
-    users.avatar_key as "avatarKey", users.version,
-    ${isFollowing(viewerId, users.id)} as "isFollowing",
-    ${isFollowing(users.id, viewerId)} as "followsYou",
+    users.avatar_key as "avatarKey", users.version, users.bio, ${sql.join(ties, sql`, `)},
     case when users.id = ${viewerId} then 0 else
       users.interest_mask & ${interestMaskOf(viewerId)}
     end as "sharedMask",
@@ -35,9 +36,7 @@ export function cardFields(viewerId: string): SQL {
 
 export function toCard(row: CardRow): PersonCard {
   return {
-    ...toPerson(row),
-    isFollowing: row.isFollowing,
-    followsYou: row.followsYou,
+    ...toKnownPerson(row),
     isFriend: isFriendship(row),
     sharedInterests: fromInterestMask(row.sharedMask),
     mutualFriendCount: row.mutualFriendCount,

@@ -1,124 +1,82 @@
-import { peopleLimits, type Relation, type RelationNews } from '@snp/contract'
-import { follows, users } from '@snp/db'
-import { and, eq, type SQL, sql } from 'drizzle-orm'
-import { raiseAlert } from '../alerts/raise'
-import { lockMembers, requireOther } from '../members/lookups'
-import { isFollowing, isVisibleTo } from '../members/visibility'
-import { type Commit, inCommit, tell } from '../platform/commit'
+import { peopleLimits, type RelationNews } from '@snp/contract'
+import { followRequests } from '@snp/db'
+import { eq, sql } from 'drizzle-orm'
+import { type NewAlert, raiseAlert } from '../alerts/raise'
 import type { Deps } from '../platform/deps'
-import { found, refuse } from '../platform/refusal'
+import { refuse } from '../platform/refusal'
+import { changePair, type Pair, setRelation } from './pair'
 
-/** Two members, both locked, seen from the side of the one who acts. */
-export interface Pair extends Commit {
-  callerId: string
-  otherId: string
-  relation: Relation
-  isVisible: boolean
-  otherVersion: number
-}
+const dueBatchSize = 50
 
-/** Runs one change between two members at a time, which keeps friendships and counts exact. */
-export async function changePair<Result>(
-  deps: Deps,
-  callerId: string,
-  otherId: string,
-  change: (pair: Pair) => Promise<Result>,
-): Promise<Result> {
-  requireOther(callerId, otherId)
-  return inCommit(deps, async (commit) => {
-    const { tx } = commit
-    await lockMembers(tx, [callerId, otherId])
-    const [state] = await tx.rows<Relation & Pick<Pair, 'isVisible' | 'otherVersion'>>(sql`
-      select ${isFollowing(callerId, otherId)} as "isFollowing",
-        ${isFollowing(otherId, callerId)} as "followsYou",
-        exists (select from users where id = ${otherId} and ${isVisibleTo(callerId)})
-          and exists (select from users where id = ${callerId} and status = 'active') as "isVisible",
-        coalesce((select version from users where id = ${otherId}), 0) as "otherVersion"`)
-    const { isVisible, otherVersion, ...relation } = state as NonNullable<typeof state>
-    return change({ ...commit, callerId, otherId, relation, isVisible, otherVersion })
-  })
-}
-
-export function isFriendship(relation: Relation): boolean {
-  return relation.isFollowing && relation.followsYou
-}
-
-function mirror(relation: Relation): Relation {
-  return { isFollowing: relation.followsYou, followsYou: relation.isFollowing }
-}
-
-/** Writes one member's half: their follow of the other, and their counts. Returns their new version. */
-async function saveSide(
+/** Once for each pair, however often the follow is toggled. */
+function alertOnce(
   pair: Pair,
-  memberId: string,
-  otherId: string,
-  before: Relation,
-  after: Relation,
-): Promise<number> {
-  const { tx, now } = pair
-  const isMutual = isFriendship(after)
-  if (after.isFollowing) {
-    await tx
-      .insert(follows)
-      .values({ followerId: memberId, followeeId: otherId, isMutual, createdAt: now })
-      .onConflictDoUpdate({ target: [follows.followerId, follows.followeeId], set: { isMutual } })
-  } else if (before.isFollowing) {
-    await tx
-      .delete(follows)
-      .where(and(eq(follows.followerId, memberId), eq(follows.followeeId, otherId)))
-  }
-
-  const step = (was: boolean, is: boolean): SQL => sql`${Number(is) - Number(was)}`
-  const [counts] = await tx
-    .update(users)
-    .set({
-      followingCount: sql`following_count + ${step(before.isFollowing, after.isFollowing)}`,
-      followerCount: sql`follower_count + ${step(before.followsYou, after.followsYou)}`,
-      friendCount: sql`friend_count + ${step(isFriendship(before), isMutual)}`,
-    })
-    .where(eq(users.id, memberId))
-    .returning({ following: users.followingCount, version: users.version })
-  if (counts && counts.following > peopleLimits.following) {
-    throw refuse('following_limit', { max: peopleLimits.following })
-  }
-  return found(counts).version
+  event: Extract<NewAlert['event'], `follow.${string}`>,
+  userId: string,
+  isQuiet = false,
+): Promise<void> {
+  const actorId = userId === pair.callerId ? pair.otherId : pair.callerId
+  const onceKey = `${event} ${actorId}`
+  return raiseAlert(pair, { event, userId, actorId, refId: actorId, onceKey, isQuiet })
 }
 
-/** The one writer of `follows` and its counts. Changing nothing writes and announces nothing. */
-export async function setRelation(pair: Pair, change: Partial<Relation>): Promise<RelationNews> {
-  const { callerId, otherId, relation: before } = pair
-  const after = { ...before, ...change }
-  if (after.isFollowing === before.isFollowing && after.followsYou === before.followsYou) {
-    return { ...after, version: pair.otherVersion }
-  }
-  const callerVersion = await saveSide(pair, callerId, otherId, before, after)
-  const version = await saveSide(pair, otherId, callerId, mirror(before), mirror(after))
-  const type = 'relation.changed'
-  tell(pair, callerId, { type, userId: otherId, ...after, version })
-  tell(pair, otherId, { type, userId: callerId, ...mirror(after), version: callerVersion })
-  return { ...after, version }
+/** Requests count too, so that accepting one never takes its sender past the limit. */
+async function requireRoom({ tx, callerId }: Pair): Promise<void> {
+  const max = peopleLimits.following
+  const full = await tx.rows(sql`select from users where id = ${callerId}
+    and following_count + (select count(*) from follow_requests where follower_id = ${callerId}) >= ${max}`)
+  if (full.length > 0) throw refuse('following_limit', { max })
 }
 
 export function follow(deps: Deps, callerId: string, otherId: string): Promise<RelationNews> {
   return changePair(deps, callerId, otherId, async (pair) => {
-    async function alertOnce(
-      event: 'follow.started' | 'follow.friends',
-      userId: string,
-      actorId: string,
-    ): Promise<void> {
-      const alert = { event, userId, actorId, refId: actorId, onceKey: `${event} ${actorId}` }
-      await raiseAlert(pair, alert)
-    }
-
+    const { isFollowing, followsYou, isRequested, isPrivate } = pair.relation
     if (!pair.isVisible) throw refuse('not_found')
-    const relation = await setRelation(pair, { isFollowing: true })
-    if (pair.relation.isFollowing) return relation
-    if (relation.followsYou) {
-      await alertOnce('follow.friends', otherId, callerId)
-      await alertOnce('follow.friends', callerId, otherId)
+    if (isFollowing) return pair.relation
+    if (!isRequested) await requireRoom(pair)
+    const relation = await setRelation(
+      pair,
+      isPrivate ? { isRequested: true } : { isFollowing: true },
+    )
+    if (isPrivate) {
+      await alertOnce(pair, 'follow.requested', otherId)
+    } else if (followsYou) {
+      await alertOnce(pair, 'follow.friends', otherId)
+      await alertOnce(pair, 'follow.friends', callerId)
     } else {
-      await alertOnce('follow.started', otherId, callerId)
+      await alertOnce(pair, 'follow.started', otherId)
     }
     return relation
   })
+}
+
+async function admit(pair: Pair): Promise<RelationNews> {
+  const relation = await setRelation(pair, { followsYou: true })
+  const { isFollowing } = relation
+  await alertOnce(pair, isFollowing ? 'follow.friends' : 'follow.accepted', pair.otherId)
+  // It takes the request's place in her list, with Follow back on it.
+  await alertOnce(pair, isFollowing ? 'follow.friends' : 'follow.started', pair.callerId, true)
+  return relation
+}
+
+export function acceptFollower(deps: Deps, ownerId: string, id: string): Promise<RelationNews> {
+  return changePair(deps, ownerId, id, async (pair) => {
+    if (!pair.isVisible) throw refuse('not_found')
+    if (pair.relation.followsYou) return pair.relation
+    if (!pair.relation.asksYou) throw refuse('follow_request_gone')
+    return admit(pair)
+  })
+}
+
+/** Accepts some of the requests to accounts that have become public. */
+export async function acceptDueRequests(deps: Deps): Promise<void> {
+  const isDue = eq(followRequests.isDue, true)
+  const due = await deps.db.select().from(followRequests).where(isDue).limit(dueBatchSize)
+  for (const { followerId, followeeId } of due) {
+    await changePair(deps, followeeId, followerId, async (pair) => {
+      // She may have gone private again since they were read.
+      const isThis = sql`${isDue} and follower_id = ${followerId} and followee_id = ${followeeId}`
+      if ((await pair.tx.$count(followRequests, isThis)) > 0) await admit(pair)
+    })
+  }
 }

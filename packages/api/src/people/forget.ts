@@ -1,4 +1,12 @@
-import { blocks, type Db, dismissals, moneyRequests, suggestionLists } from '@snp/db'
+import {
+  blocks,
+  type Db,
+  dismissals,
+  followRequests,
+  moneyRequests,
+  mutes,
+  suggestionLists,
+} from '@snp/db'
 import { eq, or, sql } from 'drizzle-orm'
 import { lockMembers } from '../members/lookups'
 
@@ -32,13 +40,17 @@ async function unlinkBatch(tx: Db, id: string): Promise<boolean> {
 }
 
 /**
- * Removes a departed member's follows, blocks, dismissals and money requests, and corrects the
+ * Removes a departed member's follows, blocks, mutes, dismissals and requests, and corrects the
  * counts of others. Safe to repeat. Call it once the deletion is committed: it works in batches.
  */
 export async function forgetSocialTraces(db: Db, id: string): Promise<void> {
   while (await db.atomically((tx) => unlinkBatch(tx, id)));
   await db.delete(blocks).where(or(eq(blocks.blockerId, id), eq(blocks.blockedId, id)))
   await db.delete(dismissals).where(or(eq(dismissals.userId, id), eq(dismissals.dismissedId, id)))
+  await db.delete(mutes).where(or(eq(mutes.userId, id), eq(mutes.mutedId, id)))
+  await db
+    .delete(followRequests)
+    .where(or(eq(followRequests.followerId, id), eq(followRequests.followeeId, id)))
   await db.delete(suggestionLists).where(eq(suggestionLists.userId, id))
   await db
     .delete(moneyRequests)

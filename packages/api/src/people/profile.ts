@@ -2,23 +2,26 @@ import { fromInterestMask, type Profile } from '@snp/contract'
 import type { Db } from '@snp/db'
 import { and, type SQL, sql } from 'drizzle-orm'
 import { type PersonRow, toPerson } from '../members/person'
-import { isSelfOrVisibleTo } from '../members/visibility'
+import { isSelfOrVisibleTo, takesMessagesFrom } from '../members/visibility'
 import { found } from '../platform/refusal'
 import { type CardRow, cardFields, isFriendOf, toCard } from './cards'
+import { countListed } from './lists'
 
 const shownMutualFriends = 3
 
 type ProfileRow = CardRow &
-  Pick<Profile, 'bio' | 'followerCount' | 'followingCount' | 'friendCount' | 'createdAt'> & {
+  Pick<Profile, 'canMessage' | 'followerCount' | 'followingCount' | 'friendCount' | 'createdAt'> & {
     interestMask: number
     mutualFriends: PersonRow[] | null
   }
 
 export async function readProfile(db: Db, viewerId: string, which: SQL): Promise<Profile> {
   const [match] = await db.rows<ProfileRow>(sql`
-    select ${cardFields(viewerId)}, bio, interest_mask as "interestMask",
-      follower_count as "followerCount", following_count as "followingCount",
-      friend_count as "friendCount", to_json(created_at) as "createdAt",
+    select ${cardFields(viewerId)}, interest_mask as "interestMask",
+      ${countListed(viewerId, 'followers', sql`follower_count`)} as "followerCount",
+      ${countListed(viewerId, 'following', sql`following_count`)} as "followingCount",
+      ${countListed(viewerId, 'friends', sql`friend_count`)} as "friendCount",
+      ${takesMessagesFrom(viewerId)} as "canMessage", to_json(created_at) as "createdAt",
       (select json_agg(mutual) from (
          select other.id, other.handle, other.display_name as "displayName",
            other.avatar_key as "avatarKey", other.version
@@ -31,6 +34,7 @@ export async function readProfile(db: Db, viewerId: string, which: SQL): Promise
   return {
     ...toCard(row),
     bio: row.bio,
+    canMessage: row.canMessage,
     interests: fromInterestMask(row.interestMask),
     followerCount: row.followerCount,
     followingCount: row.followingCount,

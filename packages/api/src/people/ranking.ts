@@ -35,6 +35,7 @@ export async function rankSuggestions(
     with excluded as (
       select ${viewerId}::uuid as id
       union all select followee_id from follows where follower_id = ${viewerId}
+      union all select followee_id from follow_requests where follower_id = ${viewerId}
       union all select dismissed_id from dismissals where user_id = ${viewerId}
       union all select unnest(${sql.param(listedIds)}::uuid[])),
     fans as (

@@ -1,16 +1,29 @@
-import { foldText } from '@snp/contract'
-import { type SQL, sql } from 'drizzle-orm'
+import { foldText, toTerm, wordsOf } from '@snp/contract'
+import type { Db } from '@snp/db'
+import { and, type SQL, sql } from 'drizzle-orm'
 
 /** A shorter text is one typo away from too many names. */
 const minTypoLength = 4
 const maxTypoLength = 24
-/** As in `search_terms_of`. It keeps a cursor short, whatever the name's script. */
-const maxTermLength = 40
+/** As in `search_terms_of`: a pair's term holds this much of its first word. */
+const keyLength = 3
+const maxProbedWords = 4
 
-/** A query in the form of `search_terms`: folded, with no leading @ and its words joined. */
-export function toSearchText(typed: string): string {
-  const joined = foldText(typed).replace(/^@|[ .,-]/g, '')
-  return [...joined].slice(0, maxTermLength).join('')
+/** What a member typed to find someone. */
+export interface NameQuery {
+  /** Folded, with its words joined, as in `search_terms`. Empty if it had only signs and emoji. */
+  text: string
+  /** Longest first. Empty when `text` says it all. */
+  words: string[]
+  /** The `%` and `_` in it, which a name must then have too. */
+  signs: string[]
+}
+
+export function readNameQuery(typed: string): NameQuery {
+  const text = toTerm(foldText(typed).replace(/[^\p{L}\p{N}%_]/gu, ''))
+  const words = [...new Set(wordsOf(typed))].sort((one, other) => other.length - one.length)
+  const signs = [...'%_'].filter((sign) => text.includes(sign))
+  return { text, words: words[0] === text ? [] : words, signs }
 }
 
 /** As a range, so that it uses the index and no character of the text is special. */
@@ -21,6 +34,43 @@ export function startsWith(term: SQL, prefix: SQL | string): SQL {
 /** One member's terms. "offset 0" stops a filter on them from scanning everyone's instead. */
 export function termsOf(memberId: SQL): SQL {
   return sql`(select * from search_terms where user_id = ${memberId} offset 0)`
+}
+
+/** For a query of `users`: each word of the query starts a word of the name, in any order. */
+export function hasWords({ words, signs }: NameQuery): SQL {
+  if (words.length === 0) return sql`false`
+  return sql`(${and(
+    ...words.map((word) => sql`strpos(' ' || users.folded_name, ${` ${word}`}) > 0`),
+    ...signs.map((sign) => sql`strpos(users.display_name, ${sign}) > 0`),
+  )})`
+}
+
+/**
+ * An array of at most `max` ids, among which are those who `hasWords`. Any two of the words give
+ * a range of terms that holds them all, and the shortest range is taken.
+ */
+export function wordCandidates({ words }: NameQuery, max: number): SQL {
+  const probed = words.slice(0, maxProbedWords)
+  const pairs = probed.flatMap((one) => {
+    const key = [...one].slice(0, keyLength)
+    const others = key.length < keyLength ? [] : probed.filter((other) => other !== one)
+    return others.map((other) => toTerm(` ${key.join('')} ${other}`))
+  })
+  return sql`(select ids from unnest(${sql.param(pairs.length > 0 ? pairs : probed)}::text[]) as probe,
+    lateral (select array(select user_id from search_terms where ${startsWith(sql`term`, sql`probe`)}
+      order by term, user_id limit ${max}) as ids offset 0) found
+    order by cardinality(ids), probe limit 1)::uuid[]`
+}
+
+/** Stores names in the form that search compares today. A trigger then renews their terms. */
+export async function refoldNames(tx: Db, ids: string[]): Promise<void> {
+  const rows = await tx.rows<{ id: string; name: string }>(sql`
+    select id, display_name as name from users where id = any(${sql.param(ids)}::uuid[])
+    order by id for no key update`)
+  await tx.rows(sql`update users set folded_name = given.name
+    from unnest(${sql.param(rows.map(({ id }) => id))}::uuid[],
+      ${sql.param(rows.map(({ name }) => wordsOf(name).join(' ')))}::text[]) as given(id, name)
+    where users.id = given.id`)
 }
 
 /**

@@ -1,27 +1,38 @@
-import { idSchema, type Page, type PageQuery, type PersonCard } from '@snp/contract'
+import { idSchema, type Page, type PageQuery, type Suggestion } from '@snp/contract'
 import type { Db } from '@snp/db'
 import { type SQL, sql } from 'drizzle-orm'
 import { z } from 'zod'
 import { isVisibleTo } from '../members/visibility'
-import { readCursor, toPage } from '../platform/paging'
+import { onlyPage, readCursor, toPage } from '../platform/paging'
 import { type CardRow, cardFields, toCard } from './cards'
-import { correctionsOf, startsWith, termsOf } from './search-terms'
+import {
+  correctionsOf,
+  hasWords,
+  type NameQuery,
+  startsWith,
+  termsOf,
+  wordCandidates,
+} from './search-terms'
 
 /** Only so many of the viewer's newest follows are lifted above other matches. */
 const closeFollows = 300
 /** A typo shows the first few matches of each thing that it may stand for. */
 const matchesPerCorrection = 50
+const maxWordCandidates = 1_000
 
-const tiers = { handle: 0, followed: 1, match: 2, typo: 3 } as const
+const tiers = { handle: 0, followed: 1, followedByWords: 2, match: 3, byWords: 4, typo: 5 } as const
 
-const positionSchema = z.tuple([z.int().min(0).max(3), z.string().regex(/^[^\0]*$/), idSchema])
+const positionSchema = z.tuple([
+  z.int().min(0).max(tiers.typo),
+  z.string().regex(/^[^\0]*$/),
+  idSchema,
+])
 type Position = z.infer<typeof positionSchema>
 
 const start: Position = [-1, '', '00000000-0000-0000-0000-000000000000']
 
 export interface Search extends PageQuery {
-  /** From `toSearchText`. */
-  text: string
+  name: NameQuery
   /** Members must have one of these interests. */
   interestMask: number
 }
@@ -33,23 +44,32 @@ export interface Search extends PageQuery {
 export async function searchPeople(
   db: Db,
   viewerId: string,
-  { text, interestMask, cursor, limit }: Search,
-): Promise<Page<PersonCard>> {
+  { name, interestMask, cursor, limit }: Search,
+): Promise<Page<Suggestion>> {
+  const { text } = name
+  if (!text) return onlyPage([])
   const [afterTier, afterTerm, afterId] = readCursor(positionSchema, cursor) ?? start
   // Behind a subquery, so that the planner does not spend its time estimating each one.
   const corrections = sql`(select texts from corrections)::text[]`
 
   /** One tier's next rows among `terms`. A member stands at the first of their terms to match. */
-  function readTier(tier: number, terms: SQL, outranks: SQL): SQL {
+  function readTier(tier: number, terms: SQL, outranks: SQL, isWanted = sql`true`): SQL {
     const isResumed = tier === afterTier
     return sql`select ${tier}::int as tier, hit.term, hit.user_id from ${terms} hit
       where ${tier >= afterTier}
         ${isResumed ? sql`and (hit.term, hit.user_id) > (${afterTerm}, ${afterId})` : sql``}
         and not exists (select from ${termsOf(sql`hit.user_id`)} own where ${outranks})
         and exists (select from users where users.id = hit.user_id and ${isVisibleTo(viewerId)}
-          and users.interest_mask & ${interestMask} <> 0
+          and users.interest_mask & ${interestMask} <> 0 and ${isWanted}
           and (users.handle = ${text}) = ${tier === tiers.handle} offset 0)
       order by hit.term, hit.user_id limit ${limit + 1}`
+  }
+
+  /** Those of `ids` whose name has the words, though none of their terms starts with the text. */
+  function orByWords(tier: number, ids: SQL): SQL {
+    if (name.words.length === 0) return sql``
+    const terms = sql`(select distinct '' collate "C" as term, id as user_id from ${ids} order by id offset 0)`
+    return sql`union all (${readTier(tier, terms, sql`own.term ^@ ${text}`, hasWords(name))})`
   }
 
   const isEarlierMatch = sql`own.term ^@ ${text} and own.term < hit.term`
@@ -59,6 +79,8 @@ export async function searchPeople(
     where ${matching})`
   const others = sql`(select * from search_terms
     where ${matching} and user_id not in (select id from close))`
+  const worded = sql`unnest(${wordCandidates(name, maxWordCandidates)}) as id
+    where id not in (select id from close) and (select count(*) from direct) <= ${limit}`
   const nearly = sql`(select terms.* from unnest(${corrections}) as correction, lateral (
     select * from search_terms where ${startsWith(sql`term`, sql`correction`)}
       and not term ^@ ${text} order by term, user_id limit ${matchesPerCorrection}) terms
@@ -71,15 +93,22 @@ export async function searchPeople(
     direct as (
       (${readTier(tiers.handle, byHandle, sql`false`)})
       union all (${readTier(tiers.followed, followed, isEarlierMatch)})
+      ${orByWords(tiers.followedByWords, sql`close`)}
       union all (${readTier(tiers.match, others, isEarlierMatch)})),
     page as (
-      select * from direct union all (${readTier(
+      select * from direct ${orByWords(tiers.byWords, worded)} union all (${readTier(
         tiers.typo,
         nearly,
         sql`own.term ^@ ${text} or (own.term < hit.term and own.term ^@ any(${corrections}))`,
+        sql`not ${hasWords(name)}`,
       )})
       order by tier, term, user_id limit ${limit + 1})
     select page.tier, page.term, ${cardFields(viewerId)}
     from page join users on users.id = page.user_id order by tier, term, user_id`)
-  return toPage(rows, limit, (row) => [row.tier, row.term, row.id], toCard)
+  return toPage(
+    rows,
+    limit,
+    (row) => [row.tier, row.term, row.id],
+    (row) => ({ ...toCard(row), bio: row.bio, pictures: [] }),
+  )
 }

@@ -1,65 +1,56 @@
-import { idSchema, type Page, type PageQuery, type PersonCard } from '@snp/contract'
-import { type Db, dismissals, suggestionLists, users } from '@snp/db'
-import { and, eq, lt, sql } from 'drizzle-orm'
-import { v7 as uuid } from 'uuid'
-import { z } from 'zod'
+import type { Page, PageQuery, PostPicture, Suggestion } from '@snp/contract'
+import { type Db, dismissals } from '@snp/db'
+import { and, eq, sql } from 'drizzle-orm'
 import { findMemberId, requireOther } from '../members/lookups'
 import { isFollowing, isVisibleTo } from '../members/visibility'
-import { day, secondsAfter } from '../platform/clock'
+import type { Viewer } from '../platform/callers'
 import type { Deps } from '../platform/deps'
-import { readCursor, writeCursor } from '../platform/paging'
-import { found, refuse } from '../platform/refusal'
+import { readRankedPage } from '../platform/ranked-lists'
+import { found } from '../platform/refusal'
 import { type CardRow, cardFields, toCard } from './cards'
 import { rankSuggestions } from './ranking'
+import { hasAsked } from './ties'
 
-/** Ranked at a time; the list grows by this much as the member scrolls. */
-const batchSize = 120
-const maxListLength = 10_000
-const listLifeSeconds = day
+/** A few recent pictures of each author that the viewer may see, by author id. */
+export type ReadPictures = (
+  db: Db,
+  viewer: Viewer,
+  authorIds: string[],
+) => Promise<Map<string, PostPicture[]>>
 
-const positionSchema = z.tuple([idSchema, z.int().min(0).max(maxListLength)])
-
-async function readList(db: Db, userId: string, id: string): Promise<string[]> {
-  const [list] = await db
-    .select()
-    .from(suggestionLists)
-    .where(and(eq(suggestionLists.id, id), eq(suggestionLists.userId, userId)))
-  if (!list) throw refuse('suggestions_expired')
-  return list.ids
-}
-
-/** Follows, dismissals and blocks are checked again, since the ranking may be hours old. */
 function readCards(db: Db, viewerId: string, ids: string[]): Promise<CardRow[]> {
   return db.rows<CardRow>(sql`
     select ${cardFields(viewerId)}
     from unnest(${sql.param(ids)}::uuid[]) with ordinality as listed(id, place)
     join users on users.id = listed.id
-    where ${isVisibleTo(viewerId)} and not ${isFollowing(viewerId, users.id)}
+    where ${isVisibleTo(viewerId)} and not ${isFollowing(viewerId, sql`users.id`)}
+      and not ${hasAsked(viewerId, sql`users.id`)}
       and not exists (select from dismissals where user_id = ${viewerId} and dismissed_id = users.id)
     order by place`)
 }
 
-export async function readSuggestions(
-  { db, clock }: Deps,
+export function readSuggestions(
+  deps: Deps,
   userId: string,
-  { interestMask, cursor, limit }: PageQuery & { interestMask: number },
-): Promise<Page<PersonCard>> {
-  const [id, start] = readCursor(positionSchema, cursor) ?? [uuid(), 0]
-  const end = start + limit
-  const listedIds = cursor ? await readList(db, userId, id) : []
-  const wanted = { interestMask, listedIds, count: batchSize }
-  const addedIds = listedIds.length > end ? [] : await rankSuggestions(db, userId, wanted)
-  const memberIds = [...listedIds, ...addedIds].slice(0, maxListLength)
-  const hasMore = memberIds.length > end
-
-  if (hasMore && addedIds.length > 0) {
-    await db
-      .insert(suggestionLists)
-      .values({ id, userId, ids: memberIds, createdAt: clock.now() })
-      .onConflictDoUpdate({ target: suggestionLists.id, set: { ids: memberIds } })
-  }
-  const cards = await readCards(db, userId, memberIds.slice(start, end))
-  return { items: cards.map(toCard), nextCursor: hasMore ? writeCursor([id, end]) : null }
+  { interestMask, ...page }: PageQuery & { interestMask: number },
+  readPictures: ReadPictures,
+): Promise<Page<Suggestion>> {
+  const { db, clock } = deps
+  return readRankedPage(deps, userId, page, {
+    rank: (listedIds, count) => rankSuggestions(db, userId, { interestMask, listedIds, count }),
+    async read(ids) {
+      const [cards, picturesById] = await Promise.all([
+        readCards(db, userId, ids),
+        readPictures(db, { id: userId, now: clock.now() }, ids),
+      ])
+      const items = cards.map((row) => ({
+        ...toCard(row),
+        bio: row.bio,
+        pictures: picturesById.get(row.id) ?? [],
+      }))
+      return { items }
+    },
+  })
 }
 
 export async function dismiss(db: Db, userId: string, dismissedId: string): Promise<void> {
@@ -68,7 +59,8 @@ export async function dismiss(db: Db, userId: string, dismissedId: string): Prom
   await db.insert(dismissals).values({ userId, dismissedId }).onConflictDoNothing()
 }
 
-export async function sweepSuggestionLists({ db, clock }: Deps): Promise<void> {
-  const oldest = secondsAfter(clock.now(), -listLifeSeconds)
-  await db.delete(suggestionLists).where(lt(suggestionLists.createdAt, oldest))
+export async function undoDismissal(db: Db, userId: string, dismissedId: string): Promise<void> {
+  await db
+    .delete(dismissals)
+    .where(and(eq(dismissals.userId, userId), eq(dismissals.dismissedId, dismissedId)))
 }

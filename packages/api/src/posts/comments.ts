@@ -10,7 +10,7 @@ import { type Commit, inCommit, tellWatchers } from '../platform/commit'
 import type { Deps } from '../platform/deps'
 import { isPast, toPage } from '../platform/paging'
 import { found } from '../platform/refusal'
-import { findVisiblePost, lockVisiblePost } from './visibility'
+import { findVisiblePost, lockPostToComment } from './visibility'
 
 async function selectComments(
   db: Db,
@@ -80,7 +80,7 @@ export function addComment(
 ): Promise<PostComment & { commentCount: number }> {
   return inCommit(deps, async (commit) => {
     const { tx } = commit
-    const post = await lockVisiblePost(tx, writer, postId)
+    const post = await lockPostToComment(tx, writer, postId)
     const added = await tx
       .insert(comments)
       .values({ id: uuid(), postId, authorId: writer.id, text, clientId, createdAt: writer.now })
@@ -102,6 +102,7 @@ export function addComment(
         event: 'post.commented',
         refId: postId,
         actorId: writer.id,
+        commentId: comment.id,
       },
     )
     return comment

@@ -1,6 +1,6 @@
 import { likes, posts } from '@snp/db'
 import { and, eq } from 'drizzle-orm'
-import { raiseAlert } from '../alerts/raise'
+import { raiseAlert, tellAlertsChanged } from '../alerts/raise'
 import type { Viewer } from '../platform/callers'
 import { inCommit, tellWatchers } from '../platform/commit'
 import type { Deps } from '../platform/deps'
@@ -32,7 +32,7 @@ export function setLike(
     await tx.update(posts).set({ likeCount }).where(eq(posts.id, postId))
     // Not everyone: each like of a popular post would make all of its readers ask again.
     tellWatchers(commit, postId, [post.authorId, member.id])
-    if (!isLiked) return
+    if (!isLiked) return tellAlertsChanged(commit, post.authorId)
     await raiseAlert(
       { ...commit, now: member.now },
       {
@@ -40,7 +40,6 @@ export function setLike(
         event: 'post.liked',
         refId: postId,
         actorId: member.id,
-        onceKey: `like ${postId} ${member.id}`,
       },
     )
   })

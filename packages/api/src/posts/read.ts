@@ -4,7 +4,7 @@ import { and, desc, eq, type SQL, sql } from 'drizzle-orm'
 import { readMediaOf } from '../media'
 import { interestMaskOf } from '../members/lookups'
 import { personColumns, toPerson } from '../members/person'
-import { isFollowing, isSelfOrVisibleTo } from '../members/visibility'
+import { isFollowing, isSelfOrVisibleTo, takesCommentsFrom } from '../members/visibility'
 import type { Viewer } from '../platform/callers'
 import { isPast, toPage } from '../platform/paging'
 import { found } from '../platform/refusal'
@@ -29,6 +29,7 @@ export async function selectPosts(
         when not ${isFollowing(viewerId, users.id)} then 'none'
         when ${isFollowing(users.id, viewerId)} then 'friend' else 'following' end`,
       followsYou: isFollowing(users.id, viewerId),
+      canComment: takesCommentsFrom(viewerId),
       version: postVersion,
       isLiked: sql<boolean>`exists (select from ${likes}
         where ${likes.userId} = ${viewerId} and ${likes.postId} = ${posts.id})`,

@@ -1,10 +1,15 @@
 import { type Db, type PostRow, posts, users } from '@snp/db'
 import { and, eq, type SQL, type SQLWrapper, sql } from 'drizzle-orm'
-import { isFollowing, isSelfOrVisibleTo, sharesWith } from '../members/visibility'
+import {
+  isFollowing,
+  isSelfOrVisibleTo,
+  sharesWith,
+  takesCommentsFrom,
+} from '../members/visibility'
 import type { Viewer } from '../platform/callers'
-import { found } from '../platform/refusal'
+import { found, refuse } from '../platform/refusal'
 
-/** The post's own side of the rule, for a query that has already checked its author. */
+/** The post's own side of the rule, for a query of authors whom the viewer follows. */
 export function isOpenTo({ id, now }: Viewer): SQL {
   return sql`(${posts.status} = 'visible'
     and (${posts.expiresAt} is null or ${posts.expiresAt} > ${now.toISOString()})
@@ -44,4 +49,12 @@ export async function findVisiblePost(
 export async function lockVisiblePost(tx: Db, viewer: Viewer, id: string): Promise<PostRow> {
   const [row] = await selectVisible(tx, viewer, id, 'post').for('no key update', { of: posts })
   return found(row).post
+}
+
+/** Like `lockVisiblePost`, and refuses a writer whose comments the author does not take. */
+export async function lockPostToComment(tx: Db, writer: Viewer, id: string): Promise<PostRow> {
+  const post = await lockVisiblePost(tx, writer, id)
+  const isTaken = and(eq(users.id, post.authorId), takesCommentsFrom(writer.id))
+  if ((await tx.$count(users, isTaken)) === 0) throw refuse('comments_restricted')
+  return post
 }

@@ -1,8 +1,9 @@
 import { type ClientFrame, watchLimits } from '@snp/contract'
 import { type Db, posts, users } from '@snp/db'
 import { and, eq, sql } from 'drizzle-orm'
-import { personColumns, toPerson } from '../members/person'
-import { isFollowing, isSelfOrVisibleTo } from '../members/visibility'
+import { personColumns } from '../members/person'
+import { isSelfOrVisibleTo } from '../members/visibility'
+import { tiesColumns, toKnownPerson } from '../people/ties'
 import type { Viewer } from '../platform/callers'
 import type { FrameCall } from '../platform/live/socket'
 import { postVersion, readPosts } from './read'
@@ -28,11 +29,7 @@ export async function watch(
   const ids = sql`any(${sql.param([...versionById.keys()])}::uuid[])`
   const [members, visiblePosts] = await Promise.all([
     db
-      .select({
-        ...personColumns,
-        isFollowing: isFollowing(viewer.id, sql`users.id`),
-        followsYou: isFollowing(sql`users.id`, viewer.id),
-      })
+      .select({ ...personColumns, ...tiesColumns(viewer.id) })
       .from(users)
       .where(and(sql`${users.id} = ${ids}`, isSelfOrVisibleTo(viewer.id))),
     db
@@ -45,11 +42,7 @@ export async function watch(
     version !== versionById.get(id)
   const visibleIds = new Set([...members, ...visiblePosts].map(({ id }) => id))
   const news = {
-    members: members.filter(isNews).map(({ isFollowing, followsYou, ...person }) => ({
-      ...toPerson(person),
-      isFollowing,
-      followsYou,
-    })),
+    members: members.filter(isNews).map(toKnownPerson),
     posts: await readPosts(
       db,
       viewer,

@@ -7,7 +7,7 @@ import {
   postLimits,
   type Rate,
 } from '@snp/contract'
-import { comments, type Db, likes, posts, storyViews } from '@snp/db'
+import { comments, type Db, likes, posts, postTerms, storyViews } from '@snp/db'
 import { and, eq, ne, type SQL, sql } from 'drizzle-orm'
 import { v7 as uuid } from 'uuid'
 import { attachMedia, releaseMedia } from '../media'
@@ -18,6 +18,7 @@ import type { Deps } from '../platform/deps'
 import { spendQuota } from '../platform/quota'
 import { found, refuse } from '../platform/refusal'
 import { readPost, selectPosts } from './read'
+import { indexPosts } from './terms'
 import { lockVisiblePost } from './visibility'
 
 const dailyRates: Record<PostKind, Rate> = {
@@ -56,6 +57,7 @@ export async function createPost(deps: Deps, author: Viewer, draft: NewPost): Pr
       .onConflictDoNothing()
       .returning({ id: posts.id })
     if (added.length === 0) return
+    await indexPosts(tx, [id])
     const media = await attachMedia(tx, {
       uploaderId: author.id,
       ownerType: 'post',
@@ -86,6 +88,7 @@ export function editCaption(
     if (before.authorId !== author.id) throw refuse('not_found')
     if (caption !== before.caption) {
       await tx.update(posts).set({ caption, editedAt: author.now }).where(eq(posts.id, id))
+      await indexPosts(tx, [id])
       tellWatchers(commit, id)
     }
     const post = await readPost(tx, author, id)
@@ -103,7 +106,7 @@ export async function erasePosts(tx: Db, which: SQL | undefined): Promise<number
     .returning({ id: posts.id })
   if (erased.length === 0) return 0
   const ids = erased.map(({ id }) => id)
-  for (const table of [likes, comments, storyViews]) {
+  for (const table of [likes, comments, storyViews, postTerms]) {
     await tx.delete(table).where(sql`${table.postId} = any(${sql.param(ids)}::uuid[])`)
   }
   await releaseMedia(tx, 'post', sql`(select unnest(${sql.param(ids)}::uuid[]))`)

@@ -10,12 +10,14 @@ const unstoredFields = ['asOf', 'nextCursor', 'body', 'message', 'actions']
  */
 const deliberateChanges: ((recorded, ids: Record<string, string>, asked) => void)[] = [
   ...moneyChanges,
-  // The two likes of Awa's album are one alert.
+  // The two likes of Awa's album are one alert, and the alert of its hidden comment is not listed.
   (recorded, _, { reader, path }) => {
     if (!reader.startsWith('awa') || !path.startsWith('/notifications')) return
-    if ('count' in recorded) recorded.count -= 1
-    const olderLike = recorded.items?.findLast(({ event }) => event === 'post.liked')
-    if (olderLike) recorded.items = recorded.items.filter((alert) => alert !== olderLike)
+    if ('count' in recorded) recorded.count -= 2
+    if (!recorded.items) return
+    const olderLike = recorded.items.findLast(({ event }) => event === 'post.liked')
+    const hiddenComment = recorded.items.find(({ event }) => event === 'post.commented')
+    recorded.items = recorded.items.filter((alert) => ![olderLike, hiddenComment].includes(alert))
   },
   // Any session can cancel a PIN reset, the one that asked included.
   (recorded) => {

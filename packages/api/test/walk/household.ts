@@ -19,7 +19,7 @@ export async function createHousehold(server: Awaited<ReturnType<typeof startSer
     randomUUID(),
     ...Array.from({ length: 4 }, () => uploadPhoto(owner)),
   ])
-  const forFriends = { caption: secret, audience: 'friends' }
+  const forFriends = { caption: `${secret} #${secret} #music`, audience: 'friends' }
   const send = (await owner.send(friend, 1_000, { note: secret }, attempt)).body
   await friend.send(owner, 100, { note: secret })
   const post = await publish(owner, { ...forFriends, mediaKeys: [postPhoto] })

@@ -7,6 +7,7 @@ const valuesByName = {
   currentPin: () => pin,
   code: () => '123456',
   phone: randomPhone,
+  phones: () => [randomPhone()],
   msisdn: randomPhone,
   amount: () => 100,
   handle: () => `w${randomPhone().slice(4)}`,

@@ -9,14 +9,19 @@ import {
   pageQuery,
   timeSchema,
 } from '../core/route'
+import { mediaSchema } from '../media'
 import { meSchema, type Person, personSchema } from '../member'
+import { relationNewsSchema } from '../people'
 import { type AlertEvent, alertCatalog, alertKinds, definitionOf } from './catalog'
+import { describeOthers, groupWordingOf } from './groups'
+
+export const alertEvents = Object.keys(alertCatalog) as AlertEvent[]
 
 export const alertSchema = z.object({
   id: idSchema,
   userId: idSchema,
   kind: openEnum(alertKinds),
-  event: openEnum(Object.keys(alertCatalog) as AlertEvent[]),
+  event: openEnum(alertEvents),
   refId: idSchema,
   actor: personSchema.nullable(),
   amount: z.int().nullable(),
@@ -25,6 +30,13 @@ export const alertSchema = z.object({
   path: z.string(),
   read: z.boolean(),
   createdAt: timeSchema,
+  /** The rest is only in the list. A post's likes are one alert: `actor` and this many others. */
+  otherCount: z.int().optional(),
+  picture: mediaSchema.optional(),
+  /** The start of the comment, or else of the post's caption. */
+  excerpt: z.string().optional(),
+  /** With the actor of a follow. */
+  ties: relationNewsSchema.optional(),
 })
 export type Alert = z.infer<typeof alertSchema>
 
@@ -35,10 +47,19 @@ export function nameOf(person: Person | null, language: Language): string {
 }
 
 export function describeAlert(
-  { event, actor, amount }: Pick<Alert, 'event' | 'actor' | 'amount'>,
+  {
+    event,
+    actor,
+    amount,
+    otherCount = 0,
+  }: Pick<Alert, 'event' | 'actor' | 'amount' | 'otherCount'>,
   language: Language,
 ): string {
-  return say(definitionOf(event), language, { name: nameOf(actor, language), amount })
+  const name = nameOf(actor, language)
+  const group = otherCount > 0 && groupWordingOf(event)
+  return group
+    ? say(group, language, { name, others: describeOthers(otherCount, language) })
+    : say(definitionOf(event), language, { name, amount })
 }
 
 /** Alerts about a member's money and account. Neither a setting nor a block hides them. */
@@ -66,12 +87,15 @@ const deviceSchema = z.object({
 })
 export type Device = z.infer<typeof deviceSchema>
 
+const alertQuery = pageQuery.extend({ filter: z.enum(['money', 'social']).optional() })
+export type AlertQuery = z.output<typeof alertQuery>
+
 export const alertRoutes = {
   list: defineRoute({
     method: 'GET',
     path: '/notifications',
     summary: 'One’s alerts, newest first',
-    query: pageQuery,
+    query: alertQuery,
     reply: pageOf(alertSchema),
   }),
   unread: defineRoute({
@@ -128,3 +152,5 @@ export const alertRoutes = {
     status: 201,
   }),
 }
+
+export * from './groups'

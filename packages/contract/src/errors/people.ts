@@ -11,6 +11,21 @@ export const peopleErrors = {
     en: 'You can follow at most {max} people. Unfollow someone first.',
     fr: 'Vous pouvez suivre {max} personnes au plus. Désabonnez-vous d’abord de quelqu’un.',
   },
+  follow_request_gone: {
+    status: 422,
+    en: 'This member no longer asks to follow you.',
+    fr: 'Ce membre ne demande plus à vous suivre.',
+  },
+  messages_restricted: {
+    status: 422,
+    en: 'This member takes messages only from people they know.',
+    fr: 'Ce membre n’accepte les messages que des personnes qu’il connaît.',
+  },
+  comments_restricted: {
+    status: 422,
+    en: 'This member takes comments only from people they know.',
+    fr: 'Ce membre n’accepte les commentaires que des personnes qu’il connaît.',
+  },
   suggestions_expired: {
     status: 422,
     en: 'These suggestions are out of date. Refresh the list.',

@@ -1,7 +1,7 @@
 import { type Db, popularPosts, posts, users } from '@snp/db'
 import { type SQL, sql } from 'drizzle-orm'
 import { interestMaskOf } from '../../members/lookups'
-import { isFollowing, isVisibleTo } from '../../members/visibility'
+import { hasMuted, isFollowing, isVisibleTo } from '../../members/visibility'
 import type { Viewer } from '../../platform/callers'
 import { day, secondsAfter } from '../../platform/clock'
 import { isOpenTo } from '../visibility'
@@ -16,12 +16,12 @@ function isRecent(now: Date): SQL {
   return sql`${posts.kind} = 'post' and ${posts.createdAt} >= ${since}`
 }
 
-function isSuggestible(now: Date): SQL {
+export function isSuggestible(now: Date): SQL {
   return sql`${isRecent(now)} and ${posts.status} = 'visible' and ${posts.audience} = 'everyone'`
 }
 
 /** Another node's clock may run a little ahead, so an age is never below zero. */
-function popularity(now: Date, post: typeof posts | typeof popularPosts = posts): SQL {
+export function popularity(now: Date, post: typeof posts | typeof popularPosts = posts): SQL {
   const seconds = sql`date_part('epoch', ${now.toISOString()}::timestamptz - ${post.createdAt})`
   return sql`${post.likeCount} / (greatest(${seconds}, 0) / 3600 + 2)`
 }
@@ -38,7 +38,7 @@ function followedPosts(viewer: Viewer): SQL {
             3 * ${isFollowing(users.id, viewer.id)}::int + 1 + ${interestPoints(viewer.id)} as points
           from ${users}
           where ${users.id} = any(array(select followee_id from follows where follower_id = ${viewer.id}))
-            and ${isVisibleTo(viewer.id)}
+            and ${isVisibleTo(viewer.id)} and not ${hasMuted(viewer.id, users.id, 'post')}
           order by ${users.id} offset 0) author,
       lateral (select ${posts.id}, ${posts.createdAt}, ${popularity(viewer.now)} as popularity
                from ${posts}
@@ -63,6 +63,7 @@ function suggestedPosts({ id, now }: Viewer): SQL {
     from ${posts} join ${users} on ${users.id} = ${posts.authorId}
     where ${posts.id} = pool.id and ${isSuggestible(now)} and ${users.id} <> ${id}
       and ${users.interestMask} & ${interestMaskOf(id)} <> 0
+      and not ${users.isPrivate} and not ${hasMuted(id, users.id, 'post')}
       and ${isVisibleTo(id)} and not ${isFollowing(id, users.id)} offset 0) eligible`
   const bar = sql`select pool.popularity
     from (select * from pool order by popularity desc offset 0) pool, ${eligible}

@@ -2,7 +2,7 @@ import { idSchema, type Page, type PageQuery, postLimits, type StoryGroup } from
 import { type Db, posts, storyViews, users } from '@snp/db'
 import { sql } from 'drizzle-orm'
 import { z } from 'zod'
-import { isSelfOrVisibleTo } from '../../members/visibility'
+import { hasMuted, isSelfOrVisibleTo } from '../../members/visibility'
 import type { Viewer } from '../../platform/callers'
 import { hour, secondsAfter } from '../../platform/clock'
 import { readCursor, toPage } from '../../platform/paging'
@@ -43,6 +43,7 @@ export async function readStoriesRow(
            where ${storyViews.postId} = story.id and ${isSelfOrVisibleTo(viewer.id)}) end)
         order by story.created_at, story.id) as stories
     from (select followee_id as id from follows where follower_id = ${viewer.id}
+            and not ${hasMuted(viewer.id, sql`followee_id`, 'story')}
           union all select ${viewer.id}) author
     cross join lateral (select ${posts.id}, ${posts.authorId}, ${posts.createdAt} from ${posts}
       where ${posts.authorId} = author.id and ${posts.kind} = 'story'

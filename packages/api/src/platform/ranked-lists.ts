@@ -1,0 +1,61 @@
+import { idSchema, type Page, type PageQuery } from '@snp/contract'
+import { type Db, suggestionLists } from '@snp/db'
+import { and, eq, lt } from 'drizzle-orm'
+import { v7 as uuid } from 'uuid'
+import { z } from 'zod'
+import { day, secondsAfter } from './clock'
+import type { Deps } from './deps'
+import { readCursor, writeCursor } from './paging'
+import { refuse } from './refusal'
+
+/** Ranked at a time; the list grows by this many pages as the member scrolls. */
+const pagesPerBatch = 4
+const maxListLength = 10_000
+const listLifeSeconds = day
+
+const positionSchema = z.tuple([idSchema, z.int().min(0).max(maxListLength)])
+
+export interface Ranking<Item> {
+  /** The next best ids that are not listed yet. */
+  rank(listedIds: string[], count: number): Promise<string[]>
+  /** Checks them again, since the order may be hours old. A page that ends early says how many it used. */
+  read(ids: string[]): Promise<{ items: Item[]; used?: number }>
+}
+
+async function readList(db: Db, userId: string, id: string): Promise<string[]> {
+  const [list] = await db
+    .select()
+    .from(suggestionLists)
+    .where(and(eq(suggestionLists.id, id), eq(suggestionLists.userId, userId)))
+  if (!list) throw refuse('suggestions_expired')
+  return list.ids
+}
+
+/** A page of a ranking that keeps changing. Its order is stored, so paging never repeats on any node. */
+export async function readRankedPage<Item>(
+  { db, clock }: Deps,
+  userId: string,
+  { cursor, limit }: PageQuery,
+  { rank, read }: Ranking<Item>,
+): Promise<Page<Item>> {
+  const [id, start] = readCursor(positionSchema, cursor) ?? [uuid(), 0]
+  const listedIds = cursor ? await readList(db, userId, id) : []
+  const addedIds =
+    listedIds.length > start + limit ? [] : await rank(listedIds, pagesPerBatch * limit + 1)
+  const ids = [...listedIds, ...addedIds].slice(0, maxListLength)
+  const { items, used = limit } = await read(ids.slice(start, start + limit))
+  const hasMore = ids.length > start + used
+
+  if (hasMore && addedIds.length > 0) {
+    await db
+      .insert(suggestionLists)
+      .values({ id, userId, ids, createdAt: clock.now() })
+      .onConflictDoUpdate({ target: suggestionLists.id, set: { ids } })
+  }
+  return { items, nextCursor: hasMore ? writeCursor([id, start + used]) : null }
+}
+
+export async function sweepRankedLists({ db, clock }: Deps): Promise<void> {
+  const oldest = secondsAfter(clock.now(), -listLifeSeconds)
+  await db.delete(suggestionLists).where(lt(suggestionLists.createdAt, oldest))
+}
