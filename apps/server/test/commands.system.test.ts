@@ -37,5 +37,5 @@ test('backup names a keys file that cannot be written', async () => {
   onTestFinished(drop)
   await runCommand(['migrate'], { DATABASE_URL: url })
   const keysFile = join(folder, 'not-mounted', 'keys.env')
-  await expectOneLine(backupTo(keysFile), url, keysFile)
+  await expectOneLine(backupTo(keysFile), url, `Cannot write ${keysFile}: there is no folder`)
 })

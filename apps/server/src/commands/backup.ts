@@ -1,10 +1,12 @@
-import { existsSync } from 'node:fs'
+import { createWriteStream, existsSync } from 'node:fs'
 import { mkdir, readdir, readFile, rm, writeFile } from 'node:fs/promises'
-import { resolve, sep } from 'node:path'
+import { dirname, resolve, sep } from 'node:path'
+import { pipeline } from 'node:stream/promises'
 import { copyMedia, createDiskStore } from '@snp/api'
 import { Command } from 'commander'
-import { dumpIn, manifestIn } from '../backup/layout'
-import { runPostgresTool } from '../backup/postgres-tools'
+import { createCipher } from '../backup/cipher'
+import { dumpIn, writeManifest } from '../backup/layout'
+import { dumpDatabase } from '../backup/postgres-tools'
 import { reachPostgres, requireTables } from '../database'
 import { dataDirOption } from '../options'
 import { startupProblem } from '../problem'
@@ -29,29 +31,37 @@ async function runBackup(folder: string, flags: { keys: string; dataDir: string 
   if (resolve(flags.keys).startsWith(resolve(folder) + sep)) {
     throw startupProblem('Keep the keys outside the backup: together they open everything.')
   }
+  if (!existsSync(dirname(flags.keys))) {
+    throw startupProblem(
+      `Cannot write ${flags.keys}: there is no folder ${dirname(flags.keys)}. Make or mount it first.`,
+    )
+  }
   await mkdir(folder, { recursive: true, mode: 0o700 })
   if ((await readdir(folder)).length > 0) throw startupProblem(`${folder} is not empty.`)
 
   const db = await reachPostgres(settings.DATABASE_URL)
   await requireTables(db)
-  await requireKeys(db, settings)
+  const { encrypt } = createCipher(await requireKeys(db, settings))
   await saveKeys(flags.keys)
   const takenAt = new Date().toISOString()
-  await runPostgresTool('pg_dump', settings.DATABASE_URL, ['-Fc', `--file=${dumpIn(folder)}`])
+  await dumpDatabase(settings.DATABASE_URL, async (dump) =>
+    pipeline(await encrypt(dump), createWriteStream(dumpIn(folder), { flush: true })),
+  )
   // After the dump, so that every file it names is copied, unless deleted meanwhile.
   const copy = createDiskStore(folder)
-  const { files, missing } = await copyMedia(db, await openStore(settings.S3, flags.dataDir), copy)
+  const store = await openStore(settings.S3, flags.dataDir)
+  const { files, missing } = await copyMedia(db, store, copy, encrypt)
   await Promise.all([db.close(), rm(copy.scratchDir, { recursive: true, force: true })])
   if (files === 0 && missing > 0) {
     throw startupProblem('No media file was found. Pass the --data-dir or S3 settings of "serve".')
   }
-  await writeFile(manifestIn(folder), JSON.stringify({ takenAt, files }), { flush: true })
+  writeManifest(folder, { takenAt, files, isEncrypted: true })
   console.log(`Saved the database and ${files} files in ${folder}, and the keys in ${flags.keys}.`)
   if (missing > 0) console.log(`${missing} files were no longer in the store.`)
 }
 
 export const backupCommand = new Command('backup')
-  .description('copy the database, media and keys of "serve", while it runs')
+  .description('make an encrypted copy of the database and media of "serve", while it runs')
   .argument('<folder>', 'a new or empty folder')
   .requiredOption('--keys <file>', 'where to write the keys, away from the folder')
   .addOption(dataDirOption)

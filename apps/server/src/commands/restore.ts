@@ -1,21 +1,25 @@
-import { existsSync, readFileSync } from 'node:fs'
+import { createReadStream, existsSync, readFileSync } from 'node:fs'
 import { parseEnv } from 'node:util'
 import { auditBooks, copyMedia, createDiskStore, distrustUnsentPayouts } from '@snp/api'
 import { Command } from 'commander'
-import { dumpIn, manifestIn } from '../backup/layout'
-import { runPostgresTool } from '../backup/postgres-tools'
+import { type Convert, createCipher } from '../backup/cipher'
+import { dumpIn, readManifest } from '../backup/layout'
+import { giveToOwnerOf } from '../backup/owner'
+import { loadDump } from '../backup/postgres-tools'
 import { hasTables, prepareFor, reachPostgres } from '../database'
 import { dataDirOption } from '../options'
 import { startupProblem } from '../problem'
 import { readEnvironment } from '../serve/environment'
-import { requireKeys } from '../serve/keys'
+import { keysOf, requireKeys } from '../serve/keys'
 import { openStore } from '../serve/media'
 import { storageSettingsSchema } from '../serve/settings'
 
 async function runRestore(folder: string, flags: { keys: string; dataDir: string }): Promise<void> {
-  if (!existsSync(manifestIn(folder))) throw startupProblem(`${folder} is not a finished backup.`)
-  if (!existsSync(flags.keys)) throw startupProblem(`There is no file ${flags.keys}.`)
-  const { takenAt } = JSON.parse(readFileSync(manifestIn(folder), 'utf8'))
+  const { takenAt, isEncrypted } = readManifest(folder)
+  const dump = dumpIn(folder, isEncrypted)
+  for (const path of [dump, flags.keys]) {
+    if (!existsSync(path)) throw startupProblem(`There is no file ${path}.`)
+  }
   const savedKeys = parseEnv(readFileSync(flags.keys, 'utf8'))
   const settings = readEnvironment(storageSettingsSchema, { ...process.env, ...savedKeys })
   const store = await openStore(settings.S3, flags.dataDir)
@@ -24,11 +28,14 @@ async function runRestore(folder: string, flags: { keys: string; dataDir: string
     throw startupProblem('DATABASE_URL already has tables. Restore into a new, empty database.')
   }
 
-  const restoreFlags = ['--single-transaction', dumpIn(folder)]
-  await runPostgresTool('pg_restore', settings.DATABASE_URL, restoreFlags)
+  const open: Convert = isEncrypted
+    ? createCipher(keysOf(settings)).decrypt
+    : async (bytes) => bytes
+  await loadDump(settings.DATABASE_URL, await open(createReadStream(dump)))
   await prepareFor(db, 'serve')
   await distrustUnsentPayouts(db)
-  const { files } = await copyMedia(db, createDiskStore(folder), store)
+  const { files } = await copyMedia(db, createDiskStore(folder), store, open)
+  await giveToOwnerOf(flags.dataDir)
   console.log(`Restored the database as of ${takenAt}, and ${files} files.`)
   await requireKeys(db, settings)
   const { isClean } = await auditBooks(db).finally(db.close)

@@ -1,5 +1,6 @@
 import { createWriteStream } from 'node:fs'
 import { join } from 'node:path'
+import type { Readable } from 'node:stream'
 import { pipeline } from 'node:stream/promises'
 import { type Db, type MediaVariant, media, transactions, transfers } from '@snp/db'
 import { and, eq, gt } from 'drizzle-orm'
@@ -13,21 +14,33 @@ export interface Copied {
   missing: number
 }
 
+type Convert = (bytes: Readable) => Promise<Readable>
+
 const rowsAtOnce = 16
 
-async function copyFile(name: string, from: FileStore, to: FileStore): Promise<boolean> {
+async function copyFile(
+  name: string,
+  from: FileStore,
+  to: FileStore,
+  convert: Convert,
+): Promise<boolean> {
   const bytes = await from.read(name)
   if (!bytes) return false
   await withScratch(to, async (folder) => {
     const path = join(folder, 'copy')
-    await pipeline(bytes, createWriteStream(path))
+    await pipeline(await convert(bytes), createWriteStream(path))
     await to.put(name, path)
   })
   return true
 }
 
 /** Copies every file that the database names, so it works between any two kinds of store. */
-export async function copyMedia(db: Db, from: FileStore, to: FileStore): Promise<Copied> {
+export async function copyMedia(
+  db: Db,
+  from: FileStore,
+  to: FileStore,
+  convert: Convert,
+): Promise<Copied> {
   const copied = { files: 0, missing: 0 }
   let after: string | undefined
   do {
@@ -40,9 +53,8 @@ export async function copyMedia(db: Db, from: FileStore, to: FileStore): Promise
     const names = rows.flatMap(({ key, variants }) =>
       (Object.keys(variants) as MediaVariant[]).map((variant) => storedName(key, variant)),
     )
-    for (const isCopied of await Promise.all(names.map((name) => copyFile(name, from, to)))) {
-      copied[isCopied ? 'files' : 'missing']++
-    }
+    const copies = names.map((name) => copyFile(name, from, to, convert))
+    for (const isCopied of await Promise.all(copies)) copied[isCopied ? 'files' : 'missing']++
     after = rows.at(-1)?.key
   } while (after)
   return copied

@@ -16,10 +16,19 @@ export interface S3Settings {
 
 const retries = 3
 
-async function expectSuccess(response: Response): Promise<Response> {
-  if (response.ok) return response
-  const code = /<Code>(\w+)<\/Code>/.exec(await response.text())?.[1] ?? ''
-  throw new Error(`The file store answered ${response.status} ${code}`)
+/** To a key that may not list the bucket, S3 denies a missing file. `checkStore` proves the right to read. */
+const missingFile = /^(404|403 AccessDenied)\b/
+
+async function refusalOf(response: Response): Promise<string> {
+  return `${response.status} ${/<Code>(\w+)<\/Code>/.exec(await response.text())?.[1] ?? ''}`
+}
+
+function storeFault(refusal: string): Error {
+  return new Error(`The file store answered ${refusal}`)
+}
+
+async function expectSuccess(response: Response): Promise<void> {
+  if (!response.ok) throw storeFault(await refusalOf(response))
 }
 
 /** A bucket on an S3-compatible server, which several nodes share. `dataDir` holds only scratch. */
@@ -40,9 +49,10 @@ export function createS3Store(settings: S3Settings, dataDir: string): FileStore 
       const response = await call(name, {
         headers: range ? { range: `bytes=${range.start}-${range.end}` } : {},
       })
-      if (response.status === 404) return response.text().then(() => null)
-      const { body } = await expectSuccess(response)
-      return Readable.fromWeb(body as ReadableStream)
+      if (response.ok) return Readable.fromWeb(response.body as ReadableStream)
+      const refusal = await refusalOf(response)
+      if (missingFile.test(refusal)) return null
+      throw storeFault(refusal)
     },
     async remove(name) {
       await call(name, { method: 'DELETE' }).then(expectSuccess)
