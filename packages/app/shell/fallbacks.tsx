@@ -5,7 +5,7 @@ import Download from 'lucide-react-native/icons/download'
 import type { ReactNode } from 'react'
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary'
 import { Platform } from 'react-native'
-import { markAllStale } from '../data/core/stale'
+import { forgetUnshownReads } from '../data/core/stale'
 import { commonStrings } from '../i18n/common'
 import { defineStrings, useLanguage, useStrings } from '../i18n/strings'
 import { goBack, navigationRef } from '../navigation/go'
@@ -46,7 +46,7 @@ function BrokenScreen({ resetErrorBoundary }: FallbackProps): ReactNode {
 /** Keeps a fault in one screen from closing the app. Trying again also reads the data again. */
 export function ScreenBoundary({ children }: { children: ReactNode }): ReactNode {
   return (
-    <ErrorBoundary FallbackComponent={BrokenScreen} onReset={markAllStale}>
+    <ErrorBoundary FallbackComponent={BrokenScreen} onReset={forgetUnshownReads}>
       {children}
     </ErrorBoundary>
   )

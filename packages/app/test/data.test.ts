@@ -3,6 +3,8 @@ import { sendMessage } from '@snp/api/testing/chat'
 import { publish } from '@snp/api/testing/posts'
 import { describe, expect, test } from 'vitest'
 import { addComment } from '../data/comments'
+import { conversationsList } from '../data/conversations'
+import { untilIdle } from '../data/core/stale'
 import { isFeedOutdated, refreshFeed, showOwnPost } from '../data/feed'
 import { alertSwitches, editProfile, useMeLoading } from '../data/me'
 import { useProfile } from '../data/people'
@@ -169,6 +171,17 @@ test('messages that come faster than Chats loads cost one more read, and none is
   network.heal()
   await expect.poll(chats).toEqual(['Awa: 5 (5)'])
   expect(countOf('GET /conversations')).toBe(2)
+})
+
+test('signing out ends the wait for a read under way', async () => {
+  const [me] = await pair()
+  await signIn(me, { isLive: false })
+  network.holds = /^GET \/conversations$/
+  drawChats()
+  await untilHeld('GET /conversations')
+  const waiting = untilIdle(conversationsList.key)
+  await closeApp()
+  await expect(waiting).resolves.toBeUndefined()
 })
 
 describe('a late reply undoes nothing', () => {

@@ -1,4 +1,4 @@
-import type { Query, QueryKey } from '@tanstack/react-query'
+import { onlineManager, type Query, type QueryKey } from '@tanstack/react-query'
 import { queryClient } from './client'
 
 const cache = queryClient.getQueryCache()
@@ -49,6 +49,11 @@ export async function markStaleForNextVisit(queryKey: QueryKey): Promise<void> {
 export async function markAllStale(): Promise<void> {
   const predicate = ({ meta }: Query): boolean => meta?.skipsCatchUp !== true
   await Promise.all(cache.findAll({ predicate }).map(readAgain))
+}
+
+/** For a screen that broke on what it read. Offline, there is nothing better to read. */
+export function forgetUnshownReads(): void {
+  if (onlineManager.isOnline()) queryClient.removeQueries({ type: 'inactive' })
 }
 
 export async function untilIdle(queryKey: QueryKey): Promise<void> {
