@@ -1,7 +1,8 @@
 import { drawPhoto, readFixture } from '@snp/api/testing/media'
 import { button, expect, expectAccessible, shown, test } from './support'
+import { pick } from './support/picker'
 
-const isUpload = (url) => url.pathname === '/media'
+const isUpload = (url) => url.pathname === '/uploads'
 const isNewPost = (url) => url.pathname === '/posts'
 
 /** Each is as wide as its number says, so that the order can be read back from the server. */
@@ -19,25 +20,20 @@ async function video(name) {
   return { name, mimeType: 'video/mp4', buffer: await readFixture(name) }
 }
 
-async function pick(page, files, source = 'Gallery') {
-  const chooser = page.waitForEvent('filechooser')
-  await button(page, source).click()
-  await (await chooser).setFiles(files)
-}
-
 async function postsOf(member) {
   return (await member.get(`/users/${member.id}/posts`)).body.items
 }
 
-test('ten photos go out in order, and only the one that was cut is sent again', async ({
+test('ten photos go out in order, and only the one that failed is sent again', async ({
   member,
   openApp,
 }) => {
   const awa = await member()
   const page = await openApp(awa)
   let uploads = 0
+  const diskFull = { status: 503, json: { code: 'storage_full', message: 'No room' } }
   await page.route(isUpload, (route) =>
-    ++uploads === 4 ? route.abort('connectionreset') : route.continue(),
+    ++uploads === 4 ? route.fulfill(diskFull) : route.continue(),
   )
   await button(page, 'New').click()
   await button(page, 'Post').click()

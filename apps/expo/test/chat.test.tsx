@@ -8,6 +8,7 @@ import { AppState, Linking } from 'react-native'
 import { member, openApp, tap } from './support/app'
 import { microphone } from './support/audio-hardware'
 import { files } from './support/file-system'
+import { granted } from './support/permissions'
 
 microphone.bytes = readFileSync(join(__dirname, '../../../packages/api/test/fixtures/voice.m4a'))
 
@@ -48,6 +49,7 @@ test('letting go of the microphone sends a voice note, and frees the phone', asy
   expect(await types()).toEqual(['voice', 'text'])
   expect(microphone).toMatchObject({ isRecording: false, audioMode: { allowsRecordingIOS: false } })
   expect(files.size).toBe(0)
+  expect(Audio.requestPermissionsAsync).not.toHaveBeenCalled()
   // The token is saved only once `POST /devices` has accepted it.
   expect(await AsyncStorage.getItem(`member/${awa.id}/store/device`)).toContain('token')
 })
@@ -75,7 +77,7 @@ test('a call or the two-minute limit stops the recording, and keeps it unsent', 
 test('a refused microphone is explained, with a way to Settings', async () => {
   await openChat()
   const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue()
-  Audio.requestPermissionsAsync.mockResolvedValueOnce({ granted: false })
+  granted.microphone = false
   fireEvent(await screen.findByRole('button', { name: 'Hold to record' }), 'pressIn')
   await tap('Open Settings')
   await waitFor(() => expect(openSettings).toHaveBeenCalled())

@@ -5,6 +5,7 @@ import * as Picker from 'expo-image-picker'
 import { Linking } from 'react-native'
 import { member, openApp, tap } from './support/app'
 import { files } from './support/file-system'
+import { granted } from './support/permissions'
 
 test('with the camera denied, a video from the gallery is still shared', async () => {
   const awa = await member()
@@ -13,17 +14,18 @@ test('with the camera denied, a video from the gallery is still shared', async (
   await tap('Post')
 
   const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue()
-  Picker.requestCameraPermissionsAsync.mockResolvedValueOnce({ granted: false })
+  granted.camera = false
   await tap('Take a photo')
   await screen.findByText(/Allow the camera in Settings/)
   await tap('Open Settings')
 
-  const uri = 'file:///cache/clip.mp4'
-  const clip = { uri, type: 'video', width: 160, height: 90 }
-  files.set(uri, readFileSync(join(__dirname, '../../../packages/api/test/fixtures/clip.mp4')))
-  Picker.launchImageLibraryAsync
-    .mockResolvedValueOnce({ assets: [{ ...clip, duration: 75_000 }] })
-    .mockResolvedValueOnce({ assets: [{ ...clip, duration: 2_000 }] })
+  const clip = readFileSync(join(__dirname, '../../../packages/api/test/fixtures/clip.mp4'))
+  for (const duration of [75_000, 2_000]) {
+    const uri = `file:///cache/ImagePicker/${duration}.mp4`
+    files.set(uri, clip)
+    const assets = [{ uri, type: 'video', width: 160, height: 90, duration }]
+    Picker.launchImageLibraryAsync.mockResolvedValueOnce({ assets })
+  }
   await tap('Gallery')
   await screen.findByText('This recording is too long. The limit is 60 seconds.')
   await tap('Gallery')

@@ -86,7 +86,10 @@ test.each([
     cut(await sendStart(path, bytes, 700_000))
     await expect.poll(() => offsetOf(path)).toBeGreaterThan(0)
     const offset = await offsetOf(path)
-    expect(await finish(awa, path)).toMatchObject({ code: 'upload_out_of_step' })
+    expect(await finish(awa, path)).toMatchObject({
+      code: 'upload_out_of_step',
+      details: { receivedBytes: offset },
+    })
     expect(await append(awa, path, 0, bytes, otherUrl)).toBe('upload_out_of_step')
     expect(await append(awa, path, offset, bytes.subarray(offset), otherUrl)).toBe(bytes.length)
 

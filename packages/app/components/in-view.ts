@@ -2,6 +2,7 @@ import { useNetInfo } from '@react-native-community/netinfo'
 import { useIsFocused } from '@react-navigation/native'
 import { useSyncExternalStore } from 'react'
 import { AppState } from 'react-native'
+import { usePreferences } from '../stores/preferences'
 
 function followAppState(onChange: () => void): () => void {
   const subscription = AppState.addEventListener('change', onChange)
@@ -14,8 +15,9 @@ export function useIsInView(): boolean {
   return useIsFocused() && !isAway
 }
 
-/** Where the phone cannot tell, data is taken to cost money. */
+/** Where the phone cannot tell, or the member is saving it, data is taken to cost money. */
 export function useIsDataFree(): boolean {
   const { type, details } = useNetInfo()
-  return (type === 'wifi' || type === 'ethernet') && !details.isConnectionExpensive
+  const isSavingData = usePreferences((preferences) => preferences.isSavingData)
+  return !isSavingData && (type === 'wifi' || type === 'ethernet') && !details.isConnectionExpensive
 }

@@ -6,6 +6,7 @@ import { type ReactNode, useEffect, useMemo, useState } from 'react'
 import { StyleSheet } from 'react-native'
 import { pictureSource } from '../services/media/addresses'
 import { useIsOffline } from '../stores/connection'
+import { Motion } from './media-motion'
 
 export interface MediaFrameProps {
   media: Media
@@ -20,6 +21,8 @@ export interface MediaFrameProps {
 interface MediaImageProps extends MediaFrameProps {
   /** Spoken when the author wrote no description. */
   label?: string
+  /** The member tapped to see it, so a moving picture moves whatever it weighs. */
+  isOpened?: boolean
   onLoad?(): void
   children?: ReactNode
 }
@@ -35,6 +38,7 @@ export function MediaImage({
   fit = 'cover',
   radius = 0,
   label = '',
+  isOpened = false,
   onLoad,
   children,
 }: MediaImageProps): ReactNode {
@@ -77,6 +81,7 @@ export function MediaImage({
           onError={() => setFailure({ key, count: failures + 1, isWaiting: true })}
         />
       )}
+      {media.isMoving && !isWaiting && <Motion {...{ media, width, fit, isOpened }} />}
       {isWaiting && <IconDisc of={ImageOff} tone='muted' />}
       {children}
     </Column>

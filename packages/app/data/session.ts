@@ -3,6 +3,7 @@ import { closeDialog, hideToast } from '@snp/ui'
 import { Image } from 'expo-image'
 import { call } from '../services/http'
 import { dropKeptFiles } from '../services/media/kept-files'
+import { dropCopies } from '../services/media/local-files'
 import { secureStore } from '../services/secure-store'
 import { loadMemberStores, wipeMemberStores } from '../stores/member-store'
 import { usePreferences } from '../stores/preferences'
@@ -58,6 +59,7 @@ export async function forgetSession(): Promise<void> {
     secureStore.remove(sessionKey),
     wipeMemberStores(session.memberId),
     dropKeptFiles(),
+    dropCopies(),
     Image.clearMemoryCache(),
     Image.clearDiskCache(),
   ])

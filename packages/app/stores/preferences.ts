@@ -8,6 +8,8 @@ interface Preferences {
   language: Language | 'system'
   country: Country | null
   isBalanceHidden: boolean
+  /** Smaller pictures both ways, and nothing heavy without a tap. */
+  isSavingData: boolean
 }
 
 const defaults: Preferences = {
@@ -15,6 +17,7 @@ const defaults: Preferences = {
   language: 'system',
   country: null,
   isBalanceHidden: false,
+  isSavingData: false,
 }
 
 /** This phone's choices. They outlast a sign-out. */

@@ -104,6 +104,7 @@ export const mediaRoutes = {
   }),
 }
 
+export const tusHeaders = { 'tus-resumable': '1.0.0' } as const
 export const uploadPartType = 'application/offset+octet-stream'
 
 /** Uploads that resume. All but `finish` are the tus protocol, which speaks in headers. */

@@ -11,6 +11,7 @@ export interface TrackEdit {
 export interface Mp4Layout {
   /** Its media data claims more bytes than the file has. */
   isCutShort: boolean
+  hasSound: boolean
   /** By track id, for the tracks that have an edit list. */
   edits: Map<number, TrackEdit>
 }
@@ -24,6 +25,8 @@ interface Box {
 
 /** A phone's recording has a handful; a fragmented one has two for each fragment. */
 const maxBoxes = 10_000
+/** The letters "soun". */
+const soundHandler = 0x736f_756e
 const maxFieldBytes = 64 * 1024
 
 function viewOf({ buffer, byteOffset, byteLength }: Uint8Array): DataView {
@@ -83,10 +86,13 @@ function editOf(list: DataView, movieHeader: DataView, mediaHeader: DataView): T
   return { playedSeconds, skippedSeconds: skippedTicks / ticksPerSecond }
 }
 
-async function readEdits(read: ReadBytes, movie: Box): Promise<Mp4Layout['edits']> {
+async function readTracks(read: ReadBytes, movie: Box): Promise<Omit<Mp4Layout, 'isCutShort'>> {
+  let hasSound = false
   const edits: Mp4Layout['edits'] = new Map()
   const movieHeader = await contentsAt(read, movie, ['mvhd'])
   for (const track of (await boxesIn(read, movie)).filter(({ type }) => type === 'trak')) {
+    const handler = await contentsAt(read, track, ['mdia', 'hdlr'])
+    hasSound ||= handler?.getUint32(8) === soundHandler
     const trackHeader = await contentsAt(read, track, ['tkhd'])
     const mediaHeader = await contentsAt(read, track, ['mdia', 'mdhd'])
     const list = await contentsAt(read, track, ['edts', 'elst'])
@@ -95,7 +101,7 @@ async function readEdits(read: ReadBytes, movie: Box): Promise<Mp4Layout['edits'
     // A fragmented recording does not know its length yet, and says 0.
     if (edit.playedSeconds > 0) edits.set(fieldAfterDates(trackHeader), edit)
   }
-  return edits
+  return { hasSound, edits }
 }
 
 /** What an MP4 says of itself, and neither the server's demuxer nor the phone's encoder heeds. */
@@ -104,6 +110,6 @@ export async function readMp4Layout(read: ReadBytes, size: number): Promise<Mp4L
   const movie = boxes.find(({ type }) => type === 'moov')
   return {
     isCutShort: boxes.some(({ type, end }) => type === 'mdat' && end > size),
-    edits: movie ? await readEdits(read, movie) : new Map(),
+    ...(movie ? await readTracks(read, movie) : { hasSound: false, edits: new Map() }),
   }
 }

@@ -1,7 +1,7 @@
 // The native half of expo-av, under its real JavaScript. A test sets what the microphone hears.
 const { files } = require('./file-system')
 
-const uri = 'file:///cache/recording.m4a'
+const uri = 'file:///cache/Audio/recording.m4a'
 const microphone = { bytes: null, isRecording: false, durationMillis: 0, audioMode: null }
 const status = () => {
   const { isRecording, durationMillis } = microphone
@@ -30,5 +30,8 @@ module.exports = {
       return status()
     },
     unloadAudioRecorder: async () => {},
+    loadForSound: async () => [1, { isLoaded: true }],
+    getStatusForSound: async () => ({ isLoaded: true }),
+    unloadForSound: async () => ({ isLoaded: false }),
   },
 }

@@ -3,6 +3,7 @@ import { usePreferences } from '@snp/app/stores/preferences'
 import { cleanupAsync, configure } from '@testing-library/react-native'
 import { getLinkingURL } from 'expo-linking'
 import { files } from './file-system'
+import { granted } from './permissions'
 
 configure({ asyncUtilTimeout: 30_000 })
 
@@ -18,6 +19,7 @@ afterEach(async () => {
   usePreferences.setState(usePreferences.getInitialState())
   jest.clearAllMocks()
   files.clear()
+  Object.assign(granted, { camera: true, microphone: true })
   getLinkingURL.mockReturnValue(null)
 })
 

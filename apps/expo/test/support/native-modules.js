@@ -43,9 +43,17 @@ jest.mock('expo-av', () => require('./av'))
 jest.mock('expo-av/build/ExponentAV', () => require('./audio-hardware'))
 jest.mock('expo-file-system/legacy', () => require('./file-system'))
 jest.mock('expo-image-manipulator', () => require('./image-manipulator'))
+jest.mock('expo-image', () => {
+  const actual = jest.requireActual('expo-image')
+  actual.Image.loadAsync = require('./image-manipulator').loadAsync
+  return actual
+})
+jest.mock('expo-keep-awake', () => require('./keep-awake'))
+jest.mock('react-native-compressor', () => require('./compressor'))
 jest.mock('expo-image-picker', () => ({
   ...jest.requireActual('expo-image-picker'),
-  requestCameraPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  getCameraPermissionsAsync: require('./permissions').getting('camera'),
+  requestCameraPermissionsAsync: require('./permissions').requesting('camera'),
   launchCameraAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
 }))

@@ -3,6 +3,7 @@ import Banknote from 'lucide-react-native/icons/banknote'
 import SearchX from 'lucide-react-native/icons/search-x'
 import { type ReactNode, useEffect } from 'react'
 import { hasGone } from '../../components/loaded'
+import { PreparingVideo } from '../../components/media-preparing'
 import { Page } from '../../components/page'
 import { PersonAvatar } from '../../components/people/person-avatar'
 import { useMember } from '../../data/members'
@@ -60,7 +61,10 @@ export function ConversationScreen({ route }: RouteProps<'Conversation'>): React
         hasGone(thread) ? (
           <Notice icon={SearchX} text={common('gone')} />
         ) : (
-          <Composer peerId={peerId} />
+          <>
+            <PreparingVideo />
+            <Composer peerId={peerId} />
+          </>
         )
       }
     >

@@ -1,4 +1,5 @@
 import { mediaLimits } from '@snp/contract'
+import { isCancel } from 'axios'
 import { getPendingResultAsync, type ImagePickerAsset } from 'expo-image-picker'
 import { translate } from '../../i18n/strings'
 import { refusalOf } from '../../services/http'
@@ -39,13 +40,16 @@ async function addAssets(assets: ImagePickerAsset[]): Promise<void> {
       useAdding.setState({ problem: noRoom })
       continue
     }
-    useAdding.setState({ preparing: { position: index + 1, total: assets.length } })
+    useAdding.setState({
+      preparing: { position: index + 1, total: assets.length },
+    })
     try {
       const { uri, ...facts } = await prepareMedia(asset)
       const item = { ...facts, fileId: await keepFile(uri), altText: '' }
       if (useSession.getState().session !== session) break
       changeDraft({ items: [...currentDraft().items, item] })
     } catch (error) {
+      if (isCancel(error)) continue
       const problem = refusalOf(error)?.message ?? translate(composerStrings, 'cannotKeep')
       useAdding.setState({ problem })
     }

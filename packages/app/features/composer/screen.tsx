@@ -17,6 +17,7 @@ import Eraser from 'lucide-react-native/icons/eraser'
 import Globe from 'lucide-react-native/icons/globe'
 import Users from 'lucide-react-native/icons/users'
 import { type ReactNode, useLayoutEffect } from 'react'
+import { PreparingVideo } from '../../components/media-preparing'
 import { Page } from '../../components/page'
 import { useStrings } from '../../i18n/strings'
 import { goToTab } from '../../navigation/go'
@@ -79,13 +80,13 @@ export function ComposerScreen({ route }: RouteProps<'Composer'>): ReactNode {
             {isOutboxFull ? t('outboxFull', { max: maxOutgoing }) : problem}
           </ErrorText>
           {preparing && (
-            <>
+            <PreparingVideo>
               <Meta text={t('preparing', preparing)} />
               <ProgressBar
                 label={t('preparing', preparing)}
                 value={(preparing.position - 1) / preparing.total}
               />
-            </>
+            </PreparingVideo>
           )}
           <Button
             label={t('share')}

@@ -58,6 +58,7 @@ function WholeMedia({
                 width={frame.width * size}
                 height={height * size}
                 fit='contain'
+                isOpened
               />
             </Column>
           </Zoomable>

@@ -27,6 +27,7 @@ import { useStrings } from '../../i18n/strings'
 import { go } from '../../navigation/go'
 import { AlertToggles } from './alert-toggles'
 import { Appearance } from './appearance'
+import { DataSaver } from './data-saver'
 import { settingsStrings } from './strings'
 
 interface EntryProps {
@@ -73,6 +74,7 @@ export function SettingsScreen(): ReactNode {
         <SectionLabel label={t('notifications')} />
         <AlertToggles />
       </Column>
+      <DataSaver />
       <Column>
         <SectionLabel label={t('account')} />
         <Entry

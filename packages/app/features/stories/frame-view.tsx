@@ -4,8 +4,10 @@ import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native'
 import { useSharedValue } from 'react-native-reanimated'
 import { useIsInView } from '../../components/in-view'
 import { MediaImage } from '../../components/media-image'
+import { useDataGate } from '../../components/media-tap'
 import { MediaVideo } from '../../components/media-video'
 import { markSeen } from '../../data/stories'
+import { useScreenOn } from '../../services/av/screen'
 import { StoryFooter, StoryHeader } from './controls'
 import type { Frame } from './frames'
 import { glide, ProgressBars, useCountdown } from './progress'
@@ -38,6 +40,8 @@ export function FrameView({
   const [isShown, setIsShown] = useState(!media)
   const [isHeld, setIsHeld] = useState(false)
   const isRunning = useIsInView() && !isPaused && !isHeld
+  const gate = useDataGate(media)
+  useScreenOn(isRunning && isShown)
   const isVideo = media?.type === 'video'
   const isPoster = !media && story.caption.length <= maxPosterCharacters
   const next = (): void => moves.onStep(1)
@@ -52,14 +56,20 @@ export function FrameView({
   return (
     <>
       {media && !isVideo && (
-        <MediaImage media={media} {...size} fit='contain' onLoad={() => setIsShown(true)} />
+        <MediaImage
+          media={media}
+          {...size}
+          fit='contain'
+          isOpened={gate.mayPlay}
+          onLoad={() => setIsShown(true)}
+        />
       )}
       {isVideo && (
         <MediaVideo
           media={media}
           {...size}
           fit='contain'
-          isPlaying={isRunning}
+          isPlaying={isRunning && gate.mayPlay}
           onEnd={next}
           onProgress={(fraction) => {
             setIsShown(true)
@@ -84,6 +94,7 @@ export function FrameView({
         </Column>
       )}
       <TouchArea {...moves} onHold={setIsHeld} />
+      {gate.button}
       <StageBar edge='top'>
         <ProgressBars index={index} total={total} progress={progress} />
         <StoryHeader story={story} isPaused={isPaused} onPause={onPause} />

@@ -1,5 +1,6 @@
 import { Audio } from 'expo-av'
 
-export function requestMicrophone(): Promise<{ granted: boolean }> {
-  return Audio.requestPermissionsAsync()
+export const microphonePermission = {
+  get: Audio.getPermissionsAsync,
+  request: Audio.requestPermissionsAsync,
 }

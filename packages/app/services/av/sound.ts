@@ -1,5 +1,6 @@
 import { Audio } from 'expo-av'
 import { setAudioMode } from './recorder'
+import { keepScreenOn } from './screen'
 
 interface SoundEvents {
   onSeconds(seconds: number): void
@@ -23,7 +24,9 @@ export async function playSound(
     },
     false,
   )
+  const letScreenSleep = keepScreenOn()
   return () => {
+    letScreenSleep()
     sound.setOnPlaybackStatusUpdate(null)
     void sound.unloadAsync()
   }

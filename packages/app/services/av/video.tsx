@@ -1,6 +1,8 @@
 import { type AVPlaybackStatus, ResizeMode, Video } from 'expo-av'
 import { type ReactNode, useEffect, useMemo, useRef, useState } from 'react'
 import { StyleSheet } from 'react-native'
+import { setAudioMode } from './recorder'
+import { useScreenOn } from './screen'
 
 export interface PlaybackProps {
   isPlaying: boolean
@@ -38,7 +40,15 @@ export function VideoView({
   const video = useRef<Video>(null)
   const hasEnded = useRef(false)
   const [isLoaded, setIsLoaded] = useState(false)
+  const [isMoving, setIsMoving] = useState(false)
   const source = useMemo(() => ({ uri }), [uri])
+  // A silent loop in a feed that was put down must not drain the battery.
+  useScreenOn(isMoving && !(isMuted && isLooping))
+
+  // Until it is told otherwise, iOS mutes the app whenever the silent switch is on.
+  useEffect(() => {
+    if (isPlaying && !isMuted) setAudioMode(false).catch(() => undefined)
+  }, [isPlaying, isMuted])
 
   // The web build reads `shouldPlay` only once. A play cut short by a pause is no failure.
   useEffect(() => {
@@ -48,6 +58,7 @@ export function VideoView({
   }, [isPlaying, isLoaded])
 
   function follow(status: AVPlaybackStatus): void {
+    setIsMoving(status.isLoaded && status.isPlaying)
     if (!status.isLoaded || !status.durationMillis) return
     onProgress?.(status.positionMillis / status.durationMillis)
     const isAtEnd =

@@ -21,6 +21,11 @@ export async function openKeptFile(id: string): Promise<string | null> {
   return (await FileSystem.getInfoAsync(folder() + id)).exists ? folder() + id : null
 }
 
+/** The same for a file after a restart, when its address may not be. */
+export function fileIdOf(uri: string): string {
+  return uri.slice(uri.lastIndexOf('/') + 1)
+}
+
 export function dropKeptFile(id: string): Promise<void> {
   return FileSystem.deleteAsync(folder() + id, { idempotent: true })
 }

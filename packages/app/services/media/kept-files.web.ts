@@ -23,6 +23,10 @@ export async function openKeptFile(id: string): Promise<string | null> {
   return addresses.get(id) ?? null
 }
 
+export function fileIdOf(uri: string): string {
+  return [...addresses].find(([, address]) => address === uri)?.[0] ?? uri
+}
+
 export function dropKeptFile(id: string): Promise<void> {
   forgetAddress(id)
   return del(id)

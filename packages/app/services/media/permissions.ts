@@ -1,9 +1,9 @@
 import { confirm, showToast } from '@snp/ui'
-import { requestCameraPermissionsAsync } from 'expo-image-picker'
+import { getCameraPermissionsAsync, requestCameraPermissionsAsync } from 'expo-image-picker'
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import { Linking, Platform } from 'react-native'
 import { defineStrings, translate } from '../../i18n/strings'
-import { requestMicrophone } from '../av/microphone'
+import { microphonePermission } from '../av/microphone'
 
 const strings = defineStrings('permissions', {
   camera: { en: 'The camera is off for this app', fr: 'L’appareil photo n’est pas autorisé' },
@@ -19,8 +19,11 @@ const strings = defineStrings('permissions', {
   openSettings: { en: 'Open Settings', fr: 'Ouvrir les réglages' },
 })
 
-const requests = { camera: requestCameraPermissionsAsync, microphone: requestMicrophone }
-type Device = keyof typeof requests
+const permissions = {
+  camera: { get: getCameraPermissionsAsync, request: requestCameraPermissionsAsync },
+  microphone: microphonePermission,
+}
+type Device = keyof typeof permissions
 
 async function explain(device: Device): Promise<void> {
   const body = translate(strings, `${device}Help`)
@@ -34,7 +37,9 @@ async function explain(device: Device): Promise<void> {
 
 /** Asks on first use. On a no, it explains and offers Settings. */
 export async function mayUse(device: Device): Promise<boolean> {
-  const { granted } = await requests[device]()
+  // On Android a request pauses the app, even for what was granted long ago.
+  if ((await permissions[device].get()).granted) return true
+  const { granted } = await permissions[device].request()
   if (!granted) void explain(device)
   return granted
 }

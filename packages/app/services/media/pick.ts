@@ -36,7 +36,7 @@ export async function pickAssets({
     allowsEditing: isAvatar,
     aspect: [1, 1],
     videoMaxDuration: mediaLimits.seconds.video,
-    videoQuality: Picker.UIImagePickerControllerQualityType.IFrame1280x720,
+    // iOS then turns a gallery's HDR into ordinary range, which the app's own encoder does not.
     videoExportPreset: Picker.VideoExportPreset.H264_1280x720,
   })
   return assets ?? []

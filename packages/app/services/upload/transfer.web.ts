@@ -1,21 +1,16 @@
 import axios from 'axios'
+import { blobOf } from '../media/local-files.web'
 import type { Transfer, TransferReply } from './types'
 
-export async function transfer({
-  url,
-  fileUri,
-  headers,
-  signal,
-  onProgress,
-}: Transfer): Promise<TransferReply> {
-  const form = new FormData()
-  form.set('file', await (await fetch(fileUri)).blob())
-  const { status, data } = await axios.post<string>(url, form, {
+export async function transfer(part: Transfer): Promise<TransferReply> {
+  const { url, fileUri, start, length, headers, signal, onProgress } = part
+  const bytes = (await blobOf(fileUri)).slice(start, start + length)
+  const { status, data } = await axios.patch<string>(url, bytes, {
     headers,
     signal,
     responseType: 'text',
     validateStatus: null,
-    onUploadProgress: ({ loaded, total = loaded }) => onProgress(loaded, total),
+    onUploadProgress: ({ loaded }) => onProgress(loaded),
   })
   return { status, body: data }
 }

@@ -1,9 +1,12 @@
+/** Some bytes of a local file, to send as the raw body of a PATCH. */
 export interface Transfer {
   url: string
   fileUri: string
+  start: number
+  length: number
   headers: Record<string, string>
   signal: AbortSignal
-  onProgress(sentBytes: number, totalBytes: number): void
+  onProgress(sentBytes: number): void
 }
 
 export interface TransferReply {

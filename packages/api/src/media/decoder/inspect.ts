@@ -20,10 +20,12 @@ export interface Recording {
   hiddenSeconds: number
 }
 
+type Layout = Omit<Mp4Layout, 'hasSound'>
+
 /** Frames start on rounded times, and sound encoders pad both ends of every recording. */
 const paddingSeconds = { video: 0.02, audio: 0.4 }
 
-async function hiddenSecondsOf(track: InputTrack, { edits }: Mp4Layout): Promise<number> {
+async function hiddenSecondsOf(track: InputTrack, { edits }: Layout): Promise<number> {
   const [first, end] = [await track.getFirstTimestamp(), await track.computeDuration()]
   const played = edits.get(track.id)?.playedSeconds ?? end - Math.max(0, first)
   return end - first - played - paddingSeconds[track.isVideoTrack() ? 'video' : 'audio']
@@ -39,7 +41,7 @@ async function readLayout(path: string): Promise<Mp4Layout> {
 }
 
 /** The demuxer quietly plays what is left of a file that was cut, so it cannot be asked. */
-async function layoutOf(input: Input, source: string): Promise<Mp4Layout> {
+async function layoutOf(input: Input, source: string): Promise<Layout> {
   if ((await input.getFormat()) instanceof IsobmffInputFormat) return readLayout(source)
   const promised = (await input.getDurationFromMetadata()) ?? 0
   return { isCutShort: promised - (await input.computeDuration()) > 1, edits: new Map() }

@@ -37,7 +37,8 @@ async function convert(deps: Deps, caller: Caller, upload: UploadRow): Promise<v
 /** The media that a whole upload became, however often it is asked. Null while it is converted. */
 export async function finishUpload(deps: Deps, caller: Caller, id: string): Promise<Media | null> {
   let upload = await findUpload(deps, caller, id)
-  if (upload.receivedBytes < upload.sizeBytes) throw refuse('upload_out_of_step')
+  const { receivedBytes, sizeBytes } = upload
+  if (receivedBytes < sizeBytes) throw refuse('upload_out_of_step', { receivedBytes })
   if (!upload.outcome) {
     const work =
       converting.get(id) ?? convert(deps, caller, upload).finally(() => converting.delete(id))

@@ -1,22 +1,19 @@
-import { bytesPerMegabyte, chatLimits } from '@snp/contract'
+import { chatLimits } from '@snp/contract'
 import { showMenu } from '@snp/ui'
+import { isCancel } from 'axios'
 import { getDocumentAsync } from 'expo-document-picker'
 import Camera from 'lucide-react-native/icons/camera'
 import { translate } from '../../../i18n/strings'
 import { dropKeptFile, keepFile } from '../../../services/media/kept-files'
+import { checkSize } from '../../../services/media/local-media'
 import { type PickOptions, pickAssets } from '../../../services/media/pick'
 import { prepareMedia } from '../../../services/media/prepare'
 import { showFailure } from '../../../services/toasts'
-import { refuseHere } from '../../../services/upload/failure'
 import { enqueue, type OutgoingFile } from '../outbox/store'
 import { chatStrings } from '../strings'
 import { attachmentIcons } from './icons'
 
 const megabytes = chatLimits.attachmentMegabytes
-
-function checkSize(bytes = 0): void {
-  if (bytes > megabytes * bytesPerMegabyte) throw refuseHere('media_too_large', { megabytes })
-}
 
 async function enqueueFile(
   peerId: string,
@@ -30,7 +27,6 @@ async function enqueueFile(
 async function attachMedia(peerId: string, options: PickOptions): Promise<void> {
   const [asset] = await pickAssets(options)
   if (!asset) return
-  if (asset.type === 'video') checkSize(asset.fileSize)
   const { uri, type } = await prepareMedia(asset, { isForChat: true })
   await enqueueFile(peerId, uri, { type })
 }
@@ -39,13 +35,15 @@ async function attachFile(peerId: string): Promise<void> {
   const { assets } = await getDocumentAsync({ base64: false })
   const [asset] = assets ?? []
   if (!asset) return
-  checkSize(asset.size)
+  checkSize(asset.size ?? 0, megabytes)
   await enqueueFile(peerId, asset.uri, { type: 'file', name: asset.name })
 }
 
 export function showAttachMenu(peerId: string): void {
   const picking = (options: PickOptions) => (): Promise<void> =>
-    attachMedia(peerId, options).catch(showFailure)
+    attachMedia(peerId, options).catch((error) =>
+      isCancel(error) ? undefined : showFailure(error),
+    )
   showMenu(translate(chatStrings, 'attach'), [
     {
       label: translate(chatStrings, 'gallery'),

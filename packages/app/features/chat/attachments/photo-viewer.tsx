@@ -20,7 +20,7 @@ export function PhotoViewer({ media, onClose }: { media: Media; onClose(): void 
     >
       <Page title={t('image')} isModal onBack={onClose}>
         <Column flexGrow={1} justifyContent='center'>
-          <MediaImage media={media} width={width} label={t('image')} />
+          <MediaImage media={media} width={width} label={t('image')} isOpened />
         </Column>
       </Page>
     </Modal>
