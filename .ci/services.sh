@@ -7,7 +7,7 @@ as_database_user() { if ((EUID == 0)); then (cd / && runuser -u postgres -- "$@"
 
 install_programs() {
   export PATH="$PATH:/usr/sbin:/sbin"
-  local packages=(chromium ffmpeg fonts-noto-color-emoji kannel kannel-extras openssl postgresql)
+  local packages=(caddy chromium ffmpeg fonts-noto-color-emoji kannel kannel-extras openssl pgbackrest postgresql systemd)
   if ! dpkg -s "${packages[@]}" >/dev/null 2>&1; then
     as_root apt-get update -qq
     # RUNLEVEL=1 keeps the packages' own services from starting; the tests start theirs.

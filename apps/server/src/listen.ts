@@ -10,12 +10,14 @@ const appsDir = dirname(fileURLToPath(import.meta.url)).replace(
   '',
 )
 
-async function serveWebBuilds({ app }: Api): Promise<void> {
+async function serveWebBuilds({ app, consoleApp }: Api): Promise<void> {
   const webApp = join(appsDir, 'expo/dist')
   if (existsSync(webApp)) await serveSinglePage(app, '/app', webApp)
   const supportConsole = join(appsDir, 'console/dist')
-  if (existsSync(supportConsole)) await serveSinglePage(app, '/console', supportConsole)
-  app.get('/', { schema: { hide: true } }, (_, reply) => reply.redirect('/app/'))
+  if (existsSync(supportConsole)) await serveSinglePage(consoleApp, '/console', supportConsole)
+  const hidden = { schema: { hide: true } }
+  app.get('/', hidden, (_, reply) => reply.redirect('/app/'))
+  if (consoleApp !== app) consoleApp.get('/', hidden, (_, reply) => reply.redirect('/console/'))
 }
 
 interface Where {

@@ -51,6 +51,8 @@ export async function launch(args: string[], env: Environment = {}, command = bu
   })
   return {
     url,
+    /** Of `serve`, whose console has a listener of its own. */
+    consoleUrl: /Console at (\S+)\/console/.exec(run.output)?.[1],
     pid: run.child.pid,
     output: () => run.output,
     /** Gives the exit code and the signal that ended it. */

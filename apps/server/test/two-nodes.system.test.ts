@@ -83,6 +83,30 @@ test('metrics are on their own port, and each node hears the other', async () =>
   expect((await createClient(urls[0]).get('/metrics')).status).toBe(404)
 })
 
+test('the console and its routes are on loopback, and not on the public port', async () => {
+  expect(nodes[0].consoleUrl).toMatch(/^http:\/\/127\.0\.0\.1:/)
+  const [outside, inside] = [urls[0], nodes[0].consoleUrl].map((url) => createClient(url))
+  const credentials = { name: 'nobody', password: 'wrong', code: '123456' }
+  expect((await inside.post('/support/sign-in', credentials)).body.code).toBe('wrong_sign_in')
+  expect((await inside.get('/')).headers.get('content-type')).toContain('text/html')
+  expect((await inside.get('/interests')).status).toBe(404)
+  expect((await outside.post('/support/sign-in', credentials)).status).toBe(404)
+  expect((await outside.get('/console/')).status).toBe(404)
+  expect(String((await outside.get('/openapi.json')).bytes)).not.toContain('/support/')
+})
+
+test('behind a proxy, a console off loopback refuses plain HTTP, and a reload ends nothing', async () => {
+  const proxied = { TLS_CERT_FILE: '', TLS_KEY_FILE: '', TRUSTED_PROXIES: '127.0.0.1' }
+  const settings = { ...env, ...proxied, CONSOLE_HOST: '0.0.0.0' }
+  const node = await launch(['serve', '--port', '0', '--data-dir', folder], settings)
+  const support = createClient(`http://127.0.0.1:${new URL(node.consoleUrl).port}`)
+  onTestFinished(async () => void (await node.stop()))
+  expect((await support.get('/support/log')).body.code).toBe('tls_required')
+  process.kill(node.pid, 'SIGHUP')
+  await expect.poll(node.output).toContain('no certificate to reload')
+  expect((await support.get('/support/log', { 'x-forwarded-proto': 'https' })).status).toBe(401)
+})
+
 test('a renewed certificate is taken without a restart', async () => {
   const files = makeCertificate(folder)
   const node = await launch(['serve', '--port', '0', '--data-dir', folder], { ...env, ...files })

@@ -12,7 +12,10 @@ import { serveSocket } from './platform/live/socket'
 import { sweepQuotas } from './platform/quota'
 import { createScheduler } from './platform/scheduler'
 
-/** Builds the API. The caller listens on `app` and starts `scheduler`; closing `app` stops both. */
+/**
+ * Builds the API. The caller listens on `app`, and with a `transport` on `consoleApp` too, and starts
+ * `scheduler`. Closing `app` stops them all.
+ */
 export async function buildServer(
   deps: Deps,
   extras: Domain[] = [],
@@ -22,15 +25,24 @@ export async function buildServer(
   await addPlugins(app, deps)
 
   const gate = createGate(deps)
+  const addRoute = createRouter(app, gate)
+  const consoleApp = transport
+    ? createApp(deps.log, transport.isConsoleLocal ? undefined : transport)
+    : app
+  if (transport) await addPlugins(consoleApp, deps)
+  const addConsoleRoute = transport ? createRouter(consoleApp, gate) : addRoute
   const api: Api = {
     app,
     deps,
-    route: createRouter(app, gate),
+    consoleApp,
+    route: (route, handle) =>
+      (route.path.startsWith('/support/') ? addConsoleRoute : addRoute)(route, handle),
     onFrame: await serveSocket(app, deps, gate),
     scheduler: createScheduler(deps),
     gate,
   }
   app.addHook('onClose', api.scheduler.stop)
+  if (transport) app.addHook('onClose', () => consoleApp.close())
   api.scheduler.add({ name: 'sweep-quotas', everySeconds: hour, run: () => sweepQuotas(deps) })
 
   registerHealth(api)

@@ -7,7 +7,7 @@ import { dataDirOption, portOption } from '../options'
 import { createServeDeps } from '../serve/deps'
 import { readEnvironment } from '../serve/environment'
 import { settingsSchema } from '../serve/settings'
-import { readTransport, reloadCertificateOnHangUp } from '../serve/transport'
+import { consolePortOf, readTransport, reloadCertificateOnHangUp } from '../serve/transport'
 import { stopOnSignal } from '../shutdown'
 
 interface ServeFlags {
@@ -20,14 +20,14 @@ const queryTimeoutMs = 60_000
 
 async function runServe({ port, host, dataDir }: ServeFlags): Promise<void> {
   const settings = readEnvironment(settingsSchema, process.env)
-  const { DATABASE_URL, METRICS, TLS } = settings
+  const { DATABASE_URL, METRICS, TLS, CONSOLE } = settings
   const transport = readTransport(settings)
   const db = await reachPostgres(DATABASE_URL, { queryTimeoutMs })
   await prepareFor(db, 'serve')
   const deps = await createServeDeps(settings, db, dataDir)
   const api = await buildServer(deps, [], transport)
   scheduleAudits(api, connectPostgres(DATABASE_URL), settings.AUDIT_EVERY_MINUTES * 60)
-  if (TLS) reloadCertificateOnHangUp(api, TLS)
+  reloadCertificateOnHangUp(api, TLS)
 
   // To standard error, so that standard output is JSON lines alone.
   if (METRICS) {
@@ -36,6 +36,10 @@ async function runServe({ port, host, dataDir }: ServeFlags): Promise<void> {
     console.error(`Metrics at ${address}/metrics`)
   }
   const address = await listen(api, { host, port })
+  const consoleAt = { host: CONSOLE.HOST, port: consolePortOf(settings, port) }
+  console.error(
+    `Console at ${await listenOn(api.consoleApp, consoleAt, 'set another CONSOLE_PORT')}/console/`,
+  )
   stopOnSignal(api, [deps.live, db])
   const operators = deps.providers.map(({ id }) => id).join(', ')
   console.error(operators ? `Operators: ${operators}` : 'No operator is set up: nobody can top up.')

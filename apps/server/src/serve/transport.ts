@@ -1,12 +1,21 @@
 import { readFileSync } from 'node:fs'
-import { createSecureContext, type Server } from 'node:tls'
+import { createSecureContext, Server } from 'node:tls'
 import type { Api, Transport } from '@snp/api'
 import { z } from 'zod'
 import { startupProblem } from '../problem'
+import { wholeNumberSchema } from './numbers'
 
 const proxySchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()])
 
+const loopbackHosts = ['127.0.0.1', '::1', 'localhost']
+/** Far enough that nodes on neighbouring ports do not meet each other's consoles. */
+const consolePortOffset = 1_000
+
 export const transportSettings = {
+  CONSOLE: z.object({
+    HOST: z.string().default('127.0.0.1'),
+    PORT: wholeNumberSchema(0, 65_535).optional(),
+  }),
   TLS: z.object({ CERT_FILE: z.string(), KEY_FILE: z.string() }).optional(),
   TRUSTED_PROXIES: z
     .string()
@@ -34,21 +43,33 @@ function readCertificate({ CERT_FILE, KEY_FILE }: TlsFiles): NonNullable<Transpo
   }
 }
 
-export function readTransport({ TLS, TRUSTED_PROXIES }: TransportSettings): Transport {
+export function readTransport({ TLS, TRUSTED_PROXIES, CONSOLE }: TransportSettings): Transport {
   if (!TLS && !TRUSTED_PROXIES?.length) {
     throw startupProblem(
       'Real money never travels over plain HTTP. Set TLS_CERT_FILE and TLS_KEY_FILE, or TRUSTED_PROXIES if a proxy of yours ends TLS.',
     )
   }
-  return { tls: TLS && readCertificate(TLS), trustedProxies: TRUSTED_PROXIES }
+  const isConsoleLocal = loopbackHosts.includes(CONSOLE.HOST)
+  return { tls: TLS && readCertificate(TLS), trustedProxies: TRUSTED_PROXIES, isConsoleLocal }
+}
+
+export function consolePortOf({ CONSOLE }: TransportSettings, publicPort: number): number {
+  return CONSOLE.PORT ?? (publicPort && (publicPort + consolePortOffset) % 65_536)
 }
 
 /** Takes a renewed certificate with no restart. A bad one leaves the old one in use. */
-export function reloadCertificateOnHangUp({ app, deps: { log } }: Api, files: TlsFiles): void {
+export function reloadCertificateOnHangUp(
+  { app, consoleApp, deps: { log } }: Api,
+  files?: TlsFiles,
+): void {
+  // Also with no certificate to reload, since an unheard SIGHUP ends the process.
   process.on('SIGHUP', () => {
+    if (!files) return log.info('there is no certificate to reload')
     try {
-      const server = app.server as unknown as Server
-      server.setSecureContext(readCertificate(files))
+      const tls = readCertificate(files)
+      for (const { server } of [app, consoleApp]) {
+        if (server instanceof Server) server.setSecureContext(tls)
+      }
       log.info('certificate reloaded')
     } catch (error) {
       log.error({ err: error }, 'certificate not reloaded')

@@ -38,6 +38,7 @@ export async function startCluster(settings = {}) {
     DATABASE_URL: postgres.urlOf('postgres', relay.port),
     PUBLIC_URL: urls[0],
     METRICS_PORT: '0',
+    CONSOLE_PORT: '0',
     ...keys,
     ...inject('tls'),
     ...kannel.environment,

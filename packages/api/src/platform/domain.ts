@@ -14,6 +14,8 @@ export interface Api {
   gate: Gate
   /** For what is not a JSON route of the contract: files, pages, providers' callbacks. */
   app: FastifyInstance
+  /** Serves the routes under `/support`. Only in a demo is it `app` itself. */
+  consoleApp: FastifyInstance
 }
 
 export type Domain = (api: Api) => void | Promise<void>

@@ -22,7 +22,7 @@ function drainOnClose(app: FastifyInstance): void {
     const sweep = setInterval(() => app.server.closeIdleConnections(), idleSweepMs).unref()
     const deadline = setTimeout(() => {
       app.server.closeAllConnections()
-      for (const socket of app.websocketServer.clients) socket.terminate()
+      for (const socket of app.websocketServer?.clients ?? []) socket.terminate()
     }, finishWithinMs).unref()
     app.server.once('close', () => [sweep, deadline].forEach(clearTimeout))
   })

@@ -8,6 +8,8 @@ export interface Transport {
   tls?: { cert: Buffer; key: Buffer }
   /** Addresses and ranges. Only their `X-Forwarded-Proto` and `X-Forwarded-For` are believed. */
   trustedProxies?: string[]
+  /** The console listens on loopback, behind a tunnel, so it needs no TLS of its own. */
+  isConsoleLocal?: boolean
 }
 
 export function requireTls(app: FastifyInstance): void {
