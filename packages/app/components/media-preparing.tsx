@@ -1,4 +1,4 @@
-import { Column, IconButton, IconDisc, ListRow, ProgressBar } from '@snp/ui'
+import { Column, IconButton, IconDisc, ListRow, Meta, ProgressBar } from '@snp/ui'
 import Film from 'lucide-react-native/icons/film'
 import X from 'lucide-react-native/icons/x'
 import type { ReactNode } from 'react'
@@ -20,7 +20,7 @@ export function PreparingVideo({ children }: { children?: ReactNode }): ReactNod
     <Column paddingBottom={8}>
       <ListRow
         title={t('title')}
-        detail={t('why')}
+        detail={<Meta text={t('why')} lines={2} />}
         leading={<IconDisc of={Film} tone='muted' />}
         action={<IconButton icon={X} tone='muted' label={t('cancel')} onPress={video.cancel} />}
       />

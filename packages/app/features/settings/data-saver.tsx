@@ -1,4 +1,4 @@
-import { Column, SectionLabel, ToggleRow } from '@snp/ui'
+import { Column, Meta, SectionLabel, ToggleRow } from '@snp/ui'
 import type { ReactNode } from 'react'
 import { defineStrings, useStrings } from '../../i18n/strings'
 import { usePreferences } from '../../stores/preferences'
@@ -19,7 +19,7 @@ export function DataSaver(): ReactNode {
       <SectionLabel label={t('section')} />
       <ToggleRow
         title={t('title')}
-        detail={t('detail')}
+        detail={<Meta text={t('detail')} lines={3} />}
         isOn={usePreferences(({ isSavingData }) => isSavingData)}
         onChange={(isSavingData) => usePreferences.setState({ isSavingData })}
       />
