@@ -1,3 +1,4 @@
+import { checkName, cleanName, isPosing } from './rules/names'
 import { z } from 'zod'
 import { alertKinds } from './alerts/definition'
 import { languageSchema } from './core/language'
@@ -48,11 +49,19 @@ export type Me = z.infer<typeof meSchema>
 
 const bioSchema = textSchema(profileLimits.bio)
 
+const displayNameSchema = textSchema(profileLimits.displayName)
+  .overwrite(cleanName)
+  .superRefine((name, context) => {
+    const cause = name ? checkName(name) : 'required'
+    if (cause) context.addIssue(problem(cause))
+  })
+
 export const profileFormSchema = z.object({
-  handle: handleSchema,
-  displayName: requiredTextSchema(profileLimits.displayName).overwrite((name) =>
-    name.replace(/\s+/g, ' '),
-  ),
+  handle: handleSchema.refine((handle) => !isPosing(handle), {
+    error: problem('name_reserved'),
+    when: ({ issues }) => issues.length === 0,
+  }),
+  displayName: displayNameSchema,
   bio: bioSchema.default(''),
   interests: z
     .array(interestSchema)

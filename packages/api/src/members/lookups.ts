@@ -35,10 +35,6 @@ export async function raiseVersions(tx: Db, ids: string[]): Promise<void> {
     .where(inArray(users.id, ids))
 }
 
-export async function isHandleFree(db: Db, callerId: string, handle: string): Promise<boolean> {
-  return (await db.$count(users, and(eq(users.handle, handle), ne(users.id, callerId)))) === 0
-}
-
 /** Notes activity for the ranking of suggestions, with at most one write an hour. */
 export async function markActive({ db, clock }: Deps, id: string): Promise<void> {
   const now = clock.now()

@@ -1,3 +1,4 @@
+import { settleHandleChange } from './handles'
 import { fromInterestMask, type Me, type ProfileEdit, toInterestMask, wordsOf } from '@snp/contract'
 import { type Db, users, violates, wallets } from '@snp/db'
 import { and, eq } from 'drizzle-orm'
@@ -38,24 +39,28 @@ export async function readMe(db: Db, id: string): Promise<Me> {
 export function saveProfile(deps: Deps, id: string, edit: ProfileEdit): Promise<void> {
   const { handle, displayName, bio, interests, avatarKey } = edit
   return inCommit(deps, async (commit) => {
-    const [saved] = await commit.tx
+    const isThis = eq(users.id, id)
+    const [before] = await commit.tx.select().from(users).where(isThis).for('no key update')
+    if (before?.status !== 'active') throw refuse('account_suspended')
+    const hasNewHandle = handle !== undefined && handle !== before.handle
+    const hasNewName = displayName !== undefined && displayName !== before.displayName
+    const isRenamed = before.handle !== null && (hasNewHandle || hasNewName)
+    await commit.tx
       .update(users)
       .set({
-        // An edit of the photo alone must still lock the row and check its status.
-        status: 'active',
+        renamedAt: isRenamed ? commit.now : before.renamedAt,
         handle,
         displayName,
         foldedName: displayName && wordsOf(displayName).join(' '),
         bio,
         interestMask: interests && toInterestMask(interests),
       })
-      .where(and(eq(users.id, id), eq(users.status, 'active')))
-      .returning({ avatarKey: users.avatarKey })
+      .where(isThis)
       .catch((error: unknown) => {
         throw violates(error, 'users_handle_unique') ? refuse('handle_taken') : error
       })
-    if (!saved) throw refuse('account_suspended')
-    if (avatarKey !== undefined && avatarKey !== saved.avatarKey) {
+    if (hasNewHandle) await settleHandleChange(commit, id, { from: before.handle, to: handle })
+    if (avatarKey !== undefined && avatarKey !== before.avatarKey) {
       await setAvatar(commit.tx, id, avatarKey)
     }
     tellWatchers(commit, id)

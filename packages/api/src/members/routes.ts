@@ -1,10 +1,12 @@
+import { sweepHandles } from './handles'
+import { day } from '../platform/clock'
 import { interestIds, interestLabels, type Me, memberRoutes, type ProfileEdit } from '@snp/contract'
 import type { Api } from '../platform/domain'
 import { onlyPage } from '../platform/paging'
 import { markActive } from './lookups'
 import { readMe, saveProfile, saveSettings } from './profile'
 
-export function registerMembers({ deps, route }: Api): void {
+export function registerMembers({ deps, route, scheduler }: Api): void {
   route(memberRoutes.interests, async ({ language }) =>
     onlyPage(interestIds.map((id) => ({ id, label: interestLabels[id][language] }))),
   )
@@ -25,4 +27,6 @@ export function registerMembers({ deps, route }: Api): void {
   route(memberRoutes.editProfile, ({ caller, body }) => save(caller.id, body))
 
   route(memberRoutes.savePreferences, ({ caller, body }) => saveSettings(deps, caller.id, body))
+
+  scheduler.add({ name: 'sweep-handles', everySeconds: day, run: () => sweepHandles(deps) })
 }

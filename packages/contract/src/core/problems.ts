@@ -25,6 +25,22 @@ export const problems = {
     en: 'Use 3 to 20 letters (a–z), digits or _.',
     fr: 'Utilisez 3 à 20 lettres (a–z), chiffres ou _.',
   },
+  name_unreadable: {
+    en: 'Use at least one letter.',
+    fr: 'Utilisez au moins une lettre.',
+  },
+  name_badge: {
+    en: 'Remove the tick, shield or lock. It looks like an official badge.',
+    fr: 'Retirez la coche, le bouclier ou le cadenas : on dirait un badge officiel.',
+  },
+  name_money: {
+    en: 'A name cannot mention a payment or an amount.',
+    fr: 'Un nom ne peut pas parler d’un paiement ou d’un montant.',
+  },
+  name_reserved: {
+    en: 'This could be taken for SNP, its support or an operator. Choose another.',
+    fr: 'On pourrait y voir SNP, son assistance ou un opérateur. Choisissez autre chose.',
+  },
   interests_few: {
     en: 'Pick at least {min} interests.',
     fr: 'Choisissez au moins {min} centres d’intérêt.',

@@ -32,6 +32,11 @@ export const authErrors = {
     fr: 'Votre compte est suspendu.',
   },
   handle_taken: { status: 409, en: 'This handle is taken.', fr: 'Ce pseudo est déjà pris.' },
+  too_many_handles: {
+    status: 422,
+    en: 'You have changed your handle {max} times in 180 days. You can only go back to an earlier one.',
+    fr: 'Vous avez changé de pseudo {max} fois en 180 jours. Vous pouvez seulement en reprendre un ancien.',
+  },
   pin_required: {
     status: 403,
     en: 'Set your wallet PIN first.',
