@@ -48,8 +48,8 @@ test('two operators settle a stuck withdrawal while the member watches', async (
   expect(await awa.balance()).toBe(5000)
 
   const second = await openConsole('sample_second', 'dark')
-  await follow(second, 'Find a receipt')
-  await second.getByLabel('Reference').fill(withdrawal.reference.toLowerCase())
+  await follow(second, 'Search')
+  await second.getByLabel('Number, handle').fill(withdrawal.reference.toLowerCase())
   await button(second, 'Find').click()
   await follow(second, withdrawal.reference)
   await expect(button(second, 'Approve')).toBeVisible()

@@ -6,6 +6,7 @@ import { call, forgetToken } from './api'
 import { CasePage } from './pages/case'
 import { LogPage } from './pages/log'
 import { LookUpPage } from './pages/look-up'
+import { AccountsPage, MemberPage } from './pages/member'
 import { QueuePage } from './pages/queue'
 import { HiddenPage, ReportsPage } from './pages/reports'
 import { SuspendedPage } from './pages/suspended'
@@ -17,6 +18,7 @@ const sections = [
   { name: 'approvals', path: '/approvals', page: <QueuePage queue='approvals' /> },
   { name: 'suspense', path: '/suspense', page: <QueuePage queue='suspense' /> },
   { name: 'debts', path: '/debts', page: <QueuePage queue='debts' /> },
+  { name: 'accounts', path: '/accounts', page: <AccountsPage /> },
   { name: 'reports', path: '/reports', page: <ReportsPage /> },
   { name: 'hidden', path: '/hidden', page: <HiddenPage /> },
   { name: 'suspended', path: '/suspended', page: <SuspendedPage /> },
@@ -65,6 +67,7 @@ export function Shell(): ReactNode {
             </Route>
           ))}
           <Route path='/transactions/:id'>{({ id }) => <CasePage key={id} id={id} />}</Route>
+          <Route path='/members/:id'>{({ id }) => <MemberPage key={id} id={id} />}</Route>
           <Redirect to={sections[0].path} replace />
         </Switch>
       </main>

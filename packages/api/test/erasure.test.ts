@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { readdir, readFile } from 'node:fs/promises'
 import { join } from 'node:path'
-import { transfers } from '@snp/db'
+import { disputes, reports, transfers } from '@snp/db'
 import { eq, sql } from 'drizzle-orm'
 import { expect, test } from 'vitest'
 import { endOrder } from '../src/demo/stand-in-records'
@@ -89,6 +89,11 @@ test('no table and no file keeps a deleted member’s name, handle or number', a
   expect((await zalika.delete('/me', { pin })).status).toBe(204)
   await runErasure()
 
+  expect((await placesWith(traces)).sort()).toEqual(['erasures', 'reports'])
+  // Nothing is open about her any more, so those go too when the 30 days are over.
+  await server.db.update(reports).set({ state: 'dismissed', closedAt: server.deps.clock.now() })
+  await server.db.update(disputes).set({ state: 'dismissed' })
+  await runErasure(30 * day)
   expect(await placesWith(traces)).toEqual([])
   expect(await listFiles(server.dataDir)).toEqual([])
   expect((await issa.get(`/users/${issa.id}`)).body).toMatchObject({

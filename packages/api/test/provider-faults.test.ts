@@ -11,7 +11,7 @@ import { readTransfer } from '../src/money/transfers/read'
 import { settle } from '../src/money/transfers/settle'
 import { askForStatus } from '../src/money/transfers/step'
 import { isStuck, recheckTransfer, settleByHand } from '../src/money/transfers/support'
-import { randomPhone, startServer } from './support'
+import { pin, randomPhone, startServer } from './support'
 import { payer } from './support/payer'
 
 const day = 86_400
@@ -101,6 +101,26 @@ test('a payout that times out stays processing, shows as stuck, and is never sen
   account.answer = { state: 'succeeded' }
   expect(await recheckTransfer(server.deps, id)).toMatchObject({ status: 'completed' })
   expect(account.calls.filter((call) => call === 'submit')).toHaveLength(1)
+})
+
+test('a payout that the operator never received waits while its member is suspended', async () => {
+  const member = await server.member({ balance: 8_000 })
+  const msisdn = randomPhone().replace('+22505', '+22501')
+  const account = { answer: silence, calls: [] }
+  accounts.set(msisdn, account)
+  const { id: methodId } = await member.link(msisdn, 'moov')
+  const { body } = await member.pay('/withdrawals', { methodId, amount: 3_000, pin })
+  await server.advance(0)
+  const setStatus = (status) =>
+    server.db.update(users).set({ status }).where(eq(users.id, member.id))
+  await setStatus('suspended')
+  account.submit = { state: 'succeeded' }
+  for (const seconds of [11, 11, 600]) await server.advance(seconds)
+  expect(account.calls).toEqual(['submit', 'check', 'check', 'check'])
+
+  await setStatus('active')
+  await server.advance(600)
+  expect((await member.get(`/transactions/${body.id}`)).body.status).toBe('completed')
 })
 
 test('a payout is repeated where that is safe, and a refused repeat refunds nothing', async () => {

@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest'
 import { addSampleOperators } from '../src/demo/operators'
 import { pin, readAll, startServer, uploadPhoto } from './support'
+import { eventsOf } from './support/devices'
 import { signInOperator } from './support/operator'
 import { publish } from './support/posts'
 
@@ -37,6 +38,44 @@ test('a reported post is shown with its picture, and hiding it closes all its re
   expect((await operator.get(`/support/media/${key}`)).status).toBe(404)
   const { items: log } = (await operator.get('/support/log')).body
   expect(log.filter(({ action }) => action === 'report.hide')).toMatchObject([{ reason }])
+})
+
+test('support sees what was reported, whatever its author does, and every report of it', async () => {
+  const [author, awa] = [await server.member({ displayName: 'Koffi' }), await server.member()]
+  const key = await uploadPhoto(author)
+  const post = await publish(author, { caption: 'Payez ici', mediaKeys: [key] })
+  const file = async (details) =>
+    (await awa.post('/reports', { targetType: 'post', targetId: post.id, reason: 'scam', details }))
+      .body
+  const [first, repeat] = await Promise.all([file('Il a pris 5 000'), file('Il a pris 5 000')])
+  expect(repeat).toEqual(first)
+  await author.put(`/posts/${post.id}/caption`, { caption: 'Bonne journée' })
+  await file('Il a changé le texte')
+  await author.delete(`/posts/${post.id}`)
+  await author.patch('/me/profile', { displayName: 'Yao' })
+  await server.advance(120)
+
+  const byline = `Koffi (@${author.handle})`
+  expect(await openReports()).toMatchObject([
+    { details: 'Il a pris 5 000', content: { byline, text: 'Payez ici', media: [{ key }] } },
+    { details: 'Il a changé le texte', content: { text: 'Bonne journée' } },
+  ])
+  expect((await operator.get(`/support/media/${key}`)).status).toBe(200)
+  expect((await author.get(`/media/${key}`)).status).toBe(404)
+  await decide(first, 'hide')
+})
+
+test('an author is told when support hides a post or a comment, and when it is back', async () => {
+  const [author, awa] = [await server.member(), await server.member()]
+  const post = await publish(author)
+  const { body: comment } = await author.post(`/posts/${post.id}/comments`, { text: 'Vite' })
+  await decide(await report(awa, 'post', post), 'dismiss')
+  await decide(await report(awa, 'comment', comment), 'hide')
+  const filed = await report(awa, 'post', post)
+  await decide(filed, 'hide')
+  await operator.post(`/support/reports/${filed.id}/reopening`, { reason })
+  await decide(filed, 'dismiss')
+  expect(await eventsOf(author)).toEqual(['content.restored', 'post.hidden', 'comment.hidden'])
 })
 
 test('a dismissed comment stays, and a hidden one goes', async () => {

@@ -50,6 +50,8 @@ const standingSchema = z.object({
   numberChange: numberChangeSchema.nullable(),
   /** Support has an unanswered request from this session. */
   hasAskedForHelp: z.boolean(),
+  /** How long support could still reach the number and payout accounts after a deletion. */
+  deletedRecordDays: z.int(),
   asOf: timeSchema,
 })
 export type Standing = z.infer<typeof standingSchema>
@@ -148,6 +150,13 @@ export const accountRoutes = {
     summary: 'Tell support that this is not one’s account, or that one cannot get into it',
     access: 'session',
     body: z.object({ topic: z.enum(helpTopics), message: textSchema(maxHelpLength).default('') }),
+  }),
+  copyOfData: defineRoute({
+    method: 'GET',
+    path: '/me/data',
+    summary:
+      'A copy of one’s own data, as a JSON file. Pictures and recordings are given by address',
+    reply: z.string(),
   }),
   deleteAccount: defineRoute({
     method: 'DELETE',

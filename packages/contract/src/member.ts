@@ -1,4 +1,3 @@
-import { checkName, cleanName, isPosing } from './rules/names'
 import { z } from 'zod'
 import { alertKinds } from './alerts/definition'
 import { languageSchema } from './core/language'
@@ -6,7 +5,8 @@ import { problem } from './core/problems'
 import { defineRoute, idSchema, openEnum, pageOf, timeSchema, versionSchema } from './core/route'
 import { privacySchema } from './privacy'
 import { interestIds, interestSchema } from './rules/interests'
-import { requiredTextSchema, textSchema } from './rules/text'
+import { checkName, cleanName, isPosing } from './rules/names'
+import { textSchema } from './rules/text'
 
 export const profileLimits = { displayName: 50, bio: 160, minInterests: 3 } as const
 export const pinLength = 4

@@ -31,7 +31,8 @@ export const reportRoutes = {
   create: defineRoute({
     method: 'POST',
     path: '/reports',
-    summary: 'Report a member, post or comment to support; safe to repeat',
+    summary:
+      'Report a member, post or comment to support, as it is now. An exact repeat adds nothing',
     body: reportFormSchema,
     reply: z.object({ id: idSchema }),
     status: 201,

@@ -22,6 +22,17 @@ export const payeeSchema = personSchema.extend({
 })
 export type Payee = z.infer<typeof payeeSchema>
 
+/** What a payer should know before trusting a name. */
+const cautionsSchema = z.object({
+  /** The account is less than a week old. */
+  isNew: z.boolean(),
+  /** Its name or handle changed within the last week, and since the payer last paid it. */
+  wasRenamed: z.boolean(),
+  /** The handle of a different member, whom the payer has paid or follows, with a name like theirs. */
+  namesake: z.string().nullable(),
+})
+export type Cautions = z.infer<typeof cautionsSchema>
+
 export const sendRoutes = {
   send: defineRoute({
     method: 'POST',
@@ -62,6 +73,6 @@ export const sendRoutes = {
     path: '/payees/:id',
     summary: 'What to show about a recipient before paying them',
     params: idParams,
-    reply: payeeSchema,
+    reply: payeeSchema.extend({ cautions: cautionsSchema }),
   }),
 }

@@ -9,7 +9,7 @@ test.each([
   ['Awa (support)', 'name_reserved'],
   ['S U P P O R T', 'name_reserved'],
   ['Ѕuррοrt', 'name_reserved'],
-  ['🅢🅤🅟🅟🅞🅡🅣', 'name_reserved'],
+  ['🅢🅤🅟🅟🅞🅡🅣 Awa', 'name_reserved'],
   ['Sup\u200bp0rt', 'name_reserved'],
   ['Former member', 'name_reserved'],
   ['Forrner Mernber', 'name_reserved'],

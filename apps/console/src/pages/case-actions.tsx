@@ -1,47 +1,10 @@
 import { type CaseFile, caseRoutes, type DisputeClosing } from '@snp/contract/support'
-import { useMutation } from '@tanstack/react-query'
 import type { ReactNode } from 'react'
-import { call, messageOf } from '../api'
-import { Problem } from '../parts/loaded'
+import { call } from '../api'
 import { Member, statusChoice } from '../parts/member'
 import { type Choice, ReasonForm } from '../parts/reason-form'
 import { formatMoment, t } from '../words/language'
 import { effectOf, term } from '../words/terms'
-
-export function Proposal(file: CaseFile): ReactNode {
-  const { proposal } = file
-  const approval = useMutation({
-    mutationFn: (id: string) => call(caseRoutes.approve, { params: { id } }),
-  })
-  const problem = <Problem text={approval.error && messageOf(approval.error)} />
-  if (!proposal) return problem
-
-  const { id, action, proposerName, isOwn } = proposal
-  const rejection: Choice = {
-    label: t(isOwn ? 'withdraw' : 'reject'),
-    run: (reason) => call(caseRoutes.reject, { params: { id }, body: { reason } }),
-  }
-  return (
-    <section className='proposal'>
-      <h2>{t('proposed', { name: proposerName, action: effectOf(action, file) })}</h2>
-      <blockquote dir='auto'>{proposal.reason}</blockquote>
-      {isOwn ? (
-        <p>{t('awaitsSecond')}</p>
-      ) : (
-        <button
-          type='button'
-          className='primary'
-          disabled={approval.isPending}
-          onClick={() => approval.mutate(id)}
-        >
-          {t('approve')}
-        </button>
-      )}
-      {problem}
-      <ReasonForm choices={[rejection]} />
-    </section>
-  )
-}
 
 interface DisputeProps {
   dispute: CaseFile['disputes'][number]

@@ -6,10 +6,11 @@ import { Link } from 'wouter'
 import { call } from '../api'
 import { Loaded } from '../parts/loaded'
 import { Member } from '../parts/member'
+import { Proposal } from '../parts/proposal'
 import { Facts } from '../parts/table'
 import { formatAmount, formatMoment, language, t } from '../words/language'
-import { term } from '../words/terms'
-import { CaseActions, Dispute, Proposal } from './case-actions'
+import { effectOf, term } from '../words/terms'
+import { CaseActions, Dispute } from './case-actions'
 import { renderLog } from './log'
 
 function Summary({ transaction, owner, counterparty }: CaseFile): ReactNode {
@@ -65,7 +66,7 @@ function Case(file: CaseFile): ReactNode {
       <h1>
         {term(type)} · {formatAmount(amount)}
       </h1>
-      <Proposal {...file} />
+      <Proposal proposal={file.proposal} effectOf={({ action }) => effectOf(action, file)} />
       <div className='columns'>
         <section>
           <Summary {...file} />

@@ -7,10 +7,18 @@ import { Table } from '../parts/table'
 import { formatMoment, t } from '../words/language'
 import { term } from '../words/terms'
 
+const pageByTopic: Partial<Record<string, string>> = {
+  case: 'transactions',
+  dispute: 'transactions',
+  proposal: 'transactions',
+  member: 'members',
+  account: 'members',
+}
+
 function Target({ entry: { action, targetId } }: { entry: LogEntry }): ReactNode {
   const shortId = targetId?.slice(-8)
-  const isTransaction = /^(case|dispute|proposal)\./.test(action)
-  return isTransaction ? <Link href={`/transactions/${targetId}`}>{shortId}</Link> : shortId
+  const page = pageByTopic[action.split('.')[0] ?? '']
+  return page && targetId ? <Link href={`/${page}/${targetId}`}>{shortId}</Link> : shortId
 }
 
 export function renderLog(entries: LogEntry[]): ReactNode {

@@ -1,39 +1,40 @@
-import { caseRoutes } from '@snp/contract/support'
+import { accountSupportRoutes } from '@snp/contract/support'
+import { useMutation } from '@tanstack/react-query'
 import type { FormEvent, ReactNode } from 'react'
-import { useSearchParams } from 'wouter'
-import { call } from '../api'
-import { Paged } from '../parts/loaded'
+import { call, messageOf } from '../api'
+import { Problem } from '../parts/loaded'
+import { renderMembers } from '../parts/member'
 import { t } from '../words/language'
 import { renderCases } from './queue'
 
+/** What is typed stays out of the address, since it may be a phone number. */
 export function LookUpPage(): ReactNode {
-  const [search, setSearch] = useSearchParams()
-  const reference = search.get('reference') ?? ''
+  const { data, error, isPending, mutate } = useMutation({
+    mutationFn: (text: string) => call(accountSupportRoutes.find, { body: { text } }),
+  })
 
   function submit(event: FormEvent<HTMLFormElement>): void {
     event.preventDefault()
-    setSearch({ reference: String(new FormData(event.currentTarget).get('reference')) })
+    mutate(String(new FormData(event.currentTarget).get('text')))
   }
 
   return (
     <>
+      <p className='muted'>{t('searchHelp')}</p>
       <form className='buttons' onSubmit={submit}>
         <label>
-          {t('reference')}
-          <input name='reference' defaultValue={reference} placeholder='7KQ4-M2XD' required />
+          {t('searchFor')}
+          <input name='text' autoComplete='off' required />
         </label>
-        <button type='submit' className='primary'>
+        <button type='submit' className='primary' disabled={isPending}>
           {t('find')}
         </button>
       </form>
-      {reference && (
-        <Paged
-          name={`reference ${reference}`}
-          read={() => call(caseRoutes.lookUp, { query: { reference } })}
-          empty={t('noMatch')}
-        >
-          {renderCases}
-        </Paged>
+      <Problem text={error && messageOf(error)} />
+      {data && data.members.length > 0 && renderMembers(data.members)}
+      {data && data.cases.length > 0 && renderCases(data.cases)}
+      {data?.members.length === 0 && data.cases.length === 0 && (
+        <p className='empty'>{t('nothingFound')}</p>
       )}
     </>
   )

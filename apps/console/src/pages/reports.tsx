@@ -34,7 +34,7 @@ function reopening({ id }: ReportFile): Choice {
   }
 }
 
-function Report({ report, choices }: { report: ReportFile; choices: Choice[] }): ReactNode {
+export function Report({ report, choices }: { report: ReportFile; choices?: Choice[] }): ReactNode {
   const { targetType, author, reporter, content, reason, details, createdAt } = report
   return (
     <article>
@@ -50,13 +50,15 @@ function Report({ report, choices }: { report: ReportFile; choices: Choice[] }):
       </div>
       <Facts
         of={[
+          [t('shownAs'), content && <bdi>{content.byline}</bdi>],
+          [t('status'), !choices && term(report.state)],
           [t('reportedBy'), <Member key='reporter' of={reporter} />],
           [t('reasonGiven'), knownReasons.get(reason)?.[language] ?? reason],
           [t('note'), details],
           [t('time'), formatMoment(createdAt)],
         ]}
       />
-      <ReasonForm choices={choices} />
+      {choices && <ReasonForm choices={choices} />}
     </article>
   )
 }

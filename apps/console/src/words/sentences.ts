@@ -1,6 +1,8 @@
 import type { Wording } from '@snp/contract'
+import { memberSentences } from './members'
 
 export const sentences = {
+  ...memberSentences,
   title: { en: 'SNP support', fr: 'Assistance SNP' },
   name: { en: 'Name', fr: 'Nom' },
   password: { en: 'Password', fr: 'Mot de passe' },
@@ -23,7 +25,7 @@ export const sentences = {
   approvals: { en: 'Approvals', fr: 'Approbations' },
   suspense: { en: 'Suspense', fr: 'Compte d’attente' },
   debts: { en: 'Debts', fr: 'Dettes' },
-  lookUp: { en: 'Find a receipt', fr: 'Chercher un reçu' },
+  lookUp: { en: 'Search', fr: 'Recherche' },
   suspended: { en: 'Suspended members', fr: 'Membres suspendus' },
   hidden: { en: 'Hidden content', fr: 'Contenus masqués' },
   log: { en: 'Log', fr: 'Journal' },
@@ -70,10 +72,6 @@ export const sentences = {
 
   reference: { en: 'Reference', fr: 'Référence' },
   find: { en: 'Find', fr: 'Chercher' },
-  noMatch: {
-    en: 'No transaction has this reference.',
-    fr: 'Aucune transaction n’a cette référence.',
-  },
   type: { en: 'Type', fr: 'Type' },
   amount: { en: 'Amount', fr: 'Montant' },
   status: { en: 'Status', fr: 'Statut' },

@@ -1,7 +1,9 @@
 import {
   type DisputeReason,
   type DisputeState,
+  type HelpTopic,
   lookUp,
+  type ReportState,
   type ReportTargetType,
   refundableOf,
   say,
@@ -10,7 +12,13 @@ import {
   type TransactionType,
   type Wording,
 } from '@snp/contract'
-import type { CaseFile, LoggedAction, MoneyAction } from '@snp/contract/support'
+import type {
+  CaseFile,
+  LoggedAction,
+  MemberFile,
+  MoneyAction,
+  Safeguard,
+} from '@snp/contract/support'
 import { formatAmount, language } from './language'
 
 type Term =
@@ -21,6 +29,10 @@ type Term =
   | DisputeState
   | ReportTargetType
   | LoggedAction
+  | HelpTopic
+  | ReportState
+  | Safeguard
+  | MemberFile['status']
   | 'succeeded'
 
 const terms: Record<Term, Wording> = {
@@ -58,6 +70,20 @@ const terms: Record<Term, Wording> = {
   open: { en: 'Open', fr: 'Ouvert' },
   resolved: { en: 'Resolved', fr: 'Résolu' },
   dismissed: { en: 'Dismissed', fr: 'Classé sans suite' },
+  actioned: { en: 'Upheld', fr: 'Retenu' },
+
+  active: { en: 'Active', fr: 'Actif' },
+  suspended: { en: 'Suspended', fr: 'Suspendu' },
+  deleted: { en: 'Deleted', fr: 'Supprimé' },
+  not_my_account: { en: '“This is not my account”', fr: '« Ce n’est pas mon compte »' },
+  locked_out: { en: '“I cannot get into my account”', fr: '« Je n’accède plus à mon compte »' },
+  sign_out: { en: 'Sign out everywhere', fr: 'Déconnecter partout' },
+  cancel_reset: { en: 'Cancel the PIN reset', fr: 'Annuler la réinitialisation du PIN' },
+  cancel_number_change: {
+    en: 'Cancel the change of number',
+    fr: 'Annuler le changement de numéro',
+  },
+  close_help: { en: 'Close the help requests', fr: 'Clore les demandes d’aide' },
 
   user: { en: 'Profile', fr: 'Profil' },
   post: { en: 'Post', fr: 'Publication' },
@@ -74,6 +100,22 @@ const terms: Record<Term, Wording> = {
   'report.reopened': { en: 'Reopened a report', fr: 'Signalement rouvert' },
   'member.suspended': { en: 'Suspended a member', fr: 'Membre suspendu' },
   'member.active': { en: 'Lifted a suspension', fr: 'Suspension levée' },
+  'member.searched': { en: 'Searched', fr: 'Recherche' },
+  'member.viewed': { en: 'Opened a member', fr: 'Membre consulté' },
+  'member.exported': { en: 'Exported a statement', fr: 'Relevé exporté' },
+  'member.sign_out': { en: 'Signed a member out', fr: 'Membre déconnecté' },
+  'member.cancel_reset': { en: 'Cancelled a PIN reset', fr: 'Réinitialisation annulée' },
+  'member.cancel_number_change': {
+    en: 'Cancelled a change of number',
+    fr: 'Changement de numéro annulé',
+  },
+  'member.close_help': { en: 'Closed help requests', fr: 'Demandes d’aide closes' },
+  'account.reset_pin': { en: 'Proposed a PIN reset', fr: 'Réinitialisation proposée' },
+  'account.change_number': { en: 'Proposed a new number', fr: 'Nouveau numéro proposé' },
+  'account.detach_number': { en: 'Proposed to detach a number', fr: 'Retrait du numéro proposé' },
+  'account.unseal': { en: 'Proposed to unseal', fr: 'Levée des scellés proposée' },
+  'account.approved': { en: 'Approved an account action', fr: 'Action sur un compte approuvée' },
+  'account.rejected': { en: 'Rejected an account action', fr: 'Action sur un compte rejetée' },
   'case.viewed': { en: 'Opened a transaction', fr: 'Transaction consultée' },
   'case.rechecked': { en: 'Asked the provider again', fr: 'Prestataire réinterrogé' },
   'dispute.resolved': { en: 'Resolved a dispute', fr: 'Litige résolu' },

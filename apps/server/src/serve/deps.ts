@@ -24,6 +24,7 @@ export async function createServeDeps(
     publicUrl: settings.PUBLIC_URL,
     isRateLimited: true,
     oldestAppVersion: settings.OLDEST_APP_VERSION,
+    deletedRecordDays: settings.DELETED_RECORD_DAYS,
     ...(await openMedia(settings.S3, dataDir)),
     ...createGateways(settings, log),
     live: await openSharedBus(settings.DATABASE_URL, { vault, log }),

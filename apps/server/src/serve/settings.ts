@@ -47,6 +47,7 @@ export const settingsSchema = z.object({
     .default('info'),
   AUDIT_EVERY_MINUTES: wholeNumberSchema(1, 10_080).default(60),
   OLDEST_APP_VERSION: wholeNumberSchema(1, appVersion).default(1),
+  DELETED_RECORD_DAYS: wholeNumberSchema(30, 3_660).optional(),
   METRICS: z
     .object({ PORT: wholeNumberSchema(0, 65_535), HOST: z.string().default('127.0.0.1') })
     .optional(),

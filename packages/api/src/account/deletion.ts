@@ -1,6 +1,7 @@
 import { checkDeletion } from '@snp/contract'
 import { erasures, users } from '@snp/db'
 import { eq } from 'drizzle-orm'
+import { keepHandle } from '../members/handles'
 import { endSessions } from '../members/sessions'
 import { walletOf } from '../money/ledger/books'
 import { requireOpenAccount } from '../money/ledger/limits'
@@ -10,11 +11,13 @@ import { toWallet } from '../money/ledger/views'
 import { writeBooks } from '../money/ledger/write'
 import { tellWatchers } from '../platform/commit'
 import type { Deps } from '../platform/deps'
-import { refuse } from '../platform/refusal'
+import { found, refuse } from '../platform/refusal'
+import { sealRecord } from './sealed-record'
 
 const anonymous: Partial<typeof users.$inferInsert> = {
   status: 'deleted',
   phone: null,
+  phoneProvedAt: null,
   handle: null,
   displayName: '',
   foldedName: '',
@@ -38,8 +41,11 @@ export function deleteAccount(deps: Deps, pinTry: PinTry): Promise<void> {
     const obstacle = checkDeletion(toWallet(wallet, now), wallet.reserved > 0)
     if (obstacle) throw refuse(obstacle)
 
+    const user = found((await tx.select().from(users).where(eq(users.id, userId)))[0])
+    const sealedRecord = await sealRecord(books, user)
+    if (user.handle) await keepHandle(books, userId, user.handle)
     await tx.update(users).set(anonymous).where(eq(users.id, userId))
-    await tx.insert(erasures).values({ userId, deletedAt: now, dueAt: now })
+    await tx.insert(erasures).values({ userId, sealedRecord, deletedAt: now, dueAt: now })
     updatePinState(books, userId, { pinHash: null, pinTrouble: null })
     tellWatchers(books, userId)
     await endSessions(books, userId, 'account_deleted')

@@ -1,6 +1,7 @@
 import { reportReasons } from '@snp/contract'
 import {
   disputes,
+  endedSessions,
   erasures,
   helpRequests,
   linkedMethods,
@@ -10,7 +11,7 @@ import {
   transactions,
   transfers,
 } from '@snp/db'
-import { and, eq, inArray, isNotNull, lte, sql } from 'drizzle-orm'
+import { and, eq, inArray, isNotNull, lte, or, sql } from 'drizzle-orm'
 import { eraseAlertsOf } from '../alerts/erase'
 import { eraseChatsOf } from '../chat/erase'
 import { releaseMediaOfMember } from '../media'
@@ -19,11 +20,8 @@ import { day, hour, minute, secondsAfter } from '../platform/clock'
 import type { Deps } from '../platform/deps'
 import { removePostsOfMember } from '../posts/removal'
 
-/**
- * After the pass made at once: one for requests that were in flight at the deletion, and one when
- * no provider can confirm a transfer late any more.
- */
-const laterPassSeconds = [hour, 30 * day]
+/** The spec's limit, and how long a provider can still confirm a transfer late. */
+export const minKeptDays = 30
 const leaseSeconds = 10 * minute
 
 /** Transactions stay. Their notes go, on both halves where the member wrote them. */
@@ -60,9 +58,9 @@ async function eraseAccounts({ db, vault }: Deps, userId: string, isLast: boolea
     )
 }
 
-/** What the member reported stays with support, without their own words. */
-async function eraseReports({ db }: Deps, userId: string): Promise<void> {
-  await db.delete(reports).where(eq(reports.targetUserId, userId))
+/** Reports about the member go last. What they reported stays with support, without their own words. */
+async function eraseReports({ db }: Deps, userId: string, isLast: boolean): Promise<void> {
+  if (isLast) await db.delete(reports).where(eq(reports.targetUserId, userId))
   const isListed = inArray(reports.reason, Object.keys(reportReasons))
   await db
     .update(reports)
@@ -82,8 +80,9 @@ async function eraseTraces(deps: Deps, userId: string, isLast: boolean): Promise
   await releaseMediaOfMember(db, userId)
   await eraseAlertsOf(db, userId)
   await db.delete(sessions).where(eq(sessions.userId, userId))
+  await db.delete(endedSessions).where(eq(endedSessions.userId, userId))
   await db.delete(helpRequests).where(eq(helpRequests.userId, userId))
-  await eraseReports(deps, userId)
+  await eraseReports(deps, userId, isLast)
   await db.update(disputes).set({ sealedMessage: null }).where(eq(disputes.userId, userId))
   await eraseNotes(deps, userId)
   await eraseAccounts(deps, userId, isLast)
@@ -108,13 +107,40 @@ async function leaseErasure({
   return leased
 }
 
+/** Whether a report about the member, or a dispute on either half of one of their payments, is open. */
+async function isUnderInquiry({ db }: Deps, userId: string): Promise<boolean> {
+  const isReported = and(eq(reports.targetUserId, userId), eq(reports.state, 'open'))
+  const disputed = await db
+    .select({ id: disputes.id })
+    .from(disputes)
+    .innerJoin(transactions, eq(transactions.id, disputes.transactionId))
+    .where(
+      and(
+        eq(disputes.state, 'open'),
+        or(eq(transactions.userId, userId), eq(transactions.counterpartyId, userId)),
+      ),
+    )
+    .limit(1)
+  return disputed.length > 0 || (await db.$count(reports, isReported)) > 0
+}
+
+/**
+ * When the pass after this one is due: an hour on, for requests that were in flight at the deletion,
+ * and at the end of the period. An inquiry puts that last pass off day by day.
+ */
+async function nextPassAt(deps: Deps, userId: string, deletedAt: Date): Promise<Date | undefined> {
+  const now = deps.clock.now()
+  const planned = [hour, (deps.deletedRecordDays ?? minKeptDays) * day]
+    .map((seconds) => secondsAfter(deletedAt, seconds))
+    .find((time) => time > now)
+  return planned ?? ((await isUnderInquiry(deps, userId)) ? secondsAfter(now, day) : undefined)
+}
+
 export async function eraseDeletedMembers(deps: Deps): Promise<void> {
-  const { db, clock } = deps
+  const { db } = deps
   for (let job = await leaseErasure(deps); job; job = await leaseErasure(deps)) {
     const { userId, deletedAt } = job
-    const dueAt = laterPassSeconds
-      .map((seconds) => secondsAfter(deletedAt, seconds))
-      .find((time) => time > clock.now())
+    const dueAt = await nextPassAt(deps, userId, deletedAt)
     await eraseTraces(deps, userId, dueAt === undefined)
     const isThis = eq(erasures.userId, userId)
     if (dueAt) await db.update(erasures).set({ dueAt }).where(isThis)

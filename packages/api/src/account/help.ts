@@ -27,7 +27,10 @@ export async function askForHelp(
   })
 }
 
-export async function hasAskedForHelp(db: Db, { id, sessionId }: Caller): Promise<boolean> {
+export async function hasAskedForHelp(
+  db: Db,
+  { id, sessionId }: Pick<Caller, 'id' | 'sessionId'>,
+): Promise<boolean> {
   const isOwn = and(eq(helpRequests.userId, id), eq(helpRequests.sessionId, sessionId))
   return (await db.$count(helpRequests, and(isOwn, isNull(helpRequests.closedAt)))) > 0
 }

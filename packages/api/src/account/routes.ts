@@ -1,4 +1,4 @@
-import { accountRoutes, memberRoutes, type Rate } from '@snp/contract'
+import { accountRoutes, dayOf, memberRoutes, type Rate } from '@snp/contract'
 import { noteNumberProved } from '../members/accounts'
 import { readMe } from '../members/profile'
 import { readOwnSession } from '../members/sessions'
@@ -7,9 +7,11 @@ import { writeBooks } from '../money/ledger/write'
 import type { Caller } from '../platform/callers'
 import { day } from '../platform/clock'
 import type { Api } from '../platform/domain'
+import { asDownload } from '../platform/http/download'
 import { onlyPage } from '../platform/paging'
 import { spendQuota } from '../platform/quota'
 import { refuse } from '../platform/refusal'
+import { streamDataCopy } from './data-copy'
 import { deleteAccount } from './deletion'
 import { listSessions, revokeSession } from './devices'
 import { eraseDeletedMembers } from './erasure'
@@ -23,6 +25,7 @@ import { readStanding, readWalletRow } from './standing'
 
 /** These codes go to any number that a member types. */
 const numberCodeRate: Rate = { max: 5, perSeconds: day }
+const dataCopyRate: Rate = { max: 5, perSeconds: day }
 
 function registerPins({ deps, route, scheduler }: Api): void {
   /** Refuses first, so that no code is sent or spent for a reset that cannot be made. */
@@ -96,6 +99,12 @@ export function registerAccount(api: Api): void {
   route(accountRoutes.revokeSession, ({ caller, params, body }) =>
     revokeSession(deps, caller, params.id, body?.pin),
   )
+
+  route(accountRoutes.copyOfData, async ({ caller, reply }) => {
+    await spendQuota(deps, `data-copy ${caller.id}`, dataCopyRate)
+    const name = `snp-data-${dayOf(deps.clock.now())}.json`
+    return asDownload(reply, name, 'application/json', streamDataCopy(deps, caller.id))
+  })
 
   route(accountRoutes.deleteAccount, ({ caller, body }) =>
     deleteAccount(deps, pinTryOf(caller, body.pin)),

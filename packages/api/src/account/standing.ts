@@ -5,6 +5,7 @@ import type { Caller } from '../platform/callers'
 import type { Deps } from '../platform/deps'
 import { found } from '../platform/refusal'
 import { counterOf } from './confirmation'
+import { minKeptDays } from './erasure'
 import { hasAskedForHelp } from './help'
 import { findNumberChange, toNumberChange } from './number'
 import { needsSupport, toPinReset } from './pin-reset'
@@ -14,7 +15,11 @@ export async function readWalletRow(db: Db, userId: string): Promise<WalletRow> 
 }
 
 /** An unconfirmed session reads this too, so it holds nothing about money or people. */
-export async function readStanding({ db, clock, vault }: Deps, caller: Caller): Promise<Standing> {
+export async function readStanding(
+  deps: Deps,
+  caller: Pick<Caller, 'id' | 'sessionId' | 'isConfirmed'>,
+): Promise<Standing> {
+  const { db, clock, vault, deletedRecordDays = minKeptDays } = deps
   const now = clock.now()
   const [wallet, numberChange, hasAsked] = await Promise.all([
     readWalletRow(db, caller.id),
@@ -33,6 +38,7 @@ export async function readStanding({ db, clock, vault }: Deps, caller: Caller): 
     reset: pinReset?.pinHash ? toPinReset(pinReset, caller.sessionId) : null,
     numberChange: numberChange ? toNumberChange(vault, numberChange) : null,
     hasAskedForHelp: hasAsked,
+    deletedRecordDays,
     asOf: now.toISOString(),
   }
 }

@@ -1,20 +1,21 @@
-import { media } from '@snp/db'
-import { and, eq, gt, inArray, lte } from 'drizzle-orm'
+import { media, reportedMedia } from '@snp/db'
+import { and, eq, gt, inArray, lte, notExists } from 'drizzle-orm'
 import type { Deps } from '../platform/deps'
 import { released, releaseWhere } from './ownership'
 import { allVariants, storedName } from './variants'
 
 const batchSize = 200
 
-/** Removes released media and uploads that were never attached: the files, then the row. */
+/** Removes released media and uploads that were never attached: the files, then the row. A report keeps its own. */
 export async function sweepMedia({ db, files, clock }: Deps): Promise<void> {
   // Releasing first settles any race with a late attach.
   await releaseWhere(db, and(gt(media.purgeAt, released), lte(media.purgeAt, clock.now())))
+  const reported = db.select().from(reportedMedia).where(eq(reportedMedia.key, media.key))
   for (;;) {
     const rows = await db
       .select({ key: media.key })
       .from(media)
-      .where(eq(media.purgeAt, released))
+      .where(and(eq(media.purgeAt, released), notExists(reported)))
       .limit(batchSize)
     if (rows.length === 0) return
     const keys = rows.map(({ key }) => key)

@@ -12,7 +12,11 @@ const maxKept = 5
 
 type Reader = Pick<Commit, 'tx' | 'now' | 'vault'>
 
-async function isKeptFrom({ tx, now, vault }: Reader, userId: string, handle: string): Promise<boolean> {
+async function isKeptFrom(
+  { tx, now, vault }: Reader,
+  userId: string,
+  handle: string,
+): Promise<boolean> {
   const isOthers = and(
     eq(formerHandles.handleHash, vault.digest('handle', handle)),
     ne(formerHandles.userId, userId),
@@ -27,12 +31,17 @@ export async function isHandleFree(
   handle: string,
 ): Promise<boolean> {
   if (isPosing(handle)) return false
-  if ((await db.$count(users, and(eq(users.handle, handle), ne(users.id, userId)))) > 0) return false
+  if ((await db.$count(users, and(eq(users.handle, handle), ne(users.id, userId)))) > 0)
+    return false
   return !(await isKeptFrom({ tx: db, now: clock.now(), vault }, userId, handle))
 }
 
 /** People go on paying a handle that they know, so nobody else may take it for a while. */
-export async function keepHandle({ tx, now, vault }: Commit, userId: string, handle: string): Promise<void> {
+export async function keepHandle(
+  { tx, now, vault }: Commit,
+  userId: string,
+  handle: string,
+): Promise<void> {
   const kept = { userId, keptUntil: secondsAfter(now, keptSeconds) }
   await tx
     .insert(formerHandles)
@@ -51,7 +60,8 @@ export async function settleHandleChange(
   await tx.delete(formerHandles).where(eq(formerHandles.handleHash, vault.digest('handle', to)))
   if (!from) return
   const isKept = and(eq(formerHandles.userId, userId), gt(formerHandles.keptUntil, now))
-  if ((await tx.$count(formerHandles, isKept)) >= maxKept) throw refuse('too_many_handles', { max: maxKept })
+  if ((await tx.$count(formerHandles, isKept)) >= maxKept)
+    throw refuse('too_many_handles', { max: maxKept })
   await keepHandle(commit, userId, from)
 }
 

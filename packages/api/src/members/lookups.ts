@@ -1,5 +1,5 @@
 import { type Db, users } from '@snp/db'
-import { and, eq, inArray, isNotNull, lt, ne, type SQL, sql } from 'drizzle-orm'
+import { and, eq, inArray, isNotNull, lt, type SQL, sql } from 'drizzle-orm'
 import { hour, secondsAfter } from '../platform/clock'
 import type { Deps } from '../platform/deps'
 import { refuse } from '../platform/refusal'

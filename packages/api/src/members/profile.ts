@@ -1,12 +1,12 @@
-import { settleHandleChange } from './handles'
 import { fromInterestMask, type Me, type ProfileEdit, toInterestMask, wordsOf } from '@snp/contract'
 import { type Db, users, violates, wallets } from '@snp/db'
-import { and, eq } from 'drizzle-orm'
+import { eq } from 'drizzle-orm'
 import type { PgUpdateSetSource } from 'drizzle-orm/pg-core'
 import { inCommit, tellWatchers } from '../platform/commit'
 import type { Deps } from '../platform/deps'
 import { found, refuse } from '../platform/refusal'
 import { setAvatar } from './avatar'
+import { settleHandleChange } from './handles'
 import { toPerson } from './person'
 
 export async function readMe(db: Db, id: string): Promise<Me> {

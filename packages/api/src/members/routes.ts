@@ -1,8 +1,8 @@
-import { sweepHandles } from './handles'
-import { day } from '../platform/clock'
 import { interestIds, interestLabels, type Me, memberRoutes, type ProfileEdit } from '@snp/contract'
+import { day } from '../platform/clock'
 import type { Api } from '../platform/domain'
 import { onlyPage } from '../platform/paging'
+import { sweepHandles } from './handles'
 import { markActive } from './lookups'
 import { readMe, saveProfile, saveSettings } from './profile'
 

@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto'
 import { handleSchema, wordsOf } from '@snp/contract'
-import type { Db } from '@snp/db'
-import { isHandleFree } from '../members/lookups'
+import { isHandleFree } from '../members/handles'
+import type { Deps } from '../platform/deps'
 
 const maxLength = 20
 const suffixDigits = [2, 2, 3, 4, 6]
@@ -20,12 +20,12 @@ function candidatesOf(name: string): string[] {
 }
 
 export async function suggestHandle(
-  db: Db,
+  deps: Deps,
   callerId: string,
   name: string,
 ): Promise<string | null> {
   for (const handle of candidatesOf(name)) {
-    if (handleSchema.safeParse(handle).success && (await isHandleFree(db, callerId, handle)))
+    if (handleSchema.safeParse(handle).success && (await isHandleFree(deps, callerId, handle)))
       return handle
   }
   return null

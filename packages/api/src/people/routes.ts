@@ -8,7 +8,7 @@ import {
 } from '@snp/contract'
 import { users } from '@snp/db'
 import { eq } from 'drizzle-orm'
-import { isHandleFree } from '../members/lookups'
+import { isHandleFree } from '../members/handles'
 import { readMe } from '../members/profile'
 import { hour } from '../platform/clock'
 import type { Api } from '../platform/domain'
@@ -76,11 +76,11 @@ export async function registerPeople(api: Api, readPictures: ReadPictures): Prom
   )
 
   route(peopleRoutes.checkHandle, async ({ caller, params }) => ({
-    isAvailable: await isHandleFree(db, caller.id, params.handle),
+    isAvailable: await isHandleFree(deps, caller.id, params.handle),
   }))
 
   route(peopleRoutes.suggestHandle, async ({ caller, query }) => ({
-    handle: await suggestHandle(db, caller.id, query.name),
+    handle: await suggestHandle(deps, caller.id, query.name),
   }))
 
   route(peopleRoutes.follow, async ({ caller, params }) => {

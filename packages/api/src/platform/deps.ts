@@ -28,6 +28,8 @@ export interface Deps {
   /** Where providers reach this server, with no final slash. Empty in a demo: paths stay relative. */
   publicUrl: string
   isRateLimited: boolean
+  /** How long a deleted member's sealed record is kept, where a licence demands more than 30 days. */
+  deletedRecordDays?: number
   /** An app that gives a lower version is told to update. */
   oldestAppVersion: number
 }

@@ -4,30 +4,36 @@ import { type Commit, tellWatchers } from '../platform/commit'
 import { lockPostOfComment, shiftCommentCount } from './comments'
 import { erasePosts } from './write'
 
-type Sight = 'visible' | 'hidden'
+export type Sight = 'visible' | 'hidden'
 
 const opposite = { visible: 'hidden', hidden: 'visible' } as const
 
-/** Takes a post or story, and its media, out of every member's sight, or back. A deleted one stays so. */
-export async function setPostSight(commit: Commit, id: string, status: Sight): Promise<void> {
+/**
+ * Takes a post or story, and its media, out of every member's sight, or back. A deleted one stays
+ * so. Returns whether that changed anything.
+ */
+export async function setPostSight(commit: Commit, id: string, status: Sight): Promise<boolean> {
   tellWatchers(commit, id)
-  await commit.tx
+  const changed = await commit.tx
     .update(posts)
     .set({ status })
     .where(and(eq(posts.id, id), eq(posts.status, opposite[status])))
+    .returning({ id: posts.id })
+  return changed.length > 0
 }
 
 /** Like `setPostSight`. */
-export async function setCommentSight(commit: Commit, id: string, status: Sight): Promise<void> {
+export async function setCommentSight(commit: Commit, id: string, status: Sight): Promise<boolean> {
   const { tx } = commit
   const postId = await lockPostOfComment(tx, eq(comments.id, id))
-  if (!postId) return
+  if (!postId) return false
   const { length: changed } = await tx
     .update(comments)
     .set({ status })
     .where(and(eq(comments.id, id), eq(comments.status, opposite[status])))
     .returning({ id: comments.id })
   await shiftCommentCount(commit, postId, status === 'visible' ? changed : -changed)
+  return changed > 0
 }
 
 /** Removes a member's posts, stories, comments, likes and views, and corrects others' counts. */

@@ -1,36 +1,24 @@
 import { maxPageSize } from '@snp/contract'
-import type { CaseFile, DisputeClosing } from '@snp/contract/support'
-import { disputes, operatorLog, operators, proposals, transfers, users } from '@snp/db'
-import { and, eq, gt, inArray } from 'drizzle-orm'
+import type { CaseFile, DisputeClosing, MoneyAction } from '@snp/contract/support'
+import { disputes, operatorLog, proposals, transfers, users } from '@snp/db'
+import { eq, inArray } from 'drizzle-orm'
 import { raiseAlert } from '../alerts/raise'
 import { closeDispute } from '../money/disputes/disputes'
 import type { Books } from '../money/ledger/books'
 import { partiesOf, readTransactionRow } from '../money/ledger/read'
 import { toTransaction } from '../money/ledger/views'
 import { writeBooks } from '../money/ledger/write'
-import { hour, secondsAfter } from '../platform/clock'
 import type { Deps } from '../platform/deps'
 import { found, refuse } from '../platform/refusal'
-import { logAction, penOf, readLog } from './log'
+import { logAction, logView, readLog } from './log'
 import { toMemberFile } from './members'
 import { actionsFor, readReversible } from './money-actions'
-
-/** Payments are private, so a look is logged too: once an hour, as the console keeps asking. */
-async function logView(deps: Deps, operatorId: string, targetId: string): Promise<void> {
-  const isRecent = and(
-    eq(operatorLog.targetId, targetId),
-    eq(operatorLog.operatorId, operatorId),
-    eq(operatorLog.action, 'case.viewed'),
-    gt(operatorLog.createdAt, secondsAfter(deps.clock.now(), -hour)),
-  )
-  if ((await deps.db.$count(operatorLog, isRecent)) > 0) return
-  await logAction(penOf(deps, deps.db), operatorId, 'case.viewed', { targetId })
-}
+import { readPending } from './pending'
 
 export async function readCase(deps: Deps, operatorId: string, id: string): Promise<CaseFile> {
   const { db, vault } = deps
   const row = await readTransactionRow(db, id)
-  await logView(deps, operatorId, id)
+  await logView(deps, operatorId, 'case.viewed', id)
   const halves = [id, row.pairId ?? id]
 
   const people = await db
@@ -44,11 +32,8 @@ export async function readCase(deps: Deps, operatorId: string, id: string): Prom
     .from(disputes)
     .where(inArray(disputes.transactionId, halves))
     .orderBy(disputes.createdAt)
-  const [pending] = await db
-    .select({ proposal: proposals, proposerName: operators.name })
-    .from(proposals)
-    .innerJoin(operators, eq(operators.id, proposals.proposerId))
-    .where(and(inArray(proposals.transactionId, halves), eq(proposals.state, 'pending')))
+  const isAbout = inArray(proposals.transactionId, halves)
+  const [proposal = null] = await readPending<MoneyAction>(deps, operatorId, isAbout)
 
   return {
     transaction: toTransaction(vault, row, counterparty),
@@ -73,15 +58,7 @@ export async function readCase(deps: Deps, operatorId: string, id: string): Prom
     })),
     reversible: await readReversible(db, row),
     actions: await actionsFor(db, deps.clock.now(), row),
-    proposal: pending
-      ? {
-          id: pending.proposal.id,
-          action: pending.proposal.action,
-          reason: vault.open(pending.proposal.sealedReason),
-          proposerName: pending.proposerName,
-          isOwn: pending.proposal.proposerId === operatorId,
-        }
-      : null,
+    proposal,
     log: await readLog(deps, inArray(operatorLog.targetId, halves), maxPageSize),
   }
 }

@@ -1,7 +1,8 @@
 import type { LogEntry, LoggedAction } from '@snp/contract/support'
 import { type Db, operatorLog, operators } from '@snp/db'
-import { desc, eq, type SQL } from 'drizzle-orm'
+import { and, desc, eq, gt, type SQL } from 'drizzle-orm'
 import { v7 as uuid } from 'uuid'
+import { hour, secondsAfter } from '../platform/clock'
 import type { Commit } from '../platform/commit'
 import type { Deps } from '../platform/deps'
 
@@ -23,6 +24,23 @@ export async function logAction(
   await tx
     .insert(operatorLog)
     .values({ id: uuid(), operatorId, action, targetId, sealedReason, createdAt: now })
+}
+
+/** Payments and accounts are private, so a look is logged too: once an hour, as the console keeps asking. */
+export async function logView(
+  deps: Deps,
+  operatorId: string,
+  action: 'case.viewed' | 'member.viewed',
+  targetId: string,
+): Promise<void> {
+  const isRecent = and(
+    eq(operatorLog.targetId, targetId),
+    eq(operatorLog.operatorId, operatorId),
+    eq(operatorLog.action, action),
+    gt(operatorLog.createdAt, secondsAfter(deps.clock.now(), -hour)),
+  )
+  if ((await deps.db.$count(operatorLog, isRecent)) > 0) return
+  await logAction(penOf(deps, deps.db), operatorId, action, { targetId })
 }
 
 /** Newest first. */

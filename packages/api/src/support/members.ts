@@ -1,9 +1,11 @@
 import { idSchema, type Page, type PageQuery } from '@snp/contract'
 import type { MemberFile, StatusChange } from '@snp/contract/support'
 import { type Db, users } from '@snp/db'
-import { and, eq, gt } from 'drizzle-orm'
+import { and, eq, gt, type SQL } from 'drizzle-orm'
+import { dropMembersChanges } from '../account/rescue'
 import { raiseAlert } from '../alerts/raise'
 import { toPerson } from '../members/person'
+import { tellStanding } from '../members/sessions'
 import type { Books, Owner } from '../money/ledger/books'
 import { tellWatchers } from '../platform/commit'
 import { readCursor, toPage } from '../platform/paging'
@@ -12,6 +14,10 @@ import { logAction } from './log'
 
 export function toMemberFile(row: Omit<Owner, 'language'>): MemberFile {
   return { ...toPerson(row), status: row.status }
+}
+
+export async function readMemberFile(db: Db, id: string): Promise<MemberFile> {
+  return toMemberFile(found((await db.select().from(users).where(eq(users.id, id)))[0]))
 }
 
 /** In books that hold the member's wallet, so that no payment of theirs slips in after it. */
@@ -25,21 +31,24 @@ export async function setMemberStatus(
   if (before === 'deleted') throw refuse('action_unavailable')
   if (before === status) return
   await books.tx.update(users).set({ status }).where(eq(users.id, userId))
+  if (status === 'suspended') await dropMembersChanges(books, userId)
   tellWatchers(books, userId)
+  tellStanding(books, userId)
   const event = `member.${status}` as const
   await logAction(books, operatorId, event, { targetId: userId, reason })
   await raiseAlert(books, { userId, event, refId: userId })
 }
 
-export async function listSuspended(
+export async function listMembers(
   db: Db,
+  which: SQL,
   { cursor, limit }: PageQuery,
 ): Promise<Page<MemberFile>> {
   const afterId = readCursor(idSchema, cursor)
   const rows = await db
     .select()
     .from(users)
-    .where(and(eq(users.status, 'suspended'), afterId ? gt(users.id, afterId) : undefined))
+    .where(and(which, afterId ? gt(users.id, afterId) : undefined))
     .orderBy(users.id)
     .limit(limit + 1)
   return toPage(rows, limit, ({ id }) => id, toMemberFile)

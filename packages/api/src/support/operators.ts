@@ -63,7 +63,7 @@ function retireCredentials(
     await tx.delete(operatorSessions).where(eq(operatorSessions.operatorId, row.id))
     await tx
       .update(proposals)
-      .set({ state: 'rejected' })
+      .set({ state: 'rejected', sealedPhone: null })
       .where(and(eq(proposals.proposerId, row.id), eq(proposals.state, 'pending')))
     await logAction(penOf(deps, tx), row.id, action)
     return true

@@ -1,42 +1,84 @@
-import type { ProposalForm } from '@snp/contract/support'
+import type {
+  AccountProposalForm,
+  LoggedAction,
+  MoneyAction,
+  ProposalForm,
+} from '@snp/contract/support'
 import { type ProposalRow, proposals } from '@snp/db'
-import { and, eq } from 'drizzle-orm'
+import { and, eq, type SQL } from 'drizzle-orm'
 import { v7 as uuid } from 'uuid'
+import { isNumberTaken } from '../account/number'
 import type { Books } from '../money/ledger/books'
 import { partiesOf, readTransactionRow } from '../money/ledger/read'
 import { writeBooks } from '../money/ledger/write'
 import type { Deps } from '../platform/deps'
 import { found, refuse } from '../platform/refusal'
+import { accountActionsFor, carryOutOnAccount } from './accounts/actions'
 import { endDispute } from './cases'
 import { logAction } from './log'
 import { actionsFor, carryOut, prepare } from './money-actions'
 
-/** Returns the proposal's id. Its own proposer asking again gets the same one. */
+type Draft = Pick<ProposalRow, 'proposerId' | 'action'> &
+  ({ transactionId: string } | { memberId: string }) & { reason: string; phone?: string }
+
+/**
+ * Returns the proposal's id. `isRival` picks the pending proposals that it cannot stand beside,
+ * except that its own proposer asking again gets the same one.
+ */
+async function file(
+  books: Books,
+  { reason, phone, ...draft }: Draft,
+  isRival: SQL | undefined,
+  logged: LoggedAction,
+): Promise<string> {
+  const { tx, vault } = books
+  const [pending] = await tx
+    .select()
+    .from(proposals)
+    .where(and(isRival, eq(proposals.state, 'pending')))
+  if (pending) {
+    const isSamePhone = !pending.sealedPhone || vault.open(pending.sealedPhone) === phone
+    const isRepeat = pending.proposerId === draft.proposerId && pending.action === draft.action
+    if (isRepeat && isSamePhone) return pending.id
+    throw refuse('proposal_pending')
+  }
+  const id = uuid()
+  const sealed = { sealedReason: vault.seal(reason), sealedPhone: phone && vault.seal(phone) }
+  await tx.insert(proposals).values({ ...draft, ...sealed, id, state: 'pending' })
+  const targetId = 'memberId' in draft ? draft.memberId : draft.transactionId
+  await logAction(books, draft.proposerId, logged, { targetId, reason })
+  return id
+}
+
 export async function propose(
   deps: Deps,
   proposerId: string,
   id: string,
-  { action, reason }: ProposalForm,
+  form: ProposalForm,
 ): Promise<string> {
   return writeBooks(deps, await partiesOf(deps.db, id), async (books) => {
-    const { tx, now, vault } = books
-    const row = await readTransactionRow(tx, id)
-    if (!(await actionsFor(tx, now, row)).includes(action)) throw refuse('action_unavailable')
-
+    const row = await readTransactionRow(books.tx, id)
+    const possible = await actionsFor(books.tx, books.now, row)
+    if (!possible.includes(form.action)) throw refuse('action_unavailable')
     const transactionId = row.type === 'receipt' ? found(row.pairId) : id
-    const [pending] = await tx
-      .select()
-      .from(proposals)
-      .where(and(eq(proposals.transactionId, transactionId), eq(proposals.state, 'pending')))
-    if (pending?.proposerId === proposerId && pending.action === action) return pending.id
-    if (pending) throw refuse('proposal_pending')
+    const isRival = eq(proposals.transactionId, transactionId)
+    return file(books, { ...form, proposerId, transactionId }, isRival, `proposal.${form.action}`)
+  })
+}
 
-    const proposal = { id: uuid(), transactionId, action, proposerId }
-    await tx
-      .insert(proposals)
-      .values({ ...proposal, sealedReason: vault.seal(reason), state: 'pending' })
-    await logAction(books, proposerId, `proposal.${action}`, { targetId: transactionId, reason })
-    return proposal.id
+export function proposeOnAccount(
+  deps: Deps,
+  proposerId: string,
+  memberId: string,
+  form: AccountProposalForm,
+): Promise<string> {
+  return writeBooks(deps, [memberId], async (books) => {
+    const { action } = form
+    if (!(await accountActionsFor(books.tx, memberId)).includes(action))
+      throw refuse('action_unavailable')
+    if ('phone' in form && (await isNumberTaken(books.tx, form.phone))) throw refuse('number_taken')
+    const isRival = and(eq(proposals.memberId, memberId), eq(proposals.action, action))
+    return file(books, { ...form, proposerId, memberId }, isRival, `account.${action}`)
   })
 }
 
@@ -59,29 +101,46 @@ async function decide(
   apply?: (books: Books) => Promise<void>,
 ): Promise<void> {
   const isThis = eq(proposals.id, id)
-  const { transactionId } = await readProposal(deps, id)
-  await writeBooks(deps, await partiesOf(deps.db, transactionId), async (books) => {
+  const { transactionId, memberId } = await readProposal(deps, id)
+  const targetId = found(memberId ?? transactionId)
+  const walletIds = memberId ? [memberId] : await partiesOf(deps.db, targetId)
+  await writeBooks(deps, walletIds, async (books) => {
     // Locked too, since disabling its proposer rejects it without any wallet.
     const proposal = found((await books.tx.select().from(proposals).where(isThis).for('update'))[0])
     if (proposal.state === state) return
     if (proposal.state !== 'pending') throw refuse('already_decided')
     await apply?.(books)
-    await books.tx.update(proposals).set({ state, deciderId }).where(isThis)
-    await logAction(books, deciderId, `proposal.${state}`, { targetId: transactionId, reason })
+    await books.tx
+      .update(proposals)
+      .set({ state, deciderId, decidedAt: books.now, sealedPhone: null })
+      .where(isThis)
+    await logAction(books, deciderId, `${memberId ? 'account' : 'proposal'}.${state}`, {
+      targetId,
+      reason,
+    })
   })
 }
 
+async function moveMoney(books: Books, action: MoneyAction, transactionId: string): Promise<void> {
+  if (!(await carryOut(books, action, transactionId))) return
+  const moved = await readTransactionRow(books.tx, transactionId)
+  const other = moved.pairId ? [await readTransactionRow(books.tx, moved.pairId)] : []
+  for (const half of [moved, ...other]) {
+    if (half.disputeState === 'open') await endDispute(books, half.id, 'resolved')
+  }
+}
+
 export async function approveProposal(deps: Deps, deciderId: string, id: string): Promise<void> {
-  const { action, transactionId, proposerId, state } = await readProposal(deps, id)
-  if (state === 'pending' && proposerId !== deciderId) await prepare(deps, action, transactionId)
-  await decide(deps, id, { deciderId, state: 'approved' }, async (books) => {
-    if (proposerId === deciderId) throw refuse('second_operator_needed')
-    if (!(await carryOut(books, action, transactionId))) return
-    const moved = await readTransactionRow(books.tx, transactionId)
-    const other = moved.pairId ? [await readTransactionRow(books.tx, moved.pairId)] : []
-    for (const half of [moved, ...other]) {
-      if (half.disputeState === 'open') await endDispute(books, half.id, 'resolved')
-    }
+  const proposal = await readProposal(deps, id)
+  const { transactionId, memberId, proposerId, state } = proposal
+  const moneyAction = proposal.action as MoneyAction
+  const isSecond = proposerId !== deciderId
+  if (transactionId && state === 'pending' && isSecond)
+    await prepare(deps, moneyAction, transactionId)
+  await decide(deps, id, { deciderId, state: 'approved' }, (books) => {
+    if (!isSecond) throw refuse('second_operator_needed')
+    if (memberId) return carryOutOnAccount(books, memberId, proposal)
+    return moveMoney(books, moneyAction, found(transactionId))
   })
 }
 

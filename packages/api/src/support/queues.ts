@@ -23,7 +23,7 @@ function queuesAt(now: Date): Record<CaseQueue, SQL> {
   }
 }
 
-async function listCases(
+export async function listCases(
   db: Db,
   which: SQL,
   { cursor, limit }: PageQuery,
@@ -66,6 +66,21 @@ export function lookUpReference(db: Db, reference: string): Promise<Page<CaseLin
   return listCases(db, which, { limit: maxPageSize })
 }
 
+/** A member's own half of each payment that either side has disputed. */
+export async function listDisputed(db: Db, userId: string): Promise<CaseLine[]> {
+  const which = sql`${transactions.id} = any(array(
+    select case when t.user_id = ${userId} then t.id else t.pair_id end
+    from disputes d join transactions t on t.id = d.transaction_id
+    where d.user_id = ${userId} or t.counterparty_id = ${userId}
+    order by d.created_at desc limit ${maxPageSize}))`
+  return (await listCases(db, which, { limit: maxPageSize })).items
+}
+
+/** A condition on `users`. */
+export const isAccountWaiting = sql`${users.id} = any(array(
+  select user_id from help_requests where closed_at is null
+  union select member_id from proposals where state = 'pending'))`
+
 export async function countWaiting({ db, clock }: Deps): Promise<Overview['waiting']> {
   const count = (table: Table, which: SQL): SQL =>
     sql`(select count(*)::int from (select from ${table} where ${which} limit ${maxQueueCount}) few)`
@@ -73,7 +88,8 @@ export async function countWaiting({ db, clock }: Deps): Promise<Overview['waiti
     ([name, which]) => sql`${count(transactions, which)} as ${sql.identifier(name)}`,
   )
   const [counts] = await db.rows<Overview['waiting']>(
-    sql`select ${count(reports, isOpenReport)} as reports, ${sql.join(ofCases, sql`, `)}`,
+    sql`select ${count(reports, isOpenReport)} as reports, ${count(users, isAccountWaiting)} as accounts,
+      ${sql.join(ofCases, sql`, `)}`,
   )
   return found(counts)
 }

@@ -1,16 +1,17 @@
 import { idSchema } from '@snp/contract'
 import { caseRoutes, moderationRoutes, operatorRoutes } from '@snp/contract/support'
-import { operatorLog } from '@snp/db'
-import { lt } from 'drizzle-orm'
+import { operatorLog, users } from '@snp/db'
+import { eq, lt } from 'drizzle-orm'
 import { sendMedia } from '../media'
 import { writeBooks } from '../money/ledger/write'
 import { readTransfer } from '../money/transfers/read'
 import { recheckTransfer } from '../money/transfers/support'
 import type { Api } from '../platform/domain'
 import { readCursor, toPage } from '../platform/paging'
+import { registerAccountSupport } from './accounts/routes'
 import { decideDispute, readCase } from './cases'
 import { logAction, penOf, readLog } from './log'
-import { listSuspended, setMemberStatus } from './members'
+import { listMembers, setMemberStatus } from './members'
 import { approveProposal, propose, rejectProposal } from './proposals'
 import { countWaiting, listQueue, lookUpReference } from './queues'
 import { decideReport, reopenReport } from './reports/decisions'
@@ -44,13 +45,13 @@ function registerOperators({ deps, route }: Api): void {
 }
 
 function registerModeration({ deps, route }: Api): void {
-  route(moderationRoutes.reports, ({ query }) => listReports(deps.db, query))
+  route(moderationRoutes.reports, ({ query }) => listReports(deps, query))
 
   route(moderationRoutes.decideReport, ({ operator, params, body }) =>
     decideReport(deps, operator.id, params.id, body),
   )
 
-  route(moderationRoutes.hidden, ({ query }) => listHidden(deps.db, query))
+  route(moderationRoutes.hidden, ({ query }) => listHidden(deps, query))
 
   route(moderationRoutes.reopenReport, ({ operator, params, body }) =>
     reopenReport(deps, operator.id, params.id, body.reason),
@@ -60,7 +61,9 @@ function registerModeration({ deps, route }: Api): void {
     sendMedia(deps, await findReportedMedia(deps.db, params.key), query, reply),
   )
 
-  route(moderationRoutes.suspended, ({ query }) => listSuspended(deps.db, query))
+  route(moderationRoutes.suspended, ({ query }) =>
+    listMembers(deps.db, eq(users.status, 'suspended'), query),
+  )
 
   route(moderationRoutes.setStatus, ({ operator, params: { id }, body }) =>
     writeBooks(deps, [id], (books) => setMemberStatus(books, operator.id, id, body)),
@@ -100,4 +103,5 @@ export function registerSupport(api: Api): void {
   registerOperators(api)
   registerModeration(api)
   registerCases(api)
+  registerAccountSupport(api)
 }

@@ -12,6 +12,7 @@ import {
 import { mediaSchema } from '../media'
 import { meSchema, type Person, personSchema } from '../member'
 import { relationNewsSchema } from '../people'
+import { withoutFigures } from '../rules/names'
 import { type AlertEvent, alertCatalog, alertKinds, definitionOf } from './catalog'
 import { describeOthers, groupWordingOf } from './groups'
 
@@ -55,7 +56,7 @@ export function describeAlert(
   }: Pick<Alert, 'event' | 'actor' | 'amount' | 'otherCount'>,
   language: Language,
 ): string {
-  const name = nameOf(actor, language)
+  const name = withoutFigures(nameOf(actor, language))
   const group = otherCount > 0 && groupWordingOf(event)
   return group
     ? say(group, language, { name, others: describeOthers(otherCount, language) })

@@ -1,6 +1,7 @@
 import type { AlertCatalog } from './definition'
 
 const settings = { kind: 'security', path: 'settings' } as const
+const notice = { kind: 'security', path: 'notifications' } as const
 const receipt = { kind: 'txn', path: 'transactions/{id}' } as const
 
 export const supportAlerts = {
@@ -13,6 +14,21 @@ export const supportAlerts = {
     ...settings,
     en: 'Your suspension is lifted',
     fr: 'Votre suspension est levée',
+  },
+  'post.hidden': {
+    ...notice,
+    en: 'Support hid something that you posted, after a report',
+    fr: 'L’assistance a masqué une de vos publications après un signalement',
+  },
+  'comment.hidden': {
+    ...notice,
+    en: 'Support hid one of your comments, after a report',
+    fr: 'L’assistance a masqué un de vos commentaires après un signalement',
+  },
+  'content.restored': {
+    ...notice,
+    en: 'Support looked again, and what it hid is back',
+    fr: 'Après réexamen, l’assistance a rétabli ce qu’elle avait masqué',
   },
   'dispute.resolved': {
     ...receipt,

@@ -23,8 +23,8 @@ export const supportErrors = {
   },
   proposal_pending: {
     status: 409,
-    en: 'Another proposal already waits for this transaction.',
-    fr: 'Une autre proposition est déjà en attente pour cette transaction.',
+    en: 'Another proposal about this already waits.',
+    fr: 'Une autre proposition à ce sujet est déjà en attente.',
   },
   already_decided: {
     status: 409,

@@ -19,8 +19,13 @@ const letterOfDigit: Record<string, string> = { 0: 'o', 1: 'i', 3: 'e', 4: 'a', 
 
 /** Words as the eye takes them: Cyrillic "а" is "a", "l" is "I", and "rn" is "m". */
 function shapesOf(text: string): string[] {
-  const plain = foldText(toLatin(cleanName(text)))
-  return plain.replace(/l/g, 'i').replace(/rn/g, 'm').match(/[\p{L}\p{N}]+/gu) ?? []
+  const plain = foldText(toLatin(cleanName(text).replace(/^l['’]/i, '')))
+  return (
+    plain
+      .replace(/l/g, 'i')
+      .replace(/rn/g, 'm')
+      .match(/[\p{L}\p{N}]+/gu) ?? []
+  )
 }
 
 function readDigitsAsLetters(word: string): string {
@@ -42,7 +47,9 @@ const ours = anyOf(`snp support admin administrator administrateur administratio
 /** Refused when a name holds nothing else. "Momo" is also a common first name, so it is not here. */
 const roles = anyOf(`assistance aide help service services client clients customer security
   securite system systeme staff team equipe official officiel officielle wallet verified root`)
-const fillers = anyOf('the my le la de du desk care centre center app orange momo money ci sn bj bf tg')
+const fillers = anyOf(
+  'the my le la de du desk care centre center app orange momo money ci sn bj bf tg',
+)
 const onlySuchWords = new RegExp(`^(?:${ours}|${roles}|${fillers})+$`)
 const hasOurs = new RegExp(ours)
 const hasRole = new RegExp(`${ours}|${roles}`)
@@ -81,7 +88,7 @@ export function checkName(name: string): ProblemName | null {
 }
 
 /** 100 or more, however it is grouped, or a round "50k". */
-const figure = /\p{N}(?:[\s,.'’_]?[\p{N}Oo]){2,}|\p{N}+\s?k\b/giu
+const figure = /\p{N}(?:[\s\p{Cf},.'’_]?[\p{N}Oo]){2,}|\p{N}+\s?k\b/giu
 
 /** For a sentence about money, where the only figure must be the real one. */
 export function withoutFigures(name: string): string {

@@ -24,7 +24,7 @@ const caseQueueSchema = z.enum(['disputes', 'stuck', 'suspense', 'debts', 'appro
 export type CaseQueue = z.infer<typeof caseQueueSchema>
 
 /** A line of a list. The note is left out: only opening a case shows it, and that is logged. */
-const caseLineSchema = transactionSchema
+export const caseLineSchema = transactionSchema
   .pick({ id: true, type: true, status: true, amount: true, reference: true, createdAt: true })
   .extend({ owner: memberFileSchema })
 export type CaseLine = z.infer<typeof caseLineSchema>
@@ -43,6 +43,14 @@ export type MoneyAction = z.infer<typeof moneyActionSchema>
 
 const proposalFormSchema = reasonBody.extend({ action: moneyActionSchema })
 export type ProposalForm = z.infer<typeof proposalFormSchema>
+
+export const proposalSchema = z.object({
+  id: idSchema,
+  reason: z.string(),
+  proposerName: z.string(),
+  isOwn: z.boolean(),
+})
+export type PendingProposal = z.infer<typeof proposalSchema>
 
 const caseFileSchema = z.object({
   transaction: transactionSchema,
@@ -74,15 +82,7 @@ const caseFileSchema = z.object({
   reversible: z.int(),
   /** What may be proposed now. */
   actions: z.array(moneyActionSchema),
-  proposal: z
-    .object({
-      id: idSchema,
-      action: moneyActionSchema,
-      reason: z.string(),
-      proposerName: z.string(),
-      isOwn: z.boolean(),
-    })
-    .nullable(),
+  proposal: proposalSchema.extend({ action: moneyActionSchema }).nullable(),
   log: z.array(logEntrySchema),
 })
 export type CaseFile = z.infer<typeof caseFileSchema>

@@ -5,19 +5,25 @@ import { meSchema, personSchema } from '../member'
 import { reportTargetTypes } from '../reports'
 import { reasonBody } from './operators'
 
-/** Operators see no phone numbers. */
+/** A list shows no phone number. */
 export const memberFileSchema = personSchema.extend({ status: meSchema.shape.status })
 export type MemberFile = z.infer<typeof memberFileSchema>
 
-const reportFileSchema = z.object({
+export const reportFileSchema = z.object({
   id: idSchema,
   targetType: z.enum(reportTargetTypes),
   reason: z.string(),
   details: z.string(),
   reporter: memberFileSchema,
   author: memberFileSchema,
-  /** A post's caption and media, a comment's text, or a member's bio and avatar. Null when gone. */
-  content: z.object({ text: z.string(), media: z.array(mediaSchema) }).nullable(),
+  /**
+   * As it was when reported: a post's caption and media, a comment's text, or a member's bio and
+   * avatar, under the author's name of the time. Null when it is no longer kept.
+   */
+  content: z
+    .object({ byline: z.string(), text: z.string(), media: z.array(mediaSchema) })
+    .nullable(),
+  state: z.enum(['open', 'actioned', 'dismissed']),
   isHidden: z.boolean(),
   createdAt: timeSchema,
 })

@@ -27,6 +27,19 @@ const loggedActionSchema = z.enum([
   'report.reopened',
   'member.suspended',
   'member.active',
+  'member.searched',
+  'member.viewed',
+  'member.exported',
+  'member.sign_out',
+  'member.cancel_reset',
+  'member.cancel_number_change',
+  'member.close_help',
+  'account.reset_pin',
+  'account.change_number',
+  'account.detach_number',
+  'account.unseal',
+  'account.approved',
+  'account.rejected',
   'case.viewed',
   'case.rechecked',
   'dispute.resolved',
@@ -61,7 +74,7 @@ export const maxQueueCount = 1000
 const overviewSchema = z.object({
   operatorName: z.string(),
   waiting: z.record(
-    z.enum(['reports', 'disputes', 'stuck', 'suspense', 'debts', 'approvals']),
+    z.enum(['reports', 'disputes', 'stuck', 'suspense', 'debts', 'approvals', 'accounts']),
     z.int(),
   ),
 })

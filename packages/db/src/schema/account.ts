@@ -79,6 +79,8 @@ export const erasures = pgTable(
     userId: uuid()
       .primaryKey()
       .references(() => users.id),
+    /** Who they were and where their money went, which two operators can open until the last pass. */
+    sealedRecord: text(),
     deletedAt: time().notNull(),
     dueAt: time().notNull(),
   },

@@ -115,6 +115,9 @@ export const transactions = pgTable(
       .where(
         sql`${table.refundOfId} is not null and ${table.type} = 'send' and ${table.status} = 'completed'`,
       ),
+    index('transactions_by_provider_ref')
+      .on(sql`upper(${table.providerRef})`)
+      .where(sql`${table.providerRef} is not null`),
     index('transactions_history').on(table.userId, table.type, table.createdAt, table.id),
     index('transactions_payees')
       .on(table.userId, table.counterpartyId, table.createdAt)

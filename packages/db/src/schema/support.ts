@@ -1,8 +1,9 @@
-import type { LoggedAction, MoneyAction } from '@snp/contract/support'
+import type { AccountAction, LoggedAction, MoneyAction } from '@snp/contract/support'
 import { sql } from 'drizzle-orm'
 import { check, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core'
 import { time } from './columns'
 import { transactions } from './ledger'
+import { users } from './users'
 
 /** Support staff. They are never deleted, so that the log keeps their names. */
 export const operators = pgTable('operators', {
@@ -40,27 +41,34 @@ export const operatorLog = pgTable(
   (table) => [index().on(table.targetId, table.id)],
 )
 
-/** A move of money by hand. Change it only under the locks of its transaction's wallets. */
+/** What takes two operators, about a transaction or a member. Change it only under their wallets' locks. */
 export const proposals = pgTable(
   'proposals',
   {
     id: uuid().primaryKey(),
     /** For a reversal, the send and never its receipt. */
-    transactionId: uuid()
-      .notNull()
-      .references(() => transactions.id),
-    action: text().$type<MoneyAction>().notNull(),
+    transactionId: uuid().references(() => transactions.id),
+    memberId: uuid().references(() => users.id),
+    action: text().$type<MoneyAction | AccountAction>().notNull(),
+    /** The number to move to, while the proposal is pending. */
+    sealedPhone: text(),
     sealedReason: text().notNull(),
     state: text().$type<'pending' | 'approved' | 'rejected'>().notNull(),
     proposerId: uuid()
       .notNull()
       .references(() => operators.id),
     deciderId: uuid().references(() => operators.id),
+    decidedAt: time(),
   },
   (table) => [
     uniqueIndex('proposals_one_pending')
       .on(table.transactionId)
       .where(sql`${table.state} = 'pending'`),
+    index('proposals_by_member').on(table.memberId).where(sql`${table.memberId} is not null`),
+    check(
+      'proposals_one_subject',
+      sql`(${table.transactionId} is null) <> (${table.memberId} is null)`,
+    ),
     check(
       'proposals_two_operators',
       sql`${table.state} <> 'approved' or (${table.deciderId} <> ${table.proposerId}) is true`,

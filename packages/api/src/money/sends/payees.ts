@@ -59,11 +59,9 @@ export async function readPayee(deps: Deps, payerId: string, payeeId: string): P
   return found(payee)
 }
 
-export function readContacts(deps: Deps, payerId: string): Promise<Payee[]> {
-  return readPayees(
-    deps,
-    payerId,
-    sql`${users.id} = any(array(
+/** Recent payees, friends and people followed. */
+export function isContactOf(payerId: string): SQL {
+  return sql`${users.id} = any(array(
       (select counterparty_id from transactions where user_id = ${payerId} and ${isKeptPayment}
        order by created_at desc limit ${scannedSends})
       union
@@ -71,6 +69,9 @@ export function readContacts(deps: Deps, payerId: string): Promise<Payee[]> {
        order by created_at desc limit ${maxContacts})
       union
       (select followee_id from follows where follower_id = ${payerId}
-       order by created_at desc limit ${maxContacts})))`,
-  )
+       order by created_at desc limit ${maxContacts})))`
+}
+
+export function readContacts(deps: Deps, payerId: string): Promise<Payee[]> {
+  return readPayees(deps, payerId, isContactOf(payerId))
 }

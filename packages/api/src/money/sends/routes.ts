@@ -2,6 +2,7 @@ import { sendRoutes } from '@snp/contract'
 import type { Api } from '../../platform/domain'
 import { onlyPage } from '../../platform/paging'
 import { pinTryOf } from '../ledger/pin'
+import { readCautions } from './cautions'
 import { readContacts, readPayee } from './payees'
 import { createSender } from './sender'
 
@@ -14,5 +15,8 @@ export function registerSends({ deps, route }: Api): void {
 
   route(sendRoutes.contacts, async ({ caller }) => onlyPage(await readContacts(deps, caller.id)))
 
-  route(sendRoutes.payee, ({ caller, params }) => readPayee(deps, caller.id, params.id))
+  route(sendRoutes.payee, async ({ caller, params }) => {
+    const payee = await readPayee(deps, caller.id, params.id)
+    return { ...payee, cautions: await readCautions(deps, caller.id, payee) }
+  })
 }

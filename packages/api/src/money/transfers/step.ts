@@ -39,6 +39,7 @@ function record(deps: Deps, { transaction }: Transfer, finding: Finding): Promis
 /**
  * Commits the mark that a call is about to be made. It is null when the transfer has ended or
  * another worker took this turn, so not even a lapsed lease can lead to a second first call.
+ * A payout also waits here while its member is suspended.
  */
 function markSubmitted(deps: Deps, seen: Transfer): Promise<Transfer | null> {
   const { id, userId } = seen.transaction
@@ -46,6 +47,8 @@ function markSubmitted(deps: Deps, seen: Transfer): Promise<Transfer | null> {
     const { transaction, job } = await readTransfer(books.tx, id)
     if (job.submissions !== seen.job.submissions || !isUnderWay(transaction)) return null
     if (awaitsCode(transaction) || isOverdue(transaction, books.now)) return null
+    const isSuspended = books.owners.get(userId)?.status === 'suspended'
+    if (isSuspended && transaction.type === 'withdrawal') return null
     await books.tx
       .update(transfers)
       .set({ submissions: job.submissions + 1 })

@@ -9,7 +9,7 @@ import { closeAttempt } from '../ledger/cancel'
 import { hasStateWhere } from '../ledger/read'
 import { toWallet } from '../ledger/views'
 import { readHistory, readTransactions } from './history'
-import { streamStatement } from './statement'
+import { sendStatement } from './statement'
 
 export function registerWallet({ deps, route }: Api): void {
   const { db, clock } = deps
@@ -39,14 +39,7 @@ export function registerWallet({ deps, route }: Api): void {
 
   route(walletRoutes.history, ({ caller, query }) => readHistory(deps, caller.id, query))
 
-  route(walletRoutes.statement, async ({ caller, query, language, reply }) => {
-    const name = `statement-${dayOf(clock.now())}.csv`
-    reply
-      .type('text/csv; charset=utf-8')
-      .header('content-disposition', `attachment; filename="${name}"`)
-    // Fastify sends a stream as it is, and the caller reads it as the text that the contract names.
-    return streamStatement(deps, caller.id, query, language) as unknown as string
-  })
+  route(walletRoutes.statement, async (call) => sendStatement(deps, call.caller.id, call))
 
   route(walletRoutes.underWay, async ({ caller }) =>
     onlyPage(

@@ -1,5 +1,6 @@
 import { Readable } from 'node:stream'
 import {
+  dayOf,
   type HistoryFilter,
   type Language,
   lineKindOf,
@@ -9,9 +10,11 @@ import {
 } from '@snp/contract'
 import { type EntryRow, ledgerEntries, transactions, users } from '@snp/db'
 import { and, desc, eq, sql } from 'drizzle-orm'
+import type { FastifyReply } from 'fastify'
 import { personColumns } from '../../members/person'
 import { minute, secondsAfter } from '../../platform/clock'
 import type { Deps } from '../../platform/deps'
+import { asDownload } from '../../platform/http/download'
 import { toTransaction } from '../ledger/views'
 import { asText, toCsv } from './csv'
 import { isInPeriod } from './period'
@@ -88,7 +91,7 @@ function columnsFor(language: Language, offsetMinutes: number): Column[] {
 }
 
 /** Newest first, and a page at a time, so that a long history costs no more memory. */
-export function streamStatement(
+function streamStatement(
   deps: Deps,
   userId: string,
   filter: HistoryFilter,
@@ -107,4 +110,13 @@ export function streamStatement(
     } while (lines.length === linesPerRead)
   }
   return Readable.from(chunks(), { objectMode: false })
+}
+
+export function sendStatement(
+  deps: Deps,
+  userId: string,
+  { query, language, reply }: { query: HistoryFilter; language: Language; reply: FastifyReply },
+): string {
+  const name = `statement-${dayOf(deps.clock.now())}.csv`
+  return asDownload(reply, name, 'text/csv', streamStatement(deps, userId, query, language))
 }

@@ -1,11 +1,12 @@
 import type { ReportDecision } from '@snp/contract/support'
 import { type Db, type ReportRow, reports } from '@snp/db'
 import { and, eq } from 'drizzle-orm'
+import { raiseAlert } from '../../alerts/raise'
 import type { Books } from '../../money/ledger/books'
 import { writeBooks } from '../../money/ledger/write'
 import type { Deps } from '../../platform/deps'
 import { found, refuse } from '../../platform/refusal'
-import { setCommentSight, setPostSight } from '../../posts/removal'
+import { type Sight, setCommentSight, setPostSight } from '../../posts/removal'
 import { logAction } from '../log'
 import { setMemberStatus } from '../members'
 import { isOpenReport } from './files'
@@ -20,6 +21,16 @@ async function withReport(
     found((await db.select().from(reports).where(eq(reports.id, id)))[0])
   const { targetUserId } = await read(deps.db)
   await writeBooks(deps, [targetUserId], async (books) => work(books, await read(books.tx)))
+}
+
+/** Hides a post or comment, or shows it again, and tells its author if that changed anything. */
+async function setSight(books: Books, report: ReportRow, sight: Sight): Promise<void> {
+  const { targetType, targetId, targetUserId: userId } = report
+  if (targetType === 'user') return
+  const change = targetType === 'post' ? setPostSight : setCommentSight
+  if (!(await change(books, targetId, sight))) return
+  const event = sight === 'hidden' ? (`${targetType}.hidden` as const) : 'content.restored'
+  await raiseAlert(books, { userId, event, refId: targetId })
 }
 
 export function decideReport(
@@ -39,9 +50,7 @@ export function decideReport(
     }
     if (before !== 'open') return
 
-    const sight = decision === 'dismiss' ? 'visible' : 'hidden'
-    if (targetType === 'post') await setPostSight(books, targetId, sight)
-    if (targetType === 'comment') await setCommentSight(books, targetId, sight)
+    await setSight(books, report, decision === 'dismiss' ? 'visible' : 'hidden')
     await tx
       .update(reports)
       .set({ state, closedAt: now })

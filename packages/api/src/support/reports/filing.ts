@@ -1,34 +1,58 @@
-import { reportRate, reportRoutes } from '@snp/contract'
+import { isDeepStrictEqual } from 'node:util'
+import { type RouteRequest, reportRate, reportRoutes } from '@snp/contract'
 import { reports } from '@snp/db'
-import { sql } from 'drizzle-orm'
+import { and, eq } from 'drizzle-orm'
 import { v7 as uuid } from 'uuid'
-import { requireOther } from '../../members/lookups'
+import { lockMembers, requireOther } from '../../members/lookups'
+import { hour } from '../../platform/clock'
+import { inCommit } from '../../platform/commit'
+import type { Deps } from '../../platform/deps'
 import type { Api } from '../../platform/domain'
 import { spendQuota } from '../../platform/quota'
 import { found } from '../../platform/refusal'
+import { gatherEvidence, keepEvidence, openEvidence, tendEvidence } from './evidence'
+import { isOpenReport } from './files'
 import { reportTargets } from './targets'
 
-export function registerReports({ deps, route }: Api): void {
+type ReportForm = RouteRequest<typeof reportRoutes.create>['body']
+
+/** Returns the report's id. Only an exact repeat, as after a lost reply, makes no new report. */
+async function fileReport(deps: Deps, reporterId: string, form: ReportForm): Promise<string> {
+  const findAuthor = found(reportTargets[form.targetType])
+  const targetUserId = found(await findAuthor(deps, reporterId, form.targetId))
+  requireOther(reporterId, targetUserId)
+  return inCommit(deps, async (commit) => {
+    const { tx, now, vault } = commit
+    await lockMembers(tx, [reporterId])
+    const evidence = found(await gatherEvidence(tx, { ...form, targetUserId }))
+    const alike = await tx
+      .select()
+      .from(reports)
+      .where(
+        and(
+          isOpenReport,
+          eq(reports.targetId, form.targetId),
+          eq(reports.reporterId, reporterId),
+          eq(reports.reason, form.reason),
+          eq(reports.details, form.details),
+        ),
+      )
+    const repeated = alike.find((report) =>
+      isDeepStrictEqual(openEvidence(vault, report), evidence),
+    )
+    if (repeated) return repeated.id
+    const id = uuid()
+    await tx.insert(reports).values({ ...form, id, targetUserId, reporterId, createdAt: now })
+    await keepEvidence(commit, id, evidence)
+    return id
+  })
+}
+
+export function registerReports({ deps, route, scheduler }: Api): void {
   route(reportRoutes.create, async ({ caller, body }) => {
     await spendQuota(deps, `report ${caller.id}`, reportRate)
-    const findAuthor = found(reportTargets[body.targetType])
-    const targetUserId = found(await findAuthor(deps, caller.id, body.targetId))
-    requireOther(caller.id, targetUserId)
-    const [report] = await deps.db
-      .insert(reports)
-      .values({
-        ...body,
-        id: uuid(),
-        targetUserId,
-        reporterId: caller.id,
-        createdAt: deps.clock.now(),
-      })
-      .onConflictDoUpdate({
-        target: [reports.targetId, reports.reporterId],
-        targetWhere: sql`${reports.state} = 'open'`,
-        set: { reason: body.reason, details: body.details },
-      })
-      .returning({ id: reports.id })
-    return found(report)
+    return { id: await fileReport(deps, caller.id, body) }
   })
+
+  scheduler.add({ name: 'tend-evidence', everySeconds: hour, run: () => tendEvidence(deps) })
 }

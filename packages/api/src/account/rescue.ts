@@ -1,0 +1,69 @@
+import { createToken, endSessions } from '../members/sessions'
+import { type Books, bookAlert, walletOf } from '../money/ledger/books'
+import { dropReset, hashPin, updatePinState } from '../money/ledger/pin-state'
+import { day, secondsAfter } from '../platform/clock'
+import { refuse } from '../platform/refusal'
+import { queueNotice } from './notices'
+import { dropNumberChange, isNumberTaken, setNumber } from './number'
+import { waitSeconds } from './pin-reset'
+
+const secondsToChoosePin = 7 * day
+
+/**
+ * Support's reset. No PIN works and nobody is signed in until whoever holds the number has chosen
+ * a new one, and its 24 hours have passed.
+ */
+export async function voidPin(books: Books, userId: string): Promise<void> {
+  const { now, vault } = books
+  await dropNumberChange(books, userId)
+  const { pinReset, outgoingHeldUntil } = walletOf(books, userId)
+  const earlierHold = pinReset ? pinReset.earlierHold : (outgoingHeldUntil?.toISOString() ?? null)
+  updatePinState(books, userId, {
+    // Of a secret that nobody keeps, since a wallet with no PIN would take one from any session.
+    pinHash: hashPin(vault, createToken()),
+    pinFailCount: 0,
+    pinLockedUntil: null,
+    pinTrouble: null,
+    pinReset: {
+      pinHash: null,
+      sessionId: null,
+      isBySupport: true,
+      askedAt: now.toISOString(),
+      dueAt: secondsAfter(now, secondsToChoosePin).toISOString(),
+      earlierHold,
+    },
+  })
+  await endSessions(books, userId, 'by_support')
+  bookAlert(books, { userId, event: 'pin.voided', refId: userId })
+  await queueNotice(books, userId, 'pinVoided')
+}
+
+/** Undoes what was asked for with the account's present number or PIN, which may be a thief's. */
+export async function dropMembersChanges(books: Books, userId: string): Promise<void> {
+  await dropNumberChange(books, userId)
+  if (!walletOf(books, userId).pinReset?.isBySupport) dropReset(books, userId, true)
+}
+
+/**
+ * Support's change of number, or with null its detachment. It is at once, so that whoever holds the
+ * old number cannot cancel it, and the day's hold on outgoing money comes after it.
+ */
+export async function reassignNumber(
+  books: Books,
+  userId: string,
+  phone: string | null,
+): Promise<void> {
+  if (phone && (await isNumberTaken(books.tx, phone))) throw refuse('number_taken')
+  await dropMembersChanges(books, userId)
+  // The old number may have chosen the PIN that support's reset was waiting for.
+  if (walletOf(books, userId).pinReset) await voidPin(books, userId)
+  await setNumber(books, userId, { phone, provedAt: null })
+  if (!phone) return
+  const heldUntil = secondsAfter(books.now, waitSeconds)
+  const { pinReset } = walletOf(books, userId)
+  updatePinState(books, userId, {
+    outgoingHeldUntil: heldUntil,
+    pinReset: pinReset && { ...pinReset, earlierHold: heldUntil.toISOString() },
+  })
+  await endSessions(books, userId, 'by_support')
+}
