@@ -17,6 +17,7 @@ import { followAlerts } from './people/alert-subject'
 import { registerPeople } from './people/routes'
 import type { Domain } from './platform/domain'
 import { postAlerts } from './posts/alert-subject'
+import { removeMarksBetween } from './posts/counts'
 import { readRecentPictures } from './posts/explore/pictures'
 import { registerExplore } from './posts/explore/routes'
 import { registerFeed } from './posts/feed/routes'
@@ -33,7 +34,7 @@ export const domains: Domain[] = [
   (api) => registerMedia(api, mediaRules),
   registerMembers,
   (api) => registerAlerts(api, [followAlerts, postAlerts]),
-  (api) => registerPeople(api, readRecentPictures),
+  (api) => registerPeople(api, readRecentPictures, removeMarksBetween),
 
   registerWallet,
   registerSends,

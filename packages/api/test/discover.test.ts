@@ -5,6 +5,7 @@ import fc from 'fast-check'
 import { beforeEach, describe, expect, it } from 'vitest'
 import { block } from '../src/people/blocks'
 import { follow } from '../src/people/follows'
+import { removeMarksBetween } from '../src/posts/counts'
 import { idsOf, readAll, startServer } from './support'
 
 const server = await startServer()
@@ -89,7 +90,7 @@ describe('suggestions', () => {
       if (['followed', 'friend'].includes(tie)) await viewer.put(`/users/${id}/follow`)
       if (tie === 'dismissed') await viewer.put(`/users/${id}/dismissal`)
       if (tie === 'blocked') await viewer.put(`/users/${id}/block`)
-      if (tie === 'blocker') await block(server.deps, id, viewer.id)
+      if (tie === 'blocker') await block(server.deps, id, viewer.id, removeMarksBetween)
       await server.db.update(users).set({ status }).where(eq(users.id, id))
     }
     return { viewer, ids }

@@ -161,15 +161,22 @@ describe('the block list', () => {
 })
 
 describe('reports', () => {
-  it('are filed once while open, even against a member who blocked the reporter', async () => {
+  it('are all kept, even against a member who blocked the reporter', async () => {
     const [victim, cheat] = await members(2)
     await cheat.put(`/users/${victim.id}/block`)
     const report = { targetType: 'user', targetId: cheat.id, reason: 'scam' }
     expect((await victim.post('/reports', report)).status).toBe(201)
     await victim.post('/reports', { ...report, details: 'Never delivered' })
     expect(
-      await server.db.select().from(reports).where(eq(reports.targetId, cheat.id)),
-    ).toMatchObject([{ state: 'open', reporterId: victim.id, details: 'Never delivered' }])
+      await server.db
+        .select()
+        .from(reports)
+        .where(eq(reports.targetId, cheat.id))
+        .orderBy(reports.id),
+    ).toMatchObject([
+      { details: '' },
+      { state: 'open', reporterId: victim.id, details: 'Never delivered' },
+    ])
   })
 
   it.each(['user', 'post', 'comment'])('refuse a %s that does not exist', async (targetType) => {

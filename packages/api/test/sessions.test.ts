@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto'
 import { sessions, users } from '@snp/db'
 import { eq } from 'drizzle-orm'
 import { describe, expect, test } from 'vitest'
-import { openSocket, pin, signInByCode, startServer } from './support'
+import { openSocket, pin, signInByCode, startServer, uploadPhoto } from './support'
 import { drain } from './support/chat'
 import {
   codeOf,
@@ -44,14 +44,16 @@ describe('a session opened by a code alone', () => {
     const [awa, issa] = [await server.member(), await server.member()]
     await awa.put(`/users/${issa.id}/follow`)
     await issa.put(`/users/${awa.id}/follow`)
-    const open = await publish(issa)
+    const open = await publish(issa, { mediaKeys: [await uploadPhoto(issa)] })
     const closed = [
-      await publish(issa, { audience: 'friends' }),
+      await publish(issa, { audience: 'friends', mediaKeys: [await uploadPhoto(issa)] }),
       await publish(awa, { audience: 'friends' }),
     ]
     const device = await newDevice(server, awa)
     expect((await device.get(`/posts/${open.id}`)).status).toBe(200)
     expect((await device.get(`/users/${issa.id}`)).body.isFriend).toBe(false)
+    expect((await device.get(open.media[0].url)).status).toBe(200)
+    expect((await device.get(closed[0].media[0].url)).status).toBe(404)
     const feed = await device.get('/feed')
     expect(feed.status).toBe(200)
     for (const { id } of closed) {
@@ -178,12 +180,15 @@ describe('devices', () => {
   test('a new sign-in alerts the others, and a first one alerts nobody', async () => {
     const awa = await server.member()
     expect(await eventsOf(awa)).toEqual([])
-    await newDevice(server, awa)
+    const device = await newDevice(server, awa)
     expect(await eventsOf(awa)).toEqual(['session.started'])
     expect(await sessionsOf(awa)).toMatchObject([
       { isCurrent: false, isConfirmed: false },
       { isCurrent: true, isConfirmed: true },
     ])
+    await device.confirm()
+    expect(await eventsOf(device)).toEqual([])
+    expect((await device.get('/notifications/unread')).body.count).toBe(0)
   })
 
   test('signing a confirmed one out takes the PIN, closes its socket and tells it why', async () => {

@@ -2,6 +2,7 @@ import { accountRoutes } from './account'
 import { authRoutes } from './auth'
 import type { Route } from './core/route'
 import { demoRoutes } from './demo'
+import { exploreRoutes } from './explore'
 import { feedRoutes, storyRoutes } from './feed'
 import { memberRoutes } from './member'
 import { peopleRoutes } from './people'
@@ -25,6 +26,7 @@ const asOwner: Route[] = [
 
 /** What it may read meanwhile, as a member who has no ties to anyone. */
 const asStranger: Route[] = [
+  exploreRoutes.posts,
   feedRoutes.read,
   storyRoutes.row,
   peopleRoutes.discover,

@@ -12,7 +12,7 @@ import {
   type Page,
 } from '@snp/contract'
 import { type AlertRow, alerts, type Db, users } from '@snp/db'
-import { and, desc, eq, inArray, isNull, lt, notInArray, or, type SQL, sql } from 'drizzle-orm'
+import { and, desc, eq, inArray, isNull, lt, ne, notInArray, or, type SQL, sql } from 'drizzle-orm'
 import { type PersonRow, personColumns } from '../members/person'
 import { isVisibleTo } from '../members/visibility'
 import type { Viewer } from '../platform/callers'
@@ -20,6 +20,8 @@ import { day, secondsAfter } from '../platform/clock'
 import { readCursor, toPage } from '../platform/paging'
 import type { AlertSubject } from './subjects'
 import { toAlert } from './view'
+
+type Reader = Viewer & { sessionId: string }
 
 const socialLifeSeconds = 90 * day
 const pruneBatchSize = 5_000
@@ -37,7 +39,7 @@ const lastingEvents = alertEvents.filter(
 function selectAlerts(
   db: Db,
   subjects: AlertSubject[],
-  viewer: Viewer,
+  viewer: Reader,
   limit: number,
   which?: SQL,
 ): Promise<{ row: AlertRow; actor: PersonRow | null }[]> {
@@ -49,6 +51,8 @@ function selectAlerts(
       and(
         eq(alerts.userId, viewer.id),
         which,
+        // A device is not alarmed by its own sign-in.
+        or(ne(alerts.event, 'session.started'), ne(alerts.refId, viewer.sessionId)),
         or(isNull(alerts.actorId), inArray(alerts.event, lastingEvents), isVisibleTo(viewer.id)),
         ...subjects.map(({ events, isTrue }) =>
           or(notInArray(alerts.event, events), isTrue(viewer)),
@@ -62,7 +66,7 @@ function selectAlerts(
 export async function listAlerts(
   db: Db,
   subjects: AlertSubject[],
-  viewer: Viewer,
+  viewer: Reader,
   { cursor, limit, filter }: AlertQuery,
   language: Language,
 ): Promise<Page<Alert>> {
@@ -91,7 +95,7 @@ export async function listAlerts(
 export async function countUnreadAlerts(
   db: Db,
   subjects: AlertSubject[],
-  viewer: Viewer,
+  viewer: Reader,
 ): Promise<number> {
   const listed = await selectAlerts(db, subjects, viewer, maxUnreadCount)
   return listed.filter(({ row }) => !row.isRead).length

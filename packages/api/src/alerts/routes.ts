@@ -25,10 +25,10 @@ export function registerAlerts({ deps, route, scheduler }: Api, subjects: AlertS
   }
 
   route(alertRoutes.list, ({ caller, query, language }) =>
-    listAlerts(db, subjects, { id: caller.id, now: clock.now() }, query, language),
+    listAlerts(db, subjects, { ...caller, now: clock.now() }, query, language),
   )
   route(alertRoutes.unread, async ({ caller }) => ({
-    count: await countUnreadAlerts(db, subjects, { id: caller.id, now: clock.now() }),
+    count: await countUnreadAlerts(db, subjects, { ...caller, now: clock.now() }),
   }))
   route(alertRoutes.markRead, ({ caller, params }) => markRead(caller.id, eq(alerts.id, params.id)))
   route(alertRoutes.markAllRead, ({ caller, body }) =>

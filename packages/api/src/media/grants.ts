@@ -42,6 +42,6 @@ export async function findGrantee(
     .select({ id: users.id })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
-    .where(and(eq(sessions.id, sessionId), ne(users.status, 'deleted')))
+    .where(and(eq(sessions.id, sessionId), sessions.isConfirmed, ne(users.status, 'deleted')))
   return member?.id
 }

@@ -1,6 +1,7 @@
 import multipart from '@fastify/multipart'
 import { type MediaQuery, mediaParams, mediaQuery, mediaRoutes } from '@snp/contract'
 import type { MediaRow } from '@snp/db'
+import { viewerIdOf } from '../platform/callers'
 import { hour, minute } from '../platform/clock'
 import type { Api } from '../platform/domain'
 import { sweepScratch } from '../platform/files/scratch'
@@ -33,11 +34,13 @@ function serveBytes(api: Api, findMedia: FindMedia): void {
       compress: false,
       config: { rateLimit: { max: downloadsPerMinute, timeWindow: 60_000 } },
       async onRequest(request) {
-        request.caller = await api.gate.findCaller(bearerTokenOf(request))
+        request.caller = await api.gate.findSession(bearerTokenOf(request))
       },
     },
     async ({ caller, params: { key }, query }, reply) => {
-      const viewerId = query.grant ? await findGrantee(api.deps, key, query.grant) : caller?.id
+      const viewerId = query.grant
+        ? await findGrantee(api.deps, key, query.grant)
+        : caller && viewerIdOf(caller)
       if (!viewerId) throw refuse('unauthenticated')
       return sendMedia(api.deps, await findMedia(viewerId, key), query, reply)
     },

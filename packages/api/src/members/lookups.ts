@@ -27,6 +27,16 @@ export async function lockMembers(tx: Db, ids: string[]): Promise<void> {
     .for('no key update')
 }
 
+/** Keeps a block or suspension of the member waiting until the commit, so that it finds what she adds. */
+export async function holdMember(tx: Db, id: string): Promise<void> {
+  const [member] = await tx
+    .select({ status: users.status })
+    .from(users)
+    .where(eq(users.id, id))
+    .for('share')
+  if (member?.status !== 'active') throw refuse('account_suspended')
+}
+
 /** For a change that members' replies show but that is stored outside their rows, such as a block. */
 export async function raiseVersions(tx: Db, ids: string[]): Promise<void> {
   await tx

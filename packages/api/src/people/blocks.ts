@@ -3,7 +3,7 @@ import { blocks, type Db, users } from '@snp/db'
 import { and, desc, eq } from 'drizzle-orm'
 import { findMemberId, raiseVersions } from '../members/lookups'
 import { personColumns, toPerson } from '../members/person'
-import { tell, tellWatchers } from '../platform/commit'
+import { type Commit, tell, tellWatchers } from '../platform/commit'
 import type { Deps } from '../platform/deps'
 import { isPast, toPage } from '../platform/paging'
 import { found } from '../platform/refusal'
@@ -17,13 +17,22 @@ async function announce(pair: Pair, isBlocked: boolean): Promise<void> {
   tellWatchers(pair, callerId, [otherId])
 }
 
+/** Removes what a higher domain holds between two members. */
+export type RemoveBetween = (commit: Commit, one: string, other: string) => Promise<void>
+
 /** Also works on a member who blocked first, so that lifting theirs does not reopen the door. */
-export function block(deps: Deps, blockerId: string, blockedId: string): Promise<void> {
+export function block(
+  deps: Deps,
+  blockerId: string,
+  blockedId: string,
+  removeMarks: RemoveBetween,
+): Promise<void> {
   return changePair(deps, blockerId, blockedId, async (pair) => {
     const { tx, now } = pair
     found(await findMemberId(tx, blockedId))
     await tx.insert(blocks).values({ blockerId, blockedId, createdAt: now }).onConflictDoNothing()
     await setRelation(pair, { isFollowing: false, followsYou: false })
+    await removeMarks(pair, blockerId, blockedId)
     await announce(pair, true)
   })
 }

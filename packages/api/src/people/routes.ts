@@ -16,7 +16,7 @@ import { onlyPage } from '../platform/paging'
 import { spendQuota } from '../platform/quota'
 import { sweepRankedLists } from '../platform/ranked-lists'
 import { workOffBacklog } from '../platform/search-backlog'
-import { block, readBlocked, unblock } from './blocks'
+import { block, type RemoveBetween, readBlocked, unblock } from './blocks'
 import { matchAddressBook } from './by-number'
 import { acceptDueRequests, acceptFollower, follow } from './follows'
 import { suggestHandle } from './handle-suggestion'
@@ -29,7 +29,11 @@ import { searchPeople } from './search'
 import { readNameQuery, refoldNames } from './search-terms'
 import { dismiss, type ReadPictures, readSuggestions, undoDismissal } from './suggestions'
 
-export async function registerPeople(api: Api, readPictures: ReadPictures): Promise<void> {
+export async function registerPeople(
+  api: Api,
+  readPictures: ReadPictures,
+  removeMarks: RemoveBetween,
+): Promise<void> {
   const { deps, route, scheduler } = api
   const { db } = deps
   await workOffBacklog(api, 'member', refoldNames)
@@ -115,7 +119,7 @@ export async function registerPeople(api: Api, readPictures: ReadPictures): Prom
 
   route(peopleRoutes.muted, ({ caller, query }) => readMuted(db, caller.id, query))
 
-  route(peopleRoutes.block, ({ caller, params }) => block(deps, caller.id, params.id))
+  route(peopleRoutes.block, ({ caller, params }) => block(deps, caller.id, params.id, removeMarks))
 
   route(peopleRoutes.unblock, ({ caller, params }) => unblock(deps, caller.id, params.id))
 

@@ -3,6 +3,7 @@ import { comments, type Db, posts, users } from '@snp/db'
 import { and, desc, eq, or, type SQL, sql } from 'drizzle-orm'
 import { v7 as uuid } from 'uuid'
 import { raiseAlert } from '../alerts/raise'
+import { holdMember } from '../members/lookups'
 import { personColumns, toPerson } from '../members/person'
 import { isSelfOrVisibleTo } from '../members/visibility'
 import type { Viewer } from '../platform/callers'
@@ -10,6 +11,7 @@ import { type Commit, inCommit, tellWatchers } from '../platform/commit'
 import type { Deps } from '../platform/deps'
 import { isPast, toPage } from '../platform/paging'
 import { found } from '../platform/refusal'
+import { isCounted } from './counts'
 import { findVisiblePost, lockPostToComment } from './visibility'
 
 async function selectComments(
@@ -60,13 +62,13 @@ export async function readComments(
 /** Returns the new count. */
 export async function shiftCommentCount(
   commit: Commit,
-  postId: string,
+  { postId, authorId }: { postId: string; authorId: string },
   by: number,
 ): Promise<number> {
   tellWatchers(commit, postId)
   const [post] = await commit.tx
     .update(posts)
-    .set({ commentCount: sql`${posts.commentCount} + ${by}` })
+    .set({ commentCount: sql`${posts.commentCount} + ${by} * ${isCounted(authorId)}::int` })
     .where(eq(posts.id, postId))
     .returning({ commentCount: posts.commentCount })
   return found(post).commentCount
@@ -80,13 +82,18 @@ export function addComment(
 ): Promise<PostComment & { commentCount: number }> {
   return inCommit(deps, async (commit) => {
     const { tx } = commit
+    await holdMember(tx, writer.id)
     const post = await lockPostToComment(tx, writer, postId)
     const added = await tx
       .insert(comments)
       .values({ id: uuid(), postId, authorId: writer.id, text, clientId, createdAt: writer.now })
       .onConflictDoNothing()
       .returning({ id: comments.id })
-    const commentCount = await shiftCommentCount(commit, postId, added.length)
+    const commentCount = await shiftCommentCount(
+      commit,
+      { postId, authorId: writer.id },
+      added.length,
+    )
     const isThis = and(
       eq(comments.authorId, writer.id),
       eq(comments.clientId, clientId),
@@ -134,6 +141,9 @@ export function deleteComment(
     const postId = found(await lockPostOfComment(tx, and(eq(comments.id, id), mayDelete)))
     const [removed] = await tx.delete(comments).where(eq(comments.id, id)).returning()
     const by = removed?.status === 'visible' ? -1 : 0
-    return { postId, commentCount: await shiftCommentCount(commit, postId, by) }
+    return {
+      postId,
+      commentCount: await shiftCommentCount(commit, removed ?? { postId, authorId: memberId }, by),
+    }
   })
 }

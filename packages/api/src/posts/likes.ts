@@ -1,6 +1,7 @@
 import { likes, posts } from '@snp/db'
 import { and, eq } from 'drizzle-orm'
 import { raiseAlert, tellAlertsChanged } from '../alerts/raise'
+import { holdMember } from '../members/lookups'
 import type { Viewer } from '../platform/callers'
 import { inCommit, tellWatchers } from '../platform/commit'
 import type { Deps } from '../platform/deps'
@@ -15,6 +16,7 @@ export function setLike(
 ): Promise<void> {
   return inCommit(deps, async (commit) => {
     const { tx } = commit
+    await holdMember(tx, member.id)
     const post = await lockVisiblePost(tx, member, postId)
     const changed = isLiked
       ? await tx

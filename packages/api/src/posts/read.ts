@@ -8,6 +8,7 @@ import { isFollowing, isSelfOrVisibleTo, takesCommentsFrom } from '../members/vi
 import type { Viewer } from '../platform/callers'
 import { isPast, toPage } from '../platform/paging'
 import { found } from '../platform/refusal'
+import { countsFor } from './counts'
 import { maySee } from './visibility'
 
 /** In a query that joins `users` as the author. */
@@ -30,6 +31,7 @@ export async function selectPosts(
         when ${isFollowing(users.id, viewerId)} then 'friend' else 'following' end`,
       followsYou: isFollowing(users.id, viewerId),
       canComment: takesCommentsFrom(viewerId),
+      ...countsFor(viewerId),
       version: postVersion,
       isLiked: sql<boolean>`exists (select from ${likes}
         where ${likes.userId} = ${viewerId} and ${likes.postId} = ${posts.id})`,

@@ -27,13 +27,13 @@ export async function setCommentSight(commit: Commit, id: string, status: Sight)
   const { tx } = commit
   const postId = await lockPostOfComment(tx, eq(comments.id, id))
   if (!postId) return false
-  const { length: changed } = await tx
+  const [changed] = await tx
     .update(comments)
     .set({ status })
     .where(and(eq(comments.id, id), eq(comments.status, opposite[status])))
-    .returning({ id: comments.id })
-  await shiftCommentCount(commit, postId, status === 'visible' ? changed : -changed)
-  return changed > 0
+    .returning()
+  if (changed) await shiftCommentCount(commit, changed, status === 'visible' ? 1 : -1)
+  return changed !== undefined
 }
 
 /** Removes a member's posts, stories, comments, likes and views, and corrects others' counts. */

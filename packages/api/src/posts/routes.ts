@@ -14,11 +14,6 @@ export function registerPosts({ deps, route, onFrame }: Api): void {
   const { db, clock } = deps
   const viewer = ({ id }: { id: string }): Viewer => ({ id, now: clock.now() })
 
-  async function findPost(caller: Caller, id: string): Promise<Post | null> {
-    const [post] = await readPosts(db, viewer(caller), [id])
-    return post ?? null
-  }
-
   route(postRoutes.create, ({ caller, body }) => createPost(deps, viewer(caller), body))
 
   route(postRoutes.read, ({ caller, params }) => readPost(db, viewer(caller), params.id))
@@ -52,15 +47,22 @@ export function registerPosts({ deps, route, onFrame }: Api): void {
     readComments(db, viewer(caller), params.id, query),
   )
 
-  route(commentRoutes.add, async ({ caller, params, body }) => ({
-    ...(await addComment(deps, viewer(caller), params.id, body)),
-    post: await findPost(caller, params.id),
-  }))
+  /** The count is the post's as this member sees it, unless they no longer may. */
+  async function withPost<Reply extends { postId: string; commentCount: number }>(
+    caller: Caller,
+    reply: Reply,
+  ): Promise<Reply & { post: Post | null }> {
+    const [post = null] = await readPosts(db, viewer(caller), [reply.postId])
+    return { ...reply, post, commentCount: post?.commentCount ?? reply.commentCount }
+  }
 
-  route(commentRoutes.remove, async ({ caller, params }) => {
-    const { postId, commentCount } = await deleteComment(deps, caller.id, params.id)
-    return { commentCount, post: await findPost(caller, postId) }
-  })
+  route(commentRoutes.add, async ({ caller, params, body }) =>
+    withPost(caller, await addComment(deps, viewer(caller), params.id, body)),
+  )
+
+  route(commentRoutes.remove, async ({ caller, params }) =>
+    withPost(caller, await deleteComment(deps, caller.id, params.id)),
+  )
 
   onFrame('watch', (call) => watch(db, viewer(call.caller), call))
 }

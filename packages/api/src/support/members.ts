@@ -10,6 +10,7 @@ import type { Books, Owner } from '../money/ledger/books'
 import { tellWatchers } from '../platform/commit'
 import { readCursor, toPage } from '../platform/paging'
 import { found, refuse } from '../platform/refusal'
+import { shiftMarksOf } from '../posts/counts'
 import { logAction } from './log'
 
 export function toMemberFile(row: Omit<Owner, 'language'>): MemberFile {
@@ -32,6 +33,7 @@ export async function setMemberStatus(
   if (before === status) return
   await books.tx.update(users).set({ status }).where(eq(users.id, userId))
   if (status === 'suspended') await dropMembersChanges(books, userId)
+  await shiftMarksOf(books, userId, status === 'suspended' ? -1 : 1)
   tellWatchers(books, userId)
   tellStanding(books, userId)
   const event = `member.${status}` as const

@@ -19,6 +19,13 @@ const deliberateChanges: ((recorded, ids: Record<string, string>, asked) => void
     const hiddenComment = recorded.items.find(({ event }) => event === 'post.commented')
     recorded.items = recorded.items.filter((alert) => ![olderLike, hiddenComment].includes(alert))
   },
+  // A device is not alerted to its own sign-in.
+  (recorded, _, { reader, path }) => {
+    const isLaterDevice = ['awaElsewhere', 'forgetfulNewPhone'].includes(reader)
+    if (!isLaterDevice || !path.startsWith('/notifications')) return
+    if ('count' in recorded) recorded.count -= 1
+    recorded.items &&= recorded.items.filter(({ event }) => event !== 'session.started')
+  },
   // Any session can cancel a PIN reset, the one that asked included.
   (recorded) => {
     if ('canCancel' in recorded) recorded.canCancel = true
