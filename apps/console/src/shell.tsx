@@ -7,6 +7,7 @@ import { CasePage } from './pages/case'
 import { LogPage } from './pages/log'
 import { LookUpPage } from './pages/look-up'
 import { AccountsPage, MemberPage } from './pages/member'
+import { PauseBanner, ProvidersPage, useProviderCount } from './pages/providers'
 import { QueuePage } from './pages/queue'
 import { HiddenPage, ReportsPage } from './pages/reports'
 import { SuspendedPage } from './pages/suspended'
@@ -19,6 +20,7 @@ const sections = [
   { name: 'suspense', path: '/suspense', page: <QueuePage queue='suspense' /> },
   { name: 'debts', path: '/debts', page: <QueuePage queue='debts' /> },
   { name: 'accounts', path: '/accounts', page: <AccountsPage /> },
+  { name: 'providers', path: '/providers', page: <ProvidersPage /> },
   { name: 'reports', path: '/reports', page: <ReportsPage /> },
   { name: 'hidden', path: '/hidden', page: <HiddenPage /> },
   { name: 'suspended', path: '/suspended', page: <SuspendedPage /> },
@@ -40,7 +42,10 @@ export function Shell(): ReactNode {
   const signOut = useMutation({
     mutationFn: () => call(operatorRoutes.signOut, {}).finally(forgetToken),
   })
-  const waiting: Partial<Record<string, number>> = data?.waiting ?? {}
+  const waiting: Partial<Record<string, number>> = {
+    ...data?.waiting,
+    providers: useProviderCount(),
+  }
 
   return (
     <div className='shell'>
@@ -59,6 +64,7 @@ export function Shell(): ReactNode {
         </button>
       </header>
       <main>
+        <PauseBanner />
         <Switch>
           {sections.map(({ name, path, page }) => (
             <Route key={name} path={path}>

@@ -224,6 +224,12 @@ blockquote {
   padding: 4px 14px;
   border-left: 3px solid var(--outline);
 }
+summary {
+  width: fit-content;
+  padding: 11px 0;
+  color: var(--accent);
+  cursor: pointer;
+}
 .timeline {
   padding-left: 20px;
 }

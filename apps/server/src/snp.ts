@@ -11,6 +11,8 @@ const commands = new Map<string, () => Promise<Command>>([
   ['operator', async () => (await import('./commands/operator')).operatorCommand],
   ['backup', async () => (await import('./commands/backup')).backupCommand],
   ['restore', async () => (await import('./commands/restore')).restoreCommand],
+  ['pause', async () => (await import('./commands/pause')).pauseCommand],
+  ['resume', async () => (await import('./commands/pause')).resumeCommand],
   ['keys', async () => (await import('./commands/keys')).keysCommand],
   ['providers', async () => (await import('./commands/providers')).providersCommand],
 ])

@@ -146,7 +146,8 @@ describe.each(adapters)('%s', (id, traits) => {
       simulator.statusMishap = undefined
       await advance(10)
       expect(await standing()).toEqual(done)
-      expect(simulator.counts.order - ordersBefore).toBe(traits.repeats ? 4 : 1)
+      // The silence that meets the first repeat pauses the operator, and so the other repeats.
+      expect(simulator.counts.order - ordersBefore).toBe(traits.repeats ? 2 : 1)
       expect(payments()).toHaveLength(1)
     })
 

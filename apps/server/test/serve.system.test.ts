@@ -122,6 +122,25 @@ describe('serve', () => {
     ])
   })
 
+  test('is paused and reopened from the command line, with no restart', async () => {
+    const phone = randomPhone()
+    await anonymous.post('/auth/otp', { phone })
+    const member = await signIn(phone)
+    const run = async (line: string) => (await runCommand(line.split(' '), env)).output
+    expect(await run('pause')).toBe('Paused: all money.\n')
+    expect(await run('pause mtn-ci --withdrawals')).toBe('Paused: mtn-ci withdrawals.\n')
+    expect(await run('pause mtn')).toContain('These are: mtn-ci top-ups, mtn-ci withdrawals')
+    expect((await member.get('/pauses')).body).toMatchObject({
+      isAllPaused: true,
+      transfers: [{ kind: 'mtn', countries: ['CI'], direction: 'payout' }],
+    })
+    expect(await run('resume')).toBe('Reopened: all money.\n')
+    expect(await run('resume mtn-ci')).toBe(
+      'Was not paused: mtn-ci top-ups.\nReopened: mtn-ci withdrawals.\n',
+    )
+    expect((await member.get('/pauses')).body).toMatchObject({ isAllPaused: false, transfers: [] })
+  })
+
   test('has no stand-in controls', async () => {
     const { body } = await anonymous.get('/openapi.json')
     expect(Object.keys(body.paths).filter((path) => path.includes('stand-in'))).toEqual([])

@@ -8,6 +8,7 @@ import { maySeeAvatar } from './members/avatar'
 import { registerMembers } from './members/routes'
 import { registerDisputes } from './money/disputes/routes'
 import { registerMethods } from './money/methods/routes'
+import { registerPauses } from './money/pauses/routes'
 import { registerRefunds } from './money/refunds/routes'
 import { registerRequests } from './money/requests/routes'
 import { registerSends } from './money/sends/routes'
@@ -24,6 +25,7 @@ import { registerFeed } from './posts/feed/routes'
 import { registerPosts } from './posts/routes'
 import { registerStories } from './posts/stories/routes'
 import { maySeePostWithId } from './posts/visibility'
+import { registerProviders } from './support/providers'
 import { registerReports } from './support/reports/filing'
 import { registerSupport } from './support/routes'
 
@@ -42,6 +44,7 @@ export const domains: Domain[] = [
   registerRefunds,
   registerMethods,
   registerTransfers,
+  registerPauses,
   registerDisputes,
 
   registerPosts,
@@ -56,4 +59,5 @@ export const domains: Domain[] = [
 
   registerReports,
   registerSupport,
+  registerProviders,
 ]

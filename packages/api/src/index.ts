@@ -1,5 +1,7 @@
 export { isFfmpegInstalled } from './media/convert/ffmpeg'
 export { auditBooks } from './money/audit/audit'
+export { channelsOf } from './money/pauses/channels'
+export { addPause, liftPauses } from './money/pauses/pauses'
 export { createSender } from './money/sends/sender'
 export { scheduleAudits } from './ops/audits'
 export { copyMedia, distrustUnsentPayouts } from './ops/backup'

@@ -9,6 +9,7 @@ import { watchAgain } from './core/watch'
 import { markFeedOutdated } from './feed'
 import { meKey } from './me'
 import { acceptMember, findName } from './members'
+import { acceptPauses } from './pauses'
 import { acceptPost, postIdsBy } from './posts'
 import { acceptRelation, hearBlock, hearRelation } from './relations'
 import { hearRequest } from './requests'
@@ -64,6 +65,7 @@ const handlers: Handlers = {
     acceptWallet(wallet)
     hearTransaction(transaction, { hasWallet: true })
   },
+  'pauses.changed': ({ pauses }) => void acceptPauses(pauses),
   'request.status': ({ request }) => hearRequest(request),
 
   'notification.new'({ notification: alert }) {

@@ -2,6 +2,7 @@ import { z } from 'zod'
 import { alertSchema } from './alerts/routes'
 import { chatClientFrames, chatServerFrames } from './chat'
 import { refusalSchema } from './errors'
+import { pauseFrames } from './pauses'
 import { peopleFrames } from './people'
 import { requestFrames } from './requests'
 import { transactionSchema } from './transaction'
@@ -35,6 +36,7 @@ export const serverFrameSchema = z.discriminatedUnion('type', [
   ...watchAnswers,
   ...peopleFrames,
   ...requestFrames,
+  ...pauseFrames,
   refusalSchema.extend({ type: z.literal('error') }),
   z.object({ type: z.literal('txn.status'), transaction: transactionSchema, wallet: walletSchema }),
   z.object({ type: z.literal('notification.new'), notification: alertSchema }),

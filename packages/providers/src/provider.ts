@@ -1,6 +1,11 @@
-import type { Country, FailureReason, Language, MethodKind, NextStep } from '@snp/contract'
-
-export type Direction = 'collect' | 'payout'
+import type {
+  Country,
+  Direction,
+  FailureReason,
+  Language,
+  MethodKind,
+  NextStep,
+} from '@snp/contract'
 
 /** One top-up or withdrawal, as a provider needs to know it. */
 export interface Order {

@@ -52,6 +52,7 @@ function ProviderSide({ transaction, transfer }: CaseFile): ReactNode {
         [t('ourReference'), transfer.reference],
         [t('providerReference'), transaction.providerRef],
         [t('verdict'), verdict ? term(verdict) : (doubt ?? t('noVerdict'))],
+        [t('failureCause'), transfer.failureCause],
         [t('checkedAt'), transaction.checkedAt && formatMoment(transaction.checkedAt)],
         [t('suspense'), suspense !== 0 && <span className='danger'>{gap}</span>],
       ]}

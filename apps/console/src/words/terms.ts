@@ -129,6 +129,8 @@ const terms: Record<Term, Wording> = {
   'proposal.give_back': { en: 'Proposed to give back', fr: 'Restitution proposée' },
   'proposal.write_off': { en: 'Proposed to write off', fr: 'Passage en perte proposé' },
   'proposal.approved': { en: 'Approved a proposal', fr: 'Proposition approuvée' },
+  'money.paused': { en: 'Paused payments', fr: 'Paiements suspendus' },
+  'money.reopened': { en: 'Reopened payments', fr: 'Paiements rouverts' },
   'proposal.rejected': { en: 'Rejected a proposal', fr: 'Proposition rejetée' },
 }
 

@@ -1,5 +1,5 @@
-import { formatNumber, moneyLimits } from '@snp/contract'
-import type { Direction } from '@snp/providers'
+import { type Direction, formatNumber } from '@snp/contract'
+import { isFloatLow } from '@snp/contract/support'
 import { causeOf, type RealProvider } from '@snp/providers/real'
 import { Command } from 'commander'
 import { pino } from 'pino'
@@ -32,7 +32,7 @@ async function checkBalance({ id, balances }: RealProvider, direction: Direction
   const account = `${id} ${accountNames[direction]}`
   if (!balance) return []
   if (balance.state === 'unknown') return [['WARNING', `${account} was not read: ${balance.cause}`]]
-  const isLow = direction === 'payout' && balance.amount < moneyLimits.maxAmount
+  const isLow = isFloatLow(direction, balance.amount)
   const holds = `${account} holds ${formatNumber(balance.amount, 'en')} XOF`
   return [isLow ? ['WARNING', `${holds}, less than the largest withdrawal`] : ['ok', holds]]
 }

@@ -4,6 +4,7 @@ import { join } from 'node:path'
 import { auditBooks, buildServer } from '@snp/api'
 import { createDemoDeps, grantPlayMoney } from '@snp/api/demo'
 import { openTestDatabase, pin, signUp } from '@snp/api/testing'
+import { channelHealth, pauses } from '@snp/db'
 import { createOperators, operatorSettings } from '@snp/providers/real'
 import { freePorts } from '@snp/providers/testing'
 import { pino } from 'pino'
@@ -82,6 +83,9 @@ export async function startConformanceServer() {
       expect(simulator.violations.splice(0)).toEqual([])
       simulator.recover()
     }
+    // One test's mishaps must not add up to a pause in the next.
+    await db.delete(pauses)
+    await db.delete(channelHealth)
     expect((await auditBooks(db)).faults).toEqual([])
   })
 
@@ -125,7 +129,8 @@ export async function startConformanceServer() {
     return {
       member,
       read,
-      payments: () => simulator.payments.slice(known),
+      /** Without the page that a probe of Orange opens, which calls back to no operator's address. */
+      payments: () => simulator.payments.slice(known).filter((each) => each.callbackUrl !== url),
       standing: async () => [(await read()).status, await member.balance()],
       /** The operator ends it, and the next poll comes. */
       async end(outcome, pollSeconds = 10) {

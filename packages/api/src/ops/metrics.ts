@@ -1,4 +1,4 @@
-import { transactions, transfers } from '@snp/db'
+import { channelHealth, pauses, transactions, transfers } from '@snp/db'
 import { count, eq, sql } from 'drizzle-orm'
 import fastify, { type FastifyInstance } from 'fastify'
 import { Counter, collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client'
@@ -24,8 +24,13 @@ function watchMoney({ db, clock, providers }: Deps, addGauge: AddGauge): () => P
   const faults = addGauge('ledger_faults', 'Rows that broke a check of the last audit', ['check'])
   const auditedAt = addGauge('ledger_audit_timestamp_seconds', 'When the last audit ended')
 
+  const paused = addGauge('paused', 'Pauses in force', ['scope', 'cause'])
+  const balance = addGauge('provider_balance_xof', 'What the service holds at a provider', [
+    'scope',
+  ])
+
   return async () => {
-    const [stuckRows, inSuspense, audit] = await Promise.all([
+    const [stuckRows, inSuspense, audit, pauseRows, healthRows] = await Promise.all([
       db
         .select({ provider: transfers.providerId, type: transactions.type, total: count() })
         .from(transactions)
@@ -34,6 +39,8 @@ function watchMoney({ db, clock, providers }: Deps, addGauge: AddGauge): () => P
         .groupBy(transfers.providerId, transactions.type),
       db.$count(transfers, sql`${transfers.suspense} <> 0`),
       readLastAudit(db),
+      db.select().from(pauses),
+      db.select().from(channelHealth),
     ])
     stuck.reset()
     for (const { id } of providers) {
@@ -41,6 +48,10 @@ function watchMoney({ db, clock, providers }: Deps, addGauge: AddGauge): () => P
     }
     for (const { total, ...labels } of stuckRows) stuck.set(labels, total)
     suspense.set(inSuspense)
+    paused.reset()
+    for (const { scope, cause } of pauseRows) paused.set({ scope, cause }, 1)
+    for (const row of healthRows)
+      if (row.balance !== null) balance.set({ scope: row.scope }, row.balance)
     drift.set(audit?.drift ?? 0)
     auditedAt.set(audit?.atSeconds ?? 0)
     for (const check of Object.keys(checks)) faults.set({ check }, audit?.faultCounts[check] ?? 0)

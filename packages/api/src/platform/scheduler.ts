@@ -1,4 +1,4 @@
-import { jobTurns } from '@snp/db'
+import { type Db, jobTurns } from '@snp/db'
 import { lte } from 'drizzle-orm'
 import { secondsAfter } from './clock'
 import type { Deps } from './deps'
@@ -20,6 +20,20 @@ export interface Scheduler {
 
 const tickMs = 1000
 
+/** True for the one node that gets this turn, which nobody can claim again before `dueAt`. */
+export async function claimTurn(db: Db, name: string, now: Date, dueAt: Date): Promise<boolean> {
+  const taken = await db
+    .insert(jobTurns)
+    .values({ name, dueAt })
+    .onConflictDoUpdate({
+      target: jobTurns.name,
+      set: { dueAt },
+      setWhere: lte(jobTurns.dueAt, now),
+    })
+    .returning()
+  return taken.length > 0
+}
+
 export function createScheduler({ db, clock, log }: Deps): Scheduler {
   const jobs: Job[] = []
   const running = new Map<Job, Promise<void>>()
@@ -31,17 +45,9 @@ export function createScheduler({ db, clock, log }: Deps): Scheduler {
     if (job.everySeconds === undefined) return true
     if (now < (nextLookAt.get(job) ?? now)) return false
     const dueAt = secondsAfter(now, job.everySeconds)
-    const taken = await db
-      .insert(jobTurns)
-      .values({ name: job.name, dueAt })
-      .onConflictDoUpdate({
-        target: jobTurns.name,
-        set: { dueAt },
-        setWhere: lte(jobTurns.dueAt, now),
-      })
-      .returning()
-    nextLookAt.set(job, taken.length > 0 ? dueAt : secondsAfter(now, job.everySeconds / 10))
-    return taken.length > 0
+    const isTaken = await claimTurn(db, job.name, now, dueAt)
+    nextLookAt.set(job, isTaken ? dueAt : secondsAfter(now, job.everySeconds / 10))
+    return isTaken
   }
 
   async function run(job: Job): Promise<void> {

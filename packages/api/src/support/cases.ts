@@ -45,6 +45,7 @@ export async function readCase(deps: Deps, operatorId: string, id: string): Prom
           reference: job.reference,
           verdict: job.verdict,
           doubt: job.doubt,
+          failureCause: job.failureCause,
           suspense: job.suspense,
         }
       : null,

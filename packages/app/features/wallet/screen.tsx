@@ -15,9 +15,11 @@ import WalletIcon from 'lucide-react-native/icons/wallet'
 import { type ReactNode, useEffect } from 'react'
 import { useWindowDimensions } from 'react-native'
 import { Loaded } from '../../components/loaded'
+import { PauseNotice } from '../../components/payment/paused'
 import { OpenRequests } from '../../components/requests/row'
 import { TabPage } from '../../components/tab-page'
 import { TransactionRow } from '../../components/transaction/row'
+import { usePauses } from '../../data/pauses'
 import { useHistory } from '../../data/transactions'
 import { useWallet } from '../../data/wallet'
 import { useStrings } from '../../i18n/strings'
@@ -42,7 +44,8 @@ const balanceSkeleton = (
 
 function WalletActions(): ReactNode {
   const t = useStrings(walletStrings)
-  const isDisabled = useIsOffline()
+  const { isAllPaused } = usePauses()
+  const isDisabled = useIsOffline() || isAllPaused
   const hasRoomForIcons = useWindowDimensions().width >= 375
   return (
     <Column gap={8}>
@@ -96,6 +99,7 @@ export function WalletScreen(): ReactNode {
           />
         )}
       </Loaded>
+      <PauseNotice />
       <WalletActions />
       <OpenRequests />
       <Column marginTop={-12}>

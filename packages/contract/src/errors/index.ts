@@ -6,6 +6,7 @@ import { chatErrors } from './chat'
 import { generalErrors } from './general'
 import { mediaErrors } from './media'
 import { moneyErrors } from './money'
+import { pausesErrors } from './pauses'
 import { peopleErrors } from './people'
 import { postsErrors } from './posts'
 import { supportErrors } from './support'
@@ -17,6 +18,7 @@ const errors = {
   ...accountErrors,
   ...moneyErrors,
   ...transfersErrors,
+  ...pausesErrors,
   ...peopleErrors,
   ...mediaErrors,
   ...postsErrors,

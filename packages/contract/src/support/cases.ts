@@ -63,6 +63,8 @@ const caseFileSchema = z.object({
       reference: z.string(),
       verdict: z.enum(['succeeded', 'failed']).nullable(),
       doubt: z.string().nullable(),
+      /** Why it failed, in the provider's own code or words. */
+      failureCause: z.string().nullable(),
       /** Above zero we hold money that is not ours; below zero we are short. */
       suspense: z.int(),
     })

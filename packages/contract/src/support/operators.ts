@@ -54,6 +54,8 @@ const loggedActionSchema = z.enum([
   'proposal.write_off',
   'proposal.approved',
   'proposal.rejected',
+  'money.paused',
+  'money.reopened',
 ])
 export type LoggedAction = z.infer<typeof loggedActionSchema>
 

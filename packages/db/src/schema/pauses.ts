@@ -1,3 +1,4 @@
+import type { PauseCause } from '@snp/contract/support'
 import { bigint, boolean, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core'
 import { time } from './columns'
 
@@ -6,7 +7,7 @@ export const pauses = pgTable(
   'pauses',
   {
     scope: text().notNull(),
-    cause: text().notNull(),
+    cause: text().$type<PauseCause>().notNull(),
     since: time().notNull(),
   },
   (table) => [primaryKey({ columns: [table.scope, table.cause] })],
@@ -26,3 +27,5 @@ export const channelHealth = pgTable('channel_health', {
   balance: bigint({ mode: 'number' }),
   balanceAt: time(),
 })
+
+export type ChannelHealthRow = typeof channelHealth.$inferSelect

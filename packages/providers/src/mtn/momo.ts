@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto'
+import type { Direction } from '@snp/contract'
 import { z } from 'zod'
-import type { Direction, Holder, Order, Report } from '../provider'
+import type { Holder, Order, Report } from '../provider'
 import { defineProvider, failed, holderNamed, type RealProvider, unknown } from '../shared/adapter'
 import { fault, stopAfterSending } from '../shared/fault'
 import { labelOf, withoutPlus } from '../shared/formats'

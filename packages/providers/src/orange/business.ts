@@ -1,7 +1,7 @@
 import { createHash, randomUUID, timingSafeEqual } from 'node:crypto'
-import type { Country, FailureReason } from '@snp/contract'
+import type { Country, Direction, FailureReason } from '@snp/contract'
 import { z } from 'zod'
-import type { Direction, Order, Report } from '../provider'
+import type { Order, Report } from '../provider'
 import { type Adapter, failed, unknown } from '../shared/adapter'
 import { echoOf, lengthen, numberIn, shorten } from '../shared/formats'
 import {

@@ -1,5 +1,5 @@
-import type { FailureReason } from '@snp/contract'
-import type { Balance, Direction, Failure, Holder, Order, Provider, Silence } from '../provider'
+import type { Direction, FailureReason } from '@snp/contract'
+import type { Balance, Failure, Holder, Order, Provider, Silence } from '../provider'
 import { causeOf, isUnsent } from './fault'
 
 /** A call that moves no money. It rejects unless the credential that it tries works. */

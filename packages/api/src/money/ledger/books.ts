@@ -27,6 +27,8 @@ export interface Books extends Commit {
   /** As they were when locked. Read the running state with `walletOf`. */
   locked: Map<string, WalletRow>
   owners: Map<string, Owner>
+  /** All money is paused: members can start nothing, while support and providers still settle. */
+  isPaused: boolean
   changes: Changes
   /** Of the movement that is being booked, if any. */
   legs: Leg[] | null

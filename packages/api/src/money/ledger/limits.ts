@@ -9,6 +9,11 @@ export function requireOpenAccount(books: Books, userId: string): void {
   if (books.owners.get(userId)?.status !== 'active') throw refuse('account_suspended')
 }
 
+/** For whatever a member starts that moves money. */
+export function requireUnpaused({ isPaused }: Books): void {
+  if (isPaused) throw refuse('money_paused')
+}
+
 export function requireAmount(amount: number): void {
   const code = checkAmount(amount)
   if (code) throw refuse(code)
@@ -20,6 +25,7 @@ export function requireOutgoing(books: Books, order: PinTry & { amount: number }
   requireOpenAccount(books, userId)
   requireAmount(amount)
   requirePin(books, order)
+  requireUnpaused(books)
   const wallet = toWallet(walletOf(books, userId), books.now)
   if (wallet.outgoingHeldUntil)
     throw refuse('outgoing_on_hold', { until: wallet.outgoingHeldUntil })

@@ -1,3 +1,4 @@
+import { allMoney } from '@snp/contract/support'
 import {
   alerts,
   arrayAt,
@@ -30,11 +31,14 @@ const lockWallets: Statement = {
          order by user_id for no key update`,
 }
 
-/** Apart from the lock, so that it sees what the lock's last holder committed. */
+/**
+ * Apart from the lock, so that it sees what the lock's last holder committed. The pause of all money
+ * rides along, so that it costs a send no statement, and no node can hold a stale copy of it.
+ */
 const readOwners: Statement = {
   name: 'read_owners',
   text: `select id, handle, display_name as "displayName", avatar_key as "avatarKey", version,
-           status, language
+           status, language, exists (select from pauses where scope = '${allMoney}') as "isPaused"
          from users where id = any(${arrayAt(1, 'uuid')})`,
 }
 
@@ -95,7 +99,7 @@ export async function writeBooks<Result, Facts = undefined>(
     const { tx, vault, lastWrites } = commit
     const [locked, owners, , facts] = await Promise.all([
       tx.run<WalletRow>(lockWallets, [memberIds]),
-      tx.run<Owner>(readOwners, [memberIds]),
+      tx.run<Owner & Pick<Books, 'isPaused'>>(readOwners, [memberIds]),
       tx.run(savepoint, []),
       readFacts?.(tx),
     ])
@@ -106,6 +110,7 @@ export async function writeBooks<Result, Facts = undefined>(
       vault: rememberSealed(vault),
       locked: new Map(locked.map((wallet) => [wallet.userId, wallet])),
       owners: new Map(owners.map((owner) => [owner.id, owner])),
+      isPaused: owners[0]?.isPaused ?? false,
       changes: noChanges(),
       legs: null,
       lasting: [],

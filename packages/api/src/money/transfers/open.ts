@@ -7,11 +7,19 @@ import type { Deps } from '../../platform/deps'
 import { refuse } from '../../platform/refusal'
 import { type Attempt, findReplay, readAttempts } from '../ledger/attempts'
 import { type Books, changeTransaction, openTransaction, viewTransaction } from '../ledger/books'
-import { hasRoomFor, requireAmount, requireOpenAccount, requireOutgoing } from '../ledger/limits'
+import {
+  hasRoomFor,
+  requireAmount,
+  requireOpenAccount,
+  requireOutgoing,
+  requireUnpaused,
+} from '../ledger/limits'
 import type { PinTry } from '../ledger/pin'
 import { writeBooks } from '../ledger/write'
 import { findMethod, lastDigitsOf, providerOfMethod } from '../methods/store'
-import { readTransfer } from './read'
+import { channelOf } from '../pauses/channels'
+import { requireOpenChannel } from '../pauses/pauses'
+import { directionOf, readTransfer } from './read'
 import { awaitsCode, dueAtOnce } from './schedule'
 import { isStuck } from './support'
 
@@ -53,6 +61,7 @@ async function requireFewPending({ tx, now }: Books, method: LinkedMethodRow): P
 async function requireTopUp(books: Books, method: LinkedMethodRow, amount: number): Promise<void> {
   requireOpenAccount(books, method.userId)
   requireAmount(amount)
+  requireUnpaused(books)
   if (!hasRoomFor(books, method.userId, amount)) throw refuse('balance_limit')
   await requireFewPending(books, method)
 }
@@ -78,6 +87,7 @@ export async function openTransfer(deps: Deps, request: TransferRequest): Promis
     if (request.type === 'deposit') await requireTopUp(books, method, amount)
     else if (provider.canPayOut) requireOutgoing(books, request)
     else throw refuse('payout_unavailable')
+    await requireOpenChannel(books.tx, channelOf(provider, directionOf(request)))
 
     const isTopUp = type === 'deposit'
     const transaction = openTransaction(

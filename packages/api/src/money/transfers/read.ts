@@ -1,3 +1,4 @@
+import type { Direction } from '@snp/contract'
 import { type Db, type TransactionRow, type TransferRow, transactions, transfers } from '@snp/db'
 import { eq } from 'drizzle-orm'
 import { found } from '../../platform/refusal'
@@ -16,6 +17,10 @@ export async function readTransfer(db: Db, transactionId: string): Promise<Trans
     .innerJoin(transactions, eq(transactions.id, transfers.transactionId))
     .where(eq(transfers.transactionId, transactionId))
   return found(transfer)
+}
+
+export function directionOf({ type }: Pick<TransactionRow, 'type'>): Direction {
+  return type === 'deposit' ? 'collect' : 'payout'
 }
 
 export function memoOf(vault: Vault, { sealedMemo }: TransferRow): Record<string, string> {

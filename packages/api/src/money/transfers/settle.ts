@@ -65,6 +65,8 @@ function keepFacts({ vault, now }: Books, decision: Decision, report: Report): v
   const { job, transaction } = decision
   const { memo, callbackAlias, providerRef } = report
   job.doubt = report.state === 'unknown' ? report.cause : null
+  if (report.state === 'failed') job.failureCause = report.cause || report.reason
+  if (report.state === 'succeeded') job.failureCause = null
   if (memo) job.sealedMemo = vault.seal(JSON.stringify({ ...memoOf(vault, job), ...memo }))
   if (callbackAlias) job.aliasDigest = aliasDigestOf(vault, job.providerId, callbackAlias)
   if (providerRef && providerRef !== transaction.providerRef) tell(decision, { providerRef })
@@ -138,6 +140,7 @@ async function saveJob({ tx }: Books, decision: Decision, dueAt: Date | null): P
       aliasDigest,
       verdict,
       doubt,
+      failureCause: job.failureCause,
       sealedCode: isUnderWay(decision.transaction) ? job.sealedCode : null,
       closedAt: job.closedAt,
       isClosedByHand: job.isClosedByHand,

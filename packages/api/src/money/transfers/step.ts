@@ -6,10 +6,20 @@ import type { Deps } from '../../platform/deps'
 import { found } from '../../platform/refusal'
 import { changeTransaction } from '../ledger/books'
 import { writeBooks } from '../ledger/write'
+import { type Channel, channelOf } from '../pauses/channels'
+import { noteAnswer } from '../pauses/health'
+import { isChannelPaused } from '../pauses/pauses'
 import { askProvider, meetProvider, providerNamed, returnUrlOf } from '../providers'
-import { memoOf, readTransfer, type Transfer } from './read'
+import { directionOf, memoOf, readTransfer, type Transfer } from './read'
 import { awaitsCode, isOverdue, isWorthRepeating } from './schedule'
 import { type Finding, settle } from './settle'
+import { inTurn } from './turn'
+
+const neverSent: Report = {
+  state: 'failed',
+  reason: 'provider_error',
+  cause: 'Paused before it was sent',
+}
 
 async function orderOf(deps: Deps, { transaction, job }: Transfer): Promise<Order> {
   const { db, clock, vault, publicUrl } = deps
@@ -20,7 +30,7 @@ async function orderOf(deps: Deps, { transaction, job }: Transfer): Promise<Orde
   const { language } = found(member)
   return {
     reference: job.reference,
-    direction: transaction.type === 'deposit' ? 'collect' : 'payout',
+    direction: directionOf(transaction),
     amount: transaction.amount,
     account: vault.open(job.sealedAccount),
     ageSeconds: (clock.now().getTime() - transaction.createdAt.getTime()) / 1000,
@@ -39,9 +49,9 @@ function record(deps: Deps, { transaction }: Transfer, finding: Finding): Promis
 /**
  * Commits the mark that a call is about to be made. It is null when the transfer has ended or
  * another worker took this turn, so not even a lapsed lease can lead to a second first call.
- * A payout also waits here while its member is suspended.
+ * A transfer also stops here during a pause, and a payout while its member is suspended.
  */
-function markSubmitted(deps: Deps, seen: Transfer): Promise<Transfer | null> {
+function markSubmitted(deps: Deps, channel: Channel, seen: Transfer): Promise<Transfer | null> {
   const { id, userId } = seen.transaction
   return writeBooks(deps, [userId], async (books) => {
     const { transaction, job } = await readTransfer(books.tx, id)
@@ -49,6 +59,13 @@ function markSubmitted(deps: Deps, seen: Transfer): Promise<Transfer | null> {
     if (awaitsCode(transaction) || isOverdue(transaction, books.now)) return null
     const isSuspended = books.owners.get(userId)?.status === 'suspended'
     if (isSuspended && transaction.type === 'withdrawal') return null
+    // It only waits: all money is paused after a restore, when it may have been sent for all we know.
+    if (books.isPaused) return null
+    if (await isChannelPaused(books.tx, channel)) {
+      // Nothing has left, so its member need not wait for the provider to recover.
+      if (job.submissions === 0) await settle(books, id, { from: 'submit', report: neverSent })
+      return null
+    }
     await books.tx
       .update(transfers)
       .set({ submissions: job.submissions + 1 })
@@ -58,15 +75,25 @@ function markSubmitted(deps: Deps, seen: Transfer): Promise<Transfer | null> {
   })
 }
 
-async function submit(deps: Deps, provider: Provider, seen: Transfer): Promise<Transaction> {
+async function send(deps: Deps, channel: Channel, seen: Transfer): Promise<Transaction> {
   // Whatever can fail comes before the mark: a mark with no call leaves the transfer in doubt.
   const order = await orderOf(deps, seen)
-  const marked = await markSubmitted(deps, seen)
+  const marked = await markSubmitted(deps, channel, seen)
   if (!marked) return record(deps, seen, { from: 'clock' })
   const { sealedCode } = marked.job
   const code = sealedCode ? deps.vault.open(sealedCode) : undefined
-  const report = await askProvider(deps, () => provider.submit({ ...order, code }))
-  return record(deps, marked, { from: 'submit', report })
+  const report = await askProvider(deps, () => channel.provider.submit({ ...order, code }))
+  const recorded = await record(deps, marked, { from: 'submit', report })
+  await noteAnswer(deps, channel, recorded.userId, report)
+  return recorded
+}
+
+function submit(deps: Deps, provider: Provider, seen: Transfer): Promise<Transaction> {
+  const channel = channelOf(provider, directionOf(seen.transaction))
+  const work = (): Promise<Transaction> => send(deps, channel, seen)
+  return provider.hasPayoutPin && channel.direction === 'payout'
+    ? inTurn(deps, provider, work)
+    : work()
 }
 
 async function check(
@@ -76,7 +103,12 @@ async function check(
 ): Promise<[Report, Transaction]> {
   const order = await orderOf(deps, transfer)
   const report = await askProvider(deps, () => provider.check(order))
-  return [report, await record(deps, transfer, { from: 'check', report })]
+  const checked = await record(deps, transfer, { from: 'check', report })
+  const hasJustEnded = isUnderWay(transfer.transaction) && !isUnderWay(checked)
+  if (hasJustEnded && report.state !== 'unknown') {
+    await noteAnswer(deps, channelOf(provider, order.direction), checked.userId, report)
+  }
+  return [report, checked]
 }
 
 /** Asks for the status and books the answer. Unlike a step, it never sends the order. */

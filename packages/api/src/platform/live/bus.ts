@@ -1,7 +1,8 @@
 import type { ServerFrame, SessionEnding } from '@snp/contract'
 
 export type LiveEvent =
-  | { memberId: string; frame: ServerFrame }
+  /** For one member's sockets, or for everyone's. */
+  | { memberId: string | null; frame: ServerFrame }
   | { memberId: string; endedSessionId: string; ending: SessionEnding }
   | { memberId: string; sessionId: string; isConfirmed: boolean }
   /** For the sockets that watch this member or post: all of them, or only one member's. */

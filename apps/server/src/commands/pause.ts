@@ -1,0 +1,74 @@
+import { addPause, channelsOf, liftPauses } from '@snp/api'
+import { allMoney } from '@snp/contract/support'
+import type { Db } from '@snp/db'
+import { Command, Option } from 'commander'
+import { pino } from 'pino'
+import { reachPostgres, requireTables } from '../database'
+import { startupProblem } from '../problem'
+import { readEnvironment } from '../serve/environment'
+import { createGateways } from '../serve/gateways'
+import { settingsSchema } from '../serve/settings'
+
+interface Flags {
+  topUps?: true
+  withdrawals?: true
+}
+
+/** All money needs only the database, so that it can be paused whatever else is wrong. */
+function scopesOf(providerId: string | undefined, { topUps, withdrawals }: Flags): string[] {
+  if (!providerId && (topUps || withdrawals))
+    throw startupProblem('Name the operator, such as mtn-ci.')
+  if (!providerId) return [allMoney]
+  const settings = readEnvironment(settingsSchema, process.env)
+  const all = channelsOf(createGateways(settings, pino({ enabled: false })).providers)
+  const scopes = all
+    .filter(({ provider }) => provider.id === providerId)
+    .filter(({ direction }) => !(direction === 'collect' ? withdrawals : topUps))
+    .map(({ scope }) => scope)
+  if (scopes.length > 0) return scopes
+  const known = all.map(({ scope }) => describe(scope)).join(', ') || 'none'
+  throw startupProblem(`That is not set up for ${providerId}. These are: ${known}.`)
+}
+
+function describe(scope: string): string {
+  if (scope === allMoney) return 'all money'
+  return scope.replace(':collect', ' top-ups').replace(':payout', ' withdrawals')
+}
+
+function defineCommand(
+  name: string,
+  description: string,
+  change: (tx: Db, scope: string) => Promise<string>,
+): Command {
+  return new Command(name)
+    .description(description)
+    .argument('[operator]', 'an operator’s id, such as mtn-ci; without one, all money')
+    .addOption(new Option('--top-ups', 'only its top-ups').conflicts('withdrawals'))
+    .option('--withdrawals', 'only its withdrawals')
+    .action(async (providerId: string | undefined, flags: Flags) => {
+      const scopes = scopesOf(providerId, flags)
+      const { DATABASE_URL } = readEnvironment(
+        settingsSchema.pick({ DATABASE_URL: true }),
+        process.env,
+      )
+      const db = await reachPostgres(DATABASE_URL)
+      await requireTables(db)
+      for (const scope of scopes) {
+        console.log(`${await db.atomically((tx) => change(tx, scope))}: ${describe(scope)}.`)
+      }
+      await db.close()
+    })
+}
+
+export const pauseCommand = defineCommand(
+  'pause',
+  'stop new payments on every node at once, until "snp resume"',
+  async (tx, scope) =>
+    (await addPause({ tx, now: new Date() }, scope, 'owner')) ? 'Paused' : 'Already paused',
+)
+
+export const resumeCommand = defineCommand(
+  'resume',
+  'end a pause, whatever caused it',
+  async (tx, scope) => ((await liftPauses(tx, scope)) ? 'Reopened' : 'Was not paused'),
+)
