@@ -163,8 +163,27 @@ test('a payment in flight cannot be edited, and its refusal reaches a member who
   await expect(page.getByRole('dialog').getByRole('button', { name: 'Back' })).toHaveCount(0)
   await page.getByRole('dialog').getByRole('button', { name: 'Close' }).last().click()
   await expect(page.getByRole('dialog')).toHaveCount(0)
+  await button(page, '2,500 XOF · Checking your payment').click()
   await request.continue()
   await expect(page.getByRole('status')).toHaveText(
     /^2,500 XOF · Moussa: no money moved. Wrong PIN/,
   )
+  await expect(shown(page, 'Refused. No money moved.')).toBeVisible()
+  await expect(shown(page, 'Wrong PIN. Tries left: 4.')).toBeVisible()
+})
+
+test('a cancel that comes after the payment says so', async ({ member, openApp }) => {
+  const [a, b] = [await member({ balance: 10_000 }), await member()]
+  const page = await openApp(a, 'wallet')
+  const network = await cutAtPayment(page, { isDelivered: false })
+  await payments.send.make(page, b)
+  await expect(shown(page, 'Checking your payment')).toBeVisible()
+  network.isCut = false
+  await page.route('**/cancel', async (route) => {
+    await a.send(b, 2_500, {}, network.request.headers()['idempotency-key'])
+    await route.continue()
+  })
+  await button(page, 'Cancel payment').click()
+  await expect(page.getByRole('status')).toHaveText(/^Too late to cancel/)
+  await expect(shown(page, /has it$/)).toBeVisible()
 })

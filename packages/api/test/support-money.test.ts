@@ -1,3 +1,4 @@
+import { balanceChangeOf } from '@snp/contract'
 import { afterEach, expect, test } from 'vitest'
 import { addSampleOperators } from '../src/demo/operators'
 import { endOrder } from '../src/demo/stand-in-records'
@@ -105,6 +106,8 @@ test('the rest is owed: nothing goes out, the account stays, and money in repays
   await awa.settle((await awa.topUp(1000)).body, 'SUCCESSFUL')
   expect(await awa.wallet()).toMatchObject({ balance: 200, owed: 0 })
   expect(await queue('debts')).not.toContain(withdrawal.id)
+  const { items } = (await awa.get('/transactions?limit=100')).body
+  expect(items.reduce((sum, row) => sum + balanceChangeOf(row), 0)).toBe(200)
   expect((await awa.send(issa, 200)).status).toBe(201)
 })
 

@@ -1,6 +1,8 @@
 import { type MoneyRequest, requestRoutes } from '@snp/contract'
 import { call } from '../services/http'
 import { useConnection } from '../stores/connection'
+import { useHasPassed } from '../stores/server'
+import { refreshAlerts } from './alerts'
 import { type List, useList } from './core/lists'
 import type { Entry } from './core/overlays'
 import { isGone } from './core/presence'
@@ -24,6 +26,8 @@ function acceptRequest({ counterparty, ...request }: MoneyRequest): Entry {
 export function hearRequest(request: MoneyRequest): void {
   acceptRequest(request)
   void markStale(['requests', 'list'])
+  // The alert that asked the payer has been reworded.
+  if (request.direction === 'incoming' && request.status !== 'open') void refreshAlerts()
 }
 
 export function useRequest(id: string): MoneyRequest | undefined {
@@ -33,7 +37,8 @@ export function useRequest(id: string): MoneyRequest | undefined {
     return counterparty && { ...stored, counterparty }
   })
   useWatch(request?.counterpartyId)
-  return request
+  const isOverdue = useHasPassed(request?.status === 'open' ? Date.parse(request.expiresAt) : null)
+  return request && isOverdue ? { ...request, status: 'expired' } : request
 }
 
 /** For a request's own screen, which polls an open one while the socket is down. */

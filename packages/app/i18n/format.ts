@@ -33,6 +33,16 @@ export function formatCount(value: number): string {
   return formatNumber(value, currentLanguage())
 }
 
+/** The phone's distance from UTC, in minutes: 60 in Benin. */
+export function utcOffsetMinutes(): number {
+  return 0 - new Date().getTimezoneOffset()
+}
+
+/** Limits and spending count in days of UTC+0, which a phone in another zone is told. */
+export function inLedgerDays(text: string): string {
+  return utcOffsetMinutes() === 0 ? text : `${text} (UTC+0)`
+}
+
 /** "6 Jan 2027, 14:02:07" */
 export function formatMoment(time: Time): string {
   return `${formatTime(time, 'date')}, ${formatTime(time, 'seconds')}`

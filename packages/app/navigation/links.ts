@@ -80,8 +80,9 @@ export function linkTo(path: string): string {
   return `${serverUrl}/${webBase}/${path}`
 }
 
-/** The app path in a link made by `linkTo`, or null for a link to anywhere else. */
-export function pathOfLink(link: string): string | null {
-  const prefix = [linkTo(''), 'snp://'].find((start) => link.startsWith(start))
-  return prefix ? link.slice(prefix.length) : null
+/** The app paths of the links made by `linkTo` in a text, without the punctuation around them. */
+export function pathsOfLinksIn(text: string): string[] {
+  return [linkTo(''), 'snp://']
+    .flatMap((prefix) => text.split(prefix).slice(1))
+    .map((rest) => /^[\w/?=&%-]*[\w]/.exec(rest)?.[0] ?? '')
 }

@@ -18,7 +18,7 @@ export type Routes = {
     | { to?: string; amount?: string; note?: string; requestId?: string; refundOfId?: string }
     | undefined
   TopUp: { amount?: string } | undefined
-  Withdraw: undefined
+  Withdraw: { amount?: string } | undefined
   Transaction: { id: string }
   History: undefined
   Methods: undefined

@@ -1,3 +1,4 @@
+import { type Mood, moodOfAlert } from '@snp/contract'
 import { haptic, showToast } from '@snp/ui'
 import Bell from 'lucide-react-native/icons/bell'
 import Wallet from 'lucide-react-native/icons/wallet'
@@ -8,6 +9,14 @@ import { currentLanguage } from '../i18n/strings'
 import { isShowing } from '../navigation/links'
 import { pushService } from '../services/push'
 
+const haptics: Record<Mood, Parameters<typeof haptic>[0]> = {
+  done: 'success',
+  undone: 'error',
+  changed: 'error',
+  waiting: 'tap',
+  plain: 'tap',
+}
+
 /** Shows each alert over whatever screen is open, unless that screen is its target. */
 export function useAlertToasts(): void {
   useEffect(() => {
@@ -15,10 +24,10 @@ export function useAlertToasts(): void {
     pushService.register().catch(() => undefined)
     return pushService.onMessage((alert) => {
       const path = alert.path
+      const mood = moodOfAlert(alert.event)
       // The end of a payment is always announced; its start shows as the pill over the tabs.
-      if (alert.kind === 'txn' ? /\.(pending|processing)$/.test(alert.event) : isShowing(path))
-        return
-      if (alert.kind === 'txn') haptic('success')
+      if (alert.kind === 'txn' ? mood === 'waiting' : isShowing(path)) return
+      if (alert.kind === 'txn') haptic(haptics[mood])
       showToast({
         text: textOfAlert(alert, currentLanguage()),
         icon: alert.kind === 'txn' ? Wallet : Bell,

@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { defineRoute, idParams, idSchema, pageOf, timeSchema } from './core/route'
+import { defineRoute, idParams, idSchema, openEnum, pageOf, timeSchema } from './core/route'
 import { countryCodes, phoneSchema } from './rules/phones'
 import { requiredTextSchema } from './rules/text'
 import { failureReasonSchema, methodKindSchema, nextStepKindSchema } from './transaction'
@@ -44,7 +44,7 @@ export const cardLinkSchema = z.object({
   /** The provider's form. Like every page address, it may be relative to the server. */
   url: z.string(),
   method: linkedMethodSchema.nullable(),
-  failureReason: failureReasonSchema.nullable(),
+  failureReason: openEnum(failureReasonSchema.options).nullable(),
 })
 export type CardLink = z.infer<typeof cardLinkSchema>
 

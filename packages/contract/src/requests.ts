@@ -3,6 +3,7 @@ import {
   defineRoute,
   idParams,
   idSchema,
+  openEnum,
   pageOf,
   pageQuery,
   type Rate,
@@ -16,6 +17,9 @@ import { amountSchema, transactionSchema } from './transaction'
 export const requestLimits = { openPerFriend: 3, lifeDays: 14 } as const
 export const requestRate: Rate = { max: 100, perSeconds: 86_400 }
 
+const requestStatuses = ['open', 'paid', 'refunded', 'declined', 'cancelled', 'expired'] as const
+export type RequestStatus = (typeof requestStatuses)[number]
+
 /** A request for money, as one of its two members sees it. */
 export const moneyRequestSchema = z.object({
   id: idSchema,
@@ -25,7 +29,7 @@ export const moneyRequestSchema = z.object({
   amount: z.int(),
   note: z.string().nullable(),
   /** `refunded` when it was paid, and all of the payment was then sent back or reversed. */
-  status: z.enum(['open', 'paid', 'refunded', 'declined', 'cancelled', 'expired']),
+  status: openEnum(requestStatuses),
   refundedAmount: z.int(),
   /** The caller's own send or receipt, once paid. */
   transactionId: idSchema.nullable(),

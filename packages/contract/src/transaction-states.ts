@@ -112,6 +112,14 @@ export function refundableOf(
   return standingAmountOf(half) - half.returnedAmount
 }
 
+/** What it has done to its wallet, all told. Over a whole history these add up to the balance. */
+export function balanceChangeOf(
+  transaction: TypeAndStatus & { amount: number; reversedAmount: number },
+): number {
+  if (!findRule(transaction)?.opposite) return 0
+  return (isOutgoing(transaction) ? -1 : 1) * standingAmountOf(transaction)
+}
+
 /** The pairs of type and status whose rule passes a test, for a query to select by. */
 export function statesWhere(isWanted: (rule: StateRule) => boolean): TypeAndStatus[] {
   return transactionTypeSchema.options.flatMap((type) =>

@@ -1,6 +1,6 @@
 import { z } from 'zod'
 import { problem } from './core/problems'
-import { idSchema, timeSchema, versionSchema } from './core/route'
+import { idSchema, openEnum, timeSchema, versionSchema } from './core/route'
 import { personSchema } from './member'
 import { parseAmount } from './rules/amounts'
 import { transactionStatusSchema, transactionTypeSchema } from './transaction-states'
@@ -58,24 +58,20 @@ export const failureReasonSchema = z.enum([
 export type FailureReason = z.infer<typeof failureReasonSchema>
 
 /** What the member must do for a top-up to go on. */
-export const nextStepSchema = z.discriminatedUnion('kind', [
-  z.object({ kind: z.literal('approve') }),
-  /** With `opensApp`, the address leads into the operator's own app and cannot be shown inside ours. */
-  z.object({ kind: z.literal('page'), url: z.string(), opensApp: z.literal(true).optional() }),
-  z.object({ kind: z.literal('code') }),
-])
-export type NextStep = z.infer<typeof nextStepSchema>
+export type NextStep =
+  { kind: 'approve' } | { kind: 'page'; url: string; opensApp?: true } | { kind: 'code' }
 
 export const nextStepKindSchema = z.enum(['approve', 'page', 'code'])
 
 export const disputeStateSchema = z.enum(['open', 'resolved', 'dismissed'])
 export type DisputeState = z.infer<typeof disputeStateSchema>
 
+/** A newer server may send values that are not listed here: `describePayment` allows for them. */
 export const transactionSchema = z.object({
   id: idSchema,
   userId: idSchema,
-  type: transactionTypeSchema,
-  status: transactionStatusSchema,
+  type: openEnum(transactionTypeSchema.options),
+  status: openEnum(transactionStatusSchema.options),
   amount: z.int(),
   fee: z.literal(0),
   /** Short, for reading out to support. A send and its receipt share it. */
@@ -97,14 +93,23 @@ export const transactionSchema = z.object({
   /** On a top-up or withdrawal, when its provider's last word means that it was paid twice. */
   debt: debtSchema.nullable(),
   methodId: idSchema.nullable(),
-  method: z.object({ kind: methodKindSchema, lastDigits: z.string() }).nullable(),
+  method: z.object({ kind: openEnum(methodKindSchema.options), lastDigits: z.string() }).nullable(),
   note: z.string().nullable(),
   providerRef: z.string().nullable(),
-  nextStep: nextStepSchema.nullable(),
-  failureReason: failureReasonSchema.nullable(),
-  disputeState: disputeStateSchema.nullable(),
+  nextStep: z
+    .object({
+      kind: openEnum(nextStepKindSchema.options),
+      url: z.string().optional(),
+      /** The address leads into the operator's own app, and cannot be shown inside ours. */
+      opensApp: z.literal(true).optional(),
+    })
+    .nullable(),
+  failureReason: openEnum(failureReasonSchema.options).nullable(),
+  disputeState: openEnum(disputeStateSchema.options).nullable(),
   balanceAfter: z.int().nullable(),
-  timeline: z.array(z.object({ step: stepSchema, at: timeSchema, amount: z.int().optional() })),
+  timeline: z.array(
+    z.object({ step: openEnum(stepSchema.options), at: timeSchema, amount: z.int().optional() }),
+  ),
   /** When the provider was last asked about it. */
   checkedAt: timeSchema.nullable(),
   createdAt: timeSchema,

@@ -1,4 +1,4 @@
-import { formatPhone, type LinkedMethod, type MethodKind, methodNames } from '@snp/contract'
+import { endingOf, formatPhone, type LinkedMethod, labelOfMethod } from '@snp/contract'
 import { type Glyph, IconDisc, ListRow, Meta } from '@snp/ui'
 import CreditCard from 'lucide-react-native/icons/credit-card'
 import Smartphone from 'lucide-react-native/icons/smartphone'
@@ -6,23 +6,12 @@ import type { ReactNode } from 'react'
 import { currentLanguage, useStrings } from '../../i18n/strings'
 import { methodStrings } from './strings'
 
-export function iconOfMethod(kind: MethodKind | undefined): Glyph {
+export function iconOfMethod(kind: string | undefined): Glyph {
   return kind === 'card' ? CreditCard : Smartphone
 }
 
-/** "MTN MoMo ··42" */
-export function labelOfMethod({
-  kind,
-  lastDigits,
-}: {
-  kind: MethodKind
-  lastDigits: string
-}): string {
-  return `${methodNames[kind][currentLanguage()]} ··${lastDigits}`
-}
-
 export function labelOfLinked({ kind, cardLast4, msisdn }: LinkedMethod): string {
-  return labelOfMethod({ kind, lastDigits: cardLast4 ?? msisdn?.slice(-2) ?? '' })
+  return labelOfMethod({ kind, lastDigits: cardLast4 ?? endingOf(msisdn ?? '') }, currentLanguage())
 }
 
 interface MethodRowProps {

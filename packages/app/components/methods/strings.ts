@@ -11,6 +11,15 @@ export const methodStrings = defineStrings('methods', {
     en: 'Link one to top up and withdraw.',
     fr: 'Associez-en un pour recharger et retirer.',
   },
+  'none.canTopUp': {
+    en: 'None of your methods is available now',
+    fr: 'Aucun de vos moyens n’est disponible',
+  },
+  'none.canPayOut': {
+    en: 'None of your methods takes withdrawals',
+    fr: 'Aucun de vos moyens n’accepte les retraits',
+  },
+  linkAnother: { en: 'Link another one below.', fr: 'Associez-en un autre ci-dessous.' },
   noneOffered: {
     en: 'No operator is available on this service yet.',
     fr: 'Aucun opérateur n’est encore disponible sur ce service.',
@@ -45,5 +54,10 @@ export const methodStrings = defineStrings('methods', {
   changeNumber: { en: 'Change the number', fr: 'Changer de numéro' },
   done: { en: '{name} is linked', fr: '{name} est associé' },
   cardTitle: { en: 'Bank card', fr: 'Carte bancaire' },
+  cardExpired: { en: 'The card form has expired', fr: 'Le formulaire de carte a expiré' },
+  cardExpiredHelp: {
+    en: 'It stays open for an hour. No card was linked.',
+    fr: 'Il reste ouvert une heure. Aucune carte n’a été associée.',
+  },
   cardFailed: { en: 'The card was not linked', fr: 'La carte n’a pas été associée' },
 })

@@ -25,7 +25,7 @@ import type { ReactNode } from 'react'
 import { useController, useForm } from 'react-hook-form'
 import { z } from 'zod'
 import { commonStrings } from '../../i18n/common'
-import { formatCount } from '../../i18n/format'
+import { formatCount, inLedgerDays } from '../../i18n/format'
 import { useLanguage, useStrings } from '../../i18n/strings'
 import { useIsOffline } from '../../stores/connection'
 import { describeFieldError } from '../form-field'
@@ -105,10 +105,11 @@ export function AmountForm({
   const fontSize = text.length > 8 ? 34 : 48
 
   function describeRoom(): string {
+    if (amount !== undefined && text !== formatCount(amount)) return t('readAs', { amount })
     if (!wallet) return t('range', { min: moneyLimits.minAmount, max: moneyLimits.maxAmount })
     const isDailyLimitNearer = check === checkOutgoing && wallet.remainingToday < wallet.balance
     return isDailyLimitNearer
-      ? t('leftToday', { amount: wallet.remainingToday })
+      ? inLedgerDays(t('leftToday', { amount: wallet.remainingToday }))
       : t('balance', { amount: wallet.balance })
   }
 

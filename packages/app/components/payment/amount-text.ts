@@ -6,16 +6,27 @@ function grouped(digits: string, language: Language): string {
   return digits === '' ? '' : formatNumber(Number(digits.slice(0, maxDigits)), language)
 }
 
+/** What an edit put in: `after`, less the start and the end that it shares with `before`. */
+function insertedBy(before: string, after: string): string {
+  const shortest = Math.min(before.length, after.length)
+  let start = 0
+  while (start < shortest && before[start] === after[start]) start++
+  let end = 0
+  while (start + end < shortest && before.at(-1 - end) === after.at(-1 - end)) end++
+  return after.slice(start, after.length - end)
+}
+
 /**
- * The amount field's text after an edit. Digits typed or erased at the end are regrouped;
- * anything else, such as a paste, stays as it is for `parseAmount` to read or refuse.
+ * The amount field's text after an edit. Digits typed or erased anywhere are regrouped, since the
+ * separators are ours and not decimal marks. A paste is rewritten as the amount that it means.
+ * Anything else stays as typed, for `parseAmount` to read or refuse.
  */
 export function editAmountText(before: string, after: string, language: Language): string {
+  const inserted = insertedBy(before, after)
   const wasGrouped = before === grouped(digitsOf(before), language)
-  const isErasure = after === before.slice(0, -1)
-  const isAddition = after.startsWith(before) && /^\d{1,3}$/.test(after.slice(before.length))
-  if (wasGrouped && (isErasure || isAddition)) return grouped(digitsOf(after), language)
-  return /^\d{1,9}$/.test(after) ? grouped(after, language) : after
+  const isDigitsOnly = (wasGrouped && /^\d{0,3}$/.test(inserted)) || /^\d{1,9}$/.test(after)
+  if (isDigitsOnly) return grouped(digitsOf(after), language)
+  return (inserted.length > 1 && amountTextOf(after, language)) || after
 }
 
 /** A link's amount, or nothing if it is not one. */

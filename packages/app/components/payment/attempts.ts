@@ -7,7 +7,13 @@ import { hearTransaction } from '../../data/transactions'
 import { translate } from '../../i18n/strings'
 import { go } from '../../navigation/go'
 import { isShowing } from '../../navigation/links'
-import { call, isDefiniteRefusal, isRefusedWith, localFailure } from '../../services/http'
+import {
+  call,
+  isDefiniteRefusal,
+  isRefusedWith,
+  localFailure,
+  messageOf,
+} from '../../services/http'
 import { useFrame } from '../../services/socket'
 import { useIsOffline } from '../../stores/connection'
 import { createMemberStore } from '../../stores/member-store'
@@ -31,13 +37,20 @@ interface Attempts {
   open: Attempt[]
   /** By key: the transaction's id, or null when the key was cancelled. */
   outcomes: Record<string, string | null>
+  /** By key: the last definite refusal. The key itself stays free for another try. */
+  refusals: Record<string, { payment: Payment; reason: string }>
 }
 
 const recheckMs = 4_000
 /** Release 0.1.0 saved the same fields with no number. A saved key must never be dropped. */
 const savedFormat = 1
 
-export const useAttempts = createMemberStore<Attempts>({ isLoaded: false, open: [], outcomes: {} })
+export const useAttempts = createMemberStore<Attempts>({
+  isLoaded: false,
+  open: [],
+  outcomes: {},
+  refusals: {},
+})
 
 /** Outside the member's own storage, because an unresolved key must outlast a sign-out. */
 function storagePrefix(): string {
@@ -94,7 +107,10 @@ export async function pay(key: string, payment: Payment, pin = ''): Promise<void
   } catch (error) {
     if (isRefusedWith(error, 'attempt_cancelled')) return conclude(key, null)
     if (!isDefiniteRefusal(error)) return mark(key, 'unanswered')
-    if (!earlier) await forget(key)
+    if (earlier) throw error
+    const refusal = { payment, reason: messageOf(error) }
+    useAttempts.setState(({ refusals }) => ({ refusals: { ...refusals, [key]: refusal } }))
+    await forget(key)
     throw error
   }
 }
@@ -102,6 +118,8 @@ export async function pay(key: string, payment: Payment, pin = ''): Promise<void
 /** Closes the key on the server. If the payment got there first, that is the outcome. */
 export async function cancelAttempt(key: string): Promise<void> {
   const { transaction } = await call(walletRoutes.cancelAttempt, { params: { key } })
+  if (transaction)
+    showToast({ text: translate(paymentStrings, 'tooLate'), icon: Wallet, tone: 'danger' })
   await conclude(key, transaction)
 }
 

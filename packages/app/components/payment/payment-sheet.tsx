@@ -24,6 +24,7 @@ import { Loaded } from '../loaded'
 import { OfflineNotice } from '../page'
 import { pay, useAttempts } from './attempts'
 import type { Payment } from './payment'
+import { UnlessStopped } from './stopped'
 import { paymentStrings } from './strings'
 
 export interface PaymentContext {
@@ -35,6 +36,8 @@ export interface PaymentContext {
 interface PaymentSheetProps extends Pick<SheetFrameProps, 'label'> {
   onBack?(): void
   isOutgoing?: boolean
+  /** The PIN pad says for itself what stops it. */
+  isAtPin?: boolean
   children(context: PaymentContext): ReactNode
 }
 
@@ -54,6 +57,7 @@ export function PaymentSheet({
   label,
   onBack,
   isOutgoing,
+  isAtPin,
   children,
 }: PaymentSheetProps): ReactNode {
   const t = useStrings(paymentStrings)
@@ -118,7 +122,15 @@ export function PaymentSheet({
             />
           </EmptyState>
         ) : (
-          isLoaded && <Loaded of={wallet}>{(data) => children({ wallet: data, submit })}</Loaded>
+          isLoaded && (
+            <Loaded of={wallet}>
+              {(data) => (
+                <UnlessStopped wallet={data} isChecked={isOutgoing && !isAtPin}>
+                  {children({ wallet: data, submit })}
+                </UnlessStopped>
+              )}
+            </Loaded>
+          )
         )}
       </Column>
     </SheetFrame>

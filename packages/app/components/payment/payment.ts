@@ -17,7 +17,7 @@ export function submitPayment(payment: Payment, key: string, pin: string): Promi
         body: { recipientId: payment.recipientId, amount, note: payment.note, pin },
       })
     case 'sendBack':
-      return call(sendRoutes.sendBack, { key, params: { id: payment.id }, body: { pin } })
+      return call(sendRoutes.sendBack, { key, params: { id: payment.id }, body: { pin, amount } })
     case 'request':
       return call(requestRoutes.pay, { key, params: { id: payment.id }, body: { pin } })
     case 'topUp':

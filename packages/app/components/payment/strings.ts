@@ -14,6 +14,10 @@ export const paymentStrings = defineStrings('payment', {
     en: 'Your PIN was reset. Money can leave your wallet again on {time}.',
     fr: 'Votre code PIN a été réinitialisé. Les sorties d’argent reprendront le {time}.',
   },
+  readAs: { en: 'That is {amount} XOF', fr: 'Soit {amount} XOF' },
+  locked: { en: 'Your PIN is locked', fr: 'Votre code PIN est bloqué' },
+  inDebt: { en: 'Repay what you owe first', fr: 'Réglez d’abord votre dette' },
+  topUp: { en: 'Top up', fr: 'Recharger' },
   notSaved: {
     en: 'This phone could not save the payment, so nothing was sent. Free some space and try again.',
     fr: 'Ce téléphone n’a pas pu enregistrer le paiement : rien n’a été envoyé. Libérez de l’espace et réessayez.',
@@ -31,6 +35,11 @@ export const paymentStrings = defineStrings('payment', {
   },
   cancelPayment: { en: 'Cancel payment', fr: 'Annuler le paiement' },
   cancelled: { en: 'Cancelled. No money moved.', fr: 'Annulé. Aucun argent n’a bougé.' },
+  tooLate: {
+    en: 'Too late to cancel: we had already received this payment.',
+    fr: 'Trop tard pour annuler : nous avions déjà reçu ce paiement.',
+  },
+  wasRefused: { en: 'Refused. No money moved.', fr: 'Refusé. Aucun argent n’a bougé.' },
   refused: {
     en: '{amount} XOF · {name}: no money moved. {reason}',
     fr: '{amount} XOF · {name} : aucun argent n’a bougé. {reason}',

@@ -2,6 +2,7 @@ import type { MoneyRequest } from '@snp/contract'
 import { Column, type Glyph, ListRow, Meta, SectionLabel, Text, type Tone } from '@snp/ui'
 import Check from 'lucide-react-native/icons/check'
 import Clock from 'lucide-react-native/icons/clock'
+import Undo from 'lucide-react-native/icons/undo-2'
 import X from 'lucide-react-native/icons/x'
 import type { ReactNode } from 'react'
 import { useRequest, useRequests } from '../../data/requests'
@@ -12,19 +13,21 @@ import { PersonAvatar } from '../people/person-avatar'
 import { requestStrings } from './strings'
 
 const maxOnWallet = 3
+const endings = ['declined', 'cancelled', 'expired'] as const
 
-export function describeRequest({ status, direction }: MoneyRequest): {
+export function describeRequest({ status, direction, refundedAmount }: MoneyRequest): {
   text: string
   icon: Glyph
   tone: Tone
 } {
-  if (status === 'open') {
-    return { text: translate(requestStrings, direction), icon: Clock, tone: 'accent' }
-  }
-  if (status === 'paid') {
-    return { text: translate(requestStrings, `paid.${direction}`), icon: Check, tone: 'positive' }
-  }
-  return { text: translate(requestStrings, status), icon: X, tone: 'muted' }
+  const say = (key: keyof typeof requestStrings.table): string =>
+    translate(requestStrings, key, { amount: refundedAmount })
+  if (status === 'open') return { text: say(direction), icon: Clock, tone: 'accent' }
+  if (status === 'refunded') return { text: say('refunded'), icon: Undo, tone: 'muted' }
+  if (refundedAmount > 0) return { text: say('partlyRefunded'), icon: Undo, tone: 'muted' }
+  if (status === 'paid') return { text: say(`paid.${direction}`), icon: Check, tone: 'positive' }
+  const ending = endings.find((known) => known === status)
+  return { text: say(ending ?? 'notOpen'), icon: X, tone: 'muted' }
 }
 
 /** The amount is muted and unsigned, so that a request never passes for money received. */

@@ -18,6 +18,23 @@ export const requestStrings = defineStrings('requests', {
   'paid.outgoing': { en: 'Paid to you', fr: 'Vous a été payée' },
   declined: { en: 'Declined', fr: 'Refusée' },
   refunded: { en: 'Paid, then returned', fr: 'Payée, puis remboursée' },
+  partlyRefunded: {
+    en: 'Paid, then {amount} XOF returned',
+    fr: 'Payée, puis {amount} XOF remboursés',
+  },
+  notOpen: { en: 'No longer open', fr: 'N’est plus en attente' },
+  tooLate: {
+    en: 'Too late: this request had already ended.',
+    fr: 'Trop tard : cette demande était déjà close.',
+  },
+  unconfirmed: {
+    en: 'No answer came, so it may have been made. Send it again: it will not be asked twice.',
+    fr: 'Sans réponse, elle a peut-être été faite. Renvoyez-la : elle ne partira pas deux fois.',
+  },
+  alreadyMade: {
+    en: 'Your request had already been made, as you first typed it.',
+    fr: 'Votre demande avait déjà été faite, telle que saisie au départ.',
+  },
   cancelled: { en: 'Cancelled', fr: 'Annulée' },
   expired: { en: 'Expired', fr: 'Expirée' },
   note: { en: 'Note', fr: 'Note' },

@@ -1,47 +1,51 @@
-import { isOutgoing, isUnderWay, nameOf, type Transaction, transferLimits } from '@snp/contract'
+import {
+  describePayment,
+  isUnderWay,
+  lateAtOf,
+  type Mood,
+  type PaymentDescription,
+  type Transaction,
+} from '@snp/contract'
+import type { Glyph } from '@snp/ui'
+import Check from 'lucide-react-native/icons/check'
+import LoaderCircle from 'lucide-react-native/icons/loader-circle'
+import Receipt from 'lucide-react-native/icons/receipt-text'
+import Undo from 'lucide-react-native/icons/undo-2'
+import X from 'lucide-react-native/icons/x'
 import { formatCount } from '../../i18n/format'
-import { currentLanguage, translate } from '../../i18n/strings'
-import { serverNow } from '../../stores/server'
-import { labelOfMethod } from '../methods/method-row'
-import { situationStrings } from './strings'
+import { currentLanguage, keepTogether, useLanguage } from '../../i18n/strings'
+import { serverNow, useHasPassed } from '../../stores/server'
 
-type Situation = Exclude<keyof typeof situationStrings.table, `${string}Help`>
-
-/** The person or the method on the other side. */
-export function otherSideOf({ method, counterparty }: Transaction): string {
-  return method ? labelOfMethod(method) : nameOf(counterparty, currentLanguage())
-}
-
-export function signedAmountOf(transaction: Transaction): string {
-  return `${isOutgoing(transaction) ? '−' : '+'}${formatCount(transaction.amount)}`
-}
-
-/** It ended with the money where it started. */
-export function isUndone({ status }: Transaction): boolean {
-  return status === 'failed' || status === 'reversed'
-}
-
-function situationOf(transaction: Transaction): Situation {
-  const { type, status, nextStep, createdAt } = transaction
-  if (isUnderWay(transaction)) {
-    if (nextStep) return nextStep.kind
-    if (serverNow() - Date.parse(createdAt) > transferLimits.stuckAfterSeconds * 1000)
-      return 'stuck'
-  }
-  return `${type}.${status}` as Situation
-}
-
-/** Answers "where is my money?" in a headline and one line more. */
-export function describeSituation(transaction: Transaction): { headline: string; detail: string } {
-  const situation = situationOf(transaction)
-  const values = { name: otherSideOf(transaction) }
+function describe(transaction: Transaction): PaymentDescription {
+  const language = currentLanguage()
+  const { detail, remark, ...rest } = describePayment(transaction, language, serverNow())
   return {
-    headline: translate(situationStrings, situation, values),
-    detail: translate(situationStrings, `${situation}Help`, values),
+    ...rest,
+    detail: keepTogether(detail, language),
+    remark: remark && keepTogether(remark, language),
   }
+}
+
+/** What to say of a payment. It follows the language, and the moment when a transfer becomes late. */
+export function useDescription(transaction: Transaction): PaymentDescription {
+  useLanguage()
+  useHasPassed(isUnderWay(transaction) ? lateAtOf(transaction) : null)
+  return describe(transaction)
+}
+
+const moodIcons: Record<Mood, Glyph> = {
+  waiting: LoaderCircle,
+  done: Check,
+  changed: Undo,
+  undone: Undo,
+  plain: Receipt,
+}
+
+export function iconOf({ status }: Transaction, { mood }: PaymentDescription): Glyph {
+  return status === 'failed' ? X : moodIcons[mood]
 }
 
 /** "2,500 XOF · Awa has it" */
 export function summaryOf(transaction: Transaction): string {
-  return `${formatCount(transaction.amount)} XOF · ${describeSituation(transaction).headline}`
+  return `${formatCount(transaction.amount)} XOF · ${describe(transaction).headline}`
 }

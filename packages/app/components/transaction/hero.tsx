@@ -1,3 +1,4 @@
+import type { Mood } from '@snp/contract'
 import {
   Column,
   type Glyph,
@@ -14,7 +15,7 @@ import { Amount } from '../amount'
 
 interface HeroProps {
   icon: Glyph
-  mood: 'waiting' | 'done' | 'undone'
+  mood: Mood
   amount: string
   over?: string
   headline: string
@@ -25,6 +26,7 @@ interface HeroProps {
 export function Hero({ icon, mood, amount, over, headline, detail }: HeroProps): ReactNode {
   useEffect(() => AccessibilityInfo.announceForAccessibility(headline), [headline])
   const discSize = useIsShortScreen() ? 48 : 76
+  const isLit = mood === 'waiting' || mood === 'done'
   const haloSize = discSize * 1.25
   const halo = (
     <Column width={haloSize} height={haloSize} borderRadius={haloSize} backgroundColor='$halo' />
@@ -41,8 +43,8 @@ export function Hero({ icon, mood, amount, over, headline, detail }: HeroProps):
         <Column position='absolute'>
           {mood === 'waiting' ? <Pulse>{halo}</Pulse> : mood === 'done' && halo}
         </Column>
-        {mood === 'undone' ? (
-          <IconDisc of={icon} size={discSize} tone='danger' />
+        {!isLit ? (
+          <IconDisc of={icon} size={discSize} tone={mood === 'undone' ? 'danger' : 'color'} />
         ) : (
           <Gradient
             style={{
@@ -62,11 +64,7 @@ export function Hero({ icon, mood, amount, over, headline, detail }: HeroProps):
           {over}
         </Text>
       )}
-      <Amount
-        text={amount}
-        tone={mood === 'undone' ? 'muted' : 'color'}
-        isStruck={mood === 'undone'}
-      />
+      <Amount text={amount} tone={isLit ? 'color' : 'muted'} isStruck={mood === 'undone'} />
       <Text aria-live='polite' kind='heading' textAlign='center'>
         {headline}
       </Text>

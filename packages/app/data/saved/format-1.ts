@@ -37,6 +37,13 @@ function toPages(data: Reply | Reply[]): Pages<Reply> {
   return { pages: [page as unknown as Page<Reply>], pageParams: [undefined] }
 }
 
+/** A payment then came back whole or not at all. */
+function refundsOf({ isRefunded, status, amount }: Reply): Reply {
+  const refunded = isRefunded ? amount : 0
+  const [reversedAmount, returnedAmount] = status === 'reversed' ? [refunded, 0] : [0, refunded]
+  return { reversedAmount, returnedAmount, debt: null }
+}
+
 /** Accepts what 0.1.0 saved as if the server had just sent it, at the lowest version. */
 export function readFormat1([queries, me, posts]: (string | null)[]): SavedRead[] {
   const latestPosts: Record<string, Reply> = JSON.parse(posts ?? '{}').state?.byId ?? {}
@@ -47,6 +54,7 @@ export function readFormat1([queries, me, posts]: (string | null)[]): SavedRead[
       version: 0,
       ...value,
       ...('authorId' in value && { ...latestPosts[id], followsYou: relation === 'friend' }),
+      ...('isRefunded' in value && refundsOf(value)),
       ...(typeof event === 'string' && {
         path: definitionOf(event).path.replace('{id}', String(refId)),
       }),
@@ -59,7 +67,7 @@ export function readFormat1([queries, me, posts]: (string | null)[]): SavedRead[
     saved.find(({ queryKey }) => queryKey[0] === name)?.state.data
   const account = JSON.parse(me ?? '{}', addNewFields).state?.me
   if (account) acceptMe({ mutedKinds: [], ...account, ...dataOf('alert-settings') })
-  if (dataOf('wallet')) acceptWallet(dataOf('wallet') as Wallet)
+  if (dataOf('wallet')) acceptWallet({ ...(dataOf('wallet') as Wallet), owed: 0 })
 
   return saved.flatMap(({ queryKey, state: { data } }) => {
     const name = queryKey

@@ -5,6 +5,7 @@ import Ban from 'lucide-react-native/icons/ban'
 import CircleHelp from 'lucide-react-native/icons/circle-question-mark'
 import RefreshCw from 'lucide-react-native/icons/refresh-cw'
 import SearchX from 'lucide-react-native/icons/search-x'
+import X from 'lucide-react-native/icons/x'
 import { type ReactNode, useEffect, useState } from 'react'
 import { Page } from '../../components/page'
 import { type Attempt, cancelAttempt, pay, useAttempts } from '../../components/payment/attempts'
@@ -60,9 +61,10 @@ export function AttemptScreen({ route: { params } }: RouteProps<'Attempt'>): Rea
   const t = useStrings(paymentStrings)
   const common = useStrings(commonStrings)
   const isFocused = useIsFocused()
-  const { isLoaded, open, outcomes } = useAttempts()
+  const { isLoaded, open, outcomes, refusals } = useAttempts()
   const attempt = open.find(({ key }) => key === params.key)
   const id = outcomes[params.key]
+  const refusal = !attempt && id === undefined && refusals[params.key]
   useEffect(() => {
     if (id && isFocused) goInstead('Transaction', { id })
   }, [id, isFocused])
@@ -91,8 +93,18 @@ export function AttemptScreen({ route: { params } }: RouteProps<'Attempt'>): Rea
           detail={t(isUnknown ? 'notReceivedHelp' : 'checkingHelp')}
         />
       )}
+      {refusal && (
+        <Hero
+          icon={X}
+          mood='undone'
+          amount={formatCount(refusal.payment.amount)}
+          over={refusal.payment.label}
+          headline={t('wasRefused')}
+          detail={refusal.reason}
+        />
+      )}
       {id === null && <EmptyState icon={Ban} title={t('cancelled')} />}
-      {isLoaded && !attempt && id === undefined && (
+      {isLoaded && !attempt && !refusal && id === undefined && (
         <EmptyState icon={SearchX} title={common('gone')} />
       )}
     </Page>

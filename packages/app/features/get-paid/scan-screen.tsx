@@ -1,21 +1,11 @@
 import { Field, haptic } from '@snp/ui'
 import { type ReactNode, useRef, useState } from 'react'
 import { Page } from '../../components/page'
+import { readPayLink } from '../../components/payment/pay-link'
 import { useStrings } from '../../i18n/strings'
 import { goInstead } from '../../navigation/go'
-import { pathOfLink } from '../../navigation/links'
 import { Scanner } from './scanner'
 import { getPaidStrings } from './strings'
-
-/** The recipient and amount in a pay link of this server, even inside a pasted message. */
-function readPayLink(text: string): { to: string; amount?: string } | null {
-  const path = text
-    .split(/\s+/)
-    .map(pathOfLink)
-    .find((each) => each?.startsWith('send?'))
-  const { to, amount } = Object.fromEntries(new URLSearchParams(path?.slice('send?'.length)))
-  return to ? { to, amount } : null
-}
 
 export function ScanScreen(): ReactNode {
   const t = useStrings(getPaidStrings)

@@ -1,6 +1,9 @@
-import { dayOf, type HistoryFilter, transactionTypeSchema, walletRoutes } from '@snp/contract'
+import { type HistoryFilter, walletRoutes } from '@snp/contract'
 import { ChipChoice, Column, EmptyState, IconButton, Row } from '@snp/ui'
 import { useMutation } from '@tanstack/react-query'
+import { endOfDay } from 'date-fns/endOfDay'
+import { formatISO } from 'date-fns/formatISO'
+import { parseISO } from 'date-fns/parseISO'
 import Download from 'lucide-react-native/icons/download'
 import SearchX from 'lucide-react-native/icons/search-x'
 import X from 'lucide-react-native/icons/x'
@@ -10,6 +13,7 @@ import { Page } from '../../components/page'
 import { PagedList } from '../../components/paged-list'
 import { TransactionRow } from '../../components/transaction/row'
 import { useHistory } from '../../data/transactions'
+import { utcOffsetMinutes } from '../../i18n/format'
 import { useStrings } from '../../i18n/strings'
 import { call } from '../../services/http'
 import { shareCsv } from '../../services/share'
@@ -21,6 +25,21 @@ import { historyStrings } from './strings'
 /** Spreadsheets need it to read accents rightly, and reading the reply as text drops it. */
 const byteOrderMark = '\ufeff'
 
+const filterTypes = ['deposit', 'send', 'receipt', 'withdrawal'] as const
+
+function phoneToday(): string {
+  return formatISO(serverNow(), { representation: 'date' })
+}
+
+/** The chosen days as the phone has them, like the times on the rows. */
+function inPhoneDays({ type, from, to }: HistoryFilter): HistoryFilter {
+  return {
+    type,
+    from: from && parseISO(from).toISOString(),
+    to: to && endOfDay(parseISO(to)).toISOString(),
+  }
+}
+
 function Filters({
   filter,
   onChange,
@@ -30,18 +49,16 @@ function Filters({
 }): ReactNode {
   const t = useStrings(historyStrings)
   const { type, from, to } = filter
-  const today = dayOf(new Date(serverNow()))
+  const today = phoneToday()
   return (
     <Column gap={4} paddingVertical={8}>
       <ChipChoice
         label={t('type')}
-        options={[undefined, ...transactionTypeSchema.exclude(['recovery']).options].map(
-          (value) => ({
-            value,
-            label: t(value ?? 'all'),
-          }),
-        )}
-        chosen={type}
+        options={[undefined, ...filterTypes].map((value) => ({
+          value,
+          label: t(value ?? 'all'),
+        }))}
+        chosen={filterTypes.find((each) => each === type)}
         onChoose={(type) => onChange({ ...filter, type })}
       />
       <Row gap={8} alignItems='flex-end'>
@@ -76,8 +93,10 @@ export function HistoryScreen(): ReactNode {
   const [filter, setFilter] = useState<HistoryFilter>({})
   const statement = useMutation({
     async mutationFn() {
-      const text = await call(walletRoutes.statement, { query: filter })
-      const name = `${t('statementFile')}-${dayOf(new Date(serverNow()))}.csv`
+      const text = await call(walletRoutes.statement, {
+        query: { ...inPhoneDays(filter), utcOffsetMinutes: utcOffsetMinutes() },
+      })
+      const name = `${t('statementFile')}-${phoneToday()}.csv`
       await shareCsv(byteOrderMark + text.replace(byteOrderMark, ''), name)
     },
     onError: showFailure,
@@ -98,7 +117,7 @@ export function HistoryScreen(): ReactNode {
       }
     >
       <PagedList
-        list={useHistory(filter)}
+        list={useHistory(inPhoneDays(filter))}
         renderItem={({ item }) => <TransactionRow id={item.id} />}
         empty={<EmptyState icon={SearchX} title={t('empty')} body={t('emptyHelp')} />}
         ListHeaderComponent={

@@ -2,7 +2,7 @@ import { Bone, Column, Row, SectionLabel, Skeleton, Text, usePalette } from '@sn
 import { type ReactNode, useState } from 'react'
 import { BarChart } from 'react-native-chart-kit'
 import { useSpending } from '../../data/wallet'
-import { formatCount, formatTime } from '../../i18n/format'
+import { formatCount, formatTime, inLedgerDays } from '../../i18n/format'
 import { useStrings } from '../../i18n/strings'
 import { historyStrings } from './strings'
 
@@ -67,7 +67,7 @@ export function SpendingChart(): ReactNode {
   const highest = days.reduce((top, day) => (day.total > top.total ? day : top))
   return (
     <Column>
-      <SectionLabel label={t('spending')} />
+      <SectionLabel label={inLedgerDays(t('spending'))} />
       <Text kind='title'>{`${formatCount(totals.reduce((sum, total) => sum + total, 0))} XOF`}</Text>
       {highest.total > 0 && (
         <>

@@ -1,4 +1,4 @@
-import { type CardLink, methodRoutes } from '@snp/contract'
+import { type CardLink, describeFailure, methodRoutes } from '@snp/contract'
 import { Button, Column, EmptyState, Spinner } from '@snp/ui'
 import CreditCard from 'lucide-react-native/icons/credit-card'
 import { type ReactNode, useEffect, useId } from 'react'
@@ -6,30 +6,31 @@ import { HostedPage } from '../../components/hosted-page'
 import { Loaded } from '../../components/loaded'
 import { methodStrings } from '../../components/methods/strings'
 import { Page } from '../../components/page'
-import { failureStrings } from '../../components/transaction/strings'
 import { useRead } from '../../data/core/reads'
 import { commonStrings } from '../../i18n/common'
-import { useStrings } from '../../i18n/strings'
-import { call } from '../../services/http'
+import { useLanguage, useStrings } from '../../i18n/strings'
+import { call, isRefusedWith } from '../../services/http'
 import { finishLinking } from './finish-linking'
 
 const pollMs = 3_000
 
+/** The server forgets a form after an hour. */
+function readCardLink(link: CardLink): Promise<CardLink> {
+  return call(methodRoutes.cardLink, { params: { id: link.id } }).catch((error: unknown) => {
+    if (!isRefusedWith(error, 'not_found')) throw error
+    return { ...link, status: 'failed', failureReason: 'expired' }
+  })
+}
+
 /** Coming back from the provider's page proves nothing, so the server is asked how it ended. */
-function CardForm({
-  link: { id, url },
-  onRestart,
-}: {
-  link: CardLink
-  onRestart(): void
-}): ReactNode {
+function CardForm({ link, onRestart }: { link: CardLink; onRestart(): void }): ReactNode {
   const t = useStrings(methodStrings)
   const common = useStrings(commonStrings)
-  const reasons = useStrings(failureStrings)
+  const language = useLanguage()
   const { data, refresh } = useRead({
-    key: ['card-link', id],
-    read: () => call(methodRoutes.cardLink, { params: { id } }),
-    pollMs: (link) => (link?.status ?? 'pending') === 'pending' && pollMs,
+    key: ['card-link', link.id],
+    read: () => readCardLink(link),
+    pollMs: (read) => (read?.status ?? 'pending') === 'pending' && pollMs,
   })
   const method = data?.method
   useEffect(() => {
@@ -37,12 +38,13 @@ function CardForm({
   }, [method])
 
   if (data?.status !== 'failed')
-    return <HostedPage url={url} title={t('cardTitle')} onReturn={refresh} />
+    return <HostedPage url={link.url} title={t('cardTitle')} onReturn={refresh} />
+  const isExpired = data.failureReason === 'expired'
   return (
     <EmptyState
       icon={CreditCard}
-      title={t('cardFailed')}
-      body={reasons(data.failureReason ?? 'provider_error')}
+      title={t(isExpired ? 'cardExpired' : 'cardFailed')}
+      body={isExpired ? t('cardExpiredHelp') : describeFailure(data.failureReason, language)}
     >
       <Button label={common('retry')} isSmall onPress={onRestart} />
     </EmptyState>

@@ -65,6 +65,8 @@ export function LinkNumberScreen(): ReactNode {
   if (lookUp.isSuccess)
     return <ConfirmHolder {...lookUp.variables} {...lookUp.data} onBack={lookUp.reset} />
 
+  const asked = lookUp.variables
+  const isAsAsked = asked?.kind === kind && asked?.msisdn === reading.e164
   const problem =
     hasTried && reading.e164 === null ? describeProblem(reading.problem, language) : null
   return (
@@ -97,7 +99,7 @@ export function LinkNumberScreen(): ReactNode {
         value={typed}
         onChangeText={setTyped}
         onSubmitEditing={submit}
-        error={problem ?? (lookUp.error && messageOf(lookUp.error))}
+        error={problem ?? (isAsAsked && lookUp.error ? messageOf(lookUp.error) : null)}
       />
       {chosen && !chosen.canPayOut && <Notice icon={Info} text={t('noPayout')} />}
     </Page>

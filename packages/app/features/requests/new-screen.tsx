@@ -20,7 +20,8 @@ import { commonStrings } from '../../i18n/common'
 import { useStrings } from '../../i18n/strings'
 import { goBack, goInstead, goToTab } from '../../navigation/go'
 import type { RouteProps } from '../../navigation/routes'
-import { call, messageOf } from '../../services/http'
+import { call, isDefiniteRefusal, messageOf, refusalOf } from '../../services/http'
+import { showDone } from '../../services/toasts'
 import { useMemberId } from '../../stores/session'
 
 function FriendStep({ onPick }: { onPick(id: string): void }): ReactNode {
@@ -68,6 +69,16 @@ function AmountStep({ payerId }: { payerId: string }): ReactNode {
       call(requestRoutes.create, { key, body: { payerId, ...entry } }),
     onSuccess: hearRequest,
   })
+
+  function showEarlier(error: unknown): void {
+    const id = refusalOf(error)?.details?.requestId
+    if (typeof id !== 'string') return
+    showDone(t('alreadyMade'))
+    goInstead('MoneyRequest', { id })
+  }
+
+  const failure =
+    ask.error && (isDefiniteRefusal(ask.error) ? messageOf(ask.error) : t('unconfirmed'))
   return (
     <Loaded of={usePayee(payerId)}>
       {(payer) => (
@@ -77,9 +88,12 @@ function AmountStep({ payerId }: { payerId: string }): ReactNode {
             hasNote
             action={t('send')}
             isBusy={ask.isPending}
-            failure={ask.error && messageOf(ask.error)}
+            failure={failure}
             onContinue={(entry) =>
-              ask.mutate(entry, { onSuccess: ({ id }) => goInstead('MoneyRequest', { id }) })
+              ask.mutate(entry, {
+                onSuccess: ({ id }) => goInstead('MoneyRequest', { id }),
+                onError: showEarlier,
+              })
             }
           />
         </>

@@ -3,7 +3,7 @@ import { Button, Column, confirm, Fact, Notice } from '@snp/ui'
 import { useMutation } from '@tanstack/react-query'
 import type { ReactNode } from 'react'
 import { Amount } from '../../components/amount'
-import { Loaded } from '../../components/loaded'
+import { hasGone, Loaded } from '../../components/loaded'
 import { Page } from '../../components/page'
 import { PersonRow } from '../../components/people/person-row'
 import { describeRequest } from '../../components/requests/row'
@@ -13,7 +13,7 @@ import { formatCount, formatMoment } from '../../i18n/format'
 import { useStrings } from '../../i18n/strings'
 import { go } from '../../navigation/go'
 import type { RouteProps } from '../../navigation/routes'
-import { call } from '../../services/http'
+import { call, isRefusedWith, localFailure } from '../../services/http'
 import { showFailure } from '../../services/toasts'
 import { useIsOffline } from '../../stores/connection'
 
@@ -26,7 +26,7 @@ function Answers({ request, onStale }: { request: MoneyRequest; onStale(): unkno
     mutationFn: () => call(requestRoutes[way], { params: { id } }),
     onSuccess: hearRequest,
     onError(error) {
-      showFailure(error)
+      showFailure(isRefusedWith(error, 'request_closed') ? localFailure(t('tooLate')) : error)
       onStale()
     },
   })
@@ -70,7 +70,10 @@ export function RequestScreen({ route }: RouteProps<'MoneyRequest'>): ReactNode 
     <Page
       title={t('request')}
       isMoney
-      footer={loading.data && <Answers request={loading.data} onStale={loading.refresh} />}
+      footer={
+        loading.data &&
+        !hasGone(loading) && <Answers request={loading.data} onStale={loading.refresh} />
+      }
     >
       <Loaded of={loading}>
         {(request) => (

@@ -1,4 +1,4 @@
-import { foldText, type Person } from '@snp/contract'
+import { foldText, type Person, peopleLimits } from '@snp/contract'
 import {
   Column,
   EmptyState,
@@ -8,6 +8,7 @@ import {
   SearchField,
   SectionLabel,
 } from '@snp/ui'
+import Ban from 'lucide-react-native/icons/ban'
 import ScanLine from 'lucide-react-native/icons/scan-line'
 import SearchX from 'lucide-react-native/icons/search-x'
 import Users from 'lucide-react-native/icons/users'
@@ -15,19 +16,20 @@ import { type ReactNode, useState } from 'react'
 import { Keyboard } from 'react-native'
 import { useDebounce } from 'use-debounce'
 import { Loaded } from '../../components/loaded'
+import { readPayLink } from '../../components/payment/pay-link'
 import { PayeeRow } from '../../components/payment/payee-row'
+import { useMe } from '../../data/me'
 import { useContacts, useNamed } from '../../data/payees'
 import { usePeopleSearch } from '../../data/people'
 import { useStrings } from '../../i18n/strings'
 import { goInstead } from '../../navigation/go'
-import { useMemberId } from '../../stores/session'
 import { sendStrings } from './strings'
 
 const maxContactsShown = 30
 
 export function RecipientStep({ onPick }: { onPick(id: string): void }): ReactNode {
   const t = useStrings(sendStrings)
-  const myId = useMemberId()
+  const me = useMe()
   const [typed, setTyped] = useState('')
   const wanted = foldText(typed).replace(/^@/, '')
   const contacts = useContacts()
@@ -58,18 +60,30 @@ export function RecipientStep({ onPick }: { onPick(id: string): void }): ReactNo
 
   function renderStrangers(): ReactNode {
     const strangers = found.filter(
-      ({ id }) => id !== myId && !known.some((contact) => contact.id === id),
+      ({ id }) => id !== me.id && !known.some((contact) => contact.id === id),
     )
-    if (strangers.length + known.length === 0)
-      return <EmptyState icon={SearchX} title={t('nobody')} />
-    return renderGroup(t('others'), strangers)
+    const isEmpty = strangers.length + known.length === 0
+    const isOwn = wanted === me.handle || (isEmpty && foldText(me.displayName).includes(wanted))
+    return (
+      <>
+        {isOwn && <EmptyState icon={Ban} title={t('ownCode')} />}
+        {isEmpty && !isOwn && <EmptyState icon={SearchX} title={t('nobody')} />}
+        {renderGroup(t('others'), strangers)}
+      </>
+    )
+  }
+
+  function type(text: string): void {
+    const link = readPayLink(text)
+    if (link) goInstead('Send', link)
+    else setTyped(text.slice(0, peopleLimits.searchLength))
   }
 
   return (
     <Column gap={8}>
       <Row gap={4}>
         <Column flex={1}>
-          <SearchField label={t('search')} value={typed} onChangeText={setTyped} maxLength={60} />
+          <SearchField label={t('search')} value={typed} onChangeText={type} />
         </Column>
         <IconButton icon={ScanLine} label={t('scan')} onPress={() => goInstead('Scan')} />
       </Row>

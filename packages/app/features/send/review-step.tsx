@@ -1,12 +1,13 @@
 import { checkOutgoing, describeError, type Payee, type Wallet } from '@snp/contract'
 import { Button, Column, confirm, ErrorText, Fact, Notice } from '@snp/ui'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
+import Undo from 'lucide-react-native/icons/undo-2'
 import { type ReactNode, useState } from 'react'
 import { Amount } from '../../components/amount'
 import type { AmountEntry } from '../../components/payment/amount-form'
 import { transactionStrings } from '../../components/transaction/strings'
 import { readPayee } from '../../data/payees'
-import { formatCount } from '../../i18n/format'
+import { formatCount, inLedgerDays } from '../../i18n/format'
 import { useLanguage, useStrings } from '../../i18n/strings'
 import { showFailure } from '../../services/toasts'
 import { useIsOffline } from '../../stores/connection'
@@ -16,6 +17,8 @@ interface ReviewStepProps {
   payee: Payee
   entry: AmountEntry
   wallet: Wallet
+  /** It goes back where it came from, so there is no stranger or repeat to warn of. */
+  isReturn?: boolean
   onConfirm(): void
 }
 
@@ -23,6 +26,7 @@ export function ReviewStep({
   payee,
   entry: { amount, note },
   wallet,
+  isReturn,
   onConfirm,
 }: ReviewStepProps): ReactNode {
   const t = useStrings(sendStrings)
@@ -46,7 +50,8 @@ export function ReviewStep({
   return (
     <Column flexGrow={1} gap={12}>
       <Amount text={formatCount(amount)} />
-      {payee.timesPaid === 0 && (
+      {isReturn && <Notice icon={Undo} text={t('returning', { name: payee.displayName })} />}
+      {!isReturn && payee.timesPaid === 0 && (
         <Notice icon={TriangleAlert} text={t('firstPayment', { handle: payee.handle })} />
       )}
       <Column flexGrow={1}>
@@ -60,7 +65,7 @@ export function ReviewStep({
         )}
         {!refusal && (
           <Fact
-            label={t('leftToday')}
+            label={inLedgerDays(t('leftToday'))}
             value={`${formatCount(wallet.remainingToday - amount)} XOF`}
           />
         )}
@@ -70,7 +75,7 @@ export function ReviewStep({
         label={t('confirm', { amount })}
         isDisabled={isOffline || refusal !== null}
         isLoading={isChecking}
-        onPress={confirmUnlessRepeat}
+        onPress={isReturn ? onConfirm : confirmUnlessRepeat}
       />
     </Column>
   )

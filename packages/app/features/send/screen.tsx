@@ -1,4 +1,3 @@
-import { requestRoutes, walletRoutes } from '@snp/contract'
 import { EmptyState } from '@snp/ui'
 import Ban from 'lucide-react-native/icons/ban'
 import { type ReactNode, useState } from 'react'
@@ -8,33 +7,17 @@ import { PayeeRow } from '../../components/payment/payee-row'
 import type { Payment } from '../../components/payment/payment'
 import { type PaymentContext, PaymentSheet } from '../../components/payment/payment-sheet'
 import { AskPin } from '../../components/pin/ask-pin'
-import { useRead } from '../../data/core/reads'
 import { usePayee } from '../../data/payees'
 import { useStrings } from '../../i18n/strings'
 import type { RouteProps, Routes } from '../../navigation/routes'
-import { call } from '../../services/http'
 import { useMemberId } from '../../stores/session'
+import { type FixedSend, FixedTerms } from './fixed-terms'
 import { RecipientStep } from './recipient-step'
 import { ReviewStep } from './review-step'
 import { sendStrings } from './strings'
 
 type Step = 'amount' | 'review' | 'pin'
 type SendParams = NonNullable<Routes['Send']>
-
-/** A send whose recipient and amount the server sets, so a link cannot misstate them. */
-interface FixedSend {
-  kind: 'sendBack' | 'request'
-  id: string
-}
-
-async function readFixedTerms({ kind, id }: FixedSend): Promise<AmountEntry & { to: string }> {
-  if (kind === 'sendBack') {
-    const { amount, counterpartyUserId } = await call(walletRoutes.transaction, { params: { id } })
-    return { to: counterpartyUserId ?? '', amount, note: '' }
-  }
-  const { amount, note, counterparty } = await call(requestRoutes.read, { params: { id } })
-  return { to: counterparty.id, amount, note: note ?? '' }
-}
 
 interface StepsProps {
   to: string
@@ -83,6 +66,7 @@ function Steps({
                 payee={payee}
                 entry={entry}
                 wallet={wallet}
+                isReturn={fixed?.kind === 'sendBack'}
                 onConfirm={() => onStep('pin', entry)}
               />
             </>
@@ -104,18 +88,6 @@ function Steps({
   )
 }
 
-function FixedSteps({
-  fixed,
-  ...steps
-}: Pick<StepsProps, 'step' | 'sheet' | 'onStep'> & { fixed: FixedSend }): ReactNode {
-  const terms = useRead({ key: ['fixed-send', fixed], read: () => readFixedTerms(fixed) })
-  return (
-    <Loaded of={terms}>
-      {({ to, ...entry }) => <Steps to={to} entry={entry} fixed={fixed} {...steps} />}
-    </Loaded>
-  )
-}
-
 function fixedSendOf({ refundOfId, requestId }: SendParams): FixedSend | undefined {
   if (refundOfId) return { kind: 'sendBack', id: refundOfId }
   return requestId ? { kind: 'request', id: requestId } : undefined
@@ -133,22 +105,29 @@ function SendSheet({ params }: { params: SendParams }): ReactNode {
     setProgress({ step: next, entry: typed })
 
   function stepBack(): void {
-    if (step === firstStep) setTo(undefined)
-    else onStep(step === 'pin' ? 'review' : 'amount', entry)
+    const isLeavingPayee = step === firstStep
+    if (isLeavingPayee) setTo(undefined)
+    onStep(step === 'pin' ? 'review' : 'amount', isLeavingPayee ? undefined : entry)
   }
 
   return (
     <PaymentSheet
       label={t(step === 'amount' ? 'sendTo' : 'review')}
       isOutgoing
+      isAtPin={step === 'pin'}
       onBack={step !== firstStep || (to && !params.to) ? stepBack : undefined}
     >
       {(sheet) => {
-        if (fixed) return <FixedSteps fixed={fixed} step={step} sheet={sheet} onStep={onStep} />
+        const steps = { step, sheet, onStep }
+        if (fixed) {
+          return (
+            <FixedTerms {...fixed}>
+              {(payeeId, terms) => <Steps to={payeeId} entry={terms} fixed={fixed} {...steps} />}
+            </FixedTerms>
+          )
+        }
         if (!to) return <RecipientStep onPick={setTo} />
-        return (
-          <Steps to={to} step={step} entry={entry} initial={params} sheet={sheet} onStep={onStep} />
-        )
+        return <Steps to={to} entry={entry} initial={params} {...steps} />
       }}
     </PaymentSheet>
   )

@@ -21,6 +21,15 @@ export const sendStrings = defineStrings('send', {
     en: 'You have never paid @{handle}. Check the name and handle: a payment cannot be undone.',
     fr: 'Vous n’avez jamais payé @{handle}. Vérifiez le nom et le pseudo : un paiement ne s’annule pas.',
   },
+  returning: {
+    en: 'This sends back the payment that you received from {name}.',
+    fr: 'Cet envoi rembourse le paiement reçu de {name}.',
+  },
+  notReturnable: {
+    en: 'There is nothing here that can be sent back.',
+    fr: 'Il n’y a ici rien à rembourser.',
+  },
+  requestClosed: { en: 'There is nothing for you to pay.', fr: 'Vous n’avez rien à payer.' },
   leftToday: { en: 'Daily limit left', fr: 'Plafond du jour restant' },
   confirm: { en: 'Send {amount} XOF', fr: 'Envoyer {amount} XOF' },
   sending: { en: '{amount} XOF to {name}', fr: '{amount} XOF à {name}' },

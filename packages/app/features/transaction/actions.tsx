@@ -1,11 +1,13 @@
 import type { Transaction } from '@snp/contract'
-import { Chip, Notice, Row, Sheet } from '@snp/ui'
+import { Chip, type Glyph, Row, Sheet } from '@snp/ui'
 import Flag from 'lucide-react-native/icons/flag'
+import Receipt from 'lucide-react-native/icons/receipt-text'
 import Repeat from 'lucide-react-native/icons/repeat-2'
 import Undo from 'lucide-react-native/icons/undo-2'
 import { type ReactNode, useState } from 'react'
-import { isUndone } from '../../components/transaction/describe'
-import { disputeStrings, transactionStrings } from '../../components/transaction/strings'
+import { useDescription } from '../../components/transaction/describe'
+import { transactionStrings } from '../../components/transaction/strings'
+import { useIsGone } from '../../data/members'
 import { commonStrings } from '../../i18n/common'
 import { useStrings } from '../../i18n/strings'
 import { go, goInstead } from '../../navigation/go'
@@ -15,59 +17,39 @@ import { DisputeForm } from './dispute-form'
 export function TransactionActions({ transaction }: { transaction: Transaction }): ReactNode {
   const t = useStrings(transactionStrings)
   const common = useStrings(commonStrings)
-  const disputeText = useStrings(disputeStrings)
   const isDisabled = useIsOffline()
   const [isReporting, setIsReporting] = useState(false)
-  const { id, type, status, counterparty, disputeState, isRefunded, note } = transaction
+  const { actions } = useDescription(transaction)
+  const { id, type, counterpartyUserId, refundOfId, disputeState, note } = transaction
+  const to = counterpartyUserId ?? ''
+  const canPay = !useIsGone(to)
   const amount = String(transaction.amount)
-  // A deleted member has no handle, and cannot be paid.
-  const to = counterparty?.handle ? counterparty.id : undefined
   const stopReporting = (): void => setIsReporting(false)
+  const chip = (icon: Glyph, label: string, onPress: () => void): ReactNode => (
+    <Chip icon={icon} label={label} isDisabled={isDisabled} onPress={onPress} />
+  )
 
   return (
-    <>
-      {disputeState && <Notice icon={Flag} text={disputeText(disputeState)} />}
-      <Row flexWrap='wrap' columnGap={8}>
-        {type === 'send' && to && (
-          <Chip
-            icon={Repeat}
-            label={t('sendAgain')}
-            isDisabled={isDisabled}
-            onPress={() => goInstead('Send', { to, amount, note: note ?? undefined })}
-          />
+    <Row flexWrap='wrap' columnGap={8}>
+      {actions.includes('sendAgain') &&
+        canPay &&
+        chip(Repeat, t('sendAgain'), () =>
+          goInstead('Send', { to, amount, note: note ?? undefined }),
         )}
-        {type === 'receipt' && to && status === 'completed' && !isRefunded && (
-          <Chip
-            icon={Undo}
-            label={t('sendBack')}
-            isDisabled={isDisabled}
-            onPress={() => go('Send', { refundOfId: id })}
-          />
+      {actions.includes('sendBack') &&
+        canPay &&
+        chip(Undo, t('sendBack'), () => go('Send', { refundOfId: id }))}
+      {actions.includes('retry') &&
+        chip(Repeat, common('retry'), () =>
+          goInstead(type === 'deposit' ? 'TopUp' : 'Withdraw', { amount }),
         )}
-        {transaction.method && isUndone(transaction) && (
-          <Chip
-            icon={Repeat}
-            label={common('retry')}
-            isDisabled={isDisabled}
-            onPress={() =>
-              type === 'deposit' ? goInstead('TopUp', { amount }) : goInstead('Withdraw')
-            }
-          />
-        )}
-        {disputeState !== 'open' && (
-          <Chip
-            icon={Flag}
-            label={t('report')}
-            isDisabled={isDisabled}
-            onPress={() => setIsReporting(true)}
-          />
-        )}
-      </Row>
+      {refundOfId && chip(Receipt, t('firstPayment'), () => go('Transaction', { id: refundOfId }))}
+      {disputeState !== 'open' && chip(Flag, t('reportChip'), () => setIsReporting(true))}
       {isReporting && (
         <Sheet label={t('report')} isSticky onClose={stopReporting}>
           <DisputeForm transaction={transaction} onDone={stopReporting} />
         </Sheet>
       )}
-    </>
+    </Row>
   )
 }

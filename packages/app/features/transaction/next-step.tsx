@@ -3,13 +3,15 @@ import { type Transaction, transferRoutes } from '@snp/contract'
 import { Button, Column, Sheet } from '@snp/ui'
 import { type ReactNode, useState } from 'react'
 import { useForm } from 'react-hook-form'
+import { Linking } from 'react-native'
 import { FormField } from '../../components/form-field'
 import { HostedPage } from '../../components/hosted-page'
-import { otherSideOf } from '../../components/transaction/describe'
+import { useDescription } from '../../components/transaction/describe'
 import { transactionStrings } from '../../components/transaction/strings'
 import { hearTransaction } from '../../data/transactions'
 import { useStrings } from '../../i18n/strings'
 import { call, messageOf } from '../../services/http'
+import { showFailure } from '../../services/toasts'
 
 function OperatorCode({ id }: { id: string }): ReactNode {
   const t = useStrings(transactionStrings)
@@ -56,9 +58,11 @@ function ProviderPage({ url, title }: { url: string; title: string }): ReactNode
 
 /** What the member must do in the app for a top-up to go on, if anything. */
 export function NextStep({ transaction }: { transaction: Transaction }): ReactNode {
-  const { id, nextStep } = transaction
-  if (nextStep?.kind === 'code') return <OperatorCode id={id} />
-  if (nextStep?.kind === 'page')
-    return <ProviderPage url={nextStep.url} title={otherSideOf(transaction)} />
-  return null
+  const t = useStrings(transactionStrings)
+  const { actions, party } = useDescription(transaction)
+  const { url, opensApp } = transaction.nextStep ?? {}
+  if (actions.includes('enterCode')) return <OperatorCode id={transaction.id} />
+  if (!actions.includes('openPage') || !url) return null
+  if (!opensApp) return <ProviderPage url={url} title={party} />
+  return <Button label={t('openApp')} onPress={() => Linking.openURL(url).catch(showFailure)} />
 }

@@ -1,6 +1,7 @@
 import { isUnderWay, type Transaction } from '@snp/contract'
 import { Button, Column, Fact, IconButton, metrics, Notice, Text, usePalette } from '@snp/ui'
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
+import Flag from 'lucide-react-native/icons/flag'
 import Share from 'lucide-react-native/icons/share'
 import { type ReactNode, type Ref, useRef } from 'react'
 import { View } from 'react-native'
@@ -8,10 +9,9 @@ import { Loaded } from '../../components/loaded'
 import { iconOfMethod } from '../../components/methods/method-row'
 import { Page } from '../../components/page'
 import { paymentStrings } from '../../components/payment/strings'
-import { describeSituation, isUndone, signedAmountOf } from '../../components/transaction/describe'
+import { iconOf, useDescription } from '../../components/transaction/describe'
 import { Hero } from '../../components/transaction/hero'
-import { statusIcons } from '../../components/transaction/row'
-import { failureStrings, transactionStrings } from '../../components/transaction/strings'
+import { transactionStrings } from '../../components/transaction/strings'
 import { useTransactionLoading } from '../../data/transactions'
 import { commonStrings } from '../../i18n/common'
 import { formatCount } from '../../i18n/format'
@@ -28,16 +28,16 @@ import { Timeline } from './timeline'
 
 function Status({ transaction }: { transaction: Transaction }): ReactNode {
   const t = useStrings(transactionStrings)
+  const description = useDescription(transaction)
   return (
     <>
       <Hero
+        {...description}
         icon={iconOfMethod(transaction.method?.kind)}
-        mood='waiting'
         amount={formatCount(transaction.amount)}
-        {...describeSituation(transaction)}
       />
       <NextStep transaction={transaction} />
-      <Timeline transaction={transaction} />
+      <Timeline transaction={transaction} lines={description.timeline} />
       <Text kind='caption' tone='muted' textAlign='center'>
         {t('canLeave')}
       </Text>
@@ -55,12 +55,14 @@ function Receipt({
   shared: Ref<View>
 }): ReactNode {
   const t = useStrings(transactionStrings)
-  const reasons = useStrings(failureStrings)
   const common = useStrings(commonStrings)
   const backgroundColor = usePalette().background
   const isDemo = useServer((server) => server.isDemo)
-  const { status, failureReason, balanceAfter } = transaction
-  const hasFailed = isUndone(transaction)
+  const description = useDescription(transaction)
+  const { mood, remark } = description
+  // Later changes have their own lines in a statement, so one figure would mislead.
+  const balanceAfter =
+    mood === 'changed' && !transaction.refundOfId ? null : transaction.balanceAfter
   return (
     <Column>
       <View
@@ -78,14 +80,9 @@ function Receipt({
             {common('demo')}
           </Text>
         )}
-        <Hero
-          icon={statusIcons[status]}
-          mood={hasFailed ? 'undone' : 'done'}
-          amount={signedAmountOf(transaction)}
-          {...describeSituation(transaction)}
-        />
-        {hasFailed && failureReason && <Notice icon={CircleAlert} text={reasons(failureReason)} />}
-        <Timeline transaction={transaction} />
+        <Hero {...description} icon={iconOf(transaction, description)} />
+        {remark && <Notice icon={CircleAlert} text={remark} />}
+        <Timeline transaction={transaction} lines={description.timeline} />
         <TransactionFacts transaction={transaction} />
       </View>
       {balanceAfter !== null && (
@@ -95,9 +92,14 @@ function Receipt({
   )
 }
 
-function titleOf(transaction: Transaction): 'receiptTitle' | 'deposit' | 'withdrawal' {
+function Dispute({ transaction }: { transaction: Transaction }): ReactNode {
+  const { dispute } = useDescription(transaction)
+  return dispute && <Notice icon={Flag} text={dispute} />
+}
+
+function titleOf(transaction: Transaction): 'receiptTitle' | 'deposit' | 'withdrawal' | null {
   if (!isUnderWay(transaction)) return 'receiptTitle'
-  return transaction.type === 'deposit' ? 'deposit' : 'withdrawal'
+  return (['deposit', 'withdrawal'] as const).find((type) => type === transaction.type) ?? null
 }
 
 /** Follows a payment live, and becomes its receipt when it ends. */
@@ -108,12 +110,13 @@ export function TransactionScreen({ route }: RouteProps<'Transaction'>): ReactNo
   const shared = useRef<View>(null)
   const { data } = loading
   const isOpen = data !== undefined && isUnderWay(data)
+  const title = data && titleOf(data)
   // Until the payment has loaded, nothing may suggest that it has ended.
   const neutralTitle = useStrings(paymentStrings)('title')
 
   return (
     <Page
-      title={data ? t(titleOf(data)) : neutralTitle}
+      title={title ? t(title) : neutralTitle}
       isModal
       isMoney={isOpen}
       right={
@@ -127,23 +130,29 @@ export function TransactionScreen({ route }: RouteProps<'Transaction'>): ReactNo
         )
       }
       footer={
-        isOpen ? (
-          <Button label={t('toWallet')} kind='secondary' onPress={() => goToTab('Wallet')} />
-        ) : (
-          data && <Button label={common('done')} onPress={goBack} />
+        data && (
+          <>
+            <TransactionActions transaction={data} />
+            {isOpen ? (
+              <Button label={t('toWallet')} kind='secondary' onPress={() => goToTab('Wallet')} />
+            ) : (
+              <Button label={common('done')} onPress={goBack} />
+            )}
+          </>
         )
       }
     >
       <Loaded of={loading}>
         {(transaction) => (
-          <>
+          // It holds no control, and a keyboard can scroll only what it can reach.
+          <Column tabIndex={0} gap={16}>
+            <Dispute transaction={transaction} />
             {isOpen ? (
               <Status transaction={transaction} />
             ) : (
               <Receipt transaction={transaction} shared={shared} />
             )}
-            <TransactionActions transaction={transaction} />
-          </>
+          </Column>
         )}
       </Loaded>
     </Page>

@@ -1,30 +1,14 @@
-import {
-  isOutgoing,
-  isUnderWay,
-  methodNames,
-  type TimelineStep,
-  type Transaction,
-} from '@snp/contract'
+import type { Mark, TimelineLine, Transaction } from '@snp/contract'
 import { Column, Icon, Pulse, Row, Text } from '@snp/ui'
 import Check from 'lucide-react-native/icons/check'
+import Undo from 'lucide-react-native/icons/undo-2'
 import X from 'lucide-react-native/icons/x'
 import type { ReactNode } from 'react'
-import { stepStrings, transactionStrings } from '../../components/transaction/strings'
+import { transactionStrings } from '../../components/transaction/strings'
 import { formatTime } from '../../i18n/format'
-import { useLanguage, useStrings } from '../../i18n/strings'
+import { useStrings } from '../../i18n/strings'
 import { useConnection, useIsOffline } from '../../stores/connection'
 import { useServerNow } from '../../stores/server'
-
-type StepWord = keyof typeof stepStrings.table
-
-/** The same step reads differently from each side of a payment. */
-function wordFor(step: TimelineStep, transaction: Transaction): StepWord {
-  const isReceipt = transaction.type === 'receipt'
-  if (step === 'debited') return isReceipt ? 'senderDebited' : 'debited'
-  if (step === 'reversed') return isReceipt ? 'returnedToSender' : 'returned'
-  if (step === 'completed') return isOutgoing(transaction) ? 'delivered' : 'credited'
-  return step as StepWord
-}
 
 const dot = {
   width: 20,
@@ -34,10 +18,20 @@ const dot = {
   justifyContent: 'center',
 } as const
 
-const markers = {
+const markers: Record<Mark, ReactNode> = {
   done: (
     <Column {...dot} backgroundColor='$lime'>
       <Icon of={Check} size={13} tone='onAccent' />
+    </Column>
+  ),
+  past: (
+    <Column {...dot}>
+      <Column width={10} height={10} borderRadius={5} backgroundColor='$muted' />
+    </Column>
+  ),
+  undone: (
+    <Column {...dot} borderWidth={2} borderColor='$color'>
+      <Icon of={Undo} size={12} />
     </Column>
   ),
   failed: (
@@ -54,7 +48,7 @@ const markers = {
 }
 
 interface StepProps {
-  marker: keyof typeof markers
+  marker: Mark
   label: string
   time?: string
   isLast?: boolean
@@ -102,13 +96,13 @@ function Liveness({ checkedAt }: { checkedAt: string | null }): ReactNode {
   )
 }
 
-/** The steps that the server recorded, then, while under way, what is awaited and what is left. */
-export function Timeline({ transaction }: { transaction: Transaction }): ReactNode {
-  const t = useStrings(stepStrings)
-  const language = useLanguage()
-  const { timeline, method, nextStep, checkedAt, createdAt } = transaction
-  const name = method ? methodNames[method.kind][language] : ''
-  const isOpen = isUnderWay(transaction)
+export function Timeline({
+  transaction: { checkedAt, createdAt },
+  lines,
+}: {
+  transaction: Transaction
+  lines: TimelineLine[]
+}): ReactNode {
   const timeOf = (at: string): string =>
     formatTime(at, 'day') === formatTime(createdAt, 'day')
       ? formatTime(at, 'seconds')
@@ -116,26 +110,17 @@ export function Timeline({ transaction }: { transaction: Transaction }): ReactNo
 
   return (
     <Column role='list' paddingVertical={4}>
-      {timeline.map(({ step, at }, index) => (
+      {lines.map(({ mark, label, at }, index) => (
         <Step
-          key={step + at}
-          marker={step === 'failed' ? 'failed' : 'done'}
-          label={t(wordFor(step, transaction), { name })}
-          time={timeOf(at)}
-          isLast={!isOpen && index === timeline.length - 1}
-        />
+          key={`${label} ${at}`}
+          marker={mark}
+          label={label}
+          time={at ? timeOf(at) : undefined}
+          isLast={index === lines.length - 1}
+        >
+          {mark === 'current' && <Liveness checkedAt={checkedAt} />}
+        </Step>
       ))}
-      {isOpen && (
-        <>
-          <Step
-            marker='current'
-            label={t(nextStep ? 'awaitingMember' : 'awaitingOperator', { name })}
-          >
-            <Liveness checkedAt={checkedAt} />
-          </Step>
-          <Step marker='ahead' label={t(wordFor('completed', transaction))} isLast />
-        </>
-      )}
     </Column>
   )
 }

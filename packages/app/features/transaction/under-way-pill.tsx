@@ -1,3 +1,4 @@
+import { lateAtOf } from '@snp/contract'
 import { Column, Icon, metrics, Pulse, Row, Text, Touch } from '@snp/ui'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import type { ReactNode } from 'react'
@@ -9,6 +10,7 @@ import { useUnderWay } from '../../data/transactions'
 import { formatCount } from '../../i18n/format'
 import { useStrings } from '../../i18n/strings'
 import { go } from '../../navigation/go'
+import { useHasPassed } from '../../stores/server'
 
 /** An unanswered payment comes first, since it may need the member. */
 function usePill(): { text: string; open(): void } | null {
@@ -16,6 +18,7 @@ function usePill(): { text: string; open(): void } | null {
   const paymentText = useStrings(paymentStrings)
   const attempt = useAttempts(({ open }) => open[0])
   const [latest, ...others] = useUnderWay()
+  useHasPassed(latest ? lateAtOf(latest) : null)
   if (attempt) {
     return {
       text: `${formatCount(attempt.payment.amount)} XOF · ${paymentText('checking')}`,

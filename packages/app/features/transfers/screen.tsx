@@ -1,5 +1,5 @@
 import { checkAmount, type ErrorCode, type LinkedMethod, type Wallet } from '@snp/contract'
-import { Column, EmptyState, Notice, RowsSkeleton } from '@snp/ui'
+import { Column, EmptyState, haptic, Notice, RowsSkeleton } from '@snp/ui'
 import { useMutation } from '@tanstack/react-query'
 import Info from 'lucide-react-native/icons/info'
 import Link from 'lucide-react-native/icons/link'
@@ -46,8 +46,18 @@ function MethodStep({
       <Loaded of={linked} skeleton={<RowsSkeleton count={2} />}>
         {(methods) => {
           const usable = methods.filter((method) => method[needs])
-          if (usable.length === 0)
+          if (methods.length === 0)
             return <EmptyState icon={Link} title={t('empty')} body={t('emptyHelp')} />
+          if (usable.length === 0) {
+            return (
+              <>
+                <EmptyState icon={Info} title={t(`none.${needs}`)} body={t('linkAnother')} />
+                {methods.map((method) => (
+                  <MethodRow key={method.id} method={method} />
+                ))}
+              </>
+            )
+          }
           return usable.map((method) => (
             <MethodRow key={method.id} method={method} onPress={() => onPick(method)} />
           ))
@@ -62,7 +72,10 @@ export function TopUpScreen({ route }: RouteProps<'TopUp'>): ReactNode {
   const t = useStrings(strings)
   const methodText = useStrings(methodStrings)
   const [method, setMethod] = useState<LinkedMethod>()
-  const topUp = useMutation({ mutationFn: (submit: () => Promise<void>) => submit() })
+  const topUp = useMutation({
+    mutationFn: (submit: () => Promise<void>) => submit(),
+    onError: () => haptic('error'),
+  })
 
   return (
     <PaymentSheet label={t('topUpFrom')} onBack={method && (() => setMethod(undefined))}>
@@ -90,7 +103,7 @@ export function TopUpScreen({ route }: RouteProps<'TopUp'>): ReactNode {
   )
 }
 
-export function WithdrawScreen(): ReactNode {
+export function WithdrawScreen({ route }: RouteProps<'Withdraw'>): ReactNode {
   const t = useStrings(strings)
   const [method, setMethod] = useState<LinkedMethod>()
   const [{ amount, isConfirming }, setEntry] = useState<{
@@ -100,7 +113,12 @@ export function WithdrawScreen(): ReactNode {
   const stepBack = (): void => (isConfirming ? setEntry({ amount }) : setMethod(undefined))
 
   return (
-    <PaymentSheet label={t('withdrawTo')} isOutgoing onBack={method && stepBack}>
+    <PaymentSheet
+      label={t('withdrawTo')}
+      isOutgoing
+      isAtPin={isConfirming}
+      onBack={method && stepBack}
+    >
       {({ wallet, submit }) => {
         if (!method) return <MethodStep needs='canPayOut' onPick={setMethod} />
         if (isConfirming && amount) {
@@ -117,7 +135,7 @@ export function WithdrawScreen(): ReactNode {
             <MethodRow method={method} />
             <AmountForm
               wallet={wallet}
-              initial={{ amount }}
+              initial={amount ? { amount } : route.params}
               onContinue={(entry) => setEntry({ amount: entry.amount, isConfirming: true })}
             />
           </>

@@ -1,5 +1,5 @@
 import { nameOf } from '../alerts/routes'
-import type { Language, Wording } from '../core/language'
+import { type Language, say, type Wording } from '../core/language'
 import { lookUp } from '../core/look-up'
 import { methodNames, type Transaction } from '../transaction'
 import { isOutgoing, type TransactionType } from '../transaction-states'
@@ -26,15 +26,33 @@ export function typeNameOf({
   return (refundOfId && lookUp(returnNames, type)) || (lookUp(typeNames, type) ?? plainName)
 }
 
-export function operatorNameOf(kind: string, language: Language): string {
-  return (lookUp<Wording>(methodNames, kind) ?? { en: 'Account', fr: 'Compte' })[language]
+const unnamedOperator = { en: 'your provider', fr: 'votre prestataire' }
+
+/** Fills in a wording that may name the `{operator}` of a method, even as its first word. */
+export function sayOf(
+  { method }: Transaction,
+  wording: Wording,
+  language: Language,
+  values: Record<string, unknown>,
+): string {
+  const named = method && method.kind !== 'card' && lookUp<Wording>(methodNames, method.kind)
+  const text = say(wording, language, { ...values, operator: (named || unnamedOperator)[language] })
+  const isFirst = wording[language].startsWith('{operator}')
+  return isFirst ? text.charAt(0).toUpperCase() + text.slice(1) : text
 }
 
+/** What a label shows of a number. With two digits, a member's own numbers often end alike. */
+export function endingOf(msisdn: string): string {
+  return msisdn.slice(-4)
+}
+
+/** "MTN MoMo ··4207" */
 export function labelOfMethod(
   method: { kind: string; lastDigits: string },
   language: Language,
 ): string {
-  return `${operatorNameOf(method.kind, language)} ··${method.lastDigits}`
+  const name = lookUp<Wording>(methodNames, method.kind) ?? { en: 'Account', fr: 'Compte' }
+  return `${name[language]} ··${method.lastDigits}`
 }
 
 /** The person or the method on the other side. */

@@ -1,4 +1,4 @@
-import { cleanText, type LinkedMethod, type OperatorKind, type Rate } from '@snp/contract'
+import { cleanText, endingOf, type LinkedMethod, type OperatorKind, type Rate } from '@snp/contract'
 import type { Provider } from '@snp/providers'
 import { v4 as randomUuid } from 'uuid'
 import { day, hour } from '../../platform/clock'
@@ -64,7 +64,7 @@ export async function linkNumber(
 
   const method = await confirmDraft(deps, key, {
     account: lookup.msisdn,
-    lastDigits: lookup.msisdn.slice(-2),
+    lastDigits: endingOf(lookup.msisdn),
     holderName,
     isVerified: lookup.holderName !== null,
   })

@@ -1,4 +1,4 @@
-import { type LinkedMethod, maxLinkedMethods } from '@snp/contract'
+import { endingOf, type LinkedMethod, maxLinkedMethods } from '@snp/contract'
 import { type Db, type LinkedMethodRow, linkedMethods } from '@snp/db'
 import type { Provider } from '@snp/providers'
 import { and, desc, eq } from 'drizzle-orm'
@@ -48,9 +48,9 @@ export async function providerOfMethod(
   return provider && meetProvider(provider, method.userId)
 }
 
-/** What a receipt keeps in the clear. With two digits, a member's own numbers often end alike. */
+/** What a receipt keeps in the clear. */
 export function lastDigitsOf(vault: Vault, method: LinkedMethodRow): string {
-  return method.kind === 'card' ? method.lastDigits : vault.open(method.sealedAccount).slice(-4)
+  return method.kind === 'card' ? method.lastDigits : endingOf(vault.open(method.sealedAccount))
 }
 
 export async function viewMethod(deps: Deps, method: LinkedMethodRow): Promise<LinkedMethod> {

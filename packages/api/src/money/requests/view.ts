@@ -1,11 +1,11 @@
-import type { MoneyRequest } from '@snp/contract'
+import type { MoneyRequest, RequestStatus } from '@snp/contract'
 import { type MoneyRequestRow, users } from '@snp/db'
 import { inArray } from 'drizzle-orm'
 import { type PersonRow, personColumns, toPerson } from '../../members/person'
 import { type Commit, tell } from '../../platform/commit'
 import type { Vault } from '../../platform/vault'
 
-export function statusAt(now: Date, row: MoneyRequestRow): MoneyRequest['status'] {
+export function statusAt(now: Date, row: MoneyRequestRow): RequestStatus {
   if (row.refundedAmount === row.amount) return 'refunded'
   return row.status === 'open' && row.expiresAt <= now ? 'expired' : row.status
 }
