@@ -58,7 +58,7 @@ export async function planTour(member) {
     [`${payFriend}499000`, /^Continuer?$/],
     [`${payFriend}498000`, /^Continuer?$/, /^(Send|Envoyer) 498/],
     [`transactions/${sent.id}`],
-    [`transactions/${sent.id}`, /^(Report a problem|Signaler un problème)$/],
+    [`transactions/${sent.id}`, /^(Report a problem|Signaler)$/],
     [`transactions/${pending.id}`],
     [`transactions/${reversed.id}`],
     [`attempts/${sent.id}`],

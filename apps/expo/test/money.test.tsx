@@ -90,6 +90,7 @@ test('a withdrawal that fails is felt as a failure, and Try again keeps its amou
   await tap(/MTN MoMo/)
   await tapDigits('3000')
   await tap('Continue')
+  await screen.findByText('Enter your PIN')
   await tapDigits('1234')
   await screen.findByText(/^Your withdrawal failed/)
   expect(felt.mock.calls).toEqual([[Haptics.NotificationFeedbackType.Error]])
