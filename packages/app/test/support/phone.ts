@@ -23,6 +23,7 @@ vi.mock('@snp/ui', () => ({ closeDialog() {}, hideToast() {} }))
 vi.mock('expo-image', () => ({ Image: { clearMemoryCache() {}, clearDiskCache() {} } }))
 vi.mock('../../services/toasts', () => ({ showFailure() {} }))
 vi.mock('../../services/media/kept-files', () => ({ dropKeptFiles() {} }))
+vi.mock('../../services/media/local-files', () => ({ dropCopies() {} }))
 vi.mock('../../services/http/server-url', () => ({ serverUrl: server.url }))
 vi.mock('../../services/secure-store', () => ({
   secureStore: {
