@@ -223,7 +223,7 @@ test('a refused message says why, and goes on a retry', async ({ member, openApp
   await expect(shown(hers, 'This file is too large. The limit is 25 MB.')).toBeVisible()
 
   const json = { code: 'storage_full', message: 'We cannot store files just now.' }
-  await hers.route(/\/media\?/, (route) => route.fulfill({ status: 503, json }))
+  await hers.route(/\/uploads\?/, (route) => route.fulfill({ status: 503, json }))
   await attach(hers, /^File/, { name: 'a.txt', mimeType: 'text/plain', buffer: Buffer.from('a') })
   await expect(shown(hers, json.message)).toBeVisible()
 })
