@@ -5,7 +5,7 @@
     <meta name="viewport" content="width=device-width, initial-scale=1">
     <meta http-equiv="Content-Security-Policy" content="default-src 'self'; img-src 'self' blob: data:; media-src blob:; base-uri 'none'; form-action 'none'">
     <link rel="icon" href="data:,">
-    <title>SNP support</title>
+    <title>Support console</title>
   </head>
   <body>
     <div id="root"></div>

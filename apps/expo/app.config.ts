@@ -37,7 +37,7 @@ const withLegacyStorage: ConfigPlugin = (config) =>
   })
 
 const config: ExpoConfig = {
-  name: 'SNP',
+  name: process.env.SERVICE_NAME || 'SNP',
   slug: 'social-network-payments',
   version: '0.1.0',
   scheme: 'snp',

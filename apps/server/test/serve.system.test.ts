@@ -15,6 +15,7 @@ import { afterAll, describe, expect, inject, onTestFinished, test } from 'vitest
 import { prepareFor } from '../src/database'
 import { generateKeys, launch, runCommand } from './launch'
 import { startOperators } from './support/operators'
+import { serviceSettings } from './support/service'
 
 const kannel = await startKannel()
 afterAll(kannel.close)
@@ -27,6 +28,7 @@ const env = {
   DATABASE_URL: database.url,
   PUBLIC_URL: url,
   LOG_LEVEL: 'debug',
+  ...serviceSettings,
   ...(await generateKeys()),
   ...inject('tls'),
   ...kannel.environment,
@@ -59,7 +61,7 @@ describe('sign-in codes through Kannel', () => {
     await anonymous.post('/auth/otp', { phone }, { 'accept-language': 'fr' })
     const { from, text } = await smsTo(phone)
     expect(from).toBe('SNP')
-    expect(text).toMatch(/^Code de connexion SNP : \d{6}\. Ne le partagez jamais\.$/)
+    expect(text).toMatch(/^Code de connexion Wallet Sénégal : \d{6}\. Ne le partagez jamais\.$/)
     const [code] = text.match(/\d{6}/)
     const wrong = code === '123456' ? '654321' : '123456'
     expect((await anonymous.post('/auth/verify', { phone, code: wrong })).body.code).toBe(

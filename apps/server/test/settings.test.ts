@@ -7,6 +7,7 @@ import { bundleOptions } from '../bundle'
 import { readEnvironment } from '../src/serve/environment'
 import { createGateways } from '../src/serve/gateways'
 import { settingsSchema } from '../src/serve/settings'
+import { serviceSettings } from './support/service'
 
 const required = {
   DATABASE_URL: 'postgres://127.0.0.1/snp',
@@ -17,6 +18,7 @@ const required = {
   KANNEL_USERNAME: 'snp',
   KANNEL_PASSWORD: 'secret',
   KANNEL_SENDER: 'SNP',
+  ...serviceSettings,
 }
 const collection = {
   MTN_BJ_COLLECTION_SUBSCRIPTION_KEY: 's',
@@ -59,6 +61,15 @@ describe('settings', () => {
 
   test.each([
     [{ PUBLIC_URL: 'http://wallet.example' }, 'PUBLIC_URL must be an https address'],
+    [{ SERVICE_TERMS_URL: '' }, 'SERVICE_TERMS_URL is not set'],
+    [
+      { SERVICE_PRIVACY_URL: 'javascript:alert(1)' },
+      'SERVICE_PRIVACY_URL must be an https address',
+    ],
+    [
+      { SERVICE_SUPPORT_CONTACT: 'call us' },
+      'SERVICE_SUPPORT_CONTACT must be a phone number, an e-mail address or an https address',
+    ],
     [{ PUBLIC_URL: 'wallet.example' }, 'PUBLIC_URL must be an http or https address'],
     [{ PUBLIC_URL: 'https://wallet.example/api' }, 'PUBLIC_URL must have no path'],
     [{ ...collection, MTN_BJ_URL: 'http://mtn.example' }, 'MTN_BJ_URL must be an https address'],

@@ -139,7 +139,7 @@ describe('a forgotten PIN', () => {
     expect(inbox.noticesTo(awa)).toEqual([])
     await server.advance(61)
     await server.advance(61)
-    expect(inbox.noticesTo(awa)).toEqual([expect.stringContaining('new SNP PIN')])
+    expect(inbox.noticesTo(awa)).toEqual([expect.stringContaining('SNP: a new PIN')])
   })
 })
 

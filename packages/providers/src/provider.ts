@@ -19,6 +19,8 @@ export interface Order {
   /** Since the member asked for it. */
   ageSeconds: number
   language: Language
+  /** As the member should read it in the operator's prompt. */
+  serviceName: string
   callbackUrl: string
   /** Where a hosted page sends the member back. Arriving there proves nothing. */
   returnUrl: string

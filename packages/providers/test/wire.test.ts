@@ -49,6 +49,7 @@ const orderOf = (direction, memo = {}) => ({
   account: '+2290195000001',
   ageSeconds: 0,
   language: 'fr',
+  serviceName: 'SNP',
   callbackUrl: url,
   returnUrl: url,
   memo,

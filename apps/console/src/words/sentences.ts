@@ -3,7 +3,7 @@ import { memberSentences } from './members'
 
 export const sentences = {
   ...memberSentences,
-  title: { en: 'SNP support', fr: 'Assistance SNP' },
+  title: { en: 'Support console', fr: 'Console d’assistance' },
   name: { en: 'Name', fr: 'Nom' },
   password: { en: 'Password', fr: 'Mot de passe' },
   code: { en: 'Authenticator code', fr: 'Code d’authentification' },

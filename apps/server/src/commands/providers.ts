@@ -11,6 +11,7 @@ const gatewaySettingsSchema = settingsSchema.omit({
   DATABASE_URL: true,
   ENCRYPTION_KEYS: true,
   HASHING_KEY: true,
+  SERVICE: true,
 })
 
 type Line = [verdict: 'ok' | 'FAILED' | 'WARNING', text: string]

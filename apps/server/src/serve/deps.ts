@@ -4,6 +4,7 @@ import type { Database } from '@snp/db'
 import { createGateways } from './gateways'
 import { requireKeys } from './keys'
 import { openMedia } from './media'
+import { toService } from './service'
 import type { Settings } from './settings'
 
 /** The parts of a server that holds real money. */
@@ -16,6 +17,7 @@ export async function createServeDeps(
   const log = createLogger(settings.LOG_LEVEL)
   return {
     mode: 'serve',
+    service: toService(settings.SERVICE),
     db,
     log,
     vault,

@@ -9,7 +9,7 @@ export interface Gateways {
 
 /** The outside systems that the settings name. Nothing is called yet. */
 export function createGateways(
-  settings: Omit<Settings, 'DATABASE_URL' | 'ENCRYPTION_KEYS' | 'HASHING_KEY'>,
+  settings: Omit<Settings, 'DATABASE_URL' | 'ENCRYPTION_KEYS' | 'HASHING_KEY' | 'SERVICE'>,
   log: Logger,
 ): Gateways {
   const options = { log, startDeadline: AbortSignal.timeout }

@@ -2,6 +2,8 @@ import { appVersion } from '@snp/contract'
 import { kannelSettingsSchema, operatorSettings, secureAddressSchema } from '@snp/providers/real'
 import { z } from 'zod'
 import { s3SettingsSchema } from './media'
+import { wholeNumberSchema } from './numbers'
+import { serviceSettingsSchema } from './service'
 import { transportSettings } from './transport'
 
 const keyPattern = '[0-9a-f]{64}'
@@ -23,11 +25,6 @@ const encryptionKeysSchema = z
   )
   .refine((keys) => new Set(keys.map(({ id }) => id)).size === keys.length, 'repeats an id')
 
-function wholeNumberSchema(min: number, max: number): z.ZodType<number, string> {
-  const error = `must be a whole number from ${min} to ${max}`
-  return z.string().transform(Number).pipe(z.int(error).min(min, error).max(max, error))
-}
-
 export const settingsSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
   PUBLIC_URL: secureAddressSchema.pipe(
@@ -42,6 +39,7 @@ export const settingsSchema = z.object({
     .string()
     .regex(new RegExp(`^${keyPattern}$`, 'i'), 'must be a key from "snp keys"')
     .transform((key) => Buffer.from(key, 'hex')),
+  SERVICE: serviceSettingsSchema,
   LOG_LEVEL: z
     .enum(['debug', 'info', 'warn', 'error'], 'must be debug, info, warn or error')
     .default('info'),

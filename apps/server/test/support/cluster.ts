@@ -8,6 +8,7 @@ import { afterAll, inject, vi } from 'vitest'
 import { generateKeys, launch } from '../launch'
 import { startOwnPostgres } from './own-postgres'
 import { startRelay } from './relay'
+import { serviceSettings } from './service'
 
 /** `expect.poll` works only inside a test, and a loaded machine needs longer. */
 export const patience = { timeout: 60_000, interval: 50 }
@@ -40,6 +41,7 @@ export async function startCluster(settings = {}) {
     METRICS_PORT: '0',
     CONSOLE_PORT: '0',
     ...keys,
+    ...serviceSettings,
     ...inject('tls'),
     ...kannel.environment,
     ...mtn.environment('MTN_CI'),

@@ -1,4 +1,4 @@
-import { isPosing } from '@snp/contract'
+import { isPosing, isPosingAs } from '@snp/contract'
 import { formerHandles, users } from '@snp/db'
 import { and, eq, gt, lte, ne } from 'drizzle-orm'
 import { day, secondsAfter } from '../platform/clock'
@@ -26,11 +26,11 @@ async function isKeptFrom(
 }
 
 export async function isHandleFree(
-  { db, clock, vault }: Deps,
+  { db, clock, vault, service }: Deps,
   userId: string,
   handle: string,
 ): Promise<boolean> {
-  if (isPosing(handle)) return false
+  if (isPosing(handle) || isPosingAs(service.name, handle)) return false
   if ((await db.$count(users, and(eq(users.handle, handle), ne(users.id, userId)))) > 0)
     return false
   return !(await isKeptFrom({ tx: db, now: clock.now(), vault }, userId, handle))

@@ -1,4 +1,11 @@
-import { fromInterestMask, type Me, type ProfileEdit, toInterestMask, wordsOf } from '@snp/contract'
+import {
+  fromInterestMask,
+  isPosingAs,
+  type Me,
+  type ProfileEdit,
+  toInterestMask,
+  wordsOf,
+} from '@snp/contract'
 import { type Db, users, violates, wallets } from '@snp/db'
 import { eq } from 'drizzle-orm'
 import type { PgUpdateSetSource } from 'drizzle-orm/pg-core'
@@ -44,6 +51,10 @@ export function saveProfile(deps: Deps, id: string, edit: ProfileEdit): Promise<
     if (before?.status !== 'active') throw refuse('account_suspended')
     const hasNewHandle = handle !== undefined && handle !== before.handle
     const hasNewName = displayName !== undefined && displayName !== before.displayName
+    const { name: service } = deps.service
+    const chosen = [hasNewHandle && handle, hasNewName && displayName]
+    if (chosen.some((text) => text && isPosingAs(service, text)))
+      throw refuse('poses_as_service', { service })
     const isRenamed = before.handle !== null && (hasNewHandle || hasNewName)
     await commit.tx
       .update(users)

@@ -1,4 +1,11 @@
-import { interestIds, interestLabels, type Me, memberRoutes, type ProfileEdit } from '@snp/contract'
+import {
+  interestIds,
+  interestLabels,
+  type Me,
+  memberRoutes,
+  type ProfileEdit,
+  serviceRoutes,
+} from '@snp/contract'
 import { day } from '../platform/clock'
 import type { Api } from '../platform/domain'
 import { onlyPage } from '../platform/paging'
@@ -10,6 +17,8 @@ export function registerMembers({ deps, route, scheduler }: Api): void {
   route(memberRoutes.interests, async ({ language }) =>
     onlyPage(interestIds.map((id) => ({ id, label: interestLabels[id][language] }))),
   )
+
+  route(serviceRoutes.read, async () => deps.service)
 
   route(memberRoutes.me, async ({ caller }) => {
     if (caller.isConfirmed) await markActive(deps, caller.id)

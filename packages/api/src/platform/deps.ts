@@ -1,3 +1,4 @@
+import type { Service } from '@snp/contract'
 import type { Database } from '@snp/db'
 import type { Provider, SmsGateway } from '@snp/providers'
 import type { Logger } from 'pino'
@@ -9,6 +10,8 @@ import type { Vault } from './vault'
 /** What the server is made of. Each mode, and each test, passes its own. */
 export interface Deps {
   mode: 'demo' | 'serve'
+  /** The owner's name for it, terms and support contact. */
+  service: Service
   db: Database
   clock: Clock
   vault: Vault

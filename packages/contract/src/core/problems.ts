@@ -38,8 +38,8 @@ export const problems = {
     fr: 'Un nom ne peut pas parler d’un paiement ou d’un montant.',
   },
   name_reserved: {
-    en: 'This could be taken for SNP, its support or an operator. Choose another.',
-    fr: 'On pourrait y voir SNP, son assistance ou un opérateur. Choisissez autre chose.',
+    en: 'This could be taken for the service, its support or an operator. Choose another.',
+    fr: 'On pourrait y voir le service, son assistance ou un opérateur. Choisissez autre chose.',
   },
   interests_few: {
     en: 'Pick at least {min} interests.',

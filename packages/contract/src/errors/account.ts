@@ -16,6 +16,11 @@ export const accountErrors = {
     en: 'Support made this reset, and only support can cancel it.',
     fr: 'L’assistance a fait cette réinitialisation. Elle seule peut l’annuler.',
   },
+  poses_as_service: {
+    status: 422,
+    en: 'This name or handle could be taken for {service}. Choose another.',
+    fr: 'Ce nom ou cet identifiant pourrait passer pour {service}. Choisissez autre chose.',
+  },
   number_unchanged: {
     status: 422,
     en: 'This is already the account’s number.',

@@ -72,6 +72,18 @@ export function isPosing(text: string): boolean {
   })
 }
 
+/** Whether it holds the owner's name for the service, and nothing else but words such as "official". */
+export function isPosingAs(serviceName: string, text: string): boolean {
+  const [name, whole] = [serviceName, text].map((each) =>
+    readDigitsAsLetters(shapesOf(each).join('')),
+  )
+  const bare = shapesOf(text).join('').replace(/\d/g, '')
+  return [whole, bare].some(
+    (reading = '') =>
+      name && reading.includes(name) && onlySuchWords.test(reading.replace(name, 'snp')),
+  )
+}
+
 const badge = /[✅✓✔☑🗸🗹√⍻🛡🔒🔐🔏🔰🆗Ⓜ]/u
 const moneyTalk = new RegExp(
   ` (?:\\d*(?:xof|f?cfa)|\\d+ ?(?:f|frs?|francs?)|${['sent you', 'paid you', 'vous a', 'francs']

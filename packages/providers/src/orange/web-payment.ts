@@ -115,6 +115,7 @@ export function adaptWebPayment(
             account: '',
             ageSeconds: 0,
             language: 'fr',
+            serviceName: '',
             callbackUrl: options.publicUrl,
             returnUrl: options.publicUrl,
             memo: {},

@@ -4,13 +4,22 @@ import type { NumberForm } from './settings'
 
 /** ASCII letters only: operators answer punctuation and accents with errors. */
 const labels = {
-  collect: { en: 'SNP top up', fr: 'Recharge SNP' },
-  payout: { en: 'SNP withdrawal', fr: 'Retrait SNP' },
+  collect: { en: '{service} top up', fr: 'Recharge {service}' },
+  payout: { en: '{service} withdrawal', fr: 'Retrait {service}' },
 } satisfies Record<Order['direction'], Wording>
 
+const maxLabelLength = 30
+
 /** What the member reads in the operator's prompt and statement. */
-export function labelOf({ direction, language }: Order): string {
-  return say(labels[direction], language)
+export function labelOf({ direction, language, serviceName }: Order): string {
+  const words =
+    serviceName
+      .normalize('NFKD')
+      .replace(/\p{M}/gu, '')
+      .match(/[a-z0-9]+/gi) ?? []
+  return say(labels[direction], language, { service: words.join(' ') })
+    .slice(0, maxLabelLength)
+    .trim()
 }
 
 export function withoutPlus(e164: string): string {

@@ -35,6 +35,7 @@ async function orderOf(deps: Deps, { transaction, job }: Transfer): Promise<Orde
     account: vault.open(job.sealedAccount),
     ageSeconds: (clock.now().getTime() - transaction.createdAt.getTime()) / 1000,
     language,
+    serviceName: deps.service.name,
     callbackUrl: `${publicUrl}/callbacks/${job.providerId}`,
     returnUrl: returnUrlOf(deps, language, job.reference),
     code: job.sealedCode ? vault.open(job.sealedCode) : undefined,

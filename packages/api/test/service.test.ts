@@ -1,0 +1,38 @@
+import { serviceLimits } from '@snp/contract'
+import { expect, test } from 'vitest'
+import { demoService } from '../src/demo/service'
+import { sendText, texts } from '../src/members/texts'
+import { startServer } from './support'
+
+const service = { ...demoService, name: 'Kôbo Pay', termsVersion: '2026-01' }
+const server = await startServer({ service })
+
+test('anyone can read who runs the service', async () => {
+  expect((await server.anonymous.get('/service')).body).toEqual(service)
+})
+
+test('every text names the service, and fits in one SMS with the longest settings', async () => {
+  const longest = {
+    name: 'N'.repeat(serviceLimits.name),
+    supportContact: 'c'.repeat(serviceLimits.supportContact),
+  }
+  const sent = []
+  const deps = { service: longest, sms: { send: (_, text) => sent.push(text) } }
+  for (const kind of Object.keys(texts)) {
+    for (const language of ['en', 'fr']) await sendText(deps, { kind, language, code: '123456' })
+  }
+  expect(sent.filter((text) => text.length > 160 || !text.includes(longest.name))).toEqual([])
+})
+
+test('nobody may pose under the owner’s name', async () => {
+  const member = await server.member()
+  const edit = async (change) => (await member.patch('/me/profile', change)).body
+  for (const change of [
+    { handle: 'k0bo_pay' },
+    { handle: 'kobopay225' },
+    { displayName: 'Équipe KOBO PAY' },
+  ]) {
+    expect((await edit(change)).message).toContain('could be taken for Kôbo Pay')
+  }
+  expect((await edit({ displayName: 'Awa Kobo' })).displayName).toBe('Awa Kobo')
+})
