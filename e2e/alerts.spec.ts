@@ -21,6 +21,10 @@ test('each kind of alert arrives live and opens its target, and leaves with it',
   await bob.send(awa, 2_500, { note: 'Loyer' })
   const unread = button(page, /, Unread$/)
   await expect(unread).toHaveCount(5)
+  await expect(shown(page, '“Superbe”')).toBeVisible()
+  await page.getByRole('radio', { name: 'Money' }).click()
+  await expect(unread).toHaveCount(1)
+  await page.getByRole('radio', { name: 'All' }).click()
   await expectAccessible(page)
 
   // From the keyboard, since the last alert's toast may still cover the first row.

@@ -14,10 +14,10 @@ test('a newcomer finds someone by interest, becomes their friend and pays them',
   const farmerPage = await openApp(farmer, `people/${newcomer.id}`)
   await expect(button(farmerPage, 'Follow: Rokia Yeo')).toBeVisible()
 
-  await page.getByRole('radio', { name: 'Farming' }).click()
+  await button(page, 'Farming').click()
   await button(page, 'Follow: Issa Zongo').click()
   await expect(button(page, 'Following: Issa Zongo')).toBeVisible()
-  await expect(page.getByText('Lamine Sarr')).toHaveCount(0)
+  await expect(page.getByText('Lamine Sarr').filter({ visible: true })).toHaveCount(0)
   await expectAccessible(page)
 
   await button(farmerPage, 'Follow back: Rokia Yeo').click()
@@ -88,14 +88,15 @@ test('search keeps the newest reply, and remembers what was opened', async ({
   member,
   openApp,
 }) => {
-  await member({ displayName: 'Edwige Dossou' })
+  const interests = ['gaming', 'comedy', 'dance']
+  await member({ displayName: 'Edwige Dossou', interests })
   await member({ displayName: 'Mawuli Lawson' })
-  const page = await openApp(await member(), 'discover')
-  const release = await holdBack(page, /q=edwige/)
-  const asked = page.waitForRequest(/q=edwige/)
-  await page.getByLabel('Name or @handle').fill('edwige')
+  const page = await openApp(await member({ interests }), 'discover')
+  const release = await holdBack(page, /discover\?q=edwige/)
+  const asked = page.waitForRequest(/discover\?q=edwige/)
+  await page.getByLabel('Name, word or #tag').fill('edwige')
   await asked
-  await page.getByLabel('Name or @handle').fill('lawsno')
+  await page.getByLabel('Name, word or #tag').fill('lawsno')
   await expect(shown(page, 'Mawuli Lawson')).toBeVisible()
   release()
   await shown(page, 'Mawuli Lawson').click()
@@ -104,8 +105,10 @@ test('search keeps the newest reply, and remembers what was opened', async ({
 
   await page.reload()
   await button(page, 'Stop suggesting Edwige Dossou').click()
-  await expect(page.getByText('Edwige Dossou')).toHaveCount(0)
-  await page.getByLabel('Name or @handle').click()
+  await expect(button(page, 'Follow: Edwige Dossou')).toHaveCount(0)
+  await button(page, 'Undo').click()
+  await expect(button(page, 'Follow: Edwige Dossou')).toBeVisible()
+  await page.getByLabel('Name, word or #tag').click()
   await expect(button(page, 'lawsno')).toBeVisible()
 })
 

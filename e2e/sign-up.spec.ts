@@ -28,6 +28,10 @@ test('a newcomer signs up, and is told what is wrong on the way', async ({ openA
   await button(page, 'Continue').click()
   await expect(shown(page, 'This handle is taken.')).toBeVisible()
   await expectAccessible(page)
+  await button(page, 'Back').click()
+  await expect(shown(page, /What you have filled in will be lost/)).toBeVisible()
+  await page.reload()
+  await expect(page.getByRole('checkbox', { name: 'Tech' })).toBeChecked()
   await page.getByLabel('Handle').fill(`a${takenHandle}`)
   await button(page, 'Continue').click()
 

@@ -7,6 +7,8 @@ const applicationId = 'example.socialnetworkpayments.app'
 const reasons = {
   en: {
     NSCameraUsageDescription: 'The camera takes your photos and videos, and scans pay codes.',
+    NSContactsUsageDescription:
+      'Your contacts’ numbers find the people you know, to follow or pay them.',
     NSMicrophoneUsageDescription:
       'The microphone records your voice notes and the sound of your videos.',
     NSPhotoLibraryUsageDescription: 'Your photos are opened only when you choose one to share.',
@@ -16,6 +18,8 @@ const reasons = {
   fr: {
     NSCameraUsageDescription:
       'L’appareil photo prend vos photos et vidéos, et scanne les codes de paiement.',
+    NSContactsUsageDescription:
+      'Les numéros de vos contacts servent à retrouver vos proches, pour les suivre ou les payer.',
     NSMicrophoneUsageDescription:
       'Le micro enregistre vos messages vocaux et le son de vos vidéos.',
     NSPhotoLibraryUsageDescription:
@@ -54,10 +58,11 @@ const config: ExpoConfig = {
       monochromeImage: './assets/icon-arrow.png',
       backgroundImage: './assets/icon-ground.png',
     },
-    // Expo's template and the libraries ask for these. The system's pickers need neither.
+    // Expo's template and the libraries ask for these. The app needs none of them.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_CONTACTS',
     ],
   },
   web: { output: 'single', name: 'Social Network Payments', favicon: './assets/icon.png' },
@@ -66,6 +71,7 @@ const config: ExpoConfig = {
     'expo-image-picker',
     'expo-camera',
     'expo-av',
+    'expo-contacts',
     ['expo-localization', { supportedLocales: ['en', 'fr'] }],
     ['expo-secure-store', { faceIDPermission: false }],
     [

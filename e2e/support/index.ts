@@ -35,7 +35,13 @@ export const test = base.extend<Fixtures, { server: Server; isSeeded: boolean }>
     { scope: 'worker', timeout: 120_000 },
   ],
 
-  member: ({ server }, use) => use((profile) => signUp(server.url, profile)),
+  member: ({ server }, use) =>
+    use(async (profile) => {
+      const member = await signUp(server.url, profile)
+      // Answered, so that the question is not on top of every test's feed.
+      await member.put('/me/privacy', { isFoundByNumber: false })
+      return member
+    }),
 
   async openApp({ browser, server }, use) {
     const pages: Page[] = []

@@ -22,6 +22,10 @@ export async function planTour(member) {
   const pest = await member({ displayName: 'Jean-Baptiste Houénoumadji Agbodjan-Prince' })
   await befriend(me, friend)
   await me.put(`/users/${pest.id}/block`)
+  const asker = await member({ displayName: 'Ramatoulaye Souleymane Maïga-Compaoré' })
+  await me.put('/me/privacy', { isPrivate: true })
+  await asker.put(`/users/${me.id}/follow`)
+  await me.put(`/users/${asker.id}/mute`, { mutesPosts: true, mutesStories: true })
 
   const note = 'Loyer de janvier, électricité et scolarité des enfants pour le trimestre'
   const methodId = (await me.get('/methods')).body.items[0].id
@@ -76,6 +80,12 @@ export async function planTour(member) {
     [`people/${me.id}`],
     [`people/${friend.id}`],
     [`people/${me.id}/followers`],
+    ['follow-requests'],
+    ['contacts'],
+    ['explore/music'],
+    ['tags/wax'],
+    ['settings/privacy'],
+    ['settings/muted'],
     ['profile/edit'],
     [`report/user/${friend.id}`],
     [`posts/${post.id}`],

@@ -73,6 +73,7 @@ test('Android gets no permission beyond what the app uses, with its libraries me
     CAMERA: 'always',
     INTERNET: 'always',
     MODIFY_AUDIO_SETTINGS: 'always',
+    READ_CONTACTS: 'always',
     RECORD_AUDIO: 'always',
     VIBRATE: 'always',
     WRITE_EXTERNAL_STORAGE: '28',
@@ -83,6 +84,7 @@ test('iOS gives a reason for each permission, in English and in French', () => {
   const keys = Object.keys(plist).filter((key) => key.endsWith('UsageDescription'))
   assert.deepEqual(keys.map((key) => key.replace(/^NS|UsageDescription$/g, '')).sort(), [
     'Camera',
+    'Contacts',
     'Microphone',
     'PhotoLibrary',
     'PhotoLibraryAdd',

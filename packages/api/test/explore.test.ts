@@ -168,4 +168,14 @@ test('a suggestion shows a bio and the three newest pictures that one may see', 
   await publish(awa)
   const pictures = [3, 2, 1].map((n) => ({ postId: made[n].id, media: made[n].media[0] }))
   expect(await readAll(viewer, '/discover')).toMatchObject([{ bio: 'Couturière', pictures }])
+
+  for (const { id } of made.slice(1)) await awa.delete(`/posts/${id}`)
+  const album = [await uploadPhoto(awa), await uploadPhoto(awa)]
+  await publish(awa, { mediaKeys: album })
+  const [card] = await readAll(viewer, '/discover')
+  expect(card.pictures.map(({ media }) => media.key)).toEqual([
+    album[0],
+    made[0].media[0].key,
+    album[1],
+  ])
 })

@@ -4,6 +4,7 @@ import { createMemberStore } from '../stores/member-store'
 import { type List, type ListSource, readFromTop, useList } from './core/lists'
 import { type Entry, showInList } from './core/overlays'
 import { markStale } from './core/stale'
+import { isMutedPost } from './discovery'
 import { acceptPost, findPost } from './posts'
 import { showOwnStory } from './stories'
 
@@ -18,7 +19,10 @@ export const feedList: ListSource<FeedPost, FeedEntry> = {
   read: (cursor) => call(feedRoutes.read, { query: { cursor, limit: pageSize } }),
   accept: ({ isSuggested, ...post }) => ({ ...acceptPost(post), isSuggested }),
   arrange: (entries) =>
-    entries.filter(({ id, isSuggested }) => isSuggested || findPost(id)?.relation !== 'none'),
+    entries.filter(
+      (entry) =>
+        !isMutedPost(entry) && (entry.isSuggested || findPost(entry.id)?.relation !== 'none'),
+    ),
   isKeptOffline: true,
   skipsCatchUp: true,
   freshMs: Number.POSITIVE_INFINITY,

@@ -1,7 +1,7 @@
 import type { FrameOf, ServerFrame } from '@snp/contract'
 import { onFrame } from '../services/socket'
 import { useSession } from '../stores/session'
-import { hearAlert, refreshAlerts } from './alerts'
+import { hearAlert, refreshAlerts, refreshAlertsAbout } from './alerts'
 import { noteMessage, noteOwnRead } from './conversations'
 import { isGone, markGone } from './core/presence'
 import { markAllStale, markStale } from './core/stale'
@@ -11,7 +11,7 @@ import { meKey } from './me'
 import { acceptMember, findName } from './members'
 import { acceptPauses } from './pauses'
 import { acceptPost, postIdsBy } from './posts'
-import { acceptRelation, hearBlock, hearRelation } from './relations'
+import { acceptTies, hearBlock, hearRelation } from './relations'
 import { hearRequest } from './requests'
 import { refreshSecurity } from './security'
 import { addToThread } from './threads'
@@ -38,11 +38,12 @@ const handlers: Handlers = {
     void markStale(['posts', 'about', id])
     if (findName(id)) void markStale(['people', 'profile'])
     if (isMe(id)) void markStale(meKey)
+    refreshAlertsAbout(id)
   },
   'watch.news'({ members, posts, gone }) {
     for (const member of members) {
       acceptMember(member)
-      acceptRelation(member)
+      acceptTies(member)
     }
     for (const post of posts) acceptPost(post)
     const isMemberLost = gone.some(({ id }) => findName(id) && !isGone(id))
@@ -72,6 +73,8 @@ const handlers: Handlers = {
     hearAlert(alert)
     if (alert.kind === 'security') void refreshSecurity()
   },
+
+  'notification.changed': () => void refreshAlerts(),
 
   'message.new'({ message }) {
     const peerId = isMe(message.senderId) ? message.recipientId : message.senderId

@@ -1,5 +1,4 @@
 import {
-  type Interest,
   type PeopleList,
   type Person,
   type PersonCard,
@@ -7,17 +6,14 @@ import {
   peopleRoutes,
 } from '@snp/contract'
 import { call } from '../services/http'
-import { showFailure } from '../services/toasts'
-import { createMemberStore } from '../stores/member-store'
 import { useMemberId } from '../stores/session'
 import { type List, useList } from './core/lists'
 import type { Entry } from './core/overlays'
 import { askAbout } from './core/presence'
 import { type Loading, useRead } from './core/reads'
 import { type Row, tableNamed, useStored } from './core/tables'
-import { useMe } from './me'
 import { acceptMember, acceptName, findMember, useIsGone, useMember } from './members'
-import { acceptRelation } from './relations'
+import { acceptTies, relationWith } from './relations'
 
 /** A member in a list, with what she has in common with the viewer. */
 export type CardEntry = Entry & Pick<PersonCard, 'sharedInterests' | 'mutualFriendCount'>
@@ -30,7 +26,7 @@ const profiles = tableNamed<StoredProfile>('profiles')
 
 export function acceptCard(card: PersonCard): CardEntry {
   const { sharedInterests, mutualFriendCount } = card
-  acceptRelation(card)
+  acceptTies(card)
   return { ...acceptMember(card), sharedInterests, mutualFriendCount }
 }
 
@@ -72,11 +68,18 @@ export function useProfile(idOrHandle: string): Loading<Profile> {
   return { ...read, data, isGone: useIsGone(id) }
 }
 
-export function usePeopleList(id: string, list: PeopleList, q: string): List<CardEntry> {
+/** It waits while `id` is undefined. */
+export function usePeopleList(
+  id: string | undefined,
+  list: PeopleList,
+  q: string,
+): List<CardEntry> {
   return useList({
     key: ['people', 'list', id, list, q],
-    read: (cursor) => call(peopleRoutes.list, { params: { id, list }, query: { q, cursor } }),
+    read: (cursor) =>
+      call(peopleRoutes.list, { params: { id: id ?? '', list }, query: { q, cursor } }),
     accept: acceptCard,
+    isEnabled: id !== undefined,
   })
 }
 
@@ -99,23 +102,19 @@ export function usePeopleSearch(q: string, { keepsPrevious = false } = {}): List
   })
 }
 
-const useDismissed = createMemberStore<Record<string, boolean>>({})
-
-export function useSuggestions(interest: Interest | undefined): List<CardEntry> {
-  const dismissed = useDismissed()
+export function useFollowRequests(): List<CardEntry> {
   return useList({
-    // One's own interests are in the key, so that changing them ranks afresh.
-    key: ['people', 'suggestions', interest, useMe().interests],
-    read: (cursor) => call(peopleRoutes.discover, { query: { interest, cursor } }),
+    key: ['people', 'requests'],
+    read: (cursor) => call(peopleRoutes.followRequests, { query: { cursor } }),
     accept: acceptCard,
-    arrange: (entries) => entries.filter(({ id }) => !dismissed[id]),
+    arrange: (entries) => entries.filter(({ id }) => relationWith(id).asksYou),
   })
 }
 
-export async function dismiss(id: string): Promise<void> {
-  useDismissed.setState({ [id]: true })
-  await call(peopleRoutes.dismiss, { params: { id } }).catch((error: unknown) => {
-    useDismissed.setState({ [id]: false })
-    showFailure(error)
+export function useMuted(): List<CardEntry> {
+  return useList({
+    key: ['people', 'muted'],
+    read: (cursor) => call(peopleRoutes.muted, { query: { cursor } }),
+    accept: acceptCard,
   })
 }

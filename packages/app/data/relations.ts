@@ -1,14 +1,24 @@
-import { peopleRoutes, type Relation, type RelationNews } from '@snp/contract'
+import {
+  type Muting,
+  peopleRoutes,
+  type Relation,
+  type RelationNews,
+  type Ties,
+} from '@snp/contract'
 import { call } from '../services/http'
 import { createMemberStore } from '../stores/member-store'
+import { useMemberId } from '../stores/session'
 import { askAbout, markGone } from './core/presence'
 import { markAllStale, markStale, markStaleForNextVisit } from './core/stale'
 import { type Row, tableNamed, useStored } from './core/tables'
-import { createToggle } from './core/toggle'
+import { createToggle, type Toggle } from './core/toggle'
 import { watchAgain } from './core/watch'
 
-/** By the other member's id, at her version. */
+type OtherTies = Omit<Ties, keyof Relation>
+
+/** By the other member's id, at her version. Two tables, since a post tells only of the follows. */
 const relations = tableNamed<Row & Relation>('relations')
+const otherTies = tableNamed<Row & OtherTies>('ties')
 
 /** The follows and unfollows that were tapped on this phone. */
 const useTappedHere = createMemberStore<Record<string, boolean>>({})
@@ -17,19 +27,36 @@ export function acceptRelation({ id, version, isFollowing, followsYou }: Row & R
   relations.accept({ id, version, isFollowing, followsYou })
 }
 
-export function relationWith(id: string): Relation {
+export function acceptTies(row: Row & Ties): void {
+  const { id, version, isPrivate, isRequested, asksYou, mutesPosts, mutesStories } = row
+  acceptRelation(row)
+  otherTies.accept({ id, version, isPrivate, isRequested, asksYou, mutesPosts, mutesStories })
+}
+
+export function relationWith(id: string): Ties {
   const { isFollowing = false, followsYou = false } = relations.get(id) ?? {}
-  return { isFollowing, followsYou }
+  const other = otherTies.get(id)
+  return {
+    isFollowing,
+    followsYou,
+    isPrivate: other?.isPrivate ?? false,
+    isRequested: !isFollowing && (other?.isRequested ?? false),
+    asksYou: !followsYou && (other?.asksYou ?? false),
+    mutesPosts: other?.mutesPosts ?? false,
+    mutesStories: other?.mutesStories ?? false,
+  }
 }
 
 export function hearRelation(id: string, news: RelationNews): void {
   const isOwnTap =
-    useTappedHere.getState()[id] === news.isFollowing &&
+    useTappedHere.getState()[id] === (news.isFollowing || news.isRequested) &&
     relationWith(id).followsYou === news.followsYou
-  acceptRelation({ ...news, id })
-  void markStale(['people', 'profile'], ['posts', 'of', id], ['stories'], ['payees'])
-  // The list keeps the row that was tapped, so that a mistake can be undone where it was made.
+  acceptTies({ ...news, id })
+  void markStale(['people', 'profile'], ['people', 'requests'], ['posts', 'of', id])
+  void markStale(['stories'], ['payees'], ['alerts'])
+  // A list keeps the row that was tapped, so that a mistake can be undone where it was made.
   void (isOwnTap ? markStaleForNextVisit(['people', 'list']) : markStale(['people', 'list']))
+  void markStaleForNextVisit(['people', 'muted'])
 }
 
 const following = createToggle(async (id, isFollowing) => {
@@ -38,13 +65,41 @@ const following = createToggle(async (id, isFollowing) => {
   hearRelation(id, await askAbout(id, () => call(route, { params: { id } })))
 })
 
+/** Of a private account, this makes or takes back a request. */
 export const setFollowing = following.set
 
-/** The relation as every screen shows it now, a tap still on its way included. */
-export function useRelation(id: string): Relation & { isFriend: boolean } {
+/** On is accepted, and off is declined. */
+export const requestAnswers = createToggle(async (id, isAccepted) => {
+  const route = isAccepted ? peopleRoutes.acceptFollower : peopleRoutes.declineFollower
+  hearRelation(id, await askAbout(id, () => call(route, { params: { id } })))
+})
+
+function createMuteSwitch(name: keyof Muting): Toggle {
+  return createToggle(async (id, isOn) => {
+    const input = { params: { id }, body: { [name]: isOn } }
+    hearRelation(id, await askAbout(id, () => call(peopleRoutes.mute, input)))
+  })
+}
+
+export const muteSwitches = {
+  mutesPosts: createMuteSwitch('mutesPosts'),
+  mutesStories: createMuteSwitch('mutesStories'),
+}
+
+/** The relation as every screen shows it now, a tap on Follow that is still on its way included. */
+export function useRelation(id: string): Ties & { isFriend: boolean } {
   const stored = useStored(() => relationWith(id))
-  const isFollowing = following.useWish(id) ?? stored.isFollowing
-  return { ...stored, isFollowing, isFriend: isFollowing && stored.followsYou }
+  const isWanted = following.useWish(id) ?? (stored.isFollowing || stored.isRequested)
+  const isAsking = stored.isRequested || (stored.isPrivate && !stored.isFollowing)
+  const isFollowing = isWanted && !isAsking
+  const isFriend = isFollowing && stored.followsYou
+  return { ...stored, isFollowing, isRequested: isWanted && isAsking, isFriend }
+}
+
+/** Whether a private account keeps its posts, stories and lists from the member. */
+export function useIsLocked(id: string): boolean {
+  const { isPrivate, isFollowing } = useStored(() => relationWith(id))
+  return useMemberId() !== id && isPrivate && !isFollowing
 }
 
 export async function removeFollower(id: string): Promise<void> {

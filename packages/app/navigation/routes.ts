@@ -34,6 +34,13 @@ export type Routes = {
   EditProfile: undefined
   PeopleList: { id: string; list: PeopleList }
   Report: { targetType: ReportTargetType; targetId: string }
+  FollowRequests: undefined
+  KnownPeople: undefined
+  Interest: { interest: string }
+  /** As `findTags` gives it. */
+  Tag: { tag: string }
+  Privacy: undefined
+  Muted: undefined
   RequestMoney: { from?: string } | undefined
   MoneyRequest: { id: string }
   MoneyRequests: undefined

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react'
 import { useOutbox } from '../features/composer/outbox'
 import { UploadStrip } from '../features/composer/upload-strip'
 import { FeedScreen } from '../features/feed/screen'
+import { NumberQuestion } from '../features/people/number-question'
 import { StoriesRow } from '../features/stories/row'
 
 function FeedHeader(): ReactNode {
@@ -9,6 +10,7 @@ function FeedHeader(): ReactNode {
     <>
       <StoriesRow />
       <UploadStrip />
+      <NumberQuestion />
     </>
   )
 }

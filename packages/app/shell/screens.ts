@@ -4,6 +4,8 @@ import { AlertsScreen } from '../features/alerts/screen'
 import { AttemptScreen } from '../features/attempt/screen'
 import { ConversationScreen } from '../features/chat/conversation-screen'
 import { ComposerScreen } from '../features/composer/screen'
+import { KnownPeopleScreen } from '../features/discover/known-people'
+import { InterestScreen, TagScreen } from '../features/discover/topic-screens'
 import { ScanScreen } from '../features/get-paid/scan-screen'
 import { GetPaidScreen } from '../features/get-paid/screen'
 import { HistoryScreen } from '../features/history/screen'
@@ -11,7 +13,10 @@ import { LinkCardScreen } from '../features/methods/link-card-screen'
 import { LinkNumberScreen } from '../features/methods/link-number-screen'
 import { MethodsScreen } from '../features/methods/screen'
 import { PeopleListScreen } from '../features/people/list-screen'
+import { MutedScreen } from '../features/people/muted-screen'
+import { PrivacyScreen } from '../features/people/privacy-screen'
 import { ReportScreen } from '../features/people/report-screen'
+import { FollowRequestsScreen } from '../features/people/requests-screen'
 import { EditCaptionSheet } from '../features/posts/edit-caption-sheet'
 import { LikesScreen } from '../features/posts/likes-screen'
 import { PostMediaScreen } from '../features/posts/media-screen'
@@ -68,6 +73,12 @@ export const screens: Screens = {
   Profile: { getComponent: () => ProfileScreen, path: 'people/:id' },
   EditProfile: { getComponent: () => EditProfileScreen, path: 'profile/edit' },
   PeopleList: { getComponent: () => PeopleListScreen, path: 'people/:id/:list' },
+  FollowRequests: { getComponent: () => FollowRequestsScreen, path: 'follow-requests' },
+  KnownPeople: { getComponent: () => KnownPeopleScreen, path: 'contacts' },
+  Interest: { getComponent: () => InterestScreen, path: 'explore/:interest' },
+  Tag: { getComponent: () => TagScreen, path: 'tags/:tag' },
+  Privacy: { getComponent: () => PrivacyScreen, path: 'settings/privacy' },
+  Muted: { getComponent: () => MutedScreen, path: 'settings/muted' },
   RequestMoney: { getComponent: () => NewRequestScreen, path: 'request', options: asSheet },
   MoneyRequest: { getComponent: () => RequestScreen, path: 'requests/:id' },
   MoneyRequests: { getComponent: () => RequestListScreen, path: 'requests' },

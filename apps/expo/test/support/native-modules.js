@@ -70,3 +70,4 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }))
 jest.mock('react-native-view-shot', () => ({ captureRef: async () => 'file:///cache/view.png' }))
 jest.mock('expo-file-system', () => require('./file-system'))
+jest.mock('expo-contacts/src/ExpoContacts', () => require('./contacts'))

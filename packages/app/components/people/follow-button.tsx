@@ -1,34 +1,51 @@
 import type { Person } from '@snp/contract'
-import { Button } from '@snp/ui'
+import { Button, IconButton } from '@snp/ui'
 import Check from 'lucide-react-native/icons/check'
+import Clock from 'lucide-react-native/icons/clock'
+import UserCheck from 'lucide-react-native/icons/user-check'
+import UserPlus from 'lucide-react-native/icons/user-plus'
 import type { ReactNode } from 'react'
 import { setFollowing, useRelation } from '../../data/relations'
 import { useStrings } from '../../i18n/strings'
 import { useMemberId } from '../../stores/session'
+import { askToUnfollow } from './actions'
 import { peopleStrings } from './strings'
 
 interface FollowButtonProps {
   person: Person
-  /** As a screen's main action, rather than at the end of a row. */
-  isLarge?: boolean
+  /** `wide` shares a row with other buttons; `icon` leaves a narrow row's room to the name. */
+  shape?: 'wide' | 'icon'
 }
 
-export function FollowButton({ person, isLarge }: FollowButtonProps): ReactNode {
+export function FollowButton({ person, shape }: FollowButtonProps): ReactNode {
   const t = useStrings(peopleStrings)
-  const { isFollowing, followsYou } = useRelation(person.id)
+  const { isFollowing, followsYou, isRequested, isPrivate } = useRelation(person.id)
   if (useMemberId() === person.id) return null
-  const label = isFollowing
-    ? t(followsYou ? 'friends' : 'isFollowing')
-    : t(followsYou ? 'followBack' : 'follow')
+  const isOn = isFollowing || isRequested
+  const whenOff = isRequested ? 'requested' : followsYou ? 'followBack' : 'follow'
+  const label = t(isFollowing ? (followsYou ? 'friends' : 'isFollowing') : whenOff)
+  const spokenLabel = t('withName', { action: label, name: person.displayName })
+
+  function toggle(): unknown {
+    // Neither can be undone by tapping again without the other member noticing.
+    if (isFollowing && followsYou) return askToUnfollow(person, 'endFriendship')
+    if (isFollowing && isPrivate) return askToUnfollow(person, 'leavePrivate')
+    return setFollowing(person.id, !isOn)
+  }
+
+  if (shape === 'icon') {
+    const icon = isFollowing ? UserCheck : isRequested ? Clock : UserPlus
+    return <IconButton icon={icon} label={spokenLabel} isPrimary={!isOn} onPress={toggle} />
+  }
   return (
     <Button
       label={label}
-      spokenLabel={t('withName', { action: label, name: person.displayName })}
-      kind={isFollowing ? 'secondary' : 'primary'}
+      spokenLabel={spokenLabel}
+      kind={isOn ? 'secondary' : 'primary'}
       icon={isFollowing ? Check : undefined}
-      isSmall={!isLarge}
-      isWide={isLarge}
-      onPress={() => setFollowing(person.id, !isFollowing)}
+      isSmall
+      isWide={shape === 'wide'}
+      onPress={toggle}
     />
   )
 }

@@ -12,14 +12,14 @@ interface PersonRowProps {
   entry: { id: string; mutualFriendCount?: number }
   /** Such as a `FollowButton`. */
   action?(person: Person): ReactNode
-  /** Puts the tie before the handle, since a narrow row cuts the end of that line. */
-  isSuggested?: boolean
+  /** In place of the handle and the tie. */
+  detail?: ReactNode
   /** In place of opening the profile. */
   onPress?(): void
 }
 
 /** A member in any list: name, handle, and their closest tie to the viewer. */
-export function PersonRow({ entry, action, isSuggested, onPress }: PersonRowProps): ReactNode {
+export function PersonRow({ entry, action, detail, onPress }: PersonRowProps): ReactNode {
   const t = useStrings(peopleStrings)
   const { isFriend, followsYou } = useRelation(entry.id)
   const person = useMember(entry.id)
@@ -30,11 +30,11 @@ export function PersonRow({ entry, action, isSuggested, onPress }: PersonRowProp
     followsYou && t('followsYou'),
     count > 0 && t('mutual', { count }),
   ].find(Boolean)
-  const facts = [`@${person.handle}`, tie].filter(Boolean)
   return (
     <ListRow
       title={person.displayName}
-      detail={(isSuggested ? facts.reverse() : facts).join(' · ')}
+      titleLines={2}
+      detail={detail ?? [`@${person.handle}`, tie].filter(Boolean).join(' · ')}
       leading={<PersonAvatar person={person} />}
       action={action?.(person)}
       onPress={onPress ?? (() => go('Profile', { id: person.id }))}

@@ -15,3 +15,15 @@ export function useIsHandleFree(typed: string, current: string): boolean | undef
   })
   return settled === typed.trim() && handle !== current ? data?.isAvailable : undefined
 }
+
+/** A free handle made from the name as it was last typed. */
+export function useSuggestedHandle(typedName: string, isEnabled: boolean): string | undefined {
+  const name = useSettledText(typedName)
+  const { data } = useRead({
+    key: ['handle', 'for', name],
+    read: () => call(peopleRoutes.suggestHandle, { query: { name } }),
+    isEnabled: isEnabled && name !== '',
+    skipsCatchUp: true,
+  })
+  return isEnabled ? (data?.handle ?? undefined) : undefined
+}

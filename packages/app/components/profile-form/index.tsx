@@ -1,25 +1,18 @@
 import { zodResolver } from '@hookform/resolvers/zod'
-import {
-  describeError,
-  type Interest,
-  interestIds,
-  interestLabels,
-  type Me,
-  profileFormSchema,
-  profileLimits,
-} from '@snp/contract'
-import { Button, Chip, Column, ErrorText, Row, SectionLabel, Text } from '@snp/ui'
-import Check from 'lucide-react-native/icons/check'
-import { type ReactNode, useEffect } from 'react'
+import { describeError, type Me, profileFormSchema, profileLimits } from '@snp/contract'
+import { Button, Column, ErrorText, SectionLabel, Text } from '@snp/ui'
+import { type ReactNode, useEffect, useRef, useState } from 'react'
 import { useController, useForm, useWatch } from 'react-hook-form'
 import { createProfile, editProfile } from '../../data/me'
 import { defineStrings, useLanguage, useStrings } from '../../i18n/strings'
 import { isRefusedWith, messageOf } from '../../services/http'
+import { createMemberStore } from '../../stores/member-store'
 import { describeFieldError, FormField } from '../form-field'
 import { Page, type PageProps } from '../page'
 import { useAvatarDraft } from './avatar-draft'
 import { AvatarField } from './avatar-field'
-import { useIsHandleFree } from './handle-check'
+import { useIsHandleFree, useSuggestedHandle } from './handle-check'
+import { InterestsField } from './interests-field'
 
 const strings = defineStrings('profile-form', {
   name: { en: 'Name', fr: 'Nom' },
@@ -32,6 +25,11 @@ const strings = defineStrings('profile-form', {
   bio: { en: 'Bio', fr: 'Bio' },
   interests: { en: 'Interests: pick at least {min}', fr: 'Centres d’intérêt : au moins {min}' },
 })
+
+/** What a newcomer has typed, so that a reload, a browser's Back or a restart loses none of it. */
+const useFirstDraft = createMemberStore<{
+  fields?: Pick<Me, 'handle' | 'displayName' | 'bio' | 'interests'>
+}>({}, 'profile-draft')
 
 interface ProfileFormProps extends Omit<PageProps, 'children' | 'footer'> {
   me: Me
@@ -50,7 +48,9 @@ export function ProfileForm({
 }: ProfileFormProps): ReactNode {
   const t = useStrings(strings)
   const language = useLanguage()
-  const { control, handleSubmit, setError, formState } = useForm({
+  const isNew = !me.hasProfile
+  const [draft] = useState(isNew ? useFirstDraft.getState().fields : undefined)
+  const { control, handleSubmit, setError, getValues, setValue, formState } = useForm({
     resolver: zodResolver(profileFormSchema),
     // A field that the member has not touched follows an edit made on another device.
     resetOptions: { keepDirtyValues: true },
@@ -59,16 +59,33 @@ export function ProfileForm({
       displayName: me.displayName,
       bio: me.bio,
       interests: me.interests,
+      ...draft,
     },
     mode: 'onTouched',
   })
   const { field: interests } = useController({ control, name: 'interests' })
   const { errors, dirtyFields, isSubmitting } = formState
-  const [name, handle] = useWatch({ control, name: ['displayName', 'handle'] })
+  const [name, handle, bio = ''] = useWatch({ control, name: ['displayName', 'handle', 'bio'] })
+  const suggestedHandle = useSuggestedHandle(name, isNew)
+  const lastSuggested = useRef('')
   const isHandleFree = useIsHandleFree(handle, me.handle)
   const avatar = useAvatarDraft()
   const hasChanges = Object.keys(dirtyFields).length > 0 || avatar.uri !== undefined
   useEffect(() => onChanged?.(hasChanges), [hasChanges, onChanged])
+
+  useEffect(() => {
+    // A handle that the member typed is never replaced.
+    if (!suggestedHandle || !['', lastSuggested.current].includes(getValues('handle'))) return
+    lastSuggested.current = suggestedHandle
+    setValue('handle', suggestedHandle, { shouldDirty: true, shouldValidate: true })
+  }, [suggestedHandle, getValues, setValue])
+
+  useEffect(() => {
+    if (isNew)
+      useFirstDraft.setState({
+        fields: { handle, displayName: name, bio, interests: interests.value },
+      })
+  }, [isNew, handle, name, bio, interests.value])
 
   const save = handleSubmit(async (fields) => {
     try {
@@ -84,11 +101,6 @@ export function ProfileForm({
       })
     }
   })
-
-  function toggle(interest: Interest): void {
-    const others = interests.value.filter((each) => each !== interest)
-    interests.onChange(others.length < interests.value.length ? others : [...others, interest])
-  }
 
   return (
     <Page
@@ -133,21 +145,7 @@ export function ProfileForm({
       />
       <Column>
         <SectionLabel label={t('interests', { min: profileLimits.minInterests })} />
-        <Row flexWrap='wrap' columnGap={8}>
-          {interestIds.map((id) => {
-            const isSelected = interests.value.includes(id)
-            return (
-              <Chip
-                key={id}
-                role='checkbox'
-                label={interestLabels[id][language]}
-                icon={isSelected ? Check : undefined}
-                isSelected={isSelected}
-                onPress={() => toggle(id)}
-              />
-            )
-          })}
-        </Row>
+        <InterestsField value={interests.value} onChange={interests.onChange} />
       </Column>
     </Page>
   )

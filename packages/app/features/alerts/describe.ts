@@ -3,7 +3,7 @@ import { keepTogether } from '../../i18n/strings'
 
 /** An event that this release does not know shows in the server's own words. */
 export function textOfAlert(
-  alert: Pick<Alert, 'event' | 'actor' | 'amount' | 'body'>,
+  alert: Pick<Alert, 'event' | 'actor' | 'amount' | 'otherCount' | 'body'>,
   language: Language,
 ): string {
   return keepTogether(

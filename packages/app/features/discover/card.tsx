@@ -1,52 +1,135 @@
-import { interestLabels } from '@snp/contract'
-import { Chip, IconButton, Meta, Row, SwipeRow } from '@snp/ui'
+import { interestLabels, type Person } from '@snp/contract'
+import {
+  Button,
+  Chip,
+  Column,
+  IconButton,
+  Meta,
+  metrics,
+  Notice,
+  Row,
+  SwipeRow,
+  Text,
+  Touch,
+  useAppWidth,
+} from '@snp/ui'
 import EyeOff from 'lucide-react-native/icons/eye-off'
+import Sparkles from 'lucide-react-native/icons/sparkles'
+import UserCheck from 'lucide-react-native/icons/user-check'
+import Users from 'lucide-react-native/icons/users'
 import X from 'lucide-react-native/icons/x'
 import type { ReactNode } from 'react'
+import { MediaImage } from '../../components/media-image'
 import { FollowButton } from '../../components/people/follow-button'
+import { interestIcons } from '../../components/people/interest-icons'
 import { PersonRow } from '../../components/people/person-row'
+import { peopleStrings } from '../../components/people/strings'
+import { isGone } from '../../data/core/presence'
+import { useStored } from '../../data/core/tables'
+import { type SuggestionEntry, setDismissed, useIsDismissed } from '../../data/discovery'
 import { useMember } from '../../data/members'
 import type { CardEntry } from '../../data/people'
-import { dismiss } from '../../data/people'
+import { useIsLocked, useRelation } from '../../data/relations'
 import { useLanguage, useStrings } from '../../i18n/strings'
+import { go } from '../../navigation/go'
 import { discoverStrings } from './strings'
 
 const maxChips = 3
-/** The avatar and its gap, so that the chips line up with the name. */
-const indent = 56
+const picturesAcross = 3
+const pictureGap = 4
 
 export function SharedInterests({ card }: { card: CardEntry }): ReactNode {
   const language = useLanguage()
   const extra = card.sharedInterests.length - maxChips
   return (
-    <Row flexShrink={1} flexWrap='wrap' gap={6} marginLeft={indent}>
+    <Row flex={1} flexWrap='wrap' gap={6}>
       {card.sharedInterests.slice(0, maxChips).map((interest) => (
-        <Chip key={interest} label={interestLabels[interest][language]} />
+        <Chip
+          key={interest}
+          label={interestLabels[interest][language]}
+          icon={interestIcons[interest]}
+        />
       ))}
       {extra > 0 && <Chip label={`+${extra}`} />}
     </Row>
   )
 }
 
-/** A suggested member, with why they are suggested. */
-export function SuggestionCard({ card }: { card: CardEntry }): ReactNode {
+/** The closest thing that the member has in common with the viewer. */
+function Reason({ card }: { card: CardEntry }): ReactNode {
+  const t = useStrings(discoverStrings)
+  const people = useStrings(peopleStrings)
+  const { followsYou } = useRelation(card.id)
+  const { mutualFriendCount, sharedInterests } = card
+  if (followsYou) return <Meta icon={UserCheck} text={people('followsYou')} />
+  if (mutualFriendCount > 0)
+    return <Meta icon={Users} text={people('mutual', { count: mutualFriendCount })} />
+  const count = sharedInterests.length
+  return <Meta icon={Sparkles} text={count > 0 ? t('shared', { count }) : t('noneShared')} />
+}
+
+function Pictures({ card, person }: { card: SuggestionEntry; person: Person }): ReactNode {
+  const t = useStrings(discoverStrings)
+  const size = (useAppWidth() - 2 * metrics.gutter + pictureGap) / picturesAcross - pictureGap
+  const pictures = useStored(() => card.pictures.filter(({ postId }) => !isGone(postId)))
+  if (useIsLocked(card.id) || pictures.length === 0) return null
+  return (
+    <Row gap={pictureGap} paddingTop={8}>
+      {pictures.map(({ postId, media }) => (
+        <Touch
+          key={media.key}
+          aria-label={t('postBy', { name: person.displayName })}
+          onPress={() => go('Post', { id: postId })}
+        >
+          <MediaImage media={media} width={size} height={size} radius={10} />
+        </Touch>
+      ))}
+    </Row>
+  )
+}
+
+/** A suggested member: who they are, why they are suggested, and what they post. */
+export function SuggestionCard({ card }: { card: SuggestionEntry }): ReactNode {
   const t = useStrings(discoverStrings)
   const person = useMember(card.id)
+  const isDismissed = useIsDismissed(card.id)
   if (!person) return null
-  return (
-    <SwipeRow icon={EyeOff} onSwipe={() => dismiss(person.id)}>
-      <PersonRow entry={card} isSuggested action={() => <FollowButton person={person} />} />
-      <Row marginTop={-6} paddingBottom={4}>
-        <Row flex={1}>
-          <SharedInterests card={card} />
-          {card.sharedInterests.length === 0 && <Meta text={t('noneShared')} />}
-        </Row>
-        <IconButton
-          icon={X}
-          tone='muted'
-          label={t('dismiss', { name: person.displayName })}
-          onPress={() => dismiss(person.id)}
+  const name = person.displayName
+  const dismiss = (): unknown => setDismissed(person.id, true)
+  if (isDismissed) {
+    return (
+      <Column paddingVertical={6}>
+        <Notice
+          icon={EyeOff}
+          text={t('dismissed', { name })}
+          action={
+            <Button
+              label={t('undo')}
+              kind='link'
+              isSmall
+              onPress={() => setDismissed(person.id, false)}
+            />
+          }
         />
+      </Column>
+    )
+  }
+  return (
+    <SwipeRow icon={EyeOff} onSwipe={dismiss}>
+      <PersonRow
+        entry={card}
+        detail={<Reason card={card} />}
+        action={() => <FollowButton person={person} />}
+      />
+      {card.bio !== '' && (
+        <Text kind='caption' numberOfLines={1}>
+          {card.bio.replace(/\s+/g, ' ')}
+        </Text>
+      )}
+      <Pictures card={card} person={person} />
+      <Row paddingVertical={2} marginBottom={4} borderBottomWidth={1} borderColor='$line'>
+        <SharedInterests card={card} />
+        <IconButton icon={X} tone='muted' label={t('dismiss', { name })} onPress={dismiss} />
       </Row>
     </SwipeRow>
   )

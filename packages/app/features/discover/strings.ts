@@ -1,12 +1,69 @@
 import { defineStrings } from '../../i18n/strings'
 
 export const discoverStrings = defineStrings('discover', {
-  filter: { en: 'Filter by interest', fr: 'Filtrer par centre d’intérêt' },
-  forYou: { en: 'For you', fr: 'Pour vous' },
+  search: { en: 'Name, word or #tag', fr: 'Nom, mot ou #tag' },
   suggested: { en: 'Suggested by your interests', fr: 'D’après vos centres d’intérêt' },
-  byInterest: { en: 'People into: {interest}', fr: 'Ils aiment : {interest}' },
+  shared_one: { en: '{count} shared interest', fr: '{count} goût en commun' },
+  shared_other: { en: '{count} shared interests', fr: '{count} goûts en commun' },
+  noneShared: { en: 'Other interests', fr: 'D’autres goûts' },
+  postBy: { en: 'A post by {name}', fr: 'Une publication de {name}' },
   dismiss: { en: 'Stop suggesting {name}', fr: 'Ne plus suggérer {name}' },
-  noneShared: { en: 'Other interests than yours', fr: 'D’autres centres d’intérêt que vous' },
+  dismissed: {
+    en: 'We will not suggest {name} again.',
+    fr: 'Nous ne vous suggérerons plus {name}.',
+  },
+  undo: { en: 'Undo', fr: 'Annuler' },
+  known: { en: 'People you know', fr: 'Vos connaissances' },
+  check: { en: 'Find your contacts', fr: 'Retrouver vos contacts' },
+  checkHelp: { en: 'See who is already here.', fr: 'Voyez qui est déjà là.' },
+  checkAgain: { en: 'Check your contacts again', fr: 'Revérifier vos contacts' },
+  checkAgainHelp: {
+    en: 'Only those who chose to be found are shown.',
+    fr: 'Seuls ceux qui acceptent d’être trouvés s’affichent.',
+  },
+  noneKnown: {
+    en: 'None of them has chosen to be found here yet.',
+    fr: 'Aucun n’a encore accepté d’être trouvé ici.',
+  },
+  noBook: {
+    en: 'This needs the phone app, or Chrome on Android.',
+    fr: 'Il faut l’application, ou Chrome sur Android.',
+  },
+  consent: {
+    en: 'Your contacts’ numbers are sent to find the members who chose to be found. The server keeps none of them, their names stay on your phone, and nobody is told.',
+    fr: 'Les numéros de vos contacts sont envoyés pour trouver les membres qui l’acceptent. Le serveur n’en garde aucun, leurs noms restent sur votre téléphone, et personne n’est prévenu.',
+  },
+  consentAction: { en: 'Check my contacts', fr: 'Vérifier mes contacts' },
+  starters: { en: 'Start your feed', fr: 'Lancez votre fil' },
+  followAll_one: { en: 'Follow this person', fr: 'Suivre cette personne' },
+  followAll_other: { en: 'Follow these {count}', fr: 'Suivre ces {count} personnes' },
+  seeFeed: { en: 'See your feed', fr: 'Voir votre fil' },
+  invite: { en: 'Invite someone', fr: 'Inviter quelqu’un' },
+  inviteHelp: {
+    en: 'Share your link with those not here yet.',
+    fr: 'Partagez votre lien avec ceux qui manquent.',
+  },
+  invitation: {
+    en: 'Join me to share photos, chat and send money with no fee:',
+    fr: 'Rejoins-moi pour partager des photos, discuter et envoyer de l’argent sans frais :',
+  },
+  explore: { en: 'Explore', fr: 'Explorer' },
+  people: { en: 'People', fr: 'Personnes' },
+  posts: { en: 'Posts', fr: 'Publications' },
+  seeAll: { en: 'See all', fr: 'Tout voir' },
+  seePosts: { en: 'See posts', fr: 'Voir les publications' },
+  tagHelp: { en: 'Posts with this tag', fr: 'Publications avec ce tag' },
+  noPosts: { en: 'No recent posts', fr: 'Aucune publication récente' },
+  noPostsHelp: {
+    en: 'Put #{tag} in a caption, and it shows here.',
+    fr: 'Mettez #{tag} dans une légende, et elle s’affiche ici.',
+  },
+  post: { en: 'Write a post', fr: 'Publier' },
+  nothing: { en: 'Nothing matches “{text}”', fr: 'Aucun résultat pour « {text} »' },
+  nothingHelp: {
+    en: 'Try a name, a @handle, a whole word or a #tag.',
+    fr: 'Essayez un nom, un @pseudo, un mot entier ou un #tag.',
+  },
   allSeen: { en: 'Nobody new here', fr: 'Personne de nouveau ici' },
   allSeenHelp: {
     en: 'Try another interest, or search by name.',

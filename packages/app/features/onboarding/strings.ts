@@ -15,6 +15,10 @@ export const onboardingStrings = defineStrings('onboarding', {
     fr: 'Vous recevrez un code à 6 chiffres par SMS.',
   },
   codeTitle: { en: 'Your code', fr: 'Votre code' },
+  leaveSetup: {
+    en: 'What you have filled in will be lost, and you will need a new code.',
+    fr: 'Ce que vous avez rempli sera perdu, et il vous faudra un nouveau code.',
+  },
   profileTitle: { en: 'Your profile', fr: 'Votre profil' },
   pinTitle: { en: 'Wallet PIN', fr: 'Code PIN' },
   pinHelp: {

@@ -4,14 +4,17 @@ import UserMinus from 'lucide-react-native/icons/user-minus'
 import Users from 'lucide-react-native/icons/users'
 import { type ReactElement, type ReactNode, useState } from 'react'
 import { useWindowDimensions } from 'react-native'
+import { Loaded } from '../../components/loaded'
 import { Page } from '../../components/page'
 import { PagedList } from '../../components/paged-list'
 import { askToRemoveFollower } from '../../components/people/actions'
 import { FollowButton } from '../../components/people/follow-button'
+import { Locked } from '../../components/people/locked'
 import { PersonRow } from '../../components/people/person-row'
 import { NoMatch, useSettledText } from '../../components/people/search'
 import { peopleStrings } from '../../components/people/strings'
 import { usePeopleList, useProfile } from '../../data/people'
+import { useIsLocked } from '../../data/relations'
 import { useStrings } from '../../i18n/strings'
 import { goToTab } from '../../navigation/go'
 import type { RouteProps } from '../../navigation/routes'
@@ -20,20 +23,24 @@ import { useMemberId } from '../../stores/session'
 /** A member's followers, following and friends. */
 export function PeopleListScreen({ route, navigation }: RouteProps<'PeopleList'>): ReactNode {
   const t = useStrings(peopleStrings)
-  const { id, list } = route.params
+  const { list } = route.params
+  const profile = useProfile(route.params.id)
+  const owner = profile.data
+  // A link can name the member by `@handle`, which the profile turns into her id.
+  const id = owner?.id ?? route.params.id
   const isMine = useMemberId() === id
-  // On a narrow phone the name needs the room, and the follower's profile offers the same.
-  const hasRoomToRemove = useWindowDimensions().width >= 360
+  const isLocked = useIsLocked(id) && list !== 'mutual-friends'
+  const canRemove = isMine && list === 'followers'
+  const isTight = useWindowDimensions().width < (canRemove ? 400 : 340)
   const [typed, setTyped] = useState('')
   const text = useSettledText(typed)
-  const people = usePeopleList(id, list, text)
-  const owner = useProfile(id).data
+  const people = usePeopleList(id.startsWith('@') || isLocked ? undefined : id, list, text)
 
   function renderActions(person: Person): ReactElement {
     return (
       <Row>
-        <FollowButton person={person} />
-        {isMine && list === 'followers' && hasRoomToRemove && (
+        <FollowButton person={person} shape={isTight ? 'icon' : undefined} />
+        {canRemove && (
           <IconButton
             icon={UserMinus}
             tone='muted'
@@ -73,6 +80,12 @@ export function PeopleListScreen({ route, navigation }: RouteProps<'PeopleList'>
       <PagedList
         key={`${list} ${text}`}
         list={people}
+        {...(isLocked && {
+          items: [],
+          ListEmptyComponent: <Locked id={id} />,
+          ListFooterComponent: null,
+        })}
+        {...(id.startsWith('@') && { skeleton: <Loaded of={profile}>{() => null}</Loaded> })}
         renderItem={({ item }) => <PersonRow entry={item} action={renderActions} />}
         empty={
           text ? (

@@ -1,27 +1,25 @@
-import { type Profile, themeSchema } from '@snp/contract'
-import { Button, Column, IconButton, type MenuItem, Row, showMenu } from '@snp/ui'
-import * as Clipboard from 'expo-clipboard'
+import { describeError, type Profile, themeSchema } from '@snp/contract'
+import { Button, IconButton, type MenuItem, Row, showMenu, showToast } from '@snp/ui'
 import ArrowDown from 'lucide-react-native/icons/arrow-down'
-import ArrowUp from 'lucide-react-native/icons/arrow-up'
 import Ban from 'lucide-react-native/icons/ban'
 import Ellipsis from 'lucide-react-native/icons/ellipsis'
 import Flag from 'lucide-react-native/icons/flag'
 import Link from 'lucide-react-native/icons/link'
-import MessageCircle from 'lucide-react-native/icons/message-circle'
+import Lock from 'lucide-react-native/icons/lock'
 import Moon from 'lucide-react-native/icons/moon'
 import Sun from 'lucide-react-native/icons/sun'
 import SunMoon from 'lucide-react-native/icons/sun-moon'
 import UserMinus from 'lucide-react-native/icons/user-minus'
 import type { ReactNode } from 'react'
-import { askToRemoveFollower, blockMember } from '../../components/people/actions'
+import { askToRemoveFollower, blockMember, muteItem } from '../../components/people/actions'
 import { FollowButton } from '../../components/people/follow-button'
 import { peopleStrings } from '../../components/people/strings'
 import { useRelation } from '../../data/relations'
 import { commonStrings } from '../../i18n/common'
-import { useStrings } from '../../i18n/strings'
+import { useLanguage, useStrings } from '../../i18n/strings'
 import { go, goBack } from '../../navigation/go'
 import { linkTo } from '../../navigation/links'
-import { showDone } from '../../services/toasts'
+import { copyLink } from '../../services/share/copy-link'
 import { usePreferences } from '../../stores/preferences'
 import { useMemberId } from '../../stores/session'
 import { profileStrings } from './strings'
@@ -38,12 +36,19 @@ export function OwnActions(): ReactNode {
     onPress: () => usePreferences.setState({ theme }),
   }))
   return (
-    <Row gap={8} flexWrap='wrap'>
-      <Button label={t('edit')} isWide onPress={() => go('EditProfile')} />
-      <Button label={t('settings')} kind='secondary' isWide onPress={() => go('Settings')} />
+    <Row columnGap={6} flexWrap='wrap'>
+      <Button label={t('edit')} isSmall isWide onPress={() => go('EditProfile')} />
+      <Button
+        label={t('settings')}
+        kind='secondary'
+        isSmall
+        isWide
+        onPress={() => go('Settings')}
+      />
       <Button
         label={t('theme')}
         kind='secondary'
+        isSmall
         isWide
         onPress={() => showMenu(t('theme'), themes)}
       />
@@ -54,55 +59,42 @@ export function OwnActions(): ReactNode {
 export function OtherActions({ profile }: { profile: Profile }): ReactNode {
   const t = useStrings(profileStrings)
   const common = useStrings(commonStrings)
-  const { isFollowing, isFriend } = useRelation(profile.id)
+  const language = useLanguage()
+  const { isFollowing } = useRelation(profile.id)
   const { id } = profile
+
+  function message(): void {
+    if (profile.canMessage) go('Conversation', { userId: id })
+    else showToast({ text: describeError('messages_restricted', language), icon: Lock })
+  }
+
   return (
-    <Column gap={8}>
-      <Row gap={8}>
-        <FollowButton person={profile} isLarge />
-        <Button
-          label={t('message')}
-          icon={MessageCircle}
-          kind='secondary'
-          isWide
-          onPress={() => go('Conversation', { userId: id })}
-        />
-      </Row>
-      <Row gap={8} flexWrap='wrap'>
-        <Button
-          label={common('sendMoney')}
-          icon={ArrowUp}
-          kind={isFollowing ? 'primary' : 'secondary'}
-          isWide
-          onPress={() => go('Send', { to: id })}
-        />
-        {isFriend && (
-          <Button
-            label={t('requestMoney')}
-            icon={ArrowDown}
-            kind='secondary'
-            isWide
-            onPress={() => go('RequestMoney', { from: id })}
-          />
-        )}
-      </Row>
-    </Column>
+    <Row columnGap={6} flexWrap='wrap'>
+      <FollowButton person={profile} shape='wide' />
+      <Button label={t('message')} kind='secondary' isSmall isWide onPress={message} />
+      <Button
+        label={common('sendMoney')}
+        kind={isFollowing ? 'primary' : 'secondary'}
+        isSmall
+        isWide
+        onPress={() => go('Send', { to: id })}
+      />
+    </Row>
   )
 }
 
 export function ProfileMenu({ profile }: { profile: Profile }): ReactNode {
   const t = useStrings(profileStrings)
   const people = useStrings(peopleStrings)
-  const { followsYou } = useRelation(profile.id)
+  const { followsYou, isFriend } = useRelation(profile.id)
   const { id, displayName: name } = profile
 
-  async function copyLink(): Promise<void> {
-    // By id, since a handle can pass to someone else and a profile leads to payments.
-    await Clipboard.setStringAsync(linkTo(`people/${id}`))
-    showDone(t('linkCopied'))
+  // By id, since a handle can pass to someone else and a profile leads to payments.
+  const link: MenuItem = {
+    label: t('copyLink'),
+    icon: Link,
+    onPress: () => copyLink(linkTo(`people/${id}`)),
   }
-
-  const link: MenuItem = { label: t('copyLink'), icon: Link, onPress: copyLink }
   if (useMemberId() === id) return <IconButton {...link} />
 
   const remove: MenuItem = {
@@ -110,8 +102,16 @@ export function ProfileMenu({ profile }: { profile: Profile }): ReactNode {
     icon: UserMinus,
     onPress: () => askToRemoveFollower(profile),
   }
+  const request: MenuItem = {
+    label: t('requestMoney'),
+    icon: ArrowDown,
+    onPress: () => go('RequestMoney', { from: id }),
+  }
   const items: MenuItem[] = [
+    ...(isFriend ? [request] : []),
     link,
+    muteItem(profile, 'mutesPosts'),
+    muteItem(profile, 'mutesStories'),
     ...(followsYou ? [remove] : []),
     {
       label: people('report'),

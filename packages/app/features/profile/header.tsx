@@ -1,20 +1,25 @@
-import { interestLabels, type Person, type Profile } from '@snp/contract'
-import { Chip, Column, Meta, Row, SectionLabel, Text, Touch } from '@snp/ui'
-import Check from 'lucide-react-native/icons/check'
-import Tag from 'lucide-react-native/icons/tag'
-import UserCheck from 'lucide-react-native/icons/user-check'
+import type { Person, Profile } from '@snp/contract'
+import { Column, Meta, Notice, Row, Text, Touch } from '@snp/ui'
+import Lock from 'lucide-react-native/icons/lock'
+import UserPlus from 'lucide-react-native/icons/user-plus'
 import Users from 'lucide-react-native/icons/users'
-import type { ReactNode } from 'react'
+import { type ReactNode, useState } from 'react'
+import { InterestLinks } from '../../components/people/interest-links'
 import { PersonAvatar } from '../../components/people/person-avatar'
+import { RequestAnswer } from '../../components/people/request-answer'
 import { peopleStrings } from '../../components/people/strings'
 import { useMe } from '../../data/me'
 import { useRelation } from '../../data/relations'
 import { formatCount } from '../../i18n/format'
-import { useLanguage, useStrings } from '../../i18n/strings'
+import { useStrings } from '../../i18n/strings'
 import { go } from '../../navigation/go'
 import { useMemberId } from '../../stores/session'
 import { OtherActions, OwnActions } from './actions'
 import { profileStrings } from './strings'
+
+const bioLines = 3
+/** A bio longer than this may not fit those lines on a small phone. */
+const shortBio = 90
 
 function Counts({ profile }: { profile: Profile }): ReactNode {
   const t = useStrings(profileStrings)
@@ -27,15 +32,16 @@ function Counts({ profile }: { profile: Profile }): ReactNode {
     ['friends', profile.friendCount + gain('isFriend')],
   ] as const
   return (
-    <Row flexWrap='wrap' columnGap={24}>
+    <Row flexWrap='wrap' columnGap={16}>
       {counts.map(([list, count]) => (
         <Touch
           key={list}
           aria-label={`${formatCount(count)} ${t(list, { count })}`}
           onPress={() => go('PeopleList', { id: profile.id, list })}
         >
-          <Text kind='heading'>{formatCount(count)}</Text>
-          <Meta text={t(list, { count })} />
+          <Text kind='caption' tone='muted'>
+            <Text kind='captionStrong'>{formatCount(count)}</Text> {t(list, { count })}
+          </Text>
         </Touch>
       ))}
     </Row>
@@ -51,54 +57,65 @@ function MutualFriends({ profile }: { profile: Profile }): ReactNode {
   const text = t('mutual', { total: people('mutual', { count }), names })
   return (
     <Touch onPress={() => go('PeopleList', { id, list: 'mutual-friends' })}>
-      <Meta icon={Users} lines={2} text={count > mutualFriends.length ? `${text}…` : text} />
+      <Meta icon={Users} text={count > mutualFriends.length ? `${text}…` : text} />
     </Touch>
   )
 }
 
-function Interests({ profile }: { profile: Profile }): ReactNode {
-  const t = useStrings(profileStrings)
-  const language = useLanguage()
-  const shared = profile.sharedInterests
+/** Blank lines are dropped, and a long bio opens on a tap, so that the pictures stay in sight. */
+function Bio({ bio }: { bio: string }): ReactNode {
+  const [isOpen, setIsOpen] = useState(false)
+  const text = bio.replace(/\s*[\n\u2028\u2029]\s*/g, '\n')
+  if (!text) return null
+  if (text.length <= shortBio && text.split('\n').length <= bioLines) {
+    return (
+      <Text userSelect='text' paddingTop={8}>
+        {text}
+      </Text>
+    )
+  }
   return (
-    <Column>
-      <SectionLabel
-        label={shared.length > 0 ? t('shared', { count: shared.length }) : t('interests')}
-      />
-      <Row flexWrap='wrap' gap={8}>
-        {[...new Set([...shared, ...profile.interests])].map((interest) => (
-          <Chip
-            key={interest}
-            label={interestLabels[interest][language]}
-            icon={shared.includes(interest) ? Check : Tag}
-            isSelected={shared.includes(interest)}
-          />
-        ))}
-      </Row>
-    </Column>
+    <Touch aria-expanded={isOpen} onPress={() => setIsOpen(!isOpen)}>
+      <Text numberOfLines={isOpen ? undefined : bioLines} paddingTop={8}>
+        {text}
+      </Text>
+    </Touch>
   )
 }
 
-function Identity({ profile }: { profile: Person & Pick<Profile, 'bio'> }): ReactNode {
+function Identity({
+  profile,
+}: {
+  profile: Person & Pick<Profile, 'bio' | 'isPrivate'>
+}): ReactNode {
+  const t = useStrings(profileStrings)
   const people = useStrings(peopleStrings)
-  const { isFriend, followsYou } = useRelation(profile.id)
+  const { isFriend, followsYou, mutesPosts, mutesStories } = useRelation(profile.id)
+  const facts = [
+    followsYou && !isFriend && people('followsYou'),
+    profile.isPrivate && t('private'),
+    (mutesPosts || mutesStories) && t('muted'),
+  ].filter(Boolean)
   return (
     <>
-      <Row gap={16}>
-        <PersonAvatar person={profile} size={80} />
-        <Column flex={1} gap={2}>
+      <Row gap={14}>
+        <PersonAvatar person={profile} size={72} />
+        <Column flex={1} gap={1}>
           <Text kind='heading'>{profile.displayName}</Text>
-          <Text tone='muted'>@{profile.handle}</Text>
-          {followsYou && (
+          <Text kind='caption' tone='muted'>
+            @{profile.handle}
+          </Text>
+          {facts.length > 0 && (
             <Meta
-              icon={isFriend ? Users : UserCheck}
+              icon={profile.isPrivate ? Lock : undefined}
               tone='accent'
-              text={people(isFriend ? 'friends' : 'followsYou')}
+              lines={2}
+              text={facts.join(' · ')}
             />
           )}
         </Column>
       </Row>
-      {profile.bio !== '' && <Text userSelect='text'>{profile.bio}</Text>}
+      <Bio bio={profile.bio} />
     </>
   )
 }
@@ -106,7 +123,7 @@ function Identity({ profile }: { profile: Person & Pick<Profile, 'bio'> }): Reac
 /** One's own profile until its counts have loaded, so that Settings can be reached offline. */
 export function OwnHeader(): ReactNode {
   return (
-    <Column gap={12} paddingBottom={16}>
+    <Column gap={8}>
       <Identity profile={useMe()} />
       <OwnActions />
     </Column>
@@ -115,14 +132,21 @@ export function OwnHeader(): ReactNode {
 
 /** Everything on a profile above its posts. */
 export function ProfileHeader({ profile }: { profile: Profile }): ReactNode {
+  const t = useStrings(profileStrings)
   const isMine = useMemberId() === profile.id
+  const { asksYou } = useRelation(profile.id)
   return (
-    <Column gap={12} paddingBottom={16}>
+    <Column paddingBottom={6}>
+      {asksYou && (
+        <Column paddingBottom={12}>
+          <Notice icon={UserPlus} text={t('asksYou')} action={<RequestAnswer person={profile} />} />
+        </Column>
+      )}
       <Identity profile={profile} />
       <Counts profile={profile} />
-      <MutualFriends profile={profile} />
       {isMine ? <OwnActions /> : <OtherActions profile={profile} />}
-      <Interests profile={profile} />
+      <InterestLinks shared={profile.sharedInterests} others={profile.interests} />
+      <MutualFriends profile={profile} />
     </Column>
   )
 }

@@ -1,10 +1,16 @@
-import { Bone, Column, Row, Skeleton } from '@snp/ui'
+import { Bone, Button, Column, EmptyState, Row, Skeleton } from '@snp/ui'
+import Camera from 'lucide-react-native/icons/camera'
 import type { ReactNode } from 'react'
 import { hasGone, Loaded } from '../../components/loaded'
 import { Page } from '../../components/page'
-import { PostGrid } from '../../components/posts/grid'
+import { Locked } from '../../components/people/locked'
+import { postStrings } from '../../components/posts/strings'
+import { PostTiles } from '../../components/posts/tiles'
 import { useProfile } from '../../data/people'
+import { usePostsOf } from '../../data/posts'
+import { useIsLocked } from '../../data/relations'
 import { useStrings } from '../../i18n/strings'
+import { go } from '../../navigation/go'
 import type { RouteProps } from '../../navigation/routes'
 import { useMemberId } from '../../stores/session'
 import { ProfileMenu } from './actions'
@@ -15,19 +21,38 @@ const skeleton = (
   <Skeleton>
     <Column gap={16}>
       <Row gap={16}>
-        <Bone width={80} height={80} radius={40} />
+        <Bone width={72} height={72} radius={36} />
         <Bone width='45%' height={20} />
       </Row>
       <Bone width='70%' height={40} />
-      <Bone height={52} radius={26} />
+      <Bone height={36} radius={18} />
     </Column>
   </Skeleton>
 )
 
+function NoPosts({ isOwn }: { isOwn: boolean }): ReactNode {
+  const t = useStrings(postStrings)
+  return (
+    <EmptyState icon={Camera} title={t('noPosts')}>
+      {isOwn && (
+        <Button
+          label={t('firstPost')}
+          kind='secondary'
+          isSmall
+          onPress={() => go('Composer', { kind: 'post' })}
+        />
+      )}
+    </EmptyState>
+  )
+}
+
 export function ProfileScreen({ route }: RouteProps<'Profile'>): ReactNode {
   const t = useStrings(profileStrings)
   const profile = useProfile(route.params.id)
-  const isOwn = useMemberId() === route.params.id
+  const id = profile.data?.id ?? route.params.id
+  const posts = usePostsOf(id)
+  const isLocked = useIsLocked(id)
+  const isOwn = useMemberId() === id
   const isShown = profile.data !== undefined && !hasGone(profile)
   return (
     <Page
@@ -35,10 +60,12 @@ export function ProfileScreen({ route }: RouteProps<'Profile'>): ReactNode {
       layout='list'
       right={profile.data && <ProfileMenu profile={profile.data} />}
     >
-      <PostGrid
-        memberId={profile.data?.id ?? route.params.id}
-        isShown={isShown || isOwn}
+      <PostTiles
+        list={posts}
         onRefresh={profile.refresh}
+        empty={<NoPosts isOwn={isOwn} />}
+        {...(isLocked && { instead: <Locked id={id} /> })}
+        {...(!isShown && !isOwn && { instead: null })}
       >
         {isOwn && !isShown ? (
           <OwnHeader />
@@ -47,7 +74,7 @@ export function ProfileScreen({ route }: RouteProps<'Profile'>): ReactNode {
             {(data) => <ProfileHeader profile={data} />}
           </Loaded>
         )}
-      </PostGrid>
+      </PostTiles>
     </Page>
   )
 }

@@ -12,6 +12,7 @@ import {
 import Ban from 'lucide-react-native/icons/ban'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import CreditCard from 'lucide-react-native/icons/credit-card'
+import EyeOff from 'lucide-react-native/icons/eye-off'
 import KeyRound from 'lucide-react-native/icons/key-round'
 import LifeBuoy from 'lucide-react-native/icons/life-buoy'
 import LogOut from 'lucide-react-native/icons/log-out'
@@ -68,6 +69,7 @@ export function SettingsScreen(): ReactNode {
         <Entry icon={KeyRound} title={t('changePin')} onPress={() => go('ChangePin')} />
         <Entry icon={LifeBuoy} title={t('forgotPin')} onPress={() => go('ForgotPin')} />
         <Entry icon={Smartphone} title={t('devices')} onPress={() => go('Devices')} />
+        <Entry icon={EyeOff} title={t('privacy')} onPress={() => go('Privacy')} />
         <Entry icon={Ban} title={t('blocked')} onPress={() => go('Blocked')} />
       </Column>
       <Column>

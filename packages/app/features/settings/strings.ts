@@ -16,6 +16,7 @@ export const settingsStrings = defineStrings('settings', {
     fr: 'Votre argent reste dans votre portefeuille. Ce qui est enregistré sur ce téléphone est effacé, y compris les messages et publications non envoyés.',
   },
 
+  privacy: { en: 'Privacy', fr: 'Confidentialité' },
   blocked: { en: 'Blocked people', fr: 'Personnes bloquées' },
   noneBlocked: { en: 'You have blocked nobody', fr: 'Vous n’avez bloqué personne' },
   noneBlockedHelp: {

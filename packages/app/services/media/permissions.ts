@@ -16,6 +16,11 @@ const strings = defineStrings('permissions', {
     en: 'Allow the microphone in Settings to record sound. You can still write, and choose from your gallery and files.',
     fr: 'Autorisez le micro dans les réglages pour enregistrer du son. Vous pouvez toujours écrire, et choisir dans votre galerie et vos fichiers.',
   },
+  contacts: { en: 'Contacts are off for this app', fr: 'Les contacts ne sont pas autorisés' },
+  contactsHelp: {
+    en: 'Allow contacts in Settings to find the people you know. You can still search by name.',
+    fr: 'Autorisez les contacts dans les réglages pour retrouver vos proches. Vous pouvez toujours chercher un nom.',
+  },
   openSettings: { en: 'Open Settings', fr: 'Ouvrir les réglages' },
 })
 
@@ -25,7 +30,7 @@ const permissions = {
 }
 type Device = keyof typeof permissions
 
-async function explain(device: Device): Promise<void> {
+export async function explainRefusal(device: Device | 'contacts'): Promise<void> {
   const body = translate(strings, `${device}Help`)
   // A page cannot open its browser's settings.
   if (Platform.OS === 'web') return showToast({ text: body, icon: CircleAlert })
@@ -40,6 +45,6 @@ export async function mayUse(device: Device): Promise<boolean> {
   // On Android a request pauses the app, even for what was granted long ago.
   if ((await permissions[device].get()).granted) return true
   const { granted } = await permissions[device].request()
-  if (!granted) void explain(device)
+  if (!granted) void explainRefusal(device)
   return granted
 }

@@ -1,4 +1,3 @@
-import type { PostPicture } from '@snp/contract'
 import { sql } from 'drizzle-orm'
 import { readMediaOf } from '../../media'
 import type { ReadPictures } from '../../people/suggestions'
@@ -24,10 +23,17 @@ export const readRecentPictures: ReadPictures = async (db, viewer, authorIds) =>
     'post',
     rows.map(({ postId }) => postId),
   )
-  const byAuthor = new Map<string, PostPicture[]>(authorIds.map((id) => [id, []]))
-  for (const { postId, authorId } of rows) {
-    const [media] = mediaByPost.get(postId) ?? []
-    if (media) byAuthor.get(authorId)?.push({ postId, media })
-  }
-  return byAuthor
+  return new Map(
+    authorIds.map((id) => {
+      const albums = rows
+        .filter(({ authorId }) => authorId === id)
+        .map(({ postId }) => (mediaByPost.get(postId) ?? []).map((media) => ({ postId, media })))
+      // One from each post, and then the rest of an album for someone who has few posts.
+      const pictures = [
+        ...albums.flatMap((all) => all.slice(0, 1)),
+        ...albums.flatMap((all) => all.slice(1)),
+      ]
+      return [id, pictures.slice(0, picturesPerAuthor)]
+    }),
+  )
 }

@@ -1,21 +1,10 @@
-import {
-  Bone,
-  Button,
-  Column,
-  EmptyState,
-  MediaTag,
-  metrics,
-  Skeleton,
-  Text,
-  Touch,
-  useAppWidth,
-} from '@snp/ui'
-import Camera from 'lucide-react-native/icons/camera'
+import { Bone, Column, MediaTag, metrics, Skeleton, Text, Touch, useAppWidth } from '@snp/ui'
 import Copy from 'lucide-react-native/icons/copy'
 import Play from 'lucide-react-native/icons/play'
-import type { ReactNode } from 'react'
-import { useMe } from '../../data/me'
-import { usePost, usePostsOf } from '../../data/posts'
+import type { ReactElement, ReactNode } from 'react'
+import type { List } from '../../data/core/lists'
+import type { Entry } from '../../data/core/overlays'
+import { usePost } from '../../data/posts'
 import { formatAge } from '../../i18n/format'
 import { useStrings } from '../../i18n/strings'
 import { go } from '../../navigation/go'
@@ -68,49 +57,43 @@ function Tile({ id, size }: { id: string; size: number }): ReactNode {
   )
 }
 
-interface PostGridProps {
-  memberId: string
-  /** False while there is no profile to put posts under. */
-  isShown: boolean
-  onRefresh(): Promise<unknown>
+interface PostTilesProps {
+  list: List<Entry>
+  empty: ReactElement
+  /** In place of the posts, whatever the list holds. */
+  instead?: ReactElement | null
+  /** Reads again what stands above the posts. */
+  onRefresh?(): Promise<unknown>
   /** Scrolls with the grid, above it. */
   children: ReactNode
 }
 
-export function PostGrid({ memberId, isShown, onRefresh, children }: PostGridProps): ReactNode {
-  const t = useStrings(postStrings)
-  const list = usePostsOf(memberId)
-  const isOwn = useMe().id === memberId
+export function PostTiles({
+  list,
+  empty,
+  instead,
+  onRefresh,
+  children,
+}: PostTilesProps): ReactNode {
   const size = (useAppWidth() - 2 * metrics.gutter) / columns - gap
   return (
     <PagedList
       list={list}
-      {...(!isShown && { items: [], ListEmptyComponent: null, ListFooterComponent: null })}
+      {...(instead !== undefined && {
+        items: [],
+        ListEmptyComponent: instead,
+        ListFooterComponent: null,
+      })}
       numColumns={columns}
       renderItem={({ item }) => <Tile id={item.id} size={size} />}
-      ListHeaderComponent={
-        <Column gap={16} paddingTop={4} paddingBottom={16}>
-          {children}
-        </Column>
-      }
-      onRefresh={() => Promise.all([onRefresh(), list.refresh()])}
+      ListHeaderComponent={<Column paddingVertical={4}>{children}</Column>}
+      onRefresh={() => Promise.all([onRefresh?.(), list.refresh()])}
       skeleton={
         <Skeleton>
           <Bone height={size} radius={radius} />
         </Skeleton>
       }
-      empty={
-        <EmptyState icon={Camera} title={t('noPosts')}>
-          {isOwn && (
-            <Button
-              label={t('firstPost')}
-              kind='secondary'
-              isSmall
-              onPress={() => go('Composer', { kind: 'post' })}
-            />
-          )}
-        </EmptyState>
-      }
+      empty={empty}
     />
   )
 }

@@ -1,0 +1,5 @@
+// The native half of expo-contacts. Its JavaScript is the real one.
+module.exports = {
+  __esModule: true,
+  default: { requestPermissionsAsync: jest.fn(), getContactsAsync: jest.fn() },
+}

@@ -1,0 +1,30 @@
+import { type Interest, interestLabels } from '@snp/contract'
+import { Chip, ChipStrip } from '@snp/ui'
+import type { ReactNode } from 'react'
+import { useLanguage } from '../../i18n/strings'
+import { go } from '../../navigation/go'
+import { interestIcons } from './interest-icons'
+
+interface InterestLinksProps {
+  /** They come first, and are lit. */
+  shared: Interest[]
+  others: Interest[]
+}
+
+/** One line of interests, each of which opens its page. */
+export function InterestLinks({ shared, others }: InterestLinksProps): ReactNode {
+  const language = useLanguage()
+  return (
+    <ChipStrip>
+      {[...new Set([...shared, ...others])].map((interest) => (
+        <Chip
+          key={interest}
+          label={interestLabels[interest][language]}
+          icon={interestIcons[interest]}
+          isSelected={shared.includes(interest)}
+          onPress={() => go('Interest', { interest })}
+        />
+      ))}
+    </ChipStrip>
+  )
+}

@@ -1,0 +1,17 @@
+import type { BookEntry } from '@snp/contract'
+import { Fields, getContactsAsync, requestPermissionsAsync } from 'expo-contacts'
+import { explainRefusal } from '../media/permissions'
+
+export const hasAddressBook: boolean = true
+
+export async function readBook(): Promise<BookEntry[] | null> {
+  if (!(await requestPermissionsAsync()).granted) {
+    void explainRefusal('contacts')
+    return null
+  }
+  const { data } = await getContactsAsync({ fields: [Fields.Name, Fields.PhoneNumbers] })
+  return data.map(({ name, phoneNumbers = [] }) => ({
+    name: name ?? '',
+    numbers: phoneNumbers.flatMap(({ number }) => number ?? []),
+  }))
+}

@@ -1,0 +1,20 @@
+import type { BookEntry } from '@snp/contract'
+
+/** The Contact Picker API, which Chrome has on Android. */
+interface ContactPicker {
+  select(
+    fields: ('name' | 'tel')[],
+    options: { multiple: boolean },
+  ): Promise<{ name: string[]; tel: string[] }[]>
+}
+
+const picker = (navigator as { contacts?: ContactPicker }).contacts
+
+export const hasAddressBook: boolean = picker !== undefined
+
+export async function readBook(): Promise<BookEntry[] | null> {
+  const picked = await picker?.select(['name', 'tel'], { multiple: true })
+  return picked?.length
+    ? picked.map(({ name, tel }) => ({ name: name[0] ?? '', numbers: tel }))
+    : null
+}
