@@ -7,6 +7,8 @@ const server = await startServer()
 
 const witness = await server.member()
 const meetingPoint = await publish(witness)
+const question = (await witness.post(`/posts/${meetingPoint.id}/comments`, { text: 'Alors ?' }))
+  .body
 
 /** A member with something of every kind that another member could see. */
 async function busyMember(handle) {
@@ -19,7 +21,12 @@ async function busyMember(handle) {
   const post = await publish(member, { mediaKeys: [photoKey] })
   const story = await publish(member, { kind: 'story', mediaKeys: [await uploadPhoto(member)] })
   await member.put(`/posts/${meetingPoint.id}/like`)
-  await member.post(`/posts/${meetingPoint.id}/comments`, { text: 'Bravo' })
+  const comment = (
+    await member.post(`/posts/${meetingPoint.id}/comments`, {
+      text: 'Bravo',
+      answerToId: question.id,
+    })
+  ).body
   return {
     ...member,
     handle,
@@ -27,6 +34,7 @@ async function busyMember(handle) {
     photoKey,
     ownPost: post,
     story,
+    comment,
     live: await member.listen(),
   }
 }
@@ -41,6 +49,7 @@ const sides = [
 for (const [, me, other] of sides) {
   await me.put(`/posts/${other.ownPost.id}/like`)
   await me.post(`/posts/${other.ownPost.id}/comments`, { text: 'Joli' })
+  await me.put(`/posts/${other.ownPost.id}/save`)
   await me.put(`/stories/${other.story.id}/view`)
   const id = crypto.randomUUID()
   me.live.send({ type: 'message.send', id, recipientId: other.id, text: 'Salut' })
@@ -65,8 +74,11 @@ const reads = {
   '/users/{id}/messages': (_, other) => [`/users/${other.id}/messages`],
   '/conversations': () => ['/conversations'],
   '/explore': () => ['', '?q=bonjour', '?interest=music'].map((query) => `/explore${query}`),
+  '/me/saved': () => ['/me/saved'],
   '/feed': () => ['/feed'],
-  '/stories': () => ['/stories'],
+  '/stories': () => ['/stories', '/stories?perAuthor=1'],
+  '/comments/{id}': (_, other) => [question, other.comment].map(({ id }) => `/comments/${id}`),
+  '/comments/{id}/answers': () => [`/comments/${question.id}/answers`],
   '/stories/{id}/viewers': (me) => [`/stories/${me.story.id}/viewers`],
   '/posts/{id}': (_, other) => [`/posts/${other.ownPost.id}`, `/posts/${other.story.id}`],
   '/posts/{id}/likes': (me) => [me.ownPost, meetingPoint].map(({ id }) => `/posts/${id}/likes`),

@@ -50,7 +50,7 @@ export function useStories(): { groups: StoryGroup[]; list: List<GroupEntry> } {
         const isSeen = mark.isSeen || seenIds.has(mark.id)
         return post && isLive(post, now) ? { ...post, ...mark, isSeen } : []
       })
-      return stories[0] ? { author: stories[0].author, stories } : []
+      return stories[0] ? { author: stories[0].author, stories, storyCount: stories.length } : []
     }),
   )
   return { groups, list }

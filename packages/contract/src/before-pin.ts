@@ -1,12 +1,13 @@
 import { accountRoutes } from './account'
 import { authRoutes } from './auth'
+import { commentRoutes } from './comments'
 import type { Route } from './core/route'
 import { demoRoutes } from './demo'
 import { exploreRoutes } from './explore'
 import { feedRoutes, storyRoutes } from './feed'
 import { memberRoutes } from './member'
 import { peopleRoutes } from './people'
-import { commentRoutes, postRoutes } from './posts'
+import { postRoutes } from './posts'
 
 /** What a session may do about its own account before a PIN has confirmed it. */
 const asOwner: Route[] = [

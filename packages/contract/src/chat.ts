@@ -4,6 +4,7 @@ import { defineRoute, idParams, idSchema, pageOf, pageQuery, timeSchema } from '
 import { refusalSchema } from './errors'
 import { mediaSchema, mediaTypeSchema } from './media'
 import { personSchema } from './member'
+import { postKindSchema } from './posts'
 import { requiredTextSchema } from './rules/text'
 
 export const chatLimits = {
@@ -24,7 +25,11 @@ export const messageSchema = z.object({
   senderId: idSchema,
   recipientId: idSchema,
   type: z.enum(['text', ...mediaTypeSchema.options]),
+  /** Null with an attachment or a post that came with no words. */
   text: z.string().nullable(),
+  /** The post that it shares, or the story that it answers. `GET /posts/:id` says who sees it. */
+  postId: idSchema.nullable(),
+  postKind: postKindSchema.nullable(),
   attachment: mediaSchema.nullable(),
   attachmentUrl: z.string().nullable(),
   durationSec: z.int().nullable(),
@@ -53,6 +58,7 @@ export const chatClientFrames = [
     /** Checked later by `messageTextSchema`, so that a refusal can name its message. */
     text: z.string().optional(),
     mediaKey: idSchema.optional(),
+    postId: idSchema.optional(),
   }),
   z.object({ type: z.literal('typing'), recipientId: idSchema }),
   z.object({ type: z.literal('read'), senderId: idSchema, upToSeq: seqSchema }),

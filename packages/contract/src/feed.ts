@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { defineRoute, idParams, pageOf, pageQuery, timeSchema } from './core/route'
+import { defineRoute, idParams, idSchema, pageOf, pageQuery, timeSchema } from './core/route'
 import { personSchema } from './member'
 import { postSchema } from './posts'
 
@@ -13,9 +13,24 @@ export const storySchema = postSchema.extend({
 })
 export type Story = z.infer<typeof storySchema>
 
-/** One author's current stories, oldest first. */
-export const storyGroupSchema = z.object({ author: personSchema, stories: z.array(storySchema) })
+/** One author's current stories, oldest first. Those that do not fit a page start the next one. */
+export const storyGroupSchema = z.object({
+  author: personSchema,
+  stories: z.array(storySchema),
+  /** On all pages together. */
+  storyCount: z.int(),
+})
 export type StoryGroup = z.infer<typeof storyGroupSchema>
+
+export const storyPageLimits = { stories: 60, bytes: 140_000 } as const
+
+const storiesQuery = pageQuery.extend({
+  /** Only this member's stories, whether or not one follows her. */
+  authorId: idSchema.optional(),
+  /** Lists each author once, with at most this many stories, from the first that is unseen. */
+  perAuthor: z.coerce.number<number>().int().min(1).max(storyPageLimits.stories).optional(),
+})
+export type StoriesQuery = z.output<typeof storiesQuery>
 
 export const feedRoutes = {
   read: defineRoute({
@@ -32,7 +47,7 @@ export const storyRoutes = {
     method: 'GET',
     path: '/stories',
     summary: 'Current stories by author: one’s own, then unseen, then seen',
-    query: pageQuery,
+    query: storiesQuery,
     reply: pageOf(storyGroupSchema),
   }),
   markSeen: defineRoute({

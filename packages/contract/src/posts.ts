@@ -1,4 +1,5 @@
 import { z } from 'zod'
+import { canvasSchema, newCanvasSchema } from './canvas'
 import {
   defineRoute,
   idParams,
@@ -11,9 +12,10 @@ import {
 import { mediaLimits, mediaSchema } from './media'
 import { personSchema } from './member'
 import { interestSchema } from './rules/interests'
-import { requiredTextSchema, textSchema } from './rules/text'
+import { textSchema } from './rules/text'
+import { amountSchema } from './transaction'
 
-export const postLimits = { caption: 2_200, comment: 500, storyHours: 24 } as const
+export const postLimits = { caption: 2_200, comment: 500, storyHours: 24, saved: 5_000 } as const
 
 export const postKindSchema = z.enum(['post', 'story'])
 export type PostKind = z.infer<typeof postKindSchema>
@@ -22,6 +24,10 @@ export const audienceSchema = z.enum(['everyone', 'friends'])
 export type Audience = z.infer<typeof audienceSchema>
 
 export const captionSchema = textSchema(postLimits.caption)
+
+/** A member whom a text names, by the handle that now stands in it. Only those the caller may see. */
+export const mentionSchema = personSchema.pick({ id: true, handle: true })
+export type Mention = z.infer<typeof mentionSchema>
 
 export const postSchema = z.object({
   id: idSchema,
@@ -34,7 +40,13 @@ export const postSchema = z.object({
   kind: postKindSchema,
   audience: audienceSchema,
   caption: z.string(),
+  mentions: z.array(mentionSchema),
   media: z.array(mediaSchema),
+  /** Null for a post, and for a story that is only a caption and pictures. */
+  canvas: canvasSchema.nullable(),
+  price: z.int().nullable(),
+  isSold: z.boolean(),
+  isSaved: z.boolean(),
   likeCount: z.int(),
   isLiked: z.boolean(),
   commentCount: z.int(),
@@ -60,30 +72,18 @@ export const newPostSchema = z.object({
   /** In the order of `mediaKeys`. */
   altTexts: z.array(textSchema(mediaLimits.altText)).max(mediaLimits.photosPerPost).default([]),
   audience: audienceSchema.default('everyone'),
+  /** For a story. Its texts then take the place of `caption`. */
+  canvas: newCanvasSchema.nullish(),
+  price: amountSchema.nullish(),
   /** Made by the client once per draft. A repeat answers with the post that it first made. */
   clientId: idSchema.optional(),
 })
 export type NewPost = z.output<typeof newPostSchema>
 
-export const commentSchema = z.object({
-  id: idSchema,
-  postId: idSchema,
-  authorId: idSchema,
-  author: personSchema,
-  text: z.string(),
-  createdAt: timeSchema,
-})
-export type PostComment = z.infer<typeof commentSchema>
-
-export const newCommentSchema = z.object({
-  text: requiredTextSchema(postLimits.comment),
-  /** As for a post: a repeat answers with the first comment. */
-  clientId: idSchema.optional(),
-})
-export type NewComment = z.output<typeof newCommentSchema>
-
-/** The post is null when the caller can no longer see it. */
-const commentTally = { commentCount: z.int(), post: postSchema.nullable() }
+const postEditSchema = z
+  .object({ caption: captionSchema, price: amountSchema.nullable(), isSold: z.boolean() })
+  .partial()
+export type PostEdit = z.output<typeof postEditSchema>
 
 export const postRoutes = {
   create: defineRoute({
@@ -99,6 +99,14 @@ export const postRoutes = {
     path: '/posts/:id',
     summary: 'A post or a story',
     params: idParams,
+    reply: postSchema,
+  }),
+  edit: defineRoute({
+    method: 'PATCH',
+    path: '/posts/:id',
+    summary: 'Change the price of one’s own post or story, mark it sold, or edit a post’s caption',
+    params: idParams,
+    body: postEditSchema,
     reply: postSchema,
   }),
   editCaption: defineRoute({
@@ -138,6 +146,27 @@ export const postRoutes = {
     params: idParams,
     reply: postSchema,
   }),
+  save: defineRoute({
+    method: 'PUT',
+    path: '/posts/:id/save',
+    summary: 'Save a post for oneself. Nobody is told',
+    params: idParams,
+    reply: postSchema,
+  }),
+  unsave: defineRoute({
+    method: 'DELETE',
+    path: '/posts/:id/save',
+    summary: 'Take a post out of those saved',
+    params: idParams,
+    reply: postSchema,
+  }),
+  saved: defineRoute({
+    method: 'GET',
+    path: '/me/saved',
+    summary: 'The posts that one saved and may still see, last saved first',
+    query: pageQuery,
+    reply: pageOf(postSchema),
+  }),
   likers: defineRoute({
     method: 'GET',
     path: '/posts/:id/likes',
@@ -145,34 +174,5 @@ export const postRoutes = {
     params: idParams,
     query: pageQuery,
     reply: pageOf(personSchema),
-  }),
-}
-
-export const commentRoutes = {
-  list: defineRoute({
-    method: 'GET',
-    path: '/posts/:id/comments',
-    summary: 'A post’s comments, newest first',
-    params: idParams,
-    query: pageQuery,
-    reply: pageOf(commentSchema),
-  }),
-  add: defineRoute({
-    method: 'POST',
-    path: '/posts/:id/comments',
-    summary: 'Comment on a post',
-    params: idParams,
-    body: newCommentSchema,
-    reply: commentSchema.extend(commentTally),
-    status: 201,
-    rate: { max: 30, perSeconds: 60 },
-  }),
-  remove: defineRoute({
-    method: 'DELETE',
-    path: '/comments/:id',
-    summary: 'Delete one’s own comment, or any comment on one’s own post',
-    access: 'session',
-    params: idParams,
-    reply: z.object(commentTally),
   }),
 }

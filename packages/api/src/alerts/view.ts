@@ -21,7 +21,7 @@ export function toAlert(
     actor,
     amount,
     body: describeAlert({ event, actor, amount, otherCount: details?.otherCount }, language),
-    path: path.replace('{id}', refId),
+    path: path.replace('{id}', refId).replace('{commentId}', row.commentId ?? ''),
     read: row.isRead,
     createdAt: row.createdAt.toISOString(),
     ...details,

@@ -16,19 +16,20 @@ import { type Commit, inCommit, tell } from '../platform/commit'
 import type { Deps } from '../platform/deps'
 import { spendQuota } from '../platform/quota'
 import { found, isRefusal, refuse } from '../platform/refusal'
+import { seekVisiblePost } from '../posts/visibility'
 import { raiseMessageAlert } from './alerts'
 import { orderPair } from './pair'
 import { prepareViews, toMessage } from './views'
 
 type Draft = Omit<Extract<ClientFrame, { type: 'message.send' }>, 'type'> & { senderId: string }
 
-function readText({ text, mediaKey }: Draft): string | null {
+function readText({ text, mediaKey, postId }: Draft): string | null {
   const parsed = messageTextSchema.safeParse(text ?? '')
   if (parsed.success) return parsed.data
   const [problem] = parsed.error.issues[0]?.message.split(' ') ?? []
   if (problem === 'too_long') throw refuse('message_too_long', { max: chatLimits.text })
   if (problem === 'too_many_marks') throw refuse(problem)
-  if (!mediaKey) throw refuse('message_empty')
+  if (!mediaKey && !postId) throw refuse('message_empty')
   return null
 }
 
@@ -68,12 +69,23 @@ async function attach(tx: Db, { id, senderId, mediaKey }: Draft): Promise<Media 
   return attachment
 }
 
+/** An answer to a story that ended while it waited on the phone still goes, as words alone. */
+async function findReferred(
+  { tx, now }: Commit,
+  { senderId, postId }: Draft,
+): Promise<Pick<Message, 'postId' | 'postKind'>> {
+  const post = postId && (await seekVisiblePost(tx, { id: senderId, now }, postId))
+  return post ? { postId: post.id, postKind: post.kind } : { postId: null, postKind: null }
+}
+
 async function store(commit: Commit, { clock }: Deps, draft: Draft): Promise<void> {
   const { tx, vault } = commit
   const { id, senderId, recipientId } = draft
   const text = readText(draft)
   await lockMembers(tx, draft)
   const attachment = await attach(tx, draft)
+  const referred = await findReferred(commit, draft)
+  if (!text && !attachment && !referred.postId) throw refuse('post_unavailable')
   const [conversation] = await tx
     .insert(conversations)
     .values({ id: uuid(), ...orderPair(senderId, recipientId), lastSeq: 1 })
@@ -93,6 +105,7 @@ async function store(commit: Commit, { clock }: Deps, draft: Draft): Promise<voi
     recipientId,
     type: attachment?.type ?? ('text' as const),
     sealedText: text && vault.seal(text),
+    ...referred,
     sentAt: now,
     readAt: null,
   }

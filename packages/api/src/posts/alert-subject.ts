@@ -41,6 +41,8 @@ export const postAlerts: AlertSubject = {
 
   isTrue: (viewer) => sql`(${maySeePostWithId(viewer, alerts.refId)} and case
     when ${alerts.event} = 'post.liked' then exists ${latestLiker(viewer.id, alerts.refId)}
+    when ${alerts.event} = 'post.mentioned' then exists (
+      select from posts, jsonb_each_text(mentioned) where id = ${alerts.refId} and value = ${viewer.id})
     when ${alerts.commentId} is not null then
       exists (select from comments where id = ${alerts.commentId} and status = 'visible' offset 0)
     else ${alerts.event} <> 'post.commented' end)`,

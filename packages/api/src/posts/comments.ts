@@ -1,63 +1,17 @@
-import type { NewComment, Page, PageQuery, PostComment } from '@snp/contract'
-import { comments, type Db, posts, users } from '@snp/db'
-import { and, desc, eq, or, type SQL, sql } from 'drizzle-orm'
+import type { NewComment, PostComment } from '@snp/contract'
+import { type CommentRow, comments, type Db, type PostRow, posts } from '@snp/db'
+import { and, eq, or, type SQL, sql } from 'drizzle-orm'
 import { v7 as uuid } from 'uuid'
-import { raiseAlert } from '../alerts/raise'
+import type { NewAlert } from '../alerts/raise'
 import { holdMember } from '../members/lookups'
-import { personColumns, toPerson } from '../members/person'
-import { isSelfOrVisibleTo } from '../members/visibility'
 import type { Viewer } from '../platform/callers'
 import { type Commit, inCommit, tellWatchers } from '../platform/commit'
 import type { Deps } from '../platform/deps'
-import { isPast, toPage } from '../platform/paging'
-import { found } from '../platform/refusal'
+import { found, refuse } from '../platform/refusal'
+import { selectComments } from './comment-threads'
 import { isCounted } from './counts'
-import { findVisiblePost, lockPostToComment } from './visibility'
-
-async function selectComments(
-  db: Db,
-  viewerId: string,
-  which: SQL | undefined,
-  limit: number,
-): Promise<PostComment[]> {
-  const rows = await db
-    .select({ comment: comments, author: personColumns })
-    .from(comments)
-    .innerJoin(users, eq(users.id, comments.authorId))
-    .where(and(which, eq(comments.status, 'visible'), isSelfOrVisibleTo(viewerId)))
-    .orderBy(desc(comments.createdAt), desc(comments.id))
-    .limit(limit)
-  return rows.map(({ comment: { id, postId, authorId, text, createdAt }, author }) => ({
-    id,
-    postId,
-    authorId,
-    author: toPerson(author),
-    text,
-    createdAt: createdAt.toISOString(),
-  }))
-}
-
-export async function findVisibleComment(db: Db, viewer: Viewer, id: string): Promise<PostComment> {
-  const [comment] = await selectComments(db, viewer.id, eq(comments.id, id), 1)
-  await findVisiblePost(db, viewer, found(comment).postId)
-  return found(comment)
-}
-
-export async function readComments(
-  db: Db,
-  viewer: Viewer,
-  postId: string,
-  { cursor, limit }: PageQuery,
-): Promise<Page<PostComment>> {
-  await findVisiblePost(db, viewer, postId, 'post')
-  const which = and(eq(comments.postId, postId), isPast(cursor, comments.createdAt, comments.id))
-  return toPage(
-    await selectComments(db, viewer.id, which, limit + 1),
-    limit,
-    (comment) => [comment.createdAt, comment.id],
-    (comment) => comment,
-  )
-}
+import { alertReaders, idsIn, resolveMentions } from './mentions'
+import { lockPostToComment } from './visibility'
 
 /** Returns the new count. */
 export async function shiftCommentCount(
@@ -74,45 +28,70 @@ export async function shiftCommentCount(
   return found(post).commentCount
 }
 
-export function addComment(
+async function findAnswered(
+  tx: Db,
+  writerId: string,
+  postId: string,
+  id: string,
+): Promise<PostComment> {
+  const isThis = and(eq(comments.id, id), eq(comments.postId, postId))
+  const [answered] = await selectComments(tx, writerId, isThis, 1)
+  if (!answered) throw refuse('comment_unavailable')
+  return answered
+}
+
+/** The closest reason comes first, since each member gets only one. */
+function alertsAbout(comment: CommentRow, post: PostRow, answered?: PostComment): NewAlert[] {
+  const about = { refId: post.id, actorId: comment.authorId, commentId: comment.id }
+  const alertOf = (event: NewAlert['event'], userIds: string[]): NewAlert[] =>
+    userIds.map((userId) => ({ ...about, event, userId }))
+  return [
+    ...alertOf('comment.answered', answered ? [answered.authorId] : []),
+    ...alertOf('comment.mentioned', idsIn(comment.mentioned)),
+    ...alertOf('post.commented', [post.authorId]),
+  ]
+}
+
+export async function addComment(
   deps: Deps,
   writer: Viewer,
   postId: string,
-  { text, clientId = uuid() }: NewComment,
+  { text, answerToId, clientId = uuid() }: NewComment,
 ): Promise<PostComment & { commentCount: number }> {
+  const mentioned = await resolveMentions(deps, writer.id, text)
+  const isThis = and(
+    eq(comments.authorId, writer.id),
+    eq(comments.clientId, clientId),
+    eq(comments.postId, postId),
+  )
   return inCommit(deps, async (commit) => {
     const { tx } = commit
     await holdMember(tx, writer.id)
     const post = await lockPostToComment(tx, writer, postId)
+    const answered = answerToId ? await findAnswered(tx, writer.id, postId, answerToId) : undefined
     const added = await tx
       .insert(comments)
-      .values({ id: uuid(), postId, authorId: writer.id, text, clientId, createdAt: writer.now })
+      .values({
+        id: uuid(),
+        postId,
+        parentId: answered?.parentId ?? answered?.id,
+        authorId: writer.id,
+        text,
+        mentioned,
+        clientId,
+        createdAt: writer.now,
+      })
       .onConflictDoNothing()
-      .returning({ id: comments.id })
+      .returning()
     const commentCount = await shiftCommentCount(
       commit,
       { postId, authorId: writer.id },
       added.length,
     )
-    const isThis = and(
-      eq(comments.authorId, writer.id),
-      eq(comments.clientId, clientId),
-      eq(comments.postId, postId),
-    )
+    const alerts = added.flatMap((comment) => alertsAbout(comment, post, answered))
+    await alertReaders({ ...commit, now: writer.now }, alerts)
     const [stored] = await selectComments(tx, writer.id, isThis, 1)
-    const comment = { ...found(stored), commentCount }
-    if (added.length === 0) return comment
-    await raiseAlert(
-      { ...commit, now: writer.now },
-      {
-        userId: post.authorId,
-        event: 'post.commented',
-        refId: postId,
-        actorId: writer.id,
-        commentId: comment.id,
-      },
-    )
-    return comment
+    return { ...found(stored), commentCount }
   })
 }
 
@@ -130,6 +109,7 @@ export async function lockPostOfComment(
   return post?.id
 }
 
+/** Its answers go with it. */
 export function deleteComment(
   deps: Deps,
   memberId: string,
@@ -139,11 +119,12 @@ export function deleteComment(
     const { tx } = commit
     const mayDelete = or(eq(comments.authorId, memberId), eq(posts.authorId, memberId))
     const postId = found(await lockPostOfComment(tx, and(eq(comments.id, id), mayDelete)))
-    const [removed] = await tx.delete(comments).where(eq(comments.id, id)).returning()
-    const by = removed?.status === 'visible' ? -1 : 0
-    return {
-      postId,
-      commentCount: await shiftCommentCount(commit, removed ?? { postId, authorId: memberId }, by),
-    }
+    tellWatchers(commit, postId)
+    const [post] = await tx.rows<{ postId: string; commentCount: number }>(sql`
+      with gone as (delete from ${comments} where id = ${id} or parent_id = ${id} returning author_id, status)
+      update ${posts} set comment_count = comment_count
+        - (select count(*) from gone where status = 'visible' and ${isCounted(sql`gone.author_id`)})
+      where id = ${postId} returning id as "postId", comment_count as "commentCount"`)
+    return found(post)
   })
 }

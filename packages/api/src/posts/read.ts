@@ -1,5 +1,5 @@
 import { fromInterestMask, type Page, type PageQuery, type Post } from '@snp/contract'
-import { type Db, likes, posts, users } from '@snp/db'
+import { type Db, likes, posts, savedPosts, users } from '@snp/db'
 import { and, desc, eq, type SQL, sql } from 'drizzle-orm'
 import { readMediaOf } from '../media'
 import { interestMaskOf } from '../members/lookups'
@@ -9,12 +9,18 @@ import type { Viewer } from '../platform/callers'
 import { isPast, toPage } from '../platform/paging'
 import { found } from '../platform/refusal'
 import { countsFor } from './counts'
+import { prepareMentions } from './mentions'
 import { maySee } from './visibility'
 
 /** In a query that joins `users` as the author. */
 export const postVersion = sql<number>`${posts.version} + ${users.version}`
 
-/** Posts as one member sees them, newest first, in two queries. It applies no visibility rule. */
+function hasMarked(viewerId: string, marks: typeof likes): SQL<boolean> {
+  return sql`exists (select from ${marks}
+    where ${marks.userId} = ${viewerId} and ${marks.postId} = ${posts.id})`
+}
+
+/** Posts as one member sees them, newest first. It applies no visibility rule. */
 export async function selectPosts(
   db: Db,
   viewerId: string,
@@ -33,8 +39,8 @@ export async function selectPosts(
       canComment: takesCommentsFrom(viewerId),
       ...countsFor(viewerId),
       version: postVersion,
-      isLiked: sql<boolean>`exists (select from ${likes}
-        where ${likes.userId} = ${viewerId} and ${likes.postId} = ${posts.id})`,
+      isLiked: hasMarked(viewerId, likes),
+      isSaved: hasMarked(viewerId, savedPosts),
     })
     .from(posts)
     .innerJoin(users, eq(users.id, posts.authorId))
@@ -42,17 +48,35 @@ export async function selectPosts(
     .orderBy(desc(posts.createdAt), desc(posts.id))
     .limit(limit)
   const ids = rows.map(({ post }) => post.id)
-  const mediaByPost = await readMediaOf(db, 'post', ids)
-  return rows.map(({ post: { clientId, ...post }, author, sharedMask, ...asSeen }) => ({
-    ...post,
-    ...asSeen,
-    author: toPerson(author),
-    sharedInterests: fromInterestMask(sharedMask),
-    media: mediaByPost.get(post.id) ?? [],
-    createdAt: post.createdAt.toISOString(),
-    editedAt: post.editedAt?.toISOString() ?? null,
-    expiresAt: post.expiresAt?.toISOString() ?? null,
-  }))
+  const [mediaByPost, showMentions] = await Promise.all([
+    readMediaOf(db, 'post', ids),
+    prepareMentions(
+      db,
+      viewerId,
+      rows.map(({ post }) => post.mentioned),
+    ),
+  ])
+  return rows.map(
+    ({ post: { clientId, mentioned, canvas, ...post }, author, sharedMask, ...asSeen }) => {
+      const { mentions, rename } = showMentions(mentioned)
+      return {
+        ...post,
+        ...asSeen,
+        author: toPerson(author),
+        sharedInterests: fromInterestMask(sharedMask),
+        caption: rename(post.caption),
+        mentions,
+        media: mediaByPost.get(post.id) ?? [],
+        canvas: canvas && {
+          ...canvas,
+          texts: canvas.texts.map((block) => ({ ...block, text: rename(block.text) })),
+        },
+        createdAt: post.createdAt.toISOString(),
+        editedAt: post.editedAt?.toISOString() ?? null,
+        expiresAt: post.expiresAt?.toISOString() ?? null,
+      }
+    },
+  )
 }
 
 /** Those of these posts that the viewer may see, in the order given. */

@@ -1,4 +1,4 @@
-import { comments, type Db, likes, posts, storyViews } from '@snp/db'
+import { comments, type Db, likes, posts, savedPosts, storyViews } from '@snp/db'
 import { and, eq, sql } from 'drizzle-orm'
 import { type Commit, tellWatchers } from '../platform/commit'
 import { lockPostOfComment, shiftCommentCount } from './comments'
@@ -52,5 +52,6 @@ export async function removePostsOfMember(tx: Db, memberId: string): Promise<voi
     update posts set comment_count = comment_count - tally.total
     from (select post_id, count(*) as total from gone where status = 'visible' group by 1) tally
     where posts.id = tally.post_id`)
-  await tx.delete(storyViews).where(eq(storyViews.userId, memberId))
+  for (const marks of [storyViews, savedPosts])
+    await tx.delete(marks).where(eq(marks.userId, memberId))
 }

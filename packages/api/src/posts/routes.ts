@@ -2,13 +2,15 @@ import { commentRoutes, type Post, postRoutes } from '@snp/contract'
 import { likes } from '@snp/db'
 import type { Caller, Viewer } from '../platform/callers'
 import type { Api } from '../platform/domain'
-import { addComment, deleteComment, readComments } from './comments'
+import { readAnswers, readThreadOf, readThreads } from './comment-threads'
+import { addComment, deleteComment } from './comments'
 import { setLike } from './likes'
 import { readWhoMarked } from './marks'
 import { readPost, readPosts, readPostsOfMember } from './read'
+import { readSaved, setSaved } from './saved'
 import { findVisiblePost } from './visibility'
 import { watch } from './watch'
-import { createPost, deletePost, editCaption } from './write'
+import { createPost, deletePost, editPost } from './write'
 
 export function registerPosts({ deps, route, onFrame }: Api): void {
   const { db, clock } = deps
@@ -18,9 +20,9 @@ export function registerPosts({ deps, route, onFrame }: Api): void {
 
   route(postRoutes.read, ({ caller, params }) => readPost(db, viewer(caller), params.id))
 
-  route(postRoutes.editCaption, ({ caller, params, body }) =>
-    editCaption(deps, viewer(caller), params.id, body.caption),
-  )
+  for (const edit of [postRoutes.edit, postRoutes.editCaption]) {
+    route(edit, ({ caller, params, body }) => editPost(deps, viewer(caller), params.id, body))
+  }
 
   route(postRoutes.remove, ({ caller, params }) => deletePost(deps, caller.id, params.id))
 
@@ -28,15 +30,19 @@ export function registerPosts({ deps, route, onFrame }: Api): void {
     readPostsOfMember(db, viewer(caller), params.id, query),
   )
 
-  for (const [like, isLiked] of [
-    [postRoutes.like, true],
-    [postRoutes.unlike, false],
+  for (const [toggle, set, isOn] of [
+    [postRoutes.like, setLike, true],
+    [postRoutes.unlike, setLike, false],
+    [postRoutes.save, setSaved, true],
+    [postRoutes.unsave, setSaved, false],
   ] as const) {
-    route(like, async ({ caller, params }) => {
-      await setLike(deps, viewer(caller), params.id, isLiked)
+    route(toggle, async ({ caller, params }) => {
+      await set(deps, viewer(caller), params.id, isOn)
       return readPost(db, viewer(caller), params.id)
     })
   }
+
+  route(postRoutes.saved, ({ caller, query }) => readSaved(db, viewer(caller), query))
 
   route(postRoutes.likers, async ({ caller, params, query }) => {
     const { id: postId } = await findVisiblePost(db, viewer(caller), params.id, 'post')
@@ -44,7 +50,13 @@ export function registerPosts({ deps, route, onFrame }: Api): void {
   })
 
   route(commentRoutes.list, ({ caller, params, query }) =>
-    readComments(db, viewer(caller), params.id, query),
+    readThreads(db, viewer(caller), params.id, query),
+  )
+
+  route(commentRoutes.thread, ({ caller, params }) => readThreadOf(db, viewer(caller), params.id))
+
+  route(commentRoutes.answers, ({ caller, params, query }) =>
+    readAnswers(db, viewer(caller), params.id, query),
   )
 
   /** The count is the post's as this member sees it, unless they no longer may. */

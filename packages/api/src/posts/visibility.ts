@@ -35,14 +35,20 @@ function selectVisible(db: Db, viewer: Viewer, id: string, kind?: PostRow['kind'
     .where(and(eq(posts.id, id), kind && eq(posts.kind, kind), maySee(viewer)))
 }
 
-export async function findVisiblePost(
+export async function seekVisiblePost(
   db: Db,
   viewer: Viewer,
   id: string,
   kind?: PostRow['kind'],
-): Promise<PostRow> {
+): Promise<PostRow | undefined> {
   const [row] = await selectVisible(db, viewer, id, kind)
-  return found(row).post
+  return row?.post
+}
+
+export async function findVisiblePost(
+  ...search: Parameters<typeof seekVisiblePost>
+): Promise<PostRow> {
+  return found(await seekVisiblePost(...search))
 }
 
 /** Every change to a post's likes or comments takes this lock first, so its counts stay exact. */

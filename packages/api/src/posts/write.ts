@@ -1,25 +1,38 @@
 import {
+  captionOf,
+  checkAmount,
   isTooLong,
   mediaLimits,
   type NewPost,
   type Post,
+  type PostEdit,
   type PostKind,
   postLimits,
   type Rate,
 } from '@snp/contract'
-import { comments, type Db, likes, posts, postTerms, storyViews } from '@snp/db'
+import {
+  comments,
+  type Db,
+  likes,
+  type PostRow,
+  posts,
+  postTerms,
+  savedPosts,
+  storyViews,
+} from '@snp/db'
 import { and, eq, ne, type SQL, sql } from 'drizzle-orm'
 import { v7 as uuid } from 'uuid'
 import { attachMedia, releaseMedia } from '../media'
 import type { Viewer } from '../platform/callers'
 import { day, hour, secondsAfter } from '../platform/clock'
-import { inCommit, tellWatchers } from '../platform/commit'
+import { type Commit, inCommit, tellWatchers } from '../platform/commit'
 import type { Deps } from '../platform/deps'
 import { spendQuota } from '../platform/quota'
 import { found, refuse } from '../platform/refusal'
+import { alertReaders, idsIn, keepMentions, resolveMentions } from './mentions'
 import { readPost, selectPosts } from './read'
 import { indexPosts } from './terms'
-import { lockVisiblePost } from './visibility'
+import { maySeePostWithId } from './visibility'
 
 const dailyRates: Record<PostKind, Rate> = {
   post: { max: 200, perSeconds: day },
@@ -31,32 +44,54 @@ async function findMade(db: Db, authorId: string, which: SQL): Promise<Post | un
   return post
 }
 
+function checkPrice(price: number | null | undefined): void {
+  const problem = typeof price === 'number' && checkAmount(price)
+  if (problem) throw refuse(problem)
+}
+
+/** Once for each member and post, however often an edit takes her name out and puts it back. */
+function alertMentioned(commit: Commit, { id, kind, authorId, mentioned }: PostRow): Promise<void> {
+  const alert = { refId: id, actorId: authorId, onceKey: `mention ${id}` }
+  return alertReaders(
+    commit,
+    idsIn(mentioned).map((userId) => ({ ...alert, userId, event: `${kind}.mentioned` })),
+  )
+}
+
 /** `author.now` is the time of the post. */
 export async function createPost(deps: Deps, author: Viewer, draft: NewPost): Promise<Post> {
-  const { kind, caption, audience, clientId, mediaKeys, altTexts } = draft
+  const { kind, audience, clientId, mediaKeys, altTexts, price } = draft
+  const canvas = kind === 'story' ? draft.canvas : null
+  const caption = canvas ? captionOf(canvas) : draft.caption
   const id = uuid()
   const isThisDraft = clientId ? eq(posts.clientId, clientId) : eq(posts.id, id)
   const earlier = clientId && (await findMade(deps.db, author.id, isThisDraft))
   if (earlier) return earlier
   if (!caption && mediaKeys.length === 0) throw refuse('post_empty')
+  checkPrice(price)
   await spendQuota(deps, `${kind} ${author.id}`, dailyRates[kind])
+  const mentioned = await resolveMentions(deps, author.id, caption)
 
-  await deps.db.atomically(async (tx) => {
-    const added = await tx
+  await inCommit(deps, async (commit) => {
+    const { tx } = commit
+    const [added] = await tx
       .insert(posts)
       .values({
         id,
         authorId: author.id,
         kind,
         caption,
+        mentioned,
+        canvas,
+        price,
         audience,
         clientId,
         createdAt: author.now,
         expiresAt: kind === 'story' ? secondsAfter(author.now, postLimits.storyHours * hour) : null,
       })
       .onConflictDoNothing()
-      .returning({ id: posts.id })
-    if (added.length === 0) return
+      .returning()
+    if (!added) return
     await indexPosts(tx, [id])
     const media = await attachMedia(tx, {
       uploaderId: author.id,
@@ -72,23 +107,49 @@ export async function createPost(deps: Deps, author: Viewer, draft: NewPost): Pr
     if (media.some(({ durationSec }) => isTooLong('video', durationSec ?? 0))) {
       throw refuse('media_too_long', { seconds: mediaLimits.seconds.video })
     }
+    await alertMentioned({ ...commit, now: author.now }, added)
   })
   return found(await findMade(deps.db, author.id, isThisDraft))
 }
 
-export function editCaption(
+async function lockOwnPost(tx: Db, author: Viewer, id: string): Promise<PostRow> {
+  const [post] = await tx
+    .select()
+    .from(posts)
+    .where(
+      and(eq(posts.id, id), eq(posts.authorId, author.id), maySeePostWithId(author, sql`${id}`)),
+    )
+    .for('no key update')
+  return found(post)
+}
+
+/** A story's words are part of its picture, so only its price can change. */
+export async function editPost(
   deps: Deps,
   author: Viewer,
   id: string,
-  caption: string,
+  edit: PostEdit,
 ): Promise<Post> {
+  checkPrice(edit.price)
+  const resolved = await resolveMentions(deps, author.id, edit.caption ?? '')
   return inCommit(deps, async (commit) => {
     const { tx } = commit
-    const before = await lockVisiblePost(tx, author, id)
-    if (before.authorId !== author.id) throw refuse('not_found')
+    const before = await lockOwnPost(tx, author, id)
+    if (before.kind === 'story' && edit.caption !== undefined) throw refuse('not_found')
+    const { caption = before.caption, price = before.price } = edit
+    const isSold = price !== null && (edit.isSold ?? before.isSold)
+    if (price !== before.price || isSold !== before.isSold) {
+      await tx.update(posts).set({ price, isSold }).where(eq(posts.id, id))
+      tellWatchers(commit, id)
+    }
     if (caption !== before.caption) {
-      await tx.update(posts).set({ caption, editedAt: author.now }).where(eq(posts.id, id))
+      const mentioned = keepMentions(caption, before.mentioned, resolved)
+      await tx
+        .update(posts)
+        .set({ caption, mentioned, editedAt: author.now })
+        .where(eq(posts.id, id))
       await indexPosts(tx, [id])
+      await alertMentioned(commit, { ...before, mentioned: resolved })
       tellWatchers(commit, id)
     }
     const post = await readPost(tx, author, id)
@@ -101,12 +162,21 @@ export function editCaption(
 export async function erasePosts(tx: Db, which: SQL | undefined): Promise<number> {
   const erased = await tx
     .update(posts)
-    .set({ status: 'deleted', caption: '', likeCount: 0, commentCount: 0 })
+    .set({
+      status: 'deleted',
+      caption: '',
+      mentioned: null,
+      canvas: null,
+      price: null,
+      isSold: false,
+      likeCount: 0,
+      commentCount: 0,
+    })
     .where(and(which, ne(posts.status, 'deleted')))
     .returning({ id: posts.id })
   if (erased.length === 0) return 0
   const ids = erased.map(({ id }) => id)
-  for (const table of [likes, comments, storyViews, postTerms]) {
+  for (const table of [likes, comments, storyViews, savedPosts, postTerms]) {
     await tx.delete(table).where(sql`${table.postId} = any(${sql.param(ids)}::uuid[])`)
   }
   await releaseMedia(tx, 'post', sql`(select unnest(${sql.param(ids)}::uuid[]))`)

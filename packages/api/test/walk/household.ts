@@ -24,7 +24,12 @@ export async function createHousehold(server: Awaited<ReturnType<typeof startSer
   await friend.send(owner, 100, { note: secret })
   const post = await publish(owner, { ...forFriends, mediaKeys: [postPhoto] })
   const story = await publish(owner, { ...forFriends, kind: 'story', mediaKeys: [storyPhoto] })
-  const { message } = await sendMessage(socket, friend, { text: secret, mediaKey: chatPhoto })
+  await owner.put(`/posts/${post.id}/save`)
+  const { message } = await sendMessage(socket, friend, {
+    text: secret,
+    mediaKey: chatPhoto,
+    postId: story.id,
+  })
   const method = await owner.link()
   const idOf = async (reply) => (await reply).body.id
   const firstOf = async (reply) => (await reply).body.items[0].id
@@ -60,6 +65,7 @@ export async function createHousehold(server: Awaited<ReturnType<typeof startSer
     '/requests',
     '/notifications',
     '/conversations',
+    '/me/saved',
   ]
     .concat(
       `/users/${owner.id}/posts`,

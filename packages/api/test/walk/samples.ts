@@ -10,6 +10,7 @@ const valuesByName = {
   phones: () => [randomPhone()],
   msisdn: randomPhone,
   amount: () => 100,
+  price: () => 100,
   handle: () => `w${randomPhone().slice(4)}`,
   interests: () => ['music', 'tech', 'art'],
   token: randomUUID,

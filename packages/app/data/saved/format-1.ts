@@ -19,6 +19,8 @@ export const format1Keys = ['queries', 'store/me', 'store/posts']
 
 type Reply = Record<string, unknown>
 
+const newPostFields = { mentions: [], canvas: null, price: null, isSold: false, isSaved: false }
+
 /** By the start of the key that each had. */
 const lists: Record<string, Pick<ListSource<never, Entry>, 'key' | 'accept'>> = {
   'post-lists feed': feedList,
@@ -53,7 +55,11 @@ export function readFormat1([queries, me, posts]: (string | null)[]): SavedRead[
     return {
       version: 0,
       ...value,
-      ...('authorId' in value && { ...latestPosts[id], followsYou: relation === 'friend' }),
+      ...('authorId' in value && {
+        ...newPostFields,
+        ...latestPosts[id],
+        followsYou: relation === 'friend',
+      }),
       ...('isRefunded' in value && refundsOf(value)),
       ...(typeof event === 'string' && {
         path: definitionOf(event).path.replace('{id}', String(refId)),

@@ -11,6 +11,21 @@ export const postsErrors = {
     en: 'A video goes on its own. Remove the other photos or videos.',
     fr: 'Une vidéo se publie seule. Retirez les autres photos ou vidéos.',
   },
+  comment_unavailable: {
+    status: 422,
+    en: 'The comment that you are answering is no longer there.',
+    fr: 'Le commentaire auquel vous répondez n’est plus là.',
+  },
+  post_unavailable: {
+    status: 422,
+    en: 'This post is no longer available.',
+    fr: 'Cette publication n’est plus disponible.',
+  },
+  too_many_saved: {
+    status: 422,
+    en: 'You can save up to {max} posts. Remove some first.',
+    fr: 'Vous pouvez enregistrer jusqu’à {max} publications. Retirez-en d’abord.',
+  },
   feed_expired: {
     status: 410,
     en: 'Your feed has moved on. Refresh it to see more.',

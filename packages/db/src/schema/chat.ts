@@ -1,4 +1,4 @@
-import type { Message } from '@snp/contract'
+import type { Message, PostKind } from '@snp/contract'
 import { sql } from 'drizzle-orm'
 import { check, index, integer, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core'
 import { time } from './columns'
@@ -56,6 +56,8 @@ export const messages = pgTable(
     recipientId: uuid().notNull(),
     type: text().$type<Message['type']>().notNull(),
     sealedText: text(),
+    postId: uuid(),
+    postKind: text().$type<PostKind>(),
     sentAt: time().notNull(),
     readAt: time(),
   },

@@ -1,9 +1,12 @@
-import type { Audience, Post, PostKind } from '@snp/contract'
+import type { Audience, Canvas, Post, PostKind } from '@snp/contract'
 import { sql } from 'drizzle-orm'
 import {
+  type AnyPgColumn,
+  boolean,
   check,
   index,
   integer,
+  jsonb,
   pgTable,
   primaryKey,
   text,
@@ -12,6 +15,9 @@ import {
 } from 'drizzle-orm/pg-core'
 import { time, version } from './columns'
 import { users } from './users'
+
+/** Members' ids, by the handle that each had when the text was written. */
+export type Mentioned = Record<string, string>
 
 /** Posts and stories. A deleted one keeps an empty row, so that a late retry cannot bring it back. */
 export const posts = pgTable(
@@ -32,6 +38,10 @@ export const posts = pgTable(
     expiresAt: time(),
     clientId: uuid(),
     caption: text().notNull().default(''),
+    mentioned: jsonb().$type<Mentioned>(),
+    canvas: jsonb().$type<Canvas>(),
+    price: integer(),
+    isSold: boolean().notNull().default(false),
     version: version(),
   },
   // No index holds a count, so that a like rewrites no index entry.
@@ -52,6 +62,7 @@ export const posts = pgTable(
       'posts_stories_expire',
       sql`(${table.kind} = 'story') = (${table.expiresAt} is not null)`,
     ),
+    check('posts_sold_at_a_price', sql`not ${table.isSold} or ${table.price} is not null`),
     check('posts_counts', sql`${table.likeCount} >= 0 and ${table.commentCount} >= 0`),
   ],
 )
@@ -72,9 +83,15 @@ export const comments = pgTable(
     clientId: uuid(),
     createdAt: time().notNull(),
     text: text().notNull(),
+    mentioned: jsonb().$type<Mentioned>(),
+    /** The comment that starts the thread of this answer. */
+    parentId: uuid().references((): AnyPgColumn => comments.id, { onDelete: 'set null' }),
   },
   (table) => [
     index().on(table.postId, table.createdAt, table.id),
+    index('comments_answers')
+      .on(table.parentId, table.createdAt, table.id)
+      .where(sql`${table.parentId} is not null`),
     uniqueIndex('comments_once').on(table.authorId, table.clientId),
   ],
 )
@@ -103,3 +120,4 @@ function defineMarks(name: string) {
 
 export const likes = defineMarks('likes')
 export const storyViews = defineMarks('story_views')
+export const savedPosts = defineMarks('saved_posts')

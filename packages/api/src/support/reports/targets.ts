@@ -1,7 +1,7 @@
 import type { ReportTargetType } from '@snp/contract'
 import { findMemberId } from '../../members/lookups'
 import type { Deps } from '../../platform/deps'
-import { findVisibleComment } from '../../posts/comments'
+import { findVisibleComment } from '../../posts/comment-threads'
 import { findVisiblePost } from '../../posts/visibility'
 
 /** Gives the member who answers for the target, or nothing if the reporter may not see it. */
