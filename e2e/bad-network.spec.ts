@@ -1,4 +1,4 @@
-import { randomPhone, signIn } from '@snp/api/testing/client'
+import { randomPhone, signInByCode } from '@snp/api/testing/client'
 import { publish } from '@snp/api/testing/posts'
 import { test as base, button, expect, shown, tapDigits } from './support'
 import { openBadNetwork } from './support/bad-network'
@@ -37,7 +37,8 @@ test('a newcomer signs up although every first reply is lost', async ({
   await tapDigits(page, '24682468')
   await expect(shown(page, 'Follow people to fill your feed')).toBeVisible()
 
-  const elsewhere = await signIn(server.url, phone)
+  const elsewhere = await signInByCode(server.url, phone)
+  await elsewhere.post('/auth/confirm', { pin: '2468' })
   expect((await elsewhere.get('/me')).body).toMatchObject({
     displayName: 'Rokia Yeo',
     hasPin: true,

@@ -1,4 +1,6 @@
+import { readFile } from 'node:fs/promises'
 import type { Page } from '@playwright/test'
+import { randomPhone, signIn } from '@snp/api/testing/client'
 import { readFixture, upload, uploadPhoto } from '@snp/api/testing/media'
 import { test as base, button, expect, expectAccessible, shown } from './support'
 
@@ -122,4 +124,35 @@ test('a report shows its media, keeps text as text, and its hiding and suspensio
   await follow(page, 'Log')
   await expect(page.getByRole('cell', { name: markup })).toHaveCount(2)
   await expectAccessible(page)
+})
+
+test('two operators find a locked-out member by her number and move her to a new one', async ({
+  member,
+  openConsole,
+  server,
+}) => {
+  const [awa, phone] = [await member({ displayName: 'Awa Koné', balance: 4_000 }), randomPhone()]
+  await awa.post('/me/help', { topic: 'locked_out', message: 'Téléphone volé' })
+  const first = await openConsole('sample_first')
+  await follow(first, 'Search')
+  await first.getByLabel('Number, handle').fill(awa.phone.slice(4))
+  await button(first, 'Find').click()
+  await follow(first, 'Awa Koné')
+  await expect(first.getByText('Téléphone volé')).toBeVisible()
+  await expectAccessible(first)
+  const actions = first.getByRole('region', { name: 'Actions' })
+  await actions.getByLabel('Your reason').fill('Demandé au guichet')
+  const download = first.waitForEvent('download')
+  await button(first, 'Export the statement').click()
+  expect(await readFile(await (await download).path(), 'utf8')).toContain('4000')
+  await actions.getByLabel('New number').fill(phone)
+  await actions.getByLabel('Your reason').fill('Carte d’identité vue')
+  await button(first, /move the account/).click()
+
+  const second = await openConsole('sample_second')
+  await follow(second, 'Accounts')
+  await follow(second, 'Awa Koné')
+  await button(second, /^Approve/).click()
+  await expect(second.getByText(`Ends in ${phone.slice(-2)}`)).toBeVisible()
+  expect((await (await signIn(server.url, phone)).get('/wallet')).body.balance).toBe(4_000)
 })

@@ -101,6 +101,8 @@ export async function planTour(member) {
     ['settings'],
     ['settings/pin'],
     ['settings/forgotten-pin'],
+    ['settings/number'],
+    ['settings/help'],
     ['settings/blocked'],
     ['settings/devices'],
     ['settings/delete-account'],

@@ -166,7 +166,11 @@ describe('reports', () => {
     await cheat.put(`/users/${victim.id}/block`)
     const report = { targetType: 'user', targetId: cheat.id, reason: 'scam' }
     expect((await victim.post('/reports', report)).status).toBe(201)
-    await victim.post('/reports', { ...report, details: 'Never delivered' })
+    await victim.post('/reports', {
+      ...report,
+      targetId: `@${cheat.handle}`,
+      details: 'Never delivered',
+    })
     expect(
       await server.db
         .select()

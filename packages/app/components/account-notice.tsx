@@ -1,4 +1,4 @@
-import { accountRoutes, type PinReset } from '@snp/contract'
+import { accountRoutes, type Standing } from '@snp/contract'
 import { Button, Column, Notice } from '@snp/ui'
 import { useMutation } from '@tanstack/react-query'
 import Ban from 'lucide-react-native/icons/ban'
@@ -6,7 +6,7 @@ import Hourglass from 'lucide-react-native/icons/hourglass'
 import ShieldAlert from 'lucide-react-native/icons/shield-alert'
 import type { ReactNode } from 'react'
 import { useMe } from '../data/me'
-import { refreshSecurity, usePinReset } from '../data/security'
+import { refreshSecurity, useStanding } from '../data/security'
 import { formatDayAndClock } from '../i18n/format'
 import { defineStrings, useStrings } from '../i18n/strings'
 import { call } from '../services/http'
@@ -18,44 +18,88 @@ const strings = defineStrings('account-notice', {
     fr: 'Votre compte est suspendu. Vous ne pouvez ni publier, ni écrire, ni payer. Votre solde est conservé.',
   },
   resetHere: {
-    en: 'Your PIN was reset. You can send and withdraw again on {time}.',
-    fr: 'Code PIN réinitialisé. Envois et retraits reprendront le {time}.',
+    en: 'Your new PIN works from {time}. No money leaves until then.',
+    fr: 'Votre nouveau code PIN sera actif le {time}. Aucune sortie d’argent d’ici là.',
   },
   resetElsewhere: {
-    en: 'Your PIN was reset on another device. Not you? Cancel it before {time}.',
-    fr: 'Votre code PIN a été réinitialisé sur un autre appareil. Pas vous ? Annulez avant le {time}.',
+    en: 'Another device asked for a new PIN. Not you? Cancel it before {time}.',
+    fr: 'Un autre appareil a demandé un nouveau code PIN. Pas vous ? Annulez avant le {time}.',
+  },
+  resetBySupport: {
+    en: 'After support’s reset, a PIN chosen on another device works from {time}. Not you? Tell support.',
+    fr: 'Après l’aide de l’assistance, un code PIN choisi sur un autre appareil sera actif le {time}. Pas vous ? Prévenez-la.',
   },
   cancelReset: { en: 'Cancel the reset', fr: 'Annuler la réinitialisation' },
+  moving: {
+    en: 'This account moves to a number ending in {lastDigits} on {time}. No money leaves until then.',
+    fr: 'Ce compte passe le {time} à un numéro finissant par {lastDigits}. Aucune sortie d’argent d’ici là.',
+  },
+  cancelMove: { en: 'Cancel the change', fr: 'Annuler le changement' },
 })
 
-function PinResetNotice({ reset }: { reset: PinReset }): ReactNode {
-  const t = useStrings(strings)
-  const cancel = useMutation({
-    mutationFn: () => call(accountRoutes.cancelPinReset),
+interface WaitingProps {
+  text: string
+  /** Someone else may have asked for it. */
+  isAlarming?: boolean
+  cancel?: {
+    label: string
+    route: typeof accountRoutes.cancelPinReset | typeof accountRoutes.cancelNumberChange
+  }
+}
+
+function Waiting({ text, isAlarming, cancel }: WaitingProps): ReactNode {
+  const cancelling = useMutation({
+    mutationFn: async () => cancel && call(cancel.route),
     onError: showFailure,
     onSettled: refreshSecurity,
   })
-  const time = formatDayAndClock(reset.heldUntil)
-  if (!reset.canCancel) return <Notice icon={Hourglass} text={t('resetHere', { time })} />
-
   return (
     <Column backgroundColor='$control' borderRadius={12}>
-      <Notice icon={ShieldAlert} tone='danger' text={t('resetElsewhere', { time })} />
-      <Button
-        label={t('cancelReset')}
-        kind='link'
-        isLoading={cancel.isPending}
-        onPress={cancel.mutate}
+      <Notice
+        icon={isAlarming ? ShieldAlert : Hourglass}
+        tone={isAlarming ? 'danger' : undefined}
+        text={text}
       />
+      {cancel && (
+        <Button
+          label={cancel.label}
+          kind='link'
+          isSmall
+          isLoading={cancelling.isPending}
+          onPress={cancelling.mutate}
+        />
+      )}
     </Column>
   )
 }
 
-/** What to pin under a header while a PIN reset waits or the account is suspended. Else null. */
+function PendingChange({ reset, numberChange, isConfirmed }: Standing): ReactNode {
+  const t = useStrings(strings)
+  if (numberChange) {
+    const text = t('moving', { ...numberChange, time: formatDayAndClock(numberChange.heldUntil) })
+    const cancel = { label: t('cancelMove'), route: accountRoutes.cancelNumberChange }
+    return <Waiting text={text} isAlarming={!isConfirmed} cancel={cancel} />
+  }
+  if (!reset) return null
+  const ofOthers = reset.canCancel ? 'resetElsewhere' : 'resetBySupport'
+  return (
+    <Waiting
+      text={t(reset.isOwn ? 'resetHere' : ofOthers, { time: formatDayAndClock(reset.heldUntil) })}
+      isAlarming={!reset.isOwn}
+      cancel={
+        reset.canCancel
+          ? { label: t('cancelReset'), route: accountRoutes.cancelPinReset }
+          : undefined
+      }
+    />
+  )
+}
+
+/** What to pin under a header while a new PIN or number waits, or the account is suspended. Else null. */
 export function useAccountNotice(): ReactNode {
   const t = useStrings(strings)
-  const reset = usePinReset()
+  const standing = useStanding().data
   const { status } = useMe()
-  if (reset) return <PinResetNotice reset={reset} />
+  if (standing?.reset || standing?.numberChange) return <PendingChange {...standing} />
   return status === 'suspended' ? <Notice icon={Ban} tone='danger' text={t('suspended')} /> : null
 }

@@ -69,6 +69,7 @@ const handlers: Handlers = {
   'pauses.changed': ({ pauses }) => void acceptPauses(pauses),
   'request.status': ({ request }) => hearRequest(request),
 
+  'standing.changed': () => void refreshSecurity(),
   'notification.new'({ notification: alert }) {
     hearAlert(alert)
     if (alert.kind === 'security') void refreshSecurity()

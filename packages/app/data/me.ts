@@ -1,17 +1,19 @@
 import {
   type AlertKind,
   alertRoutes,
+  type Language,
   type Me,
   memberRoutes,
   type ProfileEdit,
   type ProfileForm,
+  pickLanguage,
 } from '@snp/contract'
+import { getLocales, type Locale, useLocales } from 'expo-localization'
 import { useEffect, useRef } from 'react'
-import { useLanguage } from '../i18n/strings'
 import { call } from '../services/http'
 import { useIsOffline } from '../stores/connection'
 import { usePreferences } from '../stores/preferences'
-import { useMemberId } from '../stores/session'
+import { useMemberId, useSession } from '../stores/session'
 import { type Loading, useRead } from './core/reads'
 import { markStale } from './core/stale'
 import { tableNamed, useStored } from './core/tables'
@@ -62,10 +64,26 @@ export const alertSwitches = createToggle(async (kind, isOn) => {
   acceptMe(await call(alertRoutes.setKind, { params: { kind: kind as AlertKind }, body: { isOn } }))
 })
 
+function languageOf(locales: Locale[]): Language {
+  return pickLanguage(locales.map(({ languageTag }) => languageTag))
+}
+
+/** At sign-in the account's choices replace whatever the last member left on this phone. */
+export function adoptPreferences(id: string): void {
+  const me = ownAccount.get(id)
+  if (!me) return
+  const language = me.language === languageOf(getLocales()) ? 'system' : me.language
+  const { hasPickedLanguage } = useSession.getState()
+  usePreferences.setState({ theme: me.theme, ...(!hasPickedLanguage && { language }) })
+  useSession.setState({ hasPickedLanguage: false })
+}
+
 /** Tells the server this phone's theme and language, so that alerts and SMS follow them. */
 export function usePreferenceSync(): void {
-  const theme = usePreferences((preferences) => preferences.theme)
-  const language = useLanguage()
+  const { theme, language: choice } = usePreferences()
+  const phoneLanguage = languageOf(useLocales())
+  // Not the language on screen, which follows a choice a moment late.
+  const language = choice === 'system' ? phoneLanguage : choice
   const isOffline = useIsOffline()
   const id = useMemberId()
   useEffect(() => {

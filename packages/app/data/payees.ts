@@ -1,4 +1,4 @@
-import { type Payee, type Person, sendRoutes } from '@snp/contract'
+import { type Cautions, type Payee, type Person, sendRoutes } from '@snp/contract'
 import { call } from '../services/http'
 import { entriesOf, type List, type ListSource, useList } from './core/lists'
 import type { Entry } from './core/overlays'
@@ -7,7 +7,9 @@ import { type Loading, useRead } from './core/reads'
 import { useStored } from './core/tables'
 import { acceptMember, findMember, useIsGone, useMember } from './members'
 
-type PayeeEntry = Entry & Omit<Payee, keyof Person>
+/** The list of contacts has no cautions: they come when one payee is read. */
+export type CheckedPayee = Payee & { cautions?: Cautions }
+type PayeeEntry = Entry & Omit<CheckedPayee, keyof Person>
 
 function acceptPayee(payee: Payee): PayeeEntry {
   const { handle, displayName, avatarUrl, version, ...history } = payee
@@ -41,7 +43,7 @@ export async function readPayee(id: string): Promise<PayeeEntry> {
 }
 
 /** Always read afresh, since it says whether this person was paid a moment ago. */
-export function usePayee(id: string): Loading<Payee> {
+export function usePayee(id: string): Loading<CheckedPayee> {
   const read = useRead({ key: ['payees', 'one', id], read: () => readPayee(id), freshMs: 0 })
   const history = read.data ?? entriesOf(contactsList).find((contact) => contact.id === id)
   const person = useMember(id)

@@ -1,4 +1,4 @@
-import { authRoutes, memberRoutes } from '@snp/contract'
+import { memberRoutes } from '@snp/contract'
 import { closeDialog, hideToast } from '@snp/ui'
 import { Image } from 'expo-image'
 import { call } from '../services/http'
@@ -11,15 +11,20 @@ import { useServer } from '../stores/server'
 import { type Session, useSession } from '../stores/session'
 import { queryClient } from './core/client'
 import { clearTables } from './core/tables'
-import { acceptMe } from './me'
+import { acceptMe, adoptPreferences } from './me'
 import { keepDataSaved } from './saved'
+import { queueSignOut, sendSignOuts } from './sign-outs'
 
 const sessionKey = 'session'
 
 let stopSaving: (() => void) | undefined
 
-async function enter(session: Session): Promise<void> {
-  useSession.setState({ session, isRevoked: false, isReady: false })
+/** A session that an earlier release saved has no `isConfirmed`, and counts as confirmed. */
+async function enter({
+  isConfirmed = true,
+  ...session
+}: Session & { isConfirmed?: boolean }): Promise<void> {
+  useSession.setState({ session, isConfirmed, isRevoked: false, ending: null, isReady: false })
   const [stop] = await Promise.all([keepDataSaved(session.memberId), loadMemberStores()])
   stopSaving = stop
   useSession.setState({ isReady: true })
@@ -34,15 +39,35 @@ export async function resumeSession(): Promise<void> {
   ])
   if (saved) await enter(JSON.parse(saved))
   else useSession.setState({ isReady: true })
+  void sendSignOuts()
 }
 
-export async function beginSession(token: string): Promise<void> {
+export async function beginSession(token: string, isConfirmed = true): Promise<void> {
   const me = await call(memberRoutes.me, {}, { token })
-  const session = { token, memberId: me.id }
+  const session = { token, memberId: me.id, isConfirmed }
   await secureStore.write(sessionKey, JSON.stringify(session))
-  if (usePreferences.getState().theme === 'system') usePreferences.setState({ theme: me.theme })
   acceptMe(me)
+  if (isConfirmed) adoptPreferences(me.id)
   await enter(session)
+}
+
+async function saveSession(): Promise<void> {
+  const { session, isConfirmed } = useSession.getState()
+  if (session) await secureStore.write(sessionKey, JSON.stringify({ ...session, isConfirmed }))
+}
+
+/** Takes the server's word on whether a PIN has confirmed this session. */
+export function setConfirmed(isConfirmed: boolean): void {
+  const before = useSession.getState()
+  if (!before.session || before.isConfirmed === isConfirmed) return
+  if (isConfirmed) adoptPreferences(before.session.memberId)
+  useSession.setState({ isConfirmed })
+  void saveSession()
+}
+
+export function setStaysSignedIn(staysSignedIn: boolean): void {
+  usePreferences.setState({ staysSignedIn })
+  void saveSession()
 }
 
 /** Removes the member's token, caches and queues from this phone. */
@@ -51,6 +76,7 @@ export async function forgetSession(): Promise<void> {
   if (!session) return
   stopSaving?.()
   useSession.setState({ session: null, isRevoked: false })
+  usePreferences.setState({ staysSignedIn: false })
   queryClient.clear()
   clearTables()
   closeDialog()
@@ -65,8 +91,10 @@ export async function forgetSession(): Promise<void> {
   ])
 }
 
-/** Works offline too: the token then stays listed on the server, but no phone holds it. */
+/** Works offline too: the server is told when it can next be reached. */
 export async function signOut(): Promise<void> {
-  void call(authRoutes.signOut).catch(() => undefined)
+  const { session } = useSession.getState()
+  if (session) await queueSignOut(session.token)
   await forgetSession()
+  void sendSignOuts()
 }

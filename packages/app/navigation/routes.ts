@@ -33,6 +33,7 @@ export type Routes = {
   Profile: { id: string }
   EditProfile: undefined
   PeopleList: { id: string; list: PeopleList }
+  /** A member may be given as `@handle`. */
   Report: { targetType: ReportTargetType; targetId: string }
   FollowRequests: undefined
   KnownPeople: undefined
@@ -64,6 +65,8 @@ export type Routes = {
   Settings: undefined
   ForgotPin: undefined
   ChangePin: undefined
+  ChangeNumber: undefined
+  AccountHelp: undefined
   Devices: undefined
   Blocked: undefined
   DeleteAccount: undefined

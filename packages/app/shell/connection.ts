@@ -3,6 +3,7 @@ import { AppState } from 'react-native'
 import { markAllStale } from '../data/core/stale'
 import { hearFrames } from '../data/frames'
 import { forgetSession } from '../data/session'
+import { sendSignOuts } from '../data/sign-outs'
 import { checkServer } from '../services/http/health'
 import { checkSocket } from '../services/socket'
 import { isOffline, useConnection } from '../stores/connection'
@@ -17,6 +18,7 @@ const recheckOfflineMs = 5_000
 function catchUp(): void {
   void checkServer()
   void markAllStale()
+  void sendSignOuts()
 }
 
 /** Follows the socket, the network, the foreground and the session, until the returned function is called. */

@@ -8,14 +8,17 @@ import { keepSocketOpen } from '../services/socket'
 import { useMemberId, useSession } from '../stores/session'
 import { useAlertToasts } from './alert-toasts'
 
-/** What runs for as long as a member is signed in, whatever the screen. */
-export function Live(): ReactNode {
+export function useSocket(): void {
   const token = useSession((state) => state.session?.token ?? null)
   useEffect(() => {
     keepSocketOpen(token)
     return () => keepSocketOpen(null)
   }, [token])
+}
 
+/** What runs for as long as a member is signed in, whatever the screen. */
+export function Live(): ReactNode {
+  useSocket()
   usePreferenceSync()
   useAlertToasts()
   useWatch(useMemberId())

@@ -10,6 +10,7 @@ import type { ComponentType, ReactNode } from 'react'
 import { Platform } from 'react-native'
 import { Loaded } from '../components/loaded'
 import { useMeLoading } from '../data/me'
+import { useStanding } from '../data/security'
 import { ProfileSetupScreen } from '../features/onboarding/profile-setup-screen'
 import { SetPinScreen } from '../features/onboarding/set-pin-screen'
 import { SignIn } from '../features/onboarding/sign-in'
@@ -24,6 +25,7 @@ import { presentationOf } from './presentation'
 import { screens } from './screens'
 import { Tabs } from './tab-bar'
 import { tabs } from './tabs'
+import { Unconfirmed } from './unconfirmed'
 
 const Stack = createNativeStackNavigator<Routes>()
 
@@ -79,6 +81,8 @@ function MemberNavigation(): ReactNode {
 
 function SignedIn(): ReactNode {
   const me = useMeLoading()
+  const isConfirmed = useSession((state) => state.isConfirmed)
+  useStanding()
   if (!me.data) {
     return (
       <Column flex={1} justifyContent='center' padding={16}>
@@ -86,6 +90,7 @@ function SignedIn(): ReactNode {
       </Column>
     )
   }
+  if (me.data.hasPin && !isConfirmed) return <Unconfirmed />
   if (!me.data.hasProfile) return <ProfileSetupScreen me={me.data} />
   if (!me.data.hasPin) return <SetPinScreen />
   return <MemberNavigation />

@@ -28,10 +28,12 @@ import { NewRequestScreen } from '../features/requests/new-screen'
 import { RequestScreen } from '../features/requests/screen'
 import { SendScreen } from '../features/send/screen'
 import { BlockedScreen } from '../features/settings/blocked-screen'
+import { ChangeNumberScreen } from '../features/settings/change-number-screen'
 import { ChangePinScreen } from '../features/settings/change-pin-screen'
 import { DeleteAccountScreen } from '../features/settings/delete-account-screen'
 import { DevicesScreen } from '../features/settings/devices-screen'
 import { ForgotPinScreen } from '../features/settings/forgot-pin-screen'
+import { AccountHelpScreen } from '../features/settings/help-screen'
 import { SettingsScreen } from '../features/settings/screen'
 import { StoriesScreen } from '../features/stories/screen'
 import { StoryViewersScreen } from '../features/stories/viewers-screen'
@@ -111,6 +113,8 @@ export const screens: Screens = {
   Settings: { getComponent: () => SettingsScreen, path: 'settings' },
   ChangePin: { getComponent: () => ChangePinScreen, path: 'settings/pin' },
   ForgotPin: { getComponent: () => ForgotPinScreen, path: 'settings/forgotten-pin' },
+  ChangeNumber: { getComponent: () => ChangeNumberScreen, path: 'settings/number' },
+  AccountHelp: { getComponent: () => AccountHelpScreen, path: 'settings/help' },
   Blocked: { getComponent: () => BlockedScreen, path: 'settings/blocked' },
   Devices: { getComponent: () => DevicesScreen, path: 'settings/devices' },
   DeleteAccount: { getComponent: () => DeleteAccountScreen, path: 'settings/delete-account' },

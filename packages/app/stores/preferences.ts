@@ -8,6 +8,8 @@ interface Preferences {
   language: Language | 'system'
   country: Country | null
   isBalanceHidden: boolean
+  /** In a browser, where a sign-in otherwise lasts as long as its tab. */
+  staysSignedIn: boolean
   /** Smaller pictures both ways, and nothing heavy without a tap. */
   isSavingData: boolean
 }
@@ -17,6 +19,7 @@ const defaults: Preferences = {
   language: 'system',
   country: null,
   isBalanceHidden: false,
+  staysSignedIn: false,
   isSavingData: false,
 }
 

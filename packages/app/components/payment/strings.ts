@@ -11,8 +11,8 @@ export const paymentStrings = defineStrings('payment', {
     fr: 'Plafond du jour restant : {amount} XOF',
   },
   heldUntil: {
-    en: 'Your PIN was reset. Money can leave your wallet again on {time}.',
-    fr: 'Votre code PIN a été réinitialisé. Les sorties d’argent reprendront le {time}.',
+    en: 'Your PIN or number is changing. Money can leave your wallet again on {time}.',
+    fr: 'Votre code PIN ou votre numéro change. Les sorties d’argent reprendront le {time}.',
   },
   readAs: { en: 'That is {amount} XOF', fr: 'Soit {amount} XOF' },
   locked: { en: 'Your PIN is locked', fr: 'Votre code PIN est bloqué' },

@@ -1,7 +1,7 @@
 import { Button, haptic, Notice } from '@snp/ui'
 import Lock from 'lucide-react-native/icons/lock'
 import { type ReactNode, useState } from 'react'
-import { readWallet, useWallet } from '../../data/wallet'
+import { useStanding } from '../../data/security'
 import { formatDuration } from '../../i18n/format'
 import { useStrings } from '../../i18n/strings'
 import { go } from '../../navigation/go'
@@ -18,17 +18,20 @@ interface AskPinProps {
   onPin(pin: string): Promise<unknown>
   /** Runs before the forgotten-PIN screen opens, for a sheet that would cover it. */
   onForgot?(): void
+  /** In place of the link to that screen. */
+  links?: ReactNode
 }
 
 /** Asks for the wallet PIN, and counts a lock down by the server's clock. */
-export function AskPin({ prompt, detail, onPin, onForgot }: AskPinProps): ReactNode {
+export function AskPin({ prompt, detail, onPin, onForgot, links }: AskPinProps): ReactNode {
   const t = useStrings(pinStrings)
-  const wallet = useWallet()
+  const standing = useStanding()
   const isOffline = useIsOffline()
   // Not a mutation: those keep their variables, here the PIN, in the query cache.
   const [{ isBusy, error }, setOutcome] = useState<{ isBusy?: boolean; error?: unknown }>({})
-  const secondsLocked = (Date.parse(wallet.data?.pinLockedUntil ?? '') - useServerNow(1000)) / 1000
+  const secondsLocked = (Date.parse(standing.data?.lockedUntil ?? '') - useServerNow(1000)) / 1000
   const isLocked = secondsLocked > 0
+  const isCountedDown = isRefusedWith(error, 'pin_locked') && !standing.error
 
   async function submit(pin: string): Promise<void> {
     setOutcome({ isBusy: true })
@@ -37,9 +40,8 @@ export function AskPin({ prompt, detail, onPin, onForgot }: AskPinProps): ReactN
       setOutcome({})
     } catch (failure) {
       haptic('error')
-      const isCountedDown =
-        isRefusedWith(failure, 'pin_locked') && (await readWallet().then(Boolean, () => false))
-      setOutcome(isCountedDown ? {} : { error: failure })
+      if (isRefusedWith(failure, 'pin_locked')) await standing.refresh()
+      setOutcome({ error: failure })
     }
   }
 
@@ -47,7 +49,7 @@ export function AskPin({ prompt, detail, onPin, onForgot }: AskPinProps): ReactN
     <PinPad
       prompt={prompt ?? t('enter')}
       detail={detail}
-      error={error ? messageOf(error) : null}
+      error={error && !isCountedDown ? messageOf(error) : null}
       isBusy={isBusy}
       isDisabled={isLocked || isOffline}
       onComplete={submit}
@@ -59,16 +61,18 @@ export function AskPin({ prompt, detail, onPin, onForgot }: AskPinProps): ReactN
           text={t('locked', { time: formatDuration(secondsLocked) })}
         />
       )}
-      <Button
-        label={t('forgot')}
-        kind='link'
-        isSmall
-        isDisabled={isBusy}
-        onPress={() => {
-          onForgot?.()
-          go('ForgotPin')
-        }}
-      />
+      {links ?? (
+        <Button
+          label={t('forgot')}
+          kind='link'
+          isSmall
+          isDisabled={isBusy}
+          onPress={() => {
+            onForgot?.()
+            go('ForgotPin')
+          }}
+        />
+      )}
     </PinPad>
   )
 }

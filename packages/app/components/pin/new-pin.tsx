@@ -1,29 +1,38 @@
+import { describeError, isCommonPin } from '@snp/contract'
 import { haptic } from '@snp/ui'
 import { type ReactNode, useState } from 'react'
-import { useStrings } from '../../i18n/strings'
+import { useLanguage, useStrings } from '../../i18n/strings'
+import { useServer } from '../../stores/server'
 import { PinPad, type PinPadProps } from './pin-pad'
 import { pinStrings } from './strings'
 
-/** Takes a new PIN twice, and completes only when both agree. */
+/** Takes a new PIN twice, and completes only when both agree. A demo takes a common one, and says so. */
 export function NewPin({ onComplete, error, ...pad }: Omit<PinPadProps, 'prompt'>): ReactNode {
   const t = useStrings(pinStrings)
+  const language = useLanguage()
+  const isDemo = useServer((server) => server.isDemo)
   const [first, setFirst] = useState<string | null>(null)
-  const [hasMismatch, setHasMismatch] = useState(false)
+  const [problem, setProblem] = useState<string | null>(null)
+
+  function problemOf(pin: string): string | null {
+    if (first !== null) return first === pin ? null : t('mismatch')
+    return isCommonPin(pin) && !isDemo ? describeError('pin_too_common', language) : null
+  }
 
   function take(pin: string): void {
-    const isMismatch = first !== null && first !== pin
-    setHasMismatch(isMismatch)
-    setFirst(first === null ? pin : null)
-    if (isMismatch) haptic('error')
+    const found = problemOf(pin)
+    setProblem(found)
+    setFirst(first === null && !found ? pin : null)
+    if (found) haptic('error')
     if (first === pin) onComplete(pin)
   }
 
-  const problem = hasMismatch ? t('mismatch') : error
   return (
     <PinPad
       {...pad}
       prompt={t(first ? 'repeat' : 'choose')}
-      error={first ? null : problem}
+      detail={first && isCommonPin(first) ? t('commonInDemo') : pad.detail}
+      error={first ? null : (problem ?? error)}
       onComplete={take}
     />
   )

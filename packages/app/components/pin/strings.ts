@@ -8,6 +8,10 @@ export const pinStrings = defineStrings('pin', {
     en: 'The two PINs were different. Start again.',
     fr: 'Les deux codes étaient différents. Recommencez.',
   },
+  commonInDemo: {
+    en: 'Easy to guess: only a demo takes this PIN.',
+    fr: 'Facile à deviner : seule une démo accepte ce code.',
+  },
   progress: { en: '{count} of 4 digits entered', fr: 'Chiffres saisis : {count} sur 4' },
   forgot: { en: 'Forgot your PIN?', fr: 'Code PIN oublié ?' },
   locked: {

@@ -6,6 +6,7 @@ import { hasGone } from '../../components/loaded'
 import { PreparingVideo } from '../../components/media-preparing'
 import { Page } from '../../components/page'
 import { PersonAvatar } from '../../components/people/person-avatar'
+import { ReportButton } from '../../components/people/report-button'
 import { useMember } from '../../data/members'
 import { useThread } from '../../data/threads'
 import { commonStrings } from '../../i18n/common'
@@ -17,6 +18,7 @@ import { Composer } from './composer'
 import { MessageList } from './message-list'
 import { settleOutgoing } from './outbox/store'
 import { useIsPeerTyping, useReadMark } from './signals'
+import { isUnanswered, StrangerWarning } from './stranger-warning'
 import { chatStrings } from './strings'
 
 export function ConversationScreen({ route }: RouteProps<'Conversation'>): ReactNode {
@@ -36,6 +38,7 @@ export function ConversationScreen({ route }: RouteProps<'Conversation'>): React
       title={peer?.displayName ?? t('chat')}
       subtitle={isTyping ? t('typing') : (peer && `@${peer.handle}`) || undefined}
       layout='fill'
+      pinned={isUnanswered(messages ?? [], peerId) && <StrangerWarning peerId={peerId} />}
       rightCount={2}
       right={
         peer && (
@@ -59,7 +62,7 @@ export function ConversationScreen({ route }: RouteProps<'Conversation'>): React
       }
       footer={
         hasGone(thread) ? (
-          <Notice icon={SearchX} text={common('gone')} />
+          <Notice icon={SearchX} text={common('gone')} action={<ReportButton member={peerId} />} />
         ) : (
           <>
             <PreparingVideo />

@@ -6,6 +6,7 @@ import { Platform } from 'react-native'
 import { v4 as uuid } from 'uuid'
 import { Page } from '../../components/page'
 import { SmsCodeForm } from '../../components/sms-code-form'
+import { StaySignedIn } from '../../components/stay-signed-in'
 import { beginSession } from '../../data/session'
 import { useStrings } from '../../i18n/strings'
 import { call } from '../../services/http'
@@ -24,10 +25,10 @@ export function CodeScreen({ phone, onBack }: { phone: string; onBack(): void })
   useBackButton(onBack)
 
   async function verify(code: string): Promise<void> {
-    const { token } = await call(authRoutes.verifyCode, {
+    const { token, isConfirmed } = await call(authRoutes.verifyCode, {
       body: { phone, code, device, retrySecret },
     })
-    await beginSession(token)
+    await beginSession(token, isConfirmed)
   }
 
   return (
@@ -37,6 +38,7 @@ export function CodeScreen({ phone, onBack }: { phone: string; onBack(): void })
         onCode={verify}
         onResend={() => call(authRoutes.requestCode, { body: { phone } })}
       />
+      <StaySignedIn />
     </Page>
   )
 }

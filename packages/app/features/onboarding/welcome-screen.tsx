@@ -1,8 +1,26 @@
-import { authRoutes, type Country, countryCodes, describeProblem, readPhone } from '@snp/contract'
-import { Button, Column, Gradient, Icon, IconDisc, Row, Text, useIsShortScreen } from '@snp/ui'
+import {
+  authRoutes,
+  type Country,
+  countryCodes,
+  describeProblem,
+  lookUp,
+  readPhone,
+} from '@snp/contract'
+import {
+  Button,
+  Column,
+  Gradient,
+  Icon,
+  IconDisc,
+  Notice,
+  Row,
+  Text,
+  useIsShortScreen,
+} from '@snp/ui'
 import { useMutation } from '@tanstack/react-query'
 import { getLocales } from 'expo-localization'
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right'
+import LogOut from 'lucide-react-native/icons/log-out'
 import Radio from 'lucide-react-native/icons/radio'
 import Send from 'lucide-react-native/icons/send'
 import Users from 'lucide-react-native/icons/users'
@@ -13,6 +31,8 @@ import { commonStrings } from '../../i18n/common'
 import { useLanguage, useStrings } from '../../i18n/strings'
 import { call, messageOf } from '../../services/http'
 import { usePreferences } from '../../stores/preferences'
+import { useSession } from '../../stores/session'
+import { endings } from './endings'
 import { onboardingStrings } from './strings'
 
 interface WelcomeScreenProps {
@@ -37,6 +57,7 @@ export function WelcomeScreen({ typed, onType, onCodeSent }: WelcomeScreenProps)
   const language = useLanguage()
   const isShort = useIsShortScreen()
   const country = usePreferences((preferences) => preferences.country) ?? guessCountry()
+  const ending = lookUp(endings, useSession((state) => state.ending) ?? '')
   const [hasTried, setHasTried] = useState(false)
   const reading = readPhone(typed, country)
   const request = useMutation({
@@ -49,6 +70,11 @@ export function WelcomeScreen({ typed, onType, onCodeSent }: WelcomeScreenProps)
     if (reading.e164 !== null) request.mutate(reading.e164)
   }
 
+  function switchLanguage(): void {
+    usePreferences.setState({ language: language === 'en' ? 'fr' : 'en' })
+    useSession.setState({ hasPickedLanguage: true })
+  }
+
   const problem =
     hasTried && reading.e164 === null ? describeProblem(reading.problem, language) : null
   return (
@@ -56,14 +82,10 @@ export function WelcomeScreen({ typed, onType, onCodeSent }: WelcomeScreenProps)
       title={t('welcome')}
       isMoney
       left={null}
+      pinned={ending && <Notice icon={LogOut} text={ending[language]} />}
       right={
         <Column paddingRight={8}>
-          <Button
-            label={t('otherLanguage')}
-            kind='link'
-            isSmall
-            onPress={() => usePreferences.setState({ language: language === 'en' ? 'fr' : 'en' })}
-          />
+          <Button label={t('otherLanguage')} kind='link' isSmall onPress={switchLanguage} />
         </Column>
       }
       footer={<Button label={common('continue')} isLoading={request.isPending} onPress={submit} />}

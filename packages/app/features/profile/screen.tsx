@@ -4,6 +4,7 @@ import type { ReactNode } from 'react'
 import { hasGone, Loaded } from '../../components/loaded'
 import { Page } from '../../components/page'
 import { Locked } from '../../components/people/locked'
+import { ReportButton } from '../../components/people/report-button'
 import { postStrings } from '../../components/posts/strings'
 import { PostTiles } from '../../components/posts/tiles'
 import { useProfile } from '../../data/people'
@@ -74,6 +75,7 @@ export function ProfileScreen({ route }: RouteProps<'Profile'>): ReactNode {
             {(data) => <ProfileHeader profile={data} />}
           </Loaded>
         )}
+        {!isOwn && hasGone(profile) && <ReportButton member={route.params.id} />}
       </PostTiles>
     </Page>
   )

@@ -1,12 +1,13 @@
-import { checkOutgoing, describeError, type Payee, type Wallet } from '@snp/contract'
+import { type Cautions, checkOutgoing, describeError, type Wallet } from '@snp/contract'
 import { Button, Column, confirm, ErrorText, Fact, Notice } from '@snp/ui'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import Undo from 'lucide-react-native/icons/undo-2'
 import { type ReactNode, useState } from 'react'
 import { Amount } from '../../components/amount'
 import type { AmountEntry } from '../../components/payment/amount-form'
+import { CautionNotice, hasCautions } from '../../components/people/cautions'
 import { transactionStrings } from '../../components/transaction/strings'
-import { readPayee } from '../../data/payees'
+import { type CheckedPayee, readPayee } from '../../data/payees'
 import { formatCount, inLedgerDays } from '../../i18n/format'
 import { useLanguage, useStrings } from '../../i18n/strings'
 import { showFailure } from '../../services/toasts'
@@ -14,7 +15,7 @@ import { useIsOffline } from '../../stores/connection'
 import { sendStrings } from './strings'
 
 interface ReviewStepProps {
-  payee: Payee
+  payee: CheckedPayee
   entry: AmountEntry
   wallet: Wallet
   /** It goes back where it came from, so there is no stranger or repeat to warn of. */
@@ -34,6 +35,8 @@ export function ReviewStep({
   const language = useLanguage()
   const isOffline = useIsOffline()
   const [isChecking, setIsChecking] = useState(false)
+  const [lateCautions, setLateCautions] = useState<Cautions>()
+  const cautions = payee.cautions ?? lateCautions
   const refusal = checkOutgoing(amount, wallet)
 
   async function confirmUnlessRepeat(): Promise<void> {
@@ -41,6 +44,8 @@ export function ReviewStep({
     const latest = await readPayee(payee.id).catch(showFailure)
     setIsChecking(false)
     if (!latest) return
+    // On a slow network they come only now, and must be seen before the PIN.
+    if (!cautions && hasCautions(latest.cautions)) return setLateCautions(latest.cautions)
     const body = t('repeatBody', { amount, name: payee.displayName })
     const isRepeat = latest.justPaid.includes(amount)
     if (!isRepeat || (await confirm({ title: t('repeatTitle'), body, action: t('repeatAction') })))
@@ -50,6 +55,7 @@ export function ReviewStep({
   return (
     <Column flexGrow={1} gap={12}>
       <Amount text={formatCount(amount)} />
+      {!isReturn && <CautionNotice of={cautions} />}
       {isReturn && <Notice icon={Undo} text={t('returning', { name: payee.displayName })} />}
       {!isReturn && payee.timesPaid === 0 && (
         <Notice icon={TriangleAlert} text={t('firstPayment', { handle: payee.handle })} />

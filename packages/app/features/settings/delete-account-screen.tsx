@@ -13,6 +13,7 @@ import { type ReactNode, useState } from 'react'
 import { Loaded } from '../../components/loaded'
 import { Page } from '../../components/page'
 import { AskPin } from '../../components/pin/ask-pin'
+import { useStanding } from '../../data/security'
 import { forgetSession } from '../../data/session'
 import { useUnderWay } from '../../data/transactions'
 import { useWallet } from '../../data/wallet'
@@ -20,6 +21,7 @@ import { translate, useLanguage, useStrings } from '../../i18n/strings'
 import { go } from '../../navigation/go'
 import { call } from '../../services/http'
 import { showDone } from '../../services/toasts'
+import { useSession } from '../../stores/session'
 import { settingsStrings } from './strings'
 
 async function deleteAccount(pin: string): Promise<void> {
@@ -28,6 +30,7 @@ async function deleteAccount(pin: string): Promise<void> {
     if (!isCancel(error)) throw error
   })
   await forgetSession()
+  useSession.setState({ ending: null })
   showDone(translate(settingsStrings, 'deleted'))
 }
 
@@ -57,6 +60,7 @@ function WayOut({ obstacle, balance }: { obstacle: DeletionObstacle; balance: nu
 export function DeleteAccountScreen(): ReactNode {
   const t = useStrings(settingsStrings)
   const wallet = useWallet({ freshMs: 0 })
+  const standing = useStanding()
   const hasPaymentUnderWay = useUnderWay().length > 0
   const [isAskingPin, setIsAskingPin] = useState(false)
   const obstacle = wallet.data && checkDeletion(wallet.data, hasPaymentUnderWay)
@@ -72,7 +76,9 @@ export function DeleteAccountScreen(): ReactNode {
     <Page title={t('deleteAccount')} isMoney>
       <Text kind='title'>{t('deleteTitle')}</Text>
       <Text>{t('deleteGoes')}</Text>
-      <Text tone='muted'>{t('deleteStays')}</Text>
+      <Loaded of={standing} skeleton={null}>
+        {({ deletedRecordDays: days }) => <Text tone='muted'>{t('deleteStays', { days })}</Text>}
+      </Loaded>
       <Loaded of={wallet}>
         {({ balance }) =>
           obstacle ? (

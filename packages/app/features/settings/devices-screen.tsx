@@ -1,5 +1,6 @@
 import { accountRoutes, type DeviceSession } from '@snp/contract'
 import { Button, Column, IconDisc, ListRow, Meta, Sheet, Text } from '@snp/ui'
+import { useMutation } from '@tanstack/react-query'
 import Check from 'lucide-react-native/icons/check'
 import Smartphone from 'lucide-react-native/icons/smartphone'
 import { type ReactNode, useState } from 'react'
@@ -11,7 +12,7 @@ import { useSessions } from '../../data/security'
 import { formatDayAndClock } from '../../i18n/format'
 import { useStrings } from '../../i18n/strings'
 import { call } from '../../services/http'
-import { showDone } from '../../services/toasts'
+import { showDone, showFailure } from '../../services/toasts'
 import { settingsStrings } from './strings'
 
 export function DevicesScreen(): ReactNode {
@@ -21,12 +22,17 @@ export function DevicesScreen(): ReactNode {
   const close = (): void => setTarget(null)
   const nameOf = ({ device }: DeviceSession): string => device || t('unnamedDevice')
 
-  async function revoke(session: DeviceSession, pin: string): Promise<void> {
+  async function revoke(session: DeviceSession, pin?: string): Promise<void> {
     await call(accountRoutes.revokeSession, { params: { id: session.id }, body: { pin } })
     await sessions.refresh()
     close()
     showDone(t('revoked', { device: nameOf(session) }))
   }
+
+  const eviction = useMutation({
+    mutationFn: (session: DeviceSession) => revoke(session),
+    onError: showFailure,
+  })
 
   function renderSession(session: DeviceSession): ReactNode {
     const since = t('signedInAt', { time: formatDayAndClock(session.createdAt) })
@@ -40,7 +46,11 @@ export function DevicesScreen(): ReactNode {
           session.isCurrent ? (
             <Meta icon={Check} tone='positive' text={t('thisDevice')} />
           ) : (
-            <Meta text={since} lines={2} />
+            <Meta
+              text={session.isConfirmed ? since : t('unconfirmedSince', { since })}
+              tone={session.isConfirmed ? undefined : 'danger'}
+              lines={3}
+            />
           )
         }
         action={
@@ -50,7 +60,8 @@ export function DevicesScreen(): ReactNode {
               spokenLabel={t('revokeDevice', { device: nameOf(session) })}
               kind='secondary'
               isSmall
-              onPress={() => setTarget(session)}
+              isLoading={eviction.isPending && eviction.variables === session}
+              onPress={() => (session.isConfirmed ? setTarget(session) : eviction.mutate(session))}
             />
           )
         }

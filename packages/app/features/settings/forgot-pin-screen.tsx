@@ -1,18 +1,19 @@
-import { accountRoutes, formatPhone, type PinReset } from '@snp/contract'
-import { Button, EmptyState } from '@snp/ui'
+import { accountRoutes, describeError, formatPhone, type PinReset } from '@snp/contract'
+import { Button, EmptyState, useBackButton } from '@snp/ui'
 import { useMutation } from '@tanstack/react-query'
-import Check from 'lucide-react-native/icons/check'
+import Hourglass from 'lucide-react-native/icons/hourglass'
 import KeyRound from 'lucide-react-native/icons/key-round'
 import { type ReactNode, useState } from 'react'
 import { useAccountNotice } from '../../components/account-notice'
+import { HelpPage } from '../../components/help-page'
 import { Page } from '../../components/page'
 import { NewPin } from '../../components/pin/new-pin'
 import { SmsCodeForm } from '../../components/sms-code-form'
 import { useMe } from '../../data/me'
-import { refreshSecurity } from '../../data/security'
+import { refreshSecurity, useStanding } from '../../data/security'
 import { commonStrings } from '../../i18n/common'
 import { formatDayAndClock } from '../../i18n/format'
-import { useStrings } from '../../i18n/strings'
+import { useLanguage, useStrings } from '../../i18n/strings'
 import { goBack } from '../../navigation/go'
 import { call, messageOf } from '../../services/http'
 import { settingsStrings } from './strings'
@@ -26,13 +27,16 @@ type Step =
 const requestCode = (): Promise<void> => call(accountRoutes.requestResetCode)
 
 /** The code comes last, so that its five minutes are not spent choosing a PIN. */
-export function ForgotPinScreen(): ReactNode {
+export function ResetPinPage({ onBack }: { onBack(): void }): ReactNode {
   const t = useStrings(settingsStrings)
   const common = useStrings(commonStrings)
   const { phone } = useMe()
   const notice = useAccountNotice()
   const [step, setStep] = useState<Step>({ name: 'intro' })
   const send = useMutation({ mutationFn: requestCode })
+  const language = useLanguage()
+  const standing = useStanding().data
+  useBackButton(onBack)
 
   async function reset(code: string, pin: string): Promise<void> {
     // Also after a failure: if only the reply was lost, the notice then says that it worked.
@@ -45,14 +49,41 @@ export function ForgotPinScreen(): ReactNode {
   if (step.name === 'done') {
     const time = formatDayAndClock(step.reset.heldUntil)
     return (
-      <Page title={t('forgotPin')} footer={<Button label={common('done')} onPress={goBack} />}>
-        <EmptyState icon={Check} title={t('resetDone')} body={t('heldUntil', { time })} />
+      <Page
+        title={t('forgotPin')}
+        footer={<Button label={common('done')} onPress={onBack} />}
+        onBack={onBack}
+      >
+        <EmptyState icon={Hourglass} title={t('resetDone')} body={t('heldUntil', { time })} />
       </Page>
     )
   }
-  const start = <Button label={common('continue')} onPress={() => setStep({ name: 'pin' })} />
+  const isOthers = standing?.reset && !standing.reset.isOwn
+  if (standing?.needsSupport || !phone || (isOthers && !standing.reset?.canCancel)) {
+    return (
+      <HelpPage
+        topic='locked_out'
+        cause={describeError('reset_needs_support', language)}
+        onBack={onBack}
+      />
+    )
+  }
+  // The notice above offers to cancel what is in the way.
+  const isInTheWay = Boolean(isOthers || standing?.numberChange)
+  const start = (
+    <Button
+      label={common('continue')}
+      isDisabled={isInTheWay}
+      onPress={() => setStep({ name: 'pin' })}
+    />
+  )
   return (
-    <Page title={t('forgotPin')} pinned={notice} footer={step.name === 'intro' && start}>
+    <Page
+      title={t('forgotPin')}
+      onBack={onBack}
+      pinned={notice}
+      footer={step.name === 'intro' && start}
+    >
       {step.name === 'intro' && (
         <EmptyState
           icon={KeyRound}
@@ -78,4 +109,8 @@ export function ForgotPinScreen(): ReactNode {
       )}
     </Page>
   )
+}
+
+export function ForgotPinScreen(): ReactNode {
+  return <ResetPinPage onBack={goBack} />
 }

@@ -1,4 +1,4 @@
-import { formatPhone } from '@snp/contract'
+import { accountRoutes, formatPhone } from '@snp/contract'
 import {
   Column,
   confirm,
@@ -9,23 +9,31 @@ import {
   SectionLabel,
   type Tone,
 } from '@snp/ui'
+import { useMutation } from '@tanstack/react-query'
 import Ban from 'lucide-react-native/icons/ban'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import CreditCard from 'lucide-react-native/icons/credit-card'
+import Download from 'lucide-react-native/icons/download'
 import EyeOff from 'lucide-react-native/icons/eye-off'
+import Headset from 'lucide-react-native/icons/headset'
 import KeyRound from 'lucide-react-native/icons/key-round'
 import LifeBuoy from 'lucide-react-native/icons/life-buoy'
 import LogOut from 'lucide-react-native/icons/log-out'
+import Phone from 'lucide-react-native/icons/phone'
 import Smartphone from 'lucide-react-native/icons/smartphone'
 import Trash from 'lucide-react-native/icons/trash'
 import type { ReactNode } from 'react'
 import { useAccountNotice } from '../../components/account-notice'
 import { Page } from '../../components/page'
+import { StaySignedIn } from '../../components/stay-signed-in'
 import { useMe } from '../../data/me'
 import { signOut } from '../../data/session'
 import { commonStrings } from '../../i18n/common'
 import { useStrings } from '../../i18n/strings'
 import { go } from '../../navigation/go'
+import { call } from '../../services/http'
+import { shareJson } from '../../services/share'
+import { showFailure } from '../../services/toasts'
 import { AlertToggles } from './alert-toggles'
 import { Appearance } from './appearance'
 import { DataSaver } from './data-saver'
@@ -50,14 +58,28 @@ function Entry({ icon, ...row }: EntryProps): ReactNode {
   )
 }
 
+async function saveDataCopy(): Promise<void> {
+  // It is a JSON file, so it arrives parsed.
+  const copy: unknown = await call(accountRoutes.copyOfData)
+  await shareJson(JSON.stringify(copy, null, 1), 'snp-data.json')
+}
+
 export function SettingsScreen(): ReactNode {
   const t = useStrings(settingsStrings)
   const common = useStrings(commonStrings)
   const me = useMe()
+  const copy = useMutation({ mutationFn: saveDataCopy, onError: showFailure })
 
   async function askToSignOut(): Promise<void> {
     const title = common('signOut')
-    if (await confirm({ title, body: t('signOutBody'), action: title })) await signOut()
+    if (
+      await confirm({
+        title,
+        body: t(me.phone ? 'signOutBody' : 'signOutWithoutNumber'),
+        action: title,
+      })
+    )
+      await signOut()
   }
 
   return (
@@ -68,6 +90,12 @@ export function SettingsScreen(): ReactNode {
         <Entry icon={CreditCard} title={t('methods')} onPress={() => go('Methods')} />
         <Entry icon={KeyRound} title={t('changePin')} onPress={() => go('ChangePin')} />
         <Entry icon={LifeBuoy} title={t('forgotPin')} onPress={() => go('ForgotPin')} />
+        <Entry
+          icon={Phone}
+          title={t('changeNumber')}
+          detail={formatPhone(me.phone) || t('noNumber')}
+          onPress={() => go('ChangeNumber')}
+        />
         <Entry icon={Smartphone} title={t('devices')} onPress={() => go('Devices')} />
         <Entry icon={EyeOff} title={t('privacy')} onPress={() => go('Privacy')} />
         <Entry icon={Ban} title={t('blocked')} onPress={() => go('Blocked')} />
@@ -79,12 +107,15 @@ export function SettingsScreen(): ReactNode {
       <DataSaver />
       <Column>
         <SectionLabel label={t('account')} />
+        <StaySignedIn />
+        <Entry icon={Headset} title={t('help')} onPress={() => go('AccountHelp')} />
         <Entry
-          icon={LogOut}
-          title={common('signOut')}
-          detail={formatPhone(me.phone)}
-          onPress={askToSignOut}
+          icon={Download}
+          title={t('dataCopy')}
+          detail={copy.isPending ? t('preparing') : undefined}
+          onPress={() => copy.isPending || copy.mutate()}
         />
+        <Entry icon={LogOut} title={common('signOut')} onPress={askToSignOut} />
         <Entry
           icon={Trash}
           title={t('deleteAccount')}

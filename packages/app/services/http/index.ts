@@ -10,7 +10,7 @@ import axios, { CanceledError } from 'axios'
 import { currentLanguage } from '../../i18n/strings'
 import { useConnection } from '../../stores/connection'
 import { useSession } from '../../stores/session'
-import { isRefusedWith, isUnreachable } from './failure'
+import { isRefusedWith, isUnreachable, refusalOf } from './failure'
 import { serverUrl } from './server-url'
 
 export * from './failure'
@@ -19,7 +19,7 @@ export { serverUrl }
 const http = axios.create({ baseURL: serverUrl, timeout: 20_000 })
 
 interface CallOptions {
-  /** For the one call that is made before the session is stored. */
+  /** For a call that is made before its session is stored, or after it is forgotten. */
   token?: string
 }
 
@@ -36,6 +36,13 @@ export function requestHeaders(
     'Accept-Language': currentLanguage(),
     ...(token && { Authorization: `Bearer ${token}` }),
   }
+}
+
+function noteStanding(error: unknown): void {
+  const { code, details } = refusalOf(error) ?? {}
+  if (code === 'confirmation_required') useSession.setState({ isConfirmed: false })
+  if (code !== 'unauthenticated') return
+  useSession.setState({ isRevoked: true, ending: details?.reason ? String(details.reason) : null })
 }
 
 /** Calls a route of the contract. */
@@ -66,8 +73,7 @@ export async function call<R extends Route>(
   } catch (error) {
     if (!axios.isCancel(error)) useConnection.setState({ isServerReachable: !isUnreachable(error) })
     if (isRefusedWith(error, 'app_too_old')) useConnection.setState({ isAppTooOld: true })
-    if (isRefusedWith(error, 'unauthenticated') && isSameSession())
-      useSession.setState({ isRevoked: true })
+    if (isSameSession() && !options?.token) noteStanding(error)
     throw error
   }
 }

@@ -9,14 +9,19 @@ export async function sharePicture(view: RefObject<View | null>, name: string): 
   await Sharing.shareAsync(uri, { mimeType: 'image/png', UTI: 'public.png', dialogTitle: name })
 }
 
-export async function shareCsv(text: string, name: string): Promise<void> {
+async function shareText(text: string, name: string, type: Sharing.SharingOptions): Promise<void> {
   const file = new File(Paths.cache, name)
   file.create({ overwrite: true })
   file.write(text)
-  await Sharing.shareAsync(file.uri, {
-    mimeType: 'text/csv',
-    UTI: 'public.comma-separated-values-text',
-  })
+  await Sharing.shareAsync(file.uri, type)
+}
+
+export function shareCsv(text: string, name: string): Promise<void> {
+  return shareText(text, name, { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' })
+}
+
+export function shareJson(text: string, name: string): Promise<void> {
+  return shareText(text, name, { mimeType: 'application/json', UTI: 'public.json' })
 }
 
 export async function shareLink(link: string): Promise<void> {

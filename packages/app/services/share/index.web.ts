@@ -18,4 +18,8 @@ export async function shareCsv(text: string, name: string): Promise<void> {
   download(URL.createObjectURL(new Blob([text], { type: 'text/csv' })), name)
 }
 
+export async function shareJson(text: string, name: string): Promise<void> {
+  download(URL.createObjectURL(new Blob([text], { type: 'application/json' })), name)
+}
+
 export const shareLink = copyLink

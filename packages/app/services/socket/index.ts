@@ -67,8 +67,9 @@ function connect(): void {
   after(answerWithinMs, retryLater)
   opened.onopen = () => opened.send(JSON.stringify({ type: 'auth', token }))
   opened.onerror = () => undefined // A close always follows.
-  opened.onclose = ({ code }) => {
-    if (code === unauthenticatedCloseCode) useSession.setState({ isRevoked: true })
+  opened.onclose = ({ code, reason }) => {
+    if (code === unauthenticatedCloseCode)
+      useSession.setState({ isRevoked: true, ending: reason || null })
     else retryLater()
   }
   opened.onmessage = ({ data }) => {

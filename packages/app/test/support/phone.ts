@@ -20,6 +20,7 @@ vi.mock('@react-native-async-storage/async-storage', () => ({
   },
 }))
 vi.mock('@snp/ui', () => ({ closeDialog() {}, hideToast() {} }))
+vi.mock('expo-localization', () => ({ getLocales: () => [{ languageTag: 'en-GB' }] }))
 vi.mock('expo-image', () => ({ Image: { clearMemoryCache() {}, clearDiskCache() {} } }))
 vi.mock('../../services/toasts', () => ({ showFailure() {} }))
 vi.mock('../../services/media/kept-files', () => ({ dropKeptFiles() {} }))

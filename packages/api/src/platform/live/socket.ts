@@ -115,9 +115,11 @@ export async function serveSocket(
 
     function report(error: unknown, language: Language): void {
       if (!isRefusal(error)) log.error({ err: error }, 'frame failed')
-      answer({ type: 'error', ...toRefusalBody(error, language) })
+      const refusal = toRefusalBody(error, language)
+      answer({ type: 'error', ...refusal })
+      const ending = String(refusal.details?.reason ?? '')
       // A fault of ours during sign-in must not tell the phone that its session is over.
-      if (!caller) socket.close(isRefusal(error) ? unauthenticatedCloseCode : 1011)
+      if (!caller) socket.close(isRefusal(error) ? unauthenticatedCloseCode : 1011, ending)
     }
 
     // One frame at a time, so that messages are stored in the order they were sent.

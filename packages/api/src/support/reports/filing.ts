@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util'
 import { type RouteRequest, reportRate, reportRoutes } from '@snp/contract'
-import { reports } from '@snp/db'
+import { type Db, reports, users } from '@snp/db'
 import { and, eq } from 'drizzle-orm'
 import { v7 as uuid } from 'uuid'
 import { lockMembers, requireOther } from '../../members/lookups'
@@ -16,8 +16,18 @@ import { reportTargets } from './targets'
 
 type ReportForm = RouteRequest<typeof reportRoutes.create>['body']
 
+async function toId(db: Db, target: string): Promise<string> {
+  if (!target.startsWith('@')) return target
+  const [member] = await db
+    .select({ id: users.id })
+    .from(users)
+    .where(eq(users.handle, target.slice(1)))
+  return found(member).id
+}
+
 /** Returns the report's id. Only an exact repeat, as after a lost reply, makes no new report. */
-async function fileReport(deps: Deps, reporterId: string, form: ReportForm): Promise<string> {
+async function fileReport(deps: Deps, reporterId: string, given: ReportForm): Promise<string> {
+  const form = { ...given, targetId: await toId(deps.db, given.targetId) }
   const findAuthor = found(reportTargets[form.targetType])
   const targetUserId = found(await findAuthor(deps, reporterId, form.targetId))
   requireOther(reporterId, targetUserId)
