@@ -37,9 +37,10 @@ export function PauseBanner(): ReactNode {
 
 function Dated({ at, children }: { at: string; children: ReactNode }): ReactNode {
   return (
-    <p>
-      {children} <span className='muted'>{at}</span>
-    </p>
+    <>
+      <p>{children}</p>
+      <p className='muted'>{at}</p>
+    </>
   )
 }
 

@@ -18,9 +18,11 @@ interface MethodRowProps {
   method: LinkedMethod
   onPress?(): void
   action?: ReactNode
+  /** A line under its facts. */
+  status?: ReactNode
 }
 
-export function MethodRow({ method, ...row }: MethodRowProps): ReactNode {
+export function MethodRow({ method, status, ...row }: MethodRowProps): ReactNode {
   const t = useStrings(methodStrings)
   const facts = [
     method.holderName,
@@ -31,7 +33,12 @@ export function MethodRow({ method, ...row }: MethodRowProps): ReactNode {
   return (
     <ListRow
       title={labelOfLinked(method)}
-      detail={<Meta text={facts.filter(Boolean).join(' · ')} lines={3} />}
+      detail={
+        <>
+          <Meta text={facts.filter(Boolean).join(' · ')} lines={3} />
+          {status}
+        </>
+      }
       leading={<IconDisc of={iconOfMethod(method.kind)} />}
       {...row}
     />

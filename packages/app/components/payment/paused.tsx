@@ -1,7 +1,7 @@
 import { directionSchema, isMethodPaused, methodNames } from '@snp/contract'
-import { Notice } from '@snp/ui'
+import { Column, EmptyState, IsCoveredContext, Meta, Notice } from '@snp/ui'
 import CirclePause from 'lucide-react-native/icons/circle-pause'
-import type { ReactNode } from 'react'
+import { type ReactNode, useContext } from 'react'
 import { useMethods } from '../../data/methods'
 import { usePauses } from '../../data/pauses'
 import { defineStrings, useLanguage, useStrings } from '../../i18n/strings'
@@ -10,6 +10,12 @@ const strings = defineStrings('paused', {
   all: {
     en: 'Payments are paused for now. Your balance is kept.',
     fr: 'Les paiements sont suspendus pour le moment. Votre solde est conservé.',
+  },
+  paused: { en: 'Paused', fr: 'En pause' },
+  title: { en: 'Paused for now', fr: 'En pause pour le moment' },
+  reopens: {
+    en: 'You can go on from here as soon as the pause ends.',
+    fr: 'Vous pourrez continuer ici dès la fin de la pause.',
   },
   collect: {
     en: '{operator}: top-ups are paused for now.',
@@ -47,4 +53,46 @@ export function PauseNotice(): ReactNode {
   const { isAllPaused, transfers } = usePauses()
   if (isAllPaused) return <Notice icon={CirclePause} tone='danger' text={t('all')} />
   return transfers.length > 0 && <OwnMethodsNotice />
+}
+
+export function PausedMark(): ReactNode {
+  return <Meta icon={CirclePause} tone='danger' text={useStrings(strings)('paused')} />
+}
+
+/** The method that a top-up or withdrawal is about to use. */
+export interface ChosenMethod {
+  method: LinkedMethod
+  direction: Direction
+}
+
+interface UnlessPausedProps {
+  chosen?: ChosenMethod
+  /** A payment that has left is the server's to answer, whatever was paused since. */
+  isSending: boolean
+  children: ReactNode
+}
+
+/** Covers a form during a pause. What was typed stays under it, for when the pause ends. */
+export function UnlessPaused({ chosen, isSending, children }: UnlessPausedProps): ReactNode {
+  const t = useStrings(strings)
+  const language = useLanguage()
+  const pauses = usePauses()
+  const isCovered = useContext(IsCoveredContext)
+  const ofMethod =
+    chosen &&
+    isMethodPaused(pauses, chosen.method, chosen.direction) &&
+    t(chosen.direction, { operator: methodNames[chosen.method.kind][language] })
+  const reason = !isSending && (pauses.isAllPaused ? t('all') : ofMethod)
+  return (
+    <>
+      {reason && (
+        <EmptyState icon={CirclePause} title={t('title')} body={`${reason} ${t('reopens')}`} />
+      )}
+      <IsCoveredContext value={isCovered || Boolean(reason)}>
+        <Column flexGrow={1} gap={6} display={reason ? 'none' : 'flex'}>
+          {children}
+        </Column>
+      </IsCoveredContext>
+    </>
+  )
 }

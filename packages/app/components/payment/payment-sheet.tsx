@@ -23,6 +23,7 @@ import { useSession } from '../../stores/session'
 import { Loaded } from '../loaded'
 import { OfflineNotice } from '../page'
 import { pay, useAttempts } from './attempts'
+import { type ChosenMethod, UnlessPaused } from './paused'
 import type { Payment } from './payment'
 import { UnlessStopped } from './stopped'
 import { paymentStrings } from './strings'
@@ -38,6 +39,7 @@ interface PaymentSheetProps extends Pick<SheetFrameProps, 'label'> {
   isOutgoing?: boolean
   /** The PIN pad says for itself what stops it. */
   isAtPin?: boolean
+  chosen?: ChosenMethod
   children(context: PaymentContext): ReactNode
 }
 
@@ -58,6 +60,7 @@ export function PaymentSheet({
   onBack,
   isOutgoing,
   isAtPin,
+  chosen,
   children,
 }: PaymentSheetProps): ReactNode {
   const t = useStrings(paymentStrings)
@@ -125,9 +128,11 @@ export function PaymentSheet({
           isLoaded && (
             <Loaded of={wallet}>
               {(data) => (
-                <UnlessStopped wallet={data} isChecked={isOutgoing && !isAtPin}>
-                  {children({ wallet: data, submit })}
-                </UnlessStopped>
+                <UnlessPaused chosen={chosen} isSending={own !== undefined}>
+                  <UnlessStopped wallet={data} isChecked={isOutgoing && !isAtPin}>
+                    {children({ wallet: data, submit })}
+                  </UnlessStopped>
+                </UnlessPaused>
               )}
             </Loaded>
           )

@@ -1,4 +1,10 @@
-import { checkAmount, type ErrorCode, type LinkedMethod, type Wallet } from '@snp/contract'
+import {
+  checkAmount,
+  type ErrorCode,
+  isMethodPaused,
+  type LinkedMethod,
+  type Wallet,
+} from '@snp/contract'
 import { Column, EmptyState, haptic, Notice, RowsSkeleton } from '@snp/ui'
 import { useMutation } from '@tanstack/react-query'
 import Info from 'lucide-react-native/icons/info'
@@ -9,10 +15,12 @@ import { LinkRows } from '../../components/methods/link-rows'
 import { labelOfLinked, MethodRow } from '../../components/methods/method-row'
 import { methodStrings } from '../../components/methods/strings'
 import { AmountForm } from '../../components/payment/amount-form'
+import { PausedMark } from '../../components/payment/paused'
 import type { Payment } from '../../components/payment/payment'
 import { PaymentSheet } from '../../components/payment/payment-sheet'
 import { AskPin } from '../../components/pin/ask-pin'
 import { useMethods } from '../../data/methods'
+import { usePauses } from '../../data/pauses'
 import { defineStrings, useStrings } from '../../i18n/strings'
 import type { RouteProps } from '../../navigation/routes'
 import { messageOf } from '../../services/http'
@@ -41,6 +49,8 @@ function MethodStep({
 }): ReactNode {
   const t = useStrings(methodStrings)
   const linked = useMethods()
+  const pauses = usePauses()
+  const direction = needs === 'canTopUp' ? 'collect' : 'payout'
   return (
     <Column>
       <Loaded of={linked} skeleton={<RowsSkeleton count={2} />}>
@@ -58,9 +68,13 @@ function MethodStep({
               </>
             )
           }
-          return usable.map((method) => (
-            <MethodRow key={method.id} method={method} onPress={() => onPick(method)} />
-          ))
+          return usable.map((method) =>
+            isMethodPaused(pauses, method, direction) ? (
+              <MethodRow key={method.id} method={method} status={<PausedMark />} />
+            ) : (
+              <MethodRow key={method.id} method={method} onPress={() => onPick(method)} />
+            ),
+          )
         }}
       </Loaded>
       {linked.data && <LinkRows />}
@@ -78,7 +92,11 @@ export function TopUpScreen({ route }: RouteProps<'TopUp'>): ReactNode {
   })
 
   return (
-    <PaymentSheet label={t('topUpFrom')} onBack={method && (() => setMethod(undefined))}>
+    <PaymentSheet
+      label={t('topUpFrom')}
+      chosen={method && { method, direction: 'collect' }}
+      onBack={method && (() => setMethod(undefined))}
+    >
       {({ wallet, submit }) =>
         method ? (
           <>
@@ -117,6 +135,7 @@ export function WithdrawScreen({ route }: RouteProps<'Withdraw'>): ReactNode {
       label={t('withdrawTo')}
       isOutgoing
       isAtPin={isConfirming}
+      chosen={method && { method, direction: 'payout' }}
       onBack={method && stepBack}
     >
       {({ wallet, submit }) => {
