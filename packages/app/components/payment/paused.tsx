@@ -1,4 +1,10 @@
-import { directionSchema, isMethodPaused, methodNames } from '@snp/contract'
+import {
+  type Direction,
+  directionSchema,
+  isMethodPaused,
+  type LinkedMethod,
+  methodNames,
+} from '@snp/contract'
 import { Column, EmptyState, IsCoveredContext, Meta, Notice } from '@snp/ui'
 import CirclePause from 'lucide-react-native/icons/circle-pause'
 import { type ReactNode, useContext } from 'react'
