@@ -38,10 +38,10 @@ export const wallets = pgTable(
     balance: integer().notNull().default(0),
     /** The sum of its transactions' debts. While it is above zero, the balance is zero. */
     owed: integer().notNull().default(0),
-    /** Room kept under the cap for pending top-ups and processing withdrawals. */
+    /** Room kept under the cap for pending top-ups, processing withdrawals and held sends. */
     reserved: integer().notNull().default(0),
     spentByDay: json().$type<DayTotals>().notNull().default({}),
-    /** Withdrawals still processing: they count against the daily limit, not as spending. */
+    /** Processing withdrawals and held sends: they count against the daily limit, not as spending. */
     leavingByDay: json().$type<DayTotals>().notNull().default({}),
     pinHash: text(),
     pinFailCount: integer().notNull().default(0),
@@ -91,6 +91,8 @@ export const transactions = pgTable(
     providerId: text(),
     providerRef: text(),
     sealedNote: text(),
+    /** A `PaidNumber`, on a send or a payout to a phone number. */
+    sealedPayee: text(),
     nextStep: json().$type<NextStep>(),
     failureReason: text().$type<FailureReason>(),
     disputeState: text().$type<DisputeState>(),
@@ -132,7 +134,7 @@ export const transactions = pgTable(
 
 /**
  * Append-only. An entry is on a member's wallet or on a house account (`clearing:<provider>`,
- * `suspense`, `adjustments`, `debts`, `write-offs`). A house account's balance is the sum of its
+ * `held`, `suspense`, `adjustments`, `debts`, `write-offs`). A house account's balance is the sum of its
  * entries, so it has no row to queue on.
  */
 export const ledgerEntries = pgTable(

@@ -46,6 +46,8 @@ export type TransactionChange = Partial<
   Pick<
     TransactionRow,
     | 'status'
+    | 'counterpartyId'
+    | 'pairId'
     | 'reversedAmount'
     | 'returnedAmount'
     | 'debt'
@@ -57,8 +59,9 @@ export type TransactionChange = Partial<
   >
 >
 
-/** A step of a timeline, with an amount when it is not about the whole of the transaction's. */
-export type Step = TimelineStep | { step: TimelineStep; amount: number }
+/** A step of a timeline, with an amount when it is not about the whole, or a time when it is not now. */
+export type Step =
+  TimelineStep | { step: TimelineStep; amount: number } | Transaction['timeline'][number]
 
 export function noChanges(): Changes {
   return {
@@ -92,7 +95,7 @@ function counterpartyOf(books: Books, row: TransactionRow): Owner | null {
 
 function stepsNow(books: Books, steps: Step[]): Transaction['timeline'] {
   const at = books.now.toISOString()
-  return steps.map((step) => (typeof step === 'string' ? { step, at } : { ...step, at }))
+  return steps.map((step) => (typeof step === 'string' ? { step, at } : { at, ...step }))
 }
 
 /** Books a new transaction. A send and its receipt must be booked `inOneMovement`. */
@@ -113,6 +116,7 @@ export function openTransaction(books: Books, draft: TransactionDraft, steps: St
     providerId: null,
     providerRef: null,
     sealedNote: null,
+    sealedPayee: null,
     nextStep: null,
     failureReason: null,
     disputeState: null,
