@@ -71,6 +71,19 @@ describe('a forgotten PIN', () => {
     expect((await resetPin(owner)).status).toBe(200)
   })
 
+  test('ends when the owner signs out the stranger who asked for it', async () => {
+    const awa = await server.member({ balance: 1_000 })
+    await resetPin(await newDevice(server, awa))
+    const stranger = (await sessionsOf(awa)).find(({ isCurrent }) => !isCurrent)
+    await awa.delete(`/me/sessions/${stranger.id}`)
+    await server.advance(day + 1)
+
+    const again = await newDevice(server, awa)
+    expect(await codeOf(again.send(issa, 100, { pin: '9999' }))).toBe('wrong_pin')
+    expect(await codeOf(resetPin(again))).toBe('reset_needs_support')
+    expect((await awa.send(issa, 100)).status).toBe(201)
+  })
+
   test('can be asked for again after its own cancel', async () => {
     const awa = await server.member()
     await resetPin(awa)

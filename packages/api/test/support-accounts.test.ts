@@ -68,6 +68,17 @@ describe('the console', () => {
     await desk.safeguard(awa, 'sign_out')
     expect((await awa.get('/me')).body.details.reason).toBe('by_support')
   })
+
+  test('leaves nothing under way that a device it signed out had asked for', async () => {
+    const [resetting, moving] = [await server.member(), await server.member()]
+    await resetPin(resetting)
+    await changeNumber(moving, randomPhone())
+    for (const thief of [resetting, moving]) {
+      await desk.safeguard(thief, 'sign_out')
+      const standing = await standingOf(await newDevice(server, thief))
+      expect(standing).toMatchObject({ reset: null, numberChange: null })
+    }
+  })
 })
 
 describe('a suspension', () => {

@@ -3,12 +3,14 @@ import { type Db, type SessionRow, sessions } from '@snp/db'
 import { and, desc, eq } from 'drizzle-orm'
 import { raiseAlert } from '../alerts/raise'
 import { dropSessions, readOwnSession } from '../members/sessions'
+import { walletOf } from '../money/ledger/books'
 import { pinTryOf, requirePin } from '../money/ledger/pin'
 import { writeBooks } from '../money/ledger/write'
 import type { Caller } from '../platform/callers'
 import type { Commit } from '../platform/commit'
 import type { Deps } from '../platform/deps'
 import { refuse } from '../platform/refusal'
+import { withdrawReset } from './pin-reset'
 
 const maxSessions = maxPageSize
 
@@ -49,6 +51,10 @@ export function revokeSession(deps: Deps, caller: Caller, id: string, pin?: stri
     const [target] = await books.tx.select().from(sessions).where(isTarget)
     if (pin) requirePin(books, pinTryOf(caller, pin))
     else if (target?.isConfirmed) throw refuse('pin_needed')
-    if (target) dropSessions(books, caller.id, [id], 'by_other_device')
+    if (!target) return
+    dropSessions(books, caller.id, [id], 'by_other_device')
+    // Or a stranger who was shown the door would come back a day later, with the PIN that he chose.
+    const { pinReset } = walletOf(books, caller.id)
+    if (pinReset?.sessionId === id && !pinReset.isBySupport) await withdrawReset(books, caller)
   })
 }

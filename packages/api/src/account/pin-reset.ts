@@ -100,14 +100,20 @@ export async function startReset(
   return toPinReset(pinReset, sessionId)
 }
 
+/** Ends the pending reset on the word of one of the member's sessions. */
+export async function withdrawReset(books: Books, { id, sessionId }: Caller): Promise<void> {
+  const { pinReset, pinHash } = walletOf(books, id)
+  dropReset(books, id, pinReset?.sessionId !== sessionId)
+  if (!pinHash) await raiseVersions(books.tx, [id])
+}
+
 export function cancelPinReset(deps: Deps, caller: Caller): Promise<void> {
   return writeBooks(deps, [caller.id], async (books) => {
     await readOwnSession(books.tx, caller)
-    const { pinReset, pinHash } = walletOf(books, caller.id)
+    const { pinReset } = walletOf(books, caller.id)
     if (!pinReset) throw refuse('no_pin_reset')
     if (pinReset.isBySupport) throw refuse('cannot_cancel_reset')
-    dropReset(books, caller.id, pinReset.sessionId !== caller.sessionId)
-    if (!pinHash) await raiseVersions(books.tx, [caller.id])
+    await withdrawReset(books, caller)
   })
 }
 

@@ -2,7 +2,7 @@ import type { AccountAction, Safeguard } from '@snp/contract/support'
 import { type Db, erasures, helpRequests, type ProposalRow, users } from '@snp/db'
 import { and, eq, isNotNull, isNull, type SQL } from 'drizzle-orm'
 import { dropNumberChange } from '../../account/number'
-import { reassignNumber, voidPin } from '../../account/rescue'
+import { dropMembersChanges, reassignNumber, voidPin } from '../../account/rescue'
 import { endSessions } from '../../members/sessions'
 import type { Books } from '../../money/ledger/books'
 import { dropReset } from '../../money/ledger/pin-state'
@@ -37,7 +37,10 @@ export function isOpenHelpOf(userId: string): SQL | undefined {
 }
 
 export const safeguards: Record<Safeguard, (books: Books, userId: string) => Promise<unknown>> = {
-  sign_out: (books, userId) => endSessions(books, userId, 'by_support'),
+  async sign_out(books, userId) {
+    await dropMembersChanges(books, userId)
+    await endSessions(books, userId, 'by_support')
+  },
   cancel_reset: async (books, userId) => dropReset(books, userId, true),
   cancel_number_change: dropNumberChange,
   close_help: ({ tx, now }, userId) =>
