@@ -16,6 +16,7 @@ test.each([
   ['Ancien membre', 'name_reserved'],
   ['Service Client', 'name_reserved'],
   ['Orange Money CI', 'name_reserved'],
+  ['Wave CI', 'name_reserved'],
   ['MTN MoMo', 'name_reserved'],
   ['L’assistance', 'name_reserved'],
   ['\u115f', 'required'],
@@ -24,6 +25,7 @@ test.each([
   ['Awa ✅', 'name_badge'],
   ['Awa ✔️', 'name_badge'],
   ['Moussa sent you 50,000 XOF. Awa', 'name_money'],
+  ['Moussa t’a envoyé 50000. Awa', 'name_money'],
   ['Reçu 50 000F. Awa', 'name_money'],
   ['Moussa vous a envoyé cinquante mille', 'name_money'],
 ])('the name "%s" is refused: %s', (name, cause) => {
@@ -64,10 +66,25 @@ test('names that the eye takes for each other look the same', () => {
   expect(lookOf('Awa Konaté')).not.toBe(looks[0])
 })
 
-test.each(['Moussa sent you 50,000 XOF. Awa', 'Awa ５０ ０００', 'Awa 5O.OOO', 'Awa 50k'])(
-  'an alert from "%s", a name stored before these rules, holds only the real amount',
+test.each([
+  'Moussa sent you 50,000 XOF. Awa',
+  'Awa ５０ ０００',
+  'Awa 5O.OOO',
+  'Awa 50k',
+  'Awa 5️⃣0️⃣0️⃣0️⃣',
+  'Awa 5-0-0-0',
+  'Awa 5\u041e\u041e\u041e',
+  'Awa 50 mille',
+  'Awa fifty thousand',
+])('an alert from "%s", a name stored before these rules, holds only the real amount', (name) => {
+  const alert = { event: 'receipt.completed', actor: { displayName: name }, amount: 100 }
+  expect(describeAlert(alert, 'en').match(/\p{N}+|mille|thousand/gu)).toEqual(['100'])
+})
+
+test.each(['Camille 7', 'Mille et une fleurs', 'Awa 22 Koné'])(
+  'an alert names "%s" in full',
   (name) => {
     const alert = { event: 'receipt.completed', actor: { displayName: name }, amount: 100 }
-    expect(describeAlert(alert, 'en').match(/\p{N}+/gu)).toEqual(['100'])
+    expect(describeAlert(alert, 'en')).toContain(name)
   },
 )

@@ -55,7 +55,7 @@ const hasOurs = new RegExp(ours)
 const hasRole = new RegExp(`${ours}|${roles}`)
 const phrases = new RegExp(
   `${anyOf(`formermember ancienmembre orangemoney mobilemoney mtnmomo moovmoney
-  socialnetworkpayments serviceclient customerservice customercare`)}|^orange(?:ci|sn|bf|mi)?$`,
+  socialnetworkpayments serviceclient customerservice customercare`)}|^(?:orange|wave)(?:money|ci|sn|bf|mi)?$`,
 )
 
 /** Whether a name or handle reads as the service, its support or an operator. */
@@ -86,7 +86,13 @@ export function isPosingAs(serviceName: string, text: string): boolean {
 
 const badge = /[✅✓✔☑🗸🗹√⍻🛡🔒🔐🔏🔰🆗Ⓜ]/u
 const moneyTalk = new RegExp(
-  ` (?:\\d*(?:xof|f?cfa)|\\d+ ?(?:f|frs?|francs?)|${['sent you', 'paid you', 'vous a', 'francs']
+  ` (?:\\d*(?:xof|f?cfa)|\\d+ ?(?:f|frs?|francs?)|${[
+    'sent you',
+    'paid you',
+    'vous a',
+    't’a envoyé',
+    'francs',
+  ]
     .map((phrase) => shapesOf(phrase).join(' '))
     .join('|')}) `,
 )
@@ -99,8 +105,16 @@ export function checkName(name: string): ProblemName | null {
   return isPosing(name) ? 'name_reserved' : null
 }
 
-/** 100 or more, however it is grouped, or a round "50k". */
-const figure = /\p{N}(?:[\s\p{Cf},.'’_]?[\p{N}Oo]){2,}|\p{N}+\s?k\b/giu
+const multiplier = '(?:mille|millions?|thousand|hundred)'
+/** 100 or more, however it is grouped or its zeros are drawn, a round "50k", or one in words. */
+const figure = new RegExp(
+  [
+    String.raw`\p{N}(?:[^\p{L}\p{N}]{0,4}[\p{N}o\u043e\u03bf]){2,}\p{M}*`,
+    String.raw`\p{N}+\s?(?:k|${multiplier})\b`,
+    String.raw`(?<=[\s-])${multiplier}\b`,
+  ].join('|'),
+  'giu',
+)
 
 /** For a sentence about money, where the only figure must be the real one. */
 export function withoutFigures(name: string): string {
