@@ -8,6 +8,7 @@ const serverGroups = [
   ['money'],
   ['people'],
   ['alerts'],
+  ['texts'],
   ['members'],
   ['media'],
   ['platform'],

@@ -1,7 +1,10 @@
 import { serviceLimits } from '@snp/contract'
+import { countSmsParts } from '@snp/providers'
 import { expect, test } from 'vitest'
+import { noticeTexts } from '../src/account/notices'
+import { codeTexts } from '../src/account/sign-in/codes'
 import { demoService } from '../src/demo/service'
-import { sendText, texts } from '../src/members/texts'
+import { writeOut } from '../src/texts/send'
 import { startServer } from './support'
 
 const service = { ...demoService, name: 'Kôbo Pay', termsVersion: '2026-01' }
@@ -16,12 +19,12 @@ test('every text names the service, and fits in one SMS with the longest setting
     name: 'N'.repeat(serviceLimits.name),
     supportContact: 'c'.repeat(serviceLimits.supportContact),
   }
-  const sent = []
-  const deps = { service: longest, sms: { send: (_, text) => sent.push(text) } }
-  for (const kind of Object.keys(texts)) {
-    for (const language of ['en', 'fr']) await sendText(deps, { kind, language, code: '123456' })
-  }
-  expect(sent.filter((text) => text.length > 160 || !text.includes(longest.name))).toEqual([])
+  const sent = Object.values({ ...codeTexts, ...noticeTexts }).flatMap((wording) =>
+    ['en', 'fr'].map((language) =>
+      writeOut({ service: longest }, { wording, language, values: { code: '123456' } }),
+    ),
+  )
+  expect(sent.filter((text) => countSmsParts(text) > 1 || !text.includes(longest.name))).toEqual([])
 })
 
 test('nobody may pose under the owner’s name', async () => {

@@ -23,6 +23,7 @@ export async function createServeDeps(
     vault,
     clock: { now: () => new Date() },
     makeCode: () => String(randomInt(1_000_000)).padStart(6, '0'),
+    smsPolicy: { dailyBudget: settings.SMS.DAILY_BUDGET, countries: settings.SMS.COUNTRIES },
     publicUrl: settings.PUBLIC_URL,
     isRateLimited: true,
     oldestAppVersion: settings.OLDEST_APP_VERSION,

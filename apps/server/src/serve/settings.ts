@@ -4,6 +4,7 @@ import { z } from 'zod'
 import { s3SettingsSchema } from './media'
 import { wholeNumberSchema } from './numbers'
 import { serviceSettingsSchema } from './service'
+import { smsSettingsSchema } from './sms'
 import { transportSettings } from './transport'
 
 const keyPattern = '[0-9a-f]{64}'
@@ -52,6 +53,7 @@ export const settingsSchema = z.object({
   ...transportSettings,
   S3: s3SettingsSchema.optional(),
   KANNEL: kannelSettingsSchema,
+  SMS: smsSettingsSchema,
   ...operatorSettings,
 })
 export type Settings = z.infer<typeof settingsSchema>

@@ -44,6 +44,7 @@ export async function startCluster(settings = {}) {
     ...serviceSettings,
     ...inject('tls'),
     ...kannel.environment,
+    SMS_DAILY_BUDGET: '100000',
     ...mtn.environment('MTN_CI'),
     ...settings,
   }

@@ -1,61 +1,41 @@
-import { type NoticeKind, notices } from '@snp/db'
-import { eq, inArray, lte } from 'drizzle-orm'
-import { v7 as uuid } from 'uuid'
+import type { Wording } from '@snp/contract'
 import { readMe } from '../members/profile'
-import { sendText } from '../members/texts'
-import { day, minute, secondsAfter } from '../platform/clock'
+import { day } from '../platform/clock'
 import type { Commit } from '../platform/commit'
-import type { Deps } from '../platform/deps'
+import { queueText } from '../texts/queue'
 
-const retrySeconds = minute
-const giveUpSeconds = 7 * day
-/** Few enough for the slowest gateway to take them within one lease. */
-const noticesAtOnce = 5
+const lifeSeconds = 7 * day
+
+/** Each fits in one SMS with the longest `{service}` and `{contact}`. */
+export const noticeTexts = {
+  pinReset: {
+    en: '{service}: a new PIN was asked for. No money can leave for 24 hours. Not you? Open the app and cancel the reset.',
+    fr: "{service} : un nouveau PIN a été demandé. Sorties bloquées pendant 24 h. Pas vous ? Ouvrez l'application et annulez.",
+  },
+  pinVoided: {
+    en: '{service} support reset your PIN. Sign in within 7 days to choose a new one. Not you? {contact}',
+    fr: 'Le support {service} a réinitialisé votre PIN. Connectez-vous sous 7 jours. Pas vous ? {contact}',
+  },
+  numberChangeAsked: {
+    en: 'Your {service} account moves to another number in 24 hours. Not you? Sign in with this number and cancel it.',
+    fr: 'Votre compte {service} passe à un autre numéro dans 24 h. Pas vous ? Connectez-vous avec ce numéro et annulez.',
+  },
+  numberChanged: {
+    en: 'This number no longer opens your {service} account. Not you? Contact support: {contact}',
+    fr: 'Ce numéro ne donne plus accès à votre compte {service}. Pas vous ? Contactez le support : {contact}',
+  },
+} satisfies Record<string, Wording>
 
 /** Warns the member by SMS, at their number or at the one that they have just lost. */
 export async function queueNotice(
-  { tx, now, vault }: Commit,
+  commit: Commit,
   userId: string,
-  kind: NoticeKind,
+  kind: keyof typeof noticeTexts,
   formerPhone?: string,
 ): Promise<void> {
-  const sealedPhone = formerPhone && vault.seal(formerPhone)
-  await tx
-    .insert(notices)
-    .values({ id: uuid(), userId, sealedPhone, kind, createdAt: now, dueAt: now })
-}
-
-function leaseNotices({ db, clock }: Deps): Promise<(typeof notices.$inferSelect)[]> {
-  const now = clock.now()
-  const due = db
-    .select({ id: notices.id })
-    .from(notices)
-    .where(lte(notices.dueAt, now))
-    .orderBy(notices.dueAt)
-    .limit(noticesAtOnce)
-    .for('update', { skipLocked: true })
-  return db
-    .update(notices)
-    .set({ dueAt: secondsAfter(now, retrySeconds) })
-    .where(inArray(notices.id, due))
-    .returning()
-}
-
-/** One that the gateway does not take comes due again. */
-export async function sendDueNotices(deps: Deps): Promise<void> {
-  const { db, vault, clock, log } = deps
-  for (let due = await leaseNotices(deps); due.length > 0; due = await leaseNotices(deps)) {
-    for (const { id, userId, sealedPhone, kind, createdAt } of due) {
-      try {
-        const isStale = secondsAfter(createdAt, giveUpSeconds) < clock.now()
-        const { phone: present, language } = await readMe(db, userId)
-        const phone = sealedPhone ? vault.open(sealedPhone) : present
-        if (phone && !isStale) await sendText(deps, { phone, kind, language })
-        await db.delete(notices).where(eq(notices.id, id))
-      } catch (error) {
-        log.warn({ err: error }, 'notice not sent')
-        return
-      }
-    }
-  }
+  const { phone: present, language } = await readMe(commit.tx, userId)
+  const phone = formerPhone ?? present
+  if (!phone) return
+  const wording = noticeTexts[kind]
+  await queueText(commit, { phone, share: 'resets', language, wording, lifeSeconds })
 }

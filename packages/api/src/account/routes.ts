@@ -16,11 +16,11 @@ import { deleteAccount } from './deletion'
 import { listSessions, revokeSession } from './devices'
 import { eraseDeletedMembers } from './erasure'
 import { askForHelp } from './help'
-import { sendDueNotices } from './notices'
 import { askForNumberChange, cancelNumberChange, finishDueNumberChanges } from './number'
 import { changePin, requireUncommon, setFirstPin } from './pin-choice'
 import { cancelPinReset, finishDueResets, requireResettable, startReset } from './pin-reset'
-import { type CodeSubject, redeemCode, sendCode } from './sign-in/codes'
+import type { CodeSubject } from './sign-in/code-limits'
+import { redeemCode, sendCode } from './sign-in/codes'
 import { readStanding, readWalletRow } from './standing'
 
 /** These codes go to any number that a member types. */
@@ -110,6 +110,5 @@ export function registerAccount(api: Api): void {
     deleteAccount(deps, pinTryOf(caller, body.pin)),
   )
 
-  scheduler.add({ name: 'notices', run: () => sendDueNotices(deps) })
   scheduler.add({ name: 'erase-members', everySeconds: 10, run: () => eraseDeletedMembers(deps) })
 }

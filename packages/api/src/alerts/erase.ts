@@ -1,5 +1,6 @@
 import { alerts, type Db, devices, sessions } from '@snp/db'
 import { eq, inArray } from 'drizzle-orm'
+import { withdrawTexts } from '../texts/queue'
 
 /**
  * Removes a member's alerts and device tokens. Other members' alerts hold only this member's id:
@@ -11,5 +12,6 @@ export async function eraseAlertsOf(db: Db, memberId: string): Promise<void> {
     .from(sessions)
     .where(eq(sessions.userId, memberId))
   await db.delete(devices).where(inArray(devices.sessionId, ownSessions))
+  await withdrawTexts(db, memberId)
   await db.delete(alerts).where(eq(alerts.userId, memberId))
 }

@@ -12,12 +12,13 @@ import {
   type Page,
 } from '@snp/contract'
 import { type AlertRow, alerts, type Db, users } from '@snp/db'
-import { and, desc, eq, inArray, isNull, lt, ne, notInArray, or, type SQL, sql } from 'drizzle-orm'
+import { and, desc, eq, inArray, isNull, lt, notInArray, or, type SQL, sql } from 'drizzle-orm'
 import { type PersonRow, personColumns } from '../members/person'
 import { isVisibleTo } from '../members/visibility'
 import type { Viewer } from '../platform/callers'
 import { day, secondsAfter } from '../platform/clock'
 import { readCursor, toPage } from '../platform/paging'
+import { isNotOwnSignIn } from './away'
 import type { AlertSubject } from './subjects'
 import { toAlert } from './view'
 
@@ -51,8 +52,7 @@ function selectAlerts(
       and(
         eq(alerts.userId, viewer.id),
         which,
-        // A device is not alarmed by its own sign-in.
-        or(ne(alerts.event, 'session.started'), ne(alerts.refId, viewer.sessionId)),
+        isNotOwnSignIn(viewer.sessionId),
         or(isNull(alerts.actorId), inArray(alerts.event, lastingEvents), isVisibleTo(viewer.id)),
         ...subjects.map(({ events, isTrue }) =>
           or(notInArray(alerts.event, events), isTrue(viewer)),

@@ -1,6 +1,14 @@
-import { type AlertEvent, alertCatalog, isGrouped } from '@snp/contract'
+import {
+  type AlertEvent,
+  alertCatalog,
+  definitionOf,
+  isGrouped,
+  mustBeShown,
+  textAfterSeconds,
+} from '@snp/contract'
 import { type AlertRow, alerts, type Db, users } from '@snp/db'
 import { inArray, isNotNull, sql } from 'drizzle-orm'
+import { printedOnce, secondsAfter } from '../platform/clock'
 import { type Commit, tell } from '../platform/commit'
 import { newId } from '../platform/random'
 import { toAlert } from './view'
@@ -19,7 +27,17 @@ export interface NewAlert {
   isQuiet?: boolean
 }
 
+let lastTextTime = new Date(0)
+
+/** A batch of payments shares one time, which is then printed once. */
+function textTimeOf(now: Date): Date {
+  const time = secondsAfter(now, textAfterSeconds)
+  if (time.getTime() !== lastTextTime.getTime()) lastTextTime = printedOnce(time)
+  return lastTextTime
+}
+
 export function toAlertRow(alert: NewAlert, now: Date): AlertRow {
+  const isUnshown = !alert.isQuiet && mustBeShown(alert.event)
   return {
     id: newId(),
     userId: alert.userId,
@@ -30,6 +48,8 @@ export function toAlertRow(alert: NewAlert, now: Date): AlertRow {
     commentId: alert.commentId ?? null,
     onceKey: alert.onceKey ?? null,
     isRead: alert.isQuiet ?? false,
+    isUnshown,
+    textDueAt: isUnshown && !definitionOf(alert.event).hasOwnText ? textTimeOf(now) : null,
     createdAt: now,
   }
 }

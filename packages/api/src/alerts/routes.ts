@@ -2,12 +2,15 @@ import { alertRoutes, isAlwaysOn } from '@snp/contract'
 import { alerts, users } from '@snp/db'
 import { and, eq, lte, not, type SQL, sql } from 'drizzle-orm'
 import { readMe, saveSettings } from '../members/profile'
+import type { Caller } from '../platform/callers'
 import { hour } from '../platform/clock'
 import type { Api } from '../platform/domain'
 import { found, refuse } from '../platform/refusal'
+import { isNotOwnSignIn, markShown, readAway, shown } from './away'
 import { saveDevice } from './devices'
 import { countUnreadAlerts, listAlerts, pruneSocialAlerts } from './list'
 import type { AlertSubject } from './subjects'
+import { giveUpOldTexts, sendDueTexts } from './texts'
 
 export function registerAlerts({ deps, route, scheduler }: Api, subjects: AlertSubject[]): void {
   const { db, clock } = deps
@@ -16,12 +19,14 @@ export function registerAlerts({ deps, route, scheduler }: Api, subjects: AlertS
     everySeconds: hour,
     run: () => pruneSocialAlerts(db, clock.now()),
   })
+  scheduler.add({ name: 'texts', run: () => sendDueTexts(deps) })
+  scheduler.add({ name: 'give-up-texts', everySeconds: hour, run: () => giveUpOldTexts(deps) })
 
-  async function markRead(userId: string, which: SQL): Promise<void> {
+  async function markRead({ id, sessionId }: Caller, which: SQL): Promise<void> {
     await db
       .update(alerts)
-      .set({ isRead: true })
-      .where(and(eq(alerts.userId, userId), not(alerts.isRead), which))
+      .set({ isRead: true, ...shown })
+      .where(and(eq(alerts.userId, id), not(alerts.isRead), isNotOwnSignIn(sessionId), which))
   }
 
   route(alertRoutes.list, ({ caller, query, language }) =>
@@ -30,10 +35,15 @@ export function registerAlerts({ deps, route, scheduler }: Api, subjects: AlertS
   route(alertRoutes.unread, async ({ caller }) => ({
     count: await countUnreadAlerts(db, subjects, { ...caller, now: clock.now() }),
   }))
-  route(alertRoutes.markRead, ({ caller, params }) => markRead(caller.id, eq(alerts.id, params.id)))
+  route(alertRoutes.markRead, ({ caller, params }) => markRead(caller, eq(alerts.id, params.id)))
   route(alertRoutes.markAllRead, ({ caller, body }) =>
-    markRead(caller.id, lte(alerts.id, body.upToId)),
+    markRead(caller, lte(alerts.id, body.upToId)),
   )
+
+  route(alertRoutes.away, async ({ caller, language }) => ({
+    away: await readAway(db, caller, language),
+  }))
+  route(alertRoutes.markShown, ({ caller, body }) => markShown(db, caller, body))
 
   route(alertRoutes.settings, async ({ caller }) => {
     const [settings] = await db

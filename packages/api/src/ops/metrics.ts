@@ -8,8 +8,7 @@ import type { Deps } from '../platform/deps'
 import type { Api } from '../platform/domain'
 import type { SharedBus } from '../platform/live/shared-bus'
 import { readLastAudit } from './audits'
-
-type AddGauge = (name: string, help: string, labelNames?: string[]) => Gauge
+import { type AddGauge, watchTexts } from './text-metrics'
 
 const secondsBuckets = [0.005, 0.025, 0.1, 0.5, 2, 10]
 
@@ -89,11 +88,12 @@ export function createMonitor({ app, deps }: Api, live: SharedBus): FastifyInsta
   const peers = addGauge('live_peers', 'Other nodes that this one hears')
   const isDatabaseUp = addGauge('database_up', '0 when the money gauges could not be read')
   const readMoney = watchMoney(deps, addGauge)
+  const readTexts = watchTexts(deps, addGauge)
 
   return fastify().get('/metrics', async (_, reply) => {
     sockets.set(app.websocketServer.clients.size)
     peers.set(live.countPeers())
-    await readMoney().then(
+    await Promise.all([readMoney(), readTexts()]).then(
       () => isDatabaseUp.set(1),
       () => isDatabaseUp.set(0),
     )

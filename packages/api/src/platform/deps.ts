@@ -1,4 +1,4 @@
-import type { Service } from '@snp/contract'
+import type { Country, Service } from '@snp/contract'
 import type { Database } from '@snp/db'
 import type { Provider, SmsGateway } from '@snp/providers'
 import type { Logger } from 'pino'
@@ -21,6 +21,8 @@ export interface Deps {
   /** Without it, videos have no poster and no small copy. */
   hasFfmpeg: boolean
   sms: SmsGateway
+  /** How many SMS the owner pays for each day, and the countries in which new numbers are texted. */
+  smsPolicy: { dailyBudget: number; countries: Country[] }
   /** Makes the six digits that an SMS carries. */
   makeCode(): string
   /** Only a demo has it: a fixed code in place of its sample operators' authenticator. */

@@ -1,5 +1,5 @@
 import type { Rate } from '@snp/contract'
-import { quotas } from '@snp/db'
+import { type Db, quotas } from '@snp/db'
 import { lte, sql } from 'drizzle-orm'
 import { secondsAfter } from './clock'
 import type { Deps } from './deps'
@@ -7,7 +7,7 @@ import { refuse } from './refusal'
 
 /** Counts against a limit that all nodes share, and refuses past it. Subjects are stored hashed. */
 export async function spendQuota(
-  { db, clock, vault, isRateLimited }: Deps,
+  { db, clock, vault, isRateLimited }: Omit<Deps, 'db'> & { db: Db },
   subject: string,
   rate: Rate,
   cost = 1,

@@ -1,3 +1,6 @@
+import { noticeTexts } from '../../src/account/notices'
+import { demoService } from '../../src/demo/service'
+import { writeOut } from '../../src/texts/send'
 import { openSocket, pin, signInByCode } from './client'
 
 export const codeOf = async (reply) => (await reply).body?.code
@@ -45,6 +48,10 @@ export async function guessWrong(device, times) {
   return codes
 }
 
+const notices = Object.values(noticeTexts).flatMap((wording) =>
+  ['en', 'fr'].map((language) => writeOut({ service: demoService }, { wording, language })),
+)
+
 /** A gateway that keeps what it is given, to pass to `startServer` as `sms`. */
 export function createInbox() {
   const texts = []
@@ -55,7 +62,9 @@ export function createInbox() {
       texts.push({ phone, text })
     },
     noticesTo: ({ phone }) =>
-      texts.filter((sms) => sms.phone === phone && !/\d{6}/.test(sms.text)).map(({ text }) => text),
+      texts
+        .filter((sms) => sms.phone === phone && notices.includes(sms.text))
+        .map(({ text }) => text),
   }
   return inbox
 }

@@ -25,6 +25,7 @@ export const accountAlerts = {
   },
   'pin.reset': {
     ...devices,
+    hasOwnText: true,
     en: 'A new PIN was asked for. No money can leave your wallet for 24 hours',
     fr: 'Un nouveau code PIN a été demandé. Aucune sortie d’argent pendant 24 heures',
   },
@@ -40,11 +41,13 @@ export const accountAlerts = {
   },
   'pin.voided': {
     ...devices,
+    hasOwnText: true,
     en: 'Support reset your PIN and signed every device out',
     fr: 'L’assistance a réinitialisé votre code PIN et déconnecté tous les appareils',
   },
   'number.change_asked': {
     ...devices,
+    hasOwnText: true,
     en: 'Your account moves to a new number in 24 hours. No money can leave until then',
     fr: 'Votre compte passe à un nouveau numéro dans 24 heures. Aucune sortie d’argent d’ici là',
   },

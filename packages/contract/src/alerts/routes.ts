@@ -78,6 +78,22 @@ export const maxUnreadCount = 100
 
 export const unreadSchema = z.object({ count: z.int() })
 
+/** The alerts from one id to another, both included. */
+const spanSchema = z.object({ fromId: idSchema, upToId: idSchema })
+
+const awaySchema = spanSchema.extend({
+  /** What other members paid, with the latest few of them. */
+  moneyIn: z.int(),
+  payers: z.array(personSchema),
+  payerCount: z.int(),
+  /** If `moneyIn` came in one payment. */
+  receiptId: idSchema.nullable(),
+  /** The most pressing of the `otherCount` alerts that are not about `moneyIn`. */
+  other: alertSchema.nullable(),
+  otherCount: z.int(),
+})
+export type Away = z.infer<typeof awaySchema>
+
 const alertSettingsSchema = z.object({
   mutedKinds: z.array(z.enum(alertKinds)).max(alertKinds.length),
 })
@@ -119,6 +135,19 @@ export const alertRoutes = {
     access: 'session',
     body: z.object({ upToId: idSchema }),
     rate: { max: 60, perSeconds: 60 },
+  }),
+  away: defineRoute({
+    method: 'GET',
+    path: '/notifications/away',
+    summary: 'A summary of the changes of money and security that no open app has shown',
+    reply: z.object({ away: awaySchema.nullable() }),
+  }),
+  markShown: defineRoute({
+    method: 'PUT',
+    path: '/notifications/shown',
+    summary: 'Say that some alerts were shown, so that no SMS follows them',
+    access: 'session',
+    body: spanSchema,
   }),
   settings: defineRoute({
     method: 'GET',

@@ -16,6 +16,16 @@ export const authErrors = {
     en: 'We could not send the SMS. Please try again.',
     fr: 'Nous n’avons pas pu envoyer le SMS. Veuillez réessayer.',
   },
+  sms_budget_spent: {
+    status: 429,
+    en: 'We cannot send any more codes today. Try again tomorrow, or contact support.',
+    fr: 'Nous ne pouvons plus envoyer de codes aujourd’hui. Réessayez demain ou contactez l’assistance.',
+  },
+  country_not_served: {
+    status: 422,
+    en: 'This service is not available for numbers of that country.',
+    fr: 'Ce service n’est pas disponible pour les numéros de ce pays.',
+  },
   confirmation_required: {
     status: 403,
     en: 'Enter your PIN to confirm this device.',

@@ -19,25 +19,6 @@ export const numberChanges = pgTable(
   (table) => [index().on(table.dueAt)],
 )
 
-export type NoticeKind = 'pinReset' | 'pinVoided' | 'numberChangeAsked' | 'numberChanged'
-
-/** Warnings by SMS that the gateway has not taken yet. */
-export const notices = pgTable(
-  'notices',
-  {
-    id: uuid().primaryKey(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id),
-    /** Only for a number that the member no longer has. */
-    sealedPhone: text(),
-    kind: text().$type<NoticeKind>().notNull(),
-    createdAt: time().notNull(),
-    dueAt: time().notNull(),
-  },
-  (table) => [index().on(table.dueAt)],
-)
-
 /** What a session told support about the account that it opened. */
 export const helpRequests = pgTable(
   'help_requests',

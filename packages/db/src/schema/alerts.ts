@@ -28,6 +28,10 @@ export const alerts = pgTable(
     /** Alerts with the same key are raised once. */
     onceKey: text(),
     isRead: boolean().notNull(),
+    /** It is about money or security, and no open app has shown it yet. */
+    isUnshown: boolean().notNull().default(false),
+    /** When it goes by SMS. Null once it has gone, or an app has shown it. */
+    textDueAt: time(),
     createdAt: time().notNull(),
   },
   (table) => [
@@ -35,6 +39,7 @@ export const alerts = pgTable(
     uniqueIndex('notifications_once')
       .on(table.userId, table.onceKey)
       .where(sql`${table.onceKey} is not null`),
+    index('notifications_to_text').on(table.textDueAt).where(sql`${table.textDueAt} is not null`),
     // For pruning. A payment's alert has an amount, so no payment pays for this index.
     index('notifications_by_age')
       .on(table.event, table.createdAt)

@@ -3,6 +3,7 @@ import type { Probe } from '../shared/adapter'
 import { fault } from '../shared/fault'
 import { addressSchema } from '../shared/settings'
 import { createWire, timeoutsMs, type WireOptions } from '../shared/wire'
+import { isGsmText } from './alphabet'
 import type { SmsGateway } from './gateway'
 
 export const kannelSettingsSchema = z.object({
@@ -13,9 +14,6 @@ export const kannelSettingsSchema = z.object({
     .string()
     .regex(/^(\+?\d{3,15}|[A-Za-z0-9 ]{1,11})$/, 'must be a number, or 11 letters at most'),
 })
-
-/** Characters of the GSM alphabet, in which an SMS holds 160. Any other needs UCS-2, and 70. */
-const gsmText = /^[\n A-Za-z0-9!"#$%&'()*+,\-./:;<=>?@_àäèéìñòöùüÉÇ]*$/
 
 export function createKannel(
   settings: z.infer<typeof kannelSettingsSchema>,
@@ -39,7 +37,7 @@ export function createKannel(
 
   return {
     send(phone, text) {
-      const coding = gsmText.test(text) ? '0' : '2'
+      const coding = isGsmText(text) ? '0' : '2'
       return call({ from: settings.SENDER, to: phone, text, coding, charset: 'UTF-8' }, 202)
     },
     // Kannel checks the password (403) before it misses the recipient (400).

@@ -1,48 +1,52 @@
-import type { Language } from '@snp/contract'
+import type { Language, Wording } from '@snp/contract'
 import { type Db, smsCodes } from '@snp/db'
 import { and, eq, gt, lt, lte, sql } from 'drizzle-orm'
-import { sendText } from '../../members/texts'
-import { day, hour, minute, secondsAfter } from '../../platform/clock'
+import { minute, secondsAfter } from '../../platform/clock'
 import type { Deps } from '../../platform/deps'
-import { spendQuota } from '../../platform/quota'
 import { refuse } from '../../platform/refusal'
+import { sendText } from '../../texts/send'
+import { type CodeSubject, chooseShare, countForAddress, countForNumber } from './code-limits'
 
 export const codeLifeSeconds = 5 * minute
 const maxTries = 5
-const codeRates = {
-  numberHourly: { max: 10, perSeconds: hour },
-  numberDaily: { max: 20, perSeconds: day },
-  // A whole mobile carrier can sit behind one address.
-  address: { max: 2_000, perSeconds: hour },
-}
 
-/** A code works only for the purpose that it was sent for. */
-export interface CodeSubject {
-  purpose: 'signIn' | 'resetPin' | 'changeNumber'
-  phone: string
+export const codeTexts: Record<CodeSubject['purpose'], Wording> = {
+  signIn: {
+    en: '{service} sign-in code: {code}. Never share it.',
+    fr: 'Code de connexion {service} : {code}. Ne le partagez jamais.',
+  },
+  resetPin: {
+    en: '{service} code to reset your PIN: {code}. Never share it.',
+    fr: 'Code {service} pour changer votre PIN : {code}. Ne le partagez jamais.',
+  },
+  changeNumber: {
+    en: '{service} code to move an account to this number: {code}. Never share it.',
+    fr: 'Code {service} pour transférer un compte sur ce numéro : {code}. Ne le partagez jamais.',
+  },
 }
 
 export async function sendCode(
   deps: Deps,
-  { purpose, phone }: CodeSubject,
+  subject: CodeSubject,
   { language, address }: { language: Language; address: string },
 ): Promise<void> {
-  const { db, vault, clock, log } = deps
-  // By purpose, since anyone can ask for a number's sign-in codes.
-  async function countForNumber(codes: 1 | -1): Promise<void> {
-    await spendQuota(deps, `codes-hourly ${purpose} ${phone}`, codeRates.numberHourly, codes)
-    await spendQuota(deps, `codes-daily ${purpose} ${phone}`, codeRates.numberDaily, codes)
-  }
-  await countForNumber(1)
-  await spendQuota(deps, `codes-from ${address}`, codeRates.address)
+  const { db, vault, clock } = deps
+  const { purpose, phone } = subject
+  await countForNumber(deps, subject, 1)
+  await countForAddress(deps, address, 1)
 
   const code = deps.makeCode()
-  await sendText(deps, { phone, kind: purpose, language, code }).catch(async (error: unknown) => {
-    log.error({ err: error }, 'SMS not sent')
+  const share = await chooseShare(deps, subject)
+  const wording = codeTexts[purpose]
+  const outcome = await sendText(deps, { phone, share, language, wording, values: { code } })
+  if (outcome !== 'sent') {
     // An outage must not lock the number out. The code is never stored, so this gives no guesses.
-    await countForNumber(-1)
+    await countForNumber(deps, subject, -1)
+    // This answer can tell a member's number from a new one, so it still counts for the address.
+    if (outcome === 'overBudget') throw refuse('sms_budget_spent')
+    await countForAddress(deps, address, -1)
     throw refuse('sms_unavailable')
-  })
+  }
 
   const subjectHash = vault.digest(purpose, phone)
   const fresh = {
