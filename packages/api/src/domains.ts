@@ -12,6 +12,7 @@ import { registerPauses } from './money/pauses/routes'
 import { registerRefunds } from './money/refunds/routes'
 import { registerRequests } from './money/requests/routes'
 import { registerSends } from './money/sends/routes'
+import { registerSplits } from './money/splits/routes'
 import { registerTransfers } from './money/transfers/routes'
 import { registerWallet } from './money/wallet/routes'
 import { followAlerts } from './people/alert-subject'
@@ -41,6 +42,7 @@ export const domains: Domain[] = [
   registerWallet,
   registerSends,
   registerRequests,
+  registerSplits,
   registerRefunds,
   registerMethods,
   registerTransfers,

@@ -54,6 +54,7 @@ for (const [, me, other] of sides) {
   const id = crypto.randomUUID()
   me.live.send({ type: 'message.send', id, recipientId: other.id, text: 'Salut' })
   await vi.waitUntil(() => other.live.frames.some(({ message }) => message?.id === id), 30_000)
+  await me.send(other, 100)
   me.request = (await me.pay('/requests', { payerId: other.id, amount: 500 })).body
 }
 
@@ -89,13 +90,14 @@ const reads = {
   '/notifications': () => ['/notifications'],
   '/payees': () => ['/payees'],
   '/payees/{id}': (_, other) => [`/payees/${other.id}`],
+  '/payers': () => ['/payers'],
   '/requests': () => ['/requests'],
   '/requests/{id}': (me, other) => [me, other].map(({ request }) => `/requests/${request.id}`),
 }
 
 /** Routes about oneself or one's own money, whose records outlast a block, and operators' routes. */
 const showsNobodyElse =
-  /^\/(me|health|interests|wallet|transactions|attempts|methods|spending|statements?|providers|stand-in|console|operator|support)\b|\/(unread|settings|availability)$/
+  /^\/(me|health|interests|wallet|transactions|splits|attempts|methods|spending|statements?|providers|stand-in|console|operator|support)\b|\/(unread|settings|availability|payers\/\{id\})$/
 
 /** The addresses that answer with something of the other member. */
 async function sightings(me, other) {
@@ -125,6 +127,7 @@ it('covers every route that reads', async () => {
 describe.each(sides)('after a block, the %s', (_, me, other) => {
   it('sees nothing of the other', async () => {
     expect((await sightings(me, other)).seen).toEqual([])
+    expect((await me.get(`/payers/${other.id}`)).body).toEqual({ mayBeAsked: false })
     expect((await me.get('/discover')).bytes.includes(other.id)).toBe(false)
     expect((await me.get(`/users/${witness.id}`)).body.mutualFriends).toEqual([])
   })

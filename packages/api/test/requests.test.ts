@@ -1,4 +1,6 @@
-import { moneyRequests } from '@snp/db'
+import { shareEqually } from '@snp/contract'
+import { moneyRequests, splits } from '@snp/db'
+import fc from 'fast-check'
 import { describe, expect, it } from 'vitest'
 import { befriend, pin, readAll, startServer } from './support'
 
@@ -13,6 +15,14 @@ async function openRequest(balance = 10_000) {
   const pay = (key = undefined, body = { pin }) => payer.pay(`${path}/pay`, body, key)
   const status = async () => (await asker.get(path)).body.status
   return { asker, payer, ask, path, pay, status }
+}
+
+const members = (count) =>
+  Promise.all(Array.from({ length: count }, () => server.member({ balance: 100_000 })))
+
+async function requestAlertsOf(member) {
+  const { items } = (await member.get('/notifications')).body
+  return items.map(({ event }) => event).filter((event) => event.startsWith('request.'))
 }
 
 describe('a money request', () => {
@@ -91,7 +101,7 @@ describe('a money request', () => {
     expect((await payer.get('/requests?status=open')).body.items).toEqual([])
   })
 
-  it('is made once per key, within limits, and only of a friend', async () => {
+  it('is made once per key, within limits, and not of someone who stopped following', async () => {
     const { asker, payer, ask } = await openRequest()
     const key = crypto.randomUUID()
     const [one, again] = await Promise.all([ask({}, key), ask({}, key)])
@@ -103,6 +113,59 @@ describe('a money request', () => {
     expect(await readAll(payer, '/requests?limit=2')).toHaveLength(3)
     await payer.delete(`/users/${asker.id}/follow`)
     expect((await ask()).body.code).toBe('not_friends')
+  })
+
+  it('can be made of a follower, or of someone whose payment was kept, and of nobody else', async () => {
+    const [seller, follower, buyer, refunded, followed, paid] = await members(6)
+    await follower.put(`/users/${seller.id}/follow`)
+    await seller.put(`/users/${followed.id}/follow`)
+    await buyer.send(seller, 500)
+    const { pairId } = (await refunded.send(seller, 500)).body
+    await seller.pay(`/transactions/${pairId}/send-back`, { pin })
+    // Returning a stranger's money must not let that stranger ask for more.
+    const bait = (await seller.send(paid, 100)).body
+    await paid.pay(`/transactions/${bait.pairId}/send-back`, { pin })
+
+    const answers = []
+    for (const { id } of [follower, buyer, refunded, followed, paid]) {
+      const { body } = await seller.pay('/requests', { payerId: id, amount: 500 })
+      answers.push([body.code ?? body.status, (await seller.get(`/payers/${id}`)).body.mayBeAsked])
+    }
+    expect(answers).toEqual([
+      ...Array(2).fill(['open', true]),
+      ...Array(3).fill(['not_friends', false]),
+    ])
+    expect((await seller.get('/payers')).body.items).toMatchObject([{ id: buyer.id }])
+  })
+
+  it('is listed with the others between the same two, in both directions', async () => {
+    const { asker, payer } = await openRequest()
+    const other = await server.member()
+    await befriend(asker, other)
+    await asker.pay('/requests', { payerId: other.id, amount: 300 })
+    await payer.pay('/requests', { payerId: asker.id, amount: 700 })
+    expect(await readAll(asker, `/requests?limit=1&counterpartyId=${payer.id}`)).toMatchObject([
+      { amount: 700, direction: 'incoming' },
+      { amount: 2_500, direction: 'outgoing' },
+    ])
+  })
+
+  it('takes one reminder a day, from its asker, which replaces its alert', async () => {
+    const { asker, payer, path, pay } = await openRequest()
+    const remind = async () => (await asker.post(`${path}/remind`)).body.code
+    expect((await payer.post(`${path}/remind`)).status).toBe(404)
+    expect((await Promise.all([remind(), remind()])).sort()).toEqual([
+      'already_reminded',
+      undefined,
+    ])
+    await server.advance(86_000)
+    expect(await remind()).toBe('already_reminded')
+    await server.advance(400)
+    expect(await remind()).toBeUndefined()
+    expect(await requestAlertsOf(payer)).toEqual(['request.reminded'])
+    await pay()
+    expect(await remind()).toBe('request_closed')
+    expect(await requestAlertsOf(payer)).toEqual(['request.received.paid'])
   })
 
   it('names the request that a reused key made', async () => {
@@ -129,5 +192,127 @@ describe('a money request', () => {
     const alerts = items.filter(({ path }) => `/${path}` === request.path)
     expect(alerts).toMatchObject([{ event: `request.received.${status}` }])
     expect(alerts[0].body).not.toContain('asks you')
+  })
+})
+
+describe('a split bill', () => {
+  async function gather() {
+    const [asker, ...payers] = await members(4)
+    for (const payer of payers) await payer.put(`/users/${asker.id}/follow`)
+    const ids = payers.map(({ id }) => id)
+    const bill = { ...shareEqually(10_001, ids, true), note: 'Maquis' }
+    const split = async (change = {}, key = undefined) =>
+      (await asker.pay('/splits', { ...bill, ...change }, key)).body
+    const statuses = async ({ id }) =>
+      (await asker.get(`/splits/${id}`)).body.requests.map(({ status }) => status)
+    return { asker, payers, ids, bill, split, statuses }
+  }
+
+  it('brings in the bill less one’s own share, to the franc, or asks nobody', async () => {
+    const { asker, payers, ids, split } = await gather()
+    const equal = fc
+      .tuple(fc.integer({ min: 400, max: 5_000 }), fc.subarray(ids, { minLength: 1 }), fc.boolean())
+      .map(([amount, payerIds, hasOwnShare]) => shareEqually(amount, payerIds, hasOwnShare))
+    const chosen = fc
+      .tuple(
+        fc.nat(2_000),
+        fc.array(fc.integer({ min: 100, max: 2_000 }), { minLength: 1, maxLength: 3 }),
+      )
+      .map(([ownShare, amounts]) => ({
+        amount: amounts.reduce((sum, amount) => sum + amount, ownShare),
+        ownShare,
+        shares: amounts.map((amount, index) => ({ payerId: ids[index], amount })),
+      }))
+    const slips = fc.constantFrom(0, 0, 0, 1, -1)
+    await fc.assert(
+      fc.asyncProperty(fc.oneof(equal, chosen), slips, async (bill, slip) => {
+        const before = await asker.balance()
+        const made = await split({ ...bill, amount: bill.amount + slip })
+        expect(made.code).toBe(slip ? 'shares_do_not_add_up' : undefined)
+        for (const payer of payers) {
+          for (const { id } of (await payer.get('/requests?status=open')).body.items)
+            await payer.pay(`/requests/${id}/pay`, { pin })
+        }
+        expect((await asker.balance()) - before).toBe(slip ? 0 : bill.amount - bill.ownShare)
+      }),
+      { seed: 18, numRuns: 16 },
+    )
+  })
+
+  it('is followed live by its asker, while each payer sees only their own share', async () => {
+    const { asker, payers, split, statuses } = await gather()
+    const made = await split()
+    expect([made.ownShare, ...made.requests.map(({ amount }) => amount)]).toEqual([
+      2_501, 2_500, 2_500, 2_500,
+    ])
+    const live = await asker.listen()
+    await payers[1].pay(`/requests/${made.requests[1].id}/pay`, { pin })
+    await expect
+      .poll(() => live.ofType('request.status')[0]?.request)
+      .toMatchObject({ splitId: made.id, status: 'paid' })
+    expect(await statuses(made)).toEqual(['open', 'paid', 'open'])
+    expect((await payers[0].get(`/splits/${made.id}`)).status).toBe(404)
+    expect((await payers[0].get('/requests')).body.items).toMatchObject([
+      { amount: 2_500, note: 'Maquis' },
+    ])
+    expect(JSON.stringify(await server.db.select().from(splits))).not.toContain('Maquis')
+  })
+
+  it('is made once per key', async () => {
+    const { asker, bill, split } = await gather()
+    const key = crypto.randomUUID()
+    const [one, again] = await Promise.all([split({}, key), split({}, key)])
+    expect(again.id).toBe(one.id)
+    const shares = bill.shares.map((share, index) => ({ ...share, amount: 2_499 + index }))
+    expect(await split({ shares }, key)).toMatchObject({
+      code: 'idempotency_key_reused',
+      details: { splitId: one.id },
+    })
+    expect(await readAll(asker, '/splits?limit=1')).toHaveLength(1)
+  })
+
+  it('asks nobody when one share is refused, and names that share', async () => {
+    const { asker, payers, ids, bill, split } = await gather()
+    const stranger = await server.member()
+    for (const [payerId, amount, code] of [
+      [stranger.id, 100, 'not_friends'],
+      [stranger.id, 99, 'amount_too_small'],
+      [ids[0], 100, 'payer_repeated'],
+    ]) {
+      const change = { amount: bill.amount + amount, shares: [...bill.shares, { payerId, amount }] }
+      expect(await split(change)).toMatchObject({ code, details: { payerId } })
+    }
+    expect((await split({ amount: 7_499, ownShare: -1 })).code).toBe('shares_do_not_add_up')
+    expect((await asker.get('/splits')).body.items).toEqual([])
+    expect(await requestAlertsOf(payers[0])).toEqual([])
+  })
+
+  it('reminds, then cancels, only the shares that are open', async () => {
+    const { asker, payers, split, statuses } = await gather()
+    const made = await split()
+    await payers[0].pay(`/requests/${made.requests[0].id}/pay`, { pin })
+    await payers[1].put(`/users/${asker.id}/block`)
+    await asker.post(`/splits/${made.id}/remind`)
+    expect((await asker.post(`/splits/${made.id}/remind`)).body.code).toBe('already_reminded')
+    const alerts = await Promise.all(payers.map(requestAlertsOf))
+    expect(alerts.map((events) => events.includes('request.reminded'))).toEqual([
+      false,
+      false,
+      true,
+    ])
+    await asker.post(`/splits/${made.id}/cancel`)
+    expect(await statuses(made)).toEqual(['paid', 'cancelled', 'cancelled'])
+  })
+
+  it('keeps the share of a payer who has left, with no name', async () => {
+    const { asker, split } = await gather()
+    const leaver = await server.member()
+    await leaver.put(`/users/${asker.id}/follow`)
+    const { id } = await split(shareEqually(1_000, [leaver.id], true))
+    await leaver.delete('/me', { pin })
+    await server.advance(3_600)
+    const { body } = await asker.get(`/splits/${id}`)
+    expect(body.requests).toMatchObject([{ amount: 500, status: 'cancelled' }])
+    expect(JSON.stringify(body)).not.toContain(leaver.handle)
   })
 })

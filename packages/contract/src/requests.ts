@@ -14,7 +14,7 @@ import { personSchema, pinSchema } from './member'
 import { noteSchema } from './sends'
 import { amountSchema, transactionSchema } from './transaction'
 
-export const requestLimits = { openPerFriend: 3, lifeDays: 14 } as const
+export const requestLimits = { openPerPayer: 3, lifeDays: 14, hoursBetweenReminders: 24 } as const
 export const requestRate: Rate = { max: 100, perSeconds: 86_400 }
 
 const requestStatuses = ['open', 'paid', 'refunded', 'declined', 'cancelled', 'expired'] as const
@@ -33,6 +33,10 @@ export const moneyRequestSchema = z.object({
   refundedAmount: z.int(),
   /** The caller's own send or receipt, once paid. */
   transactionId: idSchema.nullable(),
+  /** The bill of which it is a share. Only the member who asks can read that. */
+  splitId: idSchema.nullable(),
+  /** When the next reminder may go. Null until one has. */
+  remindableAt: timeSchema.nullable(),
   createdAt: timeSchema,
   expiresAt: timeSchema,
   version: versionSchema,
@@ -47,7 +51,7 @@ export const requestRoutes = {
   create: defineRoute({
     method: 'POST',
     path: '/requests',
-    summary: 'Ask a friend for money',
+    summary: 'Ask a follower, or a member who has paid the caller, for money',
     isIdempotent: true,
     body: z.object({ payerId: idSchema, amount: amountSchema, note: noteSchema.nullish() }),
     reply: moneyRequestSchema,
@@ -57,7 +61,10 @@ export const requestRoutes = {
     method: 'GET',
     path: '/requests',
     summary: 'Requests made and received, newest first',
-    query: pageQuery.extend({ status: z.literal('open').optional() }),
+    query: pageQuery.extend({
+      status: z.literal('open').optional(),
+      counterpartyId: idSchema.optional(),
+    }),
     reply: pageOf(moneyRequestSchema),
   }),
   read: defineRoute({
@@ -76,6 +83,26 @@ export const requestRoutes = {
     body: z.object({ pin: pinSchema }),
     reply: transactionSchema,
     status: 201,
+  }),
+  remind: defineRoute({
+    method: 'POST',
+    path: '/requests/:id/remind',
+    summary: 'Remind the payer of an open request, once a day at most',
+    params: idParams,
+    reply: moneyRequestSchema,
+  }),
+  recentPayers: defineRoute({
+    method: 'GET',
+    path: '/payers',
+    summary: 'The members who paid the caller most recently, and so can be asked',
+    reply: pageOf(personSchema),
+  }),
+  payer: defineRoute({
+    method: 'GET',
+    path: '/payers/:id',
+    summary: 'Whether the caller may ask this member for money',
+    params: idParams,
+    reply: z.object({ mayBeAsked: z.boolean() }),
   }),
   decline: defineRoute({
     method: 'POST',

@@ -21,6 +21,7 @@ import { readMediaOf } from '../media'
 import { readMe } from '../members/profile'
 import { toWallet } from '../money/ledger/views'
 import { readMethods, viewMethod } from '../money/methods/store'
+import { listSplits } from '../money/splits/read'
 import { readHistory } from '../money/wallet/history'
 import type { Deps } from '../platform/deps'
 import { listSessions } from './devices'
@@ -94,6 +95,7 @@ function listsOf(deps: Deps, userId: string): Record<string, Pages> {
         note: open(sealedNote),
       })),
     ),
+    splits: pagesOf((query) => listSplits(deps, userId, query)),
     posts: walk(posts, posts.id, isOwnPost, async (rows) => {
       const media = await readMediaOf(
         db,

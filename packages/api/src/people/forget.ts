@@ -5,9 +5,10 @@ import {
   followRequests,
   moneyRequests,
   mutes,
+  splits,
   suggestionLists,
 } from '@snp/db'
-import { eq, or, sql } from 'drizzle-orm'
+import { and, eq, isNull, or, sql } from 'drizzle-orm'
 import { lockMembers } from '../members/lookups'
 
 /** Members locked at a time, so that a star's departure holds nobody up for long. */
@@ -52,7 +53,14 @@ export async function forgetSocialTraces(db: Db, id: string): Promise<void> {
     .delete(followRequests)
     .where(or(eq(followRequests.followerId, id), eq(followRequests.followeeId, id)))
   await db.delete(suggestionLists).where(eq(suggestionLists.userId, id))
+  const isAsked = eq(moneyRequests.payerId, id)
   await db
     .delete(moneyRequests)
-    .where(or(eq(moneyRequests.requesterId, id), eq(moneyRequests.payerId, id)))
+    .where(or(eq(moneyRequests.requesterId, id), and(isAsked, isNull(moneyRequests.splitId))))
+  await db.delete(splits).where(eq(splits.requesterId, id))
+  // Her share of another member's bill stays, with no name, so that the bill still adds up.
+  await db
+    .update(moneyRequests)
+    .set({ status: 'cancelled' })
+    .where(and(isAsked, eq(moneyRequests.status, 'open')))
 }

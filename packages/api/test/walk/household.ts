@@ -44,6 +44,14 @@ export async function createHousehold(server: Awaited<ReturnType<typeof startSer
       .lookupId,
     cardLink: await idOf(owner.post('/methods/card-links')),
     request: await idOf(friend.pay('/requests', { payerId: owner.id, amount: 100, note: secret })),
+    split: await idOf(
+      owner.pay('/splits', {
+        amount: 300,
+        ownShare: 200,
+        shares: [{ payerId: friend.id, amount: 100 }],
+        note: secret,
+      }),
+    ),
     post: post.id,
     story: story.id,
     comment: await idOf(owner.post(`/posts/${post.id}/comments`, { text: secret })),
@@ -63,6 +71,7 @@ export async function createHousehold(server: Awaited<ReturnType<typeof startSer
     '/transactions',
     '/methods',
     '/requests',
+    '/splits',
     '/notifications',
     '/conversations',
     '/me/saved',

@@ -9,6 +9,11 @@ export const requestAlerts = {
     en: '{name} asks you for {amount} XOF',
     fr: '{name} vous demande {amount} XOF',
   },
+  'request.reminded': {
+    ...request,
+    en: 'Reminder: {name} asks you for {amount} XOF',
+    fr: 'Rappel : {name} vous demande {amount} XOF',
+  },
   'request.received.paid': {
     ...request,
     en: '{name} asked you for {amount} XOF, and you paid',

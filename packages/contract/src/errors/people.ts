@@ -33,13 +33,28 @@ export const peopleErrors = {
   },
   not_friends: {
     status: 422,
-    en: 'You can request money only from a friend: someone you follow who follows you.',
-    fr: 'Vous ne pouvez demander de l’argent qu’à un ami : une personne que vous suivez et qui vous suit.',
+    en: 'You can request money only from someone who follows you or has paid you.',
+    fr: 'Vous ne pouvez demander de l’argent qu’à une personne qui vous suit ou qui vous a déjà payé.',
   },
   too_many_requests_open: {
     status: 422,
-    en: 'This friend already has {max} of your requests to answer. Cancel one first.',
-    fr: 'Cet ami a déjà {max} de vos demandes en attente. Annulez-en une d’abord.',
+    en: 'This person already has {max} of your requests to answer. Cancel one first.',
+    fr: 'Cette personne a déjà {max} de vos demandes en attente. Annulez-en une d’abord.',
+  },
+  already_reminded: {
+    status: 422,
+    en: 'A reminder has already gone. You can send one a day.',
+    fr: 'Un rappel est déjà parti. Vous pouvez en envoyer un par jour.',
+  },
+  shares_do_not_add_up: {
+    status: 422,
+    en: 'The shares must add up to the bill exactly.',
+    fr: 'La somme des parts doit être exactement égale à l’addition.',
+  },
+  payer_repeated: {
+    status: 422,
+    en: 'Each person has one share of a bill.',
+    fr: 'Chaque personne a une seule part de l’addition.',
   },
   request_closed: {
     status: 422,

@@ -1,5 +1,6 @@
 import { alerts, type MoneyRequestRow, moneyRequests } from '@snp/db'
 import { and, eq, inArray, lte, type SQL } from 'drizzle-orm'
+import { raiseAlert } from '../../alerts/raise'
 import { type Commit, inCommit } from '../../platform/commit'
 import type { Deps } from '../../platform/deps'
 import { announce, statusAt } from './view'
@@ -7,8 +8,29 @@ import { announce, statusAt } from './view'
 const expiriesPerCommit = 200
 
 /** The `onceKey` of the alert that asks the payer, by which it is found again. */
-export function askingKeyOf({ id }: MoneyRequestRow): string {
+function askingKeyOf({ id }: MoneyRequestRow): string {
   return `request ${id}`
+}
+
+function isAskingAlertOf(row: MoneyRequestRow): SQL | undefined {
+  return and(eq(alerts.userId, row.payerId), eq(alerts.onceKey, askingKeyOf(row)))
+}
+
+/** A request has one alert in its payer's list, so a reminder replaces the one before. */
+export async function alertPayer(
+  commit: Commit,
+  row: MoneyRequestRow,
+  event: 'request.received' | 'request.reminded',
+): Promise<void> {
+  await commit.tx.delete(alerts).where(isAskingAlertOf(row))
+  await raiseAlert(commit, {
+    userId: row.payerId,
+    actorId: row.requesterId,
+    refId: row.id,
+    amount: row.amount,
+    event,
+    onceKey: askingKeyOf(row),
+  })
 }
 
 /** The one way that a request changes: both members hear, and the payer's alert stops asking. */
@@ -25,7 +47,7 @@ export async function changeRequests(
       await tx
         .update(alerts)
         .set({ event: `request.received.${status}` })
-        .where(and(eq(alerts.userId, row.payerId), eq(alerts.onceKey, askingKeyOf(row))))
+        .where(isAskingAlertOf(row))
     }
     await announce(commit, row)
   }

@@ -14,6 +14,13 @@ export function isOpenAt(now: Date): SQL | undefined {
   return and(eq(moneyRequests.status, 'open'), gt(moneyRequests.expiresAt, now))
 }
 
+function isBetween(one: string, other: string): SQL | undefined {
+  return or(
+    and(eq(requesterId, one), eq(payerId, other)),
+    and(eq(requesterId, other), eq(payerId, one)),
+  )
+}
+
 /** Paying, declining and cancelling all take this lock, so only the first of them happens. */
 export async function lockRequest(tx: Db, id: string): Promise<MoneyRequestRow> {
   const [row] = await tx.select().from(moneyRequests).where(eq(moneyRequests.id, id)).for('update')
@@ -45,10 +52,16 @@ export async function readRequest(deps: Deps, memberId: string, id: string): Pro
 export async function listRequests(
   deps: Deps,
   memberId: string,
-  { status, cursor, limit }: PageQuery & { status?: 'open' },
+  {
+    status,
+    counterpartyId,
+    cursor,
+    limit,
+  }: PageQuery & { status?: 'open'; counterpartyId?: string },
 ): Promise<Page<MoneyRequest>> {
   const which = and(
     status && isOpenAt(deps.clock.now()),
+    counterpartyId ? isBetween(memberId, counterpartyId) : undefined,
     isPast(cursor, createdAt, moneyRequests.id),
   )
   const requests = await selectRequests(deps, memberId, which, limit + 1)

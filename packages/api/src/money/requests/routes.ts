@@ -1,11 +1,16 @@
 import { requestRate, requestRoutes } from '@snp/contract'
+import { moneyRequests } from '@snp/db'
+import { eq } from 'drizzle-orm'
 import type { Api } from '../../platform/domain'
+import { onlyPage } from '../../platform/paging'
 import { spendQuota } from '../../platform/quota'
 import { pinTryOf } from '../ledger/pin'
 import { closeRequest, payRequest } from './answer'
 import { expireRequests } from './changes'
 import { createRequest } from './create'
+import { mayAsk, readRecentPayers } from './payers'
 import { listRequests, readRequest } from './read'
+import { remindPayers } from './remind'
 
 export function registerRequests({ deps, route, scheduler }: Api): void {
   scheduler.add({ name: 'expire-requests', everySeconds: 5, run: () => expireRequests(deps) })
@@ -23,6 +28,19 @@ export function registerRequests({ deps, route, scheduler }: Api): void {
   route(requestRoutes.pay, ({ caller, key, params, body }) =>
     payRequest(deps, { ...pinTryOf(caller, body.pin), key, requestId: params.id }),
   )
+
+  route(requestRoutes.remind, async ({ caller, params }) => {
+    await remindPayers(deps, caller.id, eq(moneyRequests.id, params.id))
+    return readRequest(deps, caller.id, params.id)
+  })
+
+  route(requestRoutes.recentPayers, async ({ caller }) =>
+    onlyPage(await readRecentPayers(deps.db, caller.id)),
+  )
+
+  route(requestRoutes.payer, async ({ caller, params }) => ({
+    mayBeAsked: await mayAsk(deps.db, caller.id, params.id),
+  }))
 
   for (const [close, status] of [
     [requestRoutes.decline, 'declined'],

@@ -1,13 +1,18 @@
-import type { MoneyRequest, RequestStatus } from '@snp/contract'
+import { type MoneyRequest, type RequestStatus, requestLimits } from '@snp/contract'
 import { type MoneyRequestRow, users } from '@snp/db'
 import { inArray } from 'drizzle-orm'
 import { type PersonRow, personColumns, toPerson } from '../../members/person'
+import { hour, secondsAfter } from '../../platform/clock'
 import { type Commit, tell } from '../../platform/commit'
 import type { Vault } from '../../platform/vault'
 
 export function statusAt(now: Date, row: MoneyRequestRow): RequestStatus {
   if (row.refundedAmount === row.amount) return 'refunded'
   return row.status === 'open' && row.expiresAt <= now ? 'expired' : row.status
+}
+
+export function remindableAtOf({ remindedAt }: MoneyRequestRow): Date | null {
+  return remindedAt && secondsAfter(remindedAt, requestLimits.hoursBetweenReminders * hour)
 }
 
 /** The request as seen by whichever of its two members is not `counterparty`. */
@@ -28,6 +33,8 @@ export function toMoneyRequest(
     status,
     refundedAmount: row.refundedAmount,
     transactionId: isIncoming ? row.sendId : row.receiptId,
+    splitId: row.splitId,
+    remindableAt: remindableAtOf(row)?.toISOString() ?? null,
     createdAt: row.createdAt.toISOString(),
     expiresAt: row.expiresAt.toISOString(),
     // Time alone expires a request, before the write that raises its version.
