@@ -1,9 +1,12 @@
 import { z } from 'zod'
 import { defineRoute, idParams, idSchema, pageOf, pageQuery, timeSchema } from './core/route'
+import { textSchema } from './rules/text'
 import { transactionSchema } from './transaction'
 import { transactionTypeSchema } from './transaction-states'
 
 export const chartDays = 30
+
+export const historyLimits = { searchLength: 100, notesSearched: 500 } as const
 
 export const walletSchema = z.object({
   balance: z.int(),
@@ -37,6 +40,28 @@ export const historyFilter = z.object({
 })
 export type HistoryFilter = z.infer<typeof historyFilter>
 
+const historySearch = historyFilter.extend({
+  /** A name or handle, an amount, a reference, or words of a note. */
+  q: textSchema(historyLimits.searchLength).optional(),
+  counterpartyId: idSchema.optional(),
+})
+export type HistorySearch = z.infer<typeof historySearch>
+
+const noteReachSchema = z.object({
+  /** Given when `q` was not looked for in notes older than this. Ask again with it as `to`. */
+  notesSearchedFrom: timeSchema.optional(),
+})
+export type NoteReach = z.infer<typeof noteReachSchema>
+
+const totalsSchema = noteReachSchema.extend({
+  count: z.int(),
+  moneyIn: z.int(),
+  moneyOut: z.int(),
+  /** The part of `moneyIn` that the member has since sent back. */
+  sentBack: z.int(),
+})
+export type HistoryTotals = z.infer<typeof totalsSchema>
+
 const keyParams = z.object({ key: idSchema })
 
 export const walletRoutes = {
@@ -56,8 +81,15 @@ export const walletRoutes = {
     method: 'GET',
     path: '/transactions',
     summary: 'One’s transactions, newest first',
-    query: pageQuery.extend(historyFilter.shape),
-    reply: pageOf(transactionSchema),
+    query: pageQuery.extend(historySearch.shape),
+    reply: pageOf(transactionSchema).extend(noteReachSchema.shape),
+  }),
+  totals: defineRoute({
+    method: 'GET',
+    path: '/transactions/totals',
+    summary: 'The count and sums of the completed transactions that a search finds',
+    query: historySearch,
+    reply: totalsSchema,
   }),
   statement: defineRoute({
     method: 'GET',

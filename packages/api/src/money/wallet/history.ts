@@ -1,6 +1,7 @@
 import {
-  type HistoryFilter,
+  type HistorySearch,
   maxPageSize,
+  type NoteReach,
   type Page,
   type PageQuery,
   type Transaction,
@@ -11,7 +12,8 @@ import { personColumns } from '../../members/person'
 import type { Deps } from '../../platform/deps'
 import { isPast, toPage } from '../../platform/paging'
 import { toTransaction } from '../ledger/views'
-import { isInPeriod } from './period'
+import { resolveSearch } from './search'
+import { newestOf } from './selection'
 
 const newestFirst = [desc(transactions.createdAt), desc(transactions.id)]
 
@@ -31,41 +33,26 @@ export async function readTransactions(
   return rows.map(({ row, counterparty }) => toTransaction(vault, row, counterparty))
 }
 
-/** Read from the index, one probe for each, so that a newer release's types are listed too. */
-function typesOf(userId: string): SQL {
-  const firstAfter = (previous: SQL): SQL =>
-    sql`(select min(type) from ${transactions} where user_id = ${userId} and type > ${previous})`
-  return sql`with recursive used(name) as (
-      select ${firstAfter(sql`''`)}
-      union all select ${firstAfter(sql`used.name`)} from used where name is not null)
-    select name from used`
-}
-
 export async function readHistory(
   deps: Deps,
   userId: string,
-  { cursor, limit, ...filter }: HistoryFilter & PageQuery,
-): Promise<Page<Transaction>> {
-  const inRange = and(
-    eq(transactions.userId, userId),
-    isInPeriod(transactions.createdAt, filter),
-    isPast(cursor, transactions.createdAt, transactions.id),
-  )
-  // One index serves every filter: "all" merges the newest rows of each type.
-  const types = filter.type ? sql`select ${filter.type}::text` : typesOf(userId)
-  const ids = sql`select id from (${types}) wanted(name), lateral (
-    select id from ${transactions} where ${inRange} and type = wanted.name
-    order by created_at desc, id desc limit ${limit + 1}) newest`
+  { cursor, limit, ...search }: HistorySearch & PageQuery,
+): Promise<Page<Transaction> & NoteReach> {
+  const isNext = isPast(cursor, transactions.createdAt, transactions.id)
+  const { selections, notesSearchedFrom } = await resolveSearch(deps, userId, search)
+  const newest = selections.map((selection) => newestOf(selection, limit + 1, isNext))
+  const ids = sql`select id from (${sql.join(newest, sql` union all `)}) newest`
   const items = await readTransactions(
     deps,
     userId,
     sql`${transactions.id} = any(array(${ids}))`,
     limit + 1,
   )
-  return toPage(
+  const page = toPage(
     items,
     limit,
     ({ createdAt, id }) => [createdAt, id],
     (item) => item,
   )
+  return { ...page, notesSearchedFrom }
 }

@@ -10,6 +10,7 @@ import { hasStateWhere } from '../ledger/read'
 import { toWallet } from '../ledger/views'
 import { readHistory, readTransactions } from './history'
 import { sendStatement } from './statement'
+import { readTotals } from './totals'
 
 export function registerWallet({ deps, route }: Api): void {
   const { db, clock } = deps
@@ -38,6 +39,8 @@ export function registerWallet({ deps, route }: Api): void {
   })
 
   route(walletRoutes.history, ({ caller, query }) => readHistory(deps, caller.id, query))
+
+  route(walletRoutes.totals, ({ caller, query }) => readTotals(deps, caller.id, query))
 
   route(walletRoutes.statement, async (call) => sendStatement(deps, call.caller.id, call))
 

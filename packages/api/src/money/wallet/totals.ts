@@ -1,0 +1,64 @@
+import { type HistorySearch, type HistoryTotals, isOutgoing } from '@snp/contract'
+import { isNotAsMade, transactions } from '@snp/db'
+import { type SQL, sql } from 'drizzle-orm'
+import type { Deps } from '../../platform/deps'
+import { periodOf } from './period'
+import { keepRunningTotals, runningTotalStride, totalUpTo } from './running-totals'
+import { resolveSearch } from './search'
+import type { Selection } from './selection'
+
+type Sums = Record<'count' | 'total' | 'returned' | 'read', number>
+
+/** Whatever became of them, so that it reads nothing but an index. */
+function sumAsMade({ ranges, where }: Selection): SQL {
+  return sql`select wanted.name, count, total, 0, 0 from ${ranges}, lateral (
+    select count(*) as count, coalesce(sum(amount), 0) as total from ${transactions} where ${where}) made`
+}
+
+/** The same for a whole period, as the difference between two running totals. */
+function sumPeriod({ ranges }: Selection, userId: string, search: HistorySearch): SQL {
+  const { first, last } = periodOf(search)
+  const upTo = (time: string): SQL => totalUpTo(userId, sql`wanted.name`, time)
+  return sql`select wanted.name, greatest(0, closing.count - opening.count),
+      greatest(0, closing.total - opening.total), 0, closing.read
+    from ${ranges}, lateral ${upTo(last?.toISOString() ?? 'infinity')} closing,
+      lateral ${upTo(first ? new Date(first.getTime() - 1).toISOString() : '-infinity')} opening`
+}
+
+/** Takes out the few that did not complete, or were reversed. */
+function corrections({ ranges, where }: Selection): SQL {
+  return sql`select type, -(status <> 'completed')::int,
+      -(case status when 'completed' then reversed_amount else amount end), returned_amount, 0
+    from ${ranges}, lateral (select * from ${transactions} where ${where} and ${isNotAsMade} offset 0) changed`
+}
+
+/** The count and sums of what completed, less what support has reversed of it. */
+export async function readTotals(
+  deps: Deps,
+  userId: string,
+  search: HistorySearch,
+): Promise<HistoryTotals> {
+  const { selections, notesSearchedFrom } = await resolveSearch(deps, userId, search)
+  const isWholePeriod = !search.q && !search.counterpartyId
+  const parts = selections.flatMap((selection) => [
+    isWholePeriod ? sumPeriod(selection, userId, search) : sumAsMade(selection),
+    corrections(selection),
+  ])
+  const byType = await deps.db.rows<Sums & { type: string }>(sql`
+    select type, sum(count)::int as count, sum(total)::float8 as total,
+      sum(returned)::float8 as returned, max(read)::int as read
+    from (${sql.join(parts, sql` union all `)}) parts(type, count, total, returned, read) group by type`)
+  for (const { type, read } of byType) {
+    if (read >= runningTotalStride) await keepRunningTotals(deps.db, userId, type)
+  }
+  const sum = (rows: Sums[], figure: keyof Sums): number =>
+    rows.reduce((total, row) => total + row[figure], 0)
+  const incoming = byType.filter((row) => !isOutgoing(row))
+  return {
+    count: sum(byType, 'count'),
+    moneyIn: sum(incoming, 'total'),
+    moneyOut: sum(byType.filter(isOutgoing), 'total'),
+    sentBack: sum(incoming, 'returned'),
+    notesSearchedFrom,
+  }
+}
