@@ -1,4 +1,4 @@
-import { drawPhoto, readFixture } from '@snp/api/testing/media'
+import { colourOf, drawPhoto, readFixture } from '@snp/api/testing/media'
 import { button, expect, expectAccessible, shown, test } from './support'
 import { pick } from './support/picker'
 
@@ -82,27 +82,111 @@ test('a video that is too long is refused at once, and a short one plays', async
   await expect.poll(() => player.evaluate((video) => video.currentTime)).toBeGreaterThan(0.5)
 })
 
-test('a story’s draft survives a restart, and its photo is compressed', async ({
+test('a story’s draft survives a restart, never becomes a post’s, and its photos are compressed', async ({
   member,
   openApp,
 }) => {
   const awa = await member()
   const page = await openApp(awa, 'new/story')
   const buffer = await drawPhoto(3000, 2000).withMetadata({ orientation: 6 }).toBuffer()
-  await pick(page, [{ name: 'camera.jpg', mimeType: 'image/jpeg', buffer }], 'Take a photo')
-  await expect(page.getByRole('radio', { name: 'Photo 1 of 1' })).toBeVisible()
-  await page.getByLabel('Caption').fill('a'.repeat(2201))
+  await pick(page, [...(await photos(1)), { name: 'camera.jpg', mimeType: 'image/jpeg', buffer }])
+  await expect(page.getByRole('radio', { name: 'Story 2 of 2' })).toBeChecked()
+  await button(page, 'Add text').click()
+  const text = page.getByRole('textbox', { name: 'Text' })
+  await text.fill('a'.repeat(2201))
   await expect(shown(page, 'Use at most 2,200 characters.')).toBeVisible()
-  await expect(button(page, 'Share')).toBeDisabled()
-  await page.getByLabel('Caption').fill('Bonjour')
+  await expect(button(page, 'Done')).toBeDisabled()
+  await text.fill('Bonjour')
 
-  await page.reload()
-  await expect(page.getByLabel('Caption')).toHaveValue('Bonjour')
-  await button(page, 'Share').click()
+  await page.goto('/app/new/post')
+  await expect(page.getByLabel('Caption')).toHaveValue('')
+  await expect(button(page, 'Share')).toBeDisabled()
+  await page.goto('/app/new/story')
+  await button(page, 'Share 2').click()
+  await expect
+    .poll(async () => (await awa.get('/stories')).body.items[0]?.stories)
+    .toMatchObject([
+      { caption: '', media: [{ width: 101 }] },
+      { caption: 'Bonjour', media: [{ width: 1440, height: 2160 }] },
+    ])
+})
+
+test('a story’s draft and a waiting story that 0.1.0 saved are both sent', async ({
+  member,
+  openApp,
+}) => {
+  const awa = await member()
+  const page = await openApp(awa, 'wallet')
+  const story = { kind: 'story', audience: 'friends', items: [] }
+  const waiting = {
+    ...story,
+    caption: 'En attente',
+    clientId: crypto.randomUUID(),
+    isInDoubt: false,
+    halt: { cause: 'interrupted' },
+  }
+  const saved = {
+    draft: { draft: { ...story, caption: 'Brouillon' }, isPicking: false },
+    'post-outbox': { outgoing: [waiting] },
+  }
+  await page.goto('/health')
+  for (const [name, state] of Object.entries(saved)) {
+    await page.evaluate(
+      ([key, value]) => localStorage.setItem(key, value),
+      [`member/${awa.id}/store/${name}`, JSON.stringify({ state, version: 0 })],
+    )
+  }
+  await page.goto('/app/new/story')
+  await expect(shown(page, 'Brouillon')).toBeVisible()
   await expect(shown(page, 'Your story is shared')).toBeVisible()
-  expect((await awa.get('/stories')).body.items[0].stories).toMatchObject([
-    { caption: 'Bonjour', media: [{ width: 1440, height: 2160 }] },
-  ])
+  await button(page, 'Share').click()
+  await expect
+    .poll(async () => (await awa.get('/stories')).body.items[0].stories)
+    .toMatchObject(['En attente', 'Brouillon'].map((caption) => ({ caption, audience: 'friends' })))
+})
+
+test('a photo is turned and cropped as its frame showed', async ({ member, openApp }) => {
+  const awa = await member()
+  const page = await openApp(awa, 'new/post')
+  const blueLeft = { input: await drawPhoto(400, 400, '#0000ff').toBuffer(), gravity: 'west' }
+  const buffer = await drawPhoto(800, 400, '#ff0000').composite([blueLeft]).toBuffer()
+  await pick(page, [{ name: 'wide.jpg', mimeType: 'image/jpeg', buffer }])
+  await button(page, 'Crop and turn').click()
+  await button(page, 'Turn').click()
+  await page.getByRole('radio', { name: '1:1' }).click()
+  await expectAccessible(page)
+  // The blue half is now on top, and dragging down brings it into the frame.
+  await page.mouse.move(195, 200)
+  await page.mouse.down()
+  await page.mouse.move(195, 600, { steps: 8 })
+  await page.mouse.up()
+  await button(page, 'Done').click()
+  await button(page, 'Share').click()
+  await expect(shown(page, 'Your post is shared')).toBeVisible()
+  const [{ media }] = await postsOf(awa)
+  expect(media).toMatchObject([{ width: 400, height: 400 }])
+  const [red, , blue] = await colourOf((await awa.get(media[0].url)).bytes)
+  expect([red < 15, blue > 240]).toEqual([true, true])
+})
+
+test('words shared offline can be edited, outlast a look at the bin, and go by themselves', async ({
+  member,
+  openApp,
+}) => {
+  const awa = await member()
+  const page = await openApp(awa, 'new/post')
+  await page.getByLabel('Caption').fill('Bonjor')
+  await page.context().setOffline(true)
+  await button(page, 'Share').click()
+  await button(page, 'Edit').click()
+  await page.getByLabel('Caption').fill('Bonjour')
+  await button(page, 'Share').click()
+  await button(page, 'Discard').click()
+  await expect(page.getByText(/may have been shared/)).toHaveCount(0)
+  await button(page, 'Cancel').click()
+  await page.context().setOffline(false)
+  await expect(shown(page, 'Your post is shared')).toBeVisible()
+  expect(await postsOf(awa)).toMatchObject([{ caption: 'Bonjour' }])
 })
 
 test('a post whose reply was lost is made once, also after a restart', async ({

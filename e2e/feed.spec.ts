@@ -161,3 +161,51 @@ test('a post that the member may no longer see leaves their feed', async ({ memb
   await expect(shown(page, 'Pour tous')).toBeHidden()
   await expect.poll(() => savedQueries(page)).not.toContain('Pour tous')
 })
+
+test('a quiet week says so, and a suggestion stops being one at the tap', async ({
+  member,
+  openApp,
+}) => {
+  const interests = ['savings', 'wrestling', 'motors']
+  const [quiet, stranger, me] = await Promise.all([
+    member(),
+    member({ interests }),
+    member({ interests }),
+  ])
+  await me.put(`/users/${quiet.id}/follow`)
+  const page = await openApp(me)
+  await expect(shown(page, 'Nothing new this week')).toBeVisible()
+
+  await publish(stranger)
+  await page.reload()
+  await expect(shown(page, /^Suggested/)).toBeVisible()
+  await holdBack(page, /\/follow$/)
+  await button(page, /^Follow\b/).click()
+  await expect(button(page, /^Following/)).toBeVisible()
+  await expect(shown(page, /^Suggested/)).toBeHidden()
+})
+
+test('the feed stays under the reader’s eyes when her own post goes out', async ({
+  member,
+  openApp,
+}) => {
+  const awa = await member()
+  for (let number = 1; number <= 10; number++)
+    await publish(awa, { caption: `Note ${number}\n.\n.\n.` })
+  const me = await follower(member, awa)
+  // Her post would otherwise be suggested to the readers of other tests.
+  await me.put('/me/privacy', { isPrivate: true })
+  const page = await openApp(me, 'new/post')
+  const release = await holdBack(page, /\d\/posts$/)
+  await page.getByLabel('Caption').fill('La mienne')
+  await button(page, 'Share').click()
+  await shown(page, /^Note 10/).hover()
+  await page.mouse.wheel(0, 900)
+  const topOf = async () => Math.round((await shown(page, /^Note 5/).boundingBox()).y)
+  await expect.poll(topOf).toBeLessThan(600)
+  const before = await topOf()
+  release()
+  await expect(shown(page, 'Your post is shared')).toBeVisible()
+  await expect.poll(topOf).toBe(before)
+  await scrollUntil(page, -700, () => shown(page, 'La mienne').isVisible())
+})

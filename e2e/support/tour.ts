@@ -41,10 +41,15 @@ export async function planTour(member) {
   const pending = (await me.pay('/topups', { methodId, amount: 450_000 })).body
   const request = (await friend.pay('/requests', { payerId: me.id, amount: 250_000, note })).body
 
-  const post = await publish(me, { caption: note, mediaKeys: [await uploadPhoto(me)] })
+  const post = await publish(me, {
+    price: 487_500,
+    caption: note,
+    mediaKeys: [await uploadPhoto(me)],
+  })
   const story = await publish(me, { kind: 'story', caption: note })
   await publish(friend, { caption: note, mediaKeys: [await uploadPhoto(friend)] })
-  await publish(friend, { kind: 'story', mediaKeys: [await uploadPhoto(friend)] })
+  await me.put(`/posts/${post.id}/save`)
+  await publish(friend, { kind: 'story', price: 487_500, mediaKeys: [await uploadPhoto(friend)] })
   await friend.put(`/posts/${post.id}/like`)
   await friend.post(`/posts/${post.id}/comments`, { text: note })
   await say(me, friend, 'Bonjour !')
@@ -92,6 +97,9 @@ export async function planTour(member) {
     [`posts/${post.id}/media/0`],
     [`posts/${post.id}/edit`],
     [`posts/${post.id}/likes`],
+    [`posts/${post.id}/price`],
+    [`posts/${post.id}/share`],
+    ['saved'],
     [`stories/of/${friend.id}`, /^(Pause|Mettre en pause)$/],
     [`stories/${story.id}/viewers`],
     ['new/post'],

@@ -3,7 +3,7 @@ import { join } from 'node:path'
 import { screen } from '@testing-library/react-native'
 import * as Picker from 'expo-image-picker'
 import { Linking } from 'react-native'
-import { member, openApp, tap } from './support/app'
+import { member, openApp, tap, type } from './support/app'
 import { files } from './support/file-system'
 import { granted } from './support/permissions'
 
@@ -38,4 +38,29 @@ test('with the camera denied, a video from the gallery is still shared', async (
     { media: [{ type: 'video', durationSec: 2 }] },
   ])
   expect([...files.keys()]).toEqual([])
+})
+
+test('a story gets words, a mention and a price on its canvas', async () => {
+  const [awa, ami] = await Promise.all([member(), member({ displayName: 'Aminata' })])
+  await awa.put(`/users/${ami.id}/follow`)
+  await openApp(awa)
+  await tap('Add to your story')
+  await tap('Tap to write')
+  await type('Text', 'Merci @')
+  await tap(`Mention Aminata, @${ami.handle}`)
+  await tap('Done')
+  await tap('Change the background')
+  await tap('Add a price')
+  await type('Price in XOF', '12500')
+  await tap('Done')
+  await tap('Share')
+  await screen.findByText('Your story is shared')
+
+  expect((await awa.get('/stories')).body.items[0].stories).toMatchObject([
+    {
+      price: 12_500,
+      mentions: [{ id: ami.id }],
+      canvas: { ground: 'sunset', texts: [{ text: `Merci @${ami.handle}`, ink: 'white' }] },
+    },
+  ])
 })

@@ -2,7 +2,7 @@ import { publish } from '@snp/api/testing/posts'
 import { screen, waitFor } from '@testing-library/react-native'
 import { member, openApp, tap, type } from './support/app'
 
-test('a follower watches a story, then likes and comments on a post', async () => {
+test('a follower watches and answers a story, then likes and comments on a post', async () => {
   const awa = await member({ displayName: 'Awa Koné' })
   const reader = await member({ interests: ['heritage', 'languages', 'nature'] })
   await reader.put(`/users/${awa.id}/follow`)
@@ -15,6 +15,9 @@ test('a follower watches a story, then likes and comments on a post', async () =
   await tap('New story from Awa Koné')
   await tap('Pause')
   await screen.findByText(caption)
+  await tap('Reply')
+  await tap('React with 🔥')
+  await screen.findByText('Sent to Awa Koné')
   await tap('Close')
   await screen.findByLabelText('Seen story from Awa Koné')
 

@@ -57,6 +57,7 @@ test('the row has one’s own, then unseen, then seen, of people followed only',
     { id: first.id, isSeen: true, viewCount: null },
     { id: second.id, isSeen: false },
   ])
+  expect(await readAll(reader, '/stories?perAuthor=2')).toEqual(row)
   expect(idsOf(await readAll(reader, '/feed'))).not.toContain(first.id)
   expect(await readAll(reader, `/users/${early.id}/posts`)).toEqual([])
 })

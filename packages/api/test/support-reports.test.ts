@@ -3,7 +3,7 @@ import { addSampleOperators } from '../src/demo/operators'
 import { pin, readAll, startServer, uploadPhoto } from './support'
 import { eventsOf } from './support/devices'
 import { signInOperator } from './support/operator'
-import { publish } from './support/posts'
+import { canvasWith, publish } from './support/posts'
 
 const server = await startServer()
 await addSampleOperators(server.deps)
@@ -38,6 +38,18 @@ test('a reported post is shown with its picture, and hiding it closes all its re
   expect((await operator.get(`/support/media/${key}`)).status).toBe(404)
   const { items: log } = (await operator.get('/support/log')).body
   expect(log.filter(({ action }) => action === 'report.hide')).toMatchObject([{ reason }])
+})
+
+test('a story’s report holds every text of its canvas', async () => {
+  const [author, awa] = [await server.member(), await server.member()]
+  const story = await publish(author, {
+    kind: 'story',
+    canvas: canvasWith('Envoyez 5 000', 'Recevez 50 000'),
+  })
+  const filed = await report(awa, 'post', story)
+  await author.delete(`/posts/${story.id}`)
+  expect((await openReports())[0].content.text).toBe('Envoyez 5 000\nRecevez 50 000')
+  await decide(filed, 'dismiss')
 })
 
 test('support sees what was reported, whatever its author does, and every report of it', async () => {

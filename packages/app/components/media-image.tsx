@@ -24,6 +24,8 @@ interface MediaImageProps extends MediaFrameProps {
   /** The member tapped to see it, so a moving picture moves whatever it weighs. */
   isOpened?: boolean
   onLoad?(): void
+  /** Whoever gives it says the failure in its own words. */
+  onError?(): void
   children?: ReactNode
 }
 
@@ -40,6 +42,7 @@ export function MediaImage({
   label = '',
   isOpened = false,
   onLoad,
+  onError,
   children,
 }: MediaImageProps): ReactNode {
   const { key, url, placeholder } = media
@@ -78,11 +81,14 @@ export function MediaImage({
           accessible={Boolean(media.altText || label)}
           accessibilityLabel={media.altText || label}
           onLoad={onLoad}
-          onError={() => setFailure({ key, count: failures + 1, isWaiting: true })}
+          onError={() => {
+            setFailure({ key, count: failures + 1, isWaiting: true })
+            onError?.()
+          }}
         />
       )}
       {media.isMoving && !isWaiting && <Motion {...{ media, width, fit, isOpened }} />}
-      {isWaiting && <IconDisc of={ImageOff} tone='muted' />}
+      {isWaiting && !onError && <IconDisc of={ImageOff} tone='muted' />}
       {children}
     </Column>
   )

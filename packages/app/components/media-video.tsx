@@ -11,9 +11,12 @@ const strings = defineStrings('media-video', {
   failed: { en: 'This video did not load', fr: 'La vidéo ne s’est pas chargée' },
 })
 
-type MediaVideoProps = MediaFrameProps & PlaybackProps
+interface MediaVideoProps extends MediaFrameProps, PlaybackProps {
+  /** As for a picture. */
+  onError?(): void
+}
 
-function Playback({ media, ...playback }: MediaVideoProps): ReactNode {
+function Playback({ media, onError, ...playback }: MediaVideoProps): ReactNode {
   const t = useStrings(strings)
   const { isPlaying } = playback
   const isOffline = useIsOffline()
@@ -33,6 +36,10 @@ function Playback({ media, ...playback }: MediaVideoProps): ReactNode {
     signedAddress(media.key).then(setUri, () => setPhase('failed'))
   }, [phase, isPlaying, uri, media.key])
 
+  useEffect(() => {
+    if (phase === 'failed') onError?.()
+  }, [phase])
+
   return (
     <>
       {uri && (
@@ -46,7 +53,7 @@ function Playback({ media, ...playback }: MediaVideoProps): ReactNode {
       {isPlaying && phase !== 'ready' && (
         <Column width='80%' pointerEvents='none'>
           {phase === 'failed' ? (
-            <Notice icon={CircleAlert} text={t('failed')} />
+            !onError && <Notice icon={CircleAlert} text={t('failed')} />
           ) : (
             <Spinner tone='onMedia' />
           )}

@@ -45,7 +45,11 @@ const handlers: Handlers = {
       acceptMember(member)
       acceptTies(member)
     }
-    for (const post of posts) acceptPost(post)
+    for (const post of posts) {
+      acceptPost(post)
+      // A comment that came between two watches shows only here.
+      void markStale(['posts', 'about', post.id])
+    }
     const isMemberLost = gone.some(({ id }) => findName(id) && !isGone(id))
     for (const { id, version } of gone) markGone(id, version)
     // Counts change with her, and a deleted member's payments lose her name.

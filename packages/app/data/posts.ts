@@ -1,10 +1,11 @@
-import { type Post, postRoutes } from '@snp/contract'
+import { type Post, type PostEdit, postRoutes } from '@snp/contract'
 import { call } from '../services/http'
 import { useSession } from '../stores/session'
 import { type List, useList } from './core/lists'
 import type { Entry } from './core/overlays'
 import { askAbout, isGone, markGone, markPresent } from './core/presence'
 import { type Loading, useRead } from './core/reads'
+import { markStale } from './core/stale'
 import { tableNamed, useStored } from './core/tables'
 import { createToggle } from './core/toggle'
 import { useWatch } from './core/watch'
@@ -50,12 +51,15 @@ export function usePost(id: string): Post | undefined {
   return post
 }
 
+export async function readPost(id: string): Promise<Entry> {
+  return acceptPost(await askAbout(id, () => call(postRoutes.read, { params: { id } })))
+}
+
 /** For a post's own screens. They open at once, and offline, with the copy that is held. */
 export function usePostLoading(id: string): Loading<Post> {
   const read = useRead({
     key: ['posts', 'one', id],
-    read: async () =>
-      acceptPost(await askAbout(id, () => call(postRoutes.read, { params: { id } }))),
+    read: () => readPost(id),
     freshMs: 0,
   })
   const hasGone = useStored(() => isGone(id) || isGone(posts.get(id)?.authorId ?? ''))
@@ -96,8 +100,33 @@ export function useLikes(post: Post): Pick<Post, 'isLiked' | 'likeCount'> {
   return { isLiked, likeCount: post.likeCount + Number(isLiked) - Number(post.isLiked) }
 }
 
-export async function saveCaption(id: string, body: { caption: string }): Promise<void> {
-  acceptPost(await askAbout(id, () => call(postRoutes.editCaption, { params: { id }, body })))
+const savedKey = ['posts', 'saved']
+
+const saving = createToggle(async (id, isSaved) => {
+  const route = isSaved ? postRoutes.save : postRoutes.unsave
+  acceptPost(await askAbout(id, () => call(route, { params: { id } })))
+  void markStale(savedKey)
+})
+
+export const setSaved = saving.set
+
+export function useIsSaved(post: Post): boolean {
+  return saving.useWish(post.id) ?? post.isSaved
+}
+
+export function useSavedPosts(): List<Entry> {
+  return useList({
+    key: savedKey,
+    read: (cursor) => call(postRoutes.saved, { query: { cursor, limit: gridPageSize } }),
+    accept: acceptPost,
+    arrange: (entries) => entries.filter(({ id }) => posts.get(id)?.isSaved),
+    freshMs: 0,
+    isKeptOffline: true,
+  })
+}
+
+export async function editPost(id: string, body: PostEdit): Promise<void> {
+  acceptPost(await askAbout(id, () => call(postRoutes.edit, { params: { id }, body })))
 }
 
 /** Deletes a post or a story. */

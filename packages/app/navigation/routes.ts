@@ -15,7 +15,14 @@ export type Routes = {
 
   // Money
   Send:
-    | { to?: string; amount?: string; note?: string; requestId?: string; refundOfId?: string }
+    | {
+        to?: string
+        amount?: string
+        note?: string
+        postId?: string
+        requestId?: string
+        refundOfId?: string
+      }
     | undefined
   TopUp: { amount?: string } | undefined
   Withdraw: { amount?: string } | undefined
@@ -47,11 +54,15 @@ export type Routes = {
   MoneyRequests: undefined
 
   // Posts
-  Post: { id: string }
+  /** With `commentId`, it opens at that comment. */
+  Post: { id: string; commentId?: string }
   PostMedia: { id: string; index: string }
   EditCaption: { id: string }
+  EditPrice: { id: string }
+  SharePost: { id: string }
+  SavedPosts: undefined
   Likes: { id: string }
-  Stories: { authorId: string }
+  Stories: { authorId: string; storyId?: string }
   StoryViewers: { id: string }
 
   // Composer

@@ -18,9 +18,12 @@ import { PrivacyScreen } from '../features/people/privacy-screen'
 import { ReportScreen } from '../features/people/report-screen'
 import { FollowRequestsScreen } from '../features/people/requests-screen'
 import { EditCaptionSheet } from '../features/posts/edit-caption-sheet'
+import { EditPriceSheet } from '../features/posts/edit-price-sheet'
 import { LikesScreen } from '../features/posts/likes-screen'
 import { PostMediaScreen } from '../features/posts/media-screen'
+import { SavedPostsScreen } from '../features/posts/saved-screen'
 import { PostScreen } from '../features/posts/screen'
+import { SharePostSheet } from '../features/posts/share-sheet'
 import { EditProfileScreen } from '../features/profile/edit-screen'
 import { ProfileScreen } from '../features/profile/screen'
 import { RequestListScreen } from '../features/requests/list-screen'
@@ -97,6 +100,9 @@ export const screens: Screens = {
     options: { animation: 'fade' },
   },
   EditCaption: { getComponent: () => EditCaptionSheet, path: 'posts/:id/edit', options: asSheet },
+  EditPrice: { getComponent: () => EditPriceSheet, path: 'posts/:id/price', options: asSheet },
+  SharePost: { getComponent: () => SharePostSheet, path: 'posts/:id/share', options: asSheet },
+  SavedPosts: { getComponent: () => SavedPostsScreen, path: 'saved' },
   Likes: { getComponent: () => LikesScreen, path: 'posts/:id/likes' },
   Stories: {
     getComponent: () => StoriesScreen,

@@ -8,6 +8,7 @@ import { untilIdle } from '../data/core/stale'
 import { isFeedOutdated, refreshFeed, showOwnPost } from '../data/feed'
 import { alertSwitches, editProfile, useMeLoading } from '../data/me'
 import { useProfile } from '../data/people'
+import { usePost } from '../data/posts'
 import { block, setFollowing } from '../data/relations'
 import { markSeen, refreshStories, useStories } from '../data/stories'
 import { useThread } from '../data/threads'
@@ -279,4 +280,19 @@ test('one live payment does not hide those that came while the app was closed', 
   await expect
     .poll(drawHistory())
     .toEqual([300, 200, 100].map((amount) => `receipt ${amount} completed Yao`))
+})
+
+test('a comment that comes between two watches still shows on the open post', async () => {
+  const [awa, me] = await pair()
+  const post = await publish(awa)
+  const comment = (text) => awa.post(`/posts/${post.id}/comments`, { text })
+  await signIn(me)
+  network.holds = /watch.news/
+  const [comments] = [drawComments(post.id), draw(() => usePost(post.id))]
+  await untilHeld('watch.news')
+  network.heal()
+  await comment('Un')
+  await expect.poll(comments, { interval: 5 }).toEqual(['Un'])
+  await comment('Deux')
+  await expect.poll(comments).toEqual(['Deux', 'Un'])
 })

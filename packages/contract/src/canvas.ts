@@ -19,13 +19,16 @@ export const canvasLimits = {
 } as const
 
 export const groundSchema = z.enum(['mint', 'sunset', 'ocean', 'plum', 'forest', 'night'])
+export type Ground = z.infer<typeof groundSchema>
 
 export const inkSchema = z.enum(['white', 'black', 'lime', 'cyan', 'yellow', 'orange', 'pink'])
+export type Ink = z.infer<typeof inkSchema>
 
 const placeSchema = z.object({
   x: z.int().min(0).max(canvasSize.width),
   y: z.int().min(0).max(canvasSize.height),
 })
+export type Place = z.infer<typeof placeSchema>
 
 const textLookSchema = placeSchema.extend({
   size: z.int().min(canvasLimits.minTextSize).max(canvasLimits.maxTextSize),
@@ -44,6 +47,7 @@ export const canvasSchema = z.object({
   pricePlace: placeSchema,
 })
 export type Canvas = z.infer<typeof canvasSchema>
+export type CanvasText = Canvas['texts'][number]
 
 /** A story's caption: its texts from top to bottom. Reports, alerts and older programs read this. */
 export function captionOf({ texts }: Pick<Canvas, 'texts'>): string {

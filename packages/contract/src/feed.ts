@@ -27,7 +27,7 @@ export const storyPageLimits = { stories: 60, bytes: 140_000 } as const
 const storiesQuery = pageQuery.extend({
   /** Only this member's stories, whether or not one follows her. */
   authorId: idSchema.optional(),
-  /** Lists each author once, with at most this many stories, from the first that is unseen. */
+  /** Lists each author once, with at most this many stories. Of more, they start at the first unseen. */
   perAuthor: z.coerce.number<number>().int().min(1).max(storyPageLimits.stories).optional(),
 })
 export type StoriesQuery = z.output<typeof storiesQuery>

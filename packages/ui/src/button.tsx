@@ -97,6 +97,7 @@ interface IconButtonProps {
   /** On the round gradient, as for sending a comment. */
   isPrimary?: boolean
   isDisabled?: boolean
+  isRepeatable?: boolean
   badge?: number
 }
 
@@ -107,6 +108,7 @@ export function IconButton({
   tone,
   isPrimary,
   isDisabled,
+  isRepeatable,
   badge,
 }: IconButtonProps): ReactNode {
   const isLit = isPrimary && !isDisabled
@@ -114,6 +116,7 @@ export function IconButton({
     <Touch
       aria-label={label}
       disabled={isDisabled}
+      isRepeatable={isRepeatable}
       onPress={() => onPress()}
       style={{ alignItems: 'center' }}
     >

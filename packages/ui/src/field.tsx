@@ -1,6 +1,6 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet'
 import Search from 'lucide-react-native/icons/search'
-import { type ReactNode, useContext, useState } from 'react'
+import { type ReactNode, type Ref, useContext, useState } from 'react'
 import { Platform, TextInput, type TextInputProps, type TextStyle } from 'react-native'
 import { Icon } from './icon'
 import { Column, Row } from './layout'
@@ -11,13 +11,16 @@ import { fontFamilies, usePalette, useScheme } from './theme/config'
 export interface InputProps extends TextInputProps {
   /** Always spoken; `Field` shows it too. */
   label: string
+  ref?: Ref<TextInput>
 }
 
 /** A borderless input in the app's type. Inside a sheet it keeps the sheet above the keyboard. */
 export function Input({ label, style, ...props }: InputProps): ReactNode {
   const { color, muted, accent } = usePalette()
   const isInSheet = useContext(InSheetContext)
-  const Base = isInSheet && Platform.OS !== 'web' ? BottomSheetTextInput : TextInput
+  const Base = (
+    isInSheet && Platform.OS !== 'web' ? BottomSheetTextInput : TextInput
+  ) as typeof TextInput
   const base: TextStyle = {
     color,
     fontFamily: fontFamilies.body,

@@ -37,10 +37,16 @@ export function MediaTag({ icon, children }: { icon?: Glyph; children?: string }
 }
 
 /** A black screen for pictures, dark in either theme. */
-export function Stage({ children }: { children: ReactNode }): ReactNode {
+export function Stage({
+  isSheer,
+  children,
+}: {
+  isSheer?: boolean
+  children: ReactNode
+}): ReactNode {
   return (
     <Theme name='dark'>
-      <Column flex={1} justifyContent='center' backgroundColor='black'>
+      <Column flex={1} justifyContent='center' backgroundColor={isSheer ? shade : 'black'}>
         {children}
       </Column>
     </Theme>

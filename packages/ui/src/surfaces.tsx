@@ -6,16 +6,17 @@ import { usePalette, useScheme } from './theme/config'
 import { brand } from './theme/palettes'
 
 interface GradientProps {
+  /** In place of the brand's. These run from top to bottom. */
+  colors?: readonly [string, string]
   style?: StyleProp<ViewStyle>
   children?: ReactNode
 }
 
 /** The lime-to-cyan fill. Text on it takes the `onAccent` tone. */
-export function Gradient({ style, children }: GradientProps): ReactNode {
+export function Gradient({ colors, ...view }: GradientProps): ReactNode {
+  if (colors) return <LinearGradient colors={colors} start={[0.2, 0]} end={[0.8, 1]} {...view} />
   return (
-    <LinearGradient colors={[brand.lime, brand.cyan]} start={[0, 0.3]} end={[1, 0.7]} style={style}>
-      {children}
-    </LinearGradient>
+    <LinearGradient colors={[brand.lime, brand.cyan]} start={[0, 0.3]} end={[1, 0.7]} {...view} />
   )
 }
 

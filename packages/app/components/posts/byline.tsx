@@ -5,6 +5,7 @@ import Lock from 'lucide-react-native/icons/lock'
 import Sparkles from 'lucide-react-native/icons/sparkles'
 import Users from 'lucide-react-native/icons/users'
 import type { ReactNode } from 'react'
+import { useRelation } from '../../data/relations'
 import { formatAge } from '../../i18n/format'
 import { currentLanguage, translate, useStrings } from '../../i18n/strings'
 import { go } from '../../navigation/go'
@@ -39,7 +40,8 @@ interface BylineProps {
 export function Byline({ post, isSuggested = false, onMenu }: BylineProps): ReactNode {
   const t = useStrings(postStrings)
   const { author } = post
-  const isStranger = post.relation === 'none'
+  const { isFollowing } = useRelation(author.id)
+  const isStranger = post.relation !== 'self' && !isFollowing
   const { icon, words } = describe(post, isSuggested && isStranger)
   return (
     <Row gap={4} marginRight={-10}>

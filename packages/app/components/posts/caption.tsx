@@ -1,20 +1,27 @@
+import type { Post } from '@snp/contract'
 import { Button, Column, Text } from '@snp/ui'
 import { type ReactNode, useState } from 'react'
 import { useStrings } from '../../i18n/strings'
 import { postStrings } from './strings'
+import { Words } from './words'
 
 const shortLines = 3
+const aloneType = { fontSize: 19, lineHeight: 26 }
 /** About what fits on a line of the narrowest phone. */
 const charactersPerLine = 36
 
 interface CaptionProps {
-  text: string
+  post: Post
   isWhole?: boolean
   /** The post has no picture, so its words take the picture's place. */
   isAlone: boolean
 }
 
-export function Caption({ text, isWhole, isAlone }: CaptionProps): ReactNode {
+export function Caption({
+  post: { caption: text, mentions },
+  isWhole,
+  isAlone,
+}: CaptionProps): ReactNode {
   const t = useStrings(postStrings)
   const [isOpened, setIsOpened] = useState(false)
   if (!text) return null
@@ -30,9 +37,13 @@ export function Caption({ text, isWhole, isAlone }: CaptionProps): ReactNode {
         maxWidth='100%'
         numberOfLines={isCut ? maxLines : undefined}
         userSelect={isWhole ? 'text' : undefined}
-        {...(isAlone && { fontSize: 19, lineHeight: 26 })}
+        {...(isAlone && aloneType)}
       >
-        {text}
+        <Words
+          text={text}
+          mentions={mentions}
+          fontSize={isAlone ? aloneType.fontSize : undefined}
+        />
       </Text>
       {isCut && (
         <Button label={t('readMore')} kind='link' isSmall onPress={() => setIsOpened(true)} />

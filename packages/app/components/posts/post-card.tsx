@@ -1,8 +1,21 @@
 import type { Post } from '@snp/contract'
-import { Chip, Column, type Glyph, haptic, Icon, Row, Text, Touch } from '@snp/ui'
+import {
+  Chip,
+  Column,
+  type Glyph,
+  haptic,
+  Icon,
+  IconButton,
+  Row,
+  Text,
+  Touch,
+  useAppWidth,
+} from '@snp/ui'
 import ArrowUp from 'lucide-react-native/icons/arrow-up'
+import Banknote from 'lucide-react-native/icons/banknote'
 import Heart from 'lucide-react-native/icons/heart'
 import MessageCircle from 'lucide-react-native/icons/message-circle'
+import Send from 'lucide-react-native/icons/send'
 import type { ReactNode } from 'react'
 import { setLiked, useLikes } from '../../data/posts'
 import { commonStrings } from '../../i18n/common'
@@ -13,6 +26,7 @@ import { Byline } from './byline'
 import { Caption } from './caption'
 import { showPostMenu } from './menus'
 import { PostMedia } from './post-media'
+import { PriceRow, payFor } from './price'
 import { postStrings } from './strings'
 
 function Tally({ icon, count, isOn }: { icon: Glyph; count: number; isOn?: boolean }): ReactNode {
@@ -22,6 +36,15 @@ function Tally({ icon, count, isOn }: { icon: Glyph; count: number; isOn?: boole
       <Text maxFontSizeMultiplier={1.2}>{formatCount(count)}</Text>
     </Row>
   )
+}
+
+/** Below this width its French label would take a line of its own. */
+const labelledFromWidth = 360
+
+function SendMoney({ post }: { post: Post }): ReactNode {
+  const action = { label: useStrings(commonStrings)('sendMoney'), onPress: () => payFor(post) }
+  if (useAppWidth() < labelledFromWidth) return <IconButton icon={Banknote} {...action} />
+  return <Chip icon={ArrowUp} {...action} />
 }
 
 interface PostCardProps {
@@ -36,7 +59,6 @@ interface PostCardProps {
 
 export function PostCard({ post, place, isSuggested, isInView, isFar }: PostCardProps): ReactNode {
   const t = useStrings(postStrings)
-  const common = useStrings(commonStrings)
   const { id, author, commentCount } = post
   const { isLiked, likeCount } = useLikes(post)
   const isInFeed = place === 'feed'
@@ -44,7 +66,7 @@ export function PostCard({ post, place, isSuggested, isInView, isFar }: PostCard
   const comments = <Tally icon={MessageCircle} count={commentCount} />
   // Lists reuse a card for other posts; the keys below start each one afresh.
   const caption = (
-    <Caption key={`caption ${id}`} text={post.caption} isWhole={!isInFeed} isAlone={!hasMedia} />
+    <Caption key={`caption ${id}`} post={post} isWhole={!isInFeed} isAlone={!hasMedia} />
   )
 
   function like(isOn: boolean): void {
@@ -75,7 +97,8 @@ export function PostCard({ post, place, isSuggested, isInView, isFar }: PostCard
       ) : (
         caption
       )}
-      <Row>
+      <PriceRow post={post} />
+      <Row flexWrap='wrap'>
         <Touch
           aria-label={`${t(isLiked ? 'unlike' : 'like')}, ${t('likeCount', { count: likeCount })}`}
           isRepeatable
@@ -93,14 +116,11 @@ export function PostCard({ post, place, isSuggested, isInView, isFar }: PostCard
         ) : (
           comments
         )}
-        <Column flex={1} alignItems='flex-end'>
-          {post.relation !== 'self' && (
-            <Chip
-              icon={ArrowUp}
-              label={common('sendMoney')}
-              onPress={() => go('Send', { to: author.id })}
-            />
-          )}
+        <Touch aria-label={t('share')} onPress={() => go('SharePost', { id })}>
+          <Icon of={Send} size={21} />
+        </Touch>
+        <Column flexGrow={1} alignItems='flex-end'>
+          {post.relation !== 'self' && post.price === null && <SendMoney post={post} />}
         </Column>
       </Row>
       {hasMedia && caption}

@@ -19,7 +19,14 @@ export const format1Keys = ['queries', 'store/me', 'store/posts']
 
 type Reply = Record<string, unknown>
 
-const newPostFields = { mentions: [], canvas: null, price: null, isSold: false, isSaved: false }
+const newPostFields = {
+  canComment: true,
+  mentions: [],
+  canvas: null,
+  price: null,
+  isSold: false,
+  isSaved: false,
+}
 
 /** By the start of the key that each had. */
 const lists: Record<string, Pick<ListSource<never, Entry>, 'key' | 'accept'>> = {

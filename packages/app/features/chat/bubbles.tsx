@@ -5,6 +5,13 @@ import CheckCheck from 'lucide-react-native/icons/check-check'
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import Clock from 'lucide-react-native/icons/clock'
 import { memo, type ReactNode } from 'react'
+import { PostReference } from '../../components/posts/reference'
+import {
+  changeOutgoing,
+  type Outgoing,
+  removeOutgoing,
+  useUploadProgress,
+} from '../../data/chat-outbox'
 import { commonStrings } from '../../i18n/common'
 import { formatDuration, formatTime } from '../../i18n/format'
 import { useStrings } from '../../i18n/strings'
@@ -12,7 +19,6 @@ import { useConnection } from '../../stores/connection'
 import { Attachment } from './attachments/attachment'
 import { attachmentIcons } from './attachments/icons'
 import { canDeliver } from './outbox/deliver'
-import { changeOutgoing, type Outgoing, removeOutgoing, useUploadProgress } from './outbox/store'
 import { chatStrings } from './strings'
 
 const states = {
@@ -84,6 +90,7 @@ export const MessageBubble = memo(function MessageBubble({
 }: Pick<BubbleProps, 'state'> & { message: Message }): ReactNode {
   return (
     <Bubble state={state} text={message.text} time={message.sentAt}>
+      {message.postId && <PostReference id={message.postId} kind={message.postKind ?? 'post'} />}
       {message.attachment && <Attachment media={message.attachment} />}
     </Bubble>
   )
@@ -92,7 +99,7 @@ export const MessageBubble = memo(function MessageBubble({
 export function OutgoingBubble({ item }: { item: Outgoing }): ReactNode {
   const t = useStrings(chatStrings)
   const common = useStrings(commonStrings)
-  const { id, text, file, mediaKey, reason } = item
+  const { id, text, file, mediaKey, reason, postId, postKind = 'post' } = item
   const progress = useUploadProgress((all) => all[id] ?? 0)
   const waitingState = useConnection(canDeliver) ? 'sending' : 'queued'
   const hasFailed = item.localState === 'failed'
@@ -102,6 +109,7 @@ export function OutgoingBubble({ item }: { item: Outgoing }): ReactNode {
   return (
     <Column alignItems='flex-end'>
       <Bubble state={hasFailed ? 'notSent' : waitingState} text={text}>
+        {postId && <PostReference id={postId} kind={postKind} />}
         {file && (
           <Row gap={8} minWidth={160}>
             <Icon of={attachmentIcons[file.type]} />

@@ -3,13 +3,14 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import Clock from 'lucide-react-native/icons/clock'
 import type { ReactNode } from 'react'
 import { PersonAvatar } from '../../components/people/person-avatar'
+import { postStrings } from '../../components/posts/strings'
+import { useOutbox } from '../../data/chat-outbox'
 import type { ConversationEntry } from '../../data/conversations'
 import { useMember } from '../../data/members'
 import { formatWhen } from '../../i18n/format'
 import { useStrings } from '../../i18n/strings'
 import { go } from '../../navigation/go'
 import { attachmentIcons } from './attachments/icons'
-import { useOutbox } from './outbox/store'
 import { chatStrings } from './strings'
 
 /** What the outbox has to say of a conversation. Null when nothing waits. */
@@ -24,11 +25,13 @@ function useWaitingLine(peerId: string): ReactNode {
 
 function Preview({ id: peerId, lastMessage, unreadCount }: ConversationEntry): ReactNode {
   const t = useStrings(chatStrings)
+  const posts = useStrings(postStrings)
   const waitingLine = useWaitingLine(peerId)
   if (waitingLine) return waitingLine
 
-  const { attachment, senderId } = lastMessage
-  const text = lastMessage.text ?? attachment?.fileName ?? t(attachment?.type ?? 'file')
+  const { attachment, senderId, postKind } = lastMessage
+  const about = postKind ? posts(postKind) : (attachment?.fileName ?? t(attachment?.type ?? 'file'))
+  const text = lastMessage.text ?? about
   return (
     <Meta
       icon={attachment ? attachmentIcons[attachment.type] : undefined}

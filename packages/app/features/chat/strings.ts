@@ -31,10 +31,6 @@ export const chatStrings = defineStrings('chat', {
     en: 'This file is no longer on your phone.',
     fr: 'Ce fichier n’est plus sur votre téléphone.',
   },
-  outboxFull: {
-    en: '{count} messages are already waiting. Reconnect or delete some first.',
-    fr: '{count} messages sont déjà en attente. Reconnectez-vous ou supprimez-en d’abord.',
-  },
 
   attach: { en: 'Attach', fr: 'Joindre' },
   gallery: { en: 'Photo or video', fr: 'Photo ou vidéo' },

@@ -3,7 +3,8 @@ import { Button, Column, Field, Sheet } from '@snp/ui'
 import { type ReactNode, useState } from 'react'
 import { commonStrings } from '../../i18n/common'
 import { useStrings } from '../../i18n/strings'
-import { changeDraft, currentDraft, type DraftItem, withItemChanged } from './draft'
+import type { DraftItem } from './draft'
+import { changeItem } from './drafts'
 import { limitedText } from './limited-text'
 import { composerStrings } from './strings'
 
@@ -22,7 +23,7 @@ function DescriptionForm({ item, onClose }: DescriptionProps): ReactNode {
   function change(altText: string): void {
     setText(altText)
     if (limitedText(altText, mediaLimits.altText).error) return
-    changeDraft({ items: withItemChanged(currentDraft().items, item.fileId, { altText }) })
+    changeItem(item.fileId, { altText })
   }
 
   return (

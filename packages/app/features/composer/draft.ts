@@ -1,13 +1,23 @@
-import { type Audience, cleanText, newPostSchema, type PostKind } from '@snp/contract'
+import {
+  type Audience,
+  type Canvas,
+  cleanText,
+  type NewPost,
+  newPostSchema,
+  type PostKind,
+} from '@snp/contract'
+import { readPrice } from '../../components/posts/price'
 import { dropKeptFile } from '../../services/media/kept-files'
 import type { LocalMedia } from '../../services/media/prepare'
-import { createMemberStore } from '../../stores/member-store'
+import type { Crop } from './crop-geometry'
 
 export interface DraftItem extends Omit<LocalMedia, 'uri'> {
   fileId: string
   altText: string
   /** Set once the server has the file, so that no retry sends it again. */
   key?: string
+  /** The photo as it was picked, so that a crop can be undone. */
+  uncropped?: Pick<DraftItem, 'fileId' | 'width' | 'height'> & { crop: Crop }
 }
 
 export interface Draft {
@@ -15,58 +25,41 @@ export interface Draft {
   caption: string
   audience: Audience
   items: DraftItem[]
-}
-
-interface DraftState {
-  draft: Draft
-  /** Still true at the next start if Android ended the app while the camera was open. */
-  isPicking: boolean
+  /** As typed. */
+  price?: string
+  canvas?: Canvas
 }
 
 export const emptyDraft: Draft = { kind: 'post', caption: '', audience: 'everyone', items: [] }
 
-export const useDraft = createMemberStore<DraftState>(
-  { draft: emptyDraft, isPicking: false },
-  'draft',
-)
-
-export function currentDraft(): Draft {
-  return useDraft.getState().draft
+export function isBlank({ caption, items, canvas }: Draft): boolean {
+  return items.length === 0 && cleanText(caption) === '' && !canvas?.texts.length
 }
 
-export function changeDraft(change: Partial<Draft>): void {
-  useDraft.setState({ draft: { ...currentDraft(), ...change } })
-}
-
-export function isBlank({ caption, items }: Draft): boolean {
-  return items.length === 0 && cleanText(caption) === ''
+export function toNewPost({ kind, caption, audience, items, price, canvas }: Draft): NewPost {
+  const mediaKeys = items.flatMap(({ key }) => key ?? [])
+  const altTexts = items.map(({ altText }) => altText)
+  return { kind, caption, audience, mediaKeys, altTexts, canvas, price: readPrice(price).price }
 }
 
 export function isReadyToShare(draft: Draft): boolean {
-  const altTexts = draft.items.map(({ altText }) => altText)
-  return !isBlank(draft) && newPostSchema.safeParse({ ...draft, altTexts }).success
+  return (
+    !isBlank(draft) &&
+    !readPrice(draft.price).error &&
+    newPostSchema.safeParse(toNewPost(draft)).success
+  )
 }
 
 /** A file that cannot be removed now goes at sign-out. */
+export function dropFile(fileId: string): void {
+  dropKeptFile(fileId).catch(() => undefined)
+}
+
 export function dropFiles(items: DraftItem[]): void {
-  for (const { fileId } of items) dropKeptFile(fileId).catch(() => undefined)
-}
-
-export function discardDraft(): void {
-  const { kind, items } = currentDraft()
-  changeDraft({ ...emptyDraft, kind })
-  dropFiles(items)
-}
-
-export function removeItem(item: DraftItem): void {
-  changeDraft({ items: currentDraft().items.filter(({ fileId }) => fileId !== item.fileId) })
-  dropFiles([item])
-}
-
-export function moveItem(item: DraftItem, to: number): void {
-  const items = currentDraft().items.filter(({ fileId }) => fileId !== item.fileId)
-  items.splice(to, 0, item)
-  changeDraft({ items })
+  for (const { fileId, uncropped } of items) {
+    dropFile(fileId)
+    if (uncropped) dropFile(uncropped.fileId)
+  }
 }
 
 export function withItemChanged(

@@ -11,7 +11,7 @@ import type { DraftItem } from './draft'
 import { composerStrings } from './strings'
 
 /** Undefined while it opens, and null if the file is gone. */
-function useKeptFile(fileId: string): string | null | undefined {
+export function useKeptFile(fileId: string): string | null | undefined {
   const [opened, setOpened] = useState<{ fileId: string; uri: string | null }>()
   useEffect(() => {
     let isWanted = true

@@ -1,7 +1,8 @@
 import { mediaLimits } from '@snp/contract'
-import { Chip, ChipStrip, Column, Icon, IconButton, Row, Text, Touch } from '@snp/ui'
+import { Chip, ChipStrip, Column, Icon, IconButton, MediaTag, Row, Text, Touch } from '@snp/ui'
 import Captions from 'lucide-react-native/icons/captions'
 import Check from 'lucide-react-native/icons/check'
+import CropIcon from 'lucide-react-native/icons/crop'
 import MoveLeft from 'lucide-react-native/icons/move-left'
 import MoveRight from 'lucide-react-native/icons/move-right'
 import Plus from 'lucide-react-native/icons/plus'
@@ -10,8 +11,10 @@ import { type ReactNode, useState } from 'react'
 import { useWindowDimensions } from 'react-native'
 import { formatDuration } from '../../i18n/format'
 import { useStrings } from '../../i18n/strings'
+import { CropEditor, canCrop } from './crop-editor'
 import { DescriptionSheet } from './description-sheet'
-import { type DraftItem, moveItem, removeItem } from './draft'
+import type { DraftItem } from './draft'
+import { moveItem, removeItem } from './drafts'
 import { Preview, Thumbnail } from './local-preview'
 import { offerMorePhotos } from './sources'
 import { composerStrings } from './strings'
@@ -25,7 +28,7 @@ interface MediaEditorProps {
 
 interface PhotoStripProps extends MediaEditorProps {
   selected: DraftItem
-  onSelect(fileId: string): void
+  onSelect(index: number): void
 }
 
 function PhotoStrip({ items, isPreparing, selected, onSelect }: PhotoStripProps): ReactNode {
@@ -52,7 +55,7 @@ function PhotoStrip({ items, isPreparing, selected, onSelect }: PhotoStripProps)
           role='radio'
           aria-checked={item === selected}
           aria-label={t('photoOf', { position: index + 1, total: items.length })}
-          onPress={() => onSelect(item.fileId)}
+          onPress={() => onSelect(index)}
         >
           <Column
             padding={2}
@@ -72,23 +75,32 @@ function PhotoStrip({ items, isPreparing, selected, onSelect }: PhotoStripProps)
 export function MediaEditor({ items, isPreparing }: MediaEditorProps): ReactNode {
   const t = useStrings(composerStrings)
   const { height } = useWindowDimensions()
-  const [selectedId, setSelectedId] = useState('')
+  const [place, setPlace] = useState(0)
+  const [isCropping, setIsCropping] = useState(false)
   const [isDescribing, setIsDescribing] = useState(false)
-  const index = Math.max(
-    0,
-    items.findIndex(({ fileId }) => fileId === selectedId),
-  )
+  const index = Math.min(place, items.length - 1)
   const item = items[index]
   if (!item) return null
 
-  const moveTo = (place: number) => (): void => {
-    setSelectedId(item.fileId)
-    moveItem(item, place)
+  const moveTo = (target: number) => (): void => {
+    setPlace(target)
+    moveItem(item, target)
   }
 
   return (
     <Column gap={4}>
-      <Preview item={item} height={Math.round(height * 0.3)} />
+      <Column>
+        <Preview item={item} height={Math.round(height * 0.3)} />
+        {canCrop(item) && (
+          <Touch
+            aria-label={t('crop')}
+            style={{ position: 'absolute', right: 8, bottom: 0 }}
+            onPress={() => setIsCropping(true)}
+          >
+            <MediaTag icon={CropIcon}>{t('crop')}</MediaTag>
+          </Touch>
+        )}
+      </Column>
       <Row marginRight={-10}>
         <Chip
           label={t('describe')}
@@ -121,24 +133,13 @@ export function MediaEditor({ items, isPreparing }: MediaEditorProps): ReactNode
               />
             </>
           )}
-          <IconButton
-            icon={Trash}
-            label={t('remove')}
-            onPress={() => {
-              setSelectedId((items[index + 1] ?? items[index - 1])?.fileId ?? '')
-              removeItem(item)
-            }}
-          />
+          <IconButton icon={Trash} label={t('remove')} onPress={() => removeItem(item)} />
         </Row>
       </Row>
       {item.type === 'image' && (
-        <PhotoStrip
-          items={items}
-          isPreparing={isPreparing}
-          selected={item}
-          onSelect={setSelectedId}
-        />
+        <PhotoStrip items={items} isPreparing={isPreparing} selected={item} onSelect={setPlace} />
       )}
+      {isCropping && <CropEditor item={item} onClose={() => setIsCropping(false)} />}
       {isDescribing && <DescriptionSheet item={item} onClose={() => setIsDescribing(false)} />}
     </Column>
   )

@@ -14,7 +14,7 @@ export interface Outgoing extends Draft {
   isInDoubt: boolean
 }
 
-export const maxOutgoing = 10
+export const maxOutgoing = 20
 
 export const useOutbox = createMemberStore<{ outgoing: Outgoing[] }>(
   { outgoing: [] },

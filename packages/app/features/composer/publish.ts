@@ -1,4 +1,4 @@
-import { type Post, postRoutes } from '@snp/contract'
+import { authRoutes, type Post, postRoutes } from '@snp/contract'
 import { isCancel } from 'axios'
 import { translate } from '../../i18n/strings'
 import { call, isDefiniteRefusal, isRefusedWith, refusalOf } from '../../services/http'
@@ -6,7 +6,7 @@ import { failureWith } from '../../services/http/refuse'
 import { openKeptFile } from '../../services/media/kept-files'
 import { uploadMedia } from '../../services/upload'
 import { isOffline, useConnection } from '../../stores/connection'
-import { type DraftItem, withItemChanged } from './draft'
+import { type DraftItem, toNewPost, withItemChanged } from './draft'
 import { changeOutgoing, findOutgoing, type Outgoing, useFileProgress } from './outbox'
 import { composerStrings } from './strings'
 
@@ -38,14 +38,10 @@ async function uploadMissing({ clientId, items }: Outgoing, signal: AbortSignal)
 }
 
 async function createPost(outgoing: Outgoing): Promise<Post> {
-  const { clientId, kind, caption, audience, items, isInDoubt } = outgoing
-  const mediaKeys = items.map(({ key }) => key ?? '')
-  const altTexts = items.map(({ altText }) => altText)
+  const { clientId, isInDoubt } = outgoing
   changeOutgoing(clientId, () => ({ isInDoubt: true }))
   try {
-    return await call(postRoutes.create, {
-      body: { clientId, kind, caption, audience, mediaKeys, altTexts },
-    })
+    return await call(postRoutes.create, { body: { ...toNewPost(outgoing), clientId } })
   } catch (error) {
     // A refusal settles this try, not an earlier one that got no answer.
     if (isDefiniteRefusal(error)) changeOutgoing(clientId, () => ({ isInDoubt }))
@@ -64,7 +60,9 @@ function forgetExpiredKeys(clientId: string, error: unknown): void {
 export async function publish(clientId: string, signal: AbortSignal): Promise<Post | null> {
   async function attempt(): Promise<Post | null> {
     const before = findOutgoing(clientId)
-    if (before) await uploadMissing(before, signal)
+    if (before?.items.some(({ key }) => !key)) await uploadMissing(before, signal)
+    // With nothing to upload, this finds a dead network while the post can still be edited.
+    else await call(authRoutes.health)
     const uploaded = findOutgoing(clientId)
     return uploaded && !signal.aborted ? createPost(uploaded) : null
   }

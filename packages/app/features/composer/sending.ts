@@ -5,9 +5,9 @@ import { showOwnPost } from '../../data/feed'
 import { translate } from '../../i18n/strings'
 import { isUnreachable, messageOf } from '../../services/http'
 import { showDone } from '../../services/toasts'
-import { useConnection } from '../../stores/connection'
+import { isOffline, useConnection } from '../../stores/connection'
 import { recoverLostPick } from './add-media'
-import { changeDraft, currentDraft, dropFiles, emptyDraft } from './draft'
+import { type Draft, dropFiles } from './draft'
 import {
   changeOutgoing,
   findOutgoing,
@@ -19,6 +19,8 @@ import {
 import { publish } from './publish'
 import { composerStrings } from './strings'
 
+/** Posts about which a question is open. The network's return must not share them meanwhile. */
+const held = new Set<string>()
 let underWay: { clientId: string; stopper: AbortController } | null = null
 
 async function send({ clientId, kind, items }: Outgoing, signal: AbortSignal): Promise<void> {
@@ -40,7 +42,9 @@ async function send({ clientId, kind, items }: Outgoing, signal: AbortSignal): P
 
 /** One post and one file at a time: on a weak network, several at once all time out. */
 function sendNext(): void {
-  const next = useOutbox.getState().outgoing.find(({ halt }) => !halt)
+  const next = useOutbox
+    .getState()
+    .outgoing.find(({ halt, clientId }) => !halt && !held.has(clientId))
   if (underWay || !next) return
   underWay = { clientId: next.clientId, stopper: new AbortController() }
   void send(next, underWay.stopper.signal).finally(() => {
@@ -49,11 +53,22 @@ function sendNext(): void {
   })
 }
 
-/** Moves the draft to the outbox. */
-export function shareDraft(): void {
-  const shared = { ...currentDraft(), clientId: uuid(), halt: null, isInDoubt: false }
-  useOutbox.setState(({ outgoing }) => ({ outgoing: [...outgoing, shared] }))
-  changeDraft({ ...emptyDraft, kind: shared.kind })
+/** Puts drafts in the outbox, which then owns their files. */
+export function share(drafts: Draft[]): void {
+  const shared = drafts.map((draft) => ({
+    ...draft,
+    clientId: uuid(),
+    halt: null,
+    isInDoubt: false,
+  }))
+  useOutbox.setState(({ outgoing }) => ({ outgoing: [...outgoing, ...shared] }))
+  sendNext()
+}
+
+/** Keeps a post back until `decide` ends. Unless that withdrew it, it then goes on as before. */
+export async function holdWhile(clientId: string, decide: () => Promise<void>): Promise<void> {
+  held.add(clientId)
+  await decide().finally(() => held.delete(clientId))
   sendNext()
 }
 
@@ -77,7 +92,7 @@ export function withdraw(clientId: string): Outgoing | undefined {
 
 /** Keeps shared posts moving on any screen: after a restart, and each time the server is back. */
 export function usePostSending(): void {
-  const isLive = useConnection((connection) => connection.isLive)
+  const isLive = useConnection((connection) => connection.isLive && !isOffline(connection))
   useEffect(() => void recoverLostPick(), [])
   useEffect(() => {
     if (!isLive) return

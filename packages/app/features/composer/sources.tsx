@@ -1,4 +1,4 @@
-import { mediaLimits } from '@snp/contract'
+import { mediaLimits, type PostKind } from '@snp/contract'
 import { Column, Icon, type MenuItem, Row, showMenu, Text, Touch } from '@snp/ui'
 import Camera from 'lucide-react-native/icons/camera'
 import Images from 'lucide-react-native/icons/images'
@@ -9,22 +9,22 @@ import type { PickOptions } from '../../services/media/pick'
 import { addMedia } from './add-media'
 import { composerStrings } from './strings'
 
-function sourcesOf(types: PickOptions['types']): MenuItem[] {
+export function sourcesOf(kind: PostKind, types: PickOptions['types']): MenuItem[] {
   const gallery = {
     label: translate(composerStrings, 'gallery'),
     icon: Images,
-    onPress: () => addMedia({ from: 'gallery', types }),
+    onPress: () => addMedia(kind, { from: 'gallery', types }),
   }
   const cameras = types.map((type) => ({
     label: translate(composerStrings, type === 'images' ? 'takePhoto' : 'recordVideo'),
     icon: type === 'images' ? Camera : Video,
-    onPress: () => addMedia({ from: 'camera', types: [type] }),
+    onPress: () => addMedia(kind, { from: 'camera', types: [type] }),
   }))
   return [gallery, ...cameras]
 }
 
 export function offerMorePhotos(): void {
-  showMenu(translate(composerStrings, 'addPhotos'), sourcesOf(['images']))
+  showMenu(translate(composerStrings, 'addPhotos'), sourcesOf('post', ['images']))
 }
 
 /** What a draft without media shows in their place. */
@@ -33,7 +33,7 @@ export function Sources({ isDisabled }: { isDisabled: boolean }): ReactNode {
   return (
     <Column gap={8}>
       <Row gap={8} alignItems='stretch'>
-        {sourcesOf(['images', 'videos']).map(({ label, icon, onPress }) => (
+        {sourcesOf('post', ['images', 'videos']).map(({ label, icon, onPress }) => (
           <Touch key={label} disabled={isDisabled} onPress={() => onPress()} style={{ flex: 1 }}>
             <Column
               flexGrow={1}

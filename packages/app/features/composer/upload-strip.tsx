@@ -17,33 +17,31 @@ import type { ReactNode } from 'react'
 import { commonStrings } from '../../i18n/common'
 import { translate, useStrings } from '../../i18n/strings'
 import { go } from '../../navigation/go'
-import { changeDraft, currentDraft, discardDraft, dropFiles, isBlank } from './draft'
+import { dropFiles, isBlank } from './draft'
+import { addSlides, currentDraft, replaceDraft } from './drafts'
 import { Thumbnail } from './local-preview'
 import { findOutgoing, type Halt, type Outgoing, useFileProgress, useOutbox } from './outbox'
-import { retry, stop, withdraw } from './sending'
+import { holdWhile, retry, stop, withdraw } from './sending'
+import { toSlides } from './slides'
 import { composerStrings } from './strings'
 
 async function discard({ clientId, isInDoubt }: Outgoing): Promise<void> {
   const action = translate(composerStrings, 'discard')
   const body = translate(composerStrings, isInDoubt ? 'discardInDoubt' : 'discardBody')
-  // Otherwise the network's return could share it while the question is open.
-  stop(clientId)
   if (await confirm({ title: action, body, action, isDestructive: true })) {
     dropFiles(withdraw(clientId)?.items ?? [])
   }
 }
 
-async function edit({ clientId }: Outgoing): Promise<void> {
-  stop(clientId)
+async function edit({ clientId, halt, isInDoubt, ...draft }: Outgoing): Promise<void> {
   const action = translate(composerStrings, 'replaceDraft')
   const body = translate(composerStrings, 'replaceDraftBody')
   const question = { title: action, body, action, isDestructive: true }
-  if (!isBlank(currentDraft()) && !(await confirm(question))) return
-  const outgoing = findOutgoing(clientId)
-  if (!outgoing) return
-  const { kind, caption, audience, items } = outgoing
-  discardDraft()
-  changeDraft({ kind, caption, audience, items })
+  const { kind } = draft
+  if (kind === 'post' && !isBlank(currentDraft()) && !(await confirm(question))) return
+  if (!findOutgoing(clientId)) return
+  if (kind === 'post') replaceDraft(draft)
+  else addSlides(toSlides(draft))
   withdraw(clientId)
   go('Composer', { kind })
 }
@@ -79,6 +77,7 @@ function Halted({ outgoing, halt }: { outgoing: Outgoing; halt: Halt }): ReactNo
   const t = useStrings(composerStrings)
   const common = useStrings(commonStrings)
   const { clientId, kind, items, isInDoubt } = outgoing
+  const isWaiting = halt.cause === 'interrupted' && items.length === 0
   return (
     <Column aria-live='polite' paddingBottom={4}>
       <ListRow
@@ -89,7 +88,7 @@ function Halted({ outgoing, halt }: { outgoing: Outgoing; halt: Halt }): ReactNo
             icon={Trash}
             tone='muted'
             label={t('discard')}
-            onPress={() => discard(outgoing)}
+            onPress={() => holdWhile(clientId, () => discard(outgoing))}
           />
         }
         leading={<Lead items={items} />}
@@ -97,7 +96,7 @@ function Halted({ outgoing, halt }: { outgoing: Outgoing; halt: Halt }): ReactNo
           <Meta
             icon={CircleAlert}
             tone={halt.cause === 'stopped' ? 'muted' : 'danger'}
-            text={halt.cause === 'failed' ? halt.message : t(halt.cause)}
+            text={halt.cause === 'failed' ? halt.message : t(isWaiting ? 'waiting' : halt.cause)}
             lines={5}
           />
         }
@@ -105,7 +104,12 @@ function Halted({ outgoing, halt }: { outgoing: Outgoing; halt: Halt }): ReactNo
       <Row columnGap={8} flexWrap='wrap'>
         <Button isSmall label={common('retry')} onPress={() => retry(clientId)} />
         {!isInDoubt && (
-          <Button isSmall kind='secondary' label={t('edit')} onPress={() => edit(outgoing)} />
+          <Button
+            isSmall
+            kind='secondary'
+            label={t('edit')}
+            onPress={() => holdWhile(clientId, () => edit(outgoing))}
+          />
         )}
       </Row>
     </Column>

@@ -1,5 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native'
 import { Button, EmptyState, type ListRef } from '@snp/ui'
+import Moon from 'lucide-react-native/icons/moon'
 import Users from 'lucide-react-native/icons/users'
 import { type ComponentType, memo, type ReactNode, useEffect, useRef, useState } from 'react'
 import { useIsInView } from '../../components/in-view'
@@ -10,6 +11,7 @@ import { PostSkeleton } from '../../components/posts/skeleton'
 import { TabPage } from '../../components/tab-page'
 import type { FeedEntry } from '../../data/feed'
 import { isFeedOutdated, refreshFeed, useFeed } from '../../data/feed'
+import { useProfile } from '../../data/people'
 import { findPost, usePost } from '../../data/posts'
 import { refreshStories, refreshStoriesIfStale } from '../../data/stories'
 import { defineStrings, useStrings } from '../../i18n/strings'
@@ -17,12 +19,19 @@ import { goToTab } from '../../navigation/go'
 import { isRefusedWith } from '../../services/http'
 import { showFailure } from '../../services/toasts'
 import { useIsOffline } from '../../stores/connection'
+import { useMemberId } from '../../stores/session'
+import { useSteadyTop } from './steady-top'
 
 const strings = defineStrings('feed', {
   empty: { en: 'Follow people to fill your feed', fr: 'Suivez des gens pour remplir votre fil' },
   emptyHelp: {
     en: 'Their posts of the last 7 days will show here.',
     fr: 'Leurs publications des 7 derniers jours s’afficheront ici.',
+  },
+  quiet: { en: 'Nothing new this week', fr: 'Rien de nouveau cette semaine' },
+  quietHelp: {
+    en: 'The people you follow have not posted in the last 7 days.',
+    fr: 'Les personnes que vous suivez n’ont rien publié depuis 7 jours.',
   },
   discover: { en: 'Discover people', fr: 'Découvrir des gens' },
 })
@@ -33,8 +42,15 @@ const viewability = { itemVisiblePercentThreshold: 55, minimumViewTime: 200 }
 
 function EmptyFeed(): ReactNode {
   const t = useStrings(strings)
+  const profile = useProfile(useMemberId())
+  if (!profile.data && !profile.error) return null
+  const isFollowing = (profile.data?.followingCount ?? 0) > 0
   return (
-    <EmptyState icon={Users} title={t('empty')} body={t('emptyHelp')}>
+    <EmptyState
+      icon={isFollowing ? Moon : Users}
+      title={t(isFollowing ? 'quiet' : 'empty')}
+      body={t(isFollowing ? 'quietHelp' : 'emptyHelp')}
+    >
       <Button label={t('discover')} onPress={() => goToTab('Discover')} />
     </EmptyState>
   )
@@ -68,8 +84,9 @@ interface FeedScreenProps {
   sharingCount: number
 }
 
-export function FeedScreen({ header, sharingCount }: FeedScreenProps): ReactNode {
+export function FeedScreen({ header: Header, sharingCount }: FeedScreenProps): ReactNode {
   const feed = useFeed()
+  const top = useSteadyTop(feed.items, <Header />)
   const [videoInView, setVideoInView] = useState<string>()
   // The list mounts rows well past the screen. Until the first scroll, those fetch no pictures.
   const [lastNearIndex, setLastNearIndex] = useState(1)
@@ -114,17 +131,19 @@ export function FeedScreen({ header, sharingCount }: FeedScreenProps): ReactNode
       <PagedList
         ref={list}
         list={feed}
+        items={top.entries}
         extraData={`${videoInView} ${lastNearIndex}`}
         getItemType={kindOf}
         renderItem={({ item, index }) => (
           <FeedRow entry={item} isInView={item.id === videoInView} isFar={index > lastNearIndex} />
         )}
-        ListHeaderComponent={header}
+        ListHeaderComponent={top.header}
         {...(hasOnlyOwn && { ListFooterComponent: EmptyFeed })}
         skeleton={<PostSkeleton />}
         empty={<EmptyFeed />}
         onRefresh={refreshAll}
         onScroll={({ nativeEvent }) => {
+          top.onScroll(nativeEvent.contentOffset.y)
           isNearTop.current = nativeEvent.contentOffset.y < nearTopPoints
           if (nativeEvent.contentOffset.y > 0) setLastNearIndex(Number.POSITIVE_INFINITY)
         }}

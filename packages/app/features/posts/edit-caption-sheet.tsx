@@ -5,8 +5,9 @@ import type { ReactNode } from 'react'
 import { useForm } from 'react-hook-form'
 import { FormField } from '../../components/form-field'
 import { Loaded } from '../../components/loaded'
+import { useMentionChoices } from '../../components/posts/mention-choices'
 import { postStrings } from '../../components/posts/strings'
-import { saveCaption, usePostLoading } from '../../data/posts'
+import { editPost, usePostLoading } from '../../data/posts'
 import { commonStrings } from '../../i18n/common'
 import { useStrings } from '../../i18n/strings'
 import { goBack } from '../../navigation/go'
@@ -16,7 +17,7 @@ import { messageOf } from '../../services/http'
 function CaptionForm({ post }: { post: Post }): ReactNode {
   const t = useStrings(postStrings)
   const common = useStrings(commonStrings)
-  const { control, handleSubmit, setError, formState } = useForm({
+  const { control, handleSubmit, setError, setValue, watch, formState } = useForm({
     resolver: zodResolver(postRoutes.editCaption.body),
     // Until the member types, the field follows an edit made on another device.
     values: { caption: post.caption },
@@ -25,9 +26,13 @@ function CaptionForm({ post }: { post: Post }): ReactNode {
   })
   const { isDirty, isSubmitting } = formState
 
+  const { choices } = useMentionChoices(watch('caption'), (caption) =>
+    setValue('caption', caption, { shouldDirty: true, shouldValidate: true }),
+  )
+
   const save = handleSubmit(async (body) => {
     if (!isDirty) return goBack()
-    await saveCaption(post.id, body).then(goBack, (error) =>
+    await editPost(post.id, body).then(goBack, (error) =>
       setError('caption', { type: 'server', message: messageOf(error) }),
     )
   })
@@ -49,6 +54,7 @@ function CaptionForm({ post }: { post: Post }): ReactNode {
           autoFocus
           style={{ height: 140 }}
         />
+        {choices}
         <Button label={common('save')} isLoading={isSubmitting} onPress={save} />
       </Column>
     </SheetFrame>

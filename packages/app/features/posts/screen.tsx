@@ -1,71 +1,38 @@
-import type { Post } from '@snp/contract'
+import { describeError, type Post } from '@snp/contract'
 import {
   Button,
   Column,
   IconButton,
   type ListRef,
-  Row,
+  Notice,
   RowsSkeleton,
   SectionLabel,
   Text,
-  Touch,
 } from '@snp/ui'
-import Ellipsis from 'lucide-react-native/icons/ellipsis'
+import Bookmark from 'lucide-react-native/icons/bookmark'
+import BookmarkCheck from 'lucide-react-native/icons/bookmark-check'
 import Flag from 'lucide-react-native/icons/flag'
-import { type ReactNode, useRef, useState } from 'react'
+import Lock from 'lucide-react-native/icons/lock'
+import { type ReactNode, useEffect, useRef, useState } from 'react'
 import { Loaded } from '../../components/loaded'
 import { Page } from '../../components/page'
 import { PagedList } from '../../components/paged-list'
-import { PersonAvatar } from '../../components/people/person-avatar'
 import { peopleStrings } from '../../components/people/strings'
-import { showCommentMenu } from '../../components/posts/menus'
+import { toggleSaved } from '../../components/posts/menus'
 import { PostCard } from '../../components/posts/post-card'
 import { PostSkeleton } from '../../components/posts/skeleton'
 import { postStrings } from '../../components/posts/strings'
-import type { CommentEntry } from '../../data/comments'
+import type { ThreadEntry } from '../../data/comments'
 import { useComments } from '../../data/comments'
-import { useMe } from '../../data/me'
-import { useMember } from '../../data/members'
-import { useLikes, usePostLoading } from '../../data/posts'
-import { formatAge } from '../../i18n/format'
-import { useStrings } from '../../i18n/strings'
+import { useIsSaved, useLikes, usePostLoading } from '../../data/posts'
+import { useLanguage, useStrings } from '../../i18n/strings'
 import { go } from '../../navigation/go'
 import type { RouteProps } from '../../navigation/routes'
 import { CommentBox } from './comment-box'
+import { Thread } from './thread'
 
 /** Past this much scrolling, most of the post's video is out of sight. */
 const videoInViewPoints = 250
-
-function CommentRow({ comment, post }: { comment: CommentEntry; post: Post }): ReactNode {
-  const t = useStrings(postStrings)
-  const me = useMe()
-  const author = useMember(comment.authorId)
-  if (!author) return null
-  return (
-    <Row gap={4} alignItems='flex-start' paddingVertical={4} marginRight={-10}>
-      <Touch aria-label={author.displayName} onPress={() => go('Profile', { id: author.id })}>
-        <PersonAvatar person={author} size={36} />
-      </Touch>
-      <Column flex={1} paddingTop={2}>
-        <Row gap={6}>
-          <Text kind='captionStrong' numberOfLines={1} flexShrink={1}>
-            {author.displayName}
-          </Text>
-          <Text kind='caption' tone='muted' flexShrink={0}>
-            {formatAge(comment.createdAt)}
-          </Text>
-        </Row>
-        <Text userSelect='text'>{comment.text}</Text>
-      </Column>
-      <IconButton
-        icon={Ellipsis}
-        tone='muted'
-        label={t('commentOptions', { name: author.displayName })}
-        onPress={() => showCommentMenu(comment, author, post, me.id)}
-      />
-    </Row>
-  )
-}
 
 function PostHead({ post, isInView }: { post: Post; isInView: boolean }): ReactNode {
   const t = useStrings(postStrings)
@@ -88,49 +55,90 @@ function PostHead({ post, isInView }: { post: Post; isInView: boolean }): ReactN
   )
 }
 
-function PostPage({ post, onRefresh }: { post: Post; onRefresh(): Promise<unknown> }): ReactNode {
+interface PostPageProps {
+  post: Post
+  leadId?: string
+  onRefresh(): Promise<unknown>
+}
+
+function PostPage({ post, leadId, onRefresh }: PostPageProps): ReactNode {
   const t = useStrings(postStrings)
   const people = useStrings(peopleStrings)
-  const comments = useComments(post.id)
-  const list = useRef<ListRef<CommentEntry>>(null)
+  const language = useLanguage()
+  const comments = useComments(post.id, leadId)
+  const list = useRef<ListRef<ThreadEntry>>(null)
   const [isInView, setIsInView] = useState(true)
-  const report = (
-    <IconButton
-      icon={Flag}
-      label={people('report')}
-      onPress={() => go('Report', { targetType: 'post', targetId: post.id })}
-    />
+  const isSaved = useIsSaved(post)
+  const actions = (
+    <>
+      <IconButton
+        icon={isSaved ? BookmarkCheck : Bookmark}
+        tone={isSaved ? 'accent' : 'color'}
+        label={t(isSaved ? 'unsave' : 'save')}
+        onPress={() => toggleSaved(post.id, !isSaved)}
+      />
+      {post.relation !== 'self' && (
+        <IconButton
+          icon={Flag}
+          label={people('report')}
+          onPress={() => go('Report', { targetType: 'post', targetId: post.id })}
+        />
+      )}
+    </>
   )
   const showNewest = (): void => {
     const offset = (list.current?.getFirstItemOffset() ?? 0) - videoInViewPoints
     list.current?.scrollToOffset({ offset: Math.max(0, offset), animated: true })
   }
+  // Once, when the list is long enough to scroll to the comment that an alert was about.
+  const isLeadAhead = useRef(Boolean(leadId))
+  function showLead(): void {
+    if (!isLeadAhead.current || comments.items.length === 0) return
+    isLeadAhead.current = false
+    showNewest()
+  }
   return (
     <Page
       title={t('post')}
       layout='list'
-      right={post.relation !== 'self' && report}
-      footer={<CommentBox postId={post.id} onSent={showNewest} />}
+      right={actions}
+      rightCount={2}
+      footer={
+        post.canComment ? (
+          <CommentBox postId={post.id} onSent={showNewest} />
+        ) : (
+          <Notice icon={Lock} text={describeError('comments_restricted', language)} />
+        )
+      }
     >
       <PagedList
         ref={list}
         list={comments}
-        renderItem={({ item }) => <CommentRow comment={item} post={post} />}
+        renderItem={({ item }) => (
+          <Thread key={item.id} thread={item} post={post} leadId={leadId} />
+        )}
         ListHeaderComponent={<PostHead post={post} isInView={isInView} />}
         skeleton={<RowsSkeleton count={2} />}
         empty={<Text tone='muted'>{t('noComments')}</Text>}
         onRefresh={() => Promise.all([onRefresh(), comments.refresh()])}
+        onContentSizeChange={showLead}
         onScroll={({ nativeEvent }) => setIsInView(nativeEvent.contentOffset.y < videoInViewPoints)}
       />
     </Page>
   )
 }
 
-export function PostScreen({ route }: RouteProps<'Post'>): ReactNode {
+export function PostScreen({ route, navigation }: RouteProps<'Post'>): ReactNode {
   const t = useStrings(postStrings)
   const post = usePostLoading(route.params.id)
-  if (post.data) {
-    return <PostPage post={post.data} onRefresh={post.refresh} />
+  // A link or an alert does not know which kind it names.
+  const storyAuthorId = post.data?.kind === 'story' ? post.data.authorId : undefined
+  useEffect(() => {
+    if (storyAuthorId)
+      navigation.replace('Stories', { authorId: storyAuthorId, storyId: route.params.id })
+  }, [storyAuthorId])
+  if (post.data?.kind === 'post') {
+    return <PostPage post={post.data} leadId={route.params.commentId} onRefresh={post.refresh} />
   }
   return (
     <Page title={t('post')}>

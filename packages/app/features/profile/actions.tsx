@@ -2,6 +2,7 @@ import { describeError, type Profile, themeSchema } from '@snp/contract'
 import { Button, IconButton, type MenuItem, Row, showMenu, showToast } from '@snp/ui'
 import ArrowDown from 'lucide-react-native/icons/arrow-down'
 import Ban from 'lucide-react-native/icons/ban'
+import Bookmark from 'lucide-react-native/icons/bookmark'
 import Ellipsis from 'lucide-react-native/icons/ellipsis'
 import Flag from 'lucide-react-native/icons/flag'
 import Link from 'lucide-react-native/icons/link'
@@ -14,6 +15,7 @@ import type { ReactNode } from 'react'
 import { askToRemoveFollower, blockMember, muteItem } from '../../components/people/actions'
 import { FollowButton } from '../../components/people/follow-button'
 import { peopleStrings } from '../../components/people/strings'
+import { postStrings } from '../../components/posts/strings'
 import { useRelation } from '../../data/relations'
 import { commonStrings } from '../../i18n/common'
 import { useLanguage, useStrings } from '../../i18n/strings'
@@ -28,6 +30,7 @@ const themeIcons = { system: SunMoon, light: Sun, dark: Moon }
 
 export function OwnActions(): ReactNode {
   const t = useStrings(profileStrings)
+  const posts = useStrings(postStrings)
   const current = usePreferences((preferences) => preferences.theme)
   const themes = themeSchema.options.map((theme) => ({
     label: t(theme),
@@ -52,6 +55,7 @@ export function OwnActions(): ReactNode {
         isWide
         onPress={() => showMenu(t('theme'), themes)}
       />
+      <IconButton icon={Bookmark} label={posts('saved')} onPress={() => go('SavedPosts')} />
     </Row>
   )
 }

@@ -9,7 +9,7 @@ const strings = defineStrings('alert-kinds', {
   txn: { en: 'Payments', fr: 'Paiements' },
   follow: { en: 'New followers', fr: 'Nouveaux abonnés' },
   like: { en: 'Likes', fr: 'Mentions J’aime' },
-  comment: { en: 'Comments', fr: 'Commentaires' },
+  comment: { en: 'Comments and mentions', fr: 'Commentaires et @mentions' },
   message: { en: 'Messages', fr: 'Messages' },
   security: { en: 'Security', fr: 'Sécurité' },
 })

@@ -1,118 +1,149 @@
-import { Column, Gradient, StageBar, Text, useAppWidth } from '@snp/ui'
+import { Button, Column, EmptyState, Spinner, StageBar, Text } from '@snp/ui'
+import ImageOff from 'lucide-react-native/icons/image-off'
+import WifiOff from 'lucide-react-native/icons/wifi-off'
 import { type ReactNode, useEffect, useState } from 'react'
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native'
+import { ScrollView, StyleSheet } from 'react-native'
 import { useSharedValue } from 'react-native-reanimated'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useIsInView } from '../../components/in-view'
 import { MediaImage } from '../../components/media-image'
 import { useDataGate } from '../../components/media-tap'
 import { MediaVideo } from '../../components/media-video'
+import { Stickers, Surface } from '../../components/posts/canvas'
+import { canvasOf, type Size } from '../../components/posts/canvas-look'
+import { Words } from '../../components/posts/words'
 import { markSeen } from '../../data/stories'
+import { commonStrings } from '../../i18n/common'
+import { useStrings } from '../../i18n/strings'
 import { useScreenOn } from '../../services/av/screen'
-import { StoryFooter, StoryHeader } from './controls'
+import { useIsOffline } from '../../stores/connection'
+import { footerHeight, StoryFooter } from './footer'
 import type { Frame } from './frames'
+import { StoryHeader } from './header'
 import { glide, ProgressBars, useCountdown } from './progress'
+import { ReplyBox } from './reply-box'
+import { storyStrings } from './strings'
 import { type Moves, TouchArea } from './touch-area'
+import { useLoading } from './use-loading'
 
 const showMs = { least: 5_000, most: 30_000, perCharacter: 60 }
 const videoStepMs = 250
-/** Longer words than this go in the caption's scrolling box. */
-const maxPosterCharacters = 280
+
+function Failure({ onRetry, onNext }: { onRetry(): void; onNext(): void }): ReactNode {
+  const t = useStrings(storyStrings)
+  const common = useStrings(commonStrings)
+  const isOffline = useIsOffline()
+  return (
+    <Column
+      style={StyleSheet.absoluteFill}
+      justifyContent='center'
+      backgroundColor='$glass'
+      aria-live='polite'
+    >
+      <EmptyState
+        icon={isOffline ? WifiOff : ImageOff}
+        title={isOffline ? common('offline') : t('failed')}
+        body={isOffline ? common('offlineHelp') : undefined}
+      >
+        <Button label={common('retry')} kind='secondary' isSmall onPress={onRetry} />
+        <Button label={t('nextStory')} kind='secondary' isSmall onPress={onNext} />
+      </EmptyState>
+    </Column>
+  )
+}
 
 interface FrameViewProps extends Moves {
   frame: Frame
+  size: Size
   index: number
   total: number
-  isPaused: boolean
-  onPause(isPaused: boolean): void
 }
 
 /** Its time runs, and it counts as seen, only once it is really on the screen. */
-export function FrameView({
-  frame: { story, media },
-  index,
-  total,
-  isPaused,
-  onPause,
-  ...moves
-}: FrameViewProps): ReactNode {
-  const size = { width: useAppWidth(), height: useWindowDimensions().height }
+export function FrameView({ frame, size, index, total, ...moves }: FrameViewProps): ReactNode {
+  const { story, media } = frame
+  const canvas = canvasOf(story)
+  const safe = useSafeAreaInsets()
   const progress = useSharedValue(0)
-  const [isShown, setIsShown] = useState(!media)
+  const [isPaused, setIsPaused] = useState(false)
   const [isHeld, setIsHeld] = useState(false)
-  const isRunning = useIsInView() && !isPaused && !isHeld
+  const [isReplying, setIsReplying] = useState(false)
+  const isRunning = useIsInView() && !isPaused && !isHeld && !isReplying
   const gate = useDataGate(media)
-  useScreenOn(isRunning && isShown)
   const isVideo = media?.type === 'video'
-  const isPoster = !media && story.caption.length <= maxPosterCharacters
+  const isWanted = !isVideo || (isRunning && gate.mayPlay)
+  const { phase, attempt, retry, onLoad, onError } = useLoading(frame, isWanted)
+  const isShown = phase === 'shown'
   const next = (): void => moves.onStep(1)
+  const pause = (): void => setIsPaused(true)
 
   const readingMs = Math.min(story.caption.length * showMs.perCharacter, showMs.most)
   useCountdown(progress, Math.max(readingMs, showMs.least), isRunning && isShown && !isVideo, next)
+  useScreenOn(isRunning && isShown)
 
   useEffect(() => {
-    if (isShown && !story.isSeen) markSeen(story)
-  }, [isShown, story.isSeen, story.id])
+    if (isShown && !story.isSeen) markSeen(story, media?.key)
+  }, [isShown, story.isSeen])
+
+  const shared = { ...size, fit: canvas.fit, onError }
+  const picture =
+    media &&
+    (isVideo ? (
+      <MediaVideo
+        key={attempt}
+        {...shared}
+        media={media}
+        isPlaying={isWanted}
+        onEnd={next}
+        onProgress={(fraction) => {
+          onLoad()
+          glide(progress, fraction, videoStepMs)
+        }}
+      />
+    ) : (
+      <MediaImage key={attempt} {...shared} media={media} isOpened={gate.mayPlay} onLoad={onLoad}>
+        {phase === 'loading' && <Spinner tone='onMedia' />}
+      </MediaImage>
+    ))
 
   return (
     <>
-      {media && !isVideo && (
-        <MediaImage
-          media={media}
-          {...size}
-          fit='contain'
-          isOpened={gate.mayPlay}
-          onLoad={() => setIsShown(true)}
-        />
-      )}
-      {isVideo && (
-        <MediaVideo
-          media={media}
-          {...size}
-          fit='contain'
-          isPlaying={isRunning && gate.mayPlay}
-          onEnd={next}
-          onProgress={(fraction) => {
-            setIsShown(true)
-            glide(progress, fraction, videoStepMs)
-          }}
-        />
-      )}
-      {isPoster && (
-        <Column
-          margin={16}
-          padding={24}
-          minHeight='45%'
-          maxHeight='65%'
-          borderRadius={24}
-          overflow='hidden'
-          justifyContent='center'
-        >
-          <Gradient style={StyleSheet.absoluteFill} />
-          <Text kind='heading' tone='onAccent' textAlign='center' position='relative'>
-            {story.caption}
-          </Text>
-        </Column>
-      )}
-      <TouchArea {...moves} onHold={setIsHeld} />
-      {gate.button}
-      <StageBar edge='top'>
-        <ProgressBars index={index} total={total} progress={progress} />
-        <StoryHeader story={story} isPaused={isPaused} onPause={onPause} />
-      </StageBar>
-      <StageBar edge='bottom'>
-        {!isPoster && story.caption !== '' && (
+      <Column
+        flex={1}
+        alignItems='center'
+        justifyContent='flex-end'
+        marginBottom={safe.bottom + footerHeight}
+      >
+        <TouchArea {...moves} onHold={setIsHeld}>
+          <Surface width={size.width} ground={canvas.ground} picture={picture}>
+            <Stickers story={story} canvas={canvas} onLeave={pause} />
+          </Surface>
+        </TouchArea>
+        {gate.button}
+        {canvas.texts.length === 0 && story.caption !== '' && (
           <ScrollView
             tabIndex={0}
-            style={{ maxHeight: size.height * (media ? 0.2 : 0.65) }}
-            onScrollBeginDrag={() => onPause(true)}
+            style={{
+              flexGrow: 0,
+              width: size.width,
+              maxHeight: size.height * (media ? 0.25 : 0.7),
+              backgroundColor: '#000000A6',
+            }}
+            onScrollBeginDrag={pause}
           >
-            <Text textAlign='center' paddingHorizontal={8} paddingBottom={8}>
-              {story.caption}
+            <Text textAlign='center' padding={12}>
+              <Words text={story.caption} mentions={story.mentions} onLeave={pause} />
             </Text>
           </ScrollView>
         )}
-        <StoryFooter story={story} onStep={moves.onStep} />
+        {phase === 'failed' && <Failure onRetry={retry} onNext={next} />}
+      </Column>
+      <StageBar edge='top'>
+        <ProgressBars index={index} total={total} progress={progress} />
+        <StoryHeader story={story} isPaused={isPaused} onPause={setIsPaused} />
       </StageBar>
+      <StoryFooter story={story} onReply={() => setIsReplying(true)} />
+      {isReplying && <ReplyBox story={story} onClose={() => setIsReplying(false)} />}
     </>
   )
 }

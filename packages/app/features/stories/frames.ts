@@ -1,4 +1,5 @@
-import type { Media, Story, StoryGroup } from '@snp/contract'
+import type { Media, Story } from '@snp/contract'
+import { wasSeenHere } from '../../data/stories'
 
 /** One screenful of a story: a photo, its video, or its words alone. */
 export interface Frame {
@@ -7,7 +8,7 @@ export interface Frame {
   media?: Media
 }
 
-export function framesOf({ stories }: StoryGroup): Frame[] {
+export function framesOf(stories: Story[]): Frame[] {
   return stories.flatMap((story): Frame[] =>
     story.media.length > 0
       ? story.media.map((media) => ({ key: media.key, story, media }))
@@ -15,8 +16,7 @@ export function framesOf({ stories }: StoryGroup): Frame[] {
   )
 }
 
-/** Where an author's stories start: at the first one not yet seen, or else at the beginning. */
-export function firstFrameOf(group: StoryGroup | undefined): Frame | undefined {
-  const frames = group ? framesOf(group) : []
-  return frames.find(({ story }) => !story.isSeen) ?? frames[0]
+/** Where an author's stories start: at the first frame not yet seen, or else at the beginning. */
+export function firstOf(frames: Frame[]): Frame | undefined {
+  return frames.find(({ key, story }) => !story.isSeen && !wasSeenHere(key)) ?? frames[0]
 }

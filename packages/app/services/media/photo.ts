@@ -1,6 +1,11 @@
 import { largestPictureWidth, mediaLimits } from '@snp/contract'
 import { Image } from 'expo-image'
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator'
+import {
+  type ActionCrop,
+  ImageManipulator,
+  type ImageManipulatorContext,
+  SaveFormat,
+} from 'expo-image-manipulator'
 import type { ImagePickerAsset } from 'expo-image-picker'
 import { usePreferences } from '../../stores/preferences'
 import { refuseHere } from '../http/refuse'
@@ -30,10 +35,39 @@ async function kindOf(uri: string): Promise<Kind | undefined> {
   return (Object.keys(signatures) as Kind[]).find((kind) => signatures[kind].test(head))
 }
 
+function chosenSettings(): { maxWidth: number; quality: number } {
+  return settings[usePreferences.getState().isSavingData ? 'saving' : 'usual']
+}
+
+/** JPEG would turn transparent parts black. The server gives them a ground that suits the drawing. */
+function formatFor(kind: Kind | undefined): SaveFormat {
+  return kind === 'jpeg' || kind === 'heic' ? SaveFormat.JPEG : SaveFormat.WEBP
+}
+
+async function save(context: ImageManipulatorContext, format: SaveFormat): Promise<LocalMedia> {
+  const image = await context.renderAsync()
+  const { uri, width, height } = await image
+    .saveAsync({ format, compress: chosenSettings().quality })
+    .finally(() => image.release())
+  return { uri, type: 'image', width, height, durationSec: null }
+}
+
+/** For a photo that has been prepared. `kept` is measured after the turns. */
+export async function cropPhoto(
+  uri: string,
+  quarterTurns: number,
+  kept: ActionCrop['crop'],
+): Promise<LocalMedia> {
+  const format = formatFor(await kindOf(uri))
+  const context = ImageManipulator.manipulate(uri)
+  if (quarterTurns > 0) context.rotate(quarterTurns * 90)
+  context.crop(kept)
+  return save(context, format).finally(() => context.release())
+}
+
 /** Writes a new file from the pixels, which converts HEIC, applies the rotation and drops the location. */
 async function compress(uri: string, format: SaveFormat, isAvatar: boolean): Promise<LocalMedia> {
-  const { maxWidth, quality } =
-    settings[usePreferences.getState().isSavingData ? 'saving' : 'usual']
+  const { maxWidth } = chosenSettings()
   // Given an address, the manipulator would decode all 50 megapixels, in 200 MB.
   const loaded = await Image.loadAsync(
     { uri },
@@ -52,17 +86,7 @@ async function compress(uri: string, format: SaveFormat, isAvatar: boolean): Pro
     }
     const wanted = isAvatar ? avatarPixels : maxWidth
     if ((isAvatar ? side : width) > wanted) context.resize({ width: wanted })
-    const image = await context.renderAsync()
-    const saved = await image
-      .saveAsync({ format, compress: quality })
-      .finally(() => image.release())
-    return {
-      uri: saved.uri,
-      type: 'image',
-      width: saved.width,
-      height: saved.height,
-      durationSec: null,
-    }
+    return await save(context, format)
   } finally {
     context.release()
     loaded.release()
@@ -83,9 +107,7 @@ export async function preparePhoto(
   }
   if (kind === 'moving') return { ...unchanged(), isMoving: true }
 
-  // JPEG would turn transparent parts black. The server gives them a ground that suits the drawing.
-  const format = kind === 'jpeg' || kind === 'heic' ? SaveFormat.JPEG : SaveFormat.WEBP
-  return compress(uri, format, isAvatar).catch(() => {
+  return compress(uri, formatFor(kind), isAvatar).catch(() => {
     if (kind === 'heic') throw refuseHere('media_heic')
     if (!kind) throw refuseHere('media_unsupported')
     // This phone may only lack the memory or the room. The server converts it, or names the fault.

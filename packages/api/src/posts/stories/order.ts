@@ -55,7 +55,9 @@ export function readMarks(
     ? sql`(author.id <> ${after[2]}
         or (${posts.createdAt}, ${posts.id}) > (${new Date(after[3]).toISOString()}, ${after[4]}))`
     : sql`true`
-  const start = perAuthor ? sql`coalesce(author.unseen_at, ${from})` : from
+  const start = perAuthor
+    ? sql`coalesce(case when story_count > ${perAuthor} then author.unseen_at end, ${from})`
+    : from
   const inOrder = sql`rank desc, latest_ms desc, "authorId" desc, created_at, id`
 
   return db.rows<StoryMark>(sql`

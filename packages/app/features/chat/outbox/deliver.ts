@@ -1,5 +1,12 @@
 import { showToast } from '@snp/ui'
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
+import {
+  changeOutgoing,
+  findOutgoing,
+  type Outgoing,
+  useOutbox,
+  useUploadProgress,
+} from '../../../data/chat-outbox'
 import { translate } from '../../../i18n/strings'
 import { isShowing, openPath } from '../../../navigation/links'
 import { isDefiniteRefusal, isRefusedWith, messageOf } from '../../../services/http'
@@ -8,7 +15,6 @@ import { checkSocket, onFrame, sendFrame } from '../../../services/socket'
 import { uploadMedia } from '../../../services/upload'
 import { isOffline, useConnection } from '../../../stores/connection'
 import { chatStrings } from '../strings'
-import { changeOutgoing, findOutgoing, type Outgoing, useOutbox, useUploadProgress } from './store'
 
 const maxAttempts = 3
 const answerWithinMs = 15_000
@@ -60,12 +66,13 @@ async function upload(item: Outgoing, signal: AbortSignal): Promise<string | und
 
 /** Runs until `signal` says that the message is settled, or that the network has gone. */
 async function deliver(item: Outgoing, signal: AbortSignal): Promise<void> {
-  const { id, recipientId, text, file } = item
+  const { id, recipientId, text, file, postId } = item
   let { mediaKey } = item
   for (let attempt = 0; attempt < maxAttempts; attempt++) {
     mediaKey ??= await upload(item, signal)
     if (signal.aborted) return
-    if (mediaKey || !file) sendFrame({ type: 'message.send', id, recipientId, text, mediaKey })
+    if (mediaKey || !file)
+      sendFrame({ type: 'message.send', id, recipientId, text, mediaKey, postId })
     await pause(signal)
     if (signal.aborted) return
     checkSocket()

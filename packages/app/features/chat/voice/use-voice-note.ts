@@ -1,12 +1,12 @@
 import { haptic, showToast } from '@snp/ui'
 import Mic from 'lucide-react-native/icons/mic'
 import { useEffect, useRef, useState } from 'react'
+import { enqueue, type OutgoingFile } from '../../../data/chat-outbox'
 import { translate } from '../../../i18n/strings'
 import { startRecording } from '../../../services/av/recorder'
 import { dropKeptFile, keepFile } from '../../../services/media/kept-files'
 import { mayUse } from '../../../services/media/permissions'
 import { createMemberStore } from '../../../stores/member-store'
-import { enqueue, type OutgoingFile } from '../outbox/store'
 import { chatStrings } from '../strings'
 import { stopPlaying } from './player'
 

@@ -1,13 +1,19 @@
-import type { MediaType, Message, Person } from '@snp/contract'
+import type { MediaType, Message, Person, PostKind } from '@snp/contract'
 import { showToast } from '@snp/ui'
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import { v4 as uuid } from 'uuid'
-import { acceptName } from '../../../data/members'
-import { keepRowsOf } from '../../../data/saved'
-import { translate } from '../../../i18n/strings'
-import { dropKeptFile } from '../../../services/media/kept-files'
-import { createMemberStore } from '../../../stores/member-store'
-import { chatStrings } from '../strings'
+import { defineStrings, translate } from '../i18n/strings'
+import { dropKeptFile } from '../services/media/kept-files'
+import { createMemberStore } from '../stores/member-store'
+import { acceptName } from './members'
+import { keepRowsOf } from './saved'
+
+const strings = defineStrings('chat-outbox', {
+  outboxFull: {
+    en: '{count} messages are already waiting. Reconnect or delete some first.',
+    fr: '{count} messages sont déjà en attente. Reconnectez-vous ou supprimez-en d’abord.',
+  },
+})
 
 export interface OutgoingFile {
   keptId: string
@@ -24,6 +30,9 @@ export interface Outgoing {
   text?: string
   file?: OutgoingFile
   mediaKey?: string
+  /** The post that it shares, or the story that it answers. */
+  postId?: string
+  postKind?: PostKind
   /** Why it failed, in words. */
   reason?: string
 }
@@ -44,20 +53,24 @@ keepRowsOf(useOutbox.getState)
 /** From 0 to 1, by message id. Kept apart so that an upload does not write to storage all along. */
 export const useUploadProgress = createMemberStore<Record<string, number>>({})
 
-/** False, with a word to the member, when the outbox is full. */
-export function enqueue(recipientId: string, content: Pick<Outgoing, 'text' | 'file'>): boolean {
+/** Gives the message's id. When the outbox is full it gives none, and tells the member. */
+export function enqueue(
+  recipientId: string,
+  content: Pick<Outgoing, 'text' | 'file' | 'postId' | 'postKind'>,
+): string | undefined {
   const { items } = useOutbox.getState()
   if (items.length >= maxOutgoing) {
     showToast({
-      text: translate(chatStrings, 'outboxFull', { count: maxOutgoing }),
+      text: translate(strings, 'outboxFull', { count: maxOutgoing }),
       icon: CircleAlert,
     })
-    return false
+    return undefined
   }
+  const id = uuid()
   useOutbox.setState({
-    items: [...items, { ...content, id: uuid(), recipientId, localState: 'queued' }],
+    items: [...items, { ...content, id, recipientId, localState: 'queued' }],
   })
-  return true
+  return id
 }
 
 export function findOutgoing(id: string): Outgoing | undefined {
