@@ -50,6 +50,7 @@ describe('every route', () => {
     expect(open.sort()).toEqual([
       'GET /health',
       'GET /interests',
+      'GET /pay-links/{id}',
       'GET /service',
       'POST /auth/otp',
       'POST /auth/verify',

@@ -6,6 +6,7 @@ import { go } from '../navigation/go'
 import type { TabRoutes } from '../navigation/routes'
 import { navigationStrings } from '../navigation/strings'
 import { useAccountNotice } from './account-notice'
+import { useAwayBanner } from './away-banner'
 import { Bell } from './bell'
 import { Page, type PageProps } from './page'
 import { PersonAvatar } from './people/person-avatar'
@@ -19,6 +20,7 @@ export function TabPage({
   const t = useStrings(navigationStrings)
   const me = useMe()
   const notice = useAccountNotice()
+  const away = useAwayBanner(tab)
   return (
     <Page
       title={t(tab)}
@@ -32,9 +34,10 @@ export function TabPage({
         </Touch>
       }
       pinned={
-        (notice || pinned) && (
+        (notice || away || pinned) && (
           <>
             {notice}
+            {away}
             {pinned}
           </>
         )

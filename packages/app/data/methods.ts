@@ -1,4 +1,9 @@
-import { type LinkedMethod, type MethodOption, methodRoutes } from '@snp/contract'
+import {
+  type HolderLookup,
+  type LinkedMethod,
+  type MethodOption,
+  methodRoutes,
+} from '@snp/contract'
 import { call } from '../services/http'
 import { type List, type ListSource, useList } from './core/lists'
 import { type Entry, showInList } from './core/overlays'
@@ -21,6 +26,15 @@ export function useMethodOptions(): Loading<MethodOption[]> {
   return useRead({
     key: ['methods', 'options'],
     read: async () => (await call(methodRoutes.options)).items,
+  })
+}
+
+/** Asks the number's operator whose account it is. A member has few of these, so it is not repeated. */
+export function useLookup(msisdn: string): Loading<HolderLookup> {
+  return useRead({
+    key: ['holder', msisdn],
+    read: () => call(methodRoutes.lookUp, { body: { msisdn } }),
+    skipsCatchUp: true,
   })
 }
 

@@ -7,8 +7,10 @@ import {
   StackActions,
 } from '@react-navigation/native'
 import * as Linking from 'expo-linking'
+import { useEffect } from 'react'
 import { Platform } from 'react-native'
 import { serverUrl } from '../services/http'
+import { usePreferences } from '../stores/preferences'
 import { navigationRef } from './go'
 import type { Routes } from './routes'
 
@@ -27,7 +29,32 @@ function takeWaitingLink(): string | null {
   const link = Linking.getLinkingURL()
   const isNew = link !== lastFollowedLink
   lastFollowedLink = link
-  return isNew ? link : null
+  const { waitingLink } = usePreferences.getState()
+  usePreferences.setState({ waitingLink: null })
+  return (isNew && link) || waitingLink
+}
+
+let hasMemberBrowsed = false
+
+export function noteMemberBrowsing(): void {
+  hasMemberBrowsed = true
+}
+
+/** A browser's address is where the last member left off. A later one starts on their own feed. */
+export function isAddressSpent(): boolean {
+  return Platform.OS === 'web' && hasMemberBrowsed
+}
+
+/** While nobody is signed in: the link that will be followed after the sign-in, if any. */
+export function useWaitingLink(): string | null {
+  const latest = Linking.useLinkingURL()
+  const link = latest === lastFollowedLink || isAddressSpent() ? null : latest
+  const kept = usePreferences(({ waitingLink }) => waitingLink)
+  useEffect(() => {
+    // A browser keeps it in its address.
+    if (link && Platform.OS !== 'web') usePreferences.setState({ waitingLink: link })
+  }, [link])
+  return link ?? kept
 }
 
 /** Given the paths rather than importing them, since the screens themselves import this file. */

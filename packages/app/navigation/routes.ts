@@ -21,10 +21,11 @@ export type Routes = {
         note?: string
         postId?: string
         requestId?: string
-        refundOfId?: string
+        refundOfId?: string; step?: 'review'
       }
     | undefined
   TopUp: { amount?: string } | undefined
+  TopUpAndSend: NonNullable<Routes['Send']>
   Withdraw: { amount?: string } | undefined
   Transaction: { id: string }
   History: undefined

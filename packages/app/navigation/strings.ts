@@ -5,6 +5,7 @@ export const navigationStrings = defineStrings('navigation', {
   Discover: { en: 'Discover', fr: 'Découvrir' },
   Chats: { en: 'Chats', fr: 'Discussions' },
   Wallet: { en: 'Wallet', fr: 'Portefeuille' },
+  newMoney: { en: 'Money has come in', fr: 'De l’argent est arrivé' },
   create: { en: 'New', fr: 'Nouveau' },
   post: { en: 'Post', fr: 'Publication' },
   story: { en: 'Story', fr: 'Story' },

@@ -7,6 +7,7 @@ import { usePostSending } from '../features/composer/sending'
 import { keepSocketOpen } from '../services/socket'
 import { useMemberId, useSession } from '../stores/session'
 import { useAlertToasts } from './alert-toasts'
+import { useShownReports } from './away'
 
 export function useSocket(): void {
   const token = useSession((state) => state.session?.token ?? null)
@@ -21,6 +22,7 @@ export function Live(): ReactNode {
   useSocket()
   usePreferenceSync()
   useAlertToasts()
+  useShownReports()
   useWatch(useMemberId())
   usePostSending()
   useLiveChat()

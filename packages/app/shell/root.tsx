@@ -7,7 +7,6 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { Column, IsCoveredContext, usePalette, useScheme } from '@snp/ui'
 import type { ComponentType, ReactNode } from 'react'
-import { Platform } from 'react-native'
 import { Loaded } from '../components/loaded'
 import { useMeLoading } from '../data/me'
 import { useStanding } from '../data/security'
@@ -15,7 +14,7 @@ import { ProfileSetupScreen } from '../features/onboarding/profile-setup-screen'
 import { SetPinScreen } from '../features/onboarding/set-pin-screen'
 import { SignIn } from '../features/onboarding/sign-in'
 import { navigationRef } from '../navigation/go'
-import { createLinking } from '../navigation/links'
+import { createLinking, isAddressSpent, noteMemberBrowsing } from '../navigation/links'
 import type { Routes } from '../navigation/routes'
 import { useConnection } from '../stores/connection'
 import { useSession } from '../stores/session'
@@ -34,9 +33,6 @@ const linking = createLinking({
   ...Object.fromEntries(Object.entries(screens).map(([name, { path }]) => [name, path])),
 })
 
-/** A browser's address is where the last member left off. A later one starts on their own feed. */
-let isAddressSpent = false
-
 function StackedScreen({ children }: { children: ReactNode }): ReactNode {
   return (
     <IsCoveredContext value={!useIsFocused()}>
@@ -53,10 +49,8 @@ function MemberNavigation(): ReactNode {
     <NavigationContainer
       ref={navigationRef}
       linking={linking}
-      initialState={isAddressSpent ? { routes: [{ name: 'Tabs' }] } : undefined}
-      onReady={() => {
-        isAddressSpent = Platform.OS === 'web'
-      }}
+      initialState={isAddressSpent() ? { routes: [{ name: 'Tabs' }] } : undefined}
+      onReady={noteMemberBrowsing}
       theme={theme}
       documentTitle={{ enabled: false }}
     >

@@ -40,6 +40,7 @@ import { AccountHelpScreen } from '../features/settings/help-screen'
 import { SettingsScreen } from '../features/settings/screen'
 import { StoriesScreen } from '../features/stories/screen'
 import { StoryViewersScreen } from '../features/stories/viewers-screen'
+import { TopUpAndSendScreen } from '../features/top-up-and-send/screen'
 import { TransactionScreen } from '../features/transaction/screen'
 import { TopUpScreen, WithdrawScreen } from '../features/transfers/screen'
 import type { RouteProps, Routes } from '../navigation/routes'
@@ -65,6 +66,11 @@ export const screens: Screens = {
   // Money
   Send: { getComponent: () => SendScreen, path: 'send', options: asSheet },
   TopUp: { getComponent: () => TopUpScreen, path: 'top-up', options: asSheet },
+  TopUpAndSend: {
+    getComponent: () => TopUpAndSendScreen,
+    path: 'top-up-and-send',
+    options: asSheet,
+  },
   Withdraw: { getComponent: () => WithdrawScreen, path: 'withdraw', options: asSheet },
   Attempt: { getComponent: () => AttemptScreen, path: 'attempts/:key' },
   Transaction: { getComponent: () => TransactionScreen, path: 'transactions/:id' },

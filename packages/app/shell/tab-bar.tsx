@@ -5,6 +5,8 @@ import CirclePlus from 'lucide-react-native/icons/circle-fading-plus'
 import ImageIcon from 'lucide-react-native/icons/image'
 import Plus from 'lucide-react-native/icons/plus'
 import type { ReactNode } from 'react'
+import { ResumeWaitingSend } from '../components/payment/waiting-send'
+import { useWalletMark } from '../data/away'
 import { UnderWayPill, useUnderWayPillHeight } from '../features/transaction/under-way-pill'
 import { commonStrings } from '../i18n/common'
 import { translate, useStrings } from '../i18n/strings'
@@ -40,12 +42,14 @@ function TabItem({
 }: { tab: Tab } & Pick<BottomTabBarProps, 'state' | 'navigation'>): ReactNode {
   const t = useStrings(navigationStrings)
   const { name, icon, useBadge = () => 0 } = tab
+  const isMarked = useWalletMark((mark) => mark.isMarked && name === 'Wallet')
   const target = state.routes.find((route) => route.name === name)?.key
   return (
     <TabButton
       icon={icon}
       label={t(name)}
       badge={useBadge()}
+      mark={isMarked ? t('newMoney') : undefined}
       isActive={state.routes[state.index]?.name === name}
       onPress={() => {
         // Lists listen for this to scroll back to their top.
@@ -84,6 +88,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
 export function Tabs(): ReactNode {
   return (
     <FloatingBarContext value={metrics.tabBarHeight + barMargin + useUnderWayPillHeight()}>
+      <ResumeWaitingSend />
       <Navigator.Navigator
         screenOptions={{ headerShown: false }}
         screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}

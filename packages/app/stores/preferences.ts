@@ -12,6 +12,8 @@ interface Preferences {
   staysSignedIn: boolean
   /** Smaller pictures both ways, and nothing heavy without a tap. */
   isSavingData: boolean
+  /** A link that waits for a sign-in. A cheap phone may end the app while its member reads the code. */
+  waitingLink: string | null
 }
 
 const defaults: Preferences = {
@@ -21,6 +23,7 @@ const defaults: Preferences = {
   isBalanceHidden: false,
   staysSignedIn: false,
   isSavingData: false,
+  waitingLink: null,
 }
 
 /** This phone's choices. They outlast a sign-out. */

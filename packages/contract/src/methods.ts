@@ -38,6 +38,14 @@ export const linkedMethodSchema = z.object({
 })
 export type LinkedMethod = z.infer<typeof linkedMethodSchema>
 
+const holderLookupSchema = z.object({
+  lookupId: idSchema,
+  holderName: z.string().nullable(),
+  kind: operatorKindSchema,
+  canPayOut: z.boolean(),
+})
+export type HolderLookup = z.infer<typeof holderLookupSchema>
+
 export const cardLinkSchema = z.object({
   id: idSchema,
   status: z.enum(['pending', 'linked', 'failed']),
@@ -68,8 +76,9 @@ export const methodRoutes = {
     method: 'POST',
     path: '/methods/lookup',
     summary: 'Check a number against its operator; holderName is null where there is no look-up',
-    body: z.object({ kind: operatorKindSchema, msisdn: phoneSchema }),
-    reply: z.object({ lookupId: idSchema, holderName: z.string().nullable() }),
+    /** With no `kind`, the operator is the one whose prefix the number has. */
+    body: z.object({ kind: operatorKindSchema.optional(), msisdn: phoneSchema }),
+    reply: holderLookupSchema,
   }),
   link: defineRoute({
     method: 'POST',

@@ -26,13 +26,23 @@ interface TabButtonProps {
   label: string
   isActive?: boolean
   badge?: number
+  /** Draws a dot, and is what a screen reader says of it. */
+  mark?: string
   onPress(): void
 }
 
-export function TabButton({ icon, label, isActive, badge, onPress }: TabButtonProps): ReactNode {
+export function TabButton({
+  icon,
+  label,
+  isActive,
+  badge,
+  mark,
+  onPress,
+}: TabButtonProps): ReactNode {
   return (
     <Touch
       aria-label={label}
+      accessibilityHint={mark}
       aria-current={isActive ? 'page' : undefined}
       accessibilityState={{ selected: isActive }}
       style={{ flex: 1, alignItems: 'center', alignSelf: 'stretch' }}
@@ -46,6 +56,19 @@ export function TabButton({ icon, label, isActive, badge, onPress }: TabButtonPr
         <Column position='absolute' top={-7} left={14}>
           <Badge count={badge} />
         </Column>
+        {mark && (
+          <Column
+            role='img'
+            aria-label={mark}
+            position='absolute'
+            top={-4}
+            right={-6}
+            width={10}
+            height={10}
+            borderRadius={5}
+            backgroundColor='$positive'
+          />
+        )}
       </Column>
       {isActive && (
         <Column

@@ -22,11 +22,13 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   ...require('@gorhom/bottom-sheet/mock'),
 }))
 jest.mock('expo-font', () => ({ useFonts: () => [true, null] }))
-jest.mock('expo-linking', () => ({
+jest.mock('expo-linking', () => {
+  const getLinkingURL = jest.fn(() => null)
+  return {
   ...jest.requireActual('expo-linking'),
   createURL: (path) => `snp:/${path}`,
-  getLinkingURL: jest.fn(() => null),
-}))
+  getLinkingURL, useLinkingURL: getLinkingURL,
+}})
 jest.mock('expo-localization', () => {
   const locales = [{ languageTag: 'en-CI', regionCode: 'CI' }]
   return { getLocales: () => locales, useLocales: () => locales }

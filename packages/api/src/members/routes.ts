@@ -4,6 +4,7 @@ import {
   type Me,
   memberRoutes,
   type ProfileEdit,
+  payLinkRoutes,
   serviceRoutes,
 } from '@snp/contract'
 import { day } from '../platform/clock'
@@ -11,6 +12,7 @@ import type { Api } from '../platform/domain'
 import { onlyPage } from '../platform/paging'
 import { sweepHandles } from './handles'
 import { markActive } from './lookups'
+import { readPayLinkOwner } from './pay-links'
 import { readMe, saveProfile, saveSettings } from './profile'
 
 export function registerMembers({ deps, route, scheduler }: Api): void {
@@ -19,6 +21,8 @@ export function registerMembers({ deps, route, scheduler }: Api): void {
   )
 
   route(serviceRoutes.read, async () => deps.service)
+
+  route(payLinkRoutes.owner, ({ params }) => readPayLinkOwner(deps.db, params.id))
 
   route(memberRoutes.me, async ({ caller }) => {
     if (caller.isConfirmed) await markActive(deps, caller.id)

@@ -6,6 +6,7 @@ import {
   type ErrorCode,
   moneyLimits,
   noteSchema,
+  shortfallOf,
   typedAmountSchema,
   type Wallet,
 } from '@snp/contract'
@@ -27,10 +28,12 @@ import { z } from 'zod'
 import { commonStrings } from '../../i18n/common'
 import { formatCount, inLedgerDays } from '../../i18n/format'
 import { useLanguage, useStrings } from '../../i18n/strings'
+import type { Routes } from '../../navigation/routes'
 import { useIsOffline } from '../../stores/connection'
 import { describeFieldError } from '../form-field'
 import { useTypedDigits } from '../pin/typed-digits'
 import { amountTextOf, editAmountText } from './amount-text'
+import { ShortBalance } from './short-balance'
 import { paymentStrings } from './strings'
 
 const formSchema = z.object({ amount: typedAmountSchema, note: noteSchema })
@@ -55,6 +58,8 @@ interface AmountFormProps {
   action?: string
   isBusy?: boolean
   failure?: string | null
+  /** Offers a top-up when the balance is short, after which this send comes back. */
+  returnTo?: Routes['Send']
   onContinue(entry: AmountEntry): void
 }
 
@@ -67,6 +72,7 @@ export function AmountForm({
   action,
   isBusy,
   failure,
+  returnTo,
   onContinue,
 }: AmountFormProps): ReactNode {
   const t = useStrings(paymentStrings)
@@ -102,6 +108,7 @@ export function AmountForm({
 
   const canContinue = amount !== undefined && !problem && !isOffline
   const submit = handleSubmit((entry) => canContinue && onContinue(entry))
+  const isShort = returnTo && wallet && amount !== undefined && shortfallOf(amount, wallet) !== null
   const fontSize = text.length > 8 ? 34 : 48
 
   function describeRoom(): string {
@@ -145,6 +152,13 @@ export function AmountForm({
           {describeRoom()}
         </Text>
       )}
+      {isShort && (
+        <ShortBalance
+          amount={amount}
+          wallet={wallet}
+          returnTo={{ ...returnTo, note: noteField.field.value }}
+        />
+      )}
       {hasNote && (
         <Input
           label={t('addNote')}
@@ -154,7 +168,7 @@ export function AmountForm({
           returnKeyType='done'
         />
       )}
-      <Row gap={8}>
+      <Row gap={8} display={isShort ? 'none' : 'flex'}>
         {quickAmounts.map((quick) => (
           <Chip
             key={quick}

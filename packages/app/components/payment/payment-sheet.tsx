@@ -30,6 +30,7 @@ import { paymentStrings } from './strings'
 
 export interface PaymentContext {
   wallet: Wallet
+  attemptKey: string
   /** Uses the sheet's one idempotency key, so it makes at most one payment. Rejects if refused. */
   submit(payment: Payment, pin?: string): Promise<void>
 }
@@ -130,7 +131,7 @@ export function PaymentSheet({
               {(data) => (
                 <UnlessPaused chosen={chosen} isSending={own !== undefined}>
                   <UnlessStopped wallet={data} isChecked={isOutgoing && !isAtPin}>
-                    {children({ wallet: data, submit })}
+                    {children({ wallet: data, attemptKey: key, submit })}
                   </UnlessStopped>
                 </UnlessPaused>
               )}

@@ -6,24 +6,10 @@ import {
   lookUp,
   readPhone,
 } from '@snp/contract'
-import {
-  Button,
-  Column,
-  Gradient,
-  Icon,
-  IconDisc,
-  Notice,
-  Row,
-  Text,
-  useIsShortScreen,
-} from '@snp/ui'
+import { Button, Column, Notice } from '@snp/ui'
 import { useMutation } from '@tanstack/react-query'
 import { getLocales } from 'expo-localization'
-import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right'
 import LogOut from 'lucide-react-native/icons/log-out'
-import Radio from 'lucide-react-native/icons/radio'
-import Send from 'lucide-react-native/icons/send'
-import Users from 'lucide-react-native/icons/users'
 import { type ReactNode, useState } from 'react'
 import { Page } from '../../components/page'
 import { PhoneField } from '../../components/phone-field'
@@ -33,6 +19,8 @@ import { call, messageOf } from '../../services/http'
 import { usePreferences } from '../../stores/preferences'
 import { useSession } from '../../stores/session'
 import { endings } from './endings'
+import { PayLinkIntro } from './pay-link-intro'
+import { Pitch } from './pitch'
 import { onboardingStrings } from './strings'
 
 interface WelcomeScreenProps {
@@ -40,12 +28,6 @@ interface WelcomeScreenProps {
   onType(typed: string): void
   onCodeSent(phone: string): void
 }
-
-const promises = [
-  { key: 'noFee', icon: Send },
-  { key: 'live', icon: Radio },
-  { key: 'people', icon: Users },
-] as const
 
 function guessCountry(): Country {
   return countryCodes.find((code) => code === getLocales()[0]?.regionCode) ?? 'CI'
@@ -55,7 +37,6 @@ export function WelcomeScreen({ typed, onType, onCodeSent }: WelcomeScreenProps)
   const t = useStrings(onboardingStrings)
   const common = useStrings(commonStrings)
   const language = useLanguage()
-  const isShort = useIsShortScreen()
   const country = usePreferences((preferences) => preferences.country) ?? guessCountry()
   const ending = lookUp(endings, useSession((state) => state.ending) ?? '')
   const [hasTried, setHasTried] = useState(false)
@@ -90,32 +71,9 @@ export function WelcomeScreen({ typed, onType, onCodeSent }: WelcomeScreenProps)
       }
       footer={<Button label={common('continue')} isLoading={request.isPending} onPress={submit} />}
     >
-      <Column flexGrow={1} justifyContent='center' gap={isShort ? 12 : 24}>
-        {!isShort && (
-          <Gradient
-            style={{
-              width: 64,
-              height: 64,
-              borderRadius: 20,
-              alignItems: 'center',
-              justifyContent: 'center',
-            }}
-          >
-            <Icon of={ArrowUpRight} size={36} tone='onAccent' />
-          </Gradient>
-        )}
-        <Text kind='title' fontSize={isShort ? 28 : 36} lineHeight={isShort ? 34 : 42}>
-          {t('headline')}
-        </Text>
-        <Column gap={isShort ? 6 : 14}>
-          {promises.map(({ key, icon }) => (
-            <Row key={key} gap={12}>
-              <IconDisc of={icon} size={isShort ? 28 : 40} tone='accent' />
-              <Text flex={1}>{t(key)}</Text>
-            </Row>
-          ))}
-        </Column>
-      </Column>
+      <PayLinkIntro>
+        <Pitch />
+      </PayLinkIntro>
       <PhoneField
         country={country}
         onCountry={(picked) => usePreferences.setState({ country: picked })}

@@ -5,6 +5,7 @@ import Receipt from 'lucide-react-native/icons/receipt-text'
 import Repeat from 'lucide-react-native/icons/repeat-2'
 import Undo from 'lucide-react-native/icons/undo-2'
 import { type ReactNode, useState } from 'react'
+import { retryTopUp } from '../../components/payment/waiting-send'
 import { useDescription } from '../../components/transaction/describe'
 import { transactionStrings } from '../../components/transaction/strings'
 import { useIsGone } from '../../data/members'
@@ -41,7 +42,7 @@ export function TransactionActions({ transaction }: { transaction: Transaction }
         chip(Undo, t('sendBack'), () => go('Send', { refundOfId: id }))}
       {actions.includes('retry') &&
         chip(Repeat, common('retry'), () =>
-          goInstead(type === 'deposit' ? 'TopUp' : 'Withdraw', { amount }),
+          type === 'deposit' ? retryTopUp(transaction) : goInstead('Withdraw', { amount }),
         )}
       {refundOfId && chip(Receipt, t('firstPayment'), () => go('Transaction', { id: refundOfId }))}
       {disputeState !== 'open' && chip(Flag, t('reportChip'), () => setIsReporting(true))}

@@ -9,6 +9,7 @@ import { Loaded } from '../../components/loaded'
 import { iconOfMethod } from '../../components/methods/method-row'
 import { Page } from '../../components/page'
 import { paymentStrings } from '../../components/payment/strings'
+import { WaitingSendNotice } from '../../components/payment/waiting-send'
 import { iconOf, useDescription } from '../../components/transaction/describe'
 import { Hero } from '../../components/transaction/hero'
 import { transactionStrings } from '../../components/transaction/strings'
@@ -147,6 +148,7 @@ export function TransactionScreen({ route }: RouteProps<'Transaction'>): ReactNo
           // It holds no control, and a keyboard can scroll only what it can reach.
           <Column tabIndex={0} gap={16}>
             <Dispute transaction={transaction} />
+            <WaitingSendNotice transaction={transaction} />
             {isOpen ? (
               <Status transaction={transaction} />
             ) : (

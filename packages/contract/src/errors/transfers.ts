@@ -11,6 +11,11 @@ export const transfersErrors = {
     en: 'This number does not belong to {chosen}. Check its first digits.',
     fr: 'Ce numéro n’appartient pas à {chosen}. Vérifiez les premiers chiffres.',
   },
+  operator_not_served: {
+    status: 422,
+    en: 'This number is not with MTN, Orange or Moov. Link another account.',
+    fr: 'Ce numéro n’est ni chez MTN, ni chez Orange, ni chez Moov. Associez un autre compte.',
+  },
   method_unavailable: {
     status: 422,
     en: 'This payment method is not offered here. Choose another.',

@@ -42,6 +42,17 @@ export function checkOutgoing(
   return null
 }
 
+/** What a payment lacks, and the top-up that covers it. Null if that would not let the payment go. */
+export function shortfallOf(
+  amount: number,
+  wallet: Parameters<typeof checkOutgoing>[1] & { room: number },
+): { missing: number; topUp: number } | null {
+  const missing = amount - wallet.balance
+  const topUp = Math.max(missing, moneyLimits.minAmount)
+  const wouldGo = topUp <= wallet.room && !checkOutgoing(amount, { ...wallet, balance: amount })
+  return missing > 0 && wouldGo ? { missing, topUp } : null
+}
+
 /** The calendar day that limits and spending count in: UTC+0, whatever the device's zone. */
 export function dayOf(time: Date): string {
   return time.toISOString().slice(0, 10)

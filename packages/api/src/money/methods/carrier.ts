@@ -18,6 +18,11 @@ async function carrierOf(msisdn: string): Promise<string | null> {
   return name === 'Orange' && countryOf(msisdn) === 'NE' ? 'Zamani' : name
 }
 
+/** Whose prefix a number has, if it is that of one of the three operators. */
+export async function operatorKindOf(msisdn: string): Promise<OperatorKind | null> {
+  return kindsByCarrier[(await carrierOf(msisdn)) ?? ''] ?? null
+}
+
 /** Refuses a number whose prefix is not this operator's, and says whose it is. */
 export async function requireOperator(kind: OperatorKind, msisdn: string): Promise<void> {
   const name = await carrierOf(msisdn)

@@ -1,4 +1,11 @@
-import { cleanText, endingOf, type LinkedMethod, type OperatorKind, type Rate } from '@snp/contract'
+import {
+  cleanText,
+  endingOf,
+  type HolderLookup,
+  type LinkedMethod,
+  type OperatorKind,
+  type Rate,
+} from '@snp/contract'
 import type { Provider } from '@snp/providers'
 import { v4 as randomUuid } from 'uuid'
 import { day, hour } from '../../platform/clock'
@@ -6,7 +13,7 @@ import type { Deps } from '../../platform/deps'
 import { spendQuota } from '../../platform/quota'
 import { refuse } from '../../platform/refusal'
 import { askProvider, meetProvider, operatorOf } from '../providers'
-import { requireOperator } from './carrier'
+import { operatorKindOf, requireOperator } from './carrier'
 import { confirmDraft, type DraftKey, findDraft, saveDraft } from './drafts'
 import { viewMethod } from './store'
 
@@ -36,18 +43,21 @@ async function askHolderName(
 export async function lookUp(
   deps: Deps,
   userId: string,
-  { kind, msisdn }: { kind: OperatorKind; msisdn: string },
-): Promise<{ lookupId: string; holderName: string | null }> {
+  { kind: chosen, msisdn }: { kind?: OperatorKind; msisdn: string },
+): Promise<HolderLookup> {
+  const kind = chosen ?? (await operatorKindOf(msisdn))
+  if (!kind) throw refuse('operator_not_served')
   await requireOperator(kind, msisdn)
   const provider = operatorOf(deps, kind, msisdn)
   if (!provider) throw refuse('method_unavailable')
   for (const rate of lookupRates)
     await spendQuota(deps, `lookup ${rate.perSeconds} ${userId}`, rate)
 
-  const holderName = await askHolderName(deps, await meetProvider(provider, userId), msisdn)
+  const met = await meetProvider(provider, userId)
+  const holderName = await askHolderName(deps, met, msisdn)
   const lookupId = randomUuid()
   await saveDraft(deps, { id: lookupId, userId }, kind, { msisdn, holderName } satisfies Lookup)
-  return { lookupId, holderName }
+  return { lookupId, holderName, kind, canPayOut: met.canPayOut }
 }
 
 /** The operator's name for the holder outranks a typed one. */

@@ -1,0 +1,88 @@
+import {
+  formatPhone,
+  type HolderLookup,
+  type LinkedMethod,
+  methodNames,
+  methodRoutes,
+} from '@snp/contract'
+import { ErrorText, Field, IconDisc, ListRow, Meta, RowsSkeleton } from '@snp/ui'
+import { type ReactNode, useState } from 'react'
+import { Loaded } from '../../components/loaded'
+import { LinkRows } from '../../components/methods/link-rows'
+import { iconOfMethod } from '../../components/methods/method-row'
+import { methodStrings } from '../../components/methods/strings'
+import { useMe } from '../../data/me'
+import { showLinked, useLookup } from '../../data/methods'
+import { useLanguage, useStrings } from '../../i18n/strings'
+import { call, isDefiniteRefusal, messageOf } from '../../services/http'
+import { type Confirmation, ConfirmTopUp } from './confirm'
+import { topUpAndSendStrings } from './strings'
+
+interface OwnNumberProps extends Confirmation {
+  /** Leads to the other ways of topping up. */
+  change: ReactNode
+}
+
+function Holder({
+  lookup,
+  change,
+  ...confirmation
+}: OwnNumberProps & { lookup: HolderLookup }): ReactNode {
+  const t = useStrings(topUpAndSendStrings)
+  const methodText = useStrings(methodStrings)
+  const language = useLanguage()
+  const number = formatPhone(useMe().phone).replaceAll(' ', '\u00a0')
+  const [typedName, setTypedName] = useState('')
+  const { kind, lookupId, holderName, canPayOut } = lookup
+
+  async function link(): Promise<LinkedMethod> {
+    const body = { lookupId, holderName: typedName || undefined }
+    const method = await call(methodRoutes.link, { body })
+    showLinked(method)
+    return method
+  }
+
+  return (
+    <>
+      <ListRow
+        title={methodNames[kind][language]}
+        detail={<Meta text={holderName ? `${holderName} · ${number}` : number} lines={3} />}
+        leading={<IconDisc of={iconOfMethod(kind)} />}
+        action={change}
+      />
+      {!holderName && (
+        <Field
+          label={methodText('holderName')}
+          hint={methodText('noLookup')}
+          value={typedName}
+          onChangeText={setTypedName}
+          autoCapitalize='words'
+        />
+      )}
+      <ConfirmTopUp
+        {...confirmation}
+        label={t('linkAndTopUp', { amount: confirmation.amount })}
+        canPayOut={canPayOut}
+        getMethod={link}
+      />
+    </>
+  )
+}
+
+/** For a member with nothing linked: her own number, at the operator that its prefix names. */
+export function OwnNumber(props: OwnNumberProps): ReactNode {
+  const loading = useLookup(useMe().phone)
+  if (isDefiniteRefusal(loading.error)) {
+    return (
+      <>
+        <ErrorText>{messageOf(loading.error)}</ErrorText>
+        <LinkRows />
+      </>
+    )
+  }
+  return (
+    <Loaded of={loading} skeleton={<RowsSkeleton count={1} />}>
+      {(lookup) => <Holder lookup={lookup} {...props} />}
+    </Loaded>
+  )
+}
