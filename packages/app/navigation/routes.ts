@@ -21,7 +21,8 @@ export type Routes = {
         note?: string
         postId?: string
         requestId?: string
-        refundOfId?: string; step?: 'review'
+        refundOfId?: string
+        step?: 'review'
       }
     | undefined
   TopUp: { amount?: string } | undefined

@@ -25,10 +25,12 @@ jest.mock('expo-font', () => ({ useFonts: () => [true, null] }))
 jest.mock('expo-linking', () => {
   const getLinkingURL = jest.fn(() => null)
   return {
-  ...jest.requireActual('expo-linking'),
-  createURL: (path) => `snp:/${path}`,
-  getLinkingURL, useLinkingURL: getLinkingURL,
-}})
+    ...jest.requireActual('expo-linking'),
+    createURL: (path) => `snp:/${path}`,
+    getLinkingURL,
+    useLinkingURL: getLinkingURL,
+  }
+})
 jest.mock('expo-localization', () => {
   const locales = [{ languageTag: 'en-CI', regionCode: 'CI' }]
   return { getLocales: () => locales, useLocales: () => locales }

@@ -47,6 +47,11 @@ function widthInEms(text: string): number {
 
 export type AmountEntry = z.output<typeof formSchema>
 
+/** What the form would give for these texts, if they pass it. */
+export function readAmountEntry(amount = '', note = ''): AmountEntry | undefined {
+  return formSchema.safeParse({ amount, note }).data
+}
+
 interface AmountFormProps {
   /** Left out when the wallet has no bearing on the amount. Only its range is checked then. */
   wallet?: Wallet

@@ -5,11 +5,13 @@ import Undo from 'lucide-react-native/icons/undo-2'
 import { type ReactNode, useState } from 'react'
 import { Amount } from '../../components/amount'
 import type { AmountEntry } from '../../components/payment/amount-form'
+import { ShortBalance } from '../../components/payment/short-balance'
 import { CautionNotice, hasCautions } from '../../components/people/cautions'
 import { transactionStrings } from '../../components/transaction/strings'
 import { type CheckedPayee, readPayee } from '../../data/payees'
 import { formatCount, inLedgerDays } from '../../i18n/format'
 import { useLanguage, useStrings } from '../../i18n/strings'
+import type { Routes } from '../../navigation/routes'
 import { showFailure } from '../../services/toasts'
 import { useIsOffline } from '../../stores/connection'
 import { sendStrings } from './strings'
@@ -20,6 +22,7 @@ interface ReviewStepProps {
   wallet: Wallet
   /** It goes back where it came from, so there is no stranger or repeat to warn of. */
   isReturn?: boolean
+  returnTo: Routes['Send']
   onConfirm(): void
 }
 
@@ -28,6 +31,7 @@ export function ReviewStep({
   entry: { amount, note },
   wallet,
   isReturn,
+  returnTo,
   onConfirm,
 }: ReviewStepProps): ReactNode {
   const t = useStrings(sendStrings)
@@ -77,6 +81,7 @@ export function ReviewStep({
         )}
       </Column>
       <ErrorText isCentred>{refusal && describeError(refusal, language)}</ErrorText>
+      <ShortBalance amount={amount} wallet={wallet} returnTo={returnTo} />
       <Button
         label={t('confirm', { amount })}
         isDisabled={isOffline || refusal !== null}

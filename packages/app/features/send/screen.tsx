@@ -2,7 +2,7 @@ import { EmptyState } from '@snp/ui'
 import Ban from 'lucide-react-native/icons/ban'
 import { type ReactNode, useState } from 'react'
 import { Loaded } from '../../components/loaded'
-import { type AmountEntry, AmountForm } from '../../components/payment/amount-form'
+import { type AmountEntry, AmountForm, readAmountEntry } from '../../components/payment/amount-form'
 import { PayeeRow } from '../../components/payment/payee-row'
 import type { Payment } from '../../components/payment/payment'
 import { type PaymentContext, PaymentSheet } from '../../components/payment/payment-sheet'
@@ -53,6 +53,7 @@ function Steps({
                 wallet={wallet}
                 initial={entry ?? initial}
                 hasNote
+                returnTo={{ ...initial, to }}
                 onContinue={(typed) => onStep('review', typed)}
               />
             </>
@@ -66,6 +67,7 @@ function Steps({
                 payee={payee}
                 entry={entry}
                 wallet={wallet}
+                returnTo={{ ...initial, to, note: entry.note }}
                 isReturn={fixed?.kind === 'sendBack'}
                 onConfirm={() => onStep('pin', entry)}
               />
@@ -97,10 +99,11 @@ function SendSheet({ params }: { params: SendParams }): ReactNode {
   const t = useStrings(sendStrings)
   const fixed = fixedSendOf(params)
   const firstStep = fixed ? 'review' : 'amount'
+  const kept = params.step === 'review' && readAmountEntry(params.amount, params.note)
   const [to, setTo] = useState(params.to)
-  const [{ step, entry }, setProgress] = useState<{ step: Step; entry?: AmountEntry }>({
-    step: firstStep,
-  })
+  const [{ step, entry }, setProgress] = useState<{ step: Step; entry?: AmountEntry }>(
+    kept ? { step: 'review', entry: kept } : { step: firstStep },
+  )
   const onStep = (next: Step, typed?: AmountEntry): void =>
     setProgress({ step: next, entry: typed })
 
@@ -122,7 +125,9 @@ function SendSheet({ params }: { params: SendParams }): ReactNode {
         if (fixed) {
           return (
             <FixedTerms {...fixed}>
-              {(payeeId, terms) => <Steps to={payeeId} entry={terms} fixed={fixed} {...steps} />}
+              {(payeeId, terms) => (
+                <Steps to={payeeId} entry={terms} initial={params} fixed={fixed} {...steps} />
+              )}
             </FixedTerms>
           )
         }
