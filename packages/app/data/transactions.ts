@@ -1,13 +1,7 @@
-import {
-  type HistoryFilter,
-  isUnderWay,
-  type Page,
-  type Transaction,
-  walletRoutes,
-} from '@snp/contract'
+import { isUnderWay, type Page, type Transaction, walletRoutes } from '@snp/contract'
 import { call } from '../services/http'
 import { useConnection } from '../stores/connection'
-import { entriesOf, type List, type ListSource, useList } from './core/lists'
+import { entriesOf, type ListSource, useList } from './core/lists'
 import { type Entry, showInList } from './core/overlays'
 import { type Loading, useRead } from './core/reads'
 import { markStale } from './core/stale'
@@ -18,10 +12,13 @@ import { spendingKey, walletKey } from './wallet'
 
 const pollWithoutSocketMs = 3_000
 
+/** Starts the key of every filtered history and its totals. */
+export const searchesKey = ['transactions', 'filtered']
+
 const transactions = tableNamed<Omit<Transaction, 'counterparty'>>('transactions')
 
 /** A payment is never left out, whatever becomes of its other side. */
-function acceptTransaction({ counterparty, ...transaction }: Transaction): Entry {
+export function acceptTransaction({ counterparty, ...transaction }: Transaction): Entry {
   if (counterparty) acceptName(counterparty)
   transactions.accept(transaction)
   return { id: transaction.id, needs: [] }
@@ -49,19 +46,6 @@ export const historyList: ListSource<Transaction, Entry> = {
   accept: acceptTransaction,
   arrange: newestFirst,
   isKeptOffline: true,
-}
-
-export function useHistory(filter: HistoryFilter = {}): List<Entry> {
-  const isWhole = Object.values(filter).every((value) => value === undefined)
-  return useList(
-    isWhole
-      ? historyList
-      : {
-          key: ['transactions', 'filtered', filter],
-          read: (cursor) => call(walletRoutes.history, { query: { ...filter, cursor } }),
-          accept: acceptTransaction,
-        },
-  )
 }
 
 export async function readTransaction(id: string): Promise<Transaction> {
@@ -93,8 +77,8 @@ export const underWayList: ListSource<Transaction, Entry> = {
   isKeptOffline: true,
 }
 
-/** While the socket is down, what is under way is asked about this often. */
-function usePollMs(isOpen: boolean, everyMs: number): number | false {
+/** While the socket is down, what is awaited is asked about this often. */
+export function usePollMs(isOpen: boolean, everyMs: number): number | false {
   return !useConnection((connection) => connection.isLive) && isOpen && everyMs
 }
 
@@ -127,5 +111,5 @@ export function hearTransaction(transaction: Transaction, { hasWallet = false } 
     else void markStale(historyList.key)
   }
   if (!hasWallet) void markStale(walletKey)
-  void markStale(['transactions', 'filtered'], spendingKey, ['payees'])
+  void markStale(searchesKey, spendingKey, ['payees'])
 }

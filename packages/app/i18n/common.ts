@@ -26,5 +26,6 @@ export const commonStrings = defineStrings('common', {
   minutes: { en: '{count} min', fr: '{count} min' },
   hours: { en: '{count} h', fr: '{count} h' },
   days: { en: '{count} d', fr: '{count} j' },
+  today: { en: 'Today', fr: 'Aujourd’hui' },
   yesterday: { en: 'Yesterday', fr: 'Hier' },
 })

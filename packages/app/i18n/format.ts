@@ -14,6 +14,7 @@ const layouts = {
   weekday: { weekday: 'long' },
   day: { day: 'numeric', month: 'short' },
   date: { day: 'numeric', month: 'short', year: 'numeric' },
+  fullDate: { weekday: 'long', day: 'numeric', month: 'short', year: 'numeric' },
   /** For a `YYYY-MM-DD` day of the ledger, which must not shift with the phone's zone. */
   ledgerDay: { day: 'numeric', month: 'short', timeZone: 'UTC' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>
@@ -60,6 +61,13 @@ export function formatWhen(time: Time): string {
   if (daysAgo === 1) return translate(commonStrings, 'yesterday')
   if (daysAgo < 7) return formatTime(time, 'weekday')
   return formatTime(time, daysAgo < 300 ? 'day' : 'date')
+}
+
+/** "Today", "Yesterday", "Monday 4 Jan 2027": over the rows of one day. */
+export function formatDayHeading(time: Time): string {
+  const daysAgo = differenceInCalendarDays(serverNow(), time)
+  if (daysAgo > 1) return formatTime(time, 'fullDate')
+  return translate(commonStrings, daysAgo === 1 ? 'yesterday' : 'today')
 }
 
 /** "now", "5 min", "2 h", "3 d", then the date. */

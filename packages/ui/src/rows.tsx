@@ -87,9 +87,15 @@ export function SectionLabel({ label, action }: { label: string; action?: ReactN
   )
 }
 
+interface FactProps {
+  label: string
+  value: string
+  onPress?(): unknown
+}
+
 /** A line of a receipt. */
-export function Fact({ label, value }: { label: string; value: string }): ReactNode {
-  return (
+export function Fact({ label, value, onPress }: FactProps): ReactNode {
+  const face = (
     <Row
       gap={16}
       paddingVertical={11}
@@ -100,9 +106,15 @@ export function Fact({ label, value }: { label: string; value: string }): ReactN
       <Text tone='muted' maxWidth='50%'>
         {label}
       </Text>
-      <Text flex={1} textAlign='right' userSelect='text'>
+      <Text
+        flex={1}
+        textAlign='right'
+        tone={onPress && 'accent'}
+        userSelect={onPress ? 'none' : 'text'}
+      >
         {value}
       </Text>
     </Row>
   )
+  return onPress ? <Touch onPress={() => onPress()}>{face}</Touch> : face
 }

@@ -1,20 +1,23 @@
 import { Column, fontFamilies, Text, usePalette, useScheme } from '@snp/ui'
-import type { ReactNode } from 'react'
+import { type ReactNode, useEffect, useRef } from 'react'
 import type { DateFieldProps } from './props'
 
 export function DateField({ label, value = '', min, max, onChange }: DateFieldProps): ReactNode {
   const { color, outline, accent } = usePalette()
+  const input = useRef<HTMLInputElement>(null)
+  // Written only when the day changes, so that a half-typed year is not wiped.
+  useEffect(() => {
+    if (input.current && input.current.value !== value) input.current.value = value
+  }, [value])
   return (
     <Column flex={1} gap={2}>
       <Text kind='small' tone='muted'>
         {label}
       </Text>
       <input
-        // Uncontrolled between clears, so that a half-typed year is not wiped.
-        key={value === '' ? 'empty' : 'set'}
+        ref={input}
         type='date'
         aria-label={label}
-        defaultValue={value}
         min={min}
         max={max}
         onChange={({ target }) => target.value >= '2000' && onChange(target.value)}

@@ -1,29 +1,45 @@
 import { isOutgoing, type Transaction } from '@snp/contract'
-import { IconDisc, ListRow, Meta, Text } from '@snp/ui'
+import { Column, Icon, IconDisc, ListRow, Meta, Row, SectionLabel, Text } from '@snp/ui'
 import type { ReactNode } from 'react'
 import { useTransaction } from '../../data/transactions'
-import { formatWhen } from '../../i18n/format'
+import { phoneDayOf } from '../../i18n/days'
+import { formatDayHeading, formatTime, formatWhen } from '../../i18n/format'
 import { go } from '../../navigation/go'
 import { iconOfMethod } from '../methods/method-row'
 import { PersonAvatar } from '../people/person-avatar'
 import { iconOf, useDescription } from './describe'
 
-function DescribedRow({ transaction }: { transaction: Transaction }): ReactNode {
-  const { id, counterparty, method, createdAt } = transaction
+interface RowProps {
+  transaction: Transaction
+  /** Under the heading of its day, a row needs only the time. */
+  hasHeading?: boolean
+  /** To be read at arm's length. */
+  isLarge?: boolean
+}
+
+function DescribedRow({ transaction, hasHeading, isLarge }: RowProps): ReactNode {
+  const { id, counterparty, method, createdAt, note } = transaction
   const description = useDescription(transaction)
-  const { mood, party, status, amount } = description
+  const { situation, mood, party, status, amount } = description
   const icon = iconOf(transaction, description)
   const toneWhenDone = isOutgoing(transaction) ? 'color' : 'positive'
+  const tone = mood === 'waiting' ? 'accent' : 'muted'
+  // Nearly every payment is simply completed, so a tick says that and leaves the room to the note.
+  const isUsual = situation.endsWith('.completed')
+  const when = hasHeading ? formatTime(createdAt, 'clock') : formatWhen(createdAt)
+  const words = [!isUsual && status, when, note?.replace(/\s+/g, ' ')].filter(Boolean).join(' · ')
   return (
     <ListRow
       title={party}
       detail={
-        <Meta
-          icon={icon}
-          tone={mood === 'waiting' ? 'accent' : 'muted'}
-          lines={2}
-          text={`${status} · ${formatWhen(createdAt)}`}
-        />
+        <Row gap={5}>
+          <Column {...(isUsual && { role: 'img', 'aria-label': status })}>
+            <Icon of={icon} size={14} tone={tone} />
+          </Column>
+          <Column flex={1}>
+            <Meta tone={tone} lines={isUsual ? 1 : 2} text={words} />
+          </Column>
+        </Row>
       }
       leading={
         counterparty ? (
@@ -34,7 +50,7 @@ function DescribedRow({ transaction }: { transaction: Transaction }): ReactNode 
       }
       trailing={
         <Text
-          kind='strong'
+          kind={isLarge ? 'title' : 'strong'}
           tone={mood === 'done' ? toneWhenDone : 'muted'}
           textDecorationLine={mood === 'undone' ? 'line-through' : 'none'}
         >
@@ -46,7 +62,21 @@ function DescribedRow({ transaction }: { transaction: Transaction }): ReactNode 
   )
 }
 
-export function TransactionRow({ id }: { id: string }): ReactNode {
+export function TransactionRow({ id, isLarge }: { id: string; isLarge?: boolean }): ReactNode {
   const transaction = useTransaction(id)
-  return transaction && <DescribedRow transaction={transaction} />
+  return transaction && <DescribedRow transaction={transaction} isLarge={isLarge} />
+}
+
+/** A row, under the heading of its day unless the row above is of the same day. */
+export function RowUnderDay({ id, aboveId = '' }: { id: string; aboveId?: string }): ReactNode {
+  const transaction = useTransaction(id)
+  const above = useTransaction(aboveId)
+  if (!transaction) return null
+  const startsDay = !above || phoneDayOf(above.createdAt) !== phoneDayOf(transaction.createdAt)
+  return (
+    <>
+      {startsDay && <SectionLabel label={formatDayHeading(transaction.createdAt)} />}
+      <DescribedRow transaction={transaction} hasHeading />
+    </>
+  )
 }

@@ -1,12 +1,11 @@
-import { Column, palettes } from '@snp/ui'
+import { Column, palettes, useIsShortScreen } from '@snp/ui'
 import { type ReactNode, useMemo } from 'react'
 import Svg, { Path } from 'react-native-svg'
 import { encode } from 'uqr'
 
-const size = 232
-
 /** Dark on white in both themes, which is what scanners expect. */
 export function QrCode({ text, label }: { text: string; label: string }): ReactNode {
+  const size = useIsShortScreen() ? 168 : 232
   const { modules, path } = useMemo(() => {
     const { data } = encode(text, { ecc: 'M', border: 4 })
     const squares = data.flatMap((line, y) =>

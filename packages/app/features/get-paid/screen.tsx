@@ -1,63 +1,81 @@
-import { checkAmount, describeError, describeProblem, parseAmount, problem } from '@snp/contract'
-import { Button, Column, Field, Text } from '@snp/ui'
+import { useIsFocused } from '@react-navigation/native'
+import { Chip, Column, IconButton, Row, Sheet, Text } from '@snp/ui'
+import Pencil from 'lucide-react-native/icons/pencil'
+import Printer from 'lucide-react-native/icons/printer'
 import Share from 'lucide-react-native/icons/share'
 import { type ReactNode, useState } from 'react'
 import { Page } from '../../components/page'
+import { PagedList } from '../../components/paged-list'
+import { type CodeTerms, payLinkOf } from '../../components/payment/pay-link'
+import { TransactionRow } from '../../components/transaction/row'
+import { Takings } from '../../components/transaction/takings'
+import { useHistory } from '../../data/history'
 import { useMe } from '../../data/me'
-import { formatCount } from '../../i18n/format'
-import { currentLanguage, useStrings } from '../../i18n/strings'
-import { linkTo } from '../../navigation/links'
+import { momentsOf, usePhoneToday } from '../../i18n/days'
+import { useStrings } from '../../i18n/strings'
+import { useScreenOn } from '../../services/av/screen'
 import { shareLink } from '../../services/share'
 import { showFailure } from '../../services/toasts'
-import { QrCode } from './qr-code'
+import { PayCode } from './pay-code'
+import { Poster } from './poster'
 import { getPaidStrings } from './strings'
+import { TermsForm } from './terms-form'
+import { useChime } from './use-chime'
 
-function problemWith(amount: number | null): string | null {
-  if (amount === null) return describeProblem(problem('amount_format'), currentLanguage())
-  const refusal = checkAmount(amount)
-  return refusal && describeError(refusal, currentLanguage())
-}
-
+/** A stall's screen: the code to scan, and under it what has come in today. */
 export function GetPaidScreen(): ReactNode {
   const t = useStrings(getPaidStrings)
   const me = useMe()
-  const [typed, setTyped] = useState('')
-  const parsed = parseAmount(typed)
-  const error = typed.trim() ? problemWith(parsed) : null
-  const amount = error ? null : parsed
-  // By id, not handle: a printed code must never pay whoever takes the handle later.
-  const link = linkTo(`send?to=${me.id}${amount ? `&amount=${amount}` : ''}`)
+  const [terms, setTerms] = useState<CodeTerms>({ amount: null, label: '' })
+  const [sheet, setSheet] = useState<'terms' | 'poster' | null>(null)
+  const today = usePhoneToday()
+  const search = { type: 'receipt', from: momentsOf({ from: today }).from } as const
+  const arrivals = useHistory(search, { isAwaited: true })
+  useChime(arrivals)
+  useScreenOn(useIsFocused())
+
+  function changeTerms(changed: CodeTerms): void {
+    setTerms(changed)
+    setSheet(null)
+  }
 
   return (
     <Page
       title={t('title')}
       isMoney
-      footer={
-        <Button
+      layout='list'
+      right={
+        <IconButton
           label={t('share')}
           icon={Share}
-          isDisabled={error !== null}
-          onPress={() => shareLink(link).catch(showFailure)}
+          onPress={() => shareLink(payLinkOf(me.id, terms)).catch(showFailure)}
         />
       }
     >
-      <Column alignItems='center' gap={4}>
-        <QrCode text={link} label={t('code')} />
-        <Text kind='heading' textAlign='center' paddingTop={10}>
-          {me.displayName}
-        </Text>
-        <Text tone='muted'>
-          {amount ? `@${me.handle} · ${formatCount(amount)} XOF` : `@${me.handle}`}
-        </Text>
-      </Column>
-      <Field
-        label={t('amount')}
-        hint={t('help')}
-        value={typed}
-        onChangeText={setTyped}
-        keyboardType='number-pad'
-        error={error}
+      <PagedList
+        list={arrivals}
+        renderItem={({ item }) => <TransactionRow id={item.id} isLarge />}
+        empty={<Text tone='muted'>{t('help')}</Text>}
+        ListHeaderComponent={
+          <Column gap={4}>
+            <PayCode terms={terms} />
+            <Row justifyContent='center' flexWrap='wrap' columnGap={8}>
+              <Chip icon={Pencil} label={t('terms')} onPress={() => setSheet('terms')} />
+              <Chip icon={Printer} label={t('poster')} onPress={() => setSheet('poster')} />
+            </Row>
+            <Takings label={t('today')} search={search} />
+          </Column>
+        }
       />
+      {sheet && (
+        <Sheet label={t(sheet)} isSticky={sheet === 'terms'} onClose={() => setSheet(null)}>
+          {sheet === 'terms' ? (
+            <TermsForm terms={terms} onDone={changeTerms} />
+          ) : (
+            <Poster terms={terms} />
+          )}
+        </Sheet>
+      )}
     </Page>
   )
 }

@@ -15,6 +15,7 @@ import { useStrings } from '../../i18n/strings'
 import { go } from '../../navigation/go'
 import { useMemberId } from '../../stores/session'
 import { OtherActions, OwnActions } from './actions'
+import { BetweenYou } from './between-you'
 import { profileStrings } from './strings'
 
 const bioLines = 3
@@ -145,6 +146,7 @@ export function ProfileHeader({ profile }: { profile: Profile }): ReactNode {
       <Identity profile={profile} />
       <Counts profile={profile} />
       {isMine ? <OwnActions /> : <OtherActions profile={profile} />}
+      {!isMine && <BetweenYou id={profile.id} />}
       <InterestLinks shared={profile.sharedInterests} others={profile.interests} />
       <MutualFriends profile={profile} />
     </Column>

@@ -2,6 +2,11 @@ import { defineStrings } from '../../i18n/strings'
 
 export const profileStrings = defineStrings('profile', {
   title: { en: 'Profile', fr: 'Profil' },
+  betweenYou: { en: 'Between you', fr: 'Entre vous' },
+  exchanged: {
+    en: 'You sent {sent} XOF and received {received} XOF',
+    fr: 'Vous avez envoyé {sent} XOF et reçu {received} XOF',
+  },
   followers_one: { en: 'Follower', fr: 'Abonné' },
   followers_other: { en: 'Followers', fr: 'Abonnés' },
   following_one: { en: 'Following', fr: 'Abonnement' },

@@ -1,6 +1,7 @@
 import type { Transaction } from '@snp/contract'
 import { Chip, type Glyph, Row, Sheet } from '@snp/ui'
 import Flag from 'lucide-react-native/icons/flag'
+import MessageCircle from 'lucide-react-native/icons/message-circle'
 import Receipt from 'lucide-react-native/icons/receipt-text'
 import Repeat from 'lucide-react-native/icons/repeat-2'
 import Undo from 'lucide-react-native/icons/undo-2'
@@ -40,6 +41,9 @@ export function TransactionActions({ transaction }: { transaction: Transaction }
       {actions.includes('sendBack') &&
         canPay &&
         chip(Undo, t('sendBack'), () => go('Send', { refundOfId: id }))}
+      {type === 'receipt' && transaction.counterparty?.handle && canPay
+        ? chip(MessageCircle, t('message'), () => go('Conversation', { userId: to }))
+        : null}
       {actions.includes('retry') &&
         chip(Repeat, common('retry'), () =>
           type === 'deposit' ? retryTopUp(transaction) : goInstead('Withdraw', { amount }),
