@@ -7,6 +7,7 @@ import { registerMedia } from './media/routes'
 import { maySeeAvatar } from './members/avatar'
 import { registerMembers } from './members/routes'
 import { registerDisputes } from './money/disputes/routes'
+import { registerHeld } from './money/held/routes'
 import { registerMethods } from './money/methods/routes'
 import { registerPauses } from './money/pauses/routes'
 import { registerRefunds } from './money/refunds/routes'
@@ -41,6 +42,7 @@ export const domains: Domain[] = [
 
   registerWallet,
   registerSends,
+  registerHeld,
   registerRequests,
   registerSplits,
   registerRefunds,

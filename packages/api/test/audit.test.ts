@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm'
 import { expect, test } from 'vitest'
 import { auditBooks } from '../src/money/audit/audit'
 import { checks } from '../src/money/audit/checks'
-import { startServer } from './support'
+import { pin, randomPhone, startServer } from './support'
 import { payer } from './support/payer'
 
 const server = await startServer()
@@ -10,6 +10,7 @@ const a = await payer(server, { outcome: 'PENDING' }, 10_000)
 await a.send(await server.member(), 2_500)
 await a.settle((await a.topUp(1_000)).body, 'SUCCESSFUL')
 await a.withdraw(3_000)
+await a.pay('/sends', { phone: randomPhone(), amount: 700, pin })
 await server.advance(0)
 
 test('sound books are clean, and their accounts sum to zero', async () => {
@@ -17,8 +18,13 @@ test('sound books are clean, and their accounts sum to zero', async () => {
     isClean: true,
     faults: [],
     wallets: 2,
-    transactions: 5,
-    accounts: { wallets: 8_000, 'clearing:play-money': -10_000, 'clearing:stand-in-mtn': 2_000 },
+    transactions: 6,
+    accounts: {
+      wallets: 7_300,
+      held: 700,
+      'clearing:play-money': -10_000,
+      'clearing:stand-in-mtn': 2_000,
+    },
   })
 })
 
@@ -34,6 +40,7 @@ const damages = {
   debts: `update transactions set debt = '{"owed":0,"recovered":1000,"writtenOff":0}' where amount = 1000`,
   owed: 'update wallets set owed = 1',
   forgotten_transfers: 'update transfers set due_at = null',
+  held_payments: 'update held_payments set due_at = null',
   reserved_room: 'update wallets set reserved = 0',
   day_totals: "update wallets set leaving_by_day = '{}'",
 }

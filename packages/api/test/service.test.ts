@@ -4,6 +4,8 @@ import { expect, test } from 'vitest'
 import { noticeTexts } from '../src/account/notices'
 import { codeTexts } from '../src/account/sign-in/codes'
 import { demoService } from '../src/demo/service'
+import { newLink } from '../src/money/held/link-page'
+import { heldTexts } from '../src/money/held/notices'
 import { writeOut } from '../src/texts/send'
 import { startServer } from './support'
 
@@ -19,9 +21,13 @@ test('every text names the service, and fits in one SMS with the longest setting
     name: 'N'.repeat(serviceLimits.name),
     supportContact: 'c'.repeat(serviceLimits.supportContact),
   }
-  const sent = Object.values({ ...codeTexts, ...noticeTexts }).flatMap((wording) =>
+  const values = { code: '123456', amount: 500_000, ...newLink(server.deps.vault) }
+  const sent = Object.values({ ...codeTexts, ...noticeTexts, ...heldTexts }).flatMap((wording) =>
     ['en', 'fr'].map((language) =>
-      writeOut({ service: longest }, { wording, language, values: { code: '123456' } }),
+      writeOut(
+        { service: longest, publicUrl: 'https://wallet.example.com' },
+        { wording, language, values },
+      ),
     ),
   )
   expect(sent.filter((text) => countSmsParts(text) > 1 || !text.includes(longest.name))).toEqual([])

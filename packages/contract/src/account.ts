@@ -77,6 +77,12 @@ export function checkDeletion(
 const pinBody = z.object({ pin: pinSchema })
 
 export const accountRoutes = {
+  proveNumber: defineRoute({
+    method: 'POST',
+    path: '/me/number-proof',
+    summary: 'Show that one still has one’s number, with a code from POST /auth/otp',
+    body: z.object({ code: codeSchema }),
+  }),
   standing: defineRoute({
     method: 'GET',
     path: '/me/standing',

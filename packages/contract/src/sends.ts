@@ -1,6 +1,9 @@
 import { z } from 'zod'
+import { problem } from './core/problems'
 import { defineRoute, idParams, idSchema, pageOf, timeSchema } from './core/route'
 import { personSchema, pinSchema } from './member'
+import { operatorKindSchema } from './methods'
+import { phoneSchema } from './rules/phones'
 import { textSchema } from './rules/text'
 import { amountSchema, transactionSchema } from './transaction'
 
@@ -33,18 +36,30 @@ const cautionsSchema = z.object({
 })
 export type Cautions = z.infer<typeof cautionsSchema>
 
+const numberLookupSchema = z.object({
+  payee: payeeSchema.nullable(),
+  /** The number's operator, if it pays out and names holders. It follows from the prefix alone. */
+  payoutKind: operatorKindSchema.nullable(),
+})
+
 export const sendRoutes = {
   send: defineRoute({
     method: 'POST',
     path: '/sends',
-    summary: 'Send money to a member, with no fee',
+    summary: 'Send money with no fee: at once to a recipientId, or held for a phone until accepted',
     isIdempotent: true,
-    body: z.object({
-      recipientId: idSchema,
-      amount: amountSchema,
-      note: noteSchema.nullish(),
-      pin: pinSchema,
-    }),
+    body: z
+      .object({
+        recipientId: idSchema.optional(),
+        phone: phoneSchema.optional(),
+        amount: amountSchema,
+        note: noteSchema.nullish(),
+        pin: pinSchema,
+      })
+      .refine(({ recipientId, phone }) => !recipientId !== !phone, {
+        error: problem('one_payee'),
+        path: ['recipientId'],
+      }),
     reply: transactionSchema,
     status: 201,
   }),
@@ -67,6 +82,13 @@ export const sendRoutes = {
     path: '/payees',
     summary: 'Recent payees, then friends, then people followed',
     reply: pageOf(payeeSchema),
+  }),
+  lookUpNumber: defineRoute({
+    method: 'POST',
+    path: '/payees/lookup',
+    summary: 'How a number can be paid; payee is null unless its member chose to be found',
+    body: z.object({ phone: phoneSchema }),
+    reply: numberLookupSchema,
   }),
   payee: defineRoute({
     method: 'GET',

@@ -2,6 +2,7 @@ import { z } from 'zod'
 import { alertSchema } from './alerts/routes'
 import { chatClientFrames, chatServerFrames } from './chat'
 import { refusalSchema } from './errors'
+import { claimsFrame } from './held'
 import { pauseFrames } from './pauses'
 import { peopleFrames } from './people'
 import { requestFrames } from './requests'
@@ -37,6 +38,7 @@ export const serverFrameSchema = z.discriminatedUnion('type', [
   ...peopleFrames,
   ...requestFrames,
   ...pauseFrames,
+  claimsFrame,
   refusalSchema.extend({ type: z.literal('error') }),
   z.object({ type: z.literal('txn.status'), transaction: transactionSchema, wallet: walletSchema }),
   z.object({ type: z.literal('notification.new'), notification: alertSchema }),

@@ -20,15 +20,15 @@ export const transactionStatusSchema = z.enum([
 ])
 export type TransactionStatus = z.infer<typeof transactionStatusSchema>
 
-/** The other member's wallet, the account of the provider, or that of what members owe. */
-export type OppositeAccount = 'counterparty' | 'clearing' | 'debts'
+/** The other member's wallet, or the account of the provider, of debts or of held payments. */
+export type OppositeAccount = 'counterparty' | 'clearing' | 'debts' | 'held'
 
 /** What a transaction does while it has one status. A change of status applies the difference. */
 export interface StateRule {
   /** The amount has entered or left the wallet, and this account is on the other side. */
   opposite?: OppositeAccount
   /** Whose answer ends the wait. Meanwhile the amount keeps its room under the balance cap. */
-  awaits?: 'provider'
+  awaits?: 'provider' | 'recipient'
   /** Both count toward the limit of the day it was made, and only `spent` is that day's spending. */
   countsAs?: 'spent' | 'leaving'
 }
@@ -43,6 +43,7 @@ export const transactionRules = {
   send: {
     direction: 'out',
     states: {
+      pending: { opposite: 'held', awaits: 'recipient', countsAs: 'leaving' },
       completed: { opposite: 'counterparty', countsAs: 'spent' },
       reversed: {},
     },

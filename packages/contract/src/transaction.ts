@@ -29,6 +29,10 @@ const stepSchema = z.enum([
   'debited',
   'submitted',
   'accepted',
+  'claimed',
+  'cancelled',
+  'declined',
+  'expired',
   'completed',
   'failed',
   'reversed',
@@ -54,6 +58,7 @@ export const failureReasonSchema = z.enum([
   'wrong_code',
   'provider_error',
   'support_decision',
+  'cancelled',
 ])
 export type FailureReason = z.infer<typeof failureReasonSchema>
 
@@ -65,6 +70,16 @@ export const nextStepKindSchema = z.enum(['approve', 'page', 'code'])
 
 export const disputeStateSchema = z.enum(['open', 'resolved', 'dismissed'])
 export type DisputeState = z.infer<typeof disputeStateSchema>
+
+/** Where a payment to a phone number was sent. Only its sender has it. */
+const paidNumberSchema = z.object({
+  phone: z.string(),
+  /** On a payout: the operator's name for the account's holder. */
+  holderName: z.string().nullable(),
+  /** On a held send: this server's page that tells the recipient what is waiting. */
+  linkPath: z.string().nullable(),
+})
+export type PaidNumber = z.infer<typeof paidNumberSchema>
 
 /** A newer server may send values that are not listed here: `describePayment` allows for them. */
 export const transactionSchema = z.object({
@@ -78,13 +93,15 @@ export const transactionSchema = z.object({
   reference: z.string(),
   /** The `Idempotency-Key` that made it; null on a receipt. */
   attemptKey: idSchema.nullable(),
+  /** Null on a send to a number, until someone accepts it. */
   counterpartyUserId: idSchema.nullable(),
   counterparty: personSchema.nullable(),
+  toNumber: paidNumberSchema.nullable(),
   /** The other half of a send and receipt pair. */
   pairId: idSchema.nullable(),
   /** On either half of a send-back, and on a recovery: one's own transaction that it refunds. */
   refundOfId: idSchema.nullable(),
-  /** What support has reversed of a send. The status is `reversed` once that is all of it. */
+  /** What has been reversed of a send. The status is `reversed` once that is all of it. */
   reversedAmount: z.int(),
   /** What its recipient has sent back. */
   returnedAmount: z.int(),

@@ -38,9 +38,14 @@ export const transferRoutes = {
   withdraw: defineRoute({
     method: 'POST',
     path: '/withdrawals',
-    summary: 'Debit the wallet and start a payout',
+    summary: 'Debit the wallet and start a payout, to a linked method or to a looked-up holder',
     isIdempotent: true,
-    body: orderSchema.extend({ pin: pinSchema }),
+    body: orderSchema
+      .extend({ methodId: idSchema.optional(), lookupId: idSchema.optional(), pin: pinSchema })
+      .refine(({ methodId, lookupId }) => !methodId !== !lookupId, {
+        error: problem('one_payee'),
+        path: ['methodId'],
+      }),
     reply: transactionSchema,
     status: 201,
   }),

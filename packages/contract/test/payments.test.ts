@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest'
 import { alertOf, balanceChangeOf, describePayment, isKnownAlert, moodOfAlert } from '../src'
+import { numberStories } from '../src/payments/number-stories'
 import { sendStories } from '../src/payments/send-stories'
 import { transferStories } from '../src/payments/transfer-stories'
 
@@ -91,7 +92,29 @@ function* transfers() {
   yield of('recovery', 'reversed', ['completed', 'reversed'], { refundOfId: 'first' })
 }
 
-const states = [...halves(), ...transfers()].flatMap((transaction) =>
+function* toNumbers() {
+  const held = { type: 'send', toNumber: { phone: '+2250501024207', holderName: null } }
+  const sent = ['requested', 'debited']
+  yield made({ ...held, status: 'pending' }, sent)
+  const by = { counterparty: { displayName: 'Awa', handle: 'awa' }, counterpartyUserId: 'awa' }
+  yield made({ ...held, ...by, status: 'completed' }, [...sent, 'claimed', 'completed'])
+  for (const failureReason of ['cancelled', 'declined', 'expired']) {
+    yield made({ ...held, status: 'reversed', reversedAmount: amount, failureReason }, [
+      ...sent,
+      failureReason,
+      'reversed',
+    ])
+  }
+  const payout = {
+    type: 'withdrawal',
+    method: { kind: 'mtn', lastDigits: '4207' },
+    toNumber: { ...held.toNumber, holderName: 'Awa Koné' },
+  }
+  for (const status of ['completed', 'reversed'])
+    yield made({ ...payout, status }, [...sent, status])
+}
+
+const states = [...halves(), ...toNumbers(), ...transfers()].flatMap((transaction) =>
   [null, 'dismissed'].flatMap((disputeState) =>
     [0, 15].map((minutes) => ({ transaction: { ...transaction, disputeState }, minutes })),
   ),
@@ -108,7 +131,9 @@ test('the states below reach every story', () => {
     ({ transaction, minutes }) =>
       describePayment(transaction, 'en', minutesLater(minutes)).situation,
   )
-  expect(new Set(reached)).toEqual(new Set(Object.keys({ ...sendStories, ...transferStories })))
+  expect(new Set(reached)).toEqual(
+    new Set(Object.keys({ ...sendStories, ...numberStories, ...transferStories })),
+  )
 })
 
 test('no state contradicts itself or the ledger', () => {
@@ -149,7 +174,7 @@ test('no state contradicts itself or the ledger', () => {
     holds(
       'late',
       /Taking longer.*(do not pay|Do not send it) again/.test(words) ===
-        (isOpen && minutes === 15 && transaction.nextStep?.kind !== 'code'),
+        (isOpen && type !== 'send' && minutes === 15 && transaction.nextStep?.kind !== 'code'),
     )
     holds(
       'approve',
@@ -166,7 +191,7 @@ test('no state contradicts itself or the ledger', () => {
     )
     holds(
       'try again',
-      told.actions.includes('retry') ===
+      told.actions.includes(told.situation === 'payout.reversed' ? 'payNumberAgain' : 'retry') ===
         (/^(deposit|withdrawal)$/.test(type) && !isOpen && !stands && !debt),
     )
     const signed = /^[+−]/.test(told.amount)

@@ -37,7 +37,7 @@ export function deleteAccount(deps: Deps, pinTry: PinTry): Promise<void> {
     requireOpenAccount(books, userId)
     requirePin(books, pinTry)
     const wallet = walletOf(books, userId)
-    // Every pending top-up and processing withdrawal reserves room.
+    // Every payment under way reserves room.
     const obstacle = checkDeletion(toWallet(wallet, now), wallet.reserved > 0)
     if (obstacle) throw refuse(obstacle)
 

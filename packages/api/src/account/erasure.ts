@@ -15,6 +15,7 @@ import { and, eq, inArray, isNotNull, lte, or, sql } from 'drizzle-orm'
 import { eraseAlertsOf } from '../alerts/erase'
 import { eraseChatsOf } from '../chat/erase'
 import { releaseMediaOfMember } from '../media'
+import { erasePaidNumbers } from '../money/held/erase'
 import { forgetSocialTraces } from '../people/forget'
 import { day, hour, minute, secondsAfter } from '../platform/clock'
 import type { Deps } from '../platform/deps'
@@ -85,6 +86,7 @@ async function eraseTraces(deps: Deps, userId: string, isLast: boolean): Promise
   await eraseReports(deps, userId, isLast)
   await db.update(disputes).set({ sealedMessage: null }).where(eq(disputes.userId, userId))
   await eraseNotes(deps, userId)
+  await erasePaidNumbers(db, userId, isLast)
   await eraseAccounts(deps, userId, isLast)
 }
 

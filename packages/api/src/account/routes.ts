@@ -76,6 +76,12 @@ function registerNumbers({ deps, route, scheduler }: Api): void {
     await sendCode(deps, { purpose: 'changeNumber', phone }, { language, address: request.ip })
   })
 
+  route(accountRoutes.proveNumber, async ({ caller, body: { code } }) => {
+    const { phone } = await readMe(deps.db, caller.id)
+    await redeemCode(deps, { purpose: 'signIn', phone: phone ?? '' }, code)
+    await noteNumberProved(deps.db, caller.id, deps.clock.now())
+  })
+
   route(accountRoutes.changeNumber, ({ caller, body }) => askForNumberChange(deps, caller, body))
 
   route(accountRoutes.cancelNumberChange, ({ caller }) => cancelNumberChange(deps, caller))

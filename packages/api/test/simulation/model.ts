@@ -84,6 +84,49 @@ export function trySend(from, to, amount: number, isPinRight: boolean, now: numb
   return send
 }
 
+export function tryHold(from, to, amount: number, isPinRight: boolean, now: number) {
+  const refusal = outgoingRefusal(from, amount, isPinRight, now)
+  if (refusal) return refusal
+  if (from === to) return 'recipient_unavailable'
+  if (heldBy(from).length >= 50) return 'too_many_held'
+  payOut(from, amount, now)
+  const held = { type: 'held', from, to, amount, madeAt: now, reversed: 0, returned: 0 }
+  from.underWay.add(held)
+  return held
+}
+
+export const heldBy = (member) => [...member.underWay].filter(({ type }) => type === 'held')
+export const isOverdue = (held, now: number) => now >= held.madeAt + 7 * day
+const isProved = (member, now: number) => now < member.provedAt + 30 * day
+
+/** Once accepted, it is a send like any other. */
+export function tryAccept(held, now: number) {
+  const { from, to, amount } = held
+  if (held.type === 'send') return held
+  if (!from.underWay.has(held) || isOverdue(held, now)) return 'claim_closed'
+  if (!isProved(to, now)) return 'number_unproved'
+  if (owedBy(from) > 0) return 'claim_on_hold'
+  if (amount > roomOf(to)) return 'claim_over_cap'
+  from.underWay.delete(held)
+  to.balance += amount
+  collect(to, held, amount)
+  return Object.assign(held, { type: 'send' })
+}
+
+/** Also what the expiry does. */
+export function tryCancel(held) {
+  if (held.type === 'send') return 'already_accepted'
+  if (held.from.underWay.delete(held)) payOut(held.from, -held.amount, held.madeAt)
+  collect(held.from)
+  return held
+}
+
+export function tryDecline(held, now: number) {
+  return held.from.underWay.has(held) && !isProved(held.to, now)
+    ? 'number_unproved'
+    : tryCancel(held)
+}
+
 export const refundableOf = (send) => send.amount - send.reversed - send.returned
 
 export function trySendBack(send, now: number) {

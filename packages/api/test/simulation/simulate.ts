@@ -2,6 +2,8 @@ import assert from 'node:assert/strict'
 import { wallets } from '@snp/db'
 import { sql } from 'drizzle-orm'
 import { auditBooks } from '../../src/money/audit/audit'
+import { acceptClaim } from '../../src/money/held/claims'
+import { stepDueHeld } from '../../src/money/held/worker'
 import { toWallet } from '../../src/money/ledger/views'
 import { createDice } from './dice'
 import * as model from './model'
@@ -67,6 +69,31 @@ function dealTurns(world, members) {
   }
 }
 
+/** Both nodes' jobs race each other, and the recipients who come too late. */
+async function expireHeld(world, members) {
+  const overdue = members.flatMap(model.heldBy).filter((held) => model.isOverdue(held, world.now))
+  await Promise.all([
+    ...world.nodes.map(({ deps }) => stepDueHeld(deps)),
+    ...overdue
+      .slice(0, 8)
+      .map(({ id, to }) =>
+        assert.rejects(acceptClaim(world.nodes[0].deps, to.id, id), { refusal: 'claim_closed' }),
+      ),
+  ])
+  if (overdue.length === 0) return
+  // Which debt a return repays depends on their order, which only the ledger knows.
+  const returns = await world.db.rows(
+    sql`select transaction_id as id from ledger_entries where delta > 0
+        and wallet_id = any(${`{${overdue.map(({ from }) => from.id)}}`}::uuid[])
+        and transaction_id = any(${`{${overdue.map(({ id }) => id)}}`}::uuid[]) order by ledger_entries.id`,
+  )
+  assert.equal(returns.length, overdue.length, 'an overdue payment did not come back exactly once')
+  for (const { id } of returns) {
+    model.tryCancel(overdue.find((held) => held.id === id))
+    world.count('held expired')
+  }
+}
+
 async function compareDebts(world, members) {
   const rows = await world.db.rows(sql`select id, debt from transactions where debt is not null`)
   const debts = members.flatMap((member) => member.debts)
@@ -81,6 +108,7 @@ async function reconcile(world, members) {
   assert.equal(report.transactions, world.transactionCount + recoveries.length)
   world.counts.recovery = recoveries.length
   const expected = {
+    held: 0,
     suspense: 0,
     debts: 0,
     'write-offs': 0,
@@ -140,12 +168,14 @@ export async function simulate(
     await work(villages)
     onProgress(done + size * operationsPerTurn)
     world.advance(Number(dice.weighted(jumps)))
+    await expireHeld(world, members)
     if (dice.chance(0.2)) world.restart()
   }
 
   world.isCalm = true
   for (const seconds of [day, 20 * day]) {
     world.advance(seconds)
+    await expireHeld(world, members)
     await work()
   }
   const { transactions, accounts } = await reconcile(world, members)

@@ -1,6 +1,10 @@
 import assert from 'node:assert/strict'
 import { randomUUID } from 'node:crypto'
 import { samplePin } from '../../src/demo/members'
+import { noteNumberProved } from '../../src/members/accounts'
+import { acceptClaim, declineClaim } from '../../src/money/held/claims'
+import { cancelHeld } from '../../src/money/held/end'
+import { holdForNumber } from '../../src/money/held/open'
 import { closeAttempt } from '../../src/money/ledger/cancel'
 import { writeBooks } from '../../src/money/ledger/write'
 import { reverseSend } from '../../src/money/refunds/reverse-send'
@@ -16,7 +20,11 @@ import * as model from './model'
 
 const remembered = 12
 const mix = {
-  send: 700,
+  send: 550,
+  hold: 70,
+  accept: 55,
+  cancel: 12,
+  decline: 13,
   replay: 40,
   callback: 35,
   topUp: 50,
@@ -34,7 +42,7 @@ const mix = {
  */
 export function createVillage(world, name: number, members) {
   const dice = createDice(world.seed, 'village', name)
-  const recent = { requests: [], sends: [], transfers: [] }
+  const recent = { requests: [], sends: [], held: [], transfers: [] }
   let serial = 0
 
   function remember(list: unknown[], item: unknown) {
@@ -101,6 +109,7 @@ export function createVillage(world, name: number, members) {
     Object.assign(made, { id, pairId, serial, name: `${name}.${serial}` })
     world.transactionCount += made.type === 'send' ? 2 : 1
     remember(recent.requests, { id, again: (node) => call(node, { ...attempt, pin: '0000' }) })
+    if (made.type === 'held') return remember(recent.held, made)
     remember(made.type === 'send' ? recent.sends : recent.transfers, made)
     if (made.type === 'send') return
     made.reference = (await readTransfer(world.db, id)).job.reference
@@ -122,6 +131,17 @@ export function createVillage(world, name: number, members) {
     )
   }
 
+  /** Each ending is asked of both nodes at once, sometimes after a try whose connection dropped. */
+  async function endHeld(expected, call) {
+    if (dice.chance(0.1))
+      await assert.rejects(call(dice.pick(Object.values(world.brokenNodes)).deps))
+    const answers = await Promise.all(
+      world.nodes.map(({ deps }) => expectAnswer(expected, call(deps))),
+    )
+    assert.equal(answers[0].id, answers[1].id, 'one held payment ended twice')
+    return answers[0]
+  }
+
   const survive = (call: Promise<unknown>) =>
     call.catch((error) => assert.equal(error.message, 'simulated crash'))
 
@@ -134,6 +154,32 @@ export function createVillage(world, name: number, members) {
 
   const actions = {
     send: ({ member, amount, isPinRight }) => send(member, dice.pick(members), amount, isPinRight),
+    hold({ member, amount, isPinRight }) {
+      const to = dice.pick(members)
+      const predict = () => model.tryHold(member, to, amount, isPinRight, world.now)
+      return pay(member, isPinRight, predict, ({ deps }, attempt) =>
+        holdForNumber(deps, { ...attempt, phone: to.phone, amount, note: null }),
+      )
+    },
+    async accept({ held, held: { id, to, type } }) {
+      if (dice.chance(0.3)) {
+        await noteNumberProved(world.db, to.id, new Date(world.now * 1000))
+        to.provedAt = world.now
+      }
+      const receipt = await endHeld(model.tryAccept(held, world.now), (deps) =>
+        acceptClaim(deps, to.id, id),
+      )
+      if (held.type === type) return
+      world.count('held accepted')
+      world.transactionCount += 1
+      remember(recent.sends, Object.assign(held, { pairId: receipt.id }))
+    },
+    cancel: ({ held }) =>
+      endHeld(model.tryCancel(held), (deps) => cancelHeld(deps, held.from.id, held.id)),
+    decline: ({ held }) =>
+      endHeld(model.tryDecline(held, world.now), (deps) =>
+        declineClaim(deps, held.to.id, held.id).then(() => ({})),
+      ),
     topUp: ({ member, amount }) =>
       transfer(member, 'deposit', amount, true, () => model.tryTopUp(member, amount, world.now)),
     withdraw: ({ member, amount, isPinRight }) =>
@@ -213,7 +259,9 @@ export function createVillage(world, name: number, members) {
       const refunded =
         dice.chance(0.3) && recent.sends.findLast((sent) => sent.reversed + sent.returned > 0)
       const [sent, moved] = [refunded || dice.pick(recent.sends), dice.pick(recent.transfers)]
-      const action = (!sent && 'send') || (!moved && 'topUp') || dice.weighted(mix)
+      const held = dice.pick(recent.held)
+      const action =
+        (!sent && 'send') || (!moved && 'topUp') || (!held && 'hold') || dice.weighted(mix)
       // The first member is forgetful, so that the PIN lock is met too.
       const isPinRight = !dice.chance(member === members[0] ? 0.4 : 0.01)
       world.count(action)
@@ -221,6 +269,7 @@ export function createVillage(world, name: number, members) {
         member,
         sent,
         moved,
+        held,
         isPinRight,
         amount: pickAmount(member),
         node: dice.pick(world.nodes),

@@ -71,6 +71,8 @@ export function createWorld(base, seed: string) {
         members.push({
           ...newMember(userId, balance),
           name: digits,
+          phone,
+          provedAt: world.now,
           kind,
           methodId: method.id,
           mayArriveLate: new Set(),

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { expect } from 'vitest'
-import { type startServer, startUpload, uploadPhoto } from '../support'
+import { stepDueHeld } from '../../src/money/held/worker'
+import { pin, type startServer, startUpload, uploadPhoto } from '../support'
 import { sendMessage } from '../support/chat'
 import { publish } from '../support/posts'
 
@@ -34,10 +35,13 @@ export async function createHousehold(server: Awaited<ReturnType<typeof startSer
   const idOf = async (reply) => (await reply).body.id
   const firstOf = async (reply) => (await reply).body.items[0].id
 
+  const held = { amount: 100, note: secret, pin }
   const ids = {
     send: send.id,
     receipt: await firstOf(owner.get('/transactions?type=receipt')),
     topUp: await idOf(owner.pay('/topups', { methodId: method.id, amount: 500 })),
+    heldSend: await idOf(owner.pay('/sends', { ...held, phone: friend.phone })),
+    claim: await idOf(friend.pay('/sends', { ...held, phone: owner.phone })),
     attempt,
     method: method.id,
     lookup: (await owner.post('/methods/lookup', { kind: 'mtn', msisdn: friend.phone })).body
@@ -65,6 +69,7 @@ export async function createHousehold(server: Awaited<ReturnType<typeof startSer
     unfinishedUpload: (await startUpload(owner, 100)).id,
   }
   expect(Object.keys(ids).filter((name) => !ids[name])).toEqual([])
+  await stepDueHeld(server.deps)
 
   const views = [
     '/wallet',
@@ -72,6 +77,7 @@ export async function createHousehold(server: Awaited<ReturnType<typeof startSer
     '/methods',
     '/requests',
     '/splits',
+    '/claims',
     '/notifications',
     '/conversations',
     '/me/saved',

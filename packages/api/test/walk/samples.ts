@@ -17,6 +17,9 @@ const valuesByName = {
   reference: () => '7KQ4-M2XD',
 }
 
+/** Fields that a body takes in place of another, and never beside it. */
+const insteadOf = { phone: 'recipientId', lookupId: 'methodId' }
+
 const isId = (schema) => ['uuid', 'guid'].includes(schema.format)
 
 /** A valid value for a JSON schema, in which every id is `id`. */
@@ -32,7 +35,8 @@ export function sampleOf(schema, id: string, name = '') {
   if (['integer', 'number'].includes(schema.type)) return Math.max(schema.minimum ?? 1, 0)
   if (schema.format === 'date') return '2026-01-01'
   if (schema.type !== 'object') return 'some words'
-  const fields = Object.entries(schema.properties ?? {})
+  const { properties = {} } = schema
+  const fields = Object.entries(properties).filter(([key]) => !properties[insteadOf[key]])
   return Object.fromEntries(fields.map(([key, field]) => [key, sampleOf(field, id, key)]))
 }
 

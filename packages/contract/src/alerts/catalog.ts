@@ -1,5 +1,6 @@
 import { accountAlerts } from './account'
 import { chatAlerts } from './chat'
+import { claimAlerts } from './claims'
 import type { AlertCatalog } from './definition'
 import { moneyAlerts } from './money'
 import { peopleAlerts } from './people'
@@ -10,6 +11,7 @@ import { supportAlerts } from './support'
 export const alertCatalog = {
   ...moneyAlerts,
   ...requestAlerts,
+  ...claimAlerts,
   ...accountAlerts,
   ...peopleAlerts,
   ...postsAlerts,

@@ -9,6 +9,31 @@ export const moneyAlerts = {
     en: 'You sent {amount} XOF to {name}',
     fr: 'Vous avez envoyé {amount} XOF à {name}',
   },
+  'send.pending': {
+    ...receipt,
+    en: 'The {amount} XOF you sent to a number is waiting to be accepted',
+    fr: 'Les {amount} XOF envoyés à un numéro attendent d’être acceptés',
+  },
+  'send.accepted': {
+    ...receipt,
+    en: '{name} accepted your {amount} XOF',
+    fr: '{name} a accepté vos {amount} XOF',
+  },
+  'send.cancelled': {
+    ...receipt,
+    en: 'You cancelled a payment. {amount} XOF is back in your wallet',
+    fr: 'Vous avez annulé un envoi. {amount} XOF sont de retour dans votre portefeuille',
+  },
+  'send.declined': {
+    ...receipt,
+    en: 'Your payment was declined. {amount} XOF is back in your wallet',
+    fr: 'Votre envoi a été refusé. {amount} XOF sont de retour dans votre portefeuille',
+  },
+  'send.expired': {
+    ...receipt,
+    en: 'Nobody accepted your payment. {amount} XOF is back in your wallet',
+    fr: 'Personne n’a accepté votre envoi. {amount} XOF sont de retour dans votre portefeuille',
+  },
   'send.reversed': {
     ...receipt,
     en: 'The {amount} XOF you sent to {name} is back in your wallet',

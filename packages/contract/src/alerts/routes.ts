@@ -68,9 +68,9 @@ export function isAlwaysOn(kind: Alert['kind']): boolean {
   return kind === 'txn' || kind === 'security'
 }
 
-/** Records of money moved outlast a block. A request is only a message, and goes with it. */
+/** Records of money moved outlast a block. A request or a claim has moved none, and goes with it. */
 export function outlastsBlock({ kind, event }: Pick<Alert, 'kind' | 'event'>): boolean {
-  return isAlwaysOn(kind) && !event.startsWith('request.')
+  return isAlwaysOn(kind) && !/^(request|claim)\./.test(event)
 }
 
 /** Counting stops here, and a badge then reads "99+". */

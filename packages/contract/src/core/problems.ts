@@ -53,6 +53,7 @@ export const problems = {
     en: 'A reference has 8 letters and digits, such as 7KQ4-M2XD.',
     fr: 'Une référence a 8 lettres et chiffres, par exemple 7KQ4-M2XD.',
   },
+  one_payee: { en: 'Give exactly one recipient.', fr: 'Indiquez un seul destinataire.' },
   amount_format: {
     en: 'Enter whole francs, such as 2,500.',
     fr: 'Saisissez un montant en francs entiers, par exemple 2 500.',

@@ -48,7 +48,7 @@ export const accountErrors = {
   },
   payment_under_way: {
     status: 422,
-    en: 'A top-up or withdrawal is still under way. Wait for it to end.',
-    fr: 'Une recharge ou un retrait est encore en cours. Attendez qu’il se termine.',
+    en: 'A top-up, a withdrawal or a send to a number is still under way. Wait for it to end.',
+    fr: 'Une recharge, un retrait ou un envoi à un numéro est encore en cours. Attendez qu’il se termine.',
   },
 } satisfies ErrorCatalog

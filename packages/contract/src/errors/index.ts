@@ -4,6 +4,7 @@ import { accountErrors } from './account'
 import { authErrors } from './auth'
 import { chatErrors } from './chat'
 import { generalErrors } from './general'
+import { heldErrors } from './held'
 import { mediaErrors } from './media'
 import { moneyErrors } from './money'
 import { pausesErrors } from './pauses'
@@ -17,6 +18,7 @@ const errors = {
   ...authErrors,
   ...accountErrors,
   ...moneyErrors,
+  ...heldErrors,
   ...transfersErrors,
   ...pausesErrors,
   ...peopleErrors,

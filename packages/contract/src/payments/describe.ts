@@ -4,6 +4,7 @@ import { checkAmount } from '../rules/amounts'
 import type { Transaction } from '../transaction'
 import { balanceChangeOf, isOutgoing, refundableOf, standingAmountOf } from '../transaction-states'
 import { partyOf, sayOf, typeNameOf } from './names'
+import { numberStories } from './number-stories'
 import { describeDebt, describeDispute, describeFailure } from './remarks'
 import { sendStories } from './send-stories'
 import { type Situation, situationOf } from './situation'
@@ -11,7 +12,11 @@ import { type Mood, type PaymentAction, type Story, statusWords } from './story'
 import { type TimelineLine, timelineOf } from './timeline'
 import { transferStories } from './transfer-stories'
 
-const stories: Record<Exclude<Situation, 'unknown'>, Story> = { ...sendStories, ...transferStories }
+const stories: Record<Exclude<Situation, 'unknown'>, Story> = {
+  ...sendStories,
+  ...numberStories,
+  ...transferStories,
+}
 
 /** All that a row, a receipt, its picture or a card says of one transaction. */
 export interface PaymentDescription {

@@ -1,7 +1,8 @@
 import { nameOf } from '../alerts/routes'
 import { type Language, say, type Wording } from '../core/language'
 import { lookUp } from '../core/look-up'
-import { methodNames, type Transaction } from '../transaction'
+import { formatPhone } from '../rules/phones'
+import { methodNames, type PaidNumber, type Transaction } from '../transaction'
 import { isOutgoing, type TransactionType } from '../transaction-states'
 
 const typeNames: Record<TransactionType, Wording> = {
@@ -55,9 +56,15 @@ export function labelOfMethod(
   return `${name[language]} ··${method.lastDigits}`
 }
 
-/** The person or the method on the other side. */
+/** The number that was paid, or its holder. It stays the same when someone accepts the payment. */
+export function labelOfNumber({ phone, holderName }: PaidNumber): string {
+  return holderName ?? formatPhone(phone)
+}
+
+/** The person, the number or the method on the other side. */
 export function partyOf(transaction: Transaction, language: Language): string {
-  const { method, counterparty, counterpartyUserId } = transaction
+  const { method, counterparty, counterpartyUserId, toNumber } = transaction
+  if (toNumber && !counterpartyUserId) return labelOfNumber(toNumber)
   if (method) return labelOfMethod(method, language)
   return counterpartyUserId ? nameOf(counterparty, language) : typeNameOf(transaction)[language]
 }

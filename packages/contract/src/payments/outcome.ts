@@ -4,15 +4,31 @@ import { findRule, refundableOf, type TransactionState } from '../transaction-st
 /** What a stored row and a reply have in common, so that the server can ask too. */
 export type PaymentFacts = Pick<
   Transaction,
-  'type' | 'status' | 'amount' | 'refundOfId' | 'reversedAmount' | 'returnedAmount' | 'debt'
+  | 'type'
+  | 'status'
+  | 'amount'
+  | 'refundOfId'
+  | 'reversedAmount'
+  | 'returnedAmount'
+  | 'debt'
+  | 'failureReason'
 >
 
 type Half = 'send' | 'receipt'
 type Refund = 'partlyReversed' | 'returned' | 'partlyReturned' | 'return' | 'returnReversed'
 
+/** Why a held send came back. It is that send's `failureReason`, and a step of its timeline. */
+const heldEndings = ['cancelled', 'declined', 'expired'] as const
+export type HeldEnding = (typeof heldEndings)[number]
+
 /** Where the money is. It refines `type.status` with all that happened to a payment afterwards. */
 export type Outcome =
-  TransactionState | `${Half}.${Refund}` | 'deposit.unpaid' | 'withdrawal.paidTwice' | 'unknown'
+  | TransactionState
+  | `${Half}.${Refund}`
+  | `send.${HeldEnding}`
+  | 'deposit.unpaid'
+  | 'withdrawal.paidTwice'
+  | 'unknown'
 
 function refundOf(half: PaymentFacts): Refund | null {
   if (half.returnedAmount > 0) return refundableOf(half) > 0 ? 'partlyReturned' : 'returned'
@@ -29,12 +45,15 @@ export function outcomeOf(facts: PaymentFacts): Outcome {
   const { type, status, debt } = facts
   if (!findRule(facts)) return 'unknown'
   if (debt) return type === 'deposit' ? 'deposit.unpaid' : 'withdrawal.paidTwice'
+  const ending = type === 'send' && heldEndings.find((each) => each === facts.failureReason)
+  if (ending) return `send.${ending}`
   return `${type}.${(isHalfOfSend(type) && refundOf(facts)) || status}` as Outcome
 }
 
 /** Money that came back is told by the alert of the send-back itself. */
 export type PaymentEvent =
   | Exclude<Outcome, `${Half}.${'returned' | 'partlyReturned'}` | 'unknown'>
+  | 'send.accepted'
   | 'debt.reopened'
   | 'debt.cleared'
 
@@ -47,6 +66,9 @@ export function alertOf(
   const reversed = after.reversedAmount - (before?.reversedAmount ?? 0)
   if (isHalfOfSend(type) && reversed > 0 && reversed < amount) {
     return { event: `${type}.partlyReversed`, amount: reversed }
+  }
+  if (type === 'send' && before?.status === 'pending' && after.status === 'completed') {
+    return { event: 'send.accepted', amount }
   }
   if (before?.status !== after.status || (debt && !before.debt)) {
     return { event: outcomeOf(after) as PaymentEvent, amount }

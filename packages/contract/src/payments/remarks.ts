@@ -32,6 +32,7 @@ const failures: Record<FailureReason, Wording> = {
     en: 'The operator could not do it. Try again later.',
     fr: 'L’opérateur n’a pas pu l’effectuer. Réessayez plus tard.',
   },
+  cancelled: { en: 'It was cancelled.', fr: 'L’opération a été annulée.' },
   support_decision: {
     en: 'Support closed it after checking.',
     fr: 'L’assistance l’a clôturée après vérification.',

@@ -1,4 +1,4 @@
-import type { Situation } from './situation'
+import type { NumberSituation, Situation } from './situation'
 import { type Story, statusWords } from './story'
 
 const { completed, reversed } = statusWords
@@ -9,7 +9,9 @@ const paymentReversed = { en: 'Payment reversed', fr: 'Paiement annulé' }
 const refund = { en: 'Refund', fr: 'Remboursement' }
 const refundReversed = { en: 'Refund reversed', fr: 'Remboursement annulé' }
 
-export const sendStories: Record<Extract<Situation, `${'send' | 'receipt'}.${string}`>, Story> = {
+type SendSituation = Extract<Exclude<Situation, NumberSituation>, `${'send' | 'receipt'}.${string}`>
+
+export const sendStories: Record<SendSituation, Story> = {
   'send.completed': {
     mood: 'done',
     status: completed,

@@ -1,7 +1,8 @@
+import { lookUp } from '../core/look-up'
 import type { Transaction } from '../transaction'
 import { isUnderWay } from '../transaction-states'
 import { transferLimits } from '../transfers'
-import { type Outcome, outcomeOf } from './outcome'
+import { type HeldEnding, type Outcome, outcomeOf } from './outcome'
 
 /** What is known of a transfer that is still under way. */
 type Stage =
@@ -14,8 +15,18 @@ type Stage =
   | 'deposit.lateUnheard'
   | 'withdrawal.late'
 
+/** Outcomes that read differently when the payment went to a phone number. */
+const toNumberSituations = {
+  'send.completed': 'send.accepted',
+  'withdrawal.completed': 'payout.completed',
+  'withdrawal.reversed': 'payout.reversed',
+} as const
+
+export type NumberSituation =
+  (typeof toNumberSituations)[keyof typeof toNumberSituations] | `send.${'pending' | HeldEnding}`
+
 /** An outcome, or for a transfer under way its stage. Everything shown follows from it. */
-export type Situation = Outcome | Stage
+export type Situation = Outcome | Stage | NumberSituation
 
 /** When a transfer that is still under way becomes late, in milliseconds. */
 export function lateAtOf({ createdAt }: Transaction): number {
@@ -41,5 +52,6 @@ function stageOf(transaction: Transaction, now: number): Stage | null {
 export function situationOf(transaction: Transaction, now: number): Situation {
   const outcome = outcomeOf(transaction)
   const isWaiting = outcome !== 'unknown' && isUnderWay(transaction)
-  return (isWaiting && stageOf(transaction, now)) || outcome
+  if (isWaiting) return stageOf(transaction, now) ?? outcome
+  return (transaction.toNumber && lookUp(toNumberSituations, outcome)) || outcome
 }

@@ -6,7 +6,15 @@ import type { Wording } from '../core/language'
  */
 export type Mood = 'waiting' | 'done' | 'changed' | 'undone' | 'plain'
 
-export type PaymentAction = 'sendAgain' | 'sendBack' | 'retry' | 'enterCode' | 'openPage'
+export type PaymentAction =
+  | 'sendAgain'
+  | 'sendBack'
+  | 'retry'
+  | 'enterCode'
+  | 'openPage'
+  | 'shareLink'
+  | 'cancel'
+  | 'payNumberAgain'
 
 /**
  * How one situation is told. Wordings can use `{name}` (the person or method), `{operator}`,

@@ -2,7 +2,7 @@ import type { Language, Wording } from '../core/language'
 import { lookUp } from '../core/look-up'
 import type { TimelineStep, Transaction } from '../transaction'
 import type { TransactionType } from '../transaction-states'
-import { sayOf } from './names'
+import { partyOf, sayOf } from './names'
 import type { Story } from './story'
 
 /** Only `done` is a green tick. `past` happened too, but is not how the payment stands. */
@@ -30,6 +30,14 @@ const steps: Record<TimelineStep, StepRule> = {
   },
   submitted: { en: 'Sent to {operator}', fr: 'Transmis à {operator}' },
   accepted: { en: '{operator} has the request', fr: '{operator} a reçu la demande' },
+  claimed: {
+    en: 'Accepted by {name}',
+    fr: 'Accepté par {name}',
+    byType: { receipt: { en: 'You accepted it', fr: 'Vous l’avez accepté' } },
+  },
+  cancelled: { mark: 'undone', en: 'Cancelled by you', fr: 'Annulé par vous' },
+  declined: { mark: 'undone', en: 'Declined', fr: 'Refusé' },
+  expired: { mark: 'undone', en: 'Nobody accepted it', fr: 'Personne ne l’a accepté' },
   completed: {
     en: 'Completed',
     fr: 'Terminé',
@@ -87,10 +95,11 @@ export function timelineOf(
   language: Language,
 ): TimelineLine[] {
   const { type, timeline } = transaction
+  const name = partyOf(transaction, language)
   const usual: Mark = mood === 'done' || mood === 'waiting' ? 'done' : 'past'
   const line = (rule: StepRule, mark: Mark, at: string | null, amount?: number): TimelineLine => {
     const wording = lookUp(rule.byType ?? {}, type) ?? rule
-    return { mark, at, label: sayOf(transaction, wording, language, { amount }) }
+    return { mark, at, label: sayOf(transaction, wording, language, { amount, name }) }
   }
   const recorded = timeline.map(({ step, at, amount }) => {
     const rule = lookUp(steps, step) ?? unknownStep

@@ -26,6 +26,7 @@ export const checks = {
   pairs: `
     select t.id from transactions t left join transactions p on p.id = t.pair_id
     where t.type in ('send', 'receipt')
+      and not (t.type = 'send' and t.status <> 'completed' and t.pair_id is null and t.counterparty_id is null)
       and (p.pair_id = t.id and p.type in ('send', 'receipt') and p.type <> t.type
         and p.user_id = t.counterparty_id and p.user_id <> t.user_id and p.amount = t.amount
         and p.status = t.status and (p.refund_of_id is null) = (t.refund_of_id is null)
@@ -44,7 +45,7 @@ export const checks = {
   statuses: `
     select t.id from transactions t
     left join (values
-      ('send', 'completed', -1, 1), ('send', 'reversed', 0, 2),
+      ('send', 'pending', -1, 1), ('send', 'completed', -1, 1), ('send', 'reversed', 0, 2),
       ('receipt', 'completed', 1, 1), ('receipt', 'reversed', 0, 2),
       ('deposit', 'pending', 0, 0), ('deposit', 'failed', 0, 0), ('deposit', 'completed', 1, 1),
       ('withdrawal', 'processing', -1, 1), ('withdrawal', 'completed', -1, 1),
@@ -104,6 +105,14 @@ export const checks = {
     where t.type in ('deposit', 'withdrawal') and t.status in ('pending', 'processing')
       and (f.due_at is null or f.verdict is not null)`,
 
+  // The held account has the whole of each send that waits, nothing else, and a job that will end it.
+  held_payments: `
+    select id from (select id, amount from transactions where type = 'send' and status = 'pending') t
+    full join (select transaction_id as id, sum(delta) as total from ledger_entries
+               where house_account = 'held' group by 1) e using (id)
+    left join held_payments h on h.transaction_id = id
+    where coalesce(t.amount, 0) <> coalesce(e.total, 0) or (t.amount is not null and h.due_at is null)`,
+
   reserved_room: `
     select user_id as id from wallets
     left join (select user_id, sum(amount) as total from transactions
@@ -118,9 +127,10 @@ export const checks = {
       union all
       select user_id, 'processing', key::date, value::bigint from wallets, json_each_text(leaving_by_day)
     ), made as (
-      select user_id, status, (created_at at time zone 'UTC')::date as day,
+      select user_id, case status when 'pending' then 'processing' else status end as status,
+        (created_at at time zone 'UTC')::date as day,
         sum(amount - reversed_amount) as total
-      from transactions where type in ('send', 'withdrawal') and status in ('completed', 'processing')
+      from transactions where type in ('send', 'withdrawal') and status <> 'reversed'
       group by 1, 2, 3)
     select user_id as id from kept full join made using (user_id, status, day) join wallets using (user_id)
     where day > (updated_at at time zone 'UTC')::date - ${chartDays} and kept.total is distinct from made.total

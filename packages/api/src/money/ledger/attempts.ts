@@ -15,7 +15,9 @@ export type AttemptLog = Map<string, TransactionRow | 'cancelled'>
 
 /** What must be the same for a repeated key to count as the same payment. */
 export type Terms = Pick<Transaction, 'type'> &
-  Partial<Pick<Transaction, 'amount' | 'counterpartyUserId' | 'methodId' | 'note' | 'refundOfId'>>
+  Partial<
+    Pick<Transaction, 'amount' | 'counterpartyUserId' | 'methodId' | 'note' | 'refundOfId'>
+  > & { phone?: string | null }
 
 // Subqueries keep this to one index probe per key, whatever the planner thinks of the tables.
 const findUsedKeys: Statement = {
@@ -62,6 +64,7 @@ export function findReplay(
   if (row === 'cancelled') throw refuse('attempt_cancelled')
   const earlier = viewTransaction(books, row)
   const names = Object.keys(terms) as (keyof Terms)[]
-  if (names.some((name) => earlier[name] !== terms[name])) throw refuse('idempotency_key_reused')
+  const made = { ...earlier, phone: earlier.toNumber?.phone ?? null }
+  if (names.some((name) => made[name] !== terms[name])) throw refuse('idempotency_key_reused')
   return earlier
 }

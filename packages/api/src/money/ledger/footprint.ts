@@ -10,13 +10,14 @@ import {
 import type { DayTotals, TransactionRow, WalletRow } from '@snp/db'
 import { day, secondsAfter } from '../../platform/clock'
 import { found } from '../../platform/refusal'
-import { clearingAccountOf, debtsAccount, type Leg } from './movements'
+import { clearingAccountOf, debtsAccount, heldAccount, type Leg } from './movements'
 
 /** The other member's wallet has no name here: the other half of the pair makes that entry. */
 const houseAccounts: Record<OppositeAccount, ((row: TransactionRow) => string) | null> = {
   counterparty: null,
   clearing: ({ providerId }) => clearingAccountOf(found(providerId)),
   debts: () => debtsAccount,
+  held: () => heldAccount,
 }
 
 /** By how much a new or changed transaction moves a figure that counts it while `isCounted`. */

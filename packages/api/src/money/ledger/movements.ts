@@ -7,6 +7,9 @@ export const suspenseAccount = 'suspense'
 /** Holds what support paid out, recovered or wrote off outside the wallets. */
 export const adjustmentsAccount = 'adjustments'
 
+/** Holds what was sent to a number, until it is accepted or goes back. */
+export const heldAccount = 'held'
+
 /** Below zero by all that members owe. */
 export const debtsAccount = 'debts'
 

@@ -2,6 +2,7 @@ import { dayOf, moneyLimits, refundableOf, type Transaction, type Wallet } from 
 import type { TransactionRow, WalletRow } from '@snp/db'
 import { type PersonRow, toPerson } from '../../members/person'
 import type { Vault } from '../../platform/vault'
+import { paidNumberOf } from './paid-number'
 
 export function toWallet(row: WalletRow, now: Date): Wallet {
   const today = dayOf(now)
@@ -39,6 +40,7 @@ export function toTransaction(
     attemptKey: row.attemptKey,
     counterpartyUserId: row.counterpartyId,
     counterparty: counterparty && toPerson(counterparty),
+    toNumber: paidNumberOf(vault, row),
     pairId: row.pairId,
     refundOfId: row.refundOfId,
     reversedAmount: row.reversedAmount,

@@ -60,15 +60,35 @@ export async function lookUp(
   return { lookupId, holderName, kind, canPayOut: met.canPayOut }
 }
 
+/** The number's operator, if it can be paid there after confirming a name. It asks the operator nothing. */
+export async function namedPayoutKindOf(
+  deps: Deps,
+  userId: string,
+  msisdn: string,
+): Promise<OperatorKind | null> {
+  const kind = await operatorKindOf(msisdn)
+  const operator = kind && operatorOf(deps, kind, msisdn)
+  const provider = operator && (await meetProvider(operator, userId))
+  return provider?.canPayOut && provider.lookUpHolder ? kind : null
+}
+
+export async function findLookup(
+  deps: Deps,
+  key: DraftKey,
+): Promise<(Lookup & { kind: OperatorKind }) | undefined> {
+  const draft = await findDraft(deps.db, deps.clock.now(), key)
+  if (!draft || draft.kind === 'card') return undefined
+  return { ...JSON.parse(deps.vault.open(draft.sealedFacts)), kind: draft.kind }
+}
+
 /** The operator's name for the holder outranks a typed one. */
 export async function linkNumber(
   deps: Deps,
   key: DraftKey,
   typedName?: string,
 ): Promise<LinkedMethod> {
-  const draft = await findDraft(deps.db, deps.clock.now(), key)
-  if (!draft || draft.kind === 'card') throw refuse('lookup_expired')
-  const lookup: Lookup = JSON.parse(deps.vault.open(draft.sealedFacts))
+  const lookup = await findLookup(deps, key)
+  if (!lookup) throw refuse('lookup_expired')
   const holderName = lookup.holderName ?? typedName
   if (!holderName) throw refuse('holder_name_required')
 

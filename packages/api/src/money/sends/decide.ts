@@ -62,6 +62,7 @@ export function findSendReplay(
   return findReplay(books, facts.attempts, request, {
     type: 'send',
     counterpartyUserId,
+    phone: null,
     amount,
     note,
     refundOfId: null,

@@ -1,7 +1,11 @@
 import { sendRoutes } from '@snp/contract'
+import { findByNumbers } from '../../people/by-number'
 import type { Api } from '../../platform/domain'
 import { onlyPage } from '../../platform/paging'
+import { found } from '../../platform/refusal'
+import { holdForNumber } from '../held/open'
 import { pinTryOf } from '../ledger/pin'
+import { namedPayoutKindOf } from '../methods/mobile-money'
 import { readCautions } from './cautions'
 import { readContacts, readPayee } from './payees'
 import { createSender } from './sender'
@@ -9,9 +13,21 @@ import { createSender } from './sender'
 export function registerSends({ deps, route }: Api): void {
   const send = createSender(deps)
 
-  route(sendRoutes.send, ({ caller, key, body }) =>
-    send({ ...body, ...pinTryOf(caller, body.pin), key, note: body.note || null }),
-  )
+  route(sendRoutes.send, ({ caller, key, body }) => {
+    const { phone, recipientId } = body
+    const order = { ...body, ...pinTryOf(caller, body.pin), key, note: body.note || null }
+    return phone
+      ? holdForNumber(deps, { ...order, phone })
+      : send({ ...order, recipientId: found(recipientId) })
+  })
+
+  route(sendRoutes.lookUpNumber, async ({ caller, body: { phone } }) => {
+    const [member] = await findByNumbers(deps, caller.id, [phone])
+    return {
+      payee: member ? await readPayee(deps, caller.id, member.id) : null,
+      payoutKind: await namedPayoutKindOf(deps, caller.id, phone),
+    }
+  })
 
   route(sendRoutes.contacts, async ({ caller }) => onlyPage(await readContacts(deps, caller.id)))
 

@@ -1,10 +1,10 @@
 import { type NextStep, type Transaction, transferLimits } from '@snp/contract'
-import { type LinkedMethodRow, transactions, transfers } from '@snp/db'
+import { transactions, transfers } from '@snp/db'
 import type { Provider } from '@snp/providers'
 import { and, eq, isNull, sql } from 'drizzle-orm'
 import { v4 as randomUuid, v7 as uuid } from 'uuid'
 import type { Deps } from '../../platform/deps'
-import { refuse } from '../../platform/refusal'
+import { found, refuse } from '../../platform/refusal'
 import { type Attempt, findReplay, readAttempts } from '../ledger/attempts'
 import { type Books, changeTransaction, openTransaction, viewTransaction } from '../ledger/books'
 import {
@@ -14,16 +14,17 @@ import {
   requireOutgoing,
   requireUnpaused,
 } from '../ledger/limits'
+import { sealPaidNumber } from '../ledger/paid-number'
 import type { PinTry } from '../ledger/pin'
 import { writeBooks } from '../ledger/write'
-import { findMethod, lastDigitsOf, providerOfMethod } from '../methods/store'
 import { channelOf } from '../pauses/channels'
 import { requireOpenChannel } from '../pauses/pauses'
+import { findLinkedAccount, findNamedAccount, type OutsideAccount } from './account'
 import { directionOf, readTransfer } from './read'
 import { awaitsCode, dueAtOnce } from './schedule'
 import { isStuck } from './support'
 
-export type TransferRequest = Attempt & { methodId: string; amount: number } & (
+export type TransferRequest = Attempt & { methodId?: string; lookupId?: string; amount: number } & (
     | { type: 'deposit' }
     | ({ type: 'withdrawal' } & PinTry)
   )
@@ -35,7 +36,7 @@ export interface Started {
 }
 
 /** A late top-up does not count, so that an operator's silence never blocks the next one. */
-async function requireFewPending({ tx, now }: Books, method: LinkedMethodRow): Promise<void> {
+async function requireFewPending({ tx, now }: Books, method: OutsideAccount): Promise<void> {
   // Members who share a number hold different wallet locks, so the number needs one of its own.
   await tx.rows(sql`select pg_advisory_xact_lock(hashtextextended(${method.accountDigest}, 0))`)
   const isPending = sql`${transactions.type} = 'deposit' and ${transactions.status} = 'pending' and not (${isStuck(now)})`
@@ -58,7 +59,7 @@ async function requireFewPending({ tx, now }: Books, method: LinkedMethodRow): P
   if (Math.max(ofMember, ofAccount.length) >= max) throw refuse('too_many_pending', { max })
 }
 
-async function requireTopUp(books: Books, method: LinkedMethodRow, amount: number): Promise<void> {
+async function requireTopUp(books: Books, method: OutsideAccount, amount: number): Promise<void> {
   requireOpenAccount(books, method.userId)
   requireAmount(amount)
   requireUnpaused(books)
@@ -73,16 +74,20 @@ function firstStepOf({ nextStep }: Provider): NextStep | null {
 
 /** Books a top-up or withdrawal with its job. A worker calls the provider after the commit. */
 export async function openTransfer(deps: Deps, request: TransferRequest): Promise<Started> {
-  const { userId, key, type, methodId, amount } = request
-  const method = await findMethod(deps.db, userId, methodId)
-  const provider = method && (await providerOfMethod(deps, method))
+  const { userId, key, type, methodId = null, lookupId, amount } = request
+  const method = lookupId
+    ? await findNamedAccount(deps, userId, lookupId)
+    : await findLinkedAccount(deps, userId, found(methodId))
+  const { provider, named } = method ?? {}
+  // A look-up lapses, and a repeat of its payout must still find that payout.
+  const terms = { type, methodId, amount, ...(named && { phone: named.phone }) }
 
   return writeBooks(deps, [userId], async (books) => {
     const attempts = await readAttempts(books.tx, [request])
-    const replay = findReplay(books, attempts, request, { type, methodId, amount })
+    const replay = findReplay(books, attempts, request, terms)
     if (replay) return { transaction: replay, providerId: null }
 
-    if (!method) throw refuse('not_found')
+    if (!method) throw refuse(lookupId ? 'lookup_expired' : 'not_found')
     if (!provider) throw refuse('method_unavailable')
     if (request.type === 'deposit') await requireTopUp(books, method, amount)
     else if (provider.canPayOut) requireOutgoing(books, request)
@@ -101,7 +106,8 @@ export async function openTransfer(deps: Deps, request: TransferRequest): Promis
         attemptKey: key,
         methodId,
         methodKind: method.kind,
-        methodLastDigits: lastDigitsOf(books.vault, method),
+        methodLastDigits: method.lastDigits,
+        sealedPayee: named ? sealPaidNumber(books.vault, named) : null,
         providerId: provider.id,
         nextStep: isTopUp ? firstStepOf(provider) : null,
       },

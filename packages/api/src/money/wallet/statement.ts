@@ -3,6 +3,7 @@ import {
   dayOf,
   type HistoryFilter,
   type Language,
+  labelOfNumber,
   lineKindOf,
   partyOf,
   type Transaction,
@@ -73,6 +74,7 @@ function columnsFor(language: Language, offsetMinutes: number): Column[] {
   const kindOf = ({ transaction, delta }: Line): ReturnType<typeof lineKindOf> =>
     lineKindOf(transaction, delta)
   function whoOf({ transaction }: Line): string {
+    if (transaction.toNumber) return labelOfNumber(transaction.toNumber)
     const handle = transaction.counterparty?.handle
     return partyOf(transaction, language) + (handle ? ` (@${handle})` : '')
   }

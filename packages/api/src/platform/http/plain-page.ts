@@ -23,7 +23,9 @@ label { display: block; flex: 1; margin-bottom: 16px; font-size: 14px; font-weig
 input, button { display: block; width: 100%; min-height: 50px; font: 400 16px system-ui, sans-serif; color: inherit }
 input { margin-top: 6px; padding: 0 14px; border: 1px solid var(--muted); border-radius: 12px; background: none }
 button { margin-top: 8px; border: 0; border-radius: 25px; font-weight: 600; background: none; cursor: pointer }
-button:active { opacity: .6 }
+.button { display: block; margin-bottom: 12px; padding: 14px; border-radius: 25px; text-align: center;
+  font-weight: 600; text-decoration: none; color: inherit }
+button:active, .button:active { opacity: .6 }
 .main { color: #003239; background: linear-gradient(90deg, #d4ff9c, #9ef9fe) }
 .row { display: flex; gap: 12px }
 .problem { display: block; margin-top: 4px; font-weight: 400; color: var(--bad) }`
