@@ -79,7 +79,15 @@ test('an author opens a post from their grid, edits it, looks closer and deletes
   await button(page, 'Post, Avant').click()
   await button(page, 'Post options').click()
   await button(page, 'Edit caption').click()
-  await page.getByRole('textbox', { name: 'Caption' }).fill('Après')
+  // The field follows another device until she types, and then keeps her words.
+  const field = page.getByRole('textbox', { name: 'Caption' })
+  await expect(field).toHaveValue('Avant')
+  await awa.patch(`/posts/${post.id}`, { caption: 'Ailleurs' })
+  await expect(field).toHaveValue('Ailleurs')
+  await field.fill('Après')
+  await awa.patch(`/posts/${post.id}`, { caption: 'Encore ailleurs' })
+  await expect(page.getByText('Encore ailleurs')).toBeAttached()
+  await expect(field).toHaveValue('Après')
   await button(page, 'Save').click()
   await expect(shown(page, 'now · edited')).toBeVisible()
 
