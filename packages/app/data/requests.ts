@@ -10,7 +10,7 @@ import { type Loading, useRead } from './core/reads'
 import { markStale } from './core/stale'
 import { tableNamed, useStored } from './core/tables'
 import { useWatch } from './core/watch'
-import { acceptMember, findMember } from './members'
+import { acceptMember, acceptName, findName, useIsGone } from './members'
 
 const pollWithoutSocketMs = 5_000
 
@@ -18,45 +18,68 @@ const requests = tableNamed<Omit<MoneyRequest, 'counterparty'> & { counterpartyI
   'requests',
 )
 
-function acceptRequest({ counterparty, ...request }: MoneyRequest): Entry {
-  requests.accept({ ...request, counterpartyId: counterparty.id })
-  return { ...acceptMember(counterparty), id: request.id }
+export const requestListsKey = ['requests', 'list']
+
+/** For a split, which names each payer whether or not she can be seen. */
+export function acceptShare({ counterparty, ...request }: MoneyRequest): string {
+  requests.accept({ ...request, counterpartyId: acceptName(counterparty) })
+  return request.id
+}
+
+export function acceptRequest(request: MoneyRequest): Entry {
+  return { ...acceptMember(request.counterparty), id: acceptShare(request) }
 }
 
 export function hearRequest(request: MoneyRequest): void {
   acceptRequest(request)
-  void markStale(['requests', 'list'])
-  // The alert that asked the payer has been reworded.
-  if (request.direction === 'incoming' && request.status !== 'open') void refreshAlerts()
+  void markStale(requestListsKey)
+  // The alert that asked the payer has been reworded or replaced.
+  if (request.direction === 'incoming' && request.version > 1) void refreshAlerts()
+}
+
+/** Requests that were made together, and so expire together. */
+export function useShares(ids: string[]): MoneyRequest[] {
+  const shares = useStored(() =>
+    ids.flatMap((id) => {
+      const stored = requests.get(id)
+      const counterparty = stored && findName(stored.counterpartyId)
+      return counterparty ? { ...stored, counterparty } : []
+    }),
+  )
+  useWatch(...shares.map(({ counterpartyId }) => counterpartyId))
+  const open = shares.find(({ status }) => status === 'open')
+  const isOverdue = useHasPassed(open ? Date.parse(open.expiresAt) : null)
+  return shares.map((share) =>
+    isOverdue && share.status === 'open' ? { ...share, status: 'expired' } : share,
+  )
 }
 
 export function useRequest(id: string): MoneyRequest | undefined {
-  const request = useStored(() => {
-    const stored = requests.get(id)
-    const counterparty = stored && findMember(stored.counterpartyId)
-    return counterparty && { ...stored, counterparty }
-  })
-  useWatch(request?.counterpartyId)
-  const isOverdue = useHasPassed(request?.status === 'open' ? Date.parse(request.expiresAt) : null)
-  return request && isOverdue ? { ...request, status: 'expired' } : request
+  const [request] = useShares([id])
+  return useIsGone(request?.counterparty.id ?? '') ? undefined : request
 }
 
-/** For a request's own screen, which polls an open one while the socket is down. */
+/** An open request is polled while the socket is down. */
+export function usePollMsWhile(shown: MoneyRequest[]): number | false {
+  const isLive = useConnection((connection) => connection.isLive)
+  return !isLive && shown.some(({ status }) => status === 'open') && pollWithoutSocketMs
+}
+
+/** For a request's own screen. */
 export function useRequestLoading(id: string): Loading<MoneyRequest> {
   const data = useRequest(id)
-  const isLive = useConnection((connection) => connection.isLive)
   const read = useRead({
     key: ['requests', 'one', id],
     read: async () => acceptRequest(await call(requestRoutes.read, { params: { id } })),
     freshMs: 0,
-    pollMs: !isLive && data?.status === 'open' && pollWithoutSocketMs,
+    pollMs: usePollMsWhile(data ? [data] : []),
   })
   return { ...read, data, isGone: useStored(() => isGone(requests.get(id)?.counterpartyId ?? '')) }
 }
 
 export function useRequests(status?: 'open'): List<Entry> {
   return useList({
-    key: ['requests', 'list', status],
+    key: [...requestListsKey, status],
     read: (cursor) => call(requestRoutes.list, { query: { status, cursor } }),
     accept: acceptRequest,
     arrange: (entries) =>

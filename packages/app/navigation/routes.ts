@@ -55,6 +55,8 @@ export type Routes = {
   RequestMoney: { from?: string } | undefined
   MoneyRequest: { id: string }
   MoneyRequests: undefined
+  NewSplit: { amount?: string; note?: string } | undefined
+  Split: { id: string }
 
   // Posts
   /** With `commentId`, it opens at that comment. */

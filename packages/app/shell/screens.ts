@@ -29,6 +29,8 @@ import { ProfileScreen } from '../features/profile/screen'
 import { RequestListScreen } from '../features/requests/list-screen'
 import { NewRequestScreen } from '../features/requests/new-screen'
 import { RequestScreen } from '../features/requests/screen'
+import { NewSplitScreen } from '../features/requests/splits/new-screen'
+import { SplitScreen } from '../features/requests/splits/screen'
 import { SendScreen } from '../features/send/screen'
 import { BlockedScreen } from '../features/settings/blocked-screen'
 import { ChangeNumberScreen } from '../features/settings/change-number-screen'
@@ -93,6 +95,8 @@ export const screens: Screens = {
   RequestMoney: { getComponent: () => NewRequestScreen, path: 'request', options: asSheet },
   MoneyRequest: { getComponent: () => RequestScreen, path: 'requests/:id' },
   MoneyRequests: { getComponent: () => RequestListScreen, path: 'requests' },
+  NewSplit: { getComponent: () => NewSplitScreen, path: 'split' },
+  Split: { getComponent: () => SplitScreen, path: 'splits/:id' },
   Report: {
     getComponent: () => ReportScreen,
     path: 'report/:targetType/:targetId',

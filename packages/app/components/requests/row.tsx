@@ -5,6 +5,7 @@ import Clock from 'lucide-react-native/icons/clock'
 import Undo from 'lucide-react-native/icons/undo-2'
 import X from 'lucide-react-native/icons/x'
 import type { ReactNode } from 'react'
+import { useIsGone } from '../../data/members'
 import { useRequest, useRequests } from '../../data/requests'
 import { formatCount } from '../../i18n/format'
 import { translate, useStrings } from '../../i18n/strings'
@@ -31,9 +32,8 @@ export function describeRequest({ status, direction, refundedAmount }: MoneyRequ
 }
 
 /** The amount is muted and unsigned, so that a request never passes for money received. */
-export function RequestRow({ id }: { id: string }): ReactNode {
-  const request = useRequest(id)
-  if (!request) return null
+export function RequestLine({ request }: { request: MoneyRequest }): ReactNode {
+  const isGone = useIsGone(request.counterparty.id)
   return (
     <ListRow
       title={request.counterparty.displayName}
@@ -44,9 +44,14 @@ export function RequestRow({ id }: { id: string }): ReactNode {
           {formatCount(request.amount)}
         </Text>
       }
-      onPress={() => go('MoneyRequest', { id: request.id })}
+      onPress={isGone ? undefined : () => go('MoneyRequest', { id: request.id })}
     />
   )
+}
+
+export function RequestRow({ id }: { id: string }): ReactNode {
+  const request = useRequest(id)
+  return request && <RequestLine request={request} />
 }
 
 /** The newest requests that await an answer, for the Wallet. */

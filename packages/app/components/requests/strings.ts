@@ -6,7 +6,12 @@ export const requestStrings = defineStrings('requests', {
   new: { en: 'Request money', fr: 'Demander de l’argent' },
   from: { en: 'Request from', fr: 'Demander à' },
   send: { en: 'Send request', fr: 'Envoyer la demande' },
-  noFriends: { en: 'No friends to ask yet', fr: 'Pas encore d’ami à qui demander' },
+  all: { en: 'All requests', fr: 'Toutes' },
+  noPayers: { en: 'Nobody to ask yet', fr: 'Personne à qui demander' },
+  noPayersHelp: {
+    en: 'You can ask anyone who follows you or has paid you.',
+    fr: 'Vous pouvez demander à toute personne qui vous suit ou vous a déjà payé.',
+  },
   none: { en: 'No requests yet', fr: 'Aucune demande pour l’instant' },
   noneHelp: {
     en: 'Ask a friend for an amount, and they pay it with their PIN.',
@@ -42,6 +47,12 @@ export const requestStrings = defineStrings('requests', {
   expires: { en: 'Expires', fr: 'Expire le' },
   pay: { en: 'Review and pay', fr: 'Vérifier et payer' },
   receipt: { en: 'See the receipt', fr: 'Voir le reçu' },
+  'share.incoming': { en: 'Your share of a bill', fr: 'Votre part d’une addition' },
+  seeSplit: { en: 'See the whole bill', fr: 'Voir toute l’addition' },
+  split: { en: 'Split', fr: 'Partager l’addition' },
+  remind: { en: 'Send a reminder', fr: 'Envoyer un rappel' },
+  reminded: { en: 'Reminder sent', fr: 'Rappel envoyé' },
+  remindAt: { en: 'Remind again from {time}', fr: 'Nouveau rappel dès {time}' },
   decline: { en: 'Decline', fr: 'Refuser' },
   declineBody: {
     en: '{name} will be told that you declined. No money moves.',

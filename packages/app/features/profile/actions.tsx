@@ -16,6 +16,7 @@ import { askToRemoveFollower, blockMember, muteItem } from '../../components/peo
 import { FollowButton } from '../../components/people/follow-button'
 import { peopleStrings } from '../../components/people/strings'
 import { postStrings } from '../../components/posts/strings'
+import { useMayAsk } from '../../data/payers'
 import { useRelation } from '../../data/relations'
 import { commonStrings } from '../../i18n/common'
 import { useLanguage, useStrings } from '../../i18n/strings'
@@ -90,7 +91,8 @@ export function OtherActions({ profile }: { profile: Profile }): ReactNode {
 export function ProfileMenu({ profile }: { profile: Profile }): ReactNode {
   const t = useStrings(profileStrings)
   const people = useStrings(peopleStrings)
-  const { followsYou, isFriend } = useRelation(profile.id)
+  const { followsYou } = useRelation(profile.id)
+  const mayAsk = useMayAsk(profile.id)
   const { id, displayName: name } = profile
 
   // By id, since a handle can pass to someone else and a profile leads to payments.
@@ -112,7 +114,7 @@ export function ProfileMenu({ profile }: { profile: Profile }): ReactNode {
     onPress: () => go('RequestMoney', { from: id }),
   }
   const items: MenuItem[] = [
-    ...(isFriend ? [request] : []),
+    ...(mayAsk ? [request] : []),
     link,
     muteItem(profile, 'mutesPosts'),
     muteItem(profile, 'mutesStories'),

@@ -1,84 +1,46 @@
-import { peopleLimits, requestRoutes } from '@snp/contract'
-import { Button, Column, EmptyState, SearchField, SheetFrame } from '@snp/ui'
-import { useMutation } from '@tanstack/react-query'
+import { requestRoutes } from '@snp/contract'
+import { Column, IconDisc, ListRow, SheetFrame } from '@snp/ui'
 import Users from 'lucide-react-native/icons/users'
 import { type ReactNode, useState } from 'react'
-import { v4 as uuid } from 'uuid'
 import { Loaded } from '../../components/loaded'
 import { OfflineNotice } from '../../components/page'
-import { MoreButton } from '../../components/paged-list'
 import { type AmountEntry, AmountForm } from '../../components/payment/amount-form'
 import { PayeeRow } from '../../components/payment/payee-row'
 import { PersonRow } from '../../components/people/person-row'
-import { NoMatch, useSettledText } from '../../components/people/search'
-import { peopleStrings } from '../../components/people/strings'
 import { requestStrings } from '../../components/requests/strings'
 import { usePayee } from '../../data/payees'
-import { usePeopleList } from '../../data/people'
 import { hearRequest } from '../../data/requests'
 import { commonStrings } from '../../i18n/common'
 import { useStrings } from '../../i18n/strings'
-import { goBack, goInstead, goToTab } from '../../navigation/go'
+import { goBack, goInstead } from '../../navigation/go'
 import type { RouteProps } from '../../navigation/routes'
-import { call, isDefiniteRefusal, messageOf, refusalOf } from '../../services/http'
-import { showDone } from '../../services/toasts'
-import { useMemberId } from '../../stores/session'
+import { call } from '../../services/http'
+import { PayerPicker } from './payer-picker'
+import { splitStrings } from './splits/strings'
+import { useAsking } from './use-asking'
 
-function FriendStep({ onPick }: { onPick(id: string): void }): ReactNode {
-  const t = useStrings(requestStrings)
-  const people = useStrings(peopleStrings)
-  const [typed, setTyped] = useState('')
-  const text = useSettledText(typed)
-  const list = usePeopleList(useMemberId(), 'friends', text)
-  const friends = list.items
-
-  function renderFriends(): ReactNode {
-    if (friends.length > 0) {
-      return friends.map((friend) => (
-        <PersonRow key={friend.id} entry={friend} onPress={() => onPick(friend.id)} />
-      ))
-    }
-    if (text) return <NoMatch text={text} />
-    return (
-      <EmptyState icon={Users} title={t('noFriends')} body={people('nobodyHelp')}>
-        <Button label={people('findPeople')} isSmall onPress={() => goToTab('Discover')} />
-      </EmptyState>
-    )
-  }
-
+function PayerStep({ onPick }: { onPick(id: string): void }): ReactNode {
+  const t = useStrings(splitStrings)
   return (
     <>
-      <SearchField
-        label={people('search')}
-        value={typed}
-        onChangeText={setTyped}
-        maxLength={peopleLimits.searchLength}
+      <ListRow
+        title={t('new')}
+        detail={t('newHelp')}
+        leading={<IconDisc of={Users} tone='accent' />}
+        onPress={() => goInstead('NewSplit')}
       />
-      <Loaded of={list}>{renderFriends}</Loaded>
-      <MoreButton list={list} />
+      <PayerPicker renderRow={(id) => <PersonRow entry={{ id }} onPress={() => onPick(id)} />} />
     </>
   )
 }
 
 function AmountStep({ payerId }: { payerId: string }): ReactNode {
   const t = useStrings(requestStrings)
-  // One key for the sheet, so that trying again after a lost reply does not ask twice.
-  const [key] = useState(() => uuid())
-  const ask = useMutation({
-    mutationFn: (entry: AmountEntry) =>
-      call(requestRoutes.create, { key, body: { payerId, ...entry } }),
-    onSuccess: hearRequest,
+  const { ask, isBusy, failure } = useAsking('MoneyRequest', async (key, entry: AmountEntry) => {
+    const request = await call(requestRoutes.create, { key, body: { payerId, ...entry } })
+    hearRequest(request)
+    return request
   })
-
-  function showEarlier(error: unknown): void {
-    const id = refusalOf(error)?.details?.requestId
-    if (typeof id !== 'string') return
-    showDone(t('alreadyMade'))
-    goInstead('MoneyRequest', { id })
-  }
-
-  const failure =
-    ask.error && (isDefiniteRefusal(ask.error) ? messageOf(ask.error) : t('unconfirmed'))
   return (
     <Loaded of={usePayee(payerId)}>
       {(payer) => (
@@ -87,14 +49,9 @@ function AmountStep({ payerId }: { payerId: string }): ReactNode {
           <AmountForm
             hasNote
             action={t('send')}
-            isBusy={ask.isPending}
+            isBusy={isBusy}
             failure={failure}
-            onContinue={(entry) =>
-              ask.mutate(entry, {
-                onSuccess: ({ id }) => goInstead('MoneyRequest', { id }),
-                onError: showEarlier,
-              })
-            }
+            onContinue={ask}
           />
         </>
       )}
@@ -118,7 +75,7 @@ export function NewRequestScreen({ route: { params } }: RouteProps<'RequestMoney
     >
       <Column flexGrow={1} gap={6}>
         <OfflineNotice />
-        {payerId ? <AmountStep payerId={payerId} /> : <FriendStep onPick={setPickedId} />}
+        {payerId ? <AmountStep payerId={payerId} /> : <PayerStep onPick={setPickedId} />}
       </Column>
     </SheetFrame>
   )

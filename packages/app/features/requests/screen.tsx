@@ -1,6 +1,7 @@
 import { type MoneyRequest, requestRoutes } from '@snp/contract'
-import { Button, Column, confirm, Fact, Notice } from '@snp/ui'
+import { Button, Chip, Column, confirm, Fact, Meta, Notice, Row } from '@snp/ui'
 import { useMutation } from '@tanstack/react-query'
+import Users from 'lucide-react-native/icons/users'
 import type { ReactNode } from 'react'
 import { Amount } from '../../components/amount'
 import { hasGone, Loaded } from '../../components/loaded'
@@ -16,6 +17,7 @@ import type { RouteProps } from '../../navigation/routes'
 import { call, isRefusedWith, localFailure } from '../../services/http'
 import { showFailure } from '../../services/toasts'
 import { useIsOffline } from '../../stores/connection'
+import { RemindButton } from './remind-button'
 
 function Answers({ request, onStale }: { request: MoneyRequest; onStale(): unknown }): ReactNode {
   const t = useStrings(requestStrings)
@@ -44,11 +46,16 @@ function Answers({ request, onStale }: { request: MoneyRequest; onStale(): unkno
   if (status !== 'open') return null
   return (
     <>
-      {direction === 'incoming' && (
+      {direction === 'incoming' ? (
         <Button
           label={t('pay')}
           isDisabled={isOffline || close.isPending}
           onPress={() => go('Send', { requestId: id })}
+        />
+      ) : (
+        <RemindButton
+          requests={[request]}
+          remind={() => call(requestRoutes.remind, { params: { id } }).then(hearRequest)}
         />
       )}
       <Button
@@ -59,6 +66,17 @@ function Answers({ request, onStale }: { request: MoneyRequest; onStale(): unkno
         onPress={askToClose}
       />
     </>
+  )
+}
+
+function PartOfBill({ request: { splitId, direction } }: { request: MoneyRequest }): ReactNode {
+  const t = useStrings(requestStrings)
+  if (!splitId) return null
+  if (direction === 'incoming') return <Meta icon={Users} text={t('share.incoming')} />
+  return (
+    <Row>
+      <Chip icon={Users} label={t('seeSplit')} onPress={() => go('Split', { id: splitId })} />
+    </Row>
   )
 }
 
@@ -84,6 +102,7 @@ export function RequestScreen({ route }: RouteProps<'MoneyRequest'>): ReactNode 
               isStruck={request.status !== 'open' && request.status !== 'paid'}
             />
             <Notice {...describeRequest(request)} />
+            <PartOfBill request={request} />
             <Column>
               {request.note && <Fact label={t('note')} value={request.note} />}
               <Fact label={t('made')} value={formatMoment(request.createdAt)} />

@@ -1,12 +1,14 @@
-import type { Transaction } from '@snp/contract'
+import { isOutgoing, type Transaction } from '@snp/contract'
 import { Chip, type Glyph, Row, Sheet } from '@snp/ui'
 import Flag from 'lucide-react-native/icons/flag'
 import MessageCircle from 'lucide-react-native/icons/message-circle'
 import Receipt from 'lucide-react-native/icons/receipt-text'
 import Repeat from 'lucide-react-native/icons/repeat-2'
 import Undo from 'lucide-react-native/icons/undo-2'
+import Users from 'lucide-react-native/icons/users'
 import { type ReactNode, useState } from 'react'
 import { retryTopUp } from '../../components/payment/waiting-send'
+import { requestStrings } from '../../components/requests/strings'
 import { useDescription } from '../../components/transaction/describe'
 import { transactionStrings } from '../../components/transaction/strings'
 import { useIsGone } from '../../data/members'
@@ -19,9 +21,10 @@ import { DisputeForm } from './dispute-form'
 export function TransactionActions({ transaction }: { transaction: Transaction }): ReactNode {
   const t = useStrings(transactionStrings)
   const common = useStrings(commonStrings)
+  const requests = useStrings(requestStrings)
   const isDisabled = useIsOffline()
   const [isReporting, setIsReporting] = useState(false)
-  const { actions } = useDescription(transaction)
+  const { actions, mood } = useDescription(transaction)
   const { id, type, counterpartyUserId, refundOfId, disputeState, note } = transaction
   const to = counterpartyUserId ?? ''
   const canPay = !useIsGone(to)
@@ -44,6 +47,10 @@ export function TransactionActions({ transaction }: { transaction: Transaction }
       {type === 'receipt' && transaction.counterparty?.handle && canPay
         ? chip(MessageCircle, t('message'), () => go('Conversation', { userId: to }))
         : null}
+      {mood === 'done' &&
+        isOutgoing(transaction) &&
+        !refundOfId &&
+        chip(Users, requests('split'), () => go('NewSplit', { amount, note: note ?? undefined }))}
       {actions.includes('retry') &&
         chip(Repeat, common('retry'), () =>
           type === 'deposit' ? retryTopUp(transaction) : goInstead('Withdraw', { amount }),
