@@ -6,7 +6,7 @@ import type { ReactNode } from 'react'
 import type { Loading } from '../data/core/reads'
 import { commonStrings } from '../i18n/common'
 import { useStrings } from '../i18n/strings'
-import { isRefusedWith, isUnreachable, messageOf } from '../services/http'
+import { isOutage, isRefusedWith, isUnreachable, messageOf } from '../services/http'
 
 /** A mistyped link is refused as a bad request, which to the member is the same as not found. */
 export function hasGone({ isGone, error }: Loading<unknown>): boolean {
@@ -16,7 +16,7 @@ export function hasGone({ isGone, error }: Loading<unknown>): boolean {
 export function LoadFailure({ of }: { of: Loading<unknown> }): ReactNode {
   const t = useStrings(commonStrings)
   if (hasGone(of)) return <EmptyState icon={SearchX} title={t('gone')} />
-  const isOffline = isUnreachable(of.error)
+  const isOffline = isUnreachable(of.error) && !isOutage(of.error)
   return (
     <EmptyState
       icon={isOffline ? WifiOff : CircleAlert}

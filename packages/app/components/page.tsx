@@ -1,12 +1,13 @@
 import { IconButton, Notice, Screen, type ScreenProps } from '@snp/ui'
 import ArrowLeft from 'lucide-react-native/icons/arrow-left'
+import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import WifiOff from 'lucide-react-native/icons/wifi-off'
 import X from 'lucide-react-native/icons/x'
 import type { ReactNode } from 'react'
 import { commonStrings } from '../i18n/common'
 import { useStrings } from '../i18n/strings'
 import { goBack } from '../navigation/go'
-import { useIsOffline } from '../stores/connection'
+import { useConnection, useIsOffline } from '../stores/connection'
 import { useServer } from '../stores/server'
 
 export interface PageProps extends ScreenProps {
@@ -19,7 +20,11 @@ export interface PageProps extends ScreenProps {
 
 export function OfflineNotice(): ReactNode {
   const t = useStrings(commonStrings)
-  return useIsOffline() && <Notice icon={WifiOff} text={t('offline')} />
+  const isOutage = useConnection(({ hasNetwork, wasOutage }) => hasNetwork && wasOutage)
+  if (!useIsOffline()) return null
+  return (
+    <Notice icon={isOutage ? CircleAlert : WifiOff} text={t(isOutage ? 'outage' : 'offline')} />
+  )
 }
 
 /** A screen of the app, with its way back and the offline notice. */

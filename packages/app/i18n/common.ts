@@ -15,6 +15,10 @@ export const commonStrings = defineStrings('common', {
   sendMoney: { en: 'Send money', fr: 'Envoyer de l’argent' },
   signOut: { en: 'Sign out', fr: 'Se déconnecter' },
   offline: { en: "You're offline", fr: 'Vous êtes hors ligne' },
+  outage: {
+    en: 'Our service is down. Your network is fine.',
+    fr: 'Notre service est en panne. Votre réseau fonctionne.',
+  },
   offlineHelp: {
     en: 'This will load when the network is back.',
     fr: 'Le contenu s’affichera au retour du réseau.',

@@ -7,18 +7,14 @@ import { useWindowDimensions } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useIsInView } from '../../components/in-view'
 import { Loaded } from '../../components/loaded'
-import { MediaImage } from '../../components/media-image'
 import { MediaVideo } from '../../components/media-video'
 import { Pager } from '../../components/posts/pager'
+import { ZoomablePhoto } from '../../components/zoomable-photo'
 import { usePostLoading } from '../../data/posts'
 import { commonStrings } from '../../i18n/common'
 import { useStrings } from '../../i18n/strings'
 import { goBack } from '../../navigation/go'
 import type { RouteProps } from '../../navigation/routes'
-import { Zoomable } from './zoomable'
-
-/** A zoomed photo is laid out this much larger and scaled back, so that a sharper copy is fetched. */
-const detail = 2
 
 function WholeMedia({
   post,
@@ -43,27 +39,14 @@ function WholeMedia({
       firstIndex={post.media[index] ? index : 0}
       isLocked={zoomedKey !== null}
     >
-      {(photo) => {
-        const isZoomed = zoomedKey === photo.key
-        const size = isZoomed ? detail : 1
-        return (
-          <Zoomable
-            {...frame}
-            isZoomed={isZoomed}
-            onZoom={(isIn) => setZoomedKey(isIn ? photo.key : null)}
-          >
-            <Column {...frame} alignItems='center' justifyContent='center' scale={1 / size}>
-              <MediaImage
-                media={photo}
-                width={frame.width * size}
-                height={height * size}
-                fit='contain'
-                isOpened
-              />
-            </Column>
-          </Zoomable>
-        )
-      }}
+      {(photo) => (
+        <ZoomablePhoto
+          photo={photo}
+          {...frame}
+          isZoomed={zoomedKey === photo.key}
+          onZoom={(isIn) => setZoomedKey(isIn ? photo.key : null)}
+        />
+      )}
     </Pager>
   )
 }

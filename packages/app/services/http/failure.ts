@@ -23,6 +23,11 @@ export function isUnreachable(error: unknown): boolean {
   return isAxiosError(error) && refusalOf(error) === null
 }
 
+/** A proxy answered for a server that is down, which proves that the member's network works. */
+export function isOutage(error: unknown): boolean {
+  return isUnreachable(error) && isAxiosError(error) && (error.response?.status ?? 0) >= 500
+}
+
 const localFailureName = 'LocalFailure'
 
 /** A failure on the phone itself, with a sentence that `messageOf` shows as it is. */
@@ -33,6 +38,6 @@ export function localFailure(message: string): Error {
 /** What to tell the member about a failed call. */
 export function messageOf(error: unknown): string {
   if (error instanceof Error && error.name === localFailureName) return error.message
-  if (isUnreachable(error)) return translate(commonStrings, 'offline')
+  if (isUnreachable(error)) return translate(commonStrings, isOutage(error) ? 'outage' : 'offline')
   return refusalOf(error)?.message ?? describeError('internal', currentLanguage())
 }

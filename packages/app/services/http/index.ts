@@ -10,7 +10,7 @@ import axios, { CanceledError } from 'axios'
 import { currentLanguage } from '../../i18n/strings'
 import { useConnection } from '../../stores/connection'
 import { useSession } from '../../stores/session'
-import { isRefusedWith, isUnreachable, refusalOf } from './failure'
+import { isOutage, isRefusedWith, isUnreachable, refusalOf } from './failure'
 import { serverUrl } from './server-url'
 
 export * from './failure'
@@ -71,7 +71,12 @@ export async function call<R extends Route>(
     if (route.access !== 'public' && !isSameSession()) throw new CanceledError()
     return data
   } catch (error) {
-    if (!axios.isCancel(error)) useConnection.setState({ isServerReachable: !isUnreachable(error) })
+    if (!axios.isCancel(error)) {
+      useConnection.setState({
+        isServerReachable: !isUnreachable(error),
+        wasOutage: isOutage(error),
+      })
+    }
     if (isRefusedWith(error, 'app_too_old')) useConnection.setState({ isAppTooOld: true })
     if (isSameSession() && !options?.token) noteStanding(error)
     throw error

@@ -9,6 +9,11 @@ export async function sharePicture(view: RefObject<View | null>, name: string): 
   await Sharing.shareAsync(uri, { mimeType: 'image/png', UTI: 'public.png', dialogTitle: name })
 }
 
+export async function sharePhoto(url: string, name: string): Promise<void> {
+  const file = await File.downloadFileAsync(url, new File(Paths.cache, name), { idempotent: true })
+  await Sharing.shareAsync(file.uri, { mimeType: 'image/webp', UTI: 'org.webmproject.webp' })
+}
+
 async function shareText(text: string, name: string, type: Sharing.SharingOptions): Promise<void> {
   const file = new File(Paths.cache, name)
   file.create({ overwrite: true })

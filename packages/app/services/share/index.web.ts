@@ -14,6 +14,10 @@ export async function sharePicture(view: RefObject<View | null>, name: string): 
   download(canvas.toDataURL('image/png'), name)
 }
 
+export async function sharePhoto(url: string, name: string): Promise<void> {
+  download(url, name)
+}
+
 export async function shareCsv(text: string, name: string): Promise<void> {
   download(URL.createObjectURL(new Blob([text], { type: 'text/csv' })), name)
 }

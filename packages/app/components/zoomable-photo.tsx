@@ -1,3 +1,5 @@
+import type { Media } from '@snp/contract'
+import { Column } from '@snp/ui'
 import type { ReactNode } from 'react'
 import { Gesture, GestureDetector } from 'react-native-gesture-handler'
 import Animated, {
@@ -6,20 +8,32 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated'
+import { MediaImage } from './media-image'
 
 const maxScale = 5
 const doubleTapScale = 2.5
+/** A zoomed photo is laid out this much larger and scaled back, so that a sharper copy is fetched. */
+const detail = 2
 
-interface ZoomableProps {
+interface ZoomablePhotoProps {
+  photo: Media
+  label?: string
   width: number
   height: number
   isZoomed: boolean
   onZoom(isZoomed: boolean): void
-  children: ReactNode
 }
 
 /** Pinch or tap twice to zoom, then drag. Unzoomed, it leaves drags to the pager around it. */
-export function Zoomable({ width, height, isZoomed, onZoom, children }: ZoomableProps): ReactNode {
+export function ZoomablePhoto({
+  photo,
+  label,
+  width,
+  height,
+  isZoomed,
+  onZoom,
+}: ZoomablePhotoProps): ReactNode {
+  const size = isZoomed ? detail : 1
   const scale = useSharedValue(1)
   const x = useSharedValue(0)
   const y = useSharedValue(0)
@@ -62,7 +76,24 @@ export function Zoomable({ width, height, isZoomed, onZoom, children }: Zoomable
       touchAction={isZoomed ? 'none' : 'pan-x'}
     >
       <Animated.View style={{ width, height }}>
-        <Animated.View style={style}>{children}</Animated.View>
+        <Animated.View style={style}>
+          <Column
+            width={width}
+            height={height}
+            alignItems='center'
+            justifyContent='center'
+            scale={1 / size}
+          >
+            <MediaImage
+              media={photo}
+              label={label}
+              width={width * size}
+              height={height * size}
+              fit='contain'
+              isOpened
+            />
+          </Column>
+        </Animated.View>
       </Animated.View>
     </GestureDetector>
   )
