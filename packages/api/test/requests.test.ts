@@ -136,6 +136,8 @@ describe('a money request', () => {
       ...Array(3).fill(['not_friends', false]),
     ])
     expect((await seller.get('/payers')).body.items).toMatchObject([{ id: buyer.id }])
+    await buyer.put(`/users/${seller.id}/block`)
+    expect((await seller.get('/payers')).body.items).toEqual([])
   })
 
   it('is listed with the others between the same two, in both directions', async () => {
