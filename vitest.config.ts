@@ -12,7 +12,7 @@ export default defineConfig({
         test: {
           ...shared,
           name: 'unit',
-          include: ['packages/{contract,providers}/test/**/*.test.ts', ...serverTests],
+          include: ['packages/{contract,providers,statements}/test/**/*.test.ts', ...serverTests],
           exclude: ['**/*.system.test.ts'],
           globalSetup: 'packages/api/test/support/embedded-template.ts',
         },

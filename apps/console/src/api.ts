@@ -65,6 +65,16 @@ export async function call<R extends Route>(
   }
 }
 
+export async function download<R extends Route>(
+  route: R,
+  input: RouteInput<R>,
+  name: string,
+): Promise<void> {
+  const href = URL.createObjectURL((await call(route, input, 'blob')) as unknown as Blob)
+  Object.assign(document.createElement('a'), { href, download: name }).click()
+  URL.revokeObjectURL(href)
+}
+
 export function messageOf(error: unknown): string {
   const body: unknown = isAxiosError(error) && error.response?.data
   return refusalSchema.safeParse(body).data?.message ?? t('noAnswer')

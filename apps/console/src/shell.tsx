@@ -3,14 +3,18 @@ import { useMutation, useQuery } from '@tanstack/react-query'
 import type { ReactNode } from 'react'
 import { Link, Redirect, Route, Switch, useLocation } from 'wouter'
 import { call, forgetToken } from './api'
+import { BookingsPage } from './pages/bookings'
 import { CasePage } from './pages/case'
+import { DayPage } from './pages/day'
 import { LogPage } from './pages/log'
 import { LookUpPage } from './pages/look-up'
 import { AccountsPage, MemberPage } from './pages/member'
 import { PauseBanner, ProvidersPage, useProviderCount } from './pages/providers'
 import { QueuePage } from './pages/queue'
+import { ReconcilePage } from './pages/reconcile'
 import { HiddenPage, ReportsPage } from './pages/reports'
 import { SuspendedPage } from './pages/suspended'
+import { BooksNotices } from './parts/notices'
 import { t } from './words/language'
 
 const sections = [
@@ -21,6 +25,9 @@ const sections = [
   { name: 'debts', path: '/debts', page: <QueuePage queue='debts' /> },
   { name: 'accounts', path: '/accounts', page: <AccountsPage /> },
   { name: 'providers', path: '/providers', page: <ProvidersPage /> },
+  { name: 'day', path: '/day', page: <DayPage /> },
+  { name: 'reconcile', path: '/reconcile', page: <ReconcilePage /> },
+  { name: 'bookings', path: '/bookings', page: <BookingsPage /> },
   { name: 'reports', path: '/reports', page: <ReportsPage /> },
   { name: 'hidden', path: '/hidden', page: <HiddenPage /> },
   { name: 'suspended', path: '/suspended', page: <SuspendedPage /> },
@@ -65,6 +72,7 @@ export function Shell(): ReactNode {
       </header>
       <main>
         <PauseBanner />
+        <BooksNotices />
         <Switch>
           {sections.map(({ name, path, page }) => (
             <Route key={name} path={path}>

@@ -95,6 +95,7 @@ header {
   flex-direction: column;
   gap: 12px;
   height: 100vh;
+  overflow-y: auto;
   padding: 28px 16px;
   border-right: 1px solid var(--line);
 }
@@ -136,12 +137,19 @@ nav a[aria-current] {
   font-weight: 600;
 }
 
-label {
+.fields {
+  display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(260px, 1fr));
+  gap: 8px;
+}
+label,
+.field {
   display: grid;
   gap: 4px;
   font-size: 14px;
 }
 input,
+select,
 textarea,
 button {
   min-height: 44px;
@@ -151,7 +159,9 @@ button {
   font: inherit;
 }
 input,
+select,
 textarea {
+  min-width: 0;
   padding: 10px 12px;
   border: 1px solid var(--outline);
   border-radius: 12px;
@@ -205,6 +215,13 @@ th,
 td {
   padding: 12px 16px 12px 0;
   border-bottom: 1px solid var(--line);
+}
+.figures {
+  overflow-x: auto;
+  white-space: nowrap;
+}
+.figures :is(th, td):not(:first-child) {
+  text-align: right;
 }
 bdi {
   overflow-wrap: anywhere;

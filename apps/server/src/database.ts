@@ -1,4 +1,4 @@
-import { mkdirSync, openSync } from 'node:fs'
+import { existsSync, mkdirSync, openSync } from 'node:fs'
 import { join } from 'node:path'
 import { claimStamp, type Deps } from '@snp/api'
 import { connectPostgres, type Database, type Db, openEmbedded } from '@snp/db'
@@ -47,6 +47,18 @@ export async function requireTables(db: Db): Promise<void> {
   if (!(await hasTables(db))) {
     throw startupProblem('This database is empty: no server has run on it. Check DATABASE_URL.')
   }
+}
+
+/** `connect`, for commands that read the books of either mode. */
+export async function connectToExisting(dataDir: string): Promise<Database> {
+  if (!process.env.DATABASE_URL && !existsSync(join(dataDir, 'database'))) {
+    throw startupProblem(
+      `There is no database in ${dataDir}. Pass --data-dir, or set DATABASE_URL.`,
+    )
+  }
+  const db = await connect(dataDir)
+  await requireTables(db)
+  return db
 }
 
 /** Brings the schema up to date, and refuses a database that belongs to the other mode. */

@@ -1,3 +1,4 @@
+import { daySchema } from '@snp/contract/support'
 import { InvalidArgumentError, Option } from 'commander'
 
 function parsePort(text: string): number {
@@ -5,6 +6,12 @@ function parsePort(text: string): number {
     throw new InvalidArgumentError('Use a number from 0 to 65535.')
   }
   return Number(text)
+}
+
+export function parseDay(text: string): string {
+  if (!daySchema.safeParse(text).success)
+    throw new InvalidArgumentError('Write it like 2026-03-31.')
+  return text
 }
 
 export const portOption = new Option('--port <number>', 'port to listen on')

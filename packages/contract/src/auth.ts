@@ -24,6 +24,7 @@ export type SessionEnding =
   | 'number_changed'
   | 'too_many_devices'
   | 'account_deleted'
+  | 'restored'
 
 export const authRoutes = {
   health: defineRoute({

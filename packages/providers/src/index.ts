@@ -1,4 +1,5 @@
 export type * from './provider'
+export { lengthen, shorten } from './shared/formats'
 export { countSmsParts, toCheapText } from './sms/alphabet'
 export type * from './sms/gateway'
 export * from './stand-in'

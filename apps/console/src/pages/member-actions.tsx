@@ -1,7 +1,7 @@
 import { formatPhone } from '@snp/contract'
 import { type AccountAction, type AccountFile, accountSupportRoutes } from '@snp/contract/support'
 import { type ReactNode, useState } from 'react'
-import { call } from '../api'
+import { call, download } from '../api'
 import { statusChoice } from '../parts/member'
 import { type Choice, ReasonForm } from '../parts/reason-form'
 import { t } from '../words/language'
@@ -13,10 +13,7 @@ export function effectOnAccount(action: AccountAction, phone: string | null): st
 
 async function exportStatement(id: string, reason: string): Promise<void> {
   const input = { params: { id }, query: {}, body: { reason } }
-  const file = (await call(accountSupportRoutes.statement, input, 'blob')) as unknown as Blob
-  const href = URL.createObjectURL(file)
-  Object.assign(document.createElement('a'), { href, download: `statement-${id}.csv` }).click()
-  URL.revokeObjectURL(href)
+  await download(accountSupportRoutes.statement, input, `statement-${id}.csv`)
 }
 
 export function MemberActions({ member, safeguards, actions, proposals }: AccountFile): ReactNode {

@@ -2,6 +2,7 @@ import {
   allMoney,
   type Channel,
   isFloatLow,
+  ownersCauses,
   type Pause,
   type ProvidersFile,
   providerRoutes,
@@ -80,7 +81,7 @@ function Switch({ scope, pauses }: { scope: string; pauses: Pause[] }): ReactNod
       call(providerRoutes.setPause, { params: { scope }, body: { isPaused, reason } }),
   })
   const causes = pauses.map(({ cause }) => cause)
-  if (causes.includes('owner')) return null
+  if (causes.some((cause) => ownersCauses.includes(cause))) return null
   // A pause by hand can be laid over one that would end by itself.
   const choices = [!causes.includes('support') && choose(true), causes.length > 0 && choose(false)]
   return (

@@ -21,6 +21,10 @@ const words = {
     en: 'Paused by the owner, from the command line.',
     fr: 'Suspendu par le propriétaire, en ligne de commande.',
   },
+  restore: {
+    en: 'Frozen by a restore. The owner reopens it once each provider is reconciled.',
+    fr: 'Gelé par une restauration. Le propriétaire le rouvre une fois chaque prestataire rapproché.',
+  },
   support: {
     en: 'Paused by support. The log has the reason.',
     fr: 'Suspendu par l’assistance. Le motif est au journal.',

@@ -1,20 +1,11 @@
-import { existsSync } from 'node:fs'
-import { join } from 'node:path'
 import { auditBooks } from '@snp/api'
 import { formatNumber } from '@snp/contract'
 import { Command } from 'commander'
-import { connect, requireTables } from '../database'
+import { connectToExisting } from '../database'
 import { dataDirOption } from '../options'
-import { startupProblem } from '../problem'
 
 async function runAudit({ dataDir, json }: { dataDir: string; json?: true }): Promise<void> {
-  if (!process.env.DATABASE_URL && !existsSync(join(dataDir, 'database'))) {
-    throw startupProblem(
-      `There is no database in ${dataDir}. Pass --data-dir, or set DATABASE_URL.`,
-    )
-  }
-  const db = await connect(dataDir)
-  await requireTables(db)
+  const db = await connectToExisting(dataDir)
   const report = await auditBooks(db).finally(db.close)
   process.exitCode = report.isClean ? 0 : 1
   if (json) return console.log(JSON.stringify(report, null, 2))

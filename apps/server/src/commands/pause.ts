@@ -1,17 +1,17 @@
-import { addPause, channelsOf, liftPauses } from '@snp/api'
+import { addPause, channelsOf, liftPauses, readFreeze } from '@snp/api'
 import { allMoney } from '@snp/contract/support'
 import type { Db } from '@snp/db'
 import { Command, Option } from 'commander'
-import { pino } from 'pino'
 import { reachPostgres, requireTables } from '../database'
 import { startupProblem } from '../problem'
 import { readEnvironment } from '../serve/environment'
-import { createGateways } from '../serve/gateways'
+import { providersOf } from '../serve/gateways'
 import { settingsSchema } from '../serve/settings'
 
 interface Flags {
   topUps?: true
   withdrawals?: true
+  unreconciled?: string[]
 }
 
 /** All money needs only the database, so that it can be paused whatever else is wrong. */
@@ -20,7 +20,7 @@ function scopesOf(providerId: string | undefined, { topUps, withdrawals }: Flags
     throw startupProblem('Name the operator, such as mtn-ci.')
   if (!providerId) return [allMoney]
   const settings = readEnvironment(settingsSchema, process.env)
-  const all = channelsOf(createGateways(settings, pino({ enabled: false })).providers)
+  const all = channelsOf(providersOf(settings))
   const scopes = all
     .filter(({ provider }) => provider.id === providerId)
     .filter(({ direction }) => !(direction === 'collect' ? withdrawals : topUps))
@@ -35,10 +35,23 @@ function describe(scope: string): string {
   return scope.replace(':collect', ' top-ups').replace(':payout', ' withdrawals')
 }
 
+async function requireReconciled(db: Db, excused: string[]): Promise<void> {
+  if (!(await readFreeze(db, []))) return
+  const ids = providersOf(readEnvironment(settingsSchema, process.env)).map(({ id }) => id)
+  const freeze = await readFreeze(
+    db,
+    ids.filter((id) => !excused.includes(id)),
+  )
+  if (!freeze?.unreconciled.length) return
+  throw startupProblem(
+    `Money stays frozen after the restore until "snp reconcile --from ${freeze.from} --to ${freeze.to}" finds no difference for: ${freeze.unreconciled.join(', ')}.`,
+  )
+}
+
 function defineCommand(
   name: string,
   description: string,
-  change: (tx: Db, scope: string) => Promise<string>,
+  change: (tx: Db, scope: string, flags: Flags) => Promise<string>,
 ): Command {
   return new Command(name)
     .description(description)
@@ -54,7 +67,7 @@ function defineCommand(
       const db = await reachPostgres(DATABASE_URL)
       await requireTables(db)
       for (const scope of scopes) {
-        console.log(`${await db.atomically((tx) => change(tx, scope))}: ${describe(scope)}.`)
+        console.log(`${await db.atomically((tx) => change(tx, scope, flags))}: ${describe(scope)}.`)
       }
       await db.close()
     })
@@ -70,5 +83,11 @@ export const pauseCommand = defineCommand(
 export const resumeCommand = defineCommand(
   'resume',
   'end a pause, whatever caused it',
-  async (tx, scope) => ((await liftPauses(tx, scope)) ? 'Reopened' : 'Was not paused'),
+  async (tx, scope, { unreconciled = [] }) => {
+    if (scope === allMoney) await requireReconciled(tx, unreconciled)
+    return (await liftPauses(tx, scope)) ? 'Reopened' : 'Was not paused'
+  },
+).option(
+  '--unreconciled <operators...>',
+  'after a restore, do without their statements, and risk paying twice',
 )

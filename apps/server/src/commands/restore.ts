@@ -1,9 +1,17 @@
 import { createReadStream, existsSync, readFileSync } from 'node:fs'
 import { parseEnv } from 'node:util'
-import { auditBooks, copyMedia, createDiskStore, distrustUnsentPayouts } from '@snp/api'
+import {
+  auditBooks,
+  beginRestore,
+  copyMedia,
+  createDiskStore,
+  createVault,
+  lockDown,
+} from '@snp/api'
 import { Command } from 'commander'
 import { type Convert, createCipher } from '../backup/cipher'
 import { dumpIn, readManifest } from '../backup/layout'
+import { stepsAfterRestore } from '../backup/next-steps'
 import { giveToOwnerOf } from '../backup/owner'
 import { loadDump } from '../backup/postgres-tools'
 import { hasTables, prepareFor, reachPostgres } from '../database'
@@ -31,20 +39,23 @@ async function runRestore(folder: string, flags: { keys: string; dataDir: string
   const open: Convert = isEncrypted
     ? createCipher(keysOf(settings)).decrypt
     : async (bytes) => bytes
+  await beginRestore(db)
   await loadDump(settings.DATABASE_URL, await open(createReadStream(dump)))
   await prepareFor(db, 'serve')
-  await distrustUnsentPayouts(db)
+  const vault = createVault(keysOf(settings))
+  await lockDown({ db, vault, clock: { now: () => new Date() } }, new Date(takenAt))
   const { files } = await copyMedia(db, createDiskStore(folder), store, open)
   await giveToOwnerOf(flags.dataDir)
   console.log(`Restored the database as of ${takenAt}, and ${files} files.`)
   await requireKeys(db, settings)
   const { isClean } = await auditBooks(db).finally(db.close)
   if (!isClean) throw startupProblem('The books are NOT clean. Run "snp audit".')
-  console.log('The keys fit, and the books are clean.')
+  console.log('The keys fit, and the books add up, but they lack all that happened since.')
+  console.log(stepsAfterRestore)
 }
 
 export const restoreCommand = new Command('restore')
-  .description('put a backup into an empty database and a file store, then audit it')
+  .description('put a backup into an empty database and a file store, with money frozen')
   .argument('<folder>', 'made by "snp backup"')
   .requiredOption('--keys <file>', 'the keys that "snp backup" wrote')
   .addOption(dataDirOption)

@@ -1,6 +1,14 @@
 import { randomInt } from 'node:crypto'
-import { createLogger, createVault, type Deps, openSharedBus, type SharedBus } from '@snp/api'
+import {
+  createLogger,
+  createVault,
+  type Deps,
+  noticeRecovery,
+  openSharedBus,
+  type SharedBus,
+} from '@snp/api'
 import type { Database } from '@snp/db'
+import { stepsAfterRestore } from '../backup/next-steps'
 import { createGateways } from './gateways'
 import { requireKeys } from './keys'
 import { openMedia } from './media'
@@ -15,13 +23,15 @@ export async function createServeDeps(
 ): Promise<Deps & { live: SharedBus }> {
   const vault = createVault(await requireKeys(db, settings))
   const log = createLogger(settings.LOG_LEVEL)
+  const clock = { now: () => new Date() }
+  if (await noticeRecovery({ db, vault, clock })) console.error(stepsAfterRestore)
   return {
     mode: 'serve',
     service: toService(settings.SERVICE),
     db,
     log,
     vault,
-    clock: { now: () => new Date() },
+    clock,
     makeCode: () => String(randomInt(1_000_000)).padStart(6, '0'),
     smsPolicy: { dailyBudget: settings.SMS.DAILY_BUDGET, countries: settings.SMS.COUNTRIES },
     publicUrl: settings.PUBLIC_URL,

@@ -1,5 +1,5 @@
 import { createKannel, createOperators, type RealProvider } from '@snp/providers/real'
-import type { Logger } from 'pino'
+import { type Logger, pino } from 'pino'
 import type { Settings } from './settings'
 
 export interface Gateways {
@@ -17,4 +17,9 @@ export function createGateways(
     providers: createOperators(settings, { ...options, publicUrl: settings.PUBLIC_URL }),
     sms: createKannel(settings.KANNEL, options),
   }
+}
+
+/** For commands that only need to know which operators are set up. */
+export function providersOf(settings: Settings): RealProvider[] {
+  return createGateways(settings, pino({ enabled: false })).providers
 }

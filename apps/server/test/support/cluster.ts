@@ -14,9 +14,9 @@ import { serviceSettings } from './service'
 export const patience = { timeout: 60_000, interval: 50 }
 
 /** Two `serve` nodes under TLS, started together on an empty PostgreSQL, with Kannel and MTN. */
-export async function startCluster(settings = {}) {
+export async function startCluster(settings = {}, database = {}) {
   const [postgres, kannel, mtn, keys, folder] = await Promise.all([
-    startOwnPostgres(),
+    startOwnPostgres(database),
     startKannel(),
     startMtn('CI'),
     generateKeys(),
@@ -59,14 +59,23 @@ export async function startCluster(settings = {}) {
   // A callback to a node that is down is lost, as a real one would be.
   mtn.beforeReply = (payment) => mtn.callBack(payment).catch(() => undefined)
 
-  /** Signs up and tops up on the first node, by SMS and through MTN. */
-  async function signUp(balance = 0) {
-    const phone = `${randomPhone().slice(0, -1)}1`
+  async function signIn(phone: string) {
+    const earlier = kannel.messages.length
     await createClient(urls[0]).post('/auth/otp', { phone })
-    const sms = await vi.waitUntil(() => kannel.messages.find(({ to }) => to === phone), patience)
+    const sms = await vi.waitUntil(
+      () => kannel.messages.slice(earlier).find(({ to }) => to === phone),
+      patience,
+    )
     const [code] = sms.text.match(/\d{6}/)
     const { token } = (await createClient(urls[0]).post('/auth/verify', { phone, code })).body
     const on = urls.map((url) => createClient(url, token))
+    return { token, code, on }
+  }
+
+  /** Signs up and tops up on the first node, by SMS and through MTN. */
+  async function signUp(balance = 0) {
+    const phone = `${randomPhone().slice(0, -1)}1`
+    const { token, code, on } = await signIn(phone)
     const profile = { handle: `m${phone.slice(4)}`, displayName: 'Awa' }
     const { id } = (
       await on[0].put('/me/profile', { ...profile, interests: ['music', 'tech', 'art'] })
@@ -79,7 +88,7 @@ export async function startCluster(settings = {}) {
   }
 
   const sql = (text: string, values = []) => db.run({ name: '', text }, values)
-  return { urls, nodes, env, folder, db, sql, postgres, relay, mtn, startNode, signUp }
+  return { urls, nodes, env, folder, db, sql, postgres, relay, mtn, startNode, signIn, signUp }
 }
 
 export type Cluster = Awaited<ReturnType<typeof startCluster>>

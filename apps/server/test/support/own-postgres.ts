@@ -1,6 +1,6 @@
 import { execFile, spawn } from 'node:child_process'
 import { once } from 'node:events'
-import { chown, mkdtemp, rm, writeFile } from 'node:fs/promises'
+import { appendFile, chown, cp, mkdtemp, rm, writeFile } from 'node:fs/promises'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { promisify } from 'node:util'
@@ -12,22 +12,39 @@ const password = 'p@ss/word secret'
 const nobody = 65_534
 
 /** A PostgreSQL that a test may crash. It refuses to run as root, so root lends it to nobody. */
-export async function startOwnPostgres() {
+export async function startOwnPostgres({ isArchived = false } = {}) {
   const binDir = await run('pg_config', ['--bindir']).then(
     ({ stdout }) => stdout.trim(),
     () => '',
   )
   const cwd = await mkdtemp(join(tmpdir(), 'snp-postgres-'))
   const isRoot = process.getuid() === 0
-  const options = { cwd, ...(isRoot && { uid: nobody, gid: nobody }) }
+  const [port] = await freePorts(1)
+  await cp(new URL('../../../../deploy/postgres', import.meta.url), cwd, { recursive: true })
+  // Only what Compose also sets, and the paths that only root could write.
+  const env = {
+    PATH: process.env.PATH,
+    PGBACKREST_CONFIG: join(cwd, 'pgbackrest.conf'),
+    PGBACKREST_PG1_PATH: join(cwd, 'data'),
+    PGBACKREST_PG1_USER: 'snp',
+    PGBACKREST_PG1_PORT: String(port),
+    PGBACKREST_PG1_SOCKET_PATH: cwd,
+    PGBACKREST_REPO1_PATH: join(cwd, 'archive'),
+    PGBACKREST_REPO1_CIPHER_PASS: password,
+    PGBACKREST_LOCK_PATH: cwd,
+    PGBACKREST_LOG_PATH: cwd,
+    PGBACKREST_SPOOL_PATH: join(cwd, 'spool'),
+  }
+  const options = { cwd, env, ...(isRoot && { uid: nobody, gid: nobody }) }
   if (isRoot) await chown(cwd, nobody, nobody)
   await writeFile(join(cwd, 'password'), password, { mode: 0o644 })
-  const setup = '-D data -U snp -A scram-sha-256 --pwfile password -E UTF8 --locale C --no-sync'
+  const setup =
+    '-D data -U snp --auth-host scram-sha-256 --pwfile password -E UTF8 --locale C --no-sync'
   await run(join(binDir, 'initdb'), setup.split(' '), options)
-  const [port] = await freePorts(1)
+  if (isArchived) await appendFile(join(cwd, 'data/postgresql.conf'), "include '../archive.conf'\n")
 
   async function start() {
-    const flags = ['-D', 'data', '-h', '127.0.0.1', '-p', String(port), '-k', '', '-F']
+    const flags = ['-D', 'data', '-h', '127.0.0.1', '-p', String(port), '-k', cwd, '-F']
     const server = spawn(join(binDir, 'postgres'), flags, { ...options, stdio: 'ignore' })
     const exited = once(server, 'exit')
     const probe = ['-h', '127.0.0.1', '-p', String(port), '-U', 'snp']
@@ -51,6 +68,14 @@ export async function startOwnPostgres() {
       } finally {
         crash = await start()
       }
+    },
+    copyInFull: () => run('./back-up.sh', options),
+    /** Loses the whole data directory, and starts again from the archive. */
+    async recoverFromArchive() {
+      await crash()
+      await rm(join(cwd, 'data'), { recursive: true })
+      await run('pgbackrest', ['--stanza=snp', 'restore'], options)
+      crash = await start()
     },
     async stop() {
       await crash()

@@ -22,14 +22,16 @@ const findCallers: Statement = {
          where s.token_hash = any(${arrayAt(1, 'text')}) and u.status <> 'deleted'`,
 }
 
-const moveToEnded: Statement = {
-  name: 'end_sessions',
-  text: `with ended as (delete from sessions where id = any($1::uuid[]) returning *)
+const moveToEnded = (name: string, which: string): Statement => ({
+  name,
+  text: `with ended as (delete from sessions where ${which} returning *)
          insert into ended_sessions (token_hash, user_id, ending, used_at, ended_at)
-         select token_hash, user_id, ($2::text[])[1], case when is_confirmed then used_at end,
-           ($3::timestamptz[])[1]
+         select token_hash, user_id, ($1::text[])[1], case when is_confirmed then used_at end,
+           ($2::timestamptz[])[1]
          from ended on conflict do nothing`,
-}
+})
+const endSome = moveToEnded('end_sessions', 'id = any($3::uuid[])')
+const endAll = moveToEnded('end_all_sessions', 'true')
 
 export function createToken(): string {
   return randomBytes(32).toString('base64url')
@@ -130,7 +132,7 @@ export function dropSessions(
   ending: SessionEnding,
 ): void {
   if (ids.length === 0) return
-  lastWrites.push([moveToEnded, [ids, [ending], [now.toISOString()]]])
+  lastWrites.push([endSome, [[ending], [now.toISOString()], ids]])
   events.push(...ids.map((endedSessionId) => ({ memberId, endedSessionId, ending })))
 }
 
@@ -151,6 +153,11 @@ export async function endSessions(
     rows.map(({ id }) => id),
     ending,
   )
+}
+
+/** For when no node runs: it closes no socket. */
+export async function endAllSessions(db: Db, now: Date, ending: SessionEnding): Promise<void> {
+  await db.run(endAll, [[ending], [now.toISOString()]])
 }
 
 export async function sweepEndedSessions({ db, clock }: Deps): Promise<void> {

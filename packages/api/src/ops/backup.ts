@@ -2,8 +2,8 @@ import { createWriteStream } from 'node:fs'
 import { join } from 'node:path'
 import type { Readable } from 'node:stream'
 import { pipeline } from 'node:stream/promises'
-import { type Db, type MediaVariant, media, transactions, transfers } from '@snp/db'
-import { and, eq, gt } from 'drizzle-orm'
+import { type Db, type MediaVariant, media } from '@snp/db'
+import { gt } from 'drizzle-orm'
 import { storedName } from '../media/variants'
 import type { FileStore } from '../platform/files/file-store'
 import { withScratch } from '../platform/files/scratch'
@@ -58,22 +58,4 @@ export async function copyMedia(
     after = rows.at(-1)?.key
   } while (after)
   return copied
-}
-
-/**
- * A payout that a backup shows as not yet sent has most likely been paid since. Marked as sent,
- * it is asked about instead of paid again.
- */
-export async function distrustUnsentPayouts(db: Db): Promise<void> {
-  await db
-    .update(transfers)
-    .set({ submissions: 1 })
-    .from(transactions)
-    .where(
-      and(
-        eq(transactions.id, transfers.transactionId),
-        eq(transfers.submissions, 0),
-        eq(transactions.status, 'processing'),
-      ),
-    )
 }

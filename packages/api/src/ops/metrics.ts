@@ -3,11 +3,11 @@ import { count, eq, sql } from 'drizzle-orm'
 import fastify, { type FastifyInstance } from 'fastify'
 import { Counter, collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client'
 import { checks } from '../money/audit/checks'
+import { readLastAudit } from '../money/audit/routine'
 import { isStuck } from '../money/transfers/support'
 import type { Deps } from '../platform/deps'
 import type { Api } from '../platform/domain'
 import type { SharedBus } from '../platform/live/shared-bus'
-import { readLastAudit } from './audits'
 import { type AddGauge, watchTexts } from './text-metrics'
 
 const secondsBuckets = [0.005, 0.025, 0.1, 0.5, 2, 10]
@@ -52,8 +52,9 @@ function watchMoney({ db, clock, providers }: Deps, addGauge: AddGauge): () => P
     for (const row of healthRows)
       if (row.balance !== null) balance.set({ scope: row.scope }, row.balance)
     drift.set(audit?.drift ?? 0)
-    auditedAt.set(audit?.atSeconds ?? 0)
-    for (const check of Object.keys(checks)) faults.set({ check }, audit?.faultCounts[check] ?? 0)
+    auditedAt.set(audit ? Date.parse(audit.at) / 1000 : 0)
+    for (const check of Object.keys(checks))
+      faults.set({ check }, audit?.faults.find((fault) => fault.check === check)?.count ?? 0)
   }
 }
 

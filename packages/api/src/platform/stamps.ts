@@ -18,3 +18,7 @@ export async function claimStamp(db: Db, name: string, value: string): Promise<b
   await db.insert(stamps).values({ name, value }).onConflictDoNothing()
   return (await readStamp(db, name)) === value
 }
+
+export async function dropStamp(db: Db, name: string): Promise<void> {
+  await db.delete(stamps).where(eq(stamps.name, name))
+}

@@ -29,12 +29,13 @@ export async function actionsFor(db: Db, now: Date, row: TransactionRow): Promis
   const stuckCount = await db.$count(transactions, and(eq(transactions.id, row.id), isStuck(now)))
   if (stuckCount > 0) return ['complete', 'fail']
   const [transfer] = await db
-    .select({ job: transfers, owner: { status: users.status } })
+    .select({ job: transfers, status: users.status, balance: wallets.balance })
     .from(transfers)
     .innerJoin(users, eq(users.id, row.userId))
+    .innerJoin(wallets, eq(wallets.userId, row.userId))
     .where(eq(transfers.transactionId, row.id))
   if (!transfer) return []
-  const { job, owner } = transfer
+  const { job, ...owner } = transfer
   const actions: MoneyAction[] = remediesFor({ job, transaction: row }, owner)
   if (row.debt?.recovered && owner.status !== 'deleted') actions.push('give_back')
   if (row.debt?.owed) actions.push('write_off')

@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto'
 import { hash } from '@node-rs/argon2'
-import { type OperatorRow, operatorSessions, operators, proposals } from '@snp/db'
+import { type Db, type OperatorRow, operatorSessions, operators, proposals } from '@snp/db'
 import { and, eq } from 'drizzle-orm'
 import { Secret, TOTP } from 'otpauth'
 import { v7 as uuid } from 'uuid'
@@ -8,7 +8,7 @@ import type { Deps } from '../platform/deps'
 import { logAction, penOf } from './log'
 
 /** The command line has these without a whole server. */
-export type OperatorDeps = Pick<Deps, 'db' | 'clock' | 'vault'>
+export type OperatorDeps = Pick<Deps, 'clock' | 'vault'> & { db: Db }
 
 /** Shown once, and never readable again. */
 export interface Credentials {

@@ -8,7 +8,9 @@ export async function readPending<Action extends ProposalRow['action']>(
   { db, vault }: Deps,
   viewerId: string,
   which: SQL,
-): Promise<(PendingProposal & { action: Action; phone: string | null })[]> {
+): Promise<
+  (PendingProposal & { action: Action; phone: string | null; bookingId: string | null })[]
+> {
   const rows = await db
     .select({ proposal: proposals, proposerName: operators.name })
     .from(proposals)
@@ -16,8 +18,12 @@ export async function readPending<Action extends ProposalRow['action']>(
     .where(and(which, eq(proposals.state, 'pending')))
     .orderBy(proposals.id)
   return rows.map(
-    ({ proposal: { id, action, sealedReason, sealedPhone, proposerId }, proposerName }) => ({
+    ({
+      proposal: { id, action, sealedReason, sealedPhone, proposerId, bookingId },
+      proposerName,
+    }) => ({
       id,
+      bookingId,
       action: action as Action,
       reason: vault.open(sealedReason),
       phone: sealedPhone && vault.open(sealedPhone),

@@ -8,12 +8,15 @@ import { type ProposalRow, proposals } from '@snp/db'
 import { and, eq, type SQL } from 'drizzle-orm'
 import { v7 as uuid } from 'uuid'
 import { isNumberTaken } from '../account/number'
+import { applyBooking } from '../money/closing/bookings'
 import type { Books } from '../money/ledger/books'
 import { partiesOf, readTransactionRow } from '../money/ledger/read'
 import { writeBooks } from '../money/ledger/write'
+import { providerNamed } from '../money/providers'
 import type { Deps } from '../platform/deps'
 import { found, refuse } from '../platform/refusal'
 import { accountActionsFor, carryOutOnAccount } from './accounts/actions'
+import { readBooking } from './bookings'
 import { endDispute } from './cases'
 import { logAction } from './log'
 import { actionsFor, carryOut, prepare } from './money-actions'
@@ -93,6 +96,29 @@ async function readProposal({ db }: Deps, id: string): Promise<ProposalRow> {
   return found(proposal)
 }
 
+interface Subject {
+  topic: 'account' | 'booking' | 'proposal'
+  targetId: string
+  walletIds: string[]
+}
+
+async function subjectOf({ db }: Deps, proposal: ProposalRow): Promise<Subject> {
+  const { transactionId, memberId, bookingId } = proposal
+  if (memberId) return { topic: 'account', targetId: memberId, walletIds: [memberId] }
+  if (transactionId)
+    return {
+      topic: 'proposal',
+      targetId: transactionId,
+      walletIds: await partiesOf(db, transactionId),
+    }
+  const booking = await readBooking(db, found(bookingId))
+  return {
+    topic: 'booking',
+    targetId: booking.id,
+    walletIds: booking.memberId ? [booking.memberId] : [],
+  }
+}
+
 /** The verdict, its effect and its log line are one commit, so a repeat finds nothing to do. */
 async function decide(
   deps: Deps,
@@ -101,9 +127,7 @@ async function decide(
   apply?: (books: Books) => Promise<void>,
 ): Promise<void> {
   const isThis = eq(proposals.id, id)
-  const { transactionId, memberId } = await readProposal(deps, id)
-  const targetId = found(memberId ?? transactionId)
-  const walletIds = memberId ? [memberId] : await partiesOf(deps.db, targetId)
+  const { topic, targetId, walletIds } = await subjectOf(deps, await readProposal(deps, id))
   await writeBooks(deps, walletIds, async (books) => {
     // Locked too, since disabling its proposer rejects it without any wallet.
     const proposal = found((await books.tx.select().from(proposals).where(isThis).for('update'))[0])
@@ -114,10 +138,7 @@ async function decide(
       .update(proposals)
       .set({ state, deciderId, decidedAt: books.now, sealedPhone: null })
       .where(isThis)
-    await logAction(books, deciderId, `${memberId ? 'account' : 'proposal'}.${state}`, {
-      targetId,
-      reason,
-    })
+    await logAction(books, deciderId, `${topic}.${state}`, { targetId, reason })
   })
 }
 
@@ -132,15 +153,17 @@ async function moveMoney(books: Books, action: MoneyAction, transactionId: strin
 
 export async function approveProposal(deps: Deps, deciderId: string, id: string): Promise<void> {
   const proposal = await readProposal(deps, id)
-  const { transactionId, memberId, proposerId, state } = proposal
+  const { transactionId, memberId, bookingId, proposerId, state } = proposal
   const moneyAction = proposal.action as MoneyAction
   const isSecond = proposerId !== deciderId
   if (transactionId && state === 'pending' && isSecond)
     await prepare(deps, moneyAction, transactionId)
-  await decide(deps, id, { deciderId, state: 'approved' }, (books) => {
+  await decide(deps, id, { deciderId, state: 'approved' }, async (books) => {
     if (!isSecond) throw refuse('second_operator_needed')
     if (memberId) return carryOutOnAccount(books, memberId, proposal)
-    return moveMoney(books, moneyAction, found(transactionId))
+    if (transactionId) return moveMoney(books, moneyAction, transactionId)
+    const booking = await readBooking(books.tx, found(bookingId))
+    return applyBooking(books, booking, found(providerNamed(deps, booking.providerId)).kind)
   })
 }
 

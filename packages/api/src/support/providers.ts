@@ -1,6 +1,12 @@
-import { allMoney, type Pause, type ProvidersFile, providerRoutes } from '@snp/contract/support'
+import {
+  allMoney,
+  ownersCauses,
+  type Pause,
+  type ProvidersFile,
+  providerRoutes,
+} from '@snp/contract/support'
 import { channelHealth, pauses } from '@snp/db'
-import { and, eq } from 'drizzle-orm'
+import { and, eq, inArray } from 'drizzle-orm'
 import { channelsOf } from '../money/pauses/channels'
 import { addPause, announcePauses, liftPauses } from '../money/pauses/pauses'
 import { inCommit } from '../platform/commit'
@@ -49,7 +55,7 @@ export function registerProviders({ deps, route }: Api): void {
     if (!isKnown) throw refuse('not_found')
     await inCommit(deps, async (commit) => {
       const { tx } = commit
-      const isOwners = and(eq(pauses.scope, scope), eq(pauses.cause, 'owner'))
+      const isOwners = and(eq(pauses.scope, scope), inArray(pauses.cause, ownersCauses))
       if (!body.isPaused && (await tx.$count(pauses, isOwners)) > 0) throw refuse('paused_by_owner')
       const hasChanged = await (body.isPaused
         ? addPause(commit, scope, 'support')

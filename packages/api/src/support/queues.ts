@@ -1,11 +1,12 @@
 import { idSchema, maxPageSize, type Page, type PageQuery } from '@snp/contract'
 import { type CaseLine, type CaseQueue, maxQueueCount, type Overview } from '@snp/contract/support'
-import { type Db, reports, transactions, users } from '@snp/db'
+import { bookings, type Db, reports, transactions, users } from '@snp/db'
 import { and, eq, gt, type SQL, sql, type Table } from 'drizzle-orm'
 import { isStuck } from '../money/transfers/support'
 import type { Deps } from '../platform/deps'
 import { readCursor, toPage } from '../platform/paging'
 import { found } from '../platform/refusal'
+import { isOpenBooking } from './bookings'
 import { toMemberFile } from './members'
 import { isOpenReport } from './reports/files'
 
@@ -89,7 +90,7 @@ export async function countWaiting({ db, clock }: Deps): Promise<Overview['waiti
   )
   const [counts] = await db.rows<Overview['waiting']>(
     sql`select ${count(reports, isOpenReport)} as reports, ${count(users, isAccountWaiting)} as accounts,
-      ${sql.join(ofCases, sql`, `)}`,
+      ${count(bookings, isOpenBooking)} as bookings, ${sql.join(ofCases, sql`, `)}`,
   )
   return found(counts)
 }

@@ -9,6 +9,7 @@ import { recheckTransfer } from '../money/transfers/support'
 import type { Api } from '../platform/domain'
 import { readCursor, toPage } from '../platform/paging'
 import { registerAccountSupport } from './accounts/routes'
+import { registerBooks } from './books'
 import { decideDispute, readCase } from './cases'
 import { logAction, penOf, readLog } from './log'
 import { listMembers, setMemberStatus } from './members'
@@ -104,4 +105,5 @@ export function registerSupport(api: Api): void {
   registerModeration(api)
   registerCases(api)
   registerAccountSupport(api)
+  registerBooks(api)
 }

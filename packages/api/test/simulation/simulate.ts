@@ -2,6 +2,7 @@ import assert from 'node:assert/strict'
 import { wallets } from '@snp/db'
 import { sql } from 'drizzle-orm'
 import { auditBooks } from '../../src/money/audit/audit'
+import { continueAudit } from '../../src/money/audit/routine'
 import { acceptClaim } from '../../src/money/held/claims'
 import { stepDueHeld } from '../../src/money/held/worker'
 import { toWallet } from '../../src/money/ledger/views'
@@ -165,7 +166,8 @@ export async function simulate(
         for (let turn = 0; turn < operationsPerTurn; turn++) await village.act()
       }),
     )
-    await work(villages)
+    const [audit] = await Promise.all([continueAudit(world.db, new Date()), work(villages)])
+    assert.deepEqual(audit.faults, [])
     onProgress(done + size * operationsPerTurn)
     world.advance(Number(dice.weighted(jumps)))
     await expireHeld(world, members)

@@ -19,6 +19,10 @@ export const endings: Record<Exclude<SessionEnding, 'signed_out'>, Wording> = {
     fr: 'Ce numéro n’est plus lié à ce compte. Vous pouvez l’utiliser pour vous connecter à nouveau.',
   },
   account_deleted: { en: 'That account has been deleted.', fr: 'Ce compte a été supprimé.' },
+  restored: {
+    en: 'The service was restored after a breakdown. Sign in and check your latest payments. If you changed your PIN lately, the earlier one may be back.',
+    fr: 'Le service a été restauré après une panne. Reconnectez-vous et vérifiez vos derniers paiements. Si vous venez de changer de code PIN, l’ancien peut être revenu.',
+  },
   too_many_devices: {
     en: 'This device was signed out because too many others signed in.',
     fr: 'Cet appareil a été déconnecté, car trop d’autres se sont connectés.',

@@ -21,6 +21,8 @@ export interface Route {
   params?: z.ZodType
   query?: z.ZodType
   body?: z.ZodType
+  /** Replaces the default limit. */
+  maxBodyBytes?: number
   /** Without one, the route answers 204. */
   reply?: z.ZodType
   status?: 201

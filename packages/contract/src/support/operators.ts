@@ -56,6 +56,10 @@ const loggedActionSchema = z.enum([
   'proposal.rejected',
   'money.paused',
   'money.reopened',
+  'booking.proposed',
+  'booking.approved',
+  'booking.rejected',
+  'books.reconciled',
 ])
 export type LoggedAction = z.infer<typeof loggedActionSchema>
 
@@ -76,7 +80,16 @@ export const maxQueueCount = 1000
 const overviewSchema = z.object({
   operatorName: z.string(),
   waiting: z.record(
-    z.enum(['reports', 'disputes', 'stuck', 'suspense', 'debts', 'approvals', 'accounts']),
+    z.enum([
+      'reports',
+      'disputes',
+      'stuck',
+      'suspense',
+      'debts',
+      'approvals',
+      'accounts',
+      'bookings',
+    ]),
     z.int(),
   ),
 })

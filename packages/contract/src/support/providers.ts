@@ -8,8 +8,11 @@ import { reasonBody } from './operators'
 export const allMoney = 'all'
 
 /** Who paused it, or what the server noticed. `failing` and `float` end by themselves. */
-const pauseCauseSchema = z.enum(['owner', 'support', 'failing', 'float', 'pin'])
+const pauseCauseSchema = z.enum(['owner', 'restore', 'support', 'failing', 'float', 'pin'])
 export type PauseCause = z.infer<typeof pauseCauseSchema>
+
+/** Only `snp resume` ends these. */
+export const ownersCauses: PauseCause[] = ['owner', 'restore']
 
 const pauseSchema = z.object({ cause: pauseCauseSchema, since: timeSchema })
 export type Pause = z.infer<typeof pauseSchema>

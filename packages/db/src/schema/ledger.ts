@@ -117,8 +117,8 @@ export const transactions = pgTable(
       .where(
         sql`${table.refundOfId} is not null and ${table.type} = 'send' and ${table.status} = 'completed'`,
       ),
-    index('transactions_by_provider_ref')
-      .on(sql`upper(${table.providerRef})`)
+    index('transactions_by_match_key')
+      .on(sql`ltrim(upper(${table.providerRef}), '0')`)
       .where(sql`${table.providerRef} is not null`),
     index('transactions_history').on(table.userId, table.type, table.createdAt, table.id),
     index('transactions_payees')
@@ -143,6 +143,7 @@ export const ledgerEntries = pgTable(
     id: bigint({ mode: 'number' }).primaryKey().generatedAlwaysAsIdentity(),
     /** Shared by the entries that move one sum of money. They add up to zero. */
     movementId: uuid().notNull(),
+    /** On a house account it may be a booking's id. */
     transactionId: uuid().notNull(),
     walletId: uuid(),
     houseAccount: text(),
@@ -158,6 +159,12 @@ export const ledgerEntries = pgTable(
     index('ledger_entries_statement')
       .on(table.walletId, table.createdAt)
       .where(sql`${table.walletId} is not null`),
+    index('ledger_entries_house_by_transaction')
+      .on(table.transactionId)
+      .where(sql`${table.houseAccount} is not null`),
+    index('ledger_entries_house_statement')
+      .on(table.houseAccount, table.createdAt)
+      .where(sql`${table.houseAccount} is not null`),
   ],
 )
 

@@ -1,6 +1,7 @@
 import type { AccountAction, LoggedAction, MoneyAction } from '@snp/contract/support'
 import { sql } from 'drizzle-orm'
 import { check, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core'
+import { bookings } from './closing'
 import { time } from './columns'
 import { transactions } from './ledger'
 import { users } from './users'
@@ -41,7 +42,7 @@ export const operatorLog = pgTable(
   (table) => [index().on(table.targetId, table.id)],
 )
 
-/** What takes two operators, about a transaction or a member. Change it only under their wallets' locks. */
+/** What takes two operators, about a transaction, a member or a booking. Change it only under their wallets' locks. */
 export const proposals = pgTable(
   'proposals',
   {
@@ -49,7 +50,8 @@ export const proposals = pgTable(
     /** For a reversal, the send and never its receipt. */
     transactionId: uuid().references(() => transactions.id),
     memberId: uuid().references(() => users.id),
-    action: text().$type<MoneyAction | AccountAction>().notNull(),
+    bookingId: uuid().references(() => bookings.id),
+    action: text().$type<MoneyAction | AccountAction | 'book'>().notNull(),
     /** The number to move to, while the proposal is pending. */
     sealedPhone: text(),
     sealedReason: text().notNull(),
@@ -67,7 +69,7 @@ export const proposals = pgTable(
     index('proposals_by_member').on(table.memberId).where(sql`${table.memberId} is not null`),
     check(
       'proposals_one_subject',
-      sql`(${table.transactionId} is null) <> (${table.memberId} is null)`,
+      sql`num_nonnulls(${table.transactionId}, ${table.memberId}, ${table.bookingId}) = 1`,
     ),
     check(
       'proposals_two_operators',

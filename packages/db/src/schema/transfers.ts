@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm'
-import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core'
+import { boolean, date, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core'
 import { time } from './columns'
 
 /** The provider's side of a top-up or withdrawal. Each row is its own job. */
@@ -29,6 +29,12 @@ export const transfers = pgTable(
     /** Set when it ended without the provider's word: by time, or by an operator. */
     closedAt: time(),
     isClosedByHand: boolean().notNull().default(false),
+    /** When it stopped being under way, for whatever reason. */
+    endedAt: time(),
+    /** The day that its operator's statement gave it. */
+    statementDay: date(),
+    /** It had no verdict in a restored database, so it may have been sent since: it is only asked about. */
+    isRestored: boolean().notNull().default(false),
     /** Its sum on the suspense account: above zero we hold money, below zero we are short. */
     suspense: integer().notNull().default(0),
     /** What support has moved from suspense to the adjustments account. */
@@ -44,6 +50,8 @@ export const transfers = pgTable(
     index('transfers_unanswered')
       .on(table.accountDigest)
       .where(sql`${table.verdict} is null and ${table.closedAt} is null`),
+    index('transfers_ended').on(table.endedAt),
+    index('transfers_stated').on(table.statementDay).where(sql`${table.statementDay} is not null`),
     index('transfers_alias').on(table.aliasDigest).where(sql`${table.aliasDigest} is not null`),
     index('transfers_in_suspense').on(table.transactionId).where(sql`${table.suspense} <> 0`),
   ],

@@ -30,6 +30,9 @@ export const users = pgTable(
     isFoundByNumber: boolean(),
     whoMayMessage: text().$type<Circle>().notNull().default('everyone'),
     whoMayComment: text().$type<Circle>().notNull().default('everyone'),
+    /** The version of the owner's terms and privacy notice that they last accepted. */
+    termsVersion: text(),
+    termsAcceptedAt: time(),
     followerCount: integer().notNull().default(0),
     followingCount: integer().notNull().default(0),
     friendCount: integer().notNull().default(0),

@@ -20,13 +20,27 @@ export interface AuditReport {
   accounts: Record<string, number>
 }
 
-async function runCheck(tx: Db, check: CheckName): Promise<AuditFault | null> {
+async function runCheck(tx: Db, check: CheckName, tables = ''): Promise<AuditFault | null> {
   const rows = await tx.rows<{ id: string; count: number }>(
-    sql`select id, (count(*) over ())::int as count from (${sql.raw(checks[check])}) broken
+    sql`${sql.raw(tables)}
+        select id, (count(*) over ())::int as count from (${sql.raw(checks[check])}) broken
         limit ${maxExamples}`,
   )
   const [first] = rows
   return first ? { check, count: first.count, examples: rows.map(({ id }) => id) } : null
+}
+
+/** `tables` narrows what each check reads. Without it, each reads the whole ledger. */
+export async function findFaults(
+  tx: Db,
+  tables?: Record<CheckName, string>,
+): Promise<AuditFault[]> {
+  const faults: AuditFault[] = []
+  for (const check of Object.keys(checks) as CheckName[]) {
+    const fault = await runCheck(tx, check, tables?.[check])
+    if (fault) faults.push(fault)
+  }
+  return faults
 }
 
 /** Recomputes the books from their entries. It reads one snapshot, so payments can go on meanwhile. */
@@ -34,11 +48,7 @@ export function auditBooks(db: Db): Promise<AuditReport> {
   return db.atomically(async (tx) => {
     await tx.rows(sql`set transaction isolation level repeatable read, read only`)
     await tx.rows(sql`set local statement_timeout = 0`)
-    const faults: AuditFault[] = []
-    for (const check of Object.keys(checks) as CheckName[]) {
-      const fault = await runCheck(tx, check)
-      if (fault) faults.push(fault)
-    }
+    const faults = await findFaults(tx)
     // As float8, since these sums pass 32 bits and stay far below 2^53.
     const accounts = await tx.rows<{ name: string; total: number }>(
       sql`select coalesce(house_account, 'wallets') as name, sum(delta)::float8 as total

@@ -8,7 +8,8 @@ export const checks = {
   zero_sum: `
     select movement_id as id
     from ledger_entries e left join transactions t on t.id = e.transaction_id
-    group by 1 having sum(delta) <> 0 or bool_or(t.id is null)`,
+    left join bookings b on b.id = e.transaction_id and e.wallet_id is null
+    group by 1 having sum(delta) <> 0 or bool_or(t.id is null and b.id is null)`,
 
   balances: `
     select user_id as id from wallets
@@ -94,6 +95,16 @@ export const checks = {
       or d.owed + d.recovered + d.written_off <> d.amount or least(d.owed, d.recovered, d.written_off) < 0
       or (d.type, d.status) not in (('deposit', 'completed'), ('withdrawal', 'reversed'))`,
 
+  bookings: `
+    select b.id from bookings b
+    left join (select transaction_id as id,
+                 sum(delta) filter (where house_account = 'suspense') as suspense,
+                 sum(delta) filter (where house_account like 'clearing:%') as cleared
+               from ledger_entries where house_account is not null group by 1) e using (id)
+    where b.suspense <> coalesce(e.suspense, 0) or coalesce(e.cleared, 0) <> case
+      when b.booked_at is null or b.kind = 'settlement' then 0
+      when b.kind in ('top_up', 'funding') then -b.amount else b.amount end`,
+
   owed: `
     select user_id as id from wallets
     left join (select user_id, sum((debt->>'owed')::int) as total from transactions
@@ -129,13 +140,14 @@ export const checks = {
     ), made as (
       select user_id, case status when 'pending' then 'processing' else status end as status,
         (created_at at time zone 'UTC')::date as day,
-        sum(amount - reversed_amount) as total
+        sum(amount - reversed_amount) as total,
+        sum(amount - reversed_amount) filter (where id not in (select id from bookings)) as asked
       from transactions where type in ('send', 'withdrawal') and status <> 'reversed'
       group by 1, 2, 3)
     select user_id as id from kept full join made using (user_id, status, day) join wallets using (user_id)
     where day > (updated_at at time zone 'UTC')::date - ${chartDays} and kept.total is distinct from made.total
     union
-    select user_id from made group by user_id, day having sum(total) > ${moneyLimits.maxDailyOutgoing}`,
+    select user_id from made group by user_id, day having sum(asked) > ${moneyLimits.maxDailyOutgoing}`,
 } as const
 
 export type CheckName = keyof typeof checks

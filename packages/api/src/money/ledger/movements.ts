@@ -16,6 +16,9 @@ export const debtsAccount = 'debts'
 /** Below zero by the debts that support cancelled. */
 export const writeOffsAccount = 'write-offs'
 
+/** What the owner has put into the operators' accounts, less their fees and what was taken out. */
+export const ownerAccount = 'owner'
+
 export function clearingAccountOf(providerId: string): string {
   return `clearing:${providerId}`
 }

@@ -9,6 +9,7 @@ import {
   latestOf,
   type TransactionChange,
   viewTransaction,
+  walletOf,
 } from '../ledger/books'
 import { dropDebt, openDebt } from '../ledger/debts'
 import { aliasDigestOf, isAccepted, memoOf, readTransfer, type Transfer } from './read'
@@ -130,7 +131,7 @@ async function applyRemedy(
   book(books, decision)
 }
 
-async function saveJob({ tx }: Books, decision: Decision, dueAt: Date | null): Promise<void> {
+async function saveJob({ tx, now }: Books, decision: Decision, dueAt: Date | null): Promise<void> {
   const { transactionId, sealedMemo, aliasDigest, verdict, doubt, ...job } = decision.job
   const lookAt = dueAt?.toISOString() ?? null
   await tx
@@ -143,6 +144,7 @@ async function saveJob({ tx }: Books, decision: Decision, dueAt: Date | null): P
       failureCause: job.failureCause,
       sealedCode: isUnderWay(decision.transaction) ? job.sealedCode : null,
       closedAt: job.closedAt,
+      endedAt: job.endedAt ?? (isUnderWay(decision.transaction) ? null : now),
       isClosedByHand: job.isClosedByHand,
       suspense: job.suspense,
       adjusted: job.adjusted,
@@ -163,7 +165,8 @@ export async function settle(
 ): Promise<Transaction> {
   const { transaction: stored, job } = await readTransfer(books.tx, transactionId)
   const decision: Decision = { stored, transaction: stored, job, change: {}, steps: [] }
-  const owner = found(books.owners.get(stored.userId))
+  const { balance } = walletOf(books, stored.userId)
+  const owner = { ...found(books.owners.get(stored.userId)), balance }
 
   if (finding.from === 'operator') hearOperator(books, decision, finding.outcome)
   const report = 'report' in finding ? vet(decision, finding.from, finding.report) : undefined

@@ -60,8 +60,7 @@ function markSubmitted(deps: Deps, channel: Channel, seen: Transfer): Promise<Tr
     if (awaitsCode(transaction) || isOverdue(transaction, books.now)) return null
     const isSuspended = books.owners.get(userId)?.status === 'suspended'
     if (isSuspended && transaction.type === 'withdrawal') return null
-    // It only waits: all money is paused after a restore, when it may have been sent for all we know.
-    if (books.isPaused) return null
+    if (books.isPaused || job.isRestored) return null
     if (await isChannelPaused(books.tx, channel)) {
       // Nothing has left, so its member need not wait for the provider to recover.
       if (job.submissions === 0) await settle(books, id, { from: 'submit', report: neverSent })

@@ -26,15 +26,19 @@ export function bookSuspense(books: Books, transfer: Transfer): void {
   job.suspense += amount
 }
 
+type Holder = Pick<Owner, 'status'> & { balance: number }
+
 /** How the wallet can close the gap, if there is one and it can. */
-export function walletRemedyFor(transfer: Transfer, owner: Pick<Owner, 'status'>): Remedy | null {
+export function walletRemedyFor(transfer: Transfer, owner: Holder): Remedy | null {
   const gap = gapOf(transfer)
   // After an adjustment, a gap only means that the provider changed its answer.
   if (gap === 0 || transfer.job.adjusted !== 0 || owner.status === 'deleted') return null
+  // A restore may have forgotten the very sends that covered it, so it never becomes a debt.
+  if (transfer.job.isRestored && owner.balance < -gap) return null
   return gap > 0 ? 'credit' : 'recover'
 }
 
-export function remediesFor(transfer: Transfer, owner: Pick<Owner, 'status'>): Remedy[] {
+export function remediesFor(transfer: Transfer, owner: Holder): Remedy[] {
   if (transfer.job.suspense === 0) return []
   const inWallet = walletRemedyFor(transfer, owner)
   return inWallet ? [inWallet, 'adjust'] : ['adjust']

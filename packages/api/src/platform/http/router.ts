@@ -100,6 +100,7 @@ export function createRouter(app: FastifyInstance, gate: Gate): AddRoute {
       method: route.method,
       url: route.path,
       schema: schemaOf(route),
+      bodyLimit: route.maxBodyBytes,
       config: route.rate
         ? { rateLimit: { max: route.rate.max, timeWindow: route.rate.perSeconds * 1000 } }
         : {},

@@ -2,6 +2,7 @@ import { countryCodes, idSchema, maxPageSize, type RouteReply, readPhone } from 
 import { type accountSupportRoutes, referenceSchema } from '@snp/contract/support'
 import { transactions, transfers, users } from '@snp/db'
 import { eq, inArray, or, sql } from 'drizzle-orm'
+import { matchKeyOf } from '../../money/closing/movements'
 import type { Deps } from '../../platform/deps'
 import { logAction, penOf } from '../log'
 import { toMemberFile } from '../members'
@@ -25,7 +26,7 @@ export async function search(
   const reference = referenceSchema.safeParse(text).data
   const ourReference = idSchema.safeParse(text).data ?? null
   const isTransfer = sql`${transactions.id} = any(array(
-    select id from ${transactions} where upper(provider_ref) = ${text.toUpperCase()} and provider_ref is not null
+    select id from ${transactions} where ltrim(upper(provider_ref), '0') = ${matchKeyOf(text)} and provider_ref is not null
     union all select transaction_id from ${transfers} where reference = ${ourReference}))`
   const cases = [
     ...(reference ? (await lookUpReference(db, reference)).items : []),

@@ -1,0 +1,28 @@
+import { type BooksState, booksRoutes } from '@snp/contract/support'
+import { type UseQueryResult, useQuery } from '@tanstack/react-query'
+import type { ReactNode } from 'react'
+import { call } from '../api'
+import { booksWord as word } from '../words/books'
+import { Problem } from './loaded'
+
+export function useBooksState(): UseQueryResult<BooksState> {
+  return useQuery({ queryKey: ['books'], queryFn: () => call(booksRoutes.state, {}) })
+}
+
+/** On every page, so that nobody needs metrics to learn of these. */
+export function BooksNotices(): ReactNode {
+  const { audit, isUnprotected, restore } = useBooksState().data ?? {}
+  const providers = restore?.unreconciled.join(', ')
+  return (
+    <>
+      <Problem text={audit?.faults.length ? word('faultNotice') : null} />
+      <Problem
+        text={
+          restore &&
+          word(providers ? 'restoreNotice' : 'reconciledNotice', { ...restore, providers })
+        }
+      />
+      <Problem text={isUnprotected ? word('unprotectedNotice') : null} />
+    </>
+  )
+}
