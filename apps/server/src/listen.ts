@@ -20,6 +20,9 @@ async function serveWebBuilds({ app, consoleApp }: Api): Promise<void> {
   if (consoleApp !== app) consoleApp.get('/', hidden, (_, reply) => reply.redirect('/console/'))
 }
 
+/** Every phone reconnects at once after a restart, and Node's default holds only 511 of them. */
+const backlog = 65_535
+
 interface Where {
   host: string
   port: number
@@ -27,7 +30,7 @@ interface Where {
 
 /** Returns the address, with the port that the system chose if asked for 0. */
 export function listenOn(app: Api['app'], where: Where, remedy: string): Promise<string> {
-  return app.listen(where).catch((error: NodeJS.ErrnoException) => {
+  return app.listen({ ...where, backlog }).catch((error: NodeJS.ErrnoException) => {
     if (error.code !== 'EADDRINUSE') throw error
     throw startupProblem(`Port ${where.port} is in use. Stop what uses it, or ${remedy}.`)
   })

@@ -18,7 +18,7 @@ import { registerTransfers } from './money/transfers/routes'
 import { registerWallet } from './money/wallet/routes'
 import { followAlerts } from './people/alert-subject'
 import { registerPeople } from './people/routes'
-import type { Domain } from './platform/domain'
+import { asSocial, type Domain } from './platform/domain'
 import { postAlerts } from './posts/alert-subject'
 import { removeMarksBetween } from './posts/counts'
 import { readRecentPictures } from './posts/explore/pictures'
@@ -38,7 +38,7 @@ export const domains: Domain[] = [
   (api) => registerMedia(api, mediaRules),
   registerMembers,
   (api) => registerAlerts(api, [followAlerts, postAlerts]),
-  (api) => registerPeople(api, readRecentPictures, removeMarksBetween),
+  asSocial((api) => registerPeople(api, readRecentPictures, removeMarksBetween)),
 
   registerWallet,
   registerSends,
@@ -51,10 +51,10 @@ export const domains: Domain[] = [
   registerPauses,
   registerDisputes,
 
-  registerPosts,
-  registerFeed,
-  registerStories,
-  registerExplore,
+  asSocial(registerPosts),
+  asSocial(registerFeed),
+  asSocial(registerStories),
+  asSocial(registerExplore),
 
   registerChat,
 

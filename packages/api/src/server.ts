@@ -25,18 +25,18 @@ export async function buildServer(
   await addPlugins(app, deps)
 
   const gate = createGate(deps)
-  const addRoute = createRouter(app, gate)
+  const addRoute = createRouter(app, gate, deps.isRateLimited)
   const consoleApp = transport
     ? createApp(deps.log, transport.isConsoleLocal ? undefined : transport)
     : app
   if (transport) await addPlugins(consoleApp, deps)
-  const addConsoleRoute = transport ? createRouter(consoleApp, gate) : addRoute
+  const addConsoleRoute = transport ? createRouter(consoleApp, gate, deps.isRateLimited) : addRoute
   const api: Api = {
     app,
     deps,
     consoleApp,
-    route: (route, handle) =>
-      (route.path.startsWith('/support/') ? addConsoleRoute : addRoute)(route, handle),
+    route: (route, handle, tier) =>
+      (route.path.startsWith('/support/') ? addConsoleRoute : addRoute)(route, handle, tier),
     onFrame: await serveSocket(app, deps, gate),
     scheduler: createScheduler(deps),
     gate,

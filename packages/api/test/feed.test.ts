@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto'
-import { posts } from '@snp/db'
+import { feedOrders, posts } from '@snp/db'
+import { eq } from 'drizzle-orm'
 import { expect, test } from 'vitest'
 import { idsOf, readAll, startServer } from './support'
 import { publish } from './support/posts'
@@ -77,4 +78,22 @@ test('a post is suggested while among the 2,000 newest, and after that if it is 
 
   await server.advance(0)
   expect(await readAll(reader, '/feed')).toMatchObject([suggestion])
+})
+
+test('a refresh stores 500 posts, and a reader who goes further misses and repeats none', async () => {
+  const { author, reader } = await readerWithPosts(0)
+  server.deps.clock.advance(8 * 86_400)
+  const made = Array.from({ length: 1_000 }, (_, age) => ({
+    id: randomUUID(),
+    authorId: author.id,
+    kind: 'post' as const,
+    createdAt: new Date(server.deps.clock.now().getTime() - (age + 1) * 60_000),
+  }))
+  await server.db.insert(posts).values(made)
+  await reader.get('/feed')
+  const [stored] = await server.db.select().from(feedOrders).where(eq(feedOrders.userId, reader.id))
+  expect(stored.postIds).toHaveLength(500)
+
+  const feed = await readAll(reader, '/feed?limit=100', { between: () => publish(author) })
+  expect(idsOf(feed)).toEqual(idsOf(made))
 })

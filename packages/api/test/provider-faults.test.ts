@@ -223,6 +223,28 @@ test('a provider that stalls holds no lock, and holds up no other provider', asy
   await expect.poll(async () => (await member.wallet()).spentToday).toBe(7_000)
 })
 
+test('polls that stall hold up no new transfer at the same provider', async () => {
+  const member = await payer(server, {}, 50_000)
+  const newcomer = await payer(server)
+  const account = { calls: [], answer: { state: 'pending' } }
+  accounts.set(member.phone, account)
+  for (let count = 0; count < 70; count++) await member.withdraw(100)
+  await server.advance(0)
+  let wakeUp: (report: unknown) => void
+  account.check = new Promise((resolve) => {
+    wakeUp = resolve
+  })
+  const polled = server.advance(10)
+  await expect.poll(() => account.calls).toContain('check')
+
+  accounts.set(newcomer.phone, { calls: [], answer: { state: 'succeeded' } })
+  await newcomer.topUp(7_000)
+  await expect.poll(newcomer.balance).toBe(7_000)
+  wakeUp({ state: 'succeeded' })
+  await polled
+  expect((await member.wallet()).spentToday).toBe(7_000)
+})
+
 test('a provider that has left the settings has its top-ups expire, and is asked on its return', async () => {
   const [topUp, withdrawal] = [await started('topUp', silence), await started('withdraw', silence)]
   const statuses = async () => [await topUp.status(), await withdrawal.status()]

@@ -1,4 +1,4 @@
-import { getTableColumns, getTableName, type Table } from 'drizzle-orm'
+import { type Column, getTableColumns, getTableName, type Table } from 'drizzle-orm'
 import { toSnakeCase } from 'drizzle-orm/casing'
 import { arrayAt } from './prepared'
 
@@ -16,6 +16,20 @@ export interface Bulk<Row> {
   insert(before: number): string
   update(before: number, key: string): string
   values(rows: Iterable<Row>): unknown[][]
+}
+
+function toDriverValues(column: Column, values: unknown[]): unknown[] {
+  let last: unknown
+  let mapped: unknown
+  const all = values.map((value) => {
+    if (value === null || value === undefined) return null
+    // The rows of a batch share their times, and printing a time is slow.
+    if (value.valueOf() !== last) mapped = column.mapToDriverValue(value)
+    last = value.valueOf()
+    return mapped
+  })
+  // `unnest` pads a short array with nulls, so a column that no row uses costs nothing.
+  return last === undefined ? [] : all
 }
 
 export function bulk<T extends Table>(table: T): Bulk<T['$inferInsert']> {
@@ -44,10 +58,10 @@ export function bulk<T extends Table>(table: T): Bulk<T['$inferInsert']> {
     values(rows) {
       const list: Record<string, unknown>[] = [...rows]
       return columns.map(({ key, column }) =>
-        list.map((row) => {
-          const value = row[key] ?? null
-          return value === null ? null : column.mapToDriverValue(value)
-        }),
+        toDriverValues(
+          column,
+          list.map((row) => row[key]),
+        ),
       )
     },
   }

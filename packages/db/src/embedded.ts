@@ -12,6 +12,7 @@ import {
   type Write,
 } from './handle'
 import { migrationsFolder } from './migrations'
+import { forEachPool } from './pools'
 
 export interface EmbeddedDatabase extends Database {
   /** A copy that `loadDataDir` opens much faster than a new database is made. */
@@ -43,7 +44,8 @@ export async function openEmbedded(
     )
   }
 
-  return Object.assign(createHandle(orm, runOn(client), atomically), {
+  const db = Object.assign(createHandle(orm, runOn(client), atomically), {
+    pools: {} as Database['pools'],
     commitWith: <Result>(work: (tx: Db) => Promise<[Result, Write[]]>): Promise<Result> =>
       atomically(async (tx) => {
         const [result, writes] = await work(tx)
@@ -54,4 +56,7 @@ export async function openEmbedded(
     close: (): Promise<void> => client.close(),
     dump: (): Promise<Blob> => client.dumpDataDir('none'),
   })
+  // It has only one connection.
+  db.pools = forEachPool(() => db)
+  return db
 }

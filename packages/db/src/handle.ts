@@ -1,5 +1,6 @@
 import type { SQL } from 'drizzle-orm'
 import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core'
+import type { PoolName } from './pools'
 
 type Orm = PgDatabase<PgQueryResultHKT>
 
@@ -22,9 +23,15 @@ export interface Db extends Omit<Orm, 'transaction' | 'execute'> {
   atomically<Result>(work: (tx: Db) => Promise<Result>): Promise<Result>
 }
 
-export interface Database extends Db {
+/** Some of the connections to the database. */
+export interface Pool extends Db {
+  pools: Record<PoolName, Pool>
   /** `atomically`, whose last writes travel with the COMMIT: its locks are held a round trip less. */
   commitWith<Result>(work: (tx: Db) => Promise<[Result, Write[]]>): Promise<Result>
+}
+
+/** Its own queries go to the general pool. */
+export interface Database extends Pool {
   migrate(): Promise<void>
   close(): Promise<void>
 }

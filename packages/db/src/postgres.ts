@@ -8,12 +8,13 @@ import {
   type Database,
   type Db,
   ormOptions,
+  type Pool,
   type Statement,
   type Write,
 } from './handle'
 import { migrationsFolder } from './migrations'
+import { forEachPool, minConnections, poolRules } from './pools'
 
-const maxConnections = 16
 const connectionTimeoutMillis = 5_000
 const migrationLockId = 7_301
 /** A node that dies without a word would otherwise keep its wallets locked for hours. */
@@ -33,14 +34,9 @@ function toQuery(statement: Statement, values: unknown[]): pg.QueryConfig {
   return { ...statement, values: values.map(toParameter) }
 }
 
-/** With `queryTimeoutMs`, a query on a connection that has gone silent fails instead of hanging. */
-export function connectPostgres(url: string, { queryTimeoutMs = 0 } = {}): Database {
+function openPool(config: pg.PoolConfig): Pool & Pick<pg.Pool, 'end'> {
   const pool = new pg.Pool({
-    connectionString: url,
-    max: maxConnections,
-    connectionTimeoutMillis,
-    query_timeout: queryTimeoutMs,
-    statement_timeout: queryTimeoutMs,
+    ...config,
     idle_in_transaction_session_timeout: maxIdleInTransactionMs,
     // Lets a caller send several statements before the first answer; they still run in order.
     pipeline: true,
@@ -89,6 +85,31 @@ export function connectPostgres(url: string, { queryTimeoutMs = 0 } = {}): Datab
 
   return Object.assign(createHandle(drizzle(pool, ormOptions), runOn(pool), atomically), {
     commitWith,
+    pools: {} as Pool['pools'],
+    end: (): Promise<void> => pool.end(),
+  })
+}
+
+/** With `queryTimeoutMs`, a query on a connection that has gone silent fails instead of hanging. */
+export function connectPostgres(
+  url: string,
+  { queryTimeoutMs = 0, connections = 3 * minConnections } = {},
+): Database {
+  const pools = forEachPool((name) =>
+    openPool({
+      connectionString: url,
+      application_name: `snp_${name}`,
+      max: Math.floor((connections * poolRules[name].shares) / minConnections),
+      connectionTimeoutMillis: poolRules[name].waitSeconds * 1000,
+      query_timeout: queryTimeoutMs,
+      statement_timeout: queryTimeoutMs,
+    }),
+  )
+  for (const pool of Object.values(pools)) pool.pools = pools
+  // Background work stays on its own connections, even to change a balance.
+  pools.background.pools = forEachPool(() => pools.background)
+
+  return Object.assign(pools.general, {
     async migrate(): Promise<void> {
       // Outside the pool, whose time limits a migration may well pass.
       const client = new pg.Client({ connectionString: url, connectionTimeoutMillis })
@@ -101,6 +122,8 @@ export function connectPostgres(url: string, { queryTimeoutMs = 0 } = {}): Datab
         await client.end()
       }
     },
-    close: (): Promise<void> => pool.end(),
+    async close(): Promise<void> {
+      await Promise.all(Object.values(pools).map((pool) => pool.end()))
+    },
   })
 }

@@ -8,7 +8,7 @@ import {
 } from '@snp/contract'
 import { type AlertRow, alerts, type Db, users } from '@snp/db'
 import { inArray, isNotNull, sql } from 'drizzle-orm'
-import { printedOnce, secondsAfter } from '../platform/clock'
+import { secondsAfter } from '../platform/clock'
 import { type Commit, tell } from '../platform/commit'
 import { newId } from '../platform/random'
 import { toAlert } from './view'
@@ -27,15 +27,6 @@ export interface NewAlert {
   isQuiet?: boolean
 }
 
-let lastTextTime = new Date(0)
-
-/** A batch of payments shares one time, which is then printed once. */
-function textTimeOf(now: Date): Date {
-  const time = secondsAfter(now, textAfterSeconds)
-  if (time.getTime() !== lastTextTime.getTime()) lastTextTime = printedOnce(time)
-  return lastTextTime
-}
-
 export function toAlertRow(alert: NewAlert, now: Date): AlertRow {
   const isUnshown = !alert.isQuiet && mustBeShown(alert.event)
   return {
@@ -49,7 +40,10 @@ export function toAlertRow(alert: NewAlert, now: Date): AlertRow {
     onceKey: alert.onceKey ?? null,
     isRead: alert.isQuiet ?? false,
     isUnshown,
-    textDueAt: isUnshown && !definitionOf(alert.event).hasOwnText ? textTimeOf(now) : null,
+    textDueAt:
+      isUnshown && !definitionOf(alert.event).hasOwnText
+        ? secondsAfter(now, textAfterSeconds)
+        : null,
     createdAt: now,
   }
 }

@@ -53,8 +53,10 @@ export async function registerMedia(api: Api, rules: MediaRules): Promise<void> 
   const findMedia: FindMedia = (id, key) =>
     findVisibleMedia(deps.db, rules, { id, now: deps.clock.now() }, key)
 
-  route(mediaRoutes.upload, ({ caller, query, request }) =>
-    acceptUpload(deps, caller, query, request),
+  route(
+    mediaRoutes.upload,
+    ({ caller, query, request }) => acceptUpload(deps, caller, query, request),
+    null,
   )
 
   route(mediaRoutes.address, async ({ caller, params }) =>

@@ -61,7 +61,7 @@ export function createSessionFinder(deps: Deps): FindCaller {
   const loader = new DataLoader<string, Caller | null>(
     async (hashes) => {
       const anHourAgo = secondsAfter(deps.clock.now(), -hour).toISOString()
-      const rows = await deps.db.run<Row>(findCallers, [hashes, anHourAgo])
+      const rows = await deps.db.pools.sessions.run<Row>(findCallers, [hashes, anHourAgo])
       const unnoted = rows.filter((row) => row.isUseUnnoted).map((row) => row.sessionId)
       if (unnoted.length > 0) noteUse(deps, unnoted)
       const byHash = new Map(rows.map((row) => [row.tokenHash, row]))

@@ -16,13 +16,6 @@ export function secondsAfter(time: Date, seconds: number): Date {
   return new Date(time.getTime() + seconds * 1000)
 }
 
-/** The same time, printed once. Printing is slow, and a send prints its time some thirty times. */
-export function printedOnce(time: Date): Date {
-  const text = time.toISOString()
-  const print = (): string => text
-  return Object.assign(new Date(time), { toISOString: print, toJSON: print })
-}
-
 export function createMovableClock(initialSecondsAhead = 0): MovableClock {
   let secondsAhead = initialSecondsAhead
   return {

@@ -1,5 +1,5 @@
 import type { Country, Service } from '@snp/contract'
-import type { Database } from '@snp/db'
+import type { Pool } from '@snp/db'
 import type { Provider, SmsGateway } from '@snp/providers'
 import type { Logger } from 'pino'
 import type { Clock } from './clock'
@@ -12,7 +12,7 @@ export interface Deps {
   mode: 'demo' | 'serve'
   /** The owner's name for it, terms and support contact. */
   service: Service
-  db: Database
+  db: Pool
   clock: Clock
   vault: Vault
   live: LiveBus
@@ -37,4 +37,9 @@ export interface Deps {
   deletedRecordDays?: number
   /** An app that gives a lower version is told to update. */
   oldestAppVersion: number
+}
+
+/** The same parts, with other connections to the database. */
+export function onPool(deps: Deps, name: keyof Pool['pools']): Deps {
+  return { ...deps, db: deps.db.pools[name] }
 }

@@ -1,6 +1,6 @@
 import type { FastifyInstance } from 'fastify'
 import type { Gate } from './callers'
-import type { Deps } from './deps'
+import { type Deps, onPool } from './deps'
 import type { AddRoute } from './http/router'
 import type { OnFrame } from './live/socket'
 import type { Scheduler } from './scheduler'
@@ -19,3 +19,13 @@ export interface Api {
 }
 
 export type Domain = (api: Api) => void | Promise<void>
+
+/** Serves a domain on the social connections and queues, where it cannot hold up a payment. */
+export function asSocial(register: Domain): Domain {
+  return (api) =>
+    register({
+      ...api,
+      deps: onPool(api.deps, 'social'),
+      route: (route, handle, tier = 'social') => api.route(route, handle, tier),
+    })
+}

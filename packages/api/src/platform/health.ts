@@ -4,7 +4,7 @@ import type { Api } from './domain'
 
 export function registerHealth({ app, route, deps: { db, mode, clock } }: Api): void {
   route(authRoutes.health, async () => {
-    await db.rows(sql`select 1`)
+    await db.pools.sessions.rows(sql`select 1`)
     return { status: 'ok' as const, mode, time: clock.now().toISOString() }
   })
 

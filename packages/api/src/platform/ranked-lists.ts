@@ -1,6 +1,6 @@
 import { idSchema, type Page, type PageQuery } from '@snp/contract'
 import { type Db, suggestionLists } from '@snp/db'
-import { and, eq, lt } from 'drizzle-orm'
+import { and, eq, lt, type SQL, sql, type Table } from 'drizzle-orm'
 import { v7 as uuid } from 'uuid'
 import { z } from 'zod'
 import { day, secondsAfter } from './clock'
@@ -10,7 +10,8 @@ import { refuse } from './refusal'
 
 /** Ranked at a time; the list grows by this many pages as the member scrolls. */
 const pagesPerBatch = 4
-const maxListLength = 10_000
+export const maxListLength = 10_000
+const listsPerMember = 50
 const listLifeSeconds = day
 
 const positionSchema = z.tuple([idSchema, z.int().min(0).max(maxListLength)])
@@ -20,6 +21,12 @@ export interface Ranking<Item> {
   rank(listedIds: string[], count: number): Promise<string[]>
   /** Checks them again, since the order may be hours old. A page that ends early says how many it used. */
   read(ids: string[]): Promise<{ items: Item[]; used?: number }>
+}
+
+/** Makes room for one more of a member's stored orders. */
+export function dropOldestLists(table: Table, userId: string, max: number): SQL {
+  return sql`delete from ${table} where id = any(array(select id from ${table} where user_id = ${userId}
+    order by created_at desc offset ${max - 1} for update skip locked))`
 }
 
 async function readList(db: Db, userId: string, id: string): Promise<string[]> {
@@ -47,6 +54,7 @@ export async function readRankedPage<Item>(
   const hasMore = ids.length > start + used
 
   if (hasMore && addedIds.length > 0) {
+    if (!cursor) await db.rows(dropOldestLists(suggestionLists, userId, listsPerMember))
     await db
       .insert(suggestionLists)
       .values({ id, userId, ids, createdAt: clock.now() })

@@ -5,15 +5,12 @@ import { holdMember } from '../members/lookups'
 import type { Viewer } from '../platform/callers'
 import { inCommit, tellWatchers } from '../platform/commit'
 import type { Deps } from '../platform/deps'
+import { inTurn } from '../platform/turns'
 import { lockVisiblePost } from './visibility'
 
-/** Sets a like to the wanted state, so a repeat changes nothing. */
-export function setLike(
-  deps: Deps,
-  member: Viewer,
-  postId: string,
-  isLiked: boolean,
-): Promise<void> {
+const maxWaitingForPost = 1_000
+
+function writeLike(deps: Deps, member: Viewer, postId: string, isLiked: boolean): Promise<void> {
   return inCommit(deps, async (commit) => {
     const { tx } = commit
     await holdMember(tx, member.id)
@@ -45,4 +42,18 @@ export function setLike(
       },
     )
   })
+}
+
+/**
+ * Sets a like to the wanted state, so a repeat changes nothing. The likes of one post wait here,
+ * since each would otherwise hold a connection while it waited for the post's lock.
+ */
+export function setLike(
+  deps: Deps,
+  member: Viewer,
+  postId: string,
+  isLiked: boolean,
+): Promise<void> {
+  const queue = { name: `likes of ${postId}`, atOnce: 1, maxLength: maxWaitingForPost }
+  return inTurn(queue, () => writeLike(deps, member, postId, isLiked))
 }

@@ -24,7 +24,9 @@ function startBrokenNode(deps, commits: boolean) {
     commits ? transact(work).then(dropped) : transact((tx) => work(tx).then(dropped))
   const { atomically, commitWith } = deps.db
   const broken = { atomically: breaking(atomically), commitWith: breaking(commitWith) }
-  return startNode({ ...deps, db: Object.assign(Object.create(deps.db), broken) })
+  const db = Object.assign(Object.create(deps.db), broken)
+  db.pools = Object.fromEntries(Object.keys(db.pools).map((name) => [name, db]))
+  return startNode({ ...deps, db })
 }
 
 /** Two real nodes on one database, with a clock and two operators that the simulation controls. */

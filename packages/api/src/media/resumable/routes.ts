@@ -10,10 +10,14 @@ export function registerUploads({ app, deps, route, scheduler }: Api): void {
   app.addContentTypeParser(uploadPartType, (_request, _body, done) => done(null))
 
   const { finish, ...protocol } = uploadRoutes
-  for (const each of Object.values(protocol)) route(each, (call) => answerTus(deps, call))
-  route(finish, async ({ caller, params }) => ({
-    media: await finishUpload(deps, caller, params.id),
-  }))
+  for (const each of Object.values(protocol)) route(each, (call) => answerTus(deps, call), null)
+  route(
+    finish,
+    async ({ caller, params }) => ({
+      media: await finishUpload(deps, caller, params.id),
+    }),
+    null,
+  )
 
   scheduler.add({ name: 'sweep-uploads', everySeconds: minute, run: () => sweepUploads(deps) })
 }

@@ -11,9 +11,8 @@ import {
   type Write,
   wallets,
 } from '@snp/db'
-import { printedOnce } from '../../platform/clock'
 import { inCommit } from '../../platform/commit'
-import type { Deps } from '../../platform/deps'
+import { type Deps, onPool } from '../../platform/deps'
 import { isRefusal, keepRefusal, type Refusal } from '../../platform/refusal'
 import { rememberSealed } from '../../platform/vault'
 import { type Books, type Changes, noChanges, type Owner } from './books'
@@ -95,7 +94,7 @@ export async function writeBooks<Result, Facts = undefined>(
   decide: (books: Books, facts: Facts) => Result | Promise<Result>,
   readFacts?: (tx: Db) => Promise<Facts>,
 ): Promise<Result> {
-  const outcome = await inCommit(deps, async (commit) => {
+  const outcome = await inCommit(onPool(deps, 'payments'), async (commit) => {
     const { tx, vault, lastWrites } = commit
     const [locked, owners, , facts] = await Promise.all([
       tx.run<WalletRow>(lockWallets, [memberIds]),
@@ -106,7 +105,7 @@ export async function writeBooks<Result, Facts = undefined>(
     const books: Books = {
       ...commit,
       // Read under the locks, so that a wallet's entries are in the order of their times.
-      now: printedOnce(deps.clock.now()),
+      now: deps.clock.now(),
       vault: rememberSealed(vault),
       locked: new Map(locked.map((wallet) => [wallet.userId, wallet])),
       owners: new Map(owners.map((owner) => [owner.id, owner])),

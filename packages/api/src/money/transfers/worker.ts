@@ -1,14 +1,15 @@
 import { setTimeout } from 'node:timers/promises'
 import { transfers } from '@snp/db'
 import type { Provider } from '@snp/providers'
-import { and, eq, isNull, lte, or, sql } from 'drizzle-orm'
+import { and, eq, gt, isNull, lte, or, type SQL, sql } from 'drizzle-orm'
 import { secondsAfter } from '../../platform/clock'
-import type { Deps } from '../../platform/deps'
+import { type Deps, onPool } from '../../platform/deps'
 import { maxCallSeconds } from '../../platform/http/app'
+import { dueAtOnce } from './schedule'
 import { takeStep } from './step'
 
-/** For each provider on each node. */
-const maxStepsAtOnce = 64
+/** For each provider in each process. */
+const maxStepsAtOnce = { watched: 64, polls: 32 }
 const leaseSeconds = maxCallSeconds + 30
 const lookAgainMs = 1000
 
@@ -24,7 +25,7 @@ export interface Worker {
 
 async function leaseDue(
   { db }: Deps,
-  providerId: string,
+  which: SQL | undefined,
   now: Date,
   limit: number,
 ): Promise<string[]> {
@@ -33,7 +34,7 @@ async function leaseDue(
     .from(transfers)
     .where(
       and(
-        eq(transfers.providerId, providerId),
+        which,
         lte(transfers.dueAt, now),
         or(isNull(transfers.leasedUntil), lte(transfers.leasedUntil, now)),
       ),
@@ -49,29 +50,52 @@ async function leaseDue(
   return leased.map(({ id }) => id)
 }
 
+interface Track {
+  deps: Deps
+  which: SQL
+  maxSteps: number
+  steps: Set<Promise<void>>
+}
+
 export function createWorker(deps: Deps, provider: Provider): Worker {
-  const { db, clock, log } = deps
-  const steps = new Set<Promise<void>>()
+  const { clock, log } = deps
+  // Apart, so that the polls left by an outage take neither the places nor the connections of new transfers.
+  const tracks: Track[] = [
+    {
+      deps,
+      which: eq(transfers.dueAt, dueAtOnce),
+      maxSteps: maxStepsAtOnce.watched,
+      steps: new Set(),
+    },
+    {
+      deps: onPool(deps, 'background'),
+      which: gt(transfers.dueAt, dueAtOnce),
+      maxSteps: maxStepsAtOnce.polls,
+      steps: new Set(),
+    },
+  ]
+  const allSteps = (): Promise<void>[] => tracks.flatMap(({ steps }) => [...steps])
   let lastFill = Promise.resolve()
   let isFillWaiting = false
   let isStopped = false
 
   /** A step that throws keeps its lease, which spaces out the retries. */
-  async function work(id: string, leasedAt: Date): Promise<void> {
+  async function work({ deps }: Track, id: string, leasedAt: Date): Promise<void> {
     await takeStep(deps, provider, id)
     const isOurs = eq(transfers.leasedUntil, secondsAfter(leasedAt, leaseSeconds))
-    await db
+    await deps.db
       .update(transfers)
       .set({ leasedUntil: null })
       .where(and(eq(transfers.transactionId, id), isOurs))
   }
 
-  async function fill(): Promise<void> {
-    isFillWaiting = false
-    if (isStopped || steps.size >= maxStepsAtOnce) return
+  async function fillTrack(track: Track): Promise<void> {
+    const { steps, maxSteps } = track
+    if (isStopped || steps.size >= maxSteps) return
     const now = clock.now()
-    for (const id of await leaseDue(deps, provider.id, now, maxStepsAtOnce - steps.size)) {
-      const step: Promise<void> = work(id, now)
+    const which = and(eq(transfers.providerId, provider.id), track.which)
+    for (const id of await leaseDue(deps, which, now, maxSteps - steps.size)) {
+      const step: Promise<void> = work(track, id, now)
         .catch((err: unknown) => log.error({ err, transactionId: id }, 'transfer step failed'))
         .finally(() => {
           steps.delete(step)
@@ -79,6 +103,11 @@ export function createWorker(deps: Deps, provider: Provider): Worker {
         })
       steps.add(step)
     }
+  }
+
+  async function fill(): Promise<void> {
+    isFillWaiting = false
+    for (const track of tracks) await fillTrack(track)
   }
 
   /** Fills run one at a time, and wakes that arrive meanwhile share the next one. */
@@ -91,9 +120,9 @@ export function createWorker(deps: Deps, provider: Provider): Worker {
   async function drain(): Promise<void> {
     wake()
     await lastFill
-    while (steps.size > 0 || isFillWaiting) {
+    while (allSteps().length > 0 || isFillWaiting) {
       const pause = setTimeout(lookAgainMs, undefined, { ref: false })
-      if (steps.size > 0) await Promise.race([...steps, pause])
+      if (allSteps().length > 0) await Promise.race([...allSteps(), pause])
       wake()
       await lastFill
     }

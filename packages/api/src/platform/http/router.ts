@@ -13,6 +13,7 @@ import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } fro
 import { z } from 'zod'
 import { type Caller, type Gate, type Operator, viewerIdOf } from '../callers'
 import { refuse } from '../refusal'
+import { inRequestsTurn, type Tier } from './admission'
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -32,6 +33,8 @@ export type Call<R extends Route> = RouteRequest<R> & {
 export type AddRoute = <R extends Route>(
   route: R,
   handle: (call: Call<R>) => Promise<RouteReply<R>>,
+  /** Null for a route that is slow because the phone is, and that has limits of its own. */
+  tier?: Tier | null,
 ) => void
 
 const keyHeader = z.object({ 'idempotency-key': idSchema })
@@ -69,11 +72,15 @@ function statusOf(route: Route): number {
 }
 
 /** Serves a route of the contract: its access rule, rate, validation and OpenAPI entry. */
-export function createRouter(app: FastifyInstance, gate: Gate): AddRoute {
+export function createRouter(app: FastifyInstance, gate: Gate, isRateLimited: boolean): AddRoute {
   app.decorateRequest('caller', null)
   app.decorateRequest('operator', null)
 
-  return <R extends Route>(route: R, handle: (call: Call<R>) => Promise<RouteReply<R>>) => {
+  return <R extends Route>(
+    route: R,
+    handle: (call: Call<R>) => Promise<RouteReply<R>>,
+    tier: Tier | null = 'general',
+  ) => {
     const role = roleBeforePin(route)
 
     async function identify(request: FastifyRequest): Promise<void> {
@@ -120,7 +127,8 @@ export function createRouter(app: FastifyInstance, gate: Gate): AddRoute {
           language: languageOf(request),
         }
         reply.code(statusOf(route))
-        return handle(call as Call<R>)
+        const work = (): Promise<RouteReply<R>> => handle(call as Call<R>)
+        return tier && isRateLimited ? inRequestsTurn(tier, request, work) : work()
       },
     })
   }

@@ -84,11 +84,12 @@ export async function serveSocket(
     dropWhenSilent(socket)
 
     async function signIn(frame: ClientFrame): Promise<void> {
+      // The phone has done its part, however long a crowded server takes over the rest.
+      clearTimeout(deadline)
       const token = frame.type === 'auth' ? frame.token : undefined
       caller = await findSession(token)
       if (!caller) throw await explainToken(token)
       if (socket.readyState !== socket.OPEN) return
-      clearTimeout(deadline)
       request.caller = caller
       join(
         caller.id,

@@ -1,50 +1,62 @@
-import { type Db, feedOrders } from '@snp/db'
-import { lte, sql } from 'drizzle-orm'
+import { feedOrders } from '@snp/db'
+import { and, eq, gt, lte, sql } from 'drizzle-orm'
 import { v7 as uuid } from 'uuid'
 import type { Viewer } from '../../platform/callers'
 import { hour, secondsAfter } from '../../platform/clock'
+import type { Deps } from '../../platform/deps'
+import { dropOldestLists, maxListLength } from '../../platform/ranked-lists'
 import { refuse } from '../../platform/refusal'
-import { rankedIds } from './ranking'
+import { rankFeed } from './ranking'
 
 const keptSeconds = 6 * hour
 const keptPerMember = 20
+/** A refresh stores this many posts. The next are ranked only for a reader who gets that far. */
+const postsPerStretch = 500
 
-/** A stretch of one reading's order. */
-export interface Slice {
-  orderId: string
-  ids: string[]
-  total: number
+/** One reading of a feed, as far as it has been ranked. */
+export interface Order {
+  id: string
+  postIds: string[]
 }
 
-/** Ranks the feed, and keeps the order if it runs past one page. The full list stays in the database. */
-export async function startOrder(db: Db, viewer: Viewer, limit: number): Promise<Slice> {
-  const orderId = uuid()
-  const [slice] = await db.rows<Omit<Slice, 'orderId'>>(sql`
-    with ranked as materialized (select ${rankedIds(viewer)} as ids),
-    kept as (insert into ${feedOrders} (id, user_id, created_at, post_ids)
-      select ${orderId}, ${viewer.id}, ${viewer.now.toISOString()}, ids from ranked
-      where cardinality(ids) > ${limit}),
-    dropped as (delete from ${feedOrders} where id = any(array(
-      select id from ${feedOrders} where user_id = ${viewer.id}
-      order by created_at desc offset ${keptPerMember - 1} for update skip locked)))
-    select ids[1:${limit}] as ids, cardinality(ids) as total from ranked`)
-  return { orderId, ids: [], total: 0, ...slice }
+/** Ranks the feed, and keeps the order if it runs past one page. */
+export async function startOrder({ db }: Deps, viewer: Viewer, limit: number): Promise<Order> {
+  const order = { id: uuid(), postIds: await rankFeed(db, viewer, postsPerStretch) }
+  if (order.postIds.length <= limit) return order
+  await db.rows(sql`with dropped as (${dropOldestLists(feedOrders, viewer.id, keptPerMember)})
+    insert into ${feedOrders} (id, user_id, created_at, post_ids)
+    values (${order.id}, ${viewer.id}, ${viewer.now.toISOString()}, ${sql.param(order.postIds)})`)
+  return order
 }
 
+/** The order, ranked past position `end` unless the feed ends first. What is listed never moves. */
 export async function continueOrder(
-  db: Db,
+  { db }: Deps,
   viewer: Viewer,
-  [orderId, offset]: [string, number],
-  limit: number,
-): Promise<Slice> {
-  const [slice] = await db.rows<Omit<Slice, 'orderId'>>(sql`
-    select post_ids[${offset + 1}:${offset + limit}] as ids, cardinality(post_ids) as total
-    from ${feedOrders} where id = ${orderId} and user_id = ${viewer.id}
-      and created_at > ${secondsAfter(viewer.now, -keptSeconds).toISOString()}`)
-  if (!slice) throw refuse('feed_expired')
-  return { orderId, ...slice }
+  id: string,
+  end: number,
+): Promise<Order> {
+  const isThis = and(
+    eq(feedOrders.id, id),
+    eq(feedOrders.userId, viewer.id),
+    gt(feedOrders.createdAt, secondsAfter(viewer.now, -keptSeconds)),
+  )
+  const [order] = await db.select().from(feedOrders).where(isThis)
+  if (!order) throw refuse('feed_expired')
+  const { length } = order.postIds
+  const isWhole = length % postsPerStretch > 0 || length >= maxListLength
+  if (isWhole || end < length) return order
+
+  const asOf = { id: viewer.id, now: order.createdAt }
+  const added = await rankFeed(db, asOf, postsPerStretch, order.postIds)
+  // Of two requests that race, the second takes what the first added.
+  const postIds = sql`case when cardinality(post_ids) = ${length}
+    then post_ids || ${sql.param(added)}::uuid[] else post_ids end`
+  const [longer = order] = await db.update(feedOrders).set({ postIds }).where(isThis).returning()
+  return longer
 }
 
-export async function sweepOrders(db: Db, now: Date): Promise<void> {
-  await db.delete(feedOrders).where(lte(feedOrders.createdAt, secondsAfter(now, -keptSeconds)))
+export async function sweepOrders({ db, clock }: Deps): Promise<void> {
+  const oldest = secondsAfter(clock.now(), -keptSeconds)
+  await db.delete(feedOrders).where(lte(feedOrders.createdAt, oldest))
 }

@@ -76,10 +76,24 @@ function suggestedPosts({ id, now }: Viewer): SQL {
     order by eligible.score desc, eligible.created_at desc, eligible.id desc limit ${maxSuggested}`
 }
 
-/** The ids of a member's whole feed, best first, as one SQL array. */
-export function rankedIds(viewer: Viewer): SQL {
-  return sql`array(select id from ((${followedPosts(viewer)}) union all (${suggestedPosts(viewer)})) scored
-    order by score desc, created_at desc, id desc)`
+/**
+ * The ids of the best posts of a member's feed. With `listedIds` it goes on with an order that was
+ * begun at the viewer's time, and leaves out what was posted since.
+ */
+export async function rankFeed(
+  db: Db,
+  viewer: Viewer,
+  count: number,
+  listedIds?: string[],
+): Promise<string[]> {
+  const isLeft = listedIds
+    ? sql`created_at <= ${viewer.now.toISOString()}
+        and id not in (select unnest(${sql.param(listedIds)}::uuid[]))`
+    : sql`true`
+  const rows = await db.rows<{ id: string }>(sql`
+    select id from ((${followedPosts(viewer)}) union all (${suggestedPosts(viewer)})) scored
+    where ${isLeft} order by score desc, created_at desc, id desc limit ${count}`)
+  return rows.map(({ id }) => id)
 }
 
 export function refreshPopularPosts(db: Db, now: Date): Promise<void> {

@@ -1,8 +1,8 @@
 import { type FeedPost, feedRoutes, idSchema, type Page, type PageQuery } from '@snp/contract'
-import type { Db } from '@snp/db'
 import { z } from 'zod'
 import type { Viewer } from '../../platform/callers'
 import { minute } from '../../platform/clock'
+import type { Deps } from '../../platform/deps'
 import type { Api } from '../../platform/domain'
 import { readCursor, writeCursor } from '../../platform/paging'
 import { readPosts } from '../read'
@@ -12,22 +12,23 @@ import { refreshPopularPosts } from './ranking'
 const orderAndOffset = z.tuple([idSchema, z.int().min(0).max(1e9)])
 
 /** Visibility is checked again on each page, so a page can be shorter than its limit. */
-async function readFeed(db: Db, viewer: Viewer, query: PageQuery): Promise<Page<FeedPost>> {
-  const position = readCursor(orderAndOffset, query.cursor)
-  const { orderId, ids, total } = position
-    ? await continueOrder(db, viewer, position, query.limit)
-    : await startOrder(db, viewer, query.limit)
-  const nextOffset = (position?.[1] ?? 0) + query.limit
-  const posts = await readPosts(db, viewer, ids)
+async function readFeed(deps: Deps, viewer: Viewer, query: PageQuery): Promise<Page<FeedPost>> {
+  const [orderId, start = 0] = readCursor(orderAndOffset, query.cursor) ?? []
+  const end = start + query.limit
+  const { id, postIds } = orderId
+    ? await continueOrder(deps, viewer, orderId, end)
+    : await startOrder(deps, viewer, query.limit)
+  const posts = await readPosts(deps.db, viewer, postIds.slice(start, end))
   return {
     items: posts.map((post) => ({ ...post, isSuggested: post.relation === 'none' })),
-    nextCursor: nextOffset < total ? writeCursor([orderId, nextOffset]) : null,
+    nextCursor: end < postIds.length ? writeCursor([id, end]) : null,
   }
 }
 
-export function registerFeed({ deps: { db, clock }, route, scheduler }: Api): void {
+export function registerFeed({ deps, route, scheduler }: Api): void {
+  const { db, clock } = deps
   route(feedRoutes.read, ({ caller, query }) =>
-    readFeed(db, { id: caller.id, now: clock.now() }, query),
+    readFeed(deps, { id: caller.id, now: clock.now() }, query),
   )
 
   scheduler.add({
@@ -38,6 +39,6 @@ export function registerFeed({ deps: { db, clock }, route, scheduler }: Api): vo
   scheduler.add({
     name: 'sweep-feed-orders',
     everySeconds: 10 * minute,
-    run: () => sweepOrders(db, clock.now()),
+    run: () => sweepOrders(deps),
   })
 }

@@ -1,0 +1,35 @@
+import type { FastifyRequest } from 'fastify'
+import { limitKeyOf } from '../callers'
+import { refuse } from '../refusal'
+import { inTurn, type Queue } from '../turns'
+
+/** Social work is the heaviest and matters least, so it gets the least room and is refused first. */
+export type Tier = 'social' | 'general'
+
+const readQueues: Record<Tier, Queue> = {
+  social: { name: 'social reads', atOnce: 3, maxLength: 250 },
+  // Long enough for every phone to catch up after a restart.
+  general: { name: 'general reads', atOnce: 8, maxLength: 10_000 },
+}
+
+const atOnceForMember: Record<Tier, number> = { social: 1, general: 3 }
+const maxUnansweredForMember = 100
+
+/** Runs a member's request in its turn. Her reads never hold up her writes, nor posts her payments. */
+export function inRequestsTurn<Result>(
+  tier: Tier,
+  { caller, method, socket }: FastifyRequest,
+  work: () => Promise<Result>,
+): Promise<Result> {
+  if (!caller) return work()
+  const isRead = method === 'GET' || method === 'HEAD'
+  const own: Queue = {
+    name: `${tier} ${isRead ? 'reads' : 'writes'} of ${limitKeyOf(caller)}`,
+    atOnce: atOnceForMember[tier],
+    maxLength: maxUnansweredForMember,
+  }
+  if (!isRead) return inTurn(own, work)
+  const readIfAwaited = (): Promise<Result> =>
+    socket.destroyed ? Promise.reject(refuse('busy')) : work()
+  return inTurn(own, () => inTurn(readQueues[tier], readIfAwaited))
+}
