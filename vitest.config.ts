@@ -1,7 +1,41 @@
 import { defineConfig } from 'vitest/config'
 
 const serverTests = ['packages/api/test/**/*.test.ts', 'apps/server/test/**/*.test.ts']
-const shared = { testTimeout: 120_000, hookTimeout: 120_000, expect: { poll: { timeout: 20_000 } } }
+
+/** These race nothing and touch no code that differs by driver, so one database is enough. */
+const embeddedOnly = [
+  'access-walk',
+  'blocks',
+  'conformance',
+  'data-copy',
+  'demo',
+  'discover',
+  'explore',
+  'find-people',
+  'heartbeat',
+  'hostile-text',
+  'media-lanes',
+  'media-uploads',
+  'methods',
+  'operator',
+  'operator-quirks',
+  'privacy-walk',
+  'profiles',
+  's3-denials',
+  'seed',
+  'service',
+  'settings',
+  'stories',
+  'takeover',
+]
+
+const shared = {
+  // Loading the server costs more than most files' tests. Each file has a database of its own.
+  isolate: false,
+  testTimeout: 120_000,
+  hookTimeout: 120_000,
+  expect: { poll: { timeout: 20_000 } },
+}
 
 export default defineConfig({
   test: {
@@ -22,6 +56,8 @@ export default defineConfig({
         test: {
           ...shared,
           name: 'data',
+          // The app keeps its data in its modules.
+          isolate: true,
           include: ['packages/app/test/**/*.test.ts'],
           setupFiles: [
             'packages/app/test/support/phone.ts',
@@ -36,6 +72,7 @@ export default defineConfig({
           ...shared,
           name: 'postgres',
           include: serverTests,
+          exclude: embeddedOnly.map((name) => `**/${name}.test.ts`),
           globalSetup: [
             'packages/api/test/support/postgres-template.ts',
             'apps/server/test/support/certificate.ts',
