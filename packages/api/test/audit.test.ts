@@ -44,7 +44,7 @@ const damages = {
   provider_verdicts: "update transfers set verdict = 'failed' where verdict = 'succeeded'",
   debts: `update transactions set debt = '{"owed":0,"recovered":1000,"writtenOff":0}' where amount = 1000`,
   bookings: `insert into bookings (id, provider_id, kind, amount, day, reference, match_key, booked_at)
-    select id, 'mtn', 'fee', 5, now(), 'A', 'A', now() from transactions where type = 'send'`,
+    select id, 'mtn', 'fee', 5, now(), 'A', 'A', now() from transactions where type = 'receipt'`,
   owed: 'update wallets set owed = 1',
   forgotten_transfers: 'update transfers set due_at = null',
   held_payments: 'update held_payments set due_at = null',
