@@ -156,3 +156,53 @@ test('two operators find a locked-out member by her number and move her to a new
   await expect(second.getByText(`Ends in ${phone.slice(-2)}`)).toBeVisible()
   expect((await (await signIn(server.url, phone)).get('/wallet')).body.balance).toBe(4_000)
 })
+
+test('two operators credit a top-up that only the statement shows', async ({
+  member,
+  openConsole,
+}) => {
+  const awa = await member()
+  const [first, second] = await Promise.all(
+    ['sample_first', 'sample_second'].map((name) => openConsole(name)),
+  )
+  const reference = `MP${awa.phone.slice(4)}`
+  async function match(amount: string) {
+    const buffer = Buffer.from(
+      `Relevé\n\nDate;Réf;Montant;Tél\n14 mars 2026;${reference};${amount};${awa.phone}`,
+    )
+    await first
+      .getByLabel('Statements')
+      .setInputFiles({ name: 'mtn.csv', mimeType: 'text/csv', buffer })
+    await button(first, 'Match to the ledger').click()
+  }
+  await follow(first, 'Reconcile')
+  const headings = {
+    Date: 'Date',
+    'Transaction id': 'Réf',
+    Amount: 'Montant',
+    'Phone number': 'Tél',
+  }
+  for (const [label, heading] of Object.entries(headings))
+    await first.getByLabel(label).fill(heading)
+  await match('12,5')
+  await expect(first.getByRole('alert')).toContainText('Row 4: “12,5” is not a whole amount')
+  await match('12 500')
+  await expect(first.getByRole('row', { name: reference })).toContainText('Only on the statement')
+  await button(first, 'Book…').click()
+  await first.getByLabel('What it is').selectOption('top_up')
+  await first.getByLabel('Your reason').fill('Lost in the restore')
+  await button(first, 'Propose').click()
+  await expect(shown(first, /Another operator must approve it/)).toBeVisible()
+  await expectAccessible(first)
+
+  await follow(second, 'Bookings')
+  await button(second, 'Approve').click()
+  await expect(second.getByRole('row', { name: reference })).toContainText('12,500')
+  expect(await awa.balance()).toBe(12_500)
+  await follow(second, 'Day and audit')
+  const [saved] = await Promise.all([
+    second.waitForEvent('download'),
+    button(second, 'Save as CSV').click(),
+  ])
+  expect(await readFile(await saved.path(), 'utf8')).toContain('Owed to members,Closing,')
+})

@@ -7,7 +7,7 @@ import { demoService } from '../src/demo/service'
 import { newLink } from '../src/money/held/link-page'
 import { heldTexts } from '../src/money/held/notices'
 import { writeOut } from '../src/texts/send'
-import { startServer } from './support'
+import { createClient, randomPhone, startServer } from './support'
 
 const service = { ...demoService, name: 'Kôbo Pay', termsVersion: '2026-01' }
 const server = await startServer({ service })
@@ -44,4 +44,23 @@ test('nobody may pose under the owner’s name', async () => {
     expect((await edit(change)).message).toContain('could be taken for Kôbo Pay')
   }
   expect((await edit({ displayName: 'Awa Kobo' })).displayName).toBe('Awa Kobo')
+})
+
+test('the accepted terms are recorded at sign-up or later, and never by a code alone', async () => {
+  async function signIn(phone) {
+    await server.anonymous.post('/auth/otp', { phone })
+    const form = { phone, code: '123456', termsVersion: '2026-01' }
+    const { token } = (await server.anonymous.post('/auth/verify', form)).body
+    return (await createClient(server.url, token).get('/me')).body
+  }
+  const accepted = { termsVersion: '2026-01', termsAcceptedAt: expect.any(String) }
+  expect(await signIn(randomPhone())).toMatchObject(accepted)
+
+  const earlier = await server.member()
+  expect((await signIn(earlier.phone)).termsVersion).toBeNull()
+  expect((await earlier.put('/me/terms', { termsVersion: '2025-06' })).body.code).toBe(
+    'terms_changed',
+  )
+  await earlier.put('/me/terms', { termsVersion: '2026-01' })
+  expect((await earlier.get('/me')).body).toMatchObject(accepted)
 })

@@ -1,4 +1,4 @@
-import { accountRoutes, type Standing } from '@snp/contract'
+import { accountRoutes, linkOfContact, type Standing } from '@snp/contract'
 import { Button, Column, Notice } from '@snp/ui'
 import { useMutation } from '@tanstack/react-query'
 import Ban from 'lucide-react-native/icons/ban'
@@ -7,9 +7,11 @@ import ShieldAlert from 'lucide-react-native/icons/shield-alert'
 import type { ReactNode } from 'react'
 import { useMe } from '../data/me'
 import { refreshSecurity, useStanding } from '../data/security'
+import { useService } from '../data/service'
 import { formatDayAndClock } from '../i18n/format'
 import { defineStrings, useStrings } from '../i18n/strings'
 import { call } from '../services/http'
+import { openLink } from '../services/open-link'
 import { showFailure } from '../services/toasts'
 
 const strings = defineStrings('account-notice', {
@@ -17,6 +19,8 @@ const strings = defineStrings('account-notice', {
     en: 'Your account is suspended. You cannot post, message or pay. Your balance is kept.',
     fr: 'Votre compte est suspendu. Vous ne pouvez ni publier, ni écrire, ni payer. Votre solde est conservé.',
   },
+  appeal: { en: 'To contest it, contact {contact}.', fr: 'Pour contester, contactez {contact}.' },
+  contact: { en: 'Contact support', fr: 'Contacter l’assistance' },
   resetHere: {
     en: 'Your new PIN works from {time}. No money leaves until then.',
     fr: 'Votre nouveau code PIN sera actif le {time}. Aucune sortie d’argent d’ici là.',
@@ -95,11 +99,29 @@ function PendingChange({ reset, numberChange, isConfirmed }: Standing): ReactNod
   )
 }
 
+function Suspension(): ReactNode {
+  const t = useStrings(strings)
+  const contact = useService()?.supportContact
+  const text = contact ? `${t('suspended')} ${t('appeal', { contact })}` : t('suspended')
+  return (
+    <Column backgroundColor='$control' borderRadius={12}>
+      <Notice icon={Ban} tone='danger' text={text} />
+      {contact && (
+        <Button
+          label={t('contact')}
+          kind='link'
+          isSmall
+          onPress={() => openLink(linkOfContact(contact))}
+        />
+      )}
+    </Column>
+  )
+}
+
 /** What to pin under a header while a new PIN or number waits, or the account is suspended. Else null. */
 export function useAccountNotice(): ReactNode {
-  const t = useStrings(strings)
   const standing = useStanding().data
   const { status } = useMe()
   if (standing?.reset || standing?.numberChange) return <PendingChange {...standing} />
-  return status === 'suspended' ? <Notice icon={Ban} tone='danger' text={t('suspended')} /> : null
+  return status === 'suspended' ? <Suspension /> : null
 }

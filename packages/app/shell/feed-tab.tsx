@@ -2,6 +2,7 @@ import type { ReactNode } from 'react'
 import { useOutbox } from '../features/composer/outbox'
 import { UploadStrip } from '../features/composer/upload-strip'
 import { FeedScreen } from '../features/feed/screen'
+import { TermsQuestion } from '../features/onboarding/terms'
 import { NumberQuestion } from '../features/people/number-question'
 import { StoriesRow } from '../features/stories/row'
 
@@ -10,6 +11,7 @@ function FeedHeader(): ReactNode {
     <>
       <StoriesRow />
       <UploadStrip />
+      <TermsQuestion />
       <NumberQuestion />
     </>
   )

@@ -4,6 +4,7 @@ import { defineRoute, timeSchema } from './core/route'
 import { pinSchema } from './member'
 import { phoneSchema } from './rules/phones'
 import { textSchema } from './rules/text'
+import { termsVersionSchema } from './service'
 
 export * from './service'
 
@@ -52,6 +53,8 @@ export const authRoutes = {
       device: textSchema(60).default(''),
       /** With it, a request whose reply was lost can be repeated. */
       retrySecret: z.uuidv4().optional(),
+      /** The terms that were shown. A newcomer is recorded as accepting them, if they are the present ones. */
+      termsVersion: termsVersionSchema.optional(),
     }),
     reply: z.object({ token: z.string(), isNew: z.boolean(), isConfirmed: z.boolean() }),
   }),

@@ -41,6 +41,9 @@ export const meSchema = personSchema.extend({
   language: languageSchema,
   mutedKinds: z.array(openEnum(alertKinds)),
   ...privacySchema.shape,
+  /** The version of the owner's terms that they last accepted, and when. */
+  termsVersion: z.string().nullable(),
+  termsAcceptedAt: timeSchema.nullable(),
   hasProfile: z.boolean(),
   hasPin: z.boolean(),
   createdAt: timeSchema,

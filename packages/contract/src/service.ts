@@ -35,4 +35,11 @@ export const serviceRoutes = {
     access: 'public',
     reply: serviceSchema,
   }),
+  acceptTerms: defineRoute({
+    method: 'PUT',
+    path: '/me/terms',
+    summary: 'Accept the present version of the terms and the privacy notice',
+    access: 'session',
+    body: z.object({ termsVersion: termsVersionSchema }),
+  }),
 }

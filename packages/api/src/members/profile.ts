@@ -36,6 +36,8 @@ export async function readMe(db: Db, id: string): Promise<Me> {
     isFoundByNumber: user.isFoundByNumber,
     whoMayMessage: user.whoMayMessage,
     whoMayComment: user.whoMayComment,
+    termsVersion: user.termsVersion,
+    termsAcceptedAt: user.termsAcceptedAt?.toISOString() ?? null,
     hasProfile: user.handle !== null,
     hasPin: pinHash !== null || pinReset !== null,
     createdAt: user.createdAt.toISOString(),

@@ -8,12 +8,15 @@ import {
   serviceRoutes,
 } from '@snp/contract'
 import { day } from '../platform/clock'
+import { inCommit } from '../platform/commit'
 import type { Api } from '../platform/domain'
 import { onlyPage } from '../platform/paging'
+import { refuse } from '../platform/refusal'
 import { sweepHandles } from './handles'
 import { markActive } from './lookups'
 import { readPayLinkOwner } from './pay-links'
 import { readMe, saveProfile, saveSettings } from './profile'
+import { recordTerms } from './terms'
 
 export function registerMembers({ deps, route, scheduler }: Api): void {
   route(memberRoutes.interests, async ({ language }) =>
@@ -23,6 +26,11 @@ export function registerMembers({ deps, route, scheduler }: Api): void {
   route(serviceRoutes.read, async () => deps.service)
 
   route(payLinkRoutes.owner, ({ params }) => readPayLinkOwner(deps.db, params.id))
+
+  route(serviceRoutes.acceptTerms, async ({ caller, body: { termsVersion } }) => {
+    if (termsVersion !== deps.service.termsVersion) throw refuse('terms_changed')
+    await inCommit(deps, (commit) => recordTerms(commit, caller.id, termsVersion))
+  })
 
   route(memberRoutes.me, async ({ caller }) => {
     if (caller.isConfirmed) await markActive(deps, caller.id)

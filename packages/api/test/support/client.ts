@@ -61,7 +61,11 @@ export function randomPhone() {
 export async function signInByCode(url: string, phone = randomPhone()) {
   const anonymous = createClient(url)
   await anonymous.post('/auth/otp', { phone })
-  const { body } = await anonymous.post('/auth/verify', { phone, code: '123456' })
+  const { body } = await anonymous.post('/auth/verify', {
+    phone,
+    code: '123456',
+    termsVersion: 'demo',
+  })
   const { token, isNew, isConfirmed } = body
   return { ...createClient(url, token), phone, token, isNew, isConfirmed }
 }

@@ -14,6 +14,18 @@ export const onboardingStrings = defineStrings('onboarding', {
     en: 'We will text you a 6-digit code.',
     fr: 'Vous recevrez un code à 6 chiffres par SMS.',
   },
+  agreement: {
+    en: 'By continuing, you accept the terms and the privacy notice of {service}.',
+    fr: 'En continuant, vous acceptez les conditions et la politique de confidentialité de {service}.',
+  },
+  terms: { en: 'Terms', fr: 'Conditions' },
+  privacyNotice: { en: 'Privacy notice', fr: 'Confidentialité' },
+  newTerms: { en: '{service} has new terms', fr: '{service} a de nouvelles conditions' },
+  newTermsHelp: {
+    en: 'Please read them and the privacy notice.',
+    fr: 'Merci de les lire, ainsi que la politique de confidentialité.',
+  },
+  accept: { en: 'I accept', fr: 'J’accepte' },
   codeTitle: { en: 'Your code', fr: 'Votre code' },
   leaveSetup: {
     en: 'What you have filled in will be lost, and you will need a new code.',

@@ -13,6 +13,7 @@ import LogOut from 'lucide-react-native/icons/log-out'
 import { type ReactNode, useState } from 'react'
 import { Page } from '../../components/page'
 import { PhoneField } from '../../components/phone-field'
+import { useService } from '../../data/service'
 import { commonStrings } from '../../i18n/common'
 import { useLanguage, useStrings } from '../../i18n/strings'
 import { call, messageOf } from '../../services/http'
@@ -22,6 +23,7 @@ import { endings } from './endings'
 import { PayLinkIntro } from './pay-link-intro'
 import { Pitch } from './pitch'
 import { onboardingStrings } from './strings'
+import { TermsAtSignUp } from './terms'
 
 interface WelcomeScreenProps {
   typed: string
@@ -36,6 +38,7 @@ function guessCountry(): Country {
 export function WelcomeScreen({ typed, onType, onCodeSent }: WelcomeScreenProps): ReactNode {
   const t = useStrings(onboardingStrings)
   const common = useStrings(commonStrings)
+  const service = useService()
   const language = useLanguage()
   const country = usePreferences((preferences) => preferences.country) ?? guessCountry()
   const ending = lookUp(endings, useSession((state) => state.ending) ?? '')
@@ -60,7 +63,7 @@ export function WelcomeScreen({ typed, onType, onCodeSent }: WelcomeScreenProps)
     hasTried && reading.e164 === null ? describeProblem(reading.problem, language) : null
   return (
     <Page
-      title={t('welcome')}
+      title={service?.name ?? t('welcome')}
       isMoney
       left={null}
       pinned={ending && <Notice icon={LogOut} text={ending[language]} />}
@@ -83,6 +86,7 @@ export function WelcomeScreen({ typed, onType, onCodeSent }: WelcomeScreenProps)
         hint={t('smsHint')}
         error={problem ?? (request.error && messageOf(request.error))}
       />
+      <TermsAtSignUp />
     </Page>
   )
 }

@@ -1,6 +1,7 @@
-import { Button, Column, Row, Text } from '@snp/ui'
+import { Button, Row } from '@snp/ui'
 import { useMutation } from '@tanstack/react-query'
 import type { ReactNode } from 'react'
+import { FeedQuestion } from '../../components/feed-question'
 import { useMe } from '../../data/me'
 import { savePrivacy } from '../../data/privacy'
 import { useStrings } from '../../i18n/strings'
@@ -17,19 +18,7 @@ export function NumberQuestion(): ReactNode {
   })
   if (useMe().isFoundByNumber !== null) return null
   return (
-    <Column
-      gap={4}
-      padding={14}
-      paddingBottom={8}
-      marginVertical={8}
-      borderRadius={16}
-      borderWidth={1}
-      borderColor='$outline'
-    >
-      <Text kind='strong'>{t('question')}</Text>
-      <Text kind='caption' tone='muted'>
-        {t('isFoundByNumberHelp')}
-      </Text>
+    <FeedQuestion title={t('question')} help={t('isFoundByNumberHelp')}>
       <Row gap={8}>
         {[false, true].map((isYes) => (
           <Button
@@ -44,6 +33,6 @@ export function NumberQuestion(): ReactNode {
           />
         ))}
       </Row>
-    </Column>
+    </FeedQuestion>
   )
 }

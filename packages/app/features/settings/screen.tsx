@@ -1,4 +1,4 @@
-import { accountRoutes, formatPhone } from '@snp/contract'
+import { accountRoutes, formatPhone, linkOfContact } from '@snp/contract'
 import {
   Column,
   confirm,
@@ -15,11 +15,14 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import CreditCard from 'lucide-react-native/icons/credit-card'
 import Download from 'lucide-react-native/icons/download'
 import EyeOff from 'lucide-react-native/icons/eye-off'
+import FileText from 'lucide-react-native/icons/file-text'
 import Headset from 'lucide-react-native/icons/headset'
 import KeyRound from 'lucide-react-native/icons/key-round'
 import LifeBuoy from 'lucide-react-native/icons/life-buoy'
 import LogOut from 'lucide-react-native/icons/log-out'
+import Mail from 'lucide-react-native/icons/mail'
 import Phone from 'lucide-react-native/icons/phone'
+import ShieldCheck from 'lucide-react-native/icons/shield-check'
 import Smartphone from 'lucide-react-native/icons/smartphone'
 import Trash from 'lucide-react-native/icons/trash'
 import type { ReactNode } from 'react'
@@ -27,11 +30,13 @@ import { useAccountNotice } from '../../components/account-notice'
 import { Page } from '../../components/page'
 import { StaySignedIn } from '../../components/stay-signed-in'
 import { useMe } from '../../data/me'
+import { useService } from '../../data/service'
 import { signOut } from '../../data/session'
 import { commonStrings } from '../../i18n/common'
 import { useStrings } from '../../i18n/strings'
 import { go } from '../../navigation/go'
 import { call } from '../../services/http'
+import { openLink } from '../../services/open-link'
 import { shareJson } from '../../services/share'
 import { showFailure } from '../../services/toasts'
 import { AlertToggles } from './alert-toggles'
@@ -55,6 +60,26 @@ function Entry({ icon, ...row }: EntryProps): ReactNode {
       leading={<IconDisc of={icon} size={36} tone={row.tone} />}
       trailing={<Icon of={ChevronRight} size={18} tone='muted' />}
     />
+  )
+}
+
+function About(): ReactNode {
+  const t = useStrings(settingsStrings)
+  const service = useService()
+  if (!service) return null
+  const { name, termsUrl, privacyUrl, supportContact } = service
+  return (
+    <Column>
+      <SectionLabel label={t('about', { service: name })} />
+      <Entry
+        icon={Mail}
+        title={t('contact')}
+        detail={supportContact}
+        onPress={() => openLink(linkOfContact(supportContact))}
+      />
+      <Entry icon={FileText} title={t('terms')} onPress={() => openLink(termsUrl)} />
+      <Entry icon={ShieldCheck} title={t('privacyNotice')} onPress={() => openLink(privacyUrl)} />
+    </Column>
   )
 }
 
@@ -105,6 +130,7 @@ export function SettingsScreen(): ReactNode {
         <AlertToggles />
       </Column>
       <DataSaver />
+      <About />
       <Column>
         <SectionLabel label={t('account')} />
         <StaySignedIn />

@@ -86,6 +86,10 @@ export const settingsStrings = defineStrings('settings', {
   },
 
   help: { en: 'Help with my account', fr: 'Aide pour mon compte' },
+  about: { en: 'About {service}', fr: 'À propos de {service}' },
+  contact: { en: 'Contact support', fr: 'Contacter l’assistance' },
+  terms: { en: 'Terms of use', fr: 'Conditions d’utilisation' },
+  privacyNotice: { en: 'Privacy notice', fr: 'Politique de confidentialité' },
   dataCopy: { en: 'Download my data', fr: 'Télécharger mes données' },
   preparing: { en: 'Preparing the file…', fr: 'Préparation du fichier…' },
 

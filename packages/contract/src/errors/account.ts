@@ -51,4 +51,9 @@ export const accountErrors = {
     en: 'A top-up, a withdrawal or a send to a number is still under way. Wait for it to end.',
     fr: 'Une recharge, un retrait ou un envoi à un numéro est encore en cours. Attendez qu’il se termine.',
   },
+  terms_changed: {
+    status: 409,
+    en: 'The terms have just changed. Read them again before you accept.',
+    fr: 'Les conditions viennent de changer. Relisez-les avant d’accepter.',
+  },
 } satisfies ErrorCatalog

@@ -3,6 +3,7 @@ import { sessions, users } from '@snp/db'
 import { and, eq, gt } from 'drizzle-orm'
 import { isBare, noteNumberProved, openAccount } from '../../members/accounts'
 import { createToken, hashToken, startSession } from '../../members/sessions'
+import { recordTerms } from '../../members/terms'
 import { secondsAfter } from '../../platform/clock'
 import { inCommit } from '../../platform/commit'
 import type { Deps } from '../../platform/deps'
@@ -29,7 +30,7 @@ async function findJustSignedIn(
 /** With a `retrySecret` the token follows from the request, so a repeat finds the session it made. */
 export async function signIn(
   deps: Deps,
-  { phone, code, device, retrySecret }: RouteRequest<Verify>['body'],
+  { phone, code, device, retrySecret, termsVersion }: RouteRequest<Verify>['body'],
   language: Language,
 ): Promise<RouteReply<Verify>> {
   const { clock, vault } = deps
@@ -45,6 +46,9 @@ export async function signIn(
     const user = await openAccount(tx, now, phone, language)
     const hasNothing = (await tx.$count(users, and(eq(users.id, user.id), isBare))) > 0
     if (hasNothing) await noteNumberProved(tx, user.id, now)
+    // A code alone may be a stranger's, who cannot accept for an account's owner.
+    if (hasNothing && termsVersion === deps.service.termsVersion)
+      await recordTerms(commit, user.id, termsVersion)
     const session = await startSession(commit, {
       userId: user.id,
       token,
