@@ -1,9 +1,10 @@
 import { readFile } from 'node:fs/promises'
 import { fileURLToPath } from 'node:url'
 import type { Page } from '@playwright/test'
-import { button, expect, expectAccessible, shown, test } from './support'
+import { button, expect, expectAccessible, shown, tapDigits, test, untilLive } from './support'
 import { message, messages, say, write } from './support/chat'
-import { restartOffline, savedQueries } from './support/offline'
+import { finishSend } from './support/money'
+import { apiCalls, restartOffline, savedQueries } from './support/offline'
 
 const fixture = (path: string) => fileURLToPath(new URL(`../${path}`, import.meta.url))
 const names = [{ displayName: 'Awa Koné' }, { displayName: 'Bob Kaboré' }]
@@ -22,12 +23,19 @@ async function expectInOrder(page: Page, texts: string[]) {
 
 /** Stands between a phone and its socket. The page is loaded again so that it takes effect. */
 async function tapSocket(page: Page) {
-  const line = { isCut: false, losesMessages: false, losesAnswers: false, cut: async () => {} }
+  const line = {
+    isCut: false,
+    losesMessages: false,
+    losesAnswers: false,
+    hasFault: false,
+    cut: async () => {},
+  }
   await page.routeWebSocket(/\/ws$/, (phone) => {
     if (line.isCut) return phone.close()
     const server = phone.connectToServer()
     phone.onMessage((frame) => {
       if (!(line.losesMessages && String(frame).includes('message.send'))) server.send(frame)
+      else if (line.hasFault) phone.send(JSON.stringify({ type: 'error', code: 'internal' }))
     })
     server.onMessage((frame) => {
       if (!(line.losesAnswers && String(frame).includes('message.new'))) phone.send(frame)
@@ -63,6 +71,12 @@ test('two members chat with text, emoji, a photo, a video, a file and a voice no
   await attach(hers, /^Photo or video/, fixture('apps/expo/assets/icon.png'))
   await button(his, 'Photo').click()
   await expect(his.getByRole('img', { name: 'Photo' })).toHaveJSProperty('complete', true)
+  const photo = his.getByRole('img', { name: 'Photo' }).last()
+  await his.mouse.dblclick(195, 420, { delay: 30 })
+  await expect.poll(async () => (await photo.boundingBox())?.width).toBeGreaterThan(900)
+  const savedPhoto = his.waitForEvent('download')
+  await button(his, 'Save').click()
+  expect(await readFile(await (await savedPhoto).path(), 'latin1')).toMatch(/^RIFF.{4}WEBP/s)
   await button(his, 'Close').click()
 
   // Too long for a post, but not for a chat.
@@ -105,7 +119,8 @@ test('acceptance 10: offline messages are queued, then delivered in order and on
   await expect(shown(hers, 'Say hello')).toBeVisible()
   await hers.context().setOffline(true)
   await expect(shown(hers, "You're offline")).toBeVisible()
-  for (const text of ['one', 'two', 'three']) await write(hers, text)
+  for (const text of ['one', 'two', 'oops', 'three']) await write(hers, text)
+  await button(hers, 'Cancel').nth(1).click()
   await expect(message(hers, 'Queued')).toHaveCount(3)
   expect((await bob.get('/conversations')).body.items).toEqual([])
 
@@ -172,7 +187,7 @@ test('Chats opens offline although its tab was never shown', async ({ member, op
   await expect(button(hers, /Bob Kaboré/)).toHaveText([/Tu viens/])
 })
 
-test('a message that is never answered ends as not sent, and goes once on a retry', async ({
+test('a message that is never answered says whose fault that is, and goes once on a retry', async ({
   member,
   openApp,
 }) => {
@@ -180,14 +195,23 @@ test('a message that is never answered ends as not sent, and goes once on a retr
   const hers = await openApp(awa, `chats/${bob.id}`)
   await hers.clock.install()
   const line = await tapSocket(hers)
+  async function runOutOfAttempts() {
+    await expect(message(hers, 'rent')).toContainText('Sending')
+    // The server may have it by now.
+    await expect(button(hers, 'Cancel')).toHaveCount(0)
+    await expect(async () => {
+      await hers.clock.fastForward(15_000)
+      await expect(message(hers, 'rent')).toContainText('Not sent', { timeout: 1_500 })
+    }).toPass({ intervals: [0], timeout: 60_000 })
+  }
   line.losesMessages = true
   await write(hers, 'rent')
-  await expect(message(hers, 'rent')).toContainText('Sending')
-  await expect(async () => {
-    await hers.clock.fastForward(15_000)
-    await expect(message(hers, 'rent')).toContainText('Not sent', { timeout: 1_500 })
-  }).toPass({ intervals: [0], timeout: 60_000 })
+  await runOutOfAttempts()
   await expect(shown(hers, 'The network is too weak.')).toBeVisible()
+  line.hasFault = true
+  await button(hers, 'Try again').click()
+  await runOutOfAttempts()
+  await expect(shown(hers, /^Something went wrong on our side/)).toBeVisible()
 
   line.losesMessages = false
   await button(hers, 'Try again').click()
@@ -206,6 +230,7 @@ test('a refused message says why, and goes on a retry', async ({ member, openApp
   await hers.context().setOffline(false)
   await expect(message(hers, 'second')).toContainText('Not sent')
   await expect(shown(hers, 'You cannot message this member.')).toBeVisible()
+  await expect(button(hers, 'Try again')).toHaveCount(0)
   await expectAccessible(hers)
   await hers.goto('/app/chats')
   // The row stays, so that she can copy or delete her text, but it no longer names him.
@@ -225,7 +250,22 @@ test('a refused message says why, and goes on a retry', async ({ member, openApp
   const json = { code: 'storage_full', message: 'We cannot store files just now.' }
   await hers.route(/\/uploads\?/, (route) => route.fulfill({ status: 503, json }))
   await attach(hers, /^File/, { name: 'a.txt', mimeType: 'text/plain', buffer: Buffer.from('a') })
-  await expect(shown(hers, json.message)).toBeVisible()
+  await expect(shown(hers, /^We cannot store files just now/)).toBeVisible()
+
+  // What comes later passes it, and its reason follows the language.
+  await say(bob, awa, 'third')
+  await expectInOrder(hers, ['first', 'second', 'a.txt', 'third'])
+  await hers.goto('/app/settings')
+  await hers.getByRole('radio', { name: 'Français' }).click()
+  await button(hers, 'Retour').click()
+  await button(hers, /^Discussions/).click()
+  await button(hers, /Bob Kaboré third.*Un message n’a pas été envoyé/).click()
+  await expect(shown(hers, /^Nous ne pouvons pas enregistrer de fichier/)).toBeVisible()
+
+  await hers.route(apiCalls, (route) => route.fulfill({ status: 502, body: 'Bad Gateway' }))
+  await hers.routeWebSocket(/\/ws$/, (socket) => socket.close())
+  await hers.reload()
+  await expect(shown(hers, /^Notre service est en panne/)).toBeVisible()
 })
 
 test('120 messages that arrive while the member is away can all be reached', async ({
@@ -253,4 +293,102 @@ test('120 messages that arrive while the member is away can all be reached', asy
       .evaluate((oldest) => oldest.scrollIntoView())
     expect(['n0.', ...texts].filter((text) => !seen.has(text))).toEqual([])
   }).toPass({ intervals: [50], timeout: 60_000 })
+})
+
+test('a chat starts from the friends, and only what was shown is marked as read', async ({
+  member,
+  openApp,
+}) => {
+  const [awa, bob] = await Promise.all(names.map(member))
+  await awa.put(`/users/${bob.id}/follow`)
+  await bob.put(`/users/${awa.id}/follow`)
+  const his = await openApp(bob, 'chats')
+  await button(his, 'New chat').click()
+  await button(his, /Awa Koné/).click()
+  await say(bob, awa, ...Array.from({ length: 20 }, (_, index) => `n${index + 1}.`))
+  const unreadCount = async () => (await awa.get('/conversations')).body.items[0].unreadCount
+
+  const hers = await openApp(awa, `chats/${bob.id}`)
+  await expect(shown(hers, 'New messages')).toBeInViewport()
+  await expect(message(his, 'n8.')).toContainText('Read')
+  await expect(message(his, 'n20.')).toContainText('Sent')
+  await message(hers, 'n20.').scrollIntoViewIfNeeded()
+  await expect(message(his, 'n20.')).toContainText('Read')
+
+  await message(hers, 'n1.').scrollIntoViewIfNeeded()
+  await expectAccessible(hers)
+  await write(his, 'Le loyer ?')
+  await expect(button(hers, '1 new message')).toBeVisible()
+  // Her frames are handled in order, so a mark of reading would have come before this one.
+  await hers.getByRole('textbox', { name: 'Message' }).fill('a')
+  await expect(shown(his, 'typing…')).toBeVisible()
+  expect(await unreadCount()).toBe(1)
+  await expect(message(hers, 'n1.')).toBeInViewport()
+  await button(hers, '1 new message').click()
+  await expect(shown(hers, 'New messages')).toBeInViewport()
+  await expect(message(his, 'Le loyer')).toContainText('Read')
+  await expect(button(hers, '1 new message')).toHaveCount(0)
+})
+
+test('payments and requests are live cards in the chat, and a stranger’s starts no chat', async ({
+  member,
+  openApp,
+}) => {
+  const [awa, bob, stranger] = await Promise.all(
+    [...names, { displayName: 'Yao' }].map((name) => member({ ...name, balance: 50_000 })),
+  )
+  await awa.put(`/users/${bob.id}/follow`)
+  await bob.put(`/users/${awa.id}/follow`)
+  const [hers, his] = await Promise.all([openApp(awa, `chats/${bob.id}`), openApp(bob, 'chats')])
+  const thread = (page: Page) => page.getByTestId(/^(message|money-card)$/)
+  await untilLive(his)
+  await stranger.send(bob, 700)
+  await button(hers, 'Send money').click()
+  await finishSend(hers, '45000')
+  await button(hers, 'Done').click()
+  await expect(button(his, /XOF · Completed/)).toHaveText([/Awa Koné\+45,000 XOF/])
+  await button(his, /XOF · Completed/).click()
+
+  await write(hers, 'Payment received +9,000 XOF')
+  await expect(message(hers, '9,000')).toContainText('Read')
+  await button(hers, 'Request').click()
+  await hers.getByLabel('Amount', { exact: true }).fill('6250')
+  await button(hers, 'Send request').click()
+  await expect(button(hers, 'Cancel request')).toBeVisible()
+  await button(hers, 'Back').click()
+  await button(his, 'Pay 6,250 XOF').click()
+  await button(his, 'Send 6,250 XOF').click()
+  await tapDigits(his, '1234')
+  await button(his, 'Done').click()
+
+  const [receipt] = (await bob.get(`/transactions?type=receipt&counterpartyId=${awa.id}`)).body
+    .items
+  await bob.pay(`/transactions/${receipt.id}/send-back`, { pin: '1234' })
+  const { body: request } = await awa.pay('/requests', { payerId: bob.id, amount: 500 })
+  await expect(button(his, 'Pay 500 XOF')).toBeVisible()
+  await expectAccessible(his)
+  await bob.post(`/requests/${request.id}/decline`)
+  const hisThread = [
+    /^Request to you.*500 XOFDeclined/,
+    /^Payment sent.*−45,000 XOFRefund/,
+    /^Payment sent.*−6,250 XOFCompleted/,
+    /^Request to you.*6,250 XOFYou paid it$/,
+    /9,000/,
+    /^Payment received.*45,000 XOFSent back/,
+  ]
+  await expect(thread(his)).toHaveText(hisThread)
+  await expect(thread(hers)).toHaveText([
+    /Declined/,
+    /\+45,000/,
+    /\+6,250/,
+    /Paid to you/,
+    /9,000/,
+    /Sent back/,
+  ])
+  await button(hers, /Sent back/).click()
+  await expect(shown(hers, 'Bob Kaboré sent it back')).toBeVisible()
+
+  await expect.poll(() => savedQueries(his)).toContain('"status":"declined"')
+  await restartOffline(his)
+  await expect(thread(his)).toHaveText(hisThread)
 })

@@ -88,6 +88,7 @@ const handlers: Handlers = {
   },
   'message.read'(frame) {
     if (!isMe(frame.readerId)) return addToThread(frame.readerId, { peerReadSeq: frame.upToSeq })
+    addToThread(frame.senderId, { readSeq: frame.upToSeq })
     noteOwnRead(frame)
     void refreshAlerts()
   },

@@ -1,6 +1,5 @@
 import { type MoneyRequest, requestRoutes } from '@snp/contract'
 import { call } from '../services/http'
-import { useConnection } from '../stores/connection'
 import { useHasPassed } from '../stores/server'
 import { refreshAlerts } from './alerts'
 import { type List, useList } from './core/lists'
@@ -11,10 +10,11 @@ import { markStale } from './core/stale'
 import { tableNamed, useStored } from './core/tables'
 import { useWatch } from './core/watch'
 import { acceptMember, acceptName, findName, useIsGone } from './members'
+import { usePollMs } from './transactions'
 
 const pollWithoutSocketMs = 5_000
 
-const requests = tableNamed<Omit<MoneyRequest, 'counterparty'> & { counterpartyId: string }>(
+export const requests = tableNamed<Omit<MoneyRequest, 'counterparty'> & { counterpartyId: string }>(
   'requests',
 )
 
@@ -61,8 +61,8 @@ export function useRequest(id: string): MoneyRequest | undefined {
 
 /** An open request is polled while the socket is down. */
 export function usePollMsWhile(shown: MoneyRequest[]): number | false {
-  const isLive = useConnection((connection) => connection.isLive)
-  return !isLive && shown.some(({ status }) => status === 'open') && pollWithoutSocketMs
+  const isOpen = shown.some(({ status }) => status === 'open')
+  return usePollMs(isOpen, pollWithoutSocketMs)
 }
 
 /** For a request's own screen. */

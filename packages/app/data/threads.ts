@@ -1,5 +1,5 @@
 import { chatRoutes, type Message } from '@snp/contract'
-import { useQuery } from '@tanstack/react-query'
+import { type Query, type QueryKey, useQuery } from '@tanstack/react-query'
 import { useEffect } from 'react'
 import { call } from '../services/http'
 import { findConversation } from './conversations'
@@ -8,12 +8,15 @@ import { askAbout } from './core/presence'
 import { type Loading, toQueryOptions } from './core/reads'
 import { markStale } from './core/stale'
 import { acceptMember, useIsGone } from './members'
+import { cardKeys } from './money-cards'
 
 /** What this phone holds of one conversation. */
 export interface Thread {
   /** Newest first, with no gap. */
   messages: Message[]
   peerReadSeq: number
+  /** How far the member herself has read. Undefined until the server has answered. */
+  readSeq?: number
 }
 
 const pageSize = 30
@@ -39,6 +42,8 @@ function merge(peerId: string, arrived: Partial<Thread>): Thread {
   return {
     messages: sorted.filter(({ seq }, index) => seq === newestSeq - index),
     peerReadSeq: Math.max(kept.peerReadSeq, arrived.peerReadSeq ?? 0),
+    readSeq:
+      arrived.readSeq === undefined ? kept.readSeq : Math.max(kept.readSeq ?? 0, arrived.readSeq),
   }
 }
 
@@ -47,7 +52,8 @@ async function fetchThread(peerId: string, beforeSeq?: number): Promise<Thread> 
     call(chatRoutes.messages, { params: { id: peerId }, query: { beforeSeq, limit: pageSize } }),
   )
   acceptMember(peer)
-  return merge(peerId, { messages: items, peerReadSeq })
+  const readSeq = items.find(({ senderId, readAt }) => senderId === peerId && readAt)?.seq ?? 0
+  return merge(peerId, { messages: items, peerReadSeq, readSeq })
 }
 
 export async function loadEarlier(peerId: string, beforeSeq: number): Promise<void> {
@@ -66,14 +72,20 @@ function newestOf(thread: Thread): Thread {
   return { ...thread, messages: thread.messages.slice(0, pageSize) }
 }
 
-/** Closed threads keep one page each, and only the latest threads stay on the phone. */
-function trimThreads(): void {
+/** Only the latest conversations stay on the phone. Gives the closed ones among those. */
+function keepLatest(queryKey: QueryKey): Query[] {
   const cache = queryClient.getQueryCache()
   const closed = cache
-    .findAll({ queryKey: threadsKey, type: 'inactive' })
+    .findAll({ queryKey, type: 'inactive' })
     .sort((one, other) => other.state.dataUpdatedAt - one.state.dataUpdatedAt)
   for (const query of closed.splice(threadsKept)) cache.remove(query)
-  for (const { queryKey, state } of closed) {
+  return closed
+}
+
+/** Closed threads keep one page each. */
+function trimThreads(): void {
+  Object.values(cardKeys).forEach(keepLatest)
+  for (const { queryKey, state } of keepLatest(threadsKey)) {
     queryClient.setQueryData<Thread>(queryKey, (thread) => thread && newestOf(thread), {
       updatedAt: state.dataUpdatedAt,
     })

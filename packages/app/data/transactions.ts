@@ -15,7 +15,7 @@ const pollWithoutSocketMs = 3_000
 /** Starts the key of every filtered history and its totals. */
 export const searchesKey = ['transactions', 'filtered']
 
-const transactions = tableNamed<Omit<Transaction, 'counterparty'>>('transactions')
+export const transactions = tableNamed<Omit<Transaction, 'counterparty'>>('transactions')
 
 /** A payment is never left out, whatever becomes of its other side. */
 export function acceptTransaction({ counterparty, ...transaction }: Transaction): Entry {

@@ -75,6 +75,7 @@ export type Routes = {
 
   // Chat and alerts
   Conversation: { userId: string }
+  NewChat: undefined
   Notifications: undefined
 
   // Settings

@@ -3,6 +3,7 @@ import type { ComponentType } from 'react'
 import { AlertsScreen } from '../features/alerts/screen'
 import { AttemptScreen } from '../features/attempt/screen'
 import { ConversationScreen } from '../features/chat/conversation-screen'
+import { NewChatScreen } from '../features/chat/friends'
 import { ComposerScreen } from '../features/composer/screen'
 import { KnownPeopleScreen } from '../features/discover/known-people'
 import { InterestScreen, TagScreen } from '../features/discover/topic-screens'
@@ -124,6 +125,7 @@ export const screens: Screens = {
   Composer: { getComponent: () => ComposerScreen, path: 'new/:kind' },
   // Chat and alerts
   Conversation: { getComponent: () => ConversationScreen, path: 'chats/:userId' },
+  NewChat: { getComponent: () => NewChatScreen, path: 'new-chat' },
   Notifications: { getComponent: () => AlertsScreen, path: 'notifications' },
   // Settings
   Settings: { getComponent: () => SettingsScreen, path: 'settings' },

@@ -8,6 +8,7 @@ import { memo, type ReactNode } from 'react'
 import { PostReference } from '../../components/posts/reference'
 import {
   changeOutgoing,
+  describeNotSent,
   type Outgoing,
   removeOutgoing,
   useUploadProgress,
@@ -19,6 +20,7 @@ import { useConnection } from '../../stores/connection'
 import { Attachment } from './attachments/attachment'
 import { attachmentIcons } from './attachments/icons'
 import { canDeliver } from './outbox/deliver'
+import { useMayRetry } from './outbox/retry'
 import { chatStrings } from './strings'
 
 const states = {
@@ -99,11 +101,11 @@ export const MessageBubble = memo(function MessageBubble({
 export function OutgoingBubble({ item }: { item: Outgoing }): ReactNode {
   const t = useStrings(chatStrings)
   const common = useStrings(commonStrings)
-  const { id, text, file, mediaKey, reason, postId, postKind = 'post' } = item
+  const { id, text, file, mediaKey, failure, postId, postKind = 'post' } = item
   const progress = useUploadProgress((all) => all[id] ?? 0)
   const waitingState = useConnection(canDeliver) ? 'sending' : 'queued'
   const hasFailed = item.localState === 'failed'
-  // Once its frame may have left, a message cannot be taken back.
+  const mayRetry = useMayRetry(item)
   const isUploading = file && !mediaKey && !hasFailed
 
   return (
@@ -120,9 +122,9 @@ export function OutgoingBubble({ item }: { item: Outgoing }): ReactNode {
         )}
         {isUploading && <ProgressBar value={progress} label={t('sending')} />}
       </Bubble>
-      {hasFailed && reason && <Meta text={reason} tone='danger' lines={3} />}
+      {failure && <Meta text={describeNotSent(failure)} tone='danger' lines={3} />}
       <Row gap={20}>
-        {(hasFailed || isUploading) && (
+        {(hasFailed || !item.mayHaveArrived) && (
           <Button
             label={common(hasFailed ? 'delete' : 'cancel')}
             kind='link'
@@ -130,12 +132,12 @@ export function OutgoingBubble({ item }: { item: Outgoing }): ReactNode {
             onPress={() => removeOutgoing(id)}
           />
         )}
-        {hasFailed && (
+        {hasFailed && mayRetry && (
           <Button
             label={common('retry')}
             kind='link'
             isSmall
-            onPress={() => changeOutgoing(id, { localState: 'queued' })}
+            onPress={() => changeOutgoing(id, { localState: 'queued', failure: undefined })}
           />
         )}
       </Row>

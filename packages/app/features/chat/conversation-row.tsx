@@ -1,37 +1,30 @@
-import { Badge, Column, ListRow, Meta, Text } from '@snp/ui'
+import { Badge, Column, Icon, ListRow, Meta, Row, Text } from '@snp/ui'
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import Clock from 'lucide-react-native/icons/clock'
 import type { ReactNode } from 'react'
 import { PersonAvatar } from '../../components/people/person-avatar'
 import { postStrings } from '../../components/posts/strings'
-import { useOutbox } from '../../data/chat-outbox'
-import type { ConversationEntry } from '../../data/conversations'
 import { useMember } from '../../data/members'
 import { formatWhen } from '../../i18n/format'
 import { useStrings } from '../../i18n/strings'
 import { go } from '../../navigation/go'
 import { attachmentIcons } from './attachments/icons'
+import type { Chat } from './chats'
+import { CardPreview } from './money/preview'
 import { chatStrings } from './strings'
 
-/** What the outbox has to say of a conversation. Null when nothing waits. */
-function useWaitingLine(peerId: string): ReactNode {
-  const t = useStrings(chatStrings)
-  const waiting = useOutbox().items.filter(({ recipientId }) => recipientId === peerId)
-  if (waiting.some(({ localState }) => localState === 'failed')) {
-    return <Meta icon={CircleAlert} tone='danger' text={t('notSent')} />
-  }
-  return waiting.length > 0 ? <Meta icon={Clock} text={t('queued')} /> : null
-}
-
-function Preview({ id: peerId, lastMessage, unreadCount }: ConversationEntry): ReactNode {
+function Preview({ id: peerId, latest, unreadCount }: Chat): ReactNode {
   const t = useStrings(chatStrings)
   const posts = useStrings(postStrings)
-  const waitingLine = useWaitingLine(peerId)
-  if (waitingLine) return waitingLine
+  if (latest.kind === 'outgoing') {
+    if (latest.outgoing.localState === 'queued') return <Meta icon={Clock} text={t('queued')} />
+    return <Meta icon={CircleAlert} tone='danger' text={t('notSent')} />
+  }
+  if (latest.kind !== 'message') return <CardPreview id={latest.id} />
 
-  const { attachment, senderId, postKind } = lastMessage
+  const { attachment, senderId, postKind } = latest.message
   const about = postKind ? posts(postKind) : (attachment?.fileName ?? t(attachment?.type ?? 'file'))
-  const text = lastMessage.text ?? about
+  const text = latest.message.text ?? about
   return (
     <Meta
       icon={attachment ? attachmentIcons[attachment.type] : undefined}
@@ -41,43 +34,37 @@ function Preview({ id: peerId, lastMessage, unreadCount }: ConversationEntry): R
   )
 }
 
-export function ConversationRow({ conversation }: { conversation: ConversationEntry }): ReactNode {
+/** A chat that only the outbox still knows of has no name once its member is gone. */
+export function ConversationRow({ chat }: { chat: Chat }): ReactNode {
   const t = useStrings(chatStrings)
-  const { id, lastMessage, unreadCount: count } = conversation
+  const { id, latest, hasFailed, unreadCount: count } = chat
   const peer = useMember(id)
-  if (!peer) return null
+  const isWaiting = latest.kind === 'outgoing'
   return (
     <ListRow
-      title={peer.displayName}
-      leading={<PersonAvatar person={peer} />}
-      detail={<Preview {...conversation} />}
+      title={peer?.displayName ?? t('chat')}
+      leading={peer && <PersonAvatar person={peer} />}
+      detail={<Preview {...chat} />}
       trailing={
         <Column alignItems='flex-end' gap={4} flexShrink={0}>
           <Text kind='small' tone={count > 0 ? 'accent' : 'muted'}>
-            {formatWhen(lastMessage.sentAt)}
+            {!isWaiting && formatWhen(latest.at)}
           </Text>
-          {count > 0 && (
-            <Column role='img' aria-label={t('unread', { count })}>
-              <Badge count={count} />
-            </Column>
-          )}
+          <Row gap={6}>
+            {hasFailed && !isWaiting && (
+              <Column role='img' aria-label={t('notSentToast')}>
+                <Icon of={CircleAlert} tone='danger' size={16} />
+              </Column>
+            )}
+            {count > 0 && (
+              <Column role='img' aria-label={t('unread', { count })}>
+                <Badge count={count} />
+              </Column>
+            )}
+          </Row>
         </Column>
       }
-      onPress={() => go('Conversation', { userId: peer.id })}
-    />
-  )
-}
-
-/** A conversation that only the outbox knows of. It has no name once its member is gone. */
-export function WaitingRow({ recipientId }: { recipientId: string }): ReactNode {
-  const t = useStrings(chatStrings)
-  const recipient = useMember(recipientId)
-  return (
-    <ListRow
-      title={recipient?.displayName ?? t('chat')}
-      leading={recipient && <PersonAvatar person={recipient} />}
-      detail={useWaitingLine(recipientId)}
-      onPress={() => go('Conversation', { userId: recipientId })}
+      onPress={() => go('Conversation', { userId: id })}
     />
   )
 }

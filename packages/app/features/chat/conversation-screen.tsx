@@ -1,5 +1,4 @@
-import { IconButton, Notice, Touch } from '@snp/ui'
-import Banknote from 'lucide-react-native/icons/banknote'
+import { Notice, Touch } from '@snp/ui'
 import SearchX from 'lucide-react-native/icons/search-x'
 import { type ReactNode, useEffect } from 'react'
 import { hasGone } from '../../components/loaded'
@@ -14,10 +13,10 @@ import { commonStrings } from '../../i18n/common'
 import { useStrings } from '../../i18n/strings'
 import { go } from '../../navigation/go'
 import type { RouteProps } from '../../navigation/routes'
-import { useIsOffline } from '../../stores/connection'
 import { Composer } from './composer'
 import { MessageList } from './message-list'
-import { useIsPeerTyping, useReadMark } from './signals'
+import { MoneyButtons } from './money/buttons'
+import { useIsPeerTyping } from './signals'
 import { isUnanswered, StrangerWarning } from './stranger-warning'
 import { chatStrings } from './strings'
 
@@ -28,9 +27,7 @@ export function ConversationScreen({ route }: RouteProps<'Conversation'>): React
   const thread = useThread(peerId)
   const peer = useMember(peerId)
   const isTyping = useIsPeerTyping(peerId)
-  const isOffline = useIsOffline()
   const messages = thread.data?.messages
-  useReadMark(peerId, messages ?? [])
   useEffect(() => settleOutgoing(messages ?? []), [messages])
 
   return (
@@ -39,25 +36,15 @@ export function ConversationScreen({ route }: RouteProps<'Conversation'>): React
       subtitle={isTyping ? t('typing') : (peer && `@${peer.handle}`) || undefined}
       layout='fill'
       pinned={isUnanswered(messages ?? [], peerId) && <StrangerWarning peerId={peerId} />}
-      rightCount={2}
       right={
         peer && (
-          <>
-            <IconButton
-              icon={Banknote}
-              tone='accent'
-              label={common('sendMoney')}
-              isDisabled={isOffline}
-              onPress={() => go('Send', { to: peerId })}
-            />
-            <Touch
-              aria-label={t('viewProfile')}
-              style={{ alignItems: 'center' }}
-              onPress={() => go('Profile', { id: peerId })}
-            >
-              <PersonAvatar person={peer} size={30} />
-            </Touch>
-          </>
+          <Touch
+            aria-label={t('viewProfile')}
+            style={{ alignItems: 'center' }}
+            onPress={() => go('Profile', { id: peerId })}
+          >
+            <PersonAvatar person={peer} size={30} />
+          </Touch>
         )
       }
       footer={
@@ -66,6 +53,7 @@ export function ConversationScreen({ route }: RouteProps<'Conversation'>): React
         ) : (
           <>
             <PreparingVideo />
+            <MoneyButtons peerId={peerId} />
             <Composer peerId={peerId} />
           </>
         )

@@ -1,31 +1,25 @@
-import type { Message } from '@snp/contract'
-import { Button, Column, EmptyState, metrics, Text } from '@snp/ui'
-import { useMutation } from '@tanstack/react-query'
+import { Button, Column, EmptyState, metrics } from '@snp/ui'
 import { isSameDay } from 'date-fns/isSameDay'
+import ArrowDown from 'lucide-react-native/icons/arrow-down'
 import MessageCircle from 'lucide-react-native/icons/message-circle'
-import { type ReactNode, useEffect, useRef } from 'react'
-import { FlatList } from 'react-native'
+import { type ReactNode, useCallback, useEffect, useRef, useState } from 'react'
+import { FlatList, type ViewToken } from 'react-native'
 import { hasGone, Loaded } from '../../components/loaded'
-import { type Outgoing, useOutbox } from '../../data/chat-outbox'
 import type { Loading } from '../../data/core/reads'
-import { loadEarlier, type Thread } from '../../data/threads'
-import { formatWhen } from '../../i18n/format'
+import type { Thread } from '../../data/threads'
 import { useStrings } from '../../i18n/strings'
-import { showFailure } from '../../services/toasts'
-import { serverNow } from '../../stores/server'
+import { useIsOffline } from '../../stores/connection'
 import { MessageBubble, OutgoingBubble } from './bubbles'
+import { DayLabel, NewMessagesLine } from './dividers'
+import { PaymentCard, RequestCard } from './money/cards'
+import { useReading } from './reading'
 import { chatStrings } from './strings'
+import { type TimelineEntry, useTimeline } from './timeline'
 
-type Entry = Message | Outgoing
-
-function DayLabel({ time }: { time: string }): ReactNode {
-  const t = useStrings(chatStrings)
-  return (
-    <Text kind='label' tone='muted' textAlign='center' paddingVertical={10}>
-      {isSameDay(time, serverNow()) ? t('today') : formatWhen(time)}
-    </Text>
-  )
-}
+/** Within this many points of the newest entry, the list follows what arrives. */
+const nearEnd = 120
+/** An entry counts as shown when all of it is, or when it fills this much of the list. */
+const viewability = { viewAreaCoveragePercentThreshold: 25 }
 
 interface MessageListProps {
   peerId: string
@@ -34,32 +28,50 @@ interface MessageListProps {
 
 export function MessageList({ peerId, thread }: MessageListProps): ReactNode {
   const t = useStrings(chatStrings)
-  const list = useRef<FlatList<Entry>>(null)
-  const { messages = [], peerReadSeq = 0 } = thread.data ?? {}
-  const outgoing = useOutbox()
-    .items.filter(
-      ({ id, recipientId }) => recipientId === peerId && !messages.some((m) => m.id === id),
-    )
-    .reverse()
-  const entries: Entry[] = [...outgoing, ...messages]
-  const oldestSeq = messages.at(-1)?.seq ?? 1
-  const earlier = useMutation({ mutationFn: () => loadEarlier(peerId, oldestSeq) })
+  const isOffline = useIsOffline()
+  const list = useRef<FlatList<TimelineEntry>>(null)
+  const [visibleIds, setVisibleIds] = useState<string[]>([])
+  const [isAtEnd, setIsAtEnd] = useState(true)
+  const { peerReadSeq = 0, readSeq } = thread.data ?? {}
+  const { entries, earlier } = useTimeline(peerId, thread.data?.messages ?? [])
+  const messages = entries.flatMap((entry) => (entry.kind === 'message' ? entry.message : []))
+  const { unread, lineId, soughtId } = useReading({
+    peerId,
+    messages,
+    readSeq,
+    visibleIds,
+    isAtEnd,
+  })
 
-  const newestOutgoingId = outgoing[0]?.id
+  const noteVisible = useCallback(
+    ({ viewableItems }: { viewableItems: ViewToken[] }) =>
+      setVisibleIds(viewableItems.map(({ key }) => key)),
+    [],
+  )
+
+  function bringOnScreen(id: string | undefined): void {
+    const index = entries.findIndex((entry) => entry.id === id)
+    if (index >= 0) list.current?.scrollToIndex({ index, viewPosition: 0.8, animated: false })
+  }
+  // At each drawing, since an entry far up is measured only once the list has come near it.
+  useEffect(() => bringOnScreen(soughtId))
+
+  const newestQueuedId = entries.find(({ at }) => !at)?.id
   useEffect(() => {
-    if (newestOutgoingId) list.current?.scrollToOffset({ offset: 0, animated: false })
-  }, [newestOutgoingId])
+    if (newestQueuedId) list.current?.scrollToOffset({ offset: 0, animated: false })
+  }, [newestQueuedId])
 
-  function renderEntry(entry: Entry, older: Entry | undefined): ReactNode {
-    if ('localState' in entry) return <OutgoingBubble item={entry} />
-    const startsDay = !(older && 'sentAt' in older && isSameDay(older.sentAt, entry.sentAt))
-    const ownState = entry.seq <= peerReadSeq ? 'read' : 'sent'
-    return (
-      <>
-        {startsDay && <DayLabel time={entry.sentAt} />}
-        <MessageBubble message={entry} state={entry.senderId === peerId ? null : ownState} />
-      </>
-    )
+  function renderEntry(entry: TimelineEntry): ReactNode {
+    if (entry.kind === 'outgoing') return <OutgoingBubble item={entry.outgoing} />
+    if (entry.kind !== 'message')
+      return entry.kind === 'payment' ? (
+        <PaymentCard id={entry.id} />
+      ) : (
+        <RequestCard id={entry.id} />
+      )
+    const { message } = entry
+    const ownState = message.seq <= peerReadSeq ? 'read' : 'sent'
+    return <MessageBubble message={message} state={message.senderId === peerId ? null : ownState} />
   }
 
   if (entries.length === 0) {
@@ -74,32 +86,63 @@ export function MessageList({ peerId, thread }: MessageListProps): ReactNode {
     )
   }
 
-  // FlashList cannot be inverted, which is what keeps a chat still as earlier pages load.
   return (
-    <FlatList
-      ref={list}
-      inverted
-      tabIndex={0}
-      data={entries}
-      keyExtractor={({ id }) => id}
-      renderItem={({ item, index }) => <Column>{renderEntry(item, entries[index + 1])}</Column>}
-      initialNumToRender={15}
-      keyboardShouldPersistTaps='handled'
-      maintainVisibleContentPosition={{ minIndexForVisible: 0, autoscrollToTopThreshold: 120 }}
-      contentContainerStyle={{ paddingHorizontal: metrics.gutter, paddingVertical: 4 }}
-      onEndReachedThreshold={1}
-      onEndReached={() => oldestSeq > 1 && !earlier.isPending && earlier.mutate()}
-      ListFooterComponent={
-        oldestSeq > 1 ? (
+    <Column flex={1} position='relative'>
+      {/* FlashList cannot be inverted, which is what keeps a chat still as earlier pages load. */}
+      <FlatList
+        ref={list}
+        inverted
+        tabIndex={0}
+        data={entries}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item, index }) => (
+          <Column>
+            {item.at && !isSameDay(item.at, entries[index + 1]?.at ?? 0) && (
+              <DayLabel time={item.at} />
+            )}
+            {item.id === lineId && <NewMessagesLine />}
+            {renderEntry(item)}
+          </Column>
+        )}
+        initialNumToRender={15}
+        keyboardShouldPersistTaps='handled'
+        maintainVisibleContentPosition={{
+          minIndexForVisible: 0,
+          autoscrollToTopThreshold: nearEnd,
+        }}
+        contentContainerStyle={{ paddingHorizontal: metrics.gutter, paddingVertical: 4 }}
+        viewabilityConfig={viewability}
+        onViewableItemsChanged={noteVisible}
+        onScroll={({ nativeEvent }) => setIsAtEnd(nativeEvent.contentOffset.y < nearEnd)}
+        onContentSizeChange={() => bringOnScreen(soughtId)}
+        onScrollToIndexFailed={({ index, averageItemLength }) =>
+          list.current?.scrollToOffset({ offset: index * averageItemLength, animated: false })
+        }
+        onEndReachedThreshold={1}
+        onEndReached={() => earlier?.isReading === false && earlier.read()}
+        ListFooterComponent={
+          earlier && (
+            <Button
+              label={t('earlier')}
+              kind='link'
+              isSmall
+              isDisabled={isOffline}
+              isLoading={earlier.isReading}
+              onPress={earlier.read}
+            />
+          )
+        }
+      />
+      {unread.length > 0 && !isAtEnd && (
+        <Column position='absolute' bottom={4} alignSelf='center'>
           <Button
-            label={t('earlier')}
-            kind='link'
+            label={t('new', { count: unread.length })}
+            icon={ArrowDown}
             isSmall
-            isLoading={earlier.isPending}
-            onPress={() => earlier.mutate(undefined, { onError: showFailure })}
+            onPress={() => bringOnScreen(unread.at(-1)?.id)}
           />
-        ) : null
-      }
-    />
+        </Column>
+      )}
+    </Column>
   )
 }

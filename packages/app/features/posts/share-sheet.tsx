@@ -10,7 +10,7 @@ import { type ReactNode, useState } from 'react'
 import { Loaded } from '../../components/loaded'
 import { PersonAvatar } from '../../components/people/person-avatar'
 import { NoMatch, useSettledText } from '../../components/people/search'
-import { enqueue, useOutbox } from '../../data/chat-outbox'
+import { describeNotSent, enqueue, useOutbox } from '../../data/chat-outbox'
 import { useConversations } from '../../data/conversations'
 import { useMember } from '../../data/members'
 import { usePeopleList, usePeopleSearch } from '../../data/people'
@@ -70,8 +70,8 @@ function Recipient({ id, messageId, onSend }: RecipientProps): ReactNode {
     <ListRow
       title={person.displayName}
       detail={
-        waiting?.reason ? (
-          <Meta text={waiting.reason} tone='danger' lines={3} />
+        waiting?.failure ? (
+          <Meta text={describeNotSent(waiting.failure)} tone='danger' lines={3} />
         ) : (
           `@${person.handle}`
         )

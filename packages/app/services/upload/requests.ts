@@ -53,7 +53,8 @@ export async function sendPart(id: string, part: Omit<Transfer, 'url' | 'headers
         if (!stopper.signal.aborted) part.onProgress(sentBytes)
       },
     })
-    if (status !== 204) throw failureWith(status, JSON.parse(body))
+    // A proxy answers with a page of its own.
+    if (status !== 204) throw failureWith(status, body.startsWith('{') ? JSON.parse(body) : body)
   } catch (error) {
     throw error instanceof AxiosError && error.response ? error : new AxiosError('No answer')
   } finally {

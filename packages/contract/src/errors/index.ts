@@ -38,6 +38,11 @@ export const refusalSchema = z.object({
 })
 export type RefusalBody = z.infer<typeof refusalSchema>
 
+/** A newer server may refuse with a code that this release has no words for. */
+export function isErrorCode(code: string): code is ErrorCode {
+  return Object.hasOwn(errors, code)
+}
+
 export function statusOf(code: ErrorCode): number {
   return errors[code].status
 }

@@ -2,6 +2,8 @@ import { showToast } from '@snp/ui'
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import {
   changeOutgoing,
+  type Failure,
+  failOutgoing,
   findOutgoing,
   type Outgoing,
   useOutbox,
@@ -9,7 +11,7 @@ import {
 } from '../../../data/chat-outbox'
 import { translate } from '../../../i18n/strings'
 import { isShowing, openPath } from '../../../navigation/links'
-import { isDefiniteRefusal, isRefusedWith, messageOf } from '../../../services/http'
+import { isDefiniteRefusal, isOutage, refusalOf } from '../../../services/http'
 import { openKeptFile } from '../../../services/media/kept-files'
 import { checkSocket, onFrame, sendFrame } from '../../../services/socket'
 import { uploadMedia } from '../../../services/upload'
@@ -19,13 +21,20 @@ import { chatStrings } from '../strings'
 const maxAttempts = 3
 const answerWithinMs = 15_000
 
+/** One message on its way. */
+interface Delivery {
+  stopper: AbortController
+  /** What to say if the attempts run out: the network, unless the server owned up to a fault. */
+  cause: Failure
+}
+
 export function canDeliver(connection = useConnection.getState()): boolean {
   return connection.isLive && !isOffline(connection)
 }
 
-function fail({ id, recipientId }: Outgoing, reason: string): void {
-  changeOutgoing(id, { localState: 'failed', reason })
-  const path = `chats/${recipientId}`
+function fail(item: Outgoing, failure: Failure): void {
+  failOutgoing(item, failure)
+  const path = `chats/${item.recipientId}`
   if (isShowing(path)) return
   const text = translate(chatStrings, 'notSentToast')
   showToast({ text, icon: CircleAlert, tone: 'danger', onPress: () => openPath(path) })
@@ -41,43 +50,47 @@ function pause(signal: AbortSignal): Promise<void> {
   })
 }
 
-async function upload(item: Outgoing, signal: AbortSignal): Promise<string | undefined> {
+async function upload(item: Outgoing, delivery: Delivery): Promise<string | undefined> {
   if (!item.file) return undefined
   const { keptId, type, name } = item.file
   try {
     const uri = await openKeptFile(keptId)
-    if (!uri) return void fail(item, translate(chatStrings, 'fileGone'))
+    if (!uri) return void fail(item, { code: 'file_gone' })
     const { key } = await uploadMedia(uri, {
       as: type === 'voice' || type === 'file' ? type : undefined,
       usedIn: 'chat',
       name,
-      signal,
+      signal: delivery.stopper.signal,
       onProgress: (fraction) => useUploadProgress.setState({ [item.id]: fraction }),
     })
     changeOutgoing(item.id, { mediaKey: key })
     return key
   } catch (error) {
-    // Trying again would spend the member's data, and end by blaming their network.
-    if (isDefiniteRefusal(error) || isRefusedWith(error, 'storage_full'))
-      fail(item, messageOf(error))
+    delivery.cause = refusalOf(error) ?? { code: isOutage(error) ? 'internal' : 'no_answer' }
+    // Trying again would only spend the member's data.
+    if (isDefiniteRefusal(error) || delivery.cause.code === 'storage_full')
+      fail(item, delivery.cause)
     return undefined
   }
 }
 
-/** Runs until `signal` says that the message is settled, or that the network has gone. */
-async function deliver(item: Outgoing, signal: AbortSignal): Promise<void> {
+/** Runs until it is stopped because the message is settled, or the network has gone. */
+async function deliver(item: Outgoing, delivery: Delivery): Promise<void> {
+  const { signal } = delivery.stopper
   const { id, recipientId, text, file, postId } = item
   let { mediaKey } = item
   for (let attempt = 0; attempt < maxAttempts; attempt++) {
-    mediaKey ??= await upload(item, signal)
+    mediaKey ??= await upload(item, delivery)
     if (signal.aborted) return
-    if (mediaKey || !file)
+    if (mediaKey || !file) {
+      changeOutgoing(id, { mayHaveArrived: true })
       sendFrame({ type: 'message.send', id, recipientId, text, mediaKey, postId })
+    }
     await pause(signal)
     if (signal.aborted) return
     checkSocket()
   }
-  fail(item, translate(chatStrings, 'noAnswer'))
+  fail(item, delivery.cause)
 }
 
 /** The oldest queued message of each conversation. The others wait, which keeps their order. */
@@ -88,19 +101,19 @@ function firstInLine(): Outgoing[] {
 
 /** Sends what is queued whenever it can, until the returned function is called. */
 export function runOutbox(): () => void {
-  const underWay = new Map<string, AbortController>()
+  const underWay = new Map<string, Delivery>()
 
   function keepOnly(due: Outgoing[]): void {
     for (const [id, delivery] of underWay) {
       if (due.some((item) => item.id === id)) continue
       underWay.delete(id)
-      delivery.abort()
+      delivery.stopper.abort()
     }
     for (const item of due) {
       if (underWay.has(item.id)) continue
-      const delivery = new AbortController()
+      const delivery: Delivery = { stopper: new AbortController(), cause: { code: 'no_answer' } }
       underWay.set(item.id, delivery)
-      void deliver(item, delivery.signal)
+      void deliver(item, delivery)
     }
   }
 
@@ -114,9 +127,15 @@ export function runOutbox(): () => void {
   const stops = [
     useOutbox.subscribe(review),
     useConnection.subscribe(review),
-    onFrame('message.refused', ({ id, code, message }) => {
+    // A fault names no message, so it counts for each one that is left unanswered.
+    onFrame('error', ({ code, details, message }) => {
+      if (code === 'invalid_request') return
+      for (const delivery of underWay.values()) delivery.cause = { code, details, message }
+    }),
+    onFrame('message.refused', ({ id, code, details, message }) => {
       const item = findOutgoing(id)
-      if (item) fail(item, message)
+      if (item) fail(item, { code, details, message })
+      changeOutgoing(id, { mayHaveArrived: false })
       if (code === 'media_unavailable') changeOutgoing(id, { mediaKey: undefined })
     }),
   ]
