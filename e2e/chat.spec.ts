@@ -283,14 +283,18 @@ test('120 messages that arrive while the member is away can all be reached', asy
   const texts = Array.from({ length: 120 }, (_, index) => `n${index + 1}.`)
   await say(bob, awa, ...texts)
   line.isCut = false
-  await expect(message(hers, 'n120.')).toBeVisible()
+  await expect(message(hers, 'n1.')).toBeInViewport()
+  await expect(shown(hers, 'New messages')).toBeInViewport()
+  expect((await awa.get('/conversations')).body.items[0].unreadCount).toBeGreaterThan(90)
 
   const seen = new Set()
   await expect(async () => {
     for (const text of await messages(hers).allTextContents()) seen.add(/^n\d+\./.exec(text)?.[0])
     await messages(hers)
-      .last()
-      .evaluate((oldest) => oldest.scrollIntoView())
+      .filter({
+        hasText: texts.findLast((_, at) => texts.slice(0, at + 1).every((text) => seen.has(text))),
+      })
+      .evaluate((reached) => reached.scrollIntoView())
     expect(['n0.', ...texts].filter((text) => !seen.has(text))).toEqual([])
   }).toPass({ intervals: [50], timeout: 60_000 })
 })

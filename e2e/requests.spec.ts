@@ -75,7 +75,8 @@ test('a receipt is split with a friend, a follower and a customer, and followed 
   ])
 
   await button(hers, 'Send a reminder').click()
-  await expect(button(hers, /^Remind again from/)).toBeDisabled()
+  await expect(shown(hers, /^Remind again from/)).toBeVisible()
+  await expect(button(hers, 'Send a reminder')).toHaveCount(0)
   await expect(
     button(his, /Awa asks you for 4,000/).filter({ hasNotText: 'Reminder' }),
   ).toHaveCount(0)

@@ -31,14 +31,14 @@ function findCard({ id }: { id: string }): MoneyCard | [] {
 /** A part of a conversation that is loaded only back to some time. */
 export interface Unloaded {
   before: string
-  isReading: boolean
+  state: 'ready' | 'reading' | 'failed'
   read(): void
 }
 
 function unloadedOf({ items, more, readMore }: List<Entry>): Unloaded | [] {
   const [oldest] = items.slice(-1).flatMap(findCard)
   if (more === 'none' || !oldest) return []
-  return { before: oldest.at, isReading: more === 'reading', read: readMore }
+  return { before: oldest.at, state: more, read: readMore }
 }
 
 /** The lists only fill the tables. Cards come from those, so a frame alone draws a new one. */

@@ -1,5 +1,6 @@
 import { peopleLimits } from '@snp/contract'
 import { Button, Column, EmptyState, SearchField, SectionLabel } from '@snp/ui'
+import MessageCircle from 'lucide-react-native/icons/message-circle'
 import Users from 'lucide-react-native/icons/users'
 import { type ReactNode, useState } from 'react'
 import { Page } from '../../components/page'
@@ -19,7 +20,13 @@ const friendsOffered = 5
 export function FriendsToGreet(): ReactNode {
   const t = useStrings(chatStrings)
   const friends = usePeopleList(useMemberId(), 'friends', '').items.slice(0, friendsOffered)
-  if (friends.length === 0) return null
+  if (friends.length === 0) {
+    return (
+      <EmptyState icon={MessageCircle} title={t('noChats')} body={t('noChatsHelp')}>
+        <Button label={t('findPeople')} isSmall onPress={() => goToTab('Discover')} />
+      </EmptyState>
+    )
+  }
   return (
     <Column>
       <SectionLabel label={t('noMessages')} />

@@ -7,6 +7,7 @@ import { FlatList, type ViewToken } from 'react-native'
 import { hasGone, Loaded } from '../../components/loaded'
 import type { Loading } from '../../data/core/reads'
 import type { Thread } from '../../data/threads'
+import { commonStrings } from '../../i18n/common'
 import { useStrings } from '../../i18n/strings'
 import { useIsOffline } from '../../stores/connection'
 import { MessageBubble, OutgoingBubble } from './bubbles'
@@ -28,6 +29,7 @@ interface MessageListProps {
 
 export function MessageList({ peerId, thread }: MessageListProps): ReactNode {
   const t = useStrings(chatStrings)
+  const common = useStrings(commonStrings)
   const isOffline = useIsOffline()
   const list = useRef<FlatList<TimelineEntry>>(null)
   const [visibleIds, setVisibleIds] = useState<string[]>([])
@@ -35,7 +37,7 @@ export function MessageList({ peerId, thread }: MessageListProps): ReactNode {
   const { peerReadSeq = 0, readSeq } = thread.data ?? {}
   const { entries, earlier } = useTimeline(peerId, thread.data?.messages ?? [])
   const messages = entries.flatMap((entry) => (entry.kind === 'message' ? entry.message : []))
-  const { unread, lineId, soughtId } = useReading({
+  const { unread, lineId, soughtId, needsEarlier } = useReading({
     peerId,
     messages,
     readSeq,
@@ -55,6 +57,10 @@ export function MessageList({ peerId, thread }: MessageListProps): ReactNode {
   }
   // At each drawing, since an entry far up is measured only once the list has come near it.
   useEffect(() => bringOnScreen(soughtId))
+
+  useEffect(() => {
+    if (needsEarlier && earlier?.state === 'ready' && !isOffline) earlier.read()
+  })
 
   const newestQueuedId = entries.find(({ at }) => !at)?.id
   useEffect(() => {
@@ -119,15 +125,15 @@ export function MessageList({ peerId, thread }: MessageListProps): ReactNode {
           list.current?.scrollToOffset({ offset: index * averageItemLength, animated: false })
         }
         onEndReachedThreshold={1}
-        onEndReached={() => earlier?.isReading === false && earlier.read()}
+        onEndReached={() => earlier?.state !== 'reading' && earlier?.read()}
         ListFooterComponent={
           earlier && (
             <Button
-              label={t('earlier')}
+              label={earlier.state === 'failed' ? common('retry') : t('earlier')}
               kind='link'
               isSmall
               isDisabled={isOffline}
-              isLoading={earlier.isReading}
+              isLoading={earlier.state === 'reading'}
               onPress={earlier.read}
             />
           )

@@ -4,6 +4,9 @@ import { useIsInView } from '../../components/in-view'
 import { sendFrame } from '../../services/socket'
 import { useConnection } from '../../stores/connection'
 
+/** How far back a conversation is loaded to find its first unread message. */
+const maxBacklog = 300
+
 interface View {
   peerId: string
   /** Those in the list, newest first. */
@@ -21,6 +24,8 @@ interface Reading {
   lineId: string | undefined
   /** The list must bring this message on screen, and until then nothing counts as read. */
   soughtId: string | undefined
+  /** The first unread message may be on an earlier page, which the list must load. */
+  needsEarlier: boolean
 }
 
 type Phase = 'opening' | 'caughtUp' | 'seeking' | 'reading'
@@ -39,16 +44,22 @@ export function useReading({ peerId, messages, readSeq, visibleIds, isAtEnd }: V
   const unread = theirsAfter(seenSeq)
   const first = unread.at(-1)
   const reached = unread.find(isShown)
+  const isBetweenRuns = phase === 'opening' || phase === 'caughtUp'
+  const needsEarlier =
+    isBetweenRuns &&
+    first !== undefined &&
+    messages.length < maxBacklog &&
+    messages.every(({ seq }) => seq > seenSeq + 1)
 
   if (!first) {
     if (readSeq !== undefined && phase !== 'caughtUp') setPhase('caughtUp')
-  } else if (phase === 'opening' || phase === 'caughtUp') {
+  } else if (isBetweenRuns && !needsEarlier) {
     const isWatchedArriving = phase === 'caughtUp' && isAtEnd && isInView && unread.length === 1
     if (!isWatchedArriving) setLineAfterSeq(seenSeq)
     setPhase(isAtEnd ? 'seeking' : 'reading')
   } else if (phase === 'seeking') {
     if (isShown(first)) setPhase('reading')
-  } else if (reached) {
+  } else if (phase === 'reading' && reached) {
     setShownSeq(reached.seq)
   }
 
@@ -59,6 +70,7 @@ export function useReading({ peerId, messages, readSeq, visibleIds, isAtEnd }: V
 
   return {
     unread,
+    needsEarlier,
     lineId: theirsAfter(lineAfterSeq).at(-1)?.id,
     soughtId: phase === 'seeking' ? first?.id : undefined,
   }

@@ -1,12 +1,11 @@
-import { Button, EmptyState, IconDisc, ListRow } from '@snp/ui'
-import MessageCircle from 'lucide-react-native/icons/message-circle'
+import { IconDisc, ListRow } from '@snp/ui'
 import Plus from 'lucide-react-native/icons/plus'
 import type { ReactNode } from 'react'
 import { PagedList } from '../../components/paged-list'
 import { TabPage } from '../../components/tab-page'
 import { useConversations } from '../../data/conversations'
 import { useStrings } from '../../i18n/strings'
-import { go, goToTab } from '../../navigation/go'
+import { go } from '../../navigation/go'
 import { useChats } from './chats'
 import { ConversationRow } from './conversation-row'
 import { FriendsToGreet } from './friends'
@@ -29,14 +28,7 @@ export function ChatsScreen(): ReactNode {
             onPress={() => go('NewChat')}
           />
         }
-        empty={
-          <>
-            <EmptyState icon={MessageCircle} title={t('noChats')} body={t('noChatsHelp')}>
-              <Button label={t('findPeople')} isSmall onPress={() => goToTab('Discover')} />
-            </EmptyState>
-            <FriendsToGreet />
-          </>
-        }
+        empty={<FriendsToGreet />}
       />
     </TabPage>
   )

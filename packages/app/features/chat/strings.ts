@@ -4,8 +4,8 @@ export const chatStrings = defineStrings('chat', {
   chat: { en: 'Chat', fr: 'Discussion' },
   noChats: { en: 'No chats yet', fr: 'Aucune discussion' },
   noChatsHelp: {
-    en: 'Write to a friend, or find someone new.',
-    fr: 'Écrivez à un ami, ou faites une nouvelle rencontre.',
+    en: 'Open a profile and tap Message to start one.',
+    fr: 'Ouvrez un profil et touchez Message pour en commencer une.',
   },
   findPeople: { en: 'Find people', fr: 'Trouver des personnes' },
   noMessages: { en: 'Say hello', fr: 'Dites bonjour' },

@@ -48,12 +48,13 @@ export function useTimeline(peerId: string, messages: Message[]): Timeline {
     .reverse()
   const oldest = messages.at(-1)
   const paging = useMutation({ mutationFn: (seq: number) => loadEarlier(peerId, seq) })
-  const unloadedMessages =
+  const idleState = paging.isError ? 'failed' : 'ready'
+  const unloadedMessages: Unloaded[] =
     oldest && oldest.seq > 1
       ? [
           {
             before: oldest.sentAt,
-            isReading: paging.isPending,
+            state: paging.isPending ? 'reading' : idleState,
             read: () => paging.mutate(oldest.seq),
           },
         ]

@@ -1,5 +1,5 @@
 import type { MoneyRequest } from '@snp/contract'
-import { Button } from '@snp/ui'
+import { Button, Notice } from '@snp/ui'
 import { useMutation } from '@tanstack/react-query'
 import Bell from 'lucide-react-native/icons/bell'
 import type { ReactNode } from 'react'
@@ -34,12 +34,13 @@ export function RemindButton({ requests, remind }: RemindButtonProps): ReactNode
     onError: showFailure,
   })
   if (dueAt === undefined) return null
+  if (!isDue) return <Notice icon={Bell} text={t('remindAt', { time: formatDayAndClock(dueAt) })} />
   return (
     <Button
-      label={isDue ? t('remind') : t('remindAt', { time: formatDayAndClock(dueAt) })}
+      label={t('remind')}
       kind='secondary'
       icon={Bell}
-      isDisabled={isOffline || !isDue}
+      isDisabled={isOffline}
       isLoading={reminding.isPending}
       onPress={() => reminding.mutate()}
     />

@@ -9,12 +9,23 @@ import {
   shareEqually,
   unsharedOf,
 } from '@snp/contract'
-import { Button, ChipChoice, Column, ErrorText, Fact, Field, Text, ToggleRow } from '@snp/ui'
+import {
+  Button,
+  ChipChoice,
+  Column,
+  ErrorText,
+  Fact,
+  Field,
+  ListRow,
+  Text,
+  ToggleRow,
+} from '@snp/ui'
 import type { ReactNode } from 'react'
 import { Amount } from '../../../components/amount'
 import { Page } from '../../../components/page'
 import type { AmountEntry } from '../../../components/payment/amount-form'
 import { editAmountText } from '../../../components/payment/amount-text'
+import { PersonAvatar } from '../../../components/people/person-avatar'
 import { requestStrings } from '../../../components/requests/strings'
 import { useName } from '../../../data/members'
 import { formatCount } from '../../../i18n/format'
@@ -55,13 +66,18 @@ interface ShareProps extends Dividing {
 function Share({ share: { payerId, amount }, refusal, division, onChange }: ShareProps): ReactNode {
   const language = useLanguage()
   const payer = useName(payerId)
-  const label = `${payer?.displayName} · @${payer?.handle}`
+  if (!payer) return null
   const sizeCode = checkAmount(amount)
   const error = sizeCode ? describeError(sizeCode, language) : refusal
   if (division.way === 'equal') {
     return (
       <Column gap={4}>
-        <Fact label={label} value={`${formatCount(amount)} XOF`} />
+        <ListRow
+          title={payer.displayName}
+          detail={`@${payer.handle}`}
+          leading={<PersonAvatar person={payer} />}
+          trailing={<Text>{`${formatCount(amount)} XOF`}</Text>}
+        />
         <ErrorText>{error}</ErrorText>
       </Column>
     )
@@ -70,7 +86,7 @@ function Share({ share: { payerId, amount }, refusal, division, onChange }: Shar
   const isUnreadable = text !== '' && parseAmount(text) === null
   return (
     <Field
-      label={label}
+      label={`${payer.displayName} · @${payer.handle}`}
       value={text}
       inputMode='numeric'
       selectTextOnFocus
