@@ -40,6 +40,8 @@ export async function planTour(member) {
   await me.post('/stand-in/provider', { outcome: 'PENDING' })
   const pending = (await me.pay('/topups', { methodId, amount: 450_000 })).body
   const request = (await friend.pay('/requests', { payerId: me.id, amount: 250_000, note })).body
+  const shares = [{ payerId: friend.id, amount: 250_000 }]
+  const split = (await me.pay('/splits', { amount: 500_000, ownShare: 250_000, shares, note })).body
 
   const post = await publish(me, {
     price: 487_500,
@@ -82,6 +84,8 @@ export async function planTour(member) {
     ['request'],
     ['requests'],
     [`requests/${request.id}`],
+    ['split?amount=500000'],
+    [`splits/${split.id}`],
     [`people/${me.id}`],
     [`people/${friend.id}`],
     [`people/${me.id}/followers`],
@@ -105,6 +109,7 @@ export async function planTour(member) {
     ['new/post'],
     ['new/story'],
     [`chats/${friend.id}`],
+    ['new-chat'],
     ['notifications'],
     ['settings'],
     ['settings/pin'],
