@@ -1,5 +1,6 @@
+import { randomPhone } from '@snp/api/testing/client'
 import { screen } from '@testing-library/react-native'
-import { member, openApp, tap } from './support/app'
+import { member, openApp, tap, tapDigits, type } from './support/app'
 import contacts from './support/contacts'
 
 test('the address book is read only with consent and permission', async () => {
@@ -28,4 +29,49 @@ test('the address book is read only with consent and permission', async () => {
   await tap(/Find your contacts/)
   await tap('Check my contacts')
   await screen.findByText('Maman')
+})
+
+test('Send pays a number from the book, and its name there stays on the phone', async () => {
+  const [me, known, phone] = [
+    await member({ balance: 5_000 }),
+    await member({ displayName: 'Moussa Diallo' }),
+    randomPhone(),
+  ]
+  await known.put('/me/privacy', { isFoundByNumber: true })
+  const entry = (name, ...numbers) => ({
+    name,
+    phoneNumbers: numbers.map((number) => ({ number })),
+  })
+  contacts.requestPermissionsAsync.mockResolvedValue({ granted: true })
+  contacts.getContactsAsync.mockResolvedValue({
+    data: [
+      entry('Maman', phone.slice(4), '07 12 34 56', '27 22 44 55 66'),
+      entry('Tonton Paris', '+33 6 12 34 56 78'),
+      entry('Mécano', known.phone),
+    ],
+  })
+  await openApp(me)
+  await tap('Wallet')
+  await tap('Send')
+  await tap('Choose from your address book')
+  await screen.findByText('No mobile number in an XOF country')
+  expect(screen.getAllByText('Maman')).toHaveLength(2)
+  expect(screen.getAllByText(/old 8-digit number/)).toHaveLength(1)
+
+  await type('Number, name or @handle', 'meca')
+  await tap(/Mécano/)
+  await screen.findByText('Moussa Diallo')
+  await tap('Back')
+  await type('Number, name or @handle', phone)
+  await tap(/Maman/)
+  await tapDigits('500')
+  await tap('Continue')
+  await tap('Send 500 XOF')
+  await tapDigits('1234')
+  await screen.findByText('Not accepted yet')
+  await tap(/wallet/i)
+  expect(await screen.findByRole('button', { name: /Maman/ })).toHaveTextContent(/Waiting.*−500/)
+  const { body } = await me.get('/transactions?type=send')
+  expect(body.items).toMatchObject([{ status: 'pending', toNumber: { phone } }])
+  expect(JSON.stringify(body)).not.toContain('Maman')
 })

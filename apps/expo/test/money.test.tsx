@@ -14,7 +14,7 @@ async function openWallet(signedIn) {
 async function startSend(from, to) {
   await openWallet(from)
   await tap('Send')
-  await type('Name or @handle', to.handle)
+  await type('Number, name or @handle', to.handle)
   await tap(new RegExp(`@${to.handle}`))
 }
 

@@ -7,6 +7,7 @@ import { isGone, markGone } from './core/presence'
 import { markAllStale, markStale } from './core/stale'
 import { watchAgain } from './core/watch'
 import { markFeedOutdated } from './feed'
+import { recheckClaims, refreshClaims } from './held'
 import { meKey } from './me'
 import { acceptMember, findName } from './members'
 import { acceptPauses } from './pauses'
@@ -69,7 +70,9 @@ const handlers: Handlers = {
   'txn.status'({ transaction, wallet }) {
     acceptWallet(wallet)
     hearTransaction(transaction, { hasWallet: true })
+    recheckClaims()
   },
+  'claims.changed': () => void refreshClaims(),
   'pauses.changed': ({ pauses }) => void acceptPauses(pauses),
   'request.status': ({ request }) => hearRequest(request),
 

@@ -1,4 +1,10 @@
-import { type Cautions, type Payee, type Person, sendRoutes } from '@snp/contract'
+import {
+  type Cautions,
+  type NumberLookup,
+  type Payee,
+  type Person,
+  sendRoutes,
+} from '@snp/contract'
 import { call } from '../services/http'
 import { entriesOf, type List, type ListSource, useList } from './core/lists'
 import type { Entry } from './core/overlays'
@@ -40,6 +46,15 @@ export function useContacts(): List<PayeeEntry> {
 
 export async function readPayee(id: string): Promise<PayeeEntry> {
   return acceptPayee(await askAbout(id, () => call(sendRoutes.payee, { params: { id } })))
+}
+
+/** The member who chose to be found by a number, if one did. Each read counts toward a limit. */
+export function useNumberLookup(phone: string): Loading<NumberLookup> {
+  return useRead({
+    key: ['numbers', phone],
+    read: () => call(sendRoutes.lookUpNumber, { body: { phone } }),
+    skipsCatchUp: true,
+  })
 }
 
 /** Always read afresh, since it says whether this person was paid a moment ago. */

@@ -1,6 +1,14 @@
-import { isUnderWay, type Page, type Transaction, walletRoutes } from '@snp/contract'
+import {
+  isUnderWay,
+  type Page,
+  type PaidNumber,
+  repeatWindowSeconds,
+  type Transaction,
+  walletRoutes,
+} from '@snp/contract'
 import { call } from '../services/http'
 import { useConnection } from '../stores/connection'
+import { serverNow } from '../stores/server'
 import { entriesOf, type ListSource, useList } from './core/lists'
 import { type Entry, showInList } from './core/overlays'
 import { type Loading, useRead } from './core/reads'
@@ -46,6 +54,32 @@ export const historyList: ListSource<Transaction, Entry> = {
   accept: acceptTransaction,
   arrange: newestFirst,
   isKeptOffline: true,
+}
+
+/** Among the payments that the wallet has loaded, newest first. */
+function paymentsToNumbers(): Omit<Transaction, 'counterparty'>[] {
+  return newestFirst(entriesOf(historyList))
+    .flatMap(({ id }) => transactions.get(id) ?? [])
+    .filter(({ toNumber, status }) => toNumber && status !== 'reversed')
+}
+
+/** Without those that accepted, who are then among the contacts by name. */
+export function useRecentNumbers(): PaidNumber[] {
+  const paid = useStored(paymentsToNumbers)
+  const accepted = new Set(paid.map(({ pairId, toNumber }) => pairId && toNumber?.phone))
+  return paid
+    .flatMap(({ toNumber }) => toNumber ?? [])
+    .filter(
+      ({ phone }, at, all) =>
+        !accepted.has(phone) && all.findIndex((each) => each.phone === phone) === at,
+    )
+}
+
+export function wasNumberJustPaid(phone: string, amount: number): boolean {
+  const since = new Date(serverNow() - repeatWindowSeconds * 1000).toISOString()
+  return paymentsToNumbers().some(
+    (paid) => paid.toNumber?.phone === phone && paid.amount === amount && paid.createdAt > since,
+  )
 }
 
 export async function readTransaction(id: string): Promise<Transaction> {

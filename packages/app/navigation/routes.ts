@@ -17,6 +17,9 @@ export type Routes = {
   Send:
     | {
         to?: string
+        phone?: string
+        /** Review opens on the number's mobile money account, whose holder it looks up afresh. */
+        via?: 'payout'
         amount?: string
         note?: string
         postId?: string
@@ -30,6 +33,7 @@ export type Routes = {
   Withdraw: { amount?: string } | undefined
   Transaction: { id: string }
   /** `with` narrows it to the payments with one member. */
+  Claims: undefined
   History: { with?: string } | undefined
   Methods: undefined
   LinkNumber: undefined

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react'
+import { WaitingMoney } from '../components/held/waiting-money'
 import { useOutbox } from '../features/composer/outbox'
 import { UploadStrip } from '../features/composer/upload-strip'
 import { FeedScreen } from '../features/feed/screen'
@@ -12,6 +13,7 @@ function FeedHeader(): ReactNode {
       <StoriesRow />
       <UploadStrip />
       <TermsQuestion />
+      <WaitingMoney />
       <NumberQuestion />
     </>
   )

@@ -4,6 +4,7 @@ import { AlertsScreen } from '../features/alerts/screen'
 import { AttemptScreen } from '../features/attempt/screen'
 import { ConversationScreen } from '../features/chat/conversation-screen'
 import { NewChatScreen } from '../features/chat/friends'
+import { ClaimsScreen } from '../features/claims/screen'
 import { ComposerScreen } from '../features/composer/screen'
 import { KnownPeopleScreen } from '../features/discover/known-people'
 import { InterestScreen, TagScreen } from '../features/discover/topic-screens'
@@ -77,6 +78,7 @@ export const screens: Screens = {
   Withdraw: { getComponent: () => WithdrawScreen, path: 'withdraw', options: asSheet },
   Attempt: { getComponent: () => AttemptScreen, path: 'attempts/:key' },
   Transaction: { getComponent: () => TransactionScreen, path: 'transactions/:id' },
+  Claims: { getComponent: () => ClaimsScreen, path: 'claims' },
   History: { getComponent: () => HistoryScreen, path: 'history' },
   Methods: { getComponent: () => MethodsScreen, path: 'methods' },
   LinkNumber: { getComponent: () => LinkNumberScreen, path: 'methods/number' },

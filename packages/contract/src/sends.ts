@@ -41,6 +41,7 @@ const numberLookupSchema = z.object({
   /** The number's operator, if it pays out and names holders. It follows from the prefix alone. */
   payoutKind: operatorKindSchema.nullable(),
 })
+export type NumberLookup = z.infer<typeof numberLookupSchema>
 
 export const sendRoutes = {
   send: defineRoute({

@@ -1,6 +1,6 @@
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
-import { findTags, readContact, toTag, wordsOf } from '../src'
+import { findTags, readContact, readTypedNumbers, toTag, wordsOf } from '../src'
 import phones from './cases/phones.json'
 
 test.each([
@@ -58,4 +58,43 @@ test.each([
   ],
 ])('an address book that holds %j in %s', (numbers, home, mobiles) => {
   expect(mobilesOf(numbers, home)).toEqual(mobiles)
+})
+
+test.each([
+  '0707123456',
+  '07.07.12.34.56',
+  '+225 07 07 12 34 56',
+  '(+225) 07‑07‑12‑34‑56',
+  '002250707123456',
+  '2250707123456',
+  '\u202a+225\u00a007\u00a007\u00a012\u00a034\u00a056\u202c',
+  'tel:+2250707123456',
+  'Maman : 07 07 12 34 56. Merci !',
+])('a recipient typed as %j is that number', (typed) => {
+  expect(readTypedNumbers(typed, 'CI')).toEqual({
+    numbers: [{ e164: '+2250707123456', isRenumbered: false }],
+    problem: null,
+  })
+})
+
+test('a recipient that is no whole mobile number is a name, or is told why not', () => {
+  for (const typed of ['Awa', 'awa0707123456', '@0707123456', 'Awa 225', '0707123456_ci', '']) {
+    expect(readTypedNumbers(typed, 'CI'), typed).toBeNull()
+  }
+  const problems = {
+    '07 07 12': 'phone_length',
+    '07 07 12 34 567': 'phone_length',
+    '27 22 44 55 66': 'phone_not_mobile',
+    '+33 6 12 34 56 78': 'phone_invalid',
+  }
+  for (const [typed, name] of Object.entries(problems)) {
+    expect(readTypedNumbers(typed, 'CI'), typed).toEqual({
+      numbers: [],
+      problem: expect.stringContaining(name),
+    })
+  }
+  expect(readTypedNumbers('07 12 34 56', 'CI')).toEqual({
+    numbers: [{ e164: '+2250707123456', isRenumbered: true }],
+    problem: expect.stringContaining('phone_length'),
+  })
 })

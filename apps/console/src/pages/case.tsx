@@ -1,4 +1,4 @@
-import { labelOfMethod } from '@snp/contract'
+import { labelOfMethod, labelOfNumber } from '@snp/contract'
 import { type CaseFile, caseRoutes } from '@snp/contract/support'
 import { useQuery } from '@tanstack/react-query'
 import type { ReactNode } from 'react'
@@ -14,7 +14,7 @@ import { CaseActions, Dispute } from './case-actions'
 import { renderLog } from './log'
 
 function Summary({ transaction, owner, counterparty }: CaseFile): ReactNode {
-  const { status, method, note, reference, debt, refundOfId } = transaction
+  const { status, method, note, reference, debt, refundOfId, toNumber } = transaction
   const ifAny = (amount = 0): ReactNode => amount > 0 && formatAmount(amount)
   return (
     <Facts
@@ -31,7 +31,10 @@ function Summary({ transaction, owner, counterparty }: CaseFile): ReactNode {
         ],
         [t('reference'), reference],
         [t('member'), <Member key='owner' of={owner} />],
-        [t('otherParty'), counterparty && <Member of={counterparty} />],
+        [
+          t('otherParty'),
+          counterparty ? <Member of={counterparty} /> : toNumber && labelOfNumber(toNumber),
+        ],
         [t('method'), method && labelOfMethod(method, language)],
         [t('note'), note],
       ]}

@@ -4,6 +4,8 @@ import { call } from '../../services/http'
 /** What the member asked for. It is saved on the phone, so it never holds the PIN. */
 export type Payment = { amount: number; label: string } & (
   | { kind: 'send'; recipientId: string; note: string }
+  | { kind: 'held'; phone: string; note: string }
+  | { kind: 'payout'; lookupId: string }
   | { kind: 'sendBack' | 'request'; id: string }
   | { kind: 'topUp' | 'withdrawal'; methodId: string }
 )
@@ -15,6 +17,16 @@ export function submitPayment(payment: Payment, key: string, pin: string): Promi
       return call(sendRoutes.send, {
         key,
         body: { recipientId: payment.recipientId, amount, note: payment.note, pin },
+      })
+    case 'held':
+      return call(sendRoutes.send, {
+        key,
+        body: { phone: payment.phone, amount, note: payment.note, pin },
+      })
+    case 'payout':
+      return call(transferRoutes.withdraw, {
+        key,
+        body: { lookupId: payment.lookupId, amount, pin },
       })
     case 'sendBack':
       return call(sendRoutes.sendBack, { key, params: { id: payment.id }, body: { pin, amount } })

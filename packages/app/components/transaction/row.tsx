@@ -5,6 +5,7 @@ import { useTransaction } from '../../data/transactions'
 import { phoneDayOf } from '../../i18n/days'
 import { formatDayHeading, formatTime, formatWhen } from '../../i18n/format'
 import { go } from '../../navigation/go'
+import { useBookName } from '../../stores/book-names'
 import { iconOfMethod } from '../methods/method-row'
 import { PersonAvatar } from '../people/person-avatar'
 import { iconOf, useDescription } from './describe'
@@ -17,20 +18,28 @@ interface RowProps {
   isLarge?: boolean
 }
 
+/** The name in the member's own book stands in for a number, and never hides who got the money. */
+function useTitle({ toNumber, counterpartyUserId }: Transaction, party: string): string {
+  const bookName = useBookName(toNumber?.phone ?? counterpartyUserId)
+  if (!bookName || bookName === party) return party
+  return counterpartyUserId || toNumber?.holderName ? `${bookName} · ${party}` : bookName
+}
+
 function DescribedRow({ transaction, hasHeading, isLarge }: RowProps): ReactNode {
   const { id, counterparty, method, createdAt, note } = transaction
   const description = useDescription(transaction)
   const { situation, mood, party, status, amount } = description
   const icon = iconOf(transaction, description)
+  const title = useTitle(transaction, party)
   const toneWhenDone = isOutgoing(transaction) ? 'color' : 'positive'
   const tone = mood === 'waiting' ? 'accent' : 'muted'
   // Nearly every payment is simply completed, so a tick says that and leaves the room to the note.
-  const isUsual = situation.endsWith('.completed')
+  const isUsual = /\.(completed|accepted)$/.test(situation)
   const when = hasHeading ? formatTime(createdAt, 'clock') : formatWhen(createdAt)
   const words = [!isUsual && status, when, note?.replace(/\s+/g, ' ')].filter(Boolean).join(' · ')
   return (
     <ListRow
-      title={party}
+      title={title}
       detail={
         <Row gap={5}>
           <Column {...(isUsual && { role: 'img', 'aria-label': status })}>

@@ -19,6 +19,7 @@ import { useLanguage, useStrings } from '../../i18n/strings'
 import { call, messageOf } from '../../services/http'
 import { usePreferences } from '../../stores/preferences'
 import { useSession } from '../../stores/session'
+import { ClaimIntro } from './claim-intro'
 import { endings } from './endings'
 import { PayLinkIntro } from './pay-link-intro'
 import { Pitch } from './pitch'
@@ -75,7 +76,9 @@ export function WelcomeScreen({ typed, onType, onCodeSent }: WelcomeScreenProps)
       footer={<Button label={common('continue')} isLoading={request.isPending} onPress={submit} />}
     >
       <PayLinkIntro>
-        <Pitch />
+        <ClaimIntro>
+          <Pitch />
+        </ClaimIntro>
       </PayLinkIntro>
       <PhoneField
         country={country}

@@ -1,4 +1,4 @@
-import { foldText, type Person, peopleLimits } from '@snp/contract'
+import { countryOf, foldText, type Person, peopleLimits, readTypedNumbers } from '@snp/contract'
 import {
   Column,
   EmptyState,
@@ -23,21 +23,46 @@ import { useContacts, useNamed } from '../../data/payees'
 import { usePeopleSearch } from '../../data/people'
 import { useStrings } from '../../i18n/strings'
 import { goInstead } from '../../navigation/go'
+import { keepBookName } from '../../stores/book-names'
+import { BookRows, OpenBookRow, useBookMatches } from './address-book'
+import { RecentNumbers } from './recent-numbers'
 import { sendStrings } from './strings'
+import { TypedNumberRows } from './typed-numbers'
 
 const maxContactsShown = 30
 
-export function RecipientStep({ onPick }: { onPick(id: string): void }): ReactNode {
+/** A member, or a phone number. */
+export interface Recipient {
+  to?: string
+  phone?: string
+}
+
+export function RecipientStep({ onPick }: { onPick(recipient: Recipient): void }): ReactNode {
   const t = useStrings(sendStrings)
   const me = useMe()
   const [typed, setTyped] = useState('')
   const wanted = foldText(typed).replace(/^@/, '')
   const contacts = useContacts()
-  const search = usePeopleSearch(useDebounce(wanted, 250)[0])
+  const home = countryOf(me.phone) ?? 'CI'
+  const written = readTypedNumbers(typed, home)
+  const isWholeNumber = written?.problem === null
+  const inBook = useBookMatches(wanted)
+  // A number stays out of the search's address. A handle of digits alone is found with its @.
+  const search = usePeopleSearch(useDebounce(written ? '' : wanted, 250)[0])
   const found = useNamed(search)
   const known = useNamed(contacts)
     .filter(({ handle, displayName }) => `${handle} ${foldText(displayName)}`.includes(wanted))
     .slice(0, maxContactsShown)
+
+  function pick(recipient: Recipient): void {
+    Keyboard.dismiss()
+    onPick(recipient)
+  }
+
+  function pickNumber(phone: string, name?: string): void {
+    keepBookName(phone, name)
+    pick({ phone })
+  }
 
   function renderGroup(label: string, people: Person[]): ReactNode {
     if (people.length === 0) return null
@@ -45,14 +70,7 @@ export function RecipientStep({ onPick }: { onPick(id: string): void }): ReactNo
       <Column>
         <SectionLabel label={label} />
         {people.map((person) => (
-          <PayeeRow
-            key={person.id}
-            payee={person}
-            onPress={() => {
-              Keyboard.dismiss()
-              onPick(person.id)
-            }}
-          />
+          <PayeeRow key={person.id} payee={person} onPress={() => pick({ to: person.id })} />
         ))}
       </Column>
     )
@@ -62,12 +80,14 @@ export function RecipientStep({ onPick }: { onPick(id: string): void }): ReactNo
     const strangers = found.filter(
       ({ id }) => id !== me.id && !known.some((contact) => contact.id === id),
     )
-    const isEmpty = strangers.length + known.length === 0
+    const isEmpty = strangers.length + known.length + inBook.length === 0
     const isOwn = wanted === me.handle || (isEmpty && foldText(me.displayName).includes(wanted))
     return (
       <>
         {isOwn && <EmptyState icon={Ban} title={t('ownCode')} />}
-        {isEmpty && !isOwn && <EmptyState icon={SearchX} title={t('nobody')} />}
+        {isEmpty && !isOwn && (
+          <EmptyState icon={SearchX} title={t('nobody')} body={t('tryNumber')} />
+        )}
         {renderGroup(t('others'), strangers)}
       </>
     )
@@ -87,15 +107,20 @@ export function RecipientStep({ onPick }: { onPick(id: string): void }): ReactNo
         </Column>
         <IconButton icon={ScanLine} label={t('scan')} onPress={() => goInstead('Scan')} />
       </Row>
-      {renderGroup(t('contacts'), known)}
-      {wanted ? (
+      {written && <TypedNumberRows {...written} onPick={pickNumber} />}
+      <OpenBookRow home={home} />
+      {wanted === '' && <RecentNumbers onPick={pickNumber} />}
+      {!isWholeNumber && renderGroup(t('contacts'), known)}
+      {!isWholeNumber && <BookRows contacts={inBook} onPick={pickNumber} />}
+      {wanted !== '' && !written && (
         <Loaded of={search} skeleton={<RowsSkeleton count={2} />}>
           {renderStrangers}
         </Loaded>
-      ) : (
+      )}
+      {wanted === '' && (
         <Loaded of={contacts}>
           {(items) =>
-            items.length === 0 && (
+            items.length + inBook.length === 0 && (
               <EmptyState icon={Users} title={t('noContacts')} body={t('noContactsHelp')} />
             )
           }

@@ -1,19 +1,17 @@
-import { type Cautions, checkOutgoing, describeError, type Wallet } from '@snp/contract'
-import { Button, Column, confirm, ErrorText, Fact, Notice } from '@snp/ui'
+import type { Cautions, Wallet } from '@snp/contract'
+import { Column, Notice } from '@snp/ui'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import Undo from 'lucide-react-native/icons/undo-2'
 import { type ReactNode, useState } from 'react'
 import { Amount } from '../../components/amount'
 import type { AmountEntry } from '../../components/payment/amount-form'
-import { ShortBalance } from '../../components/payment/short-balance'
 import { CautionNotice, hasCautions } from '../../components/people/cautions'
-import { transactionStrings } from '../../components/transaction/strings'
 import { type CheckedPayee, readPayee } from '../../data/payees'
-import { formatCount, inLedgerDays } from '../../i18n/format'
-import { useLanguage, useStrings } from '../../i18n/strings'
+import { formatCount } from '../../i18n/format'
+import { useStrings } from '../../i18n/strings'
 import type { Routes } from '../../navigation/routes'
 import { showFailure } from '../../services/toasts'
-import { useIsOffline } from '../../stores/connection'
+import { confirmRepeat, ReviewTotals } from './review-totals'
 import { sendStrings } from './strings'
 
 interface ReviewStepProps {
@@ -28,20 +26,17 @@ interface ReviewStepProps {
 
 export function ReviewStep({
   payee,
-  entry: { amount, note },
+  entry,
   wallet,
   isReturn,
   returnTo,
   onConfirm,
 }: ReviewStepProps): ReactNode {
   const t = useStrings(sendStrings)
-  const facts = useStrings(transactionStrings)
-  const language = useLanguage()
-  const isOffline = useIsOffline()
+  const { amount } = entry
   const [isChecking, setIsChecking] = useState(false)
   const [lateCautions, setLateCautions] = useState<Cautions>()
   const cautions = payee.cautions ?? lateCautions
-  const refusal = checkOutgoing(amount, wallet)
 
   async function confirmUnlessRepeat(): Promise<void> {
     setIsChecking(true)
@@ -50,10 +45,8 @@ export function ReviewStep({
     if (!latest) return
     // On a slow network they come only now, and must be seen before the PIN.
     if (!cautions && hasCautions(latest.cautions)) return setLateCautions(latest.cautions)
-    const body = t('repeatBody', { amount, name: payee.displayName })
     const isRepeat = latest.justPaid.includes(amount)
-    if (!isRepeat || (await confirm({ title: t('repeatTitle'), body, action: t('repeatAction') })))
-      onConfirm()
+    if (!isRepeat || (await confirmRepeat(amount, payee.displayName))) onConfirm()
   }
 
   return (
@@ -64,29 +57,12 @@ export function ReviewStep({
       {!isReturn && payee.timesPaid === 0 && (
         <Notice icon={TriangleAlert} text={t('firstPayment', { handle: payee.handle })} />
       )}
-      <Column flexGrow={1}>
-        {note !== '' && <Fact label={facts('note')} value={note} />}
-        <Fact label={facts('fee')} value='0 XOF' />
-        {!refusal && (
-          <Fact
-            label={facts('balanceAfter')}
-            value={`${formatCount(wallet.balance - amount)} XOF`}
-          />
-        )}
-        {!refusal && (
-          <Fact
-            label={inLedgerDays(t('leftToday'))}
-            value={`${formatCount(wallet.remainingToday - amount)} XOF`}
-          />
-        )}
-      </Column>
-      <ErrorText isCentred>{refusal && describeError(refusal, language)}</ErrorText>
-      <ShortBalance amount={amount} wallet={wallet} returnTo={returnTo} />
-      <Button
-        label={t('confirm', { amount })}
-        isDisabled={isOffline || refusal !== null}
-        isLoading={isChecking}
-        onPress={isReturn ? onConfirm : confirmUnlessRepeat}
+      <ReviewTotals
+        returnTo={returnTo}
+        entry={entry}
+        wallet={wallet}
+        isChecking={isChecking}
+        onConfirm={isReturn ? onConfirm : confirmUnlessRepeat}
       />
     </Column>
   )

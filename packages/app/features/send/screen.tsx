@@ -12,11 +12,11 @@ import { useStrings } from '../../i18n/strings'
 import type { RouteProps, Routes } from '../../navigation/routes'
 import { useMemberId } from '../../stores/session'
 import { type FixedSend, FixedTerms } from './fixed-terms'
-import { RecipientStep } from './recipient-step'
+import { NumberSteps, type Step } from './number-steps'
+import { type Recipient, RecipientStep } from './recipient-step'
 import { ReviewStep } from './review-step'
 import { sendStrings } from './strings'
 
-type Step = 'amount' | 'review' | 'pin'
 type SendParams = NonNullable<Routes['Send']>
 
 interface StepsProps {
@@ -100,7 +100,8 @@ function SendSheet({ params }: { params: SendParams }): ReactNode {
   const fixed = fixedSendOf(params)
   const firstStep = fixed ? 'review' : 'amount'
   const kept = params.step === 'review' && readAmountEntry(params.amount, params.note)
-  const [to, setTo] = useState(params.to)
+  const [picked, setPicked] = useState<Recipient>()
+  const { to, phone } = picked ?? params
   const [{ step, entry }, setProgress] = useState<{ step: Step; entry?: AmountEntry }>(
     kept ? { step: 'review', entry: kept } : { step: firstStep },
   )
@@ -109,7 +110,7 @@ function SendSheet({ params }: { params: SendParams }): ReactNode {
 
   function stepBack(): void {
     const isLeavingPayee = step === firstStep
-    if (isLeavingPayee) setTo(undefined)
+    if (isLeavingPayee) setPicked(undefined)
     onStep(step === 'pin' ? 'review' : 'amount', isLeavingPayee ? undefined : entry)
   }
 
@@ -118,7 +119,7 @@ function SendSheet({ params }: { params: SendParams }): ReactNode {
       label={t(step === 'amount' ? 'sendTo' : 'review')}
       isOutgoing
       isAtPin={step === 'pin'}
-      onBack={step !== firstStep || (to && !params.to) ? stepBack : undefined}
+      onBack={step !== firstStep || picked ? stepBack : undefined}
     >
       {(sheet) => {
         const steps = { step, sheet, onStep }
@@ -131,8 +132,11 @@ function SendSheet({ params }: { params: SendParams }): ReactNode {
             </FixedTerms>
           )
         }
-        if (!to) return <RecipientStep onPick={setTo} />
-        return <Steps to={to} entry={entry} initial={params} {...steps} />
+        const open = { ...steps, entry, initial: params }
+        const renderMember = (id: string): ReactNode => <Steps to={id} {...open} />
+        if (to) return renderMember(to)
+        if (phone) return <NumberSteps phone={phone} renderMember={renderMember} {...open} />
+        return <RecipientStep onPick={setPicked} />
       }}
     </PaymentSheet>
   )

@@ -17,6 +17,7 @@ import { useStrings } from '../../i18n/strings'
 import { go, goInstead } from '../../navigation/go'
 import { useIsOffline } from '../../stores/connection'
 import { DisputeForm } from './dispute-form'
+import { CancelChip, ShareLinkChip } from './held'
 
 export function TransactionActions({ transaction }: { transaction: Transaction }): ReactNode {
   const t = useStrings(transactionStrings)
@@ -41,6 +42,16 @@ export function TransactionActions({ transaction }: { transaction: Transaction }
         chip(Repeat, t('sendAgain'), () =>
           goInstead('Send', { to, amount, note: note ?? undefined }),
         )}
+      {actions.includes('payNumberAgain') &&
+        chip(Repeat, t('sendAgain'), () =>
+          goInstead('Send', {
+            phone: transaction.toNumber?.phone,
+            amount,
+            note: note ?? undefined,
+          }),
+        )}
+      {actions.includes('shareLink') && <ShareLinkChip send={transaction} />}
+      {actions.includes('cancel') && <CancelChip send={transaction} />}
       {actions.includes('sendBack') &&
         canPay &&
         chip(Undo, t('sendBack'), () => go('Send', { refundOfId: id }))}

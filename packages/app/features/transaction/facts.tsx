@@ -1,6 +1,7 @@
-import { isOutgoing, type Person, type Transaction } from '@snp/contract'
+import { formatPhone, isOutgoing, type Person, type Transaction } from '@snp/contract'
 import { Column, Fact, Text } from '@snp/ui'
 import type { ReactNode } from 'react'
+import { heldStrings } from '../../components/held/strings'
 import { useDescription } from '../../components/transaction/describe'
 import { transactionStrings } from '../../components/transaction/strings'
 import { useMe } from '../../data/me'
@@ -37,12 +38,15 @@ function Sides({ transaction }: { transaction: Transaction }): ReactNode {
 export function TransactionFacts({ transaction }: { transaction: Transaction }): ReactNode {
   const t = useStrings(transactionStrings)
   const { counterparty, note, fee, createdAt, reference, providerRef } = transaction
-  const { status, mood } = useDescription(transaction)
+  const { status, mood, party } = useDescription(transaction)
   const service = useService()
+  const held = useStrings(heldStrings)
+  const number = transaction.toNumber && formatPhone(transaction.toNumber.phone)
   const hasSides = mood !== 'plain' && transaction.type !== 'recovery'
   return (
     <Column>
       {hasSides && <Sides transaction={transaction} />}
+      {number && number !== party && <Fact label={held('number')} value={number} />}
       {note && <Fact label={t('note')} value={note} />}
       <Fact label={t('fee')} value={`${fee} XOF`} />
       <Fact label={t('status')} value={status} />

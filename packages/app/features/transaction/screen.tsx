@@ -24,6 +24,7 @@ import { showFailure } from '../../services/toasts'
 import { useServer } from '../../stores/server'
 import { TransactionActions } from './actions'
 import { TransactionFacts } from './facts'
+import { ReturnDate } from './held'
 import { NextStep } from './next-step'
 import { Timeline } from './timeline'
 
@@ -42,6 +43,7 @@ function Status({ transaction }: { transaction: Transaction }): ReactNode {
       <Text kind='caption' tone='muted' textAlign='center'>
         {t('canLeave')}
       </Text>
+      {description.situation === 'send.pending' && <ReturnDate send={transaction} />}
       <Fact label={t('reference')} value={transaction.reference} />
     </>
   )
@@ -100,6 +102,7 @@ function Dispute({ transaction }: { transaction: Transaction }): ReactNode {
 
 function titleOf(transaction: Transaction): 'receiptTitle' | 'deposit' | 'withdrawal' | null {
   if (!isUnderWay(transaction)) return 'receiptTitle'
+  if (transaction.toNumber) return null
   return (['deposit', 'withdrawal'] as const).find((type) => type === transaction.type) ?? null
 }
 

@@ -10,14 +10,17 @@ import { useUnderWay } from '../../data/transactions'
 import { formatCount } from '../../i18n/format'
 import { useStrings } from '../../i18n/strings'
 import { go } from '../../navigation/go'
-import { useHasPassed } from '../../stores/server'
+import { serverNow, useHasPassed } from '../../stores/server'
 
 /** An unanswered payment comes first, since it may need the member. */
 function usePill(): { text: string; open(): void } | null {
   const t = useStrings(transactionStrings)
   const paymentText = useStrings(paymentStrings)
   const attempt = useAttempts(({ open }) => open[0])
-  const [latest, ...others] = useUnderWay()
+  const [latest, ...others] = useUnderWay().filter(
+    // A held send can wait for days, and is then followed from the wallet.
+    (payment) => payment.type !== 'send' || serverNow() < lateAtOf(payment),
+  )
   useHasPassed(latest ? lateAtOf(latest) : null)
   if (attempt) {
     return {

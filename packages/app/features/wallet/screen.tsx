@@ -14,6 +14,7 @@ import Plus from 'lucide-react-native/icons/plus'
 import WalletIcon from 'lucide-react-native/icons/wallet'
 import { type ReactNode, useEffect } from 'react'
 import { useWindowDimensions } from 'react-native'
+import { WaitingMoney } from '../../components/held/waiting-money'
 import { Loaded } from '../../components/loaded'
 import { PauseNotice } from '../../components/payment/paused'
 import { OpenRequests } from '../../components/requests/row'
@@ -101,6 +102,7 @@ export function WalletScreen(): ReactNode {
       </Loaded>
       <PauseNotice />
       <WalletActions />
+      <WaitingMoney />
       <OpenRequests />
       <Column marginTop={-12}>
         <SectionLabel

@@ -1,8 +1,17 @@
 import type { BookEntry } from '@snp/contract'
-import { Fields, getContactsAsync, requestPermissionsAsync } from 'expo-contacts'
+import {
+  Fields,
+  getContactsAsync,
+  getPermissionsAsync,
+  requestPermissionsAsync,
+} from 'expo-contacts'
 import { explainRefusal } from '../media/permissions'
 
 export const hasAddressBook: boolean = true
+
+export async function isBookAllowed(): Promise<boolean> {
+  return (await getPermissionsAsync()).granted
+}
 
 export async function readBook(): Promise<BookEntry[] | null> {
   if (!(await requestPermissionsAsync()).granted) {

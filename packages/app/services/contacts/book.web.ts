@@ -12,6 +12,11 @@ const picker = (navigator as { contacts?: ContactPicker }).contacts
 
 export const hasAddressBook: boolean = picker !== undefined
 
+/** A browser shows its picker each time, and only after a tap. */
+export async function isBookAllowed(): Promise<boolean> {
+  return false
+}
+
 export async function readBook(): Promise<BookEntry[] | null> {
   const picked = await picker?.select(['name', 'tel'], { multiple: true })
   return picked?.length

@@ -1,7 +1,7 @@
 import { type Contact, type Country, readContact } from '@snp/contract'
 import { readBook } from './book'
 
-export { hasAddressBook } from './book'
+export { hasAddressBook, isBookAllowed } from './book'
 
 /** Checking a number takes a cheap phone a moment, so a long book lets the screen answer between batches. */
 const batchSize = 100

@@ -16,7 +16,7 @@ export const numberStories: Record<NumberSituation, Story> = {
     headline: { en: 'Not accepted yet', fr: 'Pas encore accepté' },
     detail: {
       en: 'It is held for {name}. You can cancel until it is accepted.',
-      fr: 'L’argent est réservé pour {name}. Vous pouvez annuler tant qu’il n’est pas accepté.',
+      fr: 'Réservé pour {name}. Vous pouvez annuler tant qu’il n’est pas accepté.',
     },
     awaiting: { en: 'Waiting to be accepted', fr: 'En attente d’acceptation' },
     offers: ['shareLink', 'cancel'],

@@ -56,3 +56,27 @@ export function readContact({ name, numbers }: BookEntry, home: Country): Contac
   }
   return { name: name.trim(), mobiles: [...byNumber.values()] }
 }
+
+/** What a recipient field holds. With a `problem`, any number is a guess from an old 8-digit one. */
+export interface TypedNumbers {
+  numbers: BookNumber[]
+  problem: string | null
+}
+
+const onlyNumber = /^[+(]*\d[\d\s.()/,;+-]*$/
+/** As in "Maman : 07 07 12 34 56". Digits that touch a letter belong to a handle. */
+const numberAmongWords = /(?:^|[\s:])([+(]*\d[\d\s.()-]{6,}\d)(?!\w)/
+
+/** Null when the text is a name or a handle rather than a phone number. */
+export function readTypedNumbers(typed: string, home: Country): TypedNumbers | null {
+  const text = typed
+    .replace(/\p{Cf}/gu, '')
+    .replace(/\p{Pd}/gu, '-')
+    .trim()
+  const written = onlyNumber.test(text) ? text : numberAmongWords.exec(text)?.[1]
+  if (!written) return null
+  const numbers = readContact({ name: '', numbers: [written] }, home).mobiles
+  const reading = readPhone(written, home)
+  const isSure = reading.e164 !== null || numbers.some(({ isRenumbered }) => !isRenumbered)
+  return { numbers, problem: isSure ? null : reading.problem }
+}
