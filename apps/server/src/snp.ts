@@ -1,5 +1,6 @@
 #!/usr/bin/env node
 import { Command } from 'commander'
+import shipped from '../../../package.json' with { type: 'json' }
 import { isStartupProblem } from './problem'
 
 /** Only the command that runs is loaded, so stand-ins and real operators never share a process. */
@@ -20,7 +21,9 @@ const commands = new Map<string, () => Promise<Command>>([
   ['providers', async () => (await import('./commands/providers')).providersCommand],
 ])
 
-const program = new Command('snp').description('Social Network Payments: the server and its tools')
+const program = new Command('snp')
+  .description('Social Network Payments: the server and its tools')
+  .version(shipped.version)
 const named = commands.get(process.argv[2] ?? '')
 
 try {

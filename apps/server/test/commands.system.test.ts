@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { createPostgresDatabase } from '@snp/api/testing'
 import { afterAll, expect, onTestFinished, test } from 'vitest'
+import shipped from '../../../package.json' with { type: 'json' }
 import { generateKeys, runCommand } from './launch'
 
 const empty = await createPostgresDatabase()
@@ -38,4 +39,8 @@ test('backup names a keys file that cannot be written', async () => {
   await runCommand(['migrate'], { DATABASE_URL: url })
   const keysFile = join(folder, 'not-mounted', 'keys.env')
   await expectOneLine(backupTo(keysFile), url, `Cannot write ${keysFile}: there is no folder`)
+})
+
+test('--version prints the release', async () => {
+  expect(await runCommand(['--version'])).toEqual({ code: 0, output: `${shipped.version}\n` })
 })
