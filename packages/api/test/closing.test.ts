@@ -177,6 +177,10 @@ test('what a wallet cannot cover of a missing payout goes to suspense, until it 
   )
   for (const reference of ['W1', 'W2', 'W3']) await book('withdrawal', 500_000, reference, awa)
   expect((await awa.get('/wallet')).body).toMatchObject({ balance: 0, owed: 0 })
+  expect((await awa.get('/transactions')).body.items[0]).toMatchObject({
+    amount: 200_000,
+    note: expect.stringContaining('by support for 500,000 XOF'),
+  })
   await kofi.send(awa, 50_000)
   expect(await awa.balance()).toBe(50_000)
   const open = async () => (await get('bookings?list=open')).body.items

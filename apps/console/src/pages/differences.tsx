@@ -50,11 +50,12 @@ export function Differences({
             [word('here'), ({ kind, here }) => kind !== 'only_there' && formatAmount(here)],
             [
               t('action'),
-              (difference) => (
-                <button type='button' onClick={() => book(difference)}>
-                  {word('book')}
-                </button>
-              ),
+              (difference) =>
+                difference.kind !== 'only_here' && (
+                  <button type='button' onClick={() => book(difference)}>
+                    {word('book')}
+                  </button>
+                ),
             ],
           ]}
         />

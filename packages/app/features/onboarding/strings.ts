@@ -15,8 +15,8 @@ export const onboardingStrings = defineStrings('onboarding', {
     fr: 'Vous recevrez un code à 6 chiffres par SMS.',
   },
   agreement: {
-    en: 'By continuing, you accept the terms and the privacy notice of {service}.',
-    fr: 'En continuant, vous acceptez les conditions et la politique de confidentialité de {service}.',
+    en: 'By continuing, you accept:',
+    fr: 'En continuant, vous acceptez :',
   },
   terms: { en: 'Terms', fr: 'Conditions' },
   privacyNotice: { en: 'Privacy notice', fr: 'Confidentialité' },

@@ -13,7 +13,7 @@ import { onboardingStrings } from './strings'
 function Documents({ termsUrl, privacyUrl }: Service): ReactNode {
   const t = useStrings(onboardingStrings)
   return (
-    <Row justifyContent='center' flexWrap='wrap'>
+    <Row justifyContent='center' flexWrap='wrap' columnGap={24}>
       <Button label={t('terms')} kind='link' isSmall onPress={() => openLink(termsUrl)} />
       <Button label={t('privacyNotice')} kind='link' isSmall onPress={() => openLink(privacyUrl)} />
     </Row>
@@ -28,7 +28,7 @@ export function TermsAtSignUp(): ReactNode {
     service && (
       <Column>
         <Text kind='caption' tone='muted' textAlign='center'>
-          {t('agreement', { service: service.name })}
+          {t('agreement')}
         </Text>
         <Documents {...service} />
       </Column>

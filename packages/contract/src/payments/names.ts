@@ -53,7 +53,7 @@ export function labelOfMethod(
   language: Language,
 ): string {
   const name = lookUp<Wording>(methodNames, method.kind) ?? { en: 'Account', fr: 'Compte' }
-  return `${name[language]} ··${method.lastDigits}`
+  return method.lastDigits ? `${name[language]} ··${method.lastDigits}` : name[language]
 }
 
 /** The number that was paid, or its holder. It stays the same when someone accepts the payment. */

@@ -1,8 +1,8 @@
-import type { MethodKind } from '@snp/contract'
+import { type MethodKind, say } from '@snp/contract'
 import { bookingKinds } from '@snp/contract/support'
 import { type BookingRow, bookings, type Db, transactions } from '@snp/db'
 import { and, eq, inArray, isNotNull, sql } from 'drizzle-orm'
-import { refuse } from '../../platform/refusal'
+import { found, refuse } from '../../platform/refusal'
 import { type Books, moveBetweenHouseAccounts, openTransaction, walletOf } from '../ledger/books'
 import {
   adjustmentsAccount,
@@ -62,6 +62,12 @@ export async function vetBooking({ tx, owners }: Books, booking: BookingDraft): 
   return suspense
 }
 
+/** The member did not start it now, and it may be only part of what the operator paid. */
+const note = {
+  en: 'Entered by support for {amount} XOF on the operator’s statement of {day}.',
+  fr: 'Inscrit par l’assistance pour {amount} XOF figurant au relevé de l’opérateur du {day}.',
+}
+
 /** Moves `amount` from the clearing account into the wallet, or out of it as far as it goes. Gives what moved. */
 function bookInWallet(
   books: Books,
@@ -82,7 +88,8 @@ function bookInWallet(
     providerRef,
     methodKind,
   } as const
-  openTransaction(books, { ...facts, status: 'completed' }, ['requested', 'completed'])
+  const sealedNote = books.vault.seal(say(note, found(books.owners.get(userId)).language, booking))
+  openTransaction(books, { ...facts, sealedNote, status: 'completed' }, ['requested', 'completed'])
   return moved
 }
 
