@@ -12,11 +12,13 @@ test('a stranger with the SIM card sees nothing, and his reset is cancelled from
 }) => {
   const awa = await member({ balance: 73_500 })
   const usual = await openApp(awa, 'settings/devices')
-  const stranger = await openApp(null, 'wallet')
+  const stranger = await openApp(null, 'wallet', { viewport: { width: 320, height: 568 } })
   await signInOnScreen(stranger, awa)
   await expect(stranger.getByRole('dialog', { name: 'Confirm it is you' })).toBeVisible()
   await expect(stranger.getByRole('heading', { name: 'Feed' })).toBeAttached()
   await expectAccessible(stranger)
+  // His only way to sign out. A click fails on whatever another layer covers.
+  await button(stranger, 'Close').click({ trial: true })
   await tapDigits(stranger, '0000')
   await expect(shown(stranger, 'Wrong PIN. Tries left: 4.')).toBeVisible()
 

@@ -19,11 +19,14 @@ export function Unconfirmed(): ReactNode {
   if (step === 'disown') return <HelpPage topic='not_my_account' onBack={back} />
   return (
     <Column flex={1}>
-      <Screen title={t('Feed')} left={null} layout='fill'>
-        <Column aria-hidden paddingHorizontal={16}>
-          <PostSkeleton />
-        </Column>
-      </Screen>
+      {/* A layer of its own, or on a short phone its header covers the sheet's Close. */}
+      <Column flex={1} zIndex={0} collapsable={false}>
+        <Screen title={t('Feed')} left={null} layout='fill'>
+          <Column aria-hidden paddingHorizontal={16}>
+            <PostSkeleton />
+          </Column>
+        </Screen>
+      </Column>
       <ConfirmSheet onForgot={() => setStep('reset')} onDisown={() => setStep('disown')} />
     </Column>
   )

@@ -52,7 +52,7 @@ export function ConfirmSheet({ onForgot, onDisown }: ConfirmSheetProps): ReactNo
             detail={handle ? t('confirmDetail', { handle }) : undefined}
             onPin={confirmSession}
             links={
-              <Row justifyContent='center' flexWrap='wrap'>
+              <Row justifyContent='center' flexWrap='wrap' columnGap={24}>
                 <Button label={pin('forgot')} kind='link' isSmall onPress={onForgot} />
                 {disown}
               </Row>

@@ -31,6 +31,7 @@ function BlockedRow({ id }: { id: string }): ReactNode {
   return (
     <ListRow
       title={name}
+      titleLines={3}
       detail={person.handle ? `@${person.handle}` : undefined}
       leading={<PersonAvatar person={person} />}
       action={

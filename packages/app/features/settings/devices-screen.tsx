@@ -49,7 +49,7 @@ export function DevicesScreen(): ReactNode {
             <Meta
               text={session.isConfirmed ? since : t('unconfirmedSince', { since })}
               tone={session.isConfirmed ? undefined : 'danger'}
-              lines={3}
+              lines={5}
             />
           )
         }
