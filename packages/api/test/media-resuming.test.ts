@@ -43,7 +43,11 @@ async function append(member, path, offset, body, url = server.url) {
 }
 const head = (member, path) => member.call('HEAD', path, undefined, tus)
 const offsetOf = async (path) => Number((await head(awa, path)).headers.get('upload-offset'))
-const finish = async (member, path) => (await member.post(`${path}/finish`)).body
+/** Asks again while it is being converted, as the app does. Each call waits on the server. */
+async function finish(member, path) {
+  const { body } = await member.post(`${path}/finish`)
+  return body.media === null ? finish(member, path) : body
+}
 const partsOf = async (id) =>
   (await listFiles(server.dataDir)).filter((name) => name.startsWith(id))
 
