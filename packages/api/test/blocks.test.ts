@@ -55,7 +55,9 @@ for (const [, me, other] of sides) {
   me.live.send({ type: 'message.send', id, recipientId: other.id, text: 'Salut' })
   await vi.waitUntil(() => other.live.frames.some(({ message }) => message?.id === id), 30_000)
   me.request = (await me.pay('/requests', { payerId: other.id, amount: 500 })).body
+  await me.pay('/sends', { phone: other.phone, amount: 300, pin })
 }
+await server.advance(1)
 
 /** For each route of the API that can show a member: the addresses at which it shows `other`. */
 const reads = {
@@ -87,15 +89,17 @@ const reads = {
   '/media/{key}': (_, other) => [`/media/${other.photoKey}`, `/media/${other.avatarKey}`],
   '/media/{key}/address': (_, other) => [`/media/${other.photoKey}/address`],
   '/notifications': () => ['/notifications'],
+  '/notifications/away': () => ['/notifications/away'],
+  '/claims': () => ['/claims'],
   '/payees': () => ['/payees'],
   '/payees/{id}': (_, other) => [`/payees/${other.id}`],
   '/requests': () => ['/requests'],
   '/requests/{id}': (me, other) => [me, other].map(({ request }) => `/requests/${request.id}`),
 }
 
-/** Routes about oneself or one's own money, whose records outlast a block, and operators' routes. */
+/** Routes about oneself or one's own money, whose records outlast a block, and public and operators' routes. */
 const showsNobodyElse =
-  /^\/(me|health|interests|service|pauses|wallet|transactions|splits|payers|attempts|methods|spending|statements?|providers|stand-in|console|operator|support)\b|\/(unread|settings|availability)$/
+  /^\/(me|health|interests|service|pay-links|pauses|wallet|transactions|splits|payers|attempts|methods|spending|statements?|providers|stand-in|console|operator|support)\b|\/(unread|settings|availability)$/
 
 /** The addresses that answer with something of the other member. */
 async function sightings(me, other) {

@@ -5,6 +5,7 @@ import { NIL as lowestId } from 'uuid'
 import { type PersonRow, personColumns, toPerson } from '../members/person'
 import type { Caller } from '../platform/callers'
 import { toAlert } from './view'
+import { mayShowActorTo } from './visibility'
 
 /** The search for unshown alerts ends once it has passed this many others. */
 const lookBack = 200
@@ -67,7 +68,8 @@ export function mostPressing(unshown: UnshownAlert[]): UnshownAlert | undefined 
 }
 
 export async function readAway(db: Db, caller: Caller, language: Language): Promise<Away | null> {
-  const all = await readUnshown(db, caller.id, isNotOwnSignIn(caller.sessionId))
+  const isForCaller = sql`${isNotOwnSignIn(caller.sessionId)} and ${mayShowActorTo(caller.id)}`
+  const all = await readUnshown(db, caller.id, isForCaller)
   const [newest, oldest] = [all.at(0), all.at(-1)]
   if (!newest || !oldest) return null
   const unshown = withoutOutdated(all)

@@ -5,22 +5,20 @@ import {
   alertEvents,
   idSchema,
   isAlwaysOn,
-  isGrouped,
   type Language,
   maxUnreadCount,
-  outlastsBlock,
   type Page,
 } from '@snp/contract'
 import { type AlertRow, alerts, type Db, users } from '@snp/db'
 import { and, desc, eq, inArray, isNull, lt, notInArray, or, type SQL, sql } from 'drizzle-orm'
 import { type PersonRow, personColumns } from '../members/person'
-import { isVisibleTo } from '../members/visibility'
 import type { Viewer } from '../platform/callers'
 import { day, secondsAfter } from '../platform/clock'
 import { readCursor, toPage } from '../platform/paging'
 import { isNotOwnSignIn } from './away'
 import type { AlertSubject } from './subjects'
 import { toAlert } from './view'
+import { mayShowActorTo } from './visibility'
 
 type Reader = Viewer & { sessionId: string }
 
@@ -31,11 +29,6 @@ const eventsByFilter = {
   money: alertEvents.filter((event) => alertCatalog[event].kind === 'txn'),
   social: alertEvents.filter((event) => !isAlwaysOn(alertCatalog[event].kind)),
 }
-
-/** Listed even when their last actor is hidden. A group then shows another of its members. */
-const lastingEvents = alertEvents.filter(
-  (event) => outlastsBlock({ event, kind: alertCatalog[event].kind }) || isGrouped(event),
-)
 
 function selectAlerts(
   db: Db,
@@ -53,7 +46,7 @@ function selectAlerts(
         eq(alerts.userId, viewer.id),
         which,
         isNotOwnSignIn(viewer.sessionId),
-        or(isNull(alerts.actorId), inArray(alerts.event, lastingEvents), isVisibleTo(viewer.id)),
+        mayShowActorTo(viewer.id),
         ...subjects.map(({ events, isTrue }) =>
           or(notInArray(alerts.event, events), isTrue(viewer)),
         ),
