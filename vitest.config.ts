@@ -32,6 +32,8 @@ const embeddedOnly = [
 const shared = {
   // Loading the server costs more than most files' tests. Each file has a database of its own.
   isolate: false,
+  // Optimising the embedded database's WebAssembly takes longer than it saves in a test.
+  execArgv: ['--liftoff-only'],
   testTimeout: 120_000,
   hookTimeout: 120_000,
   expect: { poll: { timeout: 20_000 } },

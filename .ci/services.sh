@@ -5,9 +5,11 @@ as_root() { if ((EUID == 0)); then "$@"; else sudo "$@"; fi; }
 # PostgreSQL refuses to run as root.
 as_database_user() { if ((EUID == 0)); then (cd / && runuser -u postgres -- "$@"); else "$@"; fi; }
 
+export PATH="$PATH:/usr/sbin:/sbin"
+seaweed="${XDG_CACHE_HOME:-$HOME/.cache}/snp/seaweedfs"
+
 install_programs() {
-  export PATH="$PATH:/usr/sbin:/sbin"
-  local packages=(caddy chromium ffmpeg fonts-noto-color-emoji kannel kannel-extras openssl pgbackrest postgresql systemd)
+  local packages=(caddy chromium-headless-shell ffmpeg fonts-noto-color-emoji kannel kannel-extras openssl pgbackrest postgresql systemd)
   if ! dpkg -s "${packages[@]}" >/dev/null 2>&1; then
     as_root apt-get update -qq
     # RUNLEVEL=1 keeps the packages' own services from starting; the tests start theirs.
@@ -15,9 +17,10 @@ install_programs() {
       apt-get install -qq -y --no-install-recommends "${packages[@]}" >/dev/null
   fi
 
-  local seaweed="${XDG_CACHE_HOME:-$HOME/.cache}/snp/seaweedfs"
   [[ -x $seaweed/bin/weed ]] || micromamba create -q -y -p "$seaweed" -c conda-forge seaweedfs
+}
 
+find_programs() {
   local postgres_bin
   postgres_bin=$(printf '%s\n' /usr/lib/postgresql/*/bin | sort -V | tail -n 1)
   export PATH="$PATH:$postgres_bin:$seaweed/bin"
