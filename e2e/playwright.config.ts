@@ -10,6 +10,8 @@ export default defineConfig({
   reporter: 'line',
   use: {
     actionTimeout: 20_000,
+    // Requests that pass through a worker cannot be cut or delayed by a test.
+    serviceWorkers: 'block',
     launchOptions: {
       // The whole browser draws a window for each phone, which nearly doubles a test's cost.
       executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium-headless-shell'),

@@ -5,7 +5,7 @@ test('the console and the API docs run under the content security policy', async
   server,
 }) => {
   const blocked = watchPolicy(page)
-  await page.goto(`${server.url}/docs`)
+  await page.goto(`${server.url}/docs#/sends/post_sends`)
   await expect(page.getByText('/sends', { exact: true })).toBeVisible()
   await page.goto(`${server.url}/console/`)
   await expect(page.getByLabel('Password')).toBeVisible()

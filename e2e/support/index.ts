@@ -54,6 +54,7 @@ export const test = base.extend<Fixtures, { server: Server; isSeeded: boolean }>
         baseURL: server.url,
         ...options,
       })
+      await context.addInitScript(announceConnectionChanges)
       const page = await context.newPage()
       pages.push(page)
       page.on('pageerror', (error) => crashes.push(error.stack ?? error.message))
@@ -70,6 +71,13 @@ export const test = base.extend<Fixtures, { server: Server; isSeeded: boolean }>
     expect(crashes).toEqual([])
   },
 })
+
+/** Runs in the page. The whole browser does this by itself, and its headless shell does not. */
+function announceConnectionChanges() {
+  for (const name of ['online', 'offline']) {
+    addEventListener(name, () => navigator.connection.dispatchEvent(new Event('change')))
+  }
+}
 
 /** Signs the member in from the page's next load. */
 export function saveSession(page: Page, { id, token }: Pick<Member, 'id' | 'token'>) {

@@ -17,7 +17,8 @@ export async function serveSinglePage(
         immutable: true,
         // Every other file has its content's hash in its name.
         setHeaders(reply, path) {
-          if (/index\.html(\.\w+)?$/.test(path)) reply.header('cache-control', 'no-cache')
+          if (/(index\.html|worker\.js)(\.\w+)?$/.test(path))
+            reply.header('cache-control', 'no-cache')
         },
       })
       scope.setNotFoundHandler((_, reply) => reply.code(200).sendFile('index.html'))

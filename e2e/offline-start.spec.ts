@@ -1,0 +1,18 @@
+import { expect, shown, test } from './support'
+import { savedQueries } from './support/offline'
+
+test('a browser that has been here before opens any screen with no network', async ({
+  member,
+  openApp,
+}) => {
+  const page = await openApp(await member({ balance: 7_000 }), 'wallet', {
+    serviceWorkers: 'allow',
+  })
+  await expect.poll(() => savedQueries(page)).toContain('"balance":7000')
+  await page.evaluate(() => navigator.serviceWorker.ready)
+
+  await page.context().setOffline(true)
+  await page.goto('/app/wallet?never=visited')
+  await expect(shown(page, '7,000')).toBeVisible()
+  await expect(shown(page, "You're offline")).toBeVisible()
+})
