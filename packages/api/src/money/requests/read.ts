@@ -1,6 +1,6 @@
 import type { MoneyRequest, Page, PageQuery } from '@snp/contract'
 import { type Db, type MoneyRequestRow, moneyRequests, users } from '@snp/db'
-import { and, desc, eq, gt, or, type SQL, sql } from 'drizzle-orm'
+import { type AnyColumn, and, desc, eq, gt, type SQL, type SQLWrapper, sql } from 'drizzle-orm'
 import { personColumns } from '../../members/person'
 import { isVisibleTo } from '../../members/visibility'
 import type { Deps } from '../../platform/deps'
@@ -12,13 +12,6 @@ const { requesterId, payerId, createdAt } = moneyRequests
 
 export function isOpenAt(now: Date): SQL | undefined {
   return and(eq(moneyRequests.status, 'open'), gt(moneyRequests.expiresAt, now))
-}
-
-function isBetween(one: string, other: string): SQL | undefined {
-  return or(
-    and(eq(requesterId, one), eq(payerId, other)),
-    and(eq(requesterId, other), eq(payerId, one)),
-  )
 }
 
 /** Paying, declining and cancelling all take this lock, so only the first of them happens. */
@@ -33,13 +26,24 @@ async function selectRequests(
   which: SQL | undefined,
   limit: number,
 ): Promise<MoneyRequest[]> {
+  const newestFirst = [desc(createdAt), desc(moneyRequests.id)]
+  // Each direction is read from its own index, so a long history costs no more.
+  const newestOf = (own: AnyColumn, other: AnyColumn): SQLWrapper =>
+    db
+      .select({ id: moneyRequests.id })
+      .from(moneyRequests)
+      .innerJoin(users, eq(users.id, other))
+      .where(and(eq(own, memberId), isVisibleTo(memberId), which))
+      .orderBy(...newestFirst)
+      .limit(limit)
+  const ids = sql`array(${newestOf(requesterId, payerId)} union all ${newestOf(payerId, requesterId)})`
   const otherId = sql`case when ${payerId} = ${memberId} then ${requesterId} else ${payerId} end`
   const rows = await db
     .select({ row: moneyRequests, other: personColumns })
     .from(moneyRequests)
     .innerJoin(users, eq(users.id, otherId))
-    .where(and(or(eq(requesterId, memberId), eq(payerId, memberId)), isVisibleTo(memberId), which))
-    .orderBy(desc(createdAt), desc(moneyRequests.id))
+    .where(sql`${moneyRequests.id} = any(${ids})`)
+    .orderBy(...newestFirst)
     .limit(limit)
   return rows.map(({ row, other }) => toMoneyRequest(vault, clock.now(), row, other))
 }
@@ -61,7 +65,7 @@ export async function listRequests(
 ): Promise<Page<MoneyRequest>> {
   const which = and(
     status && isOpenAt(deps.clock.now()),
-    counterpartyId ? isBetween(memberId, counterpartyId) : undefined,
+    counterpartyId ? eq(users.id, counterpartyId) : undefined,
     isPast(cursor, createdAt, moneyRequests.id),
   )
   const requests = await selectRequests(deps, memberId, which, limit + 1)
