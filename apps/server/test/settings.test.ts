@@ -59,6 +59,16 @@ describe('settings', () => {
     ])
   })
 
+  test('SMS has a small budget by default, and countries are read as people type them', () => {
+    expect(read({ SMS_COUNTRIES: 'sn, CI' }).SMS).toEqual({
+      DAILY_BUDGET: 2_000,
+      COUNTRIES: ['CI', 'SN'],
+    })
+    expect(problemsOf({ SMS_COUNTRIES: 'SN,FR' })).toEqual([
+      expect.stringMatching(/^SMS_COUNTRIES must be some of BJ/),
+    ])
+  })
+
   test.each([
     [{ PUBLIC_URL: 'http://wallet.example' }, 'PUBLIC_URL must be an https address'],
     [{ SERVICE_TERMS_URL: '' }, 'SERVICE_TERMS_URL is not set'],

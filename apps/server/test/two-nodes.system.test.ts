@@ -4,6 +4,7 @@ import {
   createClient,
   openSocket,
   uncommonPin as pin,
+  randomPhone,
   startObjectStore,
   uploadPhoto,
 } from '@snp/api/testing'
@@ -23,7 +24,7 @@ const bucket = {
   S3_ACCESS_KEY_ID: store.settings.accessKeyId,
   S3_SECRET_ACCESS_KEY: store.settings.secretAccessKey,
 }
-const { urls, nodes, env, folder, db, sql, postgres, mtn, startNode, signIn, signUp } =
+const { urls, nodes, env, folder, db, sql, postgres, mtn, startNode, signIn, kannel, signUp } =
   await startCluster(bucket, { isArchived: true })
 const send = (from, to, amount, note?) =>
   from.pay('/sends', { recipientId: to.id, amount, note, pin })
@@ -48,6 +49,28 @@ test('a member signs in, tops up and sends on one node, and is seen live on the 
   for (const secret of [awa.token, awa.phone.slice(4), 'Loyer', url.split('=')[1]]) {
     expect(log).not.toContain(secret)
   }
+})
+
+test('an alert that no app showed and an invitation each go through Kannel once', async () => {
+  const [awa, kofi] = await Promise.all([signUp(10_000), signUp()])
+  const textsTo = (phone) =>
+    kannel.messages
+      .filter(({ to, text }) => to === phone && !text.includes('sign-in code'))
+      .map(({ text }) => text)
+  await kofi.on[0].put('/me/preferences', { language: 'fr', theme: 'system' })
+  await Promise.all(awa.on.map((node) => send(node, kofi, 2_500)))
+  // The clock of `serve` cannot be moved, so the minute passes in the database.
+  await sql(
+    "update notifications set text_due_at = text_due_at - interval '1 minute' where user_id = $1",
+    [kofi.id],
+  )
+  const folded = ['Wallet Sénégal : Vous avez recu 5 000 XOF en 2 paiements.']
+  await expect.poll(() => textsTo(kofi.phone)).toEqual(folded)
+
+  const phone = randomPhone()
+  await awa.on[1].pay('/sends', { phone, amount: 1_000, pin })
+  await expect.poll(() => textsTo(phone)).toEqual([expect.stringContaining(`${env.PUBLIC_URL}/c/`)])
+  expect(textsTo(kofi.phone)).toEqual(folded)
 })
 
 test('plain HTTP gets no answer, and serve does not start without TLS or a proxy', async () => {
@@ -83,6 +106,7 @@ test('metrics are on their own port, and each node hears the other', async () =>
   const read = async () => (await fetch(address)).text()
   await expect.poll(read).toMatch(/^snp_ledger_audit_timestamp_seconds [1-9]/m)
   expect(await read()).toContain('\nsnp_live_peers 1\n')
+  expect(await read()).toContain('\nsnp_sms_today{share="invitations",outcome="sent"} 1\n')
   expect((await createClient(urls[0]).get('/metrics')).status).toBe(404)
 })
 

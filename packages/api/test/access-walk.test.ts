@@ -52,8 +52,10 @@ describe('every route', () => {
       'GET /interests',
       'GET /pay-links/{id}',
       'GET /service',
+      'GET /stand-in/samples',
       'POST /auth/otp',
       'POST /auth/verify',
+      'POST /stand-in/samples/{id}/session',
       'POST /support/sign-in',
     ])
   })

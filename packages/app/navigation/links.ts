@@ -9,6 +9,7 @@ import {
 import * as Linking from 'expo-linking'
 import { useEffect } from 'react'
 import { Platform } from 'react-native'
+import { demoFrame } from '../services/frame'
 import { serverUrl } from '../services/http'
 import { usePreferences } from '../stores/preferences'
 import { navigationRef } from './go'
@@ -61,6 +62,8 @@ export function useWaitingLink(): string | null {
 export function createLinking(screenPaths: typeof paths): LinkingOptions<Routes> {
   paths = screenPaths
   return {
+    // Frames share their tab's history, so Back on one of the demo's phones would move the other.
+    enabled: !demoFrame,
     prefixes: [Linking.createURL('/'), `${serverUrl}/${webBase}`],
     getInitialURL: takeWaitingLink,
     // By default a link rewrites the screen in front, even the recipient of a send under way.

@@ -13,6 +13,7 @@ import { translate, useStrings } from '../i18n/strings'
 import { go } from '../navigation/go'
 import type { TabRoutes } from '../navigation/routes'
 import { navigationStrings } from '../navigation/strings'
+import { demoFrame } from '../services/frame'
 import { ScreenBoundary } from './fallbacks'
 import { type Tab, tabs } from './tabs'
 
@@ -90,6 +91,7 @@ export function Tabs(): ReactNode {
     <FloatingBarContext value={metrics.tabBarHeight + barMargin + useUnderWayPillHeight()}>
       <ResumeWaitingSend />
       <Navigator.Navigator
+        initialRouteName={demoFrame ? 'Wallet' : undefined}
         screenOptions={{ headerShown: false }}
         screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
         tabBar={(props) => <TabBar {...props} />}

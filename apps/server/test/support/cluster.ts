@@ -88,7 +88,21 @@ export async function startCluster(settings = {}, database = {}) {
   }
 
   const sql = (text: string, values = []) => db.run({ name: '', text }, values)
-  return { urls, nodes, env, folder, db, sql, postgres, relay, mtn, startNode, signIn, signUp }
+  return {
+    urls,
+    nodes,
+    env,
+    folder,
+    db,
+    sql,
+    postgres,
+    relay,
+    mtn,
+    kannel,
+    startNode,
+    signIn,
+    signUp,
+  }
 }
 
 export type Cluster = Awaited<ReturnType<typeof startCluster>>

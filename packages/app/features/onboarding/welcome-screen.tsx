@@ -25,6 +25,7 @@ import { PayLinkIntro } from './pay-link-intro'
 import { Pitch } from './pitch'
 import { onboardingStrings } from './strings'
 import { TermsAtSignUp } from './terms'
+import { TrySample } from './try-sample'
 
 interface WelcomeScreenProps {
   typed: string
@@ -73,7 +74,12 @@ export function WelcomeScreen({ typed, onType, onCodeSent }: WelcomeScreenProps)
           <Button label={t('otherLanguage')} kind='link' isSmall onPress={switchLanguage} />
         </Column>
       }
-      footer={<Button label={common('continue')} isLoading={request.isPending} onPress={submit} />}
+      footer={
+        <>
+          <Button label={common('continue')} isLoading={request.isPending} onPress={submit} />
+          <TrySample />
+        </>
+      }
     >
       <PayLinkIntro>
         <ClaimIntro>

@@ -1,4 +1,8 @@
 import { usePreferences } from '../../stores/preferences'
+import { demoFrame } from '../frame'
+
+/** The demo's two phones share a tab, and each needs a sign-in of its own. */
+const keyOf = (name: string): string => (demoFrame ? `${demoFrame.name}/${name}` : name)
 
 /** Another tab may have left a member of its own there. */
 function removeLastingCopy(key: string): void {
@@ -7,17 +11,20 @@ function removeLastingCopy(key: string): void {
 
 /** A browser has no keychain, so each tab has its own sign-in, unless its member chose to stay. */
 export const secureStore = {
-  async read(key: string): Promise<string | null> {
+  async read(name: string): Promise<string | null> {
+    const key = keyOf(name)
     const value = sessionStorage.getItem(key) ?? localStorage.getItem(key)
     if (value !== null) sessionStorage.setItem(key, value)
     return value
   },
-  async write(key: string, value: string): Promise<void> {
+  async write(name: string, value: string): Promise<void> {
+    const key = keyOf(name)
     if (usePreferences.getState().staysSignedIn) localStorage.setItem(key, value)
     else removeLastingCopy(key)
     sessionStorage.setItem(key, value)
   },
-  async remove(key: string): Promise<void> {
+  async remove(name: string): Promise<void> {
+    const key = keyOf(name)
     removeLastingCopy(key)
     sessionStorage.removeItem(key)
   },

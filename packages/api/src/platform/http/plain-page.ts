@@ -8,6 +8,7 @@ export interface PlainPage {
   title: string
   body: string
   script?: string
+  style?: string
 }
 
 const style = `
@@ -39,14 +40,14 @@ export function sendPlainPage(reply: FastifyReply, page: PlainPage): FastifyRepl
     .headers({
       'cache-control': 'no-store',
       'x-frame-options': 'SAMEORIGIN',
-      'content-security-policy': `default-src 'none'; style-src ${own}; script-src ${own}; form-action 'self'; frame-ancestors 'self'`,
+      'content-security-policy': `default-src 'none'; style-src ${own}; script-src ${own}; connect-src 'self'; frame-src 'self'; form-action 'self'; frame-ancestors 'self'`,
     })
     .send(`<!doctype html>
 <html lang="${page.language}">
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <title>${page.title}</title>
-<style nonce="${nonce}">${style}</style>
+<style nonce="${nonce}">${style}${page.style ?? ''}</style>
 <main><h1>${page.title}</h1>${page.body}</main>
 ${page.script ? `<script nonce="${nonce}">${page.script}</script>` : ''}
 </html>`)
