@@ -74,6 +74,7 @@ export async function planTour(member) {
     [`transactions/${reversed.id}`],
     [`attempts/${sent.id}`],
     ['top-up'],
+    [`top-up-and-send?to=${friend.id}&amount=500000`],
     ['withdraw', /^MTN MoMo ··/],
     ['history'],
     ['methods'],

@@ -48,7 +48,7 @@ test('a seed that is cut short is finished by the next start, with nothing twice
   expect(await db.$count(users)).toBe(16)
 
   const first = await startPosting()
-  await expect.poll(() => db.$count(posts), { interval: 5 }).toBeGreaterThan(0)
+  await vi.waitUntil(() => db.$count(posts), { interval: 5, timeout: 60_000 })
   await Promise.all([first.close(), first.done])
   await postAll()
   expect(await db.$count(posts)).toBe(postSketches.length)

@@ -4,6 +4,7 @@ import { and, eq, lte, not, type SQL, sql } from 'drizzle-orm'
 import { readMe, saveSettings } from '../members/profile'
 import type { Caller } from '../platform/callers'
 import { hour } from '../platform/clock'
+import { onPool } from '../platform/deps'
 import type { Api } from '../platform/domain'
 import { found, refuse } from '../platform/refusal'
 import { isNotOwnSignIn, markShown, readAway, shown } from './away'
@@ -20,7 +21,11 @@ export function registerAlerts({ deps, route, scheduler }: Api, subjects: AlertS
     run: () => pruneSocialAlerts(db, clock.now()),
   })
   scheduler.add({ name: 'texts', run: () => sendDueTexts(deps) })
-  scheduler.add({ name: 'give-up-texts', everySeconds: hour, run: () => giveUpOldTexts(deps) })
+  scheduler.add({
+    name: 'give-up-texts',
+    everySeconds: hour,
+    run: () => giveUpOldTexts(onPool(deps, 'background')),
+  })
 
   async function markRead({ id, sessionId }: Caller, which: SQL): Promise<void> {
     await db

@@ -2,8 +2,8 @@ import { z } from 'zod'
 import type { Probe } from '../shared/adapter'
 import { fault } from '../shared/fault'
 import { addressSchema } from '../shared/settings'
+import { isGsmText } from '../shared/sms-alphabet'
 import { createWire, timeoutsMs, type WireOptions } from '../shared/wire'
-import { isGsmText } from './alphabet'
 import type { SmsGateway } from './gateway'
 
 export const kannelSettingsSchema = z.object({
