@@ -1,5 +1,4 @@
-import { serviceLimits } from '@snp/contract'
-import { countSmsParts } from '@snp/providers'
+import { countSmsParts, serviceLimits } from '@snp/contract'
 import { expect, test } from 'vitest'
 import { noticeTexts } from '../src/account/notices'
 import { codeTexts } from '../src/account/sign-in/codes'

@@ -1,5 +1,4 @@
-import { alertCatalog, mustBeShown } from '@snp/contract'
-import { countSmsParts } from '@snp/providers'
+import { alertCatalog, countSmsParts, mustBeShown } from '@snp/contract'
 import { beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest'
 import { allowSignInsAfterRestore } from '../src/account/sign-in/code-limits'
 import { sendDueTexts } from '../src/alerts/texts'

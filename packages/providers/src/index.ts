@@ -1,5 +1,4 @@
 export type * from './provider'
 export { lengthen, shorten } from './shared/formats'
-export { countSmsParts, toCheapText } from './shared/sms-alphabet'
 export type * from './sms/gateway'
 export * from './stand-in'

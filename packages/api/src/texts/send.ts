@@ -1,6 +1,5 @@
-import { dayOf, type Language, say, type Wording } from '@snp/contract'
+import { countSmsParts, dayOf, type Language, say, toCheapText, type Wording } from '@snp/contract'
 import type { TextShare } from '@snp/db'
-import { countSmsParts, toCheapText } from '@snp/providers'
 import type { Deps } from '../platform/deps'
 import { refundBudget, spendBudget } from './budget'
 

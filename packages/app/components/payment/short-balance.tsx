@@ -1,6 +1,5 @@
 import { shortfallOf, type Wallet } from '@snp/contract'
-import { Chip, Row } from '@snp/ui'
-import Plus from 'lucide-react-native/icons/plus'
+import { Button } from '@snp/ui'
 import type { ReactNode } from 'react'
 import { defineStrings, useStrings } from '../../i18n/strings'
 import { goInstead } from '../../navigation/go'
@@ -28,13 +27,12 @@ export function ShortBalance({ amount, wallet, returnTo }: ShortBalanceProps): R
   const shortfall = shortfallOf(amount, wallet)
   if (!shortfall) return null
   return (
-    <Row>
-      <Chip
-        icon={Plus}
-        label={t('wayOut', { amount: shortfall.missing })}
-        isDisabled={isOffline}
-        onPress={() => goInstead('TopUpAndSend', { ...returnTo, amount: String(amount) })}
-      />
-    </Row>
+    <Button
+      kind='secondary'
+      isSmall
+      label={t('wayOut', { amount: shortfall.missing })}
+      isDisabled={isOffline}
+      onPress={() => goInstead('TopUpAndSend', { ...returnTo, amount: String(amount) })}
+    />
   )
 }

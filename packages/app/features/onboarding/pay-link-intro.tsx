@@ -11,8 +11,8 @@ import { useWaitingLink } from '../../navigation/links'
 const strings = defineStrings('pay-link-intro', {
   pay: { en: 'Pay {name}', fr: 'Payer {name}' },
   how: {
-    en: 'Enter your number to sign in or sign up. You will review this payment before anything is sent.',
-    fr: 'Saisissez votre numéro pour vous connecter ou vous inscrire. Vous vérifierez ce paiement avant tout envoi.',
+    en: 'Sign in or sign up, then review the payment.',
+    fr: 'Identifiez-vous, puis vérifiez le paiement.',
   },
 })
 

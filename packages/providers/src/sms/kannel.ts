@@ -1,8 +1,8 @@
+import { isGsmText } from '@snp/contract'
 import { z } from 'zod'
 import type { Probe } from '../shared/adapter'
 import { fault } from '../shared/fault'
 import { addressSchema } from '../shared/settings'
-import { isGsmText } from '../shared/sms-alphabet'
 import { createWire, timeoutsMs, type WireOptions } from '../shared/wire'
 import type { SmsGateway } from './gateway'
 
