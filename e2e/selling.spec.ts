@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test'
+import { uploadPhoto } from '@snp/api/testing/media'
 import { button, expect, shown, tapDigits, test, untilLive } from './support'
 import { rows } from './support/money'
 
@@ -91,4 +92,34 @@ test('a stall shows each payment, even through a dropped socket, and History fin
   await untilLive(buyer)
   await fatou.send(koffi, 300)
   await expect(group(buyer, 'Totals')).toHaveText(/in300 XOF.*out1,700 XOF3 completed/)
+})
+
+test('a post is paid at its present price, and its author sees who paid', async ({
+  member,
+  openApp,
+}) => {
+  const koffi = await member({ balance: 50_000, displayName: 'Koffi Yao' })
+  const fatou = await member()
+  const draft = { kind: 'post', caption: 'Pagne wax', price: 12_500 }
+  const { body: post } = await fatou.post('/posts', {
+    ...draft,
+    mediaKeys: [await uploadPhoto(fatou)],
+  })
+  const [buyer, seller] = await Promise.all(
+    [koffi, fatou].map((each) => openApp(each, `posts/${post.id}`)),
+  )
+  await button(buyer, /^Pay 12,500/).click()
+  await fatou.patch(`/posts/${post.id}`, { price: 14_000 })
+  await expect(shown(buyer, 'The price is now 14,000 XOF. Nothing was paid.')).toBeVisible()
+  await buyer.getByRole('dialog').getByRole('button', { name: 'Pay 14,000' }).click()
+  await confirmSend(buyer)
+  await button(seller, '14,000 XOF · 1 payment').click()
+  await fatou.patch(`/posts/${post.id}`, { caption: 'Vendu', isSold: true })
+  await expect(rows(seller)).toHaveText([/Koffi Yao.*Pagne wax\+14,000/])
+  await rows(seller).click()
+  for (const page of [buyer, seller]) {
+    await expect(button(page, /^Picture of the post For this post Pagne wax$/)).toBeVisible()
+  }
+  await button(seller, 'Message').click()
+  await expect(seller).toHaveURL(new RegExp(`chats/${koffi.id}`))
 })

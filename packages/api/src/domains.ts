@@ -24,6 +24,7 @@ import { removeMarksBetween } from './posts/counts'
 import { readRecentPictures } from './posts/explore/pictures'
 import { registerExplore } from './posts/explore/routes'
 import { registerFeed } from './posts/feed/routes'
+import { paidPostsOf, registerPaidPosts } from './posts/paid/routes'
 import { registerPosts } from './posts/routes'
 import { registerStories } from './posts/stories/routes'
 import { maySeePostWithId } from './posts/visibility'
@@ -41,7 +42,7 @@ export const domains: Domain[] = [
   asSocial((api) => registerPeople(api, readRecentPictures, removeMarksBetween)),
 
   registerWallet,
-  registerSends,
+  (api) => registerSends(api, paidPostsOf(api.deps)),
   registerHeld,
   registerRequests,
   registerSplits,
@@ -55,6 +56,7 @@ export const domains: Domain[] = [
   asSocial(registerFeed),
   asSocial(registerStories),
   asSocial(registerExplore),
+  asSocial(registerPaidPosts),
 
   registerChat,
 

@@ -1,15 +1,16 @@
 import { randomUUID } from 'node:crypto'
 import { historyLimits } from '@snp/contract'
-import { runningTotals } from '@snp/db'
-import { sql } from 'drizzle-orm'
+import { posts, runningTotals } from '@snp/db'
+import { eq, sql } from 'drizzle-orm'
 import { expect, test } from 'vitest'
 import { addSampleOperators } from '../src/demo/operators'
 import { createSender } from '../src/money/sends/sender'
 import { runningTotalStride } from '../src/money/wallet/running-totals'
 import { createDice } from './simulation/dice'
-import { idsOf, pin, readAll, startServer } from './support'
+import { idsOf, pin, readAll, startServer, uploadPhoto } from './support'
 import { supportDesk } from './support/operator'
 import { payer } from './support/payer'
+import { publish } from './support/posts'
 
 const server = await startServer()
 await addSampleOperators(server.deps)
@@ -158,7 +159,7 @@ async function live(dice, awa, others) {
     sendBack: 3,
     reverse: 2,
     reversePart: 1,
-    hold: 0,
+    hold: 4,
     transfer: 4,
   }
   for (let step = 0; step < 60; step++) {
@@ -185,7 +186,7 @@ test.each([1, 2])('totals agree with the ledger, whatever the filter (seed %i)',
   const sum = (rows) => rows.reduce((total, { moved }) => total + Math.abs(moved), 0)
   const dayIn = (offset, { at }) => new Date(at + offset * 60_000).toISOString().slice(0, 10)
   expect(booked.map(({ type, status }) => `${type}.${status}`)).toEqual(
-    expect.arrayContaining(['send.reversed']),
+    expect.arrayContaining(['send.reversed', 'send.pending']),
   )
   expect(booked.some(({ returns }) => returns)).toBe(true)
   expect(booked.some((row) => dayIn(0, row) !== dayIn(60, row))).toBe(true)
@@ -222,4 +223,91 @@ test.each([1, 2])('totals agree with the ledger, whatever the filter (seed %i)',
       sentBack: sum(booked.filter(({ returns }) => idsOf(incoming).includes(returns))),
     })
   }
+})
+
+const pictureOn = async (member, id) =>
+  (await member.get(`/transactions/${id}/thumbnail`)).body.picture
+
+test('a post is paid only to its author, at its present price, while it is for sale', async () => {
+  const [buyer, seller, other] = await Promise.all(
+    [90_000, 0, 0].map((balance) => server.member({ balance })),
+  )
+  const { id: postId } = await publish(seller, { price: 12_500 })
+  const forFriends = await publish(seller, { audience: 'friends' })
+  const pay = async (amount, key?) => (await buyer.send(seller, amount, { postId }, key)).body
+  const key = randomUUID()
+  const paid = await pay(12_500, key)
+
+  await seller.patch(`/posts/${postId}`, { price: 14_000 })
+  expect(await pay(12_500)).toMatchObject({
+    code: 'price_changed',
+    message: 'The price is now 14,000 XOF. Nothing was paid.',
+  })
+  expect((await buyer.send(other, 14_000, { postId })).body.code).toBe('post_unavailable')
+  expect((await buyer.send(seller, 500, { postId: forFriends.id })).body.code).toBe(
+    'post_unavailable',
+  )
+  expect(
+    (await buyer.pay('/sends', { phone: seller.phone, amount: 500, postId, pin })).status,
+  ).toBe(400)
+  await seller.patch(`/posts/${postId}`, { isSold: true })
+  expect((await pay(14_000)).code).toBe('post_sold')
+  expect(await pay(12_500, key)).toEqual(paid)
+  expect((await buyer.send(seller, 12_500, {}, key)).body.code).toBe('idempotency_key_reused')
+  expect(await buyer.balance()).toBe(77_500)
+})
+
+test('no payment arrives after the seller is told that her post is sold', async () => {
+  const [buyer, seller] = [await server.member({ balance: 500_000 }), await server.member()]
+  for (let round = 0; round < 5; round++) {
+    const { id: postId } = await publish(seller, { price: 100 })
+    async function payUntilRefused() {
+      const { status } = await buyer.send(seller, 100, { postId })
+      return status === 201 ? 1 + (await payUntilRefused()) : 0
+    }
+    const paying = Promise.all([1, 2, 3].map(payUntilRefused))
+    await seller.patch(`/posts/${postId}`, { isSold: true })
+    const { count } = await totalsOf(seller, { postId })
+    expect((await paying).reduce((sum, paid) => sum + paid)).toBe(count)
+  }
+})
+
+test('both receipts keep a post’s picture and words, until its author leaves', async () => {
+  const [buyer, guest, seller] = await Promise.all(
+    [9_000, 9_000, 0].map((balance) => server.member({ balance })),
+  )
+  const { id: postId } = await publish(seller, {
+    caption: 'Mariage d’Aïcha',
+    mediaKeys: [await uploadPhoto(seller)],
+  })
+  const { body: gift } = await buyer.send(seller, 5_000, { postId })
+  await seller.patch(`/posts/${postId}`, { caption: 'Merci' })
+  const { body: second } = await guest.send(seller, 2_000, { postId })
+  await seller.pay(`/transactions/${second.pairId}/send-back`, { pin })
+  await guest.send(seller, 700)
+  expect(await totalsOf(seller, { postId })).toEqual({
+    count: 3,
+    moneyIn: 7_000,
+    moneyOut: 2_000,
+    sentBack: 2_000,
+  })
+  expect(idsOf(await listOf(buyer, { postId }))).toEqual([gift.id])
+
+  const setStatus = (status) => server.db.update(posts).set({ status }).where(eq(posts.id, postId))
+  await setStatus('hidden')
+  expect(await pictureOn(buyer, gift.id)).toBeNull()
+  await setStatus('visible')
+  await seller.delete(`/posts/${postId}`)
+  await server.advance(3_600)
+  for (const member of [buyer, seller]) {
+    const found = await listOf(member, { q: 'mariage' })
+    expect(found).toMatchObject([{ postId, postCaption: 'Mariage d’Aïcha' }])
+    expect(await pictureOn(member, found[0].id)).toMatch(/^data:image\/webp;base64,UklGR/)
+  }
+
+  await seller.send(guest, 5_700)
+  await seller.delete('/me', { pin })
+  await server.advance(60)
+  expect(await listOf(buyer, { postId })).toMatchObject([{ postCaption: null }])
+  expect(await pictureOn(buyer, gift.id)).toBeNull()
 })

@@ -70,6 +70,7 @@ export type Routes = {
   EditPrice: { id: string }
   SharePost: { id: string }
   SavedPosts: undefined
+  PostPayments: { id: string }
   Likes: { id: string }
   Stories: { authorId: string; storyId?: string }
   StoryViewers: { id: string }

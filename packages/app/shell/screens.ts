@@ -10,6 +10,7 @@ import { KnownPeopleScreen } from '../features/discover/known-people'
 import { InterestScreen, TagScreen } from '../features/discover/topic-screens'
 import { ScanScreen } from '../features/get-paid/scan-screen'
 import { GetPaidScreen } from '../features/get-paid/screen'
+import { PostPaymentsScreen } from '../features/history/post-payments-screen'
 import { HistoryScreen } from '../features/history/screen'
 import { LinkCardScreen } from '../features/methods/link-card-screen'
 import { LinkNumberScreen } from '../features/methods/link-number-screen'
@@ -116,6 +117,7 @@ export const screens: Screens = {
   EditPrice: { getComponent: () => EditPriceSheet, path: 'posts/:id/price', options: asSheet },
   SharePost: { getComponent: () => SharePostSheet, path: 'posts/:id/share', options: asSheet },
   SavedPosts: { getComponent: () => SavedPostsScreen, path: 'saved' },
+  PostPayments: { getComponent: () => PostPaymentsScreen, path: 'posts/:id/payments' },
   Likes: { getComponent: () => LikesScreen, path: 'posts/:id/likes' },
   Stories: {
     getComponent: () => StoriesScreen,

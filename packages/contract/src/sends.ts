@@ -55,6 +55,8 @@ export const sendRoutes = {
         phone: phoneSchema.optional(),
         amount: amountSchema,
         note: noteSchema.nullish(),
+        /** A post or story of the recipient's. If it has a price, that must be the amount. */
+        postId: idSchema.nullish(),
         pin: pinSchema,
       })
       .refine(({ recipientId, phone }) => !recipientId !== !phone, {

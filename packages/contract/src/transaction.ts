@@ -112,6 +112,10 @@ export const transactionSchema = z.object({
   methodId: idSchema.nullable(),
   method: z.object({ kind: openEnum(methodKindSchema.options), lastDigits: z.string() }).nullable(),
   note: z.string().nullable(),
+  /** The post or story that it paid, or whose payment it sends back. */
+  postId: idSchema.nullable(),
+  /** That post's words when it was paid. */
+  postCaption: z.string().nullable(),
   providerRef: z.string().nullable(),
   nextStep: z
     .object({

@@ -44,6 +44,7 @@ const historySearch = historyFilter.extend({
   /** A name or handle, an amount, a reference, or words of a note. */
   q: textSchema(historyLimits.searchLength).optional(),
   counterpartyId: idSchema.optional(),
+  postId: idSchema.optional(),
 })
 export type HistorySearch = z.infer<typeof historySearch>
 

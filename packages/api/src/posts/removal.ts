@@ -2,6 +2,7 @@ import { comments, type Db, likes, posts, savedPosts, storyViews } from '@snp/db
 import { and, eq, sql } from 'drizzle-orm'
 import { type Commit, tellWatchers } from '../platform/commit'
 import { lockPostOfComment, shiftCommentCount } from './comments'
+import { eraseKeepsakes } from './paid/keepsakes'
 import { erasePosts } from './write'
 
 export type Sight = 'visible' | 'hidden'
@@ -45,6 +46,7 @@ export async function removePostsOfMember(tx: Db, memberId: string): Promise<voi
       union select post_id from comments where author_id = ${memberId})
     order by id for no key update`)
   await erasePosts(tx, eq(posts.authorId, memberId))
+  await eraseKeepsakes(tx, memberId)
   await tx.rows(sql`with gone as (delete from ${likes} where user_id = ${memberId} returning post_id)
     update posts set like_count = like_count - 1 from gone where posts.id = gone.post_id`)
   await tx.rows(sql`with gone as (

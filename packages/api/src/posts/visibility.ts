@@ -9,8 +9,11 @@ import {
 import type { Viewer } from '../platform/callers'
 import { found, refuse } from '../platform/refusal'
 
+/** A viewer whose id may be a column, to ask for many at once. */
+type AnyViewer = Pick<Viewer, 'now'> & { id: string | SQLWrapper }
+
 /** The post's own side of the rule, for a query of authors whom the viewer follows. */
-export function isOpenTo({ id, now }: Viewer): SQL {
+export function isOpenTo({ id, now }: AnyViewer): SQL {
   return sql`(${posts.status} = 'visible'
     and (${posts.expiresAt} is null or ${posts.expiresAt} > ${now.toISOString()})
     and (${posts.audience} = 'everyone' or ${posts.authorId} = ${id}
@@ -18,7 +21,7 @@ export function isOpenTo({ id, now }: Viewer): SQL {
 }
 
 /** The one rule for seeing a post or story, in a query that joins `users` as its author. */
-export function maySee(viewer: Viewer): SQL {
+export function maySee(viewer: AnyViewer): SQL {
   return sql`(${isOpenTo(viewer)} and ${isSelfOrVisibleTo(viewer.id)} and ${sharesWith(viewer.id)})`
 }
 

@@ -17,10 +17,11 @@ import {
   type PostRow,
   posts,
   postTerms,
+  postThumbnails,
   savedPosts,
   storyViews,
 } from '@snp/db'
-import { and, eq, ne, type SQL, sql } from 'drizzle-orm'
+import { and, eq, inArray, ne, type SQL, sql } from 'drizzle-orm'
 import { v7 as uuid } from 'uuid'
 import { attachMedia, releaseMedia } from '../media'
 import type { Viewer } from '../platform/callers'
@@ -139,6 +140,8 @@ export async function editPost(
     const { caption = before.caption, price = before.price } = edit
     const isSold = price !== null && (edit.isSold ?? before.isSold)
     if (price !== before.price || isSold !== before.isSold) {
+      // Waits for the payments that saw the old price, and makes the next ones see the new.
+      await tx.select({ id: posts.id }).from(posts).where(eq(posts.id, id)).for('update')
       await tx.update(posts).set({ price, isSold }).where(eq(posts.id, id))
       tellWatchers(commit, id)
     }
@@ -160,6 +163,12 @@ export async function editPost(
 
 /** Empties posts, and removes their media, likes, comments and views. Returns how many. */
 export async function erasePosts(tx: Db, which: SQL | undefined): Promise<number> {
+  // Or a picture that moderators hid would be back on its receipts.
+  const hidden = tx
+    .select({ id: posts.id })
+    .from(posts)
+    .where(and(which, eq(posts.status, 'hidden')))
+  await tx.delete(postThumbnails).where(inArray(postThumbnails.postId, hidden))
   const erased = await tx
     .update(posts)
     .set({

@@ -22,8 +22,8 @@ export async function createHousehold(server: Awaited<ReturnType<typeof startSer
   ])
   const forFriends = { caption: `${secret} #${secret} #music`, audience: 'friends' }
   const send = (await owner.send(friend, 1_000, { note: secret }, attempt)).body
-  await friend.send(owner, 100, { note: secret })
   const post = await publish(owner, { ...forFriends, mediaKeys: [postPhoto] })
+  await friend.send(owner, 100, { note: secret, postId: post.id })
   const story = await publish(owner, { ...forFriends, kind: 'story', mediaKeys: [storyPhoto] })
   await owner.put(`/posts/${post.id}/save`)
   const { message } = await sendMessage(socket, friend, {

@@ -3,7 +3,7 @@ import { call } from '../../services/http'
 
 /** What the member asked for. It is saved on the phone, so it never holds the PIN. */
 export type Payment = { amount: number; label: string } & (
-  | { kind: 'send'; recipientId: string; note: string }
+  | { kind: 'send'; recipientId: string; note: string; postId?: string }
   | { kind: 'held'; phone: string; note: string }
   | { kind: 'payout'; lookupId: string }
   | { kind: 'sendBack' | 'request'; id: string }
@@ -16,7 +16,13 @@ export function submitPayment(payment: Payment, key: string, pin: string): Promi
     case 'send':
       return call(sendRoutes.send, {
         key,
-        body: { recipientId: payment.recipientId, amount, note: payment.note, pin },
+        body: {
+          recipientId: payment.recipientId,
+          postId: payment.postId,
+          amount,
+          note: payment.note,
+          pin,
+        },
       })
     case 'held':
       return call(sendRoutes.send, {

@@ -25,6 +25,7 @@ import { go, goBack } from '../../navigation/go'
 import { Byline } from './byline'
 import { Caption } from './caption'
 import { showPostMenu } from './menus'
+import { PaidSoFar } from './paid-so-far'
 import { PostMedia } from './post-media'
 import { PriceRow, payFor } from './price'
 import { postStrings } from './strings'
@@ -98,6 +99,7 @@ export function PostCard({ post, place, isSuggested, isInView, isFar }: PostCard
         caption
       )}
       <PriceRow post={post} />
+      {post.relation === 'self' && <PaidSoFar postId={id} />}
       <Row flexWrap='wrap'>
         <Touch
           aria-label={`${t(isLiked ? 'unlike' : 'like')}, ${t('likeCount', { count: likeCount })}`}

@@ -53,7 +53,11 @@ export function PriceField({ text, onChange, error, autoFocus }: PriceFieldProps
 }
 
 export function payFor({ id, authorId, price }: Post): void {
-  go('Send', { to: authorId, postId: id, ...(price !== null && { amount: String(price) }) })
+  go('Send', {
+    to: authorId,
+    postId: id,
+    ...(price !== null && { amount: String(price), step: 'review' }),
+  })
 }
 
 export function toggleSold({ id, isSold }: Post): Promise<void> {

@@ -26,7 +26,8 @@ function useTitle({ toNumber, counterpartyUserId }: Transaction, party: string):
 }
 
 function DescribedRow({ transaction, hasHeading, isLarge }: RowProps): ReactNode {
-  const { id, counterparty, method, createdAt, note } = transaction
+  const { id, counterparty, method, createdAt } = transaction
+  const note = transaction.note || transaction.postCaption
   const description = useDescription(transaction)
   const { situation, mood, party, status, amount } = description
   const icon = iconOf(transaction, description)

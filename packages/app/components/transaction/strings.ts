@@ -19,6 +19,13 @@ export const transactionStrings = defineStrings('transaction', {
     fr: 'Une image ne prouve rien. Pour vérifier un paiement, cherchez sa référence dans votre propre historique.',
   },
   message: { en: 'Message', fr: 'Écrire' },
+  forPost: { en: 'For this post', fr: 'Pour cette publication' },
+  postPicture: { en: 'Picture of the post', fr: 'Image de la publication' },
+  paidSoFar_one: { en: '{amount} XOF · {count} payment', fr: '{amount} XOF · {count} paiement' },
+  paidSoFar_other: {
+    en: '{amount} XOF · {count} payments',
+    fr: '{amount} XOF · {count} paiements',
+  },
   payments_one: { en: '{count} payment', fr: '{count} paiement' },
   payments_other: { en: '{count} payments', fr: '{count} paiements' },
   lessSentBack: { en: 'less {amount} XOF sent back', fr: 'moins {amount} XOF remboursés' },

@@ -1,4 +1,4 @@
-import { Button, palettes, Text } from '@snp/ui'
+import { Button, Column, palettes, Text } from '@snp/ui'
 import Download from 'lucide-react-native/icons/download'
 import { type ReactNode, useRef } from 'react'
 import { View } from 'react-native'
@@ -18,7 +18,7 @@ export function Poster({ terms }: { terms: CodeTerms }): ReactNode {
   const service = useService()
   const paper = useRef<View>(null)
   return (
-    <>
+    <Column gap={12}>
       <View
         ref={paper}
         collapsable={false}
@@ -39,6 +39,6 @@ export function Poster({ terms }: { terms: CodeTerms }): ReactNode {
         icon={Download}
         onPress={() => sharePicture(paper, `${t('posterFile')}.png`).catch(showFailure)}
       />
-    </>
+    </Column>
   )
 }

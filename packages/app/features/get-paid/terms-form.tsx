@@ -6,7 +6,7 @@ import {
   parseAmount,
   problem,
 } from '@snp/contract'
-import { Button, Field } from '@snp/ui'
+import { Button, Column, Field } from '@snp/ui'
 import { type ReactNode, useState } from 'react'
 import type { CodeTerms } from '../../components/payment/pay-link'
 import { commonStrings } from '../../i18n/common'
@@ -36,7 +36,7 @@ export function TermsForm({
   const amount = parseAmount(typed)
   const error = typed.trim() ? problemWith(amount) : null
   return (
-    <>
+    <Column gap={12}>
       <Field
         label={t('amount')}
         value={typed}
@@ -57,6 +57,6 @@ export function TermsForm({
         isDisabled={error !== null}
         onPress={() => onDone({ amount, label: cleanText(label) })}
       />
-    </>
+    </Column>
   )
 }

@@ -41,6 +41,12 @@ export const historyStrings = defineStrings('history', {
   today: { en: 'Today', fr: 'Aujourd’hui' },
   thisMonth: { en: 'This month', fr: 'Ce mois-ci' },
   lastMonth: { en: 'Last month', fr: 'Mois dernier' },
+  whoPaid: { en: 'Who paid', fr: 'Qui a payé' },
+  onlyYou: { en: 'Only you see this', fr: 'Visible par vous uniquement' },
+  nobodyPaid: {
+    en: 'Nobody has paid you through this post',
+    fr: 'Aucun paiement reçu par cette publication',
+  },
   totals: { en: 'Totals', fr: 'Totaux' },
   retryTotals: { en: 'Load the totals', fr: 'Charger les totaux' },
   moneyIn: { en: 'Money in', fr: 'Entrées' },

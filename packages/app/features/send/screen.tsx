@@ -16,6 +16,7 @@ import { NumberSteps, type Step } from './number-steps'
 import { type Recipient, RecipientStep } from './recipient-step'
 import { ReviewStep } from './review-step'
 import { sendStrings } from './strings'
+import { WhileOnOffer } from './while-on-offer'
 
 type SendParams = NonNullable<Routes['Send']>
 
@@ -63,21 +64,27 @@ function Steps({
           return (
             <>
               <PayeeRow payee={payee} />
-              <ReviewStep
-                payee={payee}
-                entry={entry}
-                wallet={wallet}
-                returnTo={{ ...initial, to, note: entry.note }}
-                isReturn={fixed?.kind === 'sendBack'}
-                onConfirm={() => onStep('pin', entry)}
-              />
+              <WhileOnOffer
+                postId={initial?.postId}
+                amount={entry.amount}
+                onAccept={(amount) => onStep('review', { ...entry, amount })}
+              >
+                <ReviewStep
+                  payee={payee}
+                  entry={entry}
+                  wallet={wallet}
+                  returnTo={{ ...initial, to, note: entry.note }}
+                  isReturn={fixed?.kind === 'sendBack'}
+                  onConfirm={() => onStep('pin', entry)}
+                />
+              </WhileOnOffer>
             </>
           )
         }
         const payment: Payment = {
           ...entry,
           label: payee.displayName,
-          ...(fixed ?? { kind: 'send', recipientId: to }),
+          ...(fixed ?? { kind: 'send', recipientId: to, postId: initial?.postId }),
         }
         return (
           <AskPin

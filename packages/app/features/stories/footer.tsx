@@ -5,6 +5,7 @@ import Eye from 'lucide-react-native/icons/eye'
 import Heart from 'lucide-react-native/icons/heart'
 import { type ReactNode, useState } from 'react'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { PaidSoFar } from '../../components/posts/paid-so-far'
 import { PriceAction, payFor } from '../../components/posts/price'
 import { commonStrings } from '../../i18n/common'
 import { useStrings } from '../../i18n/strings'
@@ -69,6 +70,7 @@ export function StoryFooter({ story, onReply }: { story: Story; onReply(): void 
       ) : (
         <Answering story={story} onReply={onReply} />
       )}
+      {isOwn && <PaidSoFar postId={id} />}
       {price !== null && <PriceAction post={story} price={price} />}
       {price === null && !isOwn && (
         <IconButton icon={Banknote} label={common('sendMoney')} onPress={() => payFor(story)} />

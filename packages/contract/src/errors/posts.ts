@@ -21,6 +21,16 @@ export const postsErrors = {
     en: 'This post is no longer available.',
     fr: 'Cette publication n’est plus disponible.',
   },
+  post_sold: {
+    status: 422,
+    en: 'This has been sold. Nothing was paid.',
+    fr: 'Cet article a été vendu. Rien n’a été payé.',
+  },
+  price_changed: {
+    status: 422,
+    en: 'The price is now {amount} XOF. Nothing was paid.',
+    fr: 'Le prix est maintenant de {amount} XOF. Rien n’a été payé.',
+  },
   too_many_saved: {
     status: 422,
     en: 'You can save up to {max} posts. Remove some first.',

@@ -22,6 +22,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core'
 import { time } from './columns'
+import { isNotAsMade } from './history'
 import type { PendingReset, PinTrouble } from './pins'
 import { users } from './users'
 
@@ -93,6 +94,9 @@ export const transactions = pgTable(
     sealedNote: text(),
     /** A `PaidNumber`, on a send or a payout to a phone number. */
     sealedPayee: text(),
+    postId: uuid(),
+    /** That post's words when it was paid. */
+    sealedCaption: text(),
     nextStep: json().$type<NextStep>(),
     failureReason: text().$type<FailureReason>(),
     disputeState: text().$type<DisputeState>(),
@@ -120,10 +124,32 @@ export const transactions = pgTable(
     index('transactions_by_match_key')
       .on(sql`ltrim(upper(${table.providerRef}), '0')`)
       .where(sql`${table.providerRef} is not null`),
-    index('transactions_history').on(table.userId, table.type, table.createdAt, table.id),
-    index('transactions_payees')
-      .on(table.userId, table.counterpartyId, table.createdAt)
-      .where(isKeptPayment),
+    // The columns after each `id` let totals, and counts of payments to a payee, read no row.
+    index('transactions_history').on(
+      table.userId,
+      table.type,
+      table.createdAt,
+      table.id,
+      table.amount,
+    ),
+    index('transactions_between').on(
+      table.userId,
+      table.counterpartyId,
+      table.type,
+      table.createdAt,
+      table.id,
+      table.amount,
+      table.status,
+      table.refundOfId,
+      table.reversedAmount,
+      table.returnedAmount,
+    ),
+    index('transactions_for_post')
+      .on(table.postId, table.userId, table.type, table.createdAt, table.id, table.amount)
+      .where(sql`${table.postId} is not null`),
+    index('transactions_not_as_made')
+      .on(table.userId, table.type, table.counterpartyId)
+      .where(isNotAsMade),
     index('transactions_debts').on(table.userId).where(sql`${table.debt} is not null`),
     index('transactions_under_way')
       .on(table.userId)

@@ -121,3 +121,11 @@ function defineMarks(name: string) {
 export const likes = defineMarks('likes')
 export const storyViews = defineMarks('story_views')
 export const savedPosts = defineMarks('saved_posts')
+
+/** The small picture on the receipts of a paid post, as a `data:` address. It outlasts the post. */
+export const postThumbnails = pgTable('post_thumbnails', {
+  postId: uuid()
+    .primaryKey()
+    .references(() => posts.id),
+  picture: text().notNull(),
+})

@@ -16,7 +16,10 @@ export type AttemptLog = Map<string, TransactionRow | 'cancelled'>
 /** What must be the same for a repeated key to count as the same payment. */
 export type Terms = Pick<Transaction, 'type'> &
   Partial<
-    Pick<Transaction, 'amount' | 'counterpartyUserId' | 'methodId' | 'note' | 'refundOfId'>
+    Pick<
+      Transaction,
+      'amount' | 'counterpartyUserId' | 'methodId' | 'note' | 'postId' | 'refundOfId'
+    >
   > & { phone?: string | null }
 
 // Subqueries keep this to one index probe per key, whatever the planner thinks of the tables.

@@ -116,6 +116,8 @@ export function openTransaction(books: Books, draft: TransactionDraft, steps: St
     providerId: null,
     providerRef: null,
     sealedNote: null,
+    postId: null,
+    sealedCaption: null,
     sealedPayee: null,
     nextStep: null,
     failureReason: null,

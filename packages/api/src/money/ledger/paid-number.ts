@@ -6,6 +6,9 @@ export function sealPaidNumber(vault: Vault, paid: PaidNumber): string {
   return vault.seal(JSON.stringify(paid))
 }
 
-export function paidNumberOf(vault: Vault, { sealedPayee }: TransactionRow): PaidNumber | null {
+export function paidNumberOf(
+  vault: Vault,
+  { sealedPayee }: Pick<TransactionRow, 'sealedPayee'>,
+): PaidNumber | null {
   return sealedPayee ? JSON.parse(vault.open(sealedPayee)) : null
 }

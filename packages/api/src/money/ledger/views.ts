@@ -50,6 +50,8 @@ export function toTransaction(
     methodId: row.methodId,
     method: row.methodKind && { kind: row.methodKind, lastDigits: row.methodLastDigits ?? '' },
     note: row.sealedNote && vault.open(row.sealedNote),
+    postId: row.postId,
+    postCaption: row.sealedCaption && vault.open(row.sealedCaption),
     providerRef: row.providerRef,
     nextStep: row.nextStep,
     failureReason: row.failureReason,

@@ -14,11 +14,13 @@ import {
 import { type Books, inOneMovement, openTransaction } from '../ledger/books'
 import { hasRoomFor, requireOutgoing } from '../ledger/limits'
 import type { PinTry } from '../ledger/pin'
+import { type Offer, type PostPayer, type ReadOffers, requireOffer } from './for-post'
 
 export interface SendRequest extends Attempt, PinTry {
   recipientId: string
   amount: number
   note: string | null
+  postId?: string | null
   /** The receipt that this send returns. */
   returned?: TransactionRow
 }
@@ -28,6 +30,7 @@ export interface SendFacts {
   attempts: AttemptLog
   /** Requests whose recipient the sender may not pay. */
   unreachable: Set<SendRequest | undefined>
+  offers?: Map<PostPayer, Offer>
 }
 
 const findUnreachable = prepared(
@@ -41,15 +44,20 @@ const findUnreachable = prepared(
 
 const sendSteps: TimelineStep[] = ['requested', 'debited', 'completed']
 
-export async function readSendFacts(tx: Db, requests: SendRequest[]): Promise<SendFacts> {
-  const [attempts, unreachable] = await Promise.all([
+export async function readSendFacts(
+  tx: Db,
+  requests: SendRequest[],
+  readOffers?: ReadOffers,
+): Promise<SendFacts> {
+  const [attempts, unreachable, offers] = await Promise.all([
     readAttempts(tx, requests),
     tx.run<{ index: number }>(findUnreachable, [
       requests.map(({ userId }) => userId),
       requests.map(({ recipientId }) => recipientId),
     ]),
+    readOffers?.(tx, requests),
   ])
-  return { attempts, unreachable: new Set(unreachable.map(({ index }) => requests[index])) }
+  return { attempts, offers, unreachable: new Set(unreachable.map(({ index }) => requests[index])) }
 }
 
 /** The send that this request already made, if any. It outranks every reason to refuse. */
@@ -65,17 +73,23 @@ export function findSendReplay(
     phone: null,
     amount,
     note,
+    postId: request.postId ?? null,
     refundOfId: null,
   })
 }
 
 /** Books a send and its receipt against the running balances, or throws a refusal. No I/O. */
 export function bookSend(books: Books, facts: SendFacts, request: SendRequest): Transaction {
-  const { userId, recipientId, amount, note, returned } = request
+  const { userId, recipientId, amount, note, returned, postId = null } = request
   requireOutgoing(books, request)
   // One answer for a block, a closed account and a full wallet, so that none is revealed.
   const isReachable = recipientId !== userId && !facts.unreachable.has(request)
   if (!isReachable || !hasRoomFor(books, recipientId, amount)) throw refuse('recipient_unavailable')
+
+  const offer = postId && requireOffer(facts.offers?.get(request), request)
+  const paidFor = returned
+    ? { postId: returned.postId, sealedCaption: returned.sealedCaption }
+    : { postId, sealedCaption: offer && books.vault.seal(offer.caption) }
 
   const sendId = newId()
   const receiptId = newId()
@@ -93,6 +107,7 @@ export function bookSend(books: Books, facts: SendFacts, request: SendRequest): 
         counterpartyId: recipientId,
         pairId: receiptId,
         refundOfId: returned?.id ?? null,
+        ...paidFor,
         sealedNote,
       },
       sendSteps,
@@ -109,6 +124,7 @@ export function bookSend(books: Books, facts: SendFacts, request: SendRequest): 
         counterpartyId: userId,
         pairId: sendId,
         refundOfId: returned?.pairId ?? null,
+        ...paidFor,
         sealedNote,
       },
       sendSteps,

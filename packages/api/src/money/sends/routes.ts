@@ -2,23 +2,26 @@ import { sendRoutes } from '@snp/contract'
 import { findByNumbers } from '../../people/by-number'
 import type { Api } from '../../platform/domain'
 import { onlyPage } from '../../platform/paging'
-import { found } from '../../platform/refusal'
+import { found, refuse } from '../../platform/refusal'
 import { holdForNumber } from '../held/open'
 import { pinTryOf } from '../ledger/pin'
 import { namedPayoutKindOf } from '../methods/mobile-money'
 import { readCautions } from './cautions'
+import type { PaidPosts } from './for-post'
 import { readContacts, readPayee } from './payees'
 import { createSender } from './sender'
 
-export function registerSends({ deps, route }: Api): void {
-  const send = createSender(deps)
+export function registerSends({ deps, route }: Api, paidPosts: PaidPosts): void {
+  const send = createSender(deps, paidPosts.readOffers)
 
-  route(sendRoutes.send, ({ caller, key, body }) => {
-    const { phone, recipientId } = body
+  route(sendRoutes.send, async ({ caller, key, body }) => {
+    const { phone, recipientId, postId } = body
     const order = { ...body, ...pinTryOf(caller, body.pin), key, note: body.note || null }
-    return phone
-      ? holdForNumber(deps, { ...order, phone })
-      : send({ ...order, recipientId: found(recipientId) })
+    if (phone && postId) throw refuse('invalid_request', { field: 'postId' })
+    if (phone) return holdForNumber(deps, { ...order, phone })
+    const sent = await send({ ...order, recipientId: found(recipientId) })
+    if (postId) await paidPosts.keepThumbnail(postId)
+    return sent
   })
 
   route(sendRoutes.lookUpNumber, async ({ caller, body: { phone } }) => {

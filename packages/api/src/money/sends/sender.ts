@@ -4,13 +4,17 @@ import { keepRefusal } from '../../platform/refusal'
 import { createGroupCommit } from '../ledger/group-commit'
 import { writeBooks } from '../ledger/write'
 import { bookSend, findSendReplay, readSendFacts, type SendFacts, type SendRequest } from './decide'
+import type { ReadOffers } from './for-post'
 
 function walletsOf({ userId, recipientId }: SendRequest): string[] {
   return [userId, recipientId]
 }
 
 /** Sends money. Concurrent sends share a commit, and a wallet's are decided in the order they came. */
-export function createSender(deps: Deps): (request: SendRequest) => Promise<Transaction> {
+export function createSender(
+  deps: Deps,
+  readOffers?: ReadOffers,
+): (request: SendRequest) => Promise<Transaction> {
   return createGroupCommit(walletsOf, (requests, memberIds) =>
     writeBooks(
       deps,
@@ -23,7 +27,7 @@ export function createSender(deps: Deps): (request: SendRequest) => Promise<Tran
             return keepRefusal(error)
           }
         }),
-      (tx) => readSendFacts(tx, requests),
+      (tx) => readSendFacts(tx, requests, readOffers),
     ),
   )
 }

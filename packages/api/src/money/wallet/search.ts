@@ -7,9 +7,12 @@ import {
   parseAmount,
 } from '@snp/contract'
 import { referenceSchema } from '@snp/contract/support'
-import { transactions } from '@snp/db'
+import { type TransactionRow, transactions } from '@snp/db'
 import { and, desc, eq, ne, type SQL, sql } from 'drizzle-orm'
 import type { Deps } from '../../platform/deps'
+import type { Vault } from '../../platform/vault'
+import { matchKeyOf } from '../closing/movements'
+import { paidNumberOf } from '../ledger/paid-number'
 import { findCounterparties } from './counterparties'
 import { newestOf, passesFilter, type Selection, selectFiltered } from './selection'
 
@@ -18,7 +21,20 @@ interface Found extends NoteReach {
   selections: Selection[]
 }
 
-/** Notes are encrypted, so the server opens those of the newest transactions and reads them. */
+/** A row shows only the start of a caption, and reading long ones whole would slow the search. */
+const searchedCaptionLength = 200
+
+function sealedWordsOf(
+  vault: Vault,
+  row: Pick<TransactionRow, 'sealedNote' | 'sealedCaption' | 'sealedPayee'>,
+): string {
+  const number = paidNumberOf(vault, row)
+  const note = row.sealedNote && vault.open(row.sealedNote)
+  const caption = row.sealedCaption && vault.open(row.sealedCaption).slice(0, searchedCaptionLength)
+  return [note, caption, number?.phone, number?.holderName].filter(Boolean).join(' ')
+}
+
+/** Notes, captions and numbers are encrypted, so those of the newest transactions are opened and read. */
 async function searchNotes(
   { db, vault }: Deps,
   filtered: Selection,
@@ -27,13 +43,19 @@ async function searchNotes(
   const reach = historyLimits.notesSearched
   const words = foldText(typed).split(' ')
   const rows = await db
-    .select({ id: transactions.id, sealed: transactions.sealedNote, at: transactions.createdAt })
+    .select({
+      id: transactions.id,
+      sealedNote: transactions.sealedNote,
+      sealedCaption: transactions.sealedCaption,
+      sealedPayee: transactions.sealedPayee,
+      at: transactions.createdAt,
+    })
     .from(transactions)
     .where(sql`id = any(array(select id from ${newestOf(filtered, reach + 1)} newest))`)
     .orderBy(desc(transactions.createdAt), desc(transactions.id))
-  const matches = rows.slice(0, reach).filter(({ sealed }) => {
-    const note = sealed && foldText(vault.open(sealed))
-    return note && words.every((word) => word && note.includes(word))
+  const matches = rows.slice(0, reach).filter((row) => {
+    const text = foldText(sealedWordsOf(vault, row))
+    return words.every((word) => word && text.includes(word))
   })
   const oldest = rows.length > reach ? rows[reach - 1] : undefined
   return { ids: matches.map(({ id }) => id), notesSearchedFrom: oldest?.at.toISOString() }
@@ -45,7 +67,7 @@ function idsWithReference(typed: string): SQL {
     select unnest(array[id, pair_id]) from transactions
     where reference = ${referenceSchema.safeParse(typed).data ?? null} and type <> 'receipt'
     union all select id from transactions
-    where upper(provider_ref) = upper(${typed}) and provider_ref is not null)`
+    where ltrim(upper(provider_ref), '0') = ${matchKeyOf(typed)} and provider_ref is not null)`
 }
 
 /** Also as a row shows it, with its sign. No transaction has the amount 0. */

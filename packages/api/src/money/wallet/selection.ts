@@ -25,12 +25,13 @@ function typesOf(userId: string): SQL {
 
 /** Everything in a search but its text. */
 export function passesFilter(userId: string, filter: HistorySearch): SQL | undefined {
-  const { type, counterpartyId } = filter
+  const { type, counterpartyId, postId } = filter
   return and(
     eq(transactions.userId, userId),
     isInPeriod(transactions.createdAt, filter),
     type && eq(transactions.type, type),
     counterpartyId ? eq(transactions.counterpartyId, counterpartyId) : undefined,
+    postId ? eq(transactions.postId, postId) : undefined,
   )
 }
 

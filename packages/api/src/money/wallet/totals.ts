@@ -39,7 +39,7 @@ export async function readTotals(
   search: HistorySearch,
 ): Promise<HistoryTotals> {
   const { selections, notesSearchedFrom } = await resolveSearch(deps, userId, search)
-  const isWholePeriod = !search.q && !search.counterpartyId
+  const isWholePeriod = !search.q && !search.counterpartyId && !search.postId
   const parts = selections.flatMap((selection) => [
     isWholePeriod ? sumPeriod(selection, userId, search) : sumAsMade(selection),
     corrections(selection),
