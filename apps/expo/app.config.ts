@@ -3,6 +3,10 @@ import { type ConfigPlugin, withAndroidManifest } from 'expo/config-plugins'
 
 const applicationId = 'example.socialnetworkpayments.app'
 
+const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL
+/** The app opens this host's links, once the server vouches for it (`APP_LINKS_*`). */
+const linkHosts = serverUrl?.startsWith('https://') ? [new URL(serverUrl).hostname] : []
+
 /** Why iOS is asked for each permission. Android shows its own words. */
 const reasons = {
   en: {
@@ -49,7 +53,11 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   locales: { en: { ios: reasons.en }, fr: { ios: reasons.fr } },
-  ios: { bundleIdentifier: applicationId, infoPlist: reasons.en },
+  ios: {
+    bundleIdentifier: applicationId,
+    infoPlist: reasons.en,
+    associatedDomains: linkHosts.map((host) => `applinks:${host}`),
+  },
   android: {
     package: applicationId,
     allowBackup: false,
@@ -58,9 +66,16 @@ const config: ExpoConfig = {
       monochromeImage: './assets/icon-arrow.png',
       backgroundImage: './assets/icon-ground.png',
     },
+    intentFilters: linkHosts.map((host) => ({
+      action: 'VIEW',
+      autoVerify: true,
+      category: ['BROWSABLE', 'DEFAULT'],
+      data: ['/app/', '/c/'].map((pathPrefix) => ({ scheme: 'https', host, pathPrefix })),
+    })),
     // Expo's template and the libraries ask for these. The app needs none of them.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.READ_MEDIA_IMAGES',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.WRITE_CONTACTS',
     ],

@@ -13,11 +13,12 @@ const project = (platform) => ({
   transformIgnorePatterns: [`node_modules/(?!${shipsUntransformed})`],
   moduleNameMapper: {
     '^lucide-react-native/icons/(.*)$': join(modules, 'lucide-react-native/dist/cjs/icons/$1.js'),
-    // Metro takes this from source, where Babel turns its gestures into worklets.
+    // Metro takes these from source, where Babel finds their worklets.
     '^react-native-gesture-handler/ReanimatedSwipeable$': join(
       modules,
       'react-native-gesture-handler/src/components/ReanimatedSwipeable',
     ),
+    '^(react-native-(keyboard-controller|webview))$': join(modules, '$1/src'),
     // These tests talk to a real server, over Node's own sockets.
     '^axios$': join(modules, 'axios/dist/node/axios.cjs'),
     '^ws$': join(modules, 'ws/index.js'),

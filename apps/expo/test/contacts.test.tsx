@@ -2,13 +2,12 @@ import { randomPhone } from '@snp/api/testing/client'
 import { screen } from '@testing-library/react-native'
 import { member, openApp, tap, tapDigits, type } from './support/app'
 import contacts from './support/contacts'
+import { granted } from './support/permissions'
 
 test('the address book is read only with consent and permission', async () => {
   const mother = await member({ displayName: 'Salimata Kaboré' })
   await mother.put('/me/privacy', { isFoundByNumber: true })
-  contacts.requestPermissionsAsync
-    .mockResolvedValueOnce({ granted: false })
-    .mockResolvedValue({ granted: true })
+  granted.contacts = false
   // Android leaves out a name or the numbers that a contact lacks.
   contacts.getContactsAsync.mockResolvedValue({
     data: [
@@ -26,9 +25,11 @@ test('the address book is read only with consent and permission', async () => {
   expect(contacts.getContactsAsync).not.toHaveBeenCalled()
 
   await tap('Cancel')
+  granted.contacts = true
   await tap(/Find your contacts/)
   await tap('Check my contacts')
   await screen.findByText('Maman')
+  expect(contacts.requestPermissionsAsync).toHaveBeenCalledTimes(1)
 })
 
 test('Send pays a number from the book, and its name there stays on the phone', async () => {
@@ -42,7 +43,7 @@ test('Send pays a number from the book, and its name there stays on the phone', 
     name,
     phoneNumbers: numbers.map((number) => ({ number })),
   })
-  contacts.requestPermissionsAsync.mockResolvedValue({ granted: true })
+  contacts.requestPermissionsAsync.mockResolvedValueOnce({ granted: true })
   contacts.getContactsAsync.mockResolvedValue({
     data: [
       entry('Maman', phone.slice(4), '07 12 34 56', '27 22 44 55 66'),

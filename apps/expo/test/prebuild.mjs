@@ -28,6 +28,7 @@ for (const name of ['app.config.ts', 'package.json', 'assets']) {
   cpSync(join(app, name), join(scratch, name), { recursive: true })
 }
 symlinkSync(modules, join(scratch, 'node_modules'))
+process.env.EXPO_PUBLIC_SERVER_URL = 'https://wallet.example'
 run(scratch, 'expo/bin/cli', 'prebuild', '--no-install')
 
 function linkedOn(platform) {
@@ -39,6 +40,7 @@ function linkedOn(platform) {
 
 const linked = { android: linkedOn('android'), ios: linkedOn('ios') }
 const manifest = await readManifest(join(scratch, 'android/app'))
+const activity = AndroidConfig.Manifest.getMainActivityOrThrow({ manifest })
 const plist = parsePlist(read('ios/SNP/Info.plist'))
 
 test('every native module of the workspace is linked', () => {
@@ -71,6 +73,8 @@ test('Android gets no permission beyond what the app uses, with its libraries me
     ACCESS_NETWORK_STATE: 'always',
     ACCESS_WIFI_STATE: 'always',
     CAMERA: 'always',
+    // expo-screen-capture uses it at each start from Android 14 on, and would crash without it.
+    DETECT_SCREEN_CAPTURE: 'always',
     INTERNET: 'always',
     MODIFY_AUDIO_SETTINGS: 'always',
     READ_CONTACTS: 'always',
@@ -103,6 +107,25 @@ test('snp:// links open the app', () => {
   assert.ok(
     plist.CFBundleURLTypes.some(({ CFBundleURLSchemes }) => CFBundleURLSchemes.includes('snp')),
   )
+})
+
+test('the server’s shared and texted links open the app, and its other pages do not', () => {
+  const filters = activity['intent-filter'].filter(({ $ }) => $?.['android:autoVerify'] === 'true')
+  const addressOf = ({ $ }) =>
+    `${$['android:scheme']}://${$['android:host']}${$['android:pathPrefix']}`
+  assert.deepEqual(
+    filters.flatMap(({ data }) => data.map(addressOf)),
+    ['https://wallet.example/app/', 'https://wallet.example/c/'],
+  )
+  const entitlements = parsePlist(read('ios/SNP/SNP.entitlements'))
+  assert.deepEqual(entitlements['com.apple.developer.associated-domains'], [
+    'applinks:wallet.example',
+  ])
+})
+
+// The keyboard controller goes back to this mode whenever a screen closes.
+test('Android never pans the window for the keyboard', () => {
+  assert.equal(activity.$['android:windowSoftInputMode'], 'adjustResize')
 })
 
 test('a release allows no plain HTTP, and Android keeps the app out of backups', () => {

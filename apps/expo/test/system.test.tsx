@@ -1,20 +1,26 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import { publish } from '@snp/api/testing/posts'
 import { forgetSession } from '@snp/app/data/session'
 import { createMemberStore } from '@snp/app/stores/member-store'
 import { usePreferences } from '@snp/app/stores/preferences'
 import { act, cleanupAsync, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { getLinkingURL } from 'expo-linking'
+import * as SecureStore from 'expo-secure-store'
 import * as Sharing from 'expo-sharing'
-import {
-  Appearance,
-  Keyboard,
-  KeyboardAvoidingView,
-  Platform,
-  Share,
-  StyleSheet,
-} from 'react-native'
+import { Appearance, Dimensions, Keyboard, Linking, Platform, Share, StatusBar } from 'react-native'
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
+import { getAnimatedStyle } from 'react-native-reanimated'
+import { FullWindowOverlay } from 'react-native-screens'
 import { member, openApp, serverUrl, tap, tapDigits } from './support/app'
 import { files } from './support/file-system'
-import { openLink, pressBack, setKeyboard } from './support/system'
+import { setKeyboardHeight } from './support/keyboard'
+import { isRecordable } from './support/screen-capture'
+import { openLink, pressBack } from './support/system'
+
+/** The nearest component of this type that holds the element. */
+function around(element, type) {
+  return !element || element.type === type ? element : around(element.parent, type)
+}
 
 async function openPinStep() {
   const [awa, fatou] = [await member({ balance: 5_000 }), await member({ displayName: 'Fatou' })]
@@ -50,14 +56,62 @@ test('the link that opened the app is not followed again for the next member', a
   expect(screen.queryByText('Fatou')).toBeNull()
 })
 
-test('a screen opened over a sheet stays under toasts and dialogs', async () => {
-  await openPinStep()
-  await tap(/Forgot/)
-  const presentations = screen.UNSAFE_root.findAll(({ type }) =>
-    /^RNS(Modal)?Screen$/.test(String(type)),
-  ).map(({ props }) => props.stackPresentation)
-  expect(presentations.slice(-2)).toEqual(['containedTransparentModal', 'containedModal'])
+test('the PIN pad is kept out of recordings, also when a second opens over it', async () => {
+  const { fatou } = await openPinStep()
+  expect(isRecordable()).toBe(false)
+  openLink(`snp://send?to=${fatou.id}&amount=300`)
+  await tap('Continue')
+  expect(isRecordable()).toBe(true)
+  await tap(/^Send 300/)
+  await waitFor(() => expect(isRecordable()).toBe(false))
+  await tap('Close')
+  expect(isRecordable()).toBe(false)
+  await tapDigits('1234')
+  await screen.findByText('Fatou has it')
+  expect(isRecordable()).toBe(true)
 })
+
+test('a story’s white status bar does not stay over its author’s profile', async () => {
+  const awa = await member({ displayName: 'Awa Koné' })
+  await publish(awa, { kind: 'story' })
+  const style = () => screen.UNSAFE_getAllByType(StatusBar).at(-1).props.barStyle
+  await openApp(awa)
+  await tap('Watch your story')
+  await tap('Pause')
+  expect(style()).toBe('light-content')
+  await tap(/Awa Koné/)
+  await waitFor(() => expect(style()).toBe('dark-content'))
+})
+
+if (Platform.OS === 'ios') {
+  // RNSScreenStack.mm: the root view's controller presents a contained modal, which hides all in it.
+  test('toasts and dialogs are drawn in the window, over a sheet and what it opens', async () => {
+    const { awa, fatou } = await openPinStep()
+    openLink(`snp://people/${fatou.id}`)
+    await tap(/options|More/i)
+    const presentations = screen.UNSAFE_root.findAll(({ type }) =>
+      /^RNS(Modal)?Screen$/.test(String(type)),
+    ).map(({ props }) => props.stackPresentation)
+    expect(presentations.slice(-2)).toEqual(['containedTransparentModal', 'containedModal'])
+    expect(around(await screen.findByText(/^Block/), FullWindowOverlay)).toBeTruthy()
+    await (await member({ balance: 500 })).send(awa, 500)
+    expect(around(await screen.findByText(/sent you 500/), FullWindowOverlay)).toBeTruthy()
+  })
+
+  test('a reinstall, which empties all but the keychain, ends the last member’s session', async () => {
+    const awa = await member()
+    await openApp(awa)
+    await screen.findByRole('button', { name: 'Wallet' })
+    await cleanupAsync()
+    const kept = await SecureStore.getItemAsync('session')
+    await forgetSession()
+    await AsyncStorage.clear()
+    await SecureStore.setItemAsync('session', kept)
+    await openApp()
+    await screen.findByLabelText('Phone number')
+    await waitFor(async () => expect((await awa.get('/me')).status).toBe(401))
+  })
+}
 
 if (Platform.OS === 'android') {
   test('the back button leaves the screen in front, then one step at a time', async () => {
@@ -77,17 +131,16 @@ if (Platform.OS === 'android') {
   })
 }
 
-test('a form makes room for the keyboard, and takes all of it back', async () => {
+test('a form makes room for the keyboard and a taller emoji panel, and takes it back', async () => {
   await openApp()
-  await screen.findByLabelText('Phone number')
-  const space = () => screen.UNSAFE_getByType(KeyboardAvoidingView).findByType('View')
-  const room = () => StyleSheet.flatten(space().props.style).paddingBottom
-  fireEvent(space(), 'layout', { persist() {}, nativeEvent: { layout: { y: 0, height: 800 } } })
-  await setKeyboard('Show', { screenY: 500, height: 300 })
-  expect(room()).toBe(300)
-  // Android reports the height between its bars.
-  await setKeyboard('Hide', { screenY: 728, height: 0 })
-  expect(room()).toBe(0)
+  const field = await screen.findByLabelText('Phone number')
+  const space = around(field, KeyboardAvoidingView).findByType('View')
+  const layout = { y: 0, height: Dimensions.get('screen').height }
+  fireEvent(space, 'layout', { nativeEvent: { layout } })
+  for (const height of [300, 380, 0]) {
+    setKeyboardHeight(height)
+    await waitFor(() => expect(getAnimatedStyle(space).paddingBottom).toBe(height))
+  }
 })
 
 test('a menu and a sheet close the keyboard that would hide them', async () => {
@@ -136,16 +189,61 @@ test('a receipt, the history and a pay link go to the share sheet', async () => 
   await waitFor(() => expect(Sharing.shareAsync.mock.lastCall[1].mimeType).toBe('text/csv'))
   const [uri] = Sharing.shareAsync.mock.lastCall
   expect(files.get(uri)).toContain('1000')
+  await screen.findByRole('button', { name: /CSV|Export/, disabled: false })
 
   openLink('snp://get-paid')
   await tap(/^Share/)
   expect(share).toHaveBeenCalledWith({ message: `${serverUrl}/app/send?to=${awa.id}` })
 })
 
+const findWebView = () => waitFor(() => screen.UNSAFE_getByType('RNCWebView'))
+
+async function hearFromPage(name: string, nativeEvent: object) {
+  const { props } = await findWebView()
+  await act(async () => props[name]({ nativeEvent, persist() {}, isDefaultPrevented: () => false }))
+}
+
 test('a card is typed into the provider’s own page, which keeps nothing', async () => {
   await openApp(await member())
   await screen.findByRole('button', { name: 'Wallet' })
   openLink('snp://methods/card')
-  const { props } = await waitFor(() => screen.UNSAFE_getByProps({ incognito: true }))
-  expect((await fetch(props.source.uri)).status).toBe(200)
+  const { props } = await findWebView()
+  expect(props.incognito).toBe(true)
+  expect((await fetch(props.newSource.uri)).status).toBe(200)
+})
+
+test('Orange’s page ends above the keyboard, opens a wallet’s app, and comes back after a fault', async () => {
+  const awa = await member()
+  const lookup = await awa.post('/methods/lookup', { kind: 'orange', msisdn: '+2250701020304' })
+  const method = await awa.post('/methods', {
+    lookupId: lookup.body.lookupId,
+    holderName: 'Awa Koné',
+  })
+  await awa.post('/stand-in/provider', { nextStep: 'page' })
+  const topUp = await awa.pay('/topups', { methodId: method.body.id, amount: 1_000 })
+  getLinkingURL.mockReturnValue(`snp://transactions/${topUp.body.id}`)
+  await openApp(awa)
+  await tap(/payment page/)
+  expect(around(await findWebView(), KeyboardAvoidingView)).toBeTruthy()
+
+  // Both systems deny every app that the build did not name.
+  Linking.canOpenURL.mockResolvedValue(false)
+  Linking.openURL.mockResolvedValueOnce(true).mockRejectedValueOnce(new Error('No Activity found'))
+  for (const url of [
+    'https://pay.example/next',
+    'file:///data/session',
+    'intent://pay?id=1#Intent;package=sample.wallet;scheme=wallet;end',
+    'absent://pay',
+  ])
+    await hearFromPage('onShouldStartLoadWithRequest', { url, lockIdentifier: 1 })
+  expect(Linking.openURL.mock.calls).toEqual([['wallet://pay?id=1'], ['absent://pay']])
+  await screen.findByText(/not on this phone/, { includeHiddenElements: true })
+
+  const killed = Platform.OS === 'ios' ? 'onContentProcessDidTerminate' : 'onRenderProcessGone'
+  for (const fault of ['onLoadingError', 'onHttpError', killed]) {
+    await hearFromPage(fault, { statusCode: 502, description: 'net::ERR_TIMED_OUT' })
+    await screen.findByText('The page did not load')
+    await tap('Try again')
+  }
+  await findWebView()
 })

@@ -24,10 +24,14 @@ const database = await createPostgresDatabase()
 const dataDir = await mkdtemp(join(tmpdir(), 'snp-serve-'))
 const [port] = await freePorts(1)
 const url = `https://127.0.0.1:${port}`
+const fingerprints = ['ab', '0C'].map((byte) => Array(32).fill(byte).join(':'))
 const env = {
   DATABASE_URL: database.url,
   PUBLIC_URL: url,
   LOG_LEVEL: 'debug',
+  APP_LINKS_ANDROID_ID: 'example.wallet.app',
+  APP_LINKS_ANDROID_FINGERPRINTS: fingerprints.join(', '),
+  APP_LINKS_IOS_ID: 'ABCDE12345.example.wallet.app',
   ...serviceSettings,
   ...(await generateKeys()),
   ...inject('tls'),
@@ -54,6 +58,27 @@ async function signIn(phone) {
   const { body } = await anonymous.post('/auth/verify', { phone, code })
   return createClient(url, body.token)
 }
+
+test('a phone finds the owner’s apps in the two files that vouch for them', async () => {
+  async function read(name) {
+    const reply = await fetch(`${url}/.well-known/${name}`, { redirect: 'error' })
+    expect(reply.headers.get('content-type')).toMatch(/^application\/json/)
+    return reply.json()
+  }
+  expect(await read('assetlinks.json')).toEqual([
+    {
+      relation: ['delegate_permission/common.handle_all_urls'],
+      target: {
+        namespace: 'android_app',
+        package_name: 'example.wallet.app',
+        sha256_cert_fingerprints: fingerprints.map((each) => each.toUpperCase()),
+      },
+    },
+  ])
+  expect((await read('apple-app-site-association')).applinks.details).toEqual([
+    { appIDs: [env.APP_LINKS_IOS_ID], components: [{ '/': '/app/*' }, { '/': '/c/*' }] },
+  ])
+})
 
 describe('sign-in codes through Kannel', () => {
   test('a member signs in with the code that the SMS centre received, in their language', async () => {

@@ -5,7 +5,12 @@ import { call } from '../services/http'
 import { dropKeptFiles } from '../services/media/kept-files'
 import { dropCopies } from '../services/media/local-files'
 import { secureStore } from '../services/secure-store'
-import { loadMemberStores, wipeMemberStores } from '../stores/member-store'
+import {
+  hasMemberData,
+  loadMemberStores,
+  memberStorage,
+  wipeMemberStores,
+} from '../stores/member-store'
 import { usePreferences } from '../stores/preferences'
 import { useServer } from '../stores/server'
 import { type Session, useSession } from '../stores/session'
@@ -30,14 +35,24 @@ async function enter({
   useSession.setState({ isReady: true })
 }
 
+/** A session whose member has no data here is left from before an uninstall, and is ended. */
+async function readSession(): Promise<Session | null> {
+  const session: Session | null = JSON.parse((await secureStore.read(sessionKey)) ?? 'null')
+  if (!session || !secureStore.outlivesUninstall) return session
+  if (await hasMemberData(session.memberId)) return session
+  await queueSignOut(session.token)
+  await secureStore.remove(sessionKey)
+  return null
+}
+
 /** Loads what the phone saved. It needs no network. */
 export async function resumeSession(): Promise<void> {
   const [saved] = await Promise.all([
-    secureStore.read(sessionKey),
+    readSession(),
     usePreferences.persist.rehydrate(),
     useServer.persist.rehydrate(),
   ])
-  if (saved) await enter(JSON.parse(saved))
+  if (saved) await enter(saved)
   else useSession.setState({ isReady: true })
   void sendSignOuts()
 }
@@ -49,6 +64,8 @@ export async function beginSession(token: string, isConfirmed = true): Promise<v
   acceptMe(me)
   if (isConfirmed) adoptPreferences(me.id)
   await enter(session)
+  // For `readSession`, since nothing else may be saved before the app is closed.
+  await memberStorage().setItem('signed-in', 'true')
 }
 
 async function saveSession(): Promise<void> {

@@ -2,10 +2,7 @@ import type { NativeStackNavigationOptions } from '@react-navigation/native-stac
 import type { RouteProps, Routes } from '../navigation/routes'
 import { asSheet, screens } from './screens'
 
-/**
- * On iOS, a screen opened over a sheet would be a system modal. That covers the app's own toasts
- * and dialogs, and moves the keyboard's edge. A contained one stays under them.
- */
+/** On iOS, a screen opened over a sheet would be a system card, which moves the keyboard's edge. */
 export function presentationOf({
   route,
   navigation,

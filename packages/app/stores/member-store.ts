@@ -75,6 +75,10 @@ async function keysUnder(prefix: string): Promise<string[]> {
   return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix))
 }
 
+export async function hasMemberData(memberId: string): Promise<boolean> {
+  return (await keysUnder(prefixOf(memberId))).length > 0
+}
+
 export async function loadMemberStores(): Promise<void> {
   const keys = await keysUnder(prefixOf(currentMemberId()) + storeKeyOf(''))
   // One by one, so that a value that cannot be read costs only its own store.

@@ -1,8 +1,9 @@
 import { Theme } from '@tamagui/core'
 import { LinearGradient } from 'expo-linear-gradient'
-import type { ReactNode } from 'react'
-import { StyleSheet, useWindowDimensions } from 'react-native'
+import { type ReactNode, useContext } from 'react'
+import { StatusBar, StyleSheet, useWindowDimensions } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { IsCoveredContext } from './covered'
 import { type Glyph, Icon } from './icon'
 import { Column, Row } from './layout'
 import { maxAppWidth } from './provider'
@@ -44,8 +45,10 @@ export function Stage({
   isSheer?: boolean
   children: ReactNode
 }): ReactNode {
+  const isCovered = useContext(IsCoveredContext)
   return (
     <Theme name='dark'>
+      {!isCovered && <StatusBar barStyle='light-content' />}
       <Column flex={1} justifyContent='center' backgroundColor={isSheer ? shade : 'black'}>
         {children}
       </Column>

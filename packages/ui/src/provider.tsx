@@ -5,6 +5,7 @@ import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context'
+import { KeyboardWatcher } from './keyboard-space'
 import { type Labels, LabelsContext } from './labels'
 import { DialogHost } from './overlays/dialogs'
 import { ToastHost } from './overlays/toast'
@@ -42,14 +43,16 @@ export function UiProvider({ scheme, labels, children }: UiProviderProps): React
         <TamaguiProvider config={tamaguiConfig} defaultTheme={scheme}>
           <Theme name={scheme}>
             <LabelsContext value={labels}>
-              <PortalProvider>
-                {/* A layer of its own, so that no header rises above a toast or a sheet. */}
-                <View collapsable={false} style={{ flex: 1, zIndex: 0 }}>
-                  {(hasFonts || fontError) && children}
-                </View>
-              </PortalProvider>
-              <DialogHost />
-              <ToastHost />
+              <KeyboardWatcher>
+                <PortalProvider>
+                  {/* A layer of its own, so that no header rises above a toast or a sheet. */}
+                  <View collapsable={false} style={{ flex: 1, zIndex: 0 }}>
+                    {(hasFonts || fontError) && children}
+                  </View>
+                </PortalProvider>
+                <DialogHost />
+                <ToastHost />
+              </KeyboardWatcher>
             </LabelsContext>
           </Theme>
         </TamaguiProvider>

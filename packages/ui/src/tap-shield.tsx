@@ -1,6 +1,7 @@
 import { type ReactNode, useEffect, useLayoutEffect, useRef } from 'react'
 import { type GestureResponderEvent, View } from 'react-native'
 import { create } from 'zustand'
+import { TopLayer } from './overlays/top-layer'
 
 // A tap often replaces what was tapped: a step gives way to a keypad, or a row to the next row. The
 // second half of a double tap would land on that. So for a moment, a patch under the finger takes
@@ -54,14 +55,22 @@ export function TapShield(): ReactNode {
     return () => clearTimeout(timer)
   }, [tap])
 
-  if (!tap) return null
-  const [left, top] = [tap.x - shieldSize / 2, tap.y - shieldSize / 2]
   return (
-    <View
-      aria-hidden
-      collapsable={false}
-      onStartShouldSetResponder={() => true}
-      style={{ position: 'absolute', left, top, width: shieldSize, height: shieldSize }}
-    />
+    <TopLayer contentKey={tap?.at}>
+      {tap && (
+        <View
+          aria-hidden
+          collapsable={false}
+          onStartShouldSetResponder={() => true}
+          style={{
+            position: 'absolute',
+            left: tap.x - shieldSize / 2,
+            top: tap.y - shieldSize / 2,
+            width: shieldSize,
+            height: shieldSize,
+          }}
+        />
+      )}
+    </TopLayer>
   )
 }

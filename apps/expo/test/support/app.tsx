@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
 import { signUp } from '@snp/api/testing/client'
 import { App } from '@snp/app'
 import { useSession } from '@snp/app/stores/session'
@@ -12,6 +13,7 @@ export const member = (profile = {}) => signUp(serverUrl, profile)
 /** Renders the whole app, signed in as this member if one is given. */
 export async function openApp(signedIn?: { id: string; token: string }) {
   if (signedIn) {
+    await AsyncStorage.setItem(`member/${signedIn.id}/signed-in`, 'true')
     await SecureStore.setItemAsync(
       'session',
       JSON.stringify({ token: signedIn.token, memberId: signedIn.id }),

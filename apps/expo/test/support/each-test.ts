@@ -19,7 +19,7 @@ afterEach(async () => {
   usePreferences.setState(usePreferences.getInitialState())
   jest.clearAllMocks()
   files.clear()
-  Object.assign(granted, { camera: true, microphone: true })
+  Object.assign(granted, { camera: true, microphone: true, contacts: false })
   getLinkingURL.mockReturnValue(null)
 })
 

@@ -61,7 +61,17 @@ jest.mock('expo-image-picker', () => ({
   launchCameraAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
 }))
-jest.mock('react-native-webview', () => ({ WebView: require('react-native').View }))
+jest.mock('react-native-webview/src/NativeRNCWebViewModule', () => ({
+  shouldStartLoadWithLockIdentifier: jest.fn(),
+}))
+jest.mock('react-native-keyboard-controller/src/specs/NativeKeyboardController', () => ({
+  default: { addListener() {}, removeListeners() {}, setInputMode() {}, setDefaultMode() {} },
+}))
+jest.mock('react-native-keyboard-controller/src/event-handler', () => require('./keyboard'))
+jest.mock('react-native-keyboard-controller/src/utils/findNodeHandle', () => ({
+  findNodeHandle: () => 1,
+}))
+jest.mock('expo-screen-capture/build/ExpoScreenCapture', () => require('./screen-capture'))
 jest.mock('expo-camera', () => {
   const granted = [{ granted: true }, jest.fn(), jest.fn()]
   return { CameraView: require('react-native').View, useCameraPermissions: () => granted }
@@ -71,7 +81,9 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: require('react-native').View,
   DateTimePickerAndroid: { open: jest.fn() },
 }))
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }))
+// SharingModule.swift never answers when an app is picked and then left without sharing.
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(() => new Promise(() => {})) }))
 jest.mock('react-native-view-shot', () => ({ captureRef: async () => 'file:///cache/view.png' }))
 jest.mock('expo-file-system', () => require('./file-system'))
 jest.mock('expo-contacts/src/ExpoContacts', () => require('./contacts'))
+jest.mock('expo-contacts/src/ContactAccessButton', () => ({}))

@@ -1,7 +1,7 @@
 // PermissionsService.kt hands every request to the activity, which pauses even if all is granted.
 const { AppState, Platform } = require('react-native')
 
-const granted = { camera: true, microphone: true }
+const granted = { camera: true, microphone: true, contacts: false }
 
 function changeAppState(state) {
   for (const [name, listener] of AppState.addEventListener.mock.calls) {

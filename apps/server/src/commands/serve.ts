@@ -4,6 +4,7 @@ import { Command } from 'commander'
 import { prepareFor, reachPostgres } from '../database'
 import { listen, listenOn } from '../listen'
 import { dataDirOption, portOption } from '../options'
+import { serveAppLinks } from '../serve/app-links'
 import { createServeDeps } from '../serve/deps'
 import { readEnvironment } from '../serve/environment'
 import { settingsSchema } from '../serve/settings'
@@ -35,6 +36,7 @@ async function runServe({ port, host, dataDir }: ServeFlags): Promise<void> {
     const address = await listenOn(createMonitor(api, deps.live), where, 'set another METRICS_PORT')
     console.error(`Metrics at ${address}/metrics`)
   }
+  serveAppLinks(api.app, settings.APP_LINKS)
   const address = await listen(api, { host, port })
   const consoleAt = { host: CONSOLE.HOST, port: consolePortOf(settings, port) }
   console.error(

@@ -1,6 +1,7 @@
 import { appVersion } from '@snp/contract'
 import { kannelSettingsSchema, operatorSettings, secureAddressSchema } from '@snp/providers/real'
 import { z } from 'zod'
+import { appLinksSettingsSchema } from './app-links'
 import { s3SettingsSchema } from './media'
 import { wholeNumberSchema } from './numbers'
 import { serviceSettingsSchema } from './service'
@@ -50,6 +51,7 @@ export const settingsSchema = z.object({
   METRICS: z
     .object({ PORT: wholeNumberSchema(0, 65_535), HOST: z.string().default('127.0.0.1') })
     .optional(),
+  APP_LINKS: appLinksSettingsSchema,
   ...transportSettings,
   S3: s3SettingsSchema.optional(),
   KANNEL: kannelSettingsSchema,

@@ -1,15 +1,12 @@
 import { providerReturnPath } from '@snp/contract'
 import { Button } from '@snp/ui'
 import type { ReactNode } from 'react'
-import { defineStrings, useStrings } from '../../i18n/strings'
+import { useStrings } from '../../i18n/strings'
 import { absoluteUrl, type HostedPageProps } from './props'
-
-const strings = defineStrings('hosted-page', {
-  newTab: { en: 'Open in a new tab', fr: 'Ouvrir dans un nouvel onglet' },
-})
+import { hostedPageStrings } from './strings'
 
 export function HostedPage({ url, title, onReturn }: HostedPageProps): ReactNode {
-  const t = useStrings(strings)
+  const t = useStrings(hostedPageStrings)
   return (
     <>
       <iframe

@@ -4,6 +4,7 @@ import { type ReactNode, useRef, useState } from 'react'
 import { useStrings } from '../../i18n/strings'
 import { pinStrings } from './strings'
 import { useTypedDigits } from './typed-digits'
+import { useUnrecorded } from './unrecorded'
 
 export interface PinPadProps {
   prompt: string
@@ -42,6 +43,7 @@ export function PinPad({
   const add = (digit: string): void => update(typed.current + digit)
   const erase = (): void => update(typed.current.slice(0, -1))
   useTypedDigits(add, erase)
+  useUnrecorded()
 
   return (
     <Column flexGrow={1} gap={8}>

@@ -1,6 +1,5 @@
 import { audienceSchema, canvasSize } from '@snp/contract'
 import { Button, Chip, Column, IconButton, Row, Stage, showMenu } from '@snp/ui'
-import { StatusBar } from 'expo-status-bar'
 import ImagePlus from 'lucide-react-native/icons/image-plus'
 import { type ReactNode, useState } from 'react'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -67,7 +66,6 @@ export function StoryMaker(): ReactNode {
 
   return (
     <Stage>
-      <StatusBar style='light' />
       <Column flex={1} alignItems='center' justifyContent='flex-end'>
         {/* A picture that arrives may bring its own slide onto the canvas. */}
         <Column pointerEvents={isPreparing ? 'none' : 'auto'}>

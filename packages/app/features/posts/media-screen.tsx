@@ -1,6 +1,5 @@
 import type { Post } from '@snp/contract'
 import { Column, IconButton, Row, Spinner, Stage, useAppWidth } from '@snp/ui'
-import { StatusBar } from 'expo-status-bar'
 import X from 'lucide-react-native/icons/x'
 import { type ReactNode, useState } from 'react'
 import { useWindowDimensions } from 'react-native'
@@ -57,7 +56,6 @@ export function PostMediaScreen({ route: { params } }: RouteProps<'PostMedia'>):
   const height = useWindowDimensions().height - safe.top - safe.bottom
   return (
     <Stage>
-      <StatusBar style='light' />
       <Column
         marginTop={safe.top}
         marginBottom={safe.bottom}

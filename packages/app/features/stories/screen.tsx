@@ -1,6 +1,5 @@
 import type { StoryGroup } from '@snp/contract'
 import { Stage } from '@snp/ui'
-import { StatusBar } from 'expo-status-bar'
 import { type ReactNode, useEffect, useState } from 'react'
 import { useStories } from '../../data/stories'
 import { goBack } from '../../navigation/go'
@@ -40,7 +39,6 @@ export function StoriesScreen({ route: { params } }: RouteProps<'Stories'>): Rea
 
   return (
     <Stage>
-      <StatusBar style='light' />
       <Reel
         key={authorId}
         authorId={authorId}

@@ -1,17 +1,17 @@
 import { zodResolver } from '@hookform/resolvers/zod'
 import { type Transaction, transferRoutes } from '@snp/contract'
-import { Button, Column, Sheet } from '@snp/ui'
-import { type ReactNode, useState } from 'react'
+import { Button, Column } from '@snp/ui'
+import type { ReactNode } from 'react'
 import { useForm } from 'react-hook-form'
 import { Linking } from 'react-native'
 import { FormField } from '../../components/form-field'
-import { HostedPage } from '../../components/hosted-page'
 import { useDescription } from '../../components/transaction/describe'
 import { transactionStrings } from '../../components/transaction/strings'
 import { hearTransaction } from '../../data/transactions'
 import { useStrings } from '../../i18n/strings'
 import { call, messageOf } from '../../services/http'
 import { showFailure } from '../../services/toasts'
+import { ProviderPage } from './provider-page'
 
 function OperatorCode({ id }: { id: string }): ReactNode {
   const t = useStrings(transactionStrings)
@@ -37,22 +37,6 @@ function OperatorCode({ id }: { id: string }): ReactNode {
       />
       <Button label={t('submitCode')} isLoading={formState.isSubmitting} onPress={submit} />
     </Column>
-  )
-}
-
-function ProviderPage({ url, title }: { url: string; title: string }): ReactNode {
-  const t = useStrings(transactionStrings)
-  const [isOpen, setIsOpen] = useState(false)
-  const close = (): void => setIsOpen(false)
-  return (
-    <>
-      <Button label={t('openPage')} onPress={() => setIsOpen(true)} />
-      {isOpen && (
-        <Sheet label={title} isTall isSticky onClose={close}>
-          <HostedPage url={url} title={title} onReturn={close} />
-        </Sheet>
-      )}
-    </>
   )
 }
 

@@ -5,7 +5,7 @@ import {
   getPermissionsAsync,
   requestPermissionsAsync,
 } from 'expo-contacts'
-import { explainRefusal } from '../media/permissions'
+import { isAllowed } from '../media/permissions'
 
 export const hasAddressBook: boolean = true
 
@@ -14,10 +14,10 @@ export async function isBookAllowed(): Promise<boolean> {
 }
 
 export async function readBook(): Promise<BookEntry[] | null> {
-  if (!(await requestPermissionsAsync()).granted) {
-    void explainRefusal('contacts')
+  if (
+    !(await isAllowed('contacts', { get: getPermissionsAsync, request: requestPermissionsAsync }))
+  )
     return null
-  }
   const { data } = await getContactsAsync({ fields: [Fields.Name, Fields.PhoneNumbers] })
   return data.map(({ name, phoneNumbers = [] }) => ({
     name: name ?? '',

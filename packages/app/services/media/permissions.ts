@@ -29,8 +29,9 @@ const permissions = {
   microphone: microphonePermission,
 }
 type Device = keyof typeof permissions
+type Subject = Device | 'contacts'
 
-export async function explainRefusal(device: Device | 'contacts'): Promise<void> {
+async function explainRefusal(device: Subject): Promise<void> {
   const body = translate(strings, `${device}Help`)
   // A page cannot open its browser's settings.
   if (Platform.OS === 'web') return showToast({ text: body, icon: CircleAlert })
@@ -40,11 +41,20 @@ export async function explainRefusal(device: Device | 'contacts'): Promise<void>
   }
 }
 
+type Ask = () => Promise<{ granted: boolean }>
+
 /** Asks on first use. On a no, it explains and offers Settings. */
-export async function mayUse(device: Device): Promise<boolean> {
+export async function isAllowed(
+  subject: Subject,
+  { get, request }: { get: Ask; request: Ask },
+): Promise<boolean> {
   // On Android a request pauses the app, even for what was granted long ago.
-  if ((await permissions[device].get()).granted) return true
-  const { granted } = await permissions[device].request()
-  if (!granted) void explainRefusal(device)
+  if ((await get()).granted) return true
+  const { granted } = await request()
+  if (!granted) void explainRefusal(subject)
   return granted
+}
+
+export function mayUse(device: Device): Promise<boolean> {
+  return isAllowed(device, permissions[device])
 }

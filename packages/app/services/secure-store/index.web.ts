@@ -11,6 +11,7 @@ function removeLastingCopy(key: string): void {
 
 /** A browser has no keychain, so each tab has its own sign-in, unless its member chose to stay. */
 export const secureStore = {
+  outlivesUninstall: false,
   async read(name: string): Promise<string | null> {
     const key = keyOf(name)
     const value = sessionStorage.getItem(key) ?? localStorage.getItem(key)

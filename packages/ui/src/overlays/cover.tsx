@@ -5,6 +5,7 @@ import { useBackButton } from '../back-button'
 import { KeyboardSpace } from '../keyboard-space'
 import { Stage } from '../on-media'
 import { useSheetFocus } from './sheet-focus'
+import { TopLayer } from './top-layer'
 
 interface CoverProps {
   label: string
@@ -39,7 +40,9 @@ function CoverFrame({ label, onClose, isSheer, children }: CoverProps): ReactNod
 export function Cover(props: CoverProps): ReactNode {
   return (
     <Portal>
-      <CoverFrame {...props} />
+      <TopLayer isModal>
+        <CoverFrame {...props} />
+      </TopLayer>
     </Portal>
   )
 }

@@ -8,6 +8,7 @@ import { Column } from '../layout'
 import { ListRow } from '../rows'
 import { Text } from '../text'
 import { SheetFrame } from './sheet'
+import { TopLayer } from './top-layer'
 
 export interface MenuItem {
   label: string
@@ -57,38 +58,40 @@ export function DialogHost(): ReactNode {
   if (!dialog) return null
 
   return (
-    <SheetFrame key={dialog.title} label={dialog.title} onClose={closeDialog}>
-      {'items' in dialog ? (
-        dialog.items.map(({ label, detail, icon, isDestructive, onPress }) => (
-          <ListRow
-            key={label}
-            title={label}
-            titleLines={2}
-            detail={detail}
-            tone={isDestructive ? 'danger' : 'color'}
-            leading={<IconDisc of={icon} tone={isDestructive ? 'danger' : 'color'} />}
-            onPress={() => {
-              closeDialog()
-              onPress()
-            }}
-          />
-        ))
-      ) : (
-        <Column gap={8}>
-          <Text fontSize={18} lineHeight={25} paddingBottom={12}>
-            {dialog.body}
-          </Text>
-          <Button
-            label={dialog.action}
-            kind={dialog.isDestructive ? 'danger' : 'primary'}
-            onPress={() => {
-              dialog.answer(true)
-              closeDialog()
-            }}
-          />
-          <Button label={labels.cancel} kind='secondary' onPress={closeDialog} />
-        </Column>
-      )}
-    </SheetFrame>
+    <TopLayer key={dialog.title} isModal>
+      <SheetFrame label={dialog.title} onClose={closeDialog}>
+        {'items' in dialog ? (
+          dialog.items.map(({ label, detail, icon, isDestructive, onPress }) => (
+            <ListRow
+              key={label}
+              title={label}
+              titleLines={2}
+              detail={detail}
+              tone={isDestructive ? 'danger' : 'color'}
+              leading={<IconDisc of={icon} tone={isDestructive ? 'danger' : 'color'} />}
+              onPress={() => {
+                closeDialog()
+                onPress()
+              }}
+            />
+          ))
+        ) : (
+          <Column gap={8}>
+            <Text fontSize={18} lineHeight={25} paddingBottom={12}>
+              {dialog.body}
+            </Text>
+            <Button
+              label={dialog.action}
+              kind={dialog.isDestructive ? 'danger' : 'primary'}
+              onPress={() => {
+                dialog.answer(true)
+                closeDialog()
+              }}
+            />
+            <Button label={labels.cancel} kind='secondary' onPress={closeDialog} />
+          </Column>
+        )}
+      </SheetFrame>
+    </TopLayer>
   )
 }

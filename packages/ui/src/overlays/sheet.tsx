@@ -16,6 +16,7 @@ import { useTapShield } from '../tap-shield'
 import { Text } from '../text'
 import { metrics, usePalette } from '../theme/config'
 import { useSheetFocus } from './sheet-focus'
+import { TopLayer } from './top-layer'
 
 export const InSheetContext = createContext(false)
 
@@ -131,7 +132,9 @@ export function SheetFrame({
 export function Sheet(props: SheetFrameProps): ReactNode {
   return (
     <Portal>
-      <SheetFrame {...props} />
+      <TopLayer isModal>
+        <SheetFrame {...props} />
+      </TopLayer>
     </Portal>
   )
 }

@@ -9,6 +9,7 @@ import { Text } from '../text'
 import { metrics } from '../theme/config'
 import type { Tone } from '../theme/palettes'
 import { Touch } from '../touch'
+import { TopLayer } from './top-layer'
 
 interface Toast {
   text: string
@@ -59,33 +60,35 @@ export function ToastHost(): ReactNode {
   }, [toast])
 
   return (
-    <Column role='status' position='absolute' top={top} left={side} right={side}>
-      {toast && (
-        <Animated.View key={toast.text} entering={FadeInUp}>
-          <Row
-            borderRadius={18}
-            borderWidth={1}
-            borderColor='$outline'
-            backgroundColor='$sheet'
-            boxShadow='0 6px 20px rgba(0, 0, 0, 0.25)'
-          >
-            <Touch
-              style={{ flex: 1 }}
-              onPress={() => {
-                hideToast()
-                toast.onPress?.()
-              }}
+    <TopLayer contentKey={toast?.text}>
+      <Column role='status' position='absolute' top={top} left={side} right={side}>
+        {toast && (
+          <Animated.View key={toast.text} entering={FadeInUp}>
+            <Row
+              borderRadius={18}
+              borderWidth={1}
+              borderColor='$outline'
+              backgroundColor='$sheet'
+              boxShadow='0 6px 20px rgba(0, 0, 0, 0.25)'
             >
-              <Row gap={10} paddingHorizontal={12} paddingVertical={6}>
-                <Icon of={toast.icon} tone={toast.tone ?? 'accent'} />
-                <Text kind='captionStrong' flex={1}>
-                  {toast.text}
-                </Text>
-              </Row>
-            </Touch>
-          </Row>
-        </Animated.View>
-      )}
-    </Column>
+              <Touch
+                style={{ flex: 1 }}
+                onPress={() => {
+                  hideToast()
+                  toast.onPress?.()
+                }}
+              >
+                <Row gap={10} paddingHorizontal={12} paddingVertical={6}>
+                  <Icon of={toast.icon} tone={toast.tone ?? 'accent'} />
+                  <Text kind='captionStrong' flex={1}>
+                    {toast.text}
+                  </Text>
+                </Row>
+              </Touch>
+            </Row>
+          </Animated.View>
+        )}
+      </Column>
+    </TopLayer>
   )
 }
