@@ -10,7 +10,7 @@ const appsDir = dirname(fileURLToPath(import.meta.url)).replace(
   '',
 )
 
-async function serveWebBuilds({ app, consoleApp }: Api): Promise<void> {
+export async function serveWebBuilds({ app, consoleApp }: Api): Promise<void> {
   const webApp = join(appsDir, 'expo/dist')
   if (existsSync(webApp)) await serveSinglePage(app, '/app', webApp)
   const supportConsole = join(appsDir, 'console/dist')
@@ -21,7 +21,7 @@ async function serveWebBuilds({ app, consoleApp }: Api): Promise<void> {
 }
 
 /** Every phone reconnects at once after a restart, and Node's default holds only 511 of them. */
-const backlog = 65_535
+export const backlog = 65_535
 
 interface Where {
   host: string

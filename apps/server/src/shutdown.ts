@@ -3,8 +3,12 @@ import type { Api } from '@snp/api'
 /** Longer than the longest call to an operator, whose answer is worth waiting for. */
 const stopWithinMs = 150_000
 
-/** On a signal, finishes what is under way, then closes `parts` in order. A second one kills. */
-export function stopOnSignal({ app, deps: { log } }: Api, parts: { close(): unknown }[]): void {
+interface Part {
+  close(): unknown
+}
+
+/** On a signal, finishes what is under way here and in `extras`, then closes `parts` in order. A second one kills. */
+export function stopOnSignal({ app, deps: { log } }: Api, parts: Part[], extras?: Part): void {
   async function stop(): Promise<void> {
     process.off('SIGINT', stop).off('SIGTERM', stop)
     log.info('stopping')
@@ -12,7 +16,8 @@ export function stopOnSignal({ app, deps: { log } }: Api, parts: { close(): unkn
       log.error('stopped with work still under way')
       process.exit(1)
     }, stopWithinMs)
-    for (const part of [app, ...parts]) await part.close()
+    await Promise.all([app.close(), extras?.close()])
+    for (const part of parts) await part.close()
     process.exit(0)
   }
   process.on('SIGINT', stop).on('SIGTERM', stop)

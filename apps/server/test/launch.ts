@@ -10,10 +10,10 @@ type Environment = Record<string, string | undefined>
 
 const builtCommand = fileURLToPath(new URL('../dist/bin/snp.js', import.meta.url))
 
-/** Starts `snp` with only the given settings. */
+/** Starts `snp` with only the given settings, and in one process unless they ask for more. */
 function start(args: string[], env: Environment, command: string) {
   const child = spawn(process.execPath, [command, ...args], {
-    env: { PATH: process.env.PATH, ...env },
+    env: { PATH: process.env.PATH, PROCESSES: '1', ...env },
   })
   const run = { child, output: '', closed: once(child, 'close') }
   for (const stream of [child.stdout, child.stderr]) {
@@ -54,6 +54,7 @@ export async function launch(args: string[], env: Environment = {}, command = bu
     /** Of `serve`, whose console has a listener of its own. */
     consoleUrl: /Console at (\S+)\/console/.exec(run.output)?.[1],
     pid: run.child.pid,
+    closed: run.closed,
     output: () => run.output,
     /** Gives the exit code and the signal that ended it. */
     stop(signal: NodeJS.Signals = 'SIGTERM') {

@@ -75,11 +75,15 @@ test('a logged error keeps its kind and place, and none of its values', async ()
 
 test('metrics show stuck transfers and ledger drift', async () => {
   const api = await buildServer(server.deps)
-  const monitor = createMonitor(api, {
-    ...createLocalBus(),
-    countPeers: () => 0,
-    close: async () => {},
-  })
+  const monitor = createMonitor(
+    api,
+    {
+      ...createLocalBus(),
+      countPeers: () => 0,
+      close: async () => {},
+    },
+    async () => [],
+  )
   scheduleAudits(
     { ...server.api, deps: { ...server.deps, log: createLogger('fatal') } },
     server.db,

@@ -1,4 +1,4 @@
-import { buildServer, createMonitor, scheduleAudits } from '@snp/api'
+import { buildServer, createMonitor, openSharedBus, scheduleAudits } from '@snp/api'
 import { connectPostgres } from '@snp/db'
 import { Command } from 'commander'
 import { prepareFor, reachPostgres } from '../database'
@@ -7,6 +7,8 @@ import { dataDirOption, portOption } from '../options'
 import { serveAppLinks } from '../serve/app-links'
 import { createServeDeps } from '../serve/deps'
 import { readEnvironment } from '../serve/environment'
+import { runExtra } from '../serve/extra'
+import { extraMark, planProcesses, prepareExtras } from '../serve/processes'
 import { settingsSchema } from '../serve/settings'
 import { consolePortOf, readTransport, reloadCertificateOnHangUp } from '../serve/transport'
 import { stopOnSignal } from '../shutdown'
@@ -23,17 +25,26 @@ async function runServe({ port, host, dataDir }: ServeFlags): Promise<void> {
   const settings = readEnvironment(settingsSchema, process.env)
   const { DATABASE_URL, METRICS, TLS, CONSOLE } = settings
   const transport = readTransport(settings)
-  const db = await reachPostgres(DATABASE_URL, { queryTimeoutMs })
+  const { processes, connections } = planProcesses(settings)
+  const db = await reachPostgres(DATABASE_URL, { queryTimeoutMs, connections })
+  if (process.env[extraMark]) return runExtra(settings, db, dataDir)
+
   await prepareFor(db, 'serve')
-  const deps = await createServeDeps(settings, db, dataDir)
+  const parts = await createServeDeps(settings, db, dataDir)
+  const deps = { ...parts, live: await openSharedBus(DATABASE_URL, parts) }
   const api = await buildServer(deps, [], transport)
   scheduleAudits(api, connectPostgres(DATABASE_URL), settings.AUDIT_EVERY_MINUTES * 60)
   reloadCertificateOnHangUp(api, TLS)
+  const extras = prepareExtras(api, processes - 1)
 
   // To standard error, so that standard output is JSON lines alone.
   if (METRICS) {
     const where = { host: METRICS.HOST, port: METRICS.PORT }
-    const address = await listenOn(createMonitor(api, deps.live), where, 'set another METRICS_PORT')
+    const address = await listenOn(
+      createMonitor(api, deps.live, extras.readMetrics),
+      where,
+      'set another METRICS_PORT',
+    )
     console.error(`Metrics at ${address}/metrics`)
   }
   serveAppLinks(api.app, settings.APP_LINKS)
@@ -42,7 +53,9 @@ async function runServe({ port, host, dataDir }: ServeFlags): Promise<void> {
   console.error(
     `Console at ${await listenOn(api.consoleApp, consoleAt, 'set another CONSOLE_PORT')}/console/`,
   )
-  stopOnSignal(api, [deps.live, db])
+  stopOnSignal(api, [deps.live, db], extras)
+  extras.start()
+  console.error(`Processes: ${processes}`)
   const operators = deps.providers.map(({ id }) => id).join(', ')
   console.error(operators ? `Operators: ${operators}` : 'No operator is set up: nobody can top up.')
   console.error(`Serving ${settings.PUBLIC_URL}, running at ${address}/app/`)

@@ -1,12 +1,5 @@
 import { randomInt } from 'node:crypto'
-import {
-  createLogger,
-  createVault,
-  type Deps,
-  noticeRecovery,
-  openSharedBus,
-  type SharedBus,
-} from '@snp/api'
+import { createLogger, createVault, type Deps, noticeRecovery } from '@snp/api'
 import type { Database } from '@snp/db'
 import { stepsAfterRestore } from '../backup/next-steps'
 import { createGateways } from './gateways'
@@ -20,7 +13,7 @@ export async function createServeDeps(
   settings: Settings,
   db: Database,
   dataDir: string,
-): Promise<Deps & { live: SharedBus }> {
+): Promise<Omit<Deps, 'live'>> {
   const vault = createVault(await requireKeys(db, settings))
   const log = createLogger(settings.LOG_LEVEL)
   const clock = { now: () => new Date() }
@@ -40,6 +33,5 @@ export async function createServeDeps(
     deletedRecordDays: settings.DELETED_RECORD_DAYS,
     ...(await openMedia(settings.S3, dataDir)),
     ...createGateways(settings, log),
-    live: await openSharedBus(settings.DATABASE_URL, { vault, log }),
   }
 }

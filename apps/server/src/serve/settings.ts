@@ -4,6 +4,7 @@ import { z } from 'zod'
 import { appLinksSettingsSchema } from './app-links'
 import { s3SettingsSchema } from './media'
 import { wholeNumberSchema } from './numbers'
+import { processSettings } from './processes'
 import { serviceSettingsSchema } from './service'
 import { smsSettingsSchema } from './sms'
 import { transportSettings } from './transport'
@@ -52,6 +53,7 @@ export const settingsSchema = z.object({
     .object({ PORT: wholeNumberSchema(0, 65_535), HOST: z.string().default('127.0.0.1') })
     .optional(),
   APP_LINKS: appLinksSettingsSchema,
+  ...processSettings,
   ...transportSettings,
   S3: s3SettingsSchema.optional(),
   KANNEL: kannelSettingsSchema,

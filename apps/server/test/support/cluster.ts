@@ -13,8 +13,8 @@ import { serviceSettings } from './service'
 /** `expect.poll` works only inside a test, and a loaded machine needs longer. */
 export const patience = { timeout: 60_000, interval: 50 }
 
-/** Two `serve` nodes under TLS, started together on an empty PostgreSQL, with Kannel and MTN. */
-export async function startCluster(settings = {}, database = {}) {
+/** `serve` nodes under TLS, started together on an empty PostgreSQL, with Kannel and MTN. */
+export async function startCluster(settings = {}, { nodeCount = 2, ...database } = {}) {
   const [postgres, kannel, mtn, keys, folder] = await Promise.all([
     startOwnPostgres(database),
     startKannel(),
@@ -33,7 +33,7 @@ export async function startCluster(settings = {}, database = {}) {
     await rm(folder, { recursive: true })
   })
 
-  const ports = await freePorts(2)
+  const ports = await freePorts(nodeCount)
   const urls = ports.map((port) => `https://127.0.0.1:${port}`)
   const env = {
     DATABASE_URL: postgres.urlOf('postgres', relay.port),
@@ -53,7 +53,7 @@ export async function startCluster(settings = {}, database = {}) {
     const dataDir = join(folder, 'S3_URL' in env ? `node-${index}` : 'data')
     nodes[index] = await launch(['serve', '--port', `${ports[index]}`, '--data-dir', dataDir], env)
   }
-  await Promise.all([startNode(0), startNode(1)])
+  await Promise.all(ports.map((_, index) => startNode(index)))
 
   mtn.firstOutcome = 'succeeded'
   // A callback to a node that is down is lost, as a real one would be.

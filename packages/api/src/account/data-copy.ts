@@ -1,4 +1,3 @@
-import { Readable } from 'node:stream'
 import { maxPageSize, type Page, type PageQuery } from '@snp/contract'
 import {
   blocks,
@@ -138,7 +137,7 @@ function listsOf(deps: Deps, userId: string): Record<string, Pages> {
 }
 
 /** One JSON object, written a page at a time, so that a long history costs no more memory. */
-export function streamDataCopy(deps: Deps, userId: string): Readable {
+export function streamDataCopy(deps: Deps, userId: string): AsyncIterable<string> {
   const { db, clock } = deps
   async function* chunks(): AsyncGenerator<string> {
     const methods = await readMethods(db, userId)
@@ -162,5 +161,5 @@ export function streamDataCopy(deps: Deps, userId: string): Readable {
     }
     yield '\n}\n'
   }
-  return Readable.from(chunks())
+  return chunks()
 }

@@ -1,16 +1,15 @@
 import { channelHealth, pauses, transactions, transfers } from '@snp/db'
 import { count, eq, sql } from 'drizzle-orm'
 import fastify, { type FastifyInstance } from 'fastify'
-import { Counter, collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client'
+import { Counter, Gauge, Registry } from 'prom-client'
 import { checks } from '../money/audit/checks'
 import { readLastAudit } from '../money/audit/routine'
 import { isStuck } from '../money/transfers/support'
 import type { Deps } from '../platform/deps'
 import type { Api } from '../platform/domain'
 import type { SharedBus } from '../platform/live/shared-bus'
+import { addUpProcesses, measureProcess } from './process-metrics'
 import { type AddGauge, watchTexts } from './text-metrics'
-
-const secondsBuckets = [0.005, 0.025, 0.1, 0.5, 2, 10]
 
 /** Returns what reads the gauges that are the same on every node. */
 function watchMoney({ db, clock, providers }: Deps, addGauge: AddGauge): () => Promise<void> {
@@ -59,25 +58,16 @@ function watchMoney({ db, clock, providers }: Deps, addGauge: AddGauge): () => P
 }
 
 /** Measures the API, and returns a second server for Prometheus, so the public port has none of it. */
-export function createMonitor({ app, deps }: Api, live: SharedBus): FastifyInstance {
+export function createMonitor(
+  { app, deps }: Api,
+  live: SharedBus,
+  readExtras: () => Promise<object[][]>,
+): FastifyInstance {
   const registry = new Registry()
   const registers = [registry]
   const addGauge: AddGauge = (name, help, labelNames = []) =>
     new Gauge({ name: `snp_${name}`, help, labelNames, registers })
-  collectDefaultMetrics({ register: registry })
-
-  const requests = new Histogram({
-    name: 'snp_request_seconds',
-    help: 'Time to answer a request',
-    labelNames: ['method', 'route', 'status'],
-    buckets: secondsBuckets,
-    registers,
-  })
-  app.addHook('onResponse', ({ method, routeOptions }, { statusCode, elapsedTime }, done) => {
-    const route = routeOptions.url ?? 'unknown'
-    requests.observe({ method, route, status: statusCode }, elapsedTime / 1000)
-    done()
-  })
+  const readOwn = measureProcess(app)
 
   const gaps = new Counter({
     name: 'snp_live_gaps_total',
@@ -85,19 +75,18 @@ export function createMonitor({ app, deps }: Api, live: SharedBus): FastifyInsta
     registers,
   })
   live.onGap(() => gaps.inc())
-  const sockets = addGauge('sockets', 'Sockets open on this node')
   const peers = addGauge('live_peers', 'Other nodes that this one hears')
   const isDatabaseUp = addGauge('database_up', '0 when the money gauges could not be read')
   const readMoney = watchMoney(deps, addGauge)
   const readTexts = watchTexts(deps, addGauge)
 
   return fastify().get('/metrics', async (_, reply) => {
-    sockets.set(app.websocketServer.clients.size)
     peers.set(live.countPeers())
     await Promise.all([readMoney(), readTexts()]).then(
       () => isDatabaseUp.set(1),
       () => isDatabaseUp.set(0),
     )
-    return reply.type(registry.contentType).send(await registry.metrics())
+    const processes = await addUpProcesses([await readOwn(), ...(await readExtras())])
+    return reply.type(registry.contentType).send(`${processes}\n${await registry.metrics()}`)
   })
 }

@@ -39,8 +39,8 @@ export function createClient(url: string, token?: string) {
 }
 
 /** Opens a signed-in socket. `frames` fills as they arrive: wait for one with `expect.poll`. */
-export async function openSocket(url: string, token: string) {
-  const socket = new WebSocket(`${url.replace('http', 'ws')}/ws`)
+export async function openSocket(url: string, token: string, options = {}) {
+  const socket = new WebSocket(`${url.replace('http', 'ws')}/ws`, options)
   const frames: ReturnType<typeof JSON.parse>[] = []
   socket.on('message', (data) => frames.push(JSON.parse(String(data))))
   const closed = new Promise((resolve) => socket.once('close', resolve))

@@ -1,6 +1,7 @@
 import { type ExecFileException, execFile } from 'node:child_process'
 import { promisify } from 'node:util'
 import { bytesPerMegabyte, compactVideo, mediaLimits } from '@snp/contract'
+import { onNode } from '../../platform/node/shared-limits'
 import { refuse } from '../../platform/refusal'
 import { blameFile, refuseTooManyPixels } from '../decoder/faults'
 import type { HighRange, RecordingType } from '../decoder/inspect'
@@ -111,5 +112,5 @@ export function writeCompactCopy(
     ['-t', `${Math.max(...Object.values(mediaLimits.seconds)) + 2}`],
     ['-threads', '2', '-movflags', '+faststart', '-f', 'mp4', target],
   ]
-  return slowLane.inTurn(() => convert(slowLane, source, output.flat(), signal))
+  return onNode.inTurn(slowLane, () => convert(slowLane, source, output.flat(), signal))
 }

@@ -1,30 +1,42 @@
 import type { ChildProcess } from 'node:child_process'
 import { constants, getPriority, setPriority } from 'node:os'
 import { bytesPerMegabyte } from '@snp/contract'
-import pLimit, { type LimitFunction } from 'p-limit'
 import pidusage from 'pidusage'
+import { onNode } from '../../platform/node/shared-limits'
 import { isRefusal, refuse } from '../../platform/refusal'
+import type { Queue } from '../../platform/turns'
 
 /** How many converting processes run at once, and how large and long each may grow. */
-export interface Lane {
-  inTurn: LimitFunction
+export interface Lane extends Queue {
   megabytes: number
   seconds: number
 }
 
-export const quickLane: Lane = { inTurn: pLimit(2), megabytes: 300, seconds: 20 }
+export const quickLane: Lane = {
+  name: 'quick lane',
+  atOnce: 2,
+  maxLength: Infinity,
+  megabytes: 300,
+  seconds: 20,
+}
 /** A progressive JPEG of 120 megapixels needs nearly all of this. */
-export const slowLane: Lane = { inTurn: pLimit(1), megabytes: 850, seconds: 600 }
+export const slowLane: Lane = {
+  name: 'slow lane',
+  atOnce: 1,
+  maxLength: Infinity,
+  megabytes: 850,
+  seconds: 600,
+}
 
 const measureEveryMs = 40
 
 /** Most files are light. One that turns out heavy starts again where it holds up no others. */
 export async function inEitherLane<Result>(work: (lane: Lane) => Promise<Result>): Promise<Result> {
   try {
-    return await quickLane.inTurn(work, quickLane)
+    return await onNode.inTurn(quickLane, () => work(quickLane))
   } catch (error) {
     if (!isRefusal(error) || error.refusal !== 'media_too_heavy') throw error
-    return slowLane.inTurn(work, slowLane)
+    return onNode.inTurn(slowLane, () => work(slowLane))
   }
 }
 

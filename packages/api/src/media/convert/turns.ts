@@ -1,6 +1,7 @@
-import { inTurn, type Queue } from '../../platform/turns'
+import { onNode } from '../../platform/node/shared-limits'
+import type { Queue } from '../../platform/turns'
 
-const onNode: Queue = { name: 'files', atOnce: 500, maxLength: 500 }
+const allFiles: Queue = { name: 'files', atOnce: 500, maxLength: 500 }
 const maxForMember = 30
 
 /** A member's files are converted one after another, so that nobody can fill the lanes. */
@@ -9,5 +10,5 @@ export function inMembersTurn<Result>(
   work: () => Promise<Result>,
 ): Promise<Result> {
   const own: Queue = { name: `files of ${memberId}`, atOnce: 1, maxLength: maxForMember }
-  return inTurn(onNode, () => inTurn(own, work))
+  return onNode.inTurn(allFiles, () => onNode.inTurn(own, work))
 }

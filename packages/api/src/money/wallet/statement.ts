@@ -1,4 +1,3 @@
-import { Readable } from 'node:stream'
 import {
   dayOf,
   type HistoryFilter,
@@ -20,7 +19,8 @@ import { toTransaction } from '../ledger/views'
 import { asText, toCsv } from './csv'
 import { isInPeriod } from './period'
 
-const linesPerRead = 500
+/** Few enough that writing them holds up a payment for only a few milliseconds. */
+const linesPerRead = 50
 
 /** One change of balance. It shows nothing of its transaction that could change later. */
 interface Line extends Pick<EntryRow, 'delta' | 'balanceAfter' | 'createdAt'> {
@@ -98,7 +98,7 @@ function streamStatement(
   userId: string,
   filter: HistoryFilter,
   language: Language,
-): Readable {
+): AsyncIterable<string> {
   const columns = columnsFor(language, filter.utcOffsetMinutes ?? 0)
   async function* chunks(): AsyncGenerator<string> {
     yield toCsv([columns.map((column) => column[language])], language, true)
@@ -111,7 +111,7 @@ function streamStatement(
       )
     } while (lines.length === linesPerRead)
   }
-  return Readable.from(chunks(), { objectMode: false })
+  return chunks()
 }
 
 export function sendStatement(

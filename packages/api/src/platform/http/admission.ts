@@ -1,5 +1,6 @@
 import type { FastifyRequest } from 'fastify'
 import { limitKeyOf } from '../callers'
+import { onNode } from '../node/shared-limits'
 import { refuse } from '../refusal'
 import { inTurn, type Queue } from '../turns'
 
@@ -28,8 +29,10 @@ export function inRequestsTurn<Result>(
     atOnce: atOnceForMember[tier],
     maxLength: maxUnansweredForMember,
   }
-  if (!isRead) return inTurn(own, work)
+  // Asking the main process would cost a payment more than it saves.
+  const inOwnTurn = tier === 'social' ? onNode.inTurn : inTurn
+  if (!isRead) return inOwnTurn(own, work)
   const readIfAwaited = (): Promise<Result> =>
     socket.destroyed ? Promise.reject(refuse('busy')) : work()
-  return inTurn(own, () => inTurn(readQueues[tier], readIfAwaited))
+  return inOwnTurn(own, () => inTurn(readQueues[tier], readIfAwaited))
 }

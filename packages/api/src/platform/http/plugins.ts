@@ -8,6 +8,7 @@ import { jsonSchemaTransform } from 'fastify-type-provider-zod'
 import { limitKeyOf } from '../callers'
 import type { Deps } from '../deps'
 import { refuse } from '../refusal'
+import { rateStore } from './rate-store'
 import { checkSchemas } from './schemas'
 
 const requestsPerMinute = {
@@ -46,7 +47,7 @@ export async function addPlugins(app: FastifyInstance, deps: Deps): Promise<void
     await app.register(rateLimit, {
       hook: 'preParsing',
       timeWindow: 60_000,
-      cache: 100_000,
+      store: rateStore,
       max: (request) => (request.caller ? requestsPerMinute.member : requestsPerMinute.address),
       keyGenerator: (request) => (request.caller ? limitKeyOf(request.caller) : request.ip),
       errorResponseBuilder: () => refuse('rate_limited'),

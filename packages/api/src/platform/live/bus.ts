@@ -12,6 +12,8 @@ export type LiveEvent =
 export interface LiveBus {
   publish(events: LiveEvent[]): void
   subscribe(listener: (events: LiveEvent[]) => void): void
+  /** Says whether this process has a socket of the member. Once it resolves, her events arrive. */
+  setPresent(memberId: string, isPresent: boolean): Promise<void>
   /** Called when events for this node's sockets may have been lost. */
   onGap(listener: () => void): void
 }
@@ -30,6 +32,7 @@ export function createLocalBus(): LocalBus {
     announceGap() {
       for (const listener of gapListeners) listener()
     },
+    setPresent: () => Promise.resolve(),
     subscribe: (listener) => void listeners.push(listener),
     onGap: (listener) => void gapListeners.push(listener),
   }

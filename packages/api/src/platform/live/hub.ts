@@ -31,10 +31,10 @@ function hand(socket: WebSocket, { isConfirmed, stream }: Joined, frame: ServerF
   sendFrame(socket, frame)
 }
 
-/** Hands events to the sockets open on this node. Returns how a signed-in socket joins. */
+/** Hands events to the sockets open in this process. Returns how a signed-in socket joins. */
 export function createHub(
   live: LiveBus,
-): (memberId: string, socket: WebSocket, joined: Joined) => void {
+): (memberId: string, socket: WebSocket, joined: Joined) => Promise<void> {
   const socketsByMember = new Map<string, Map<WebSocket, Joined>>()
 
   function deliver(event: LiveEvent, sockets?: Map<WebSocket, Joined>): void {
@@ -73,7 +73,9 @@ export function createHub(
     const sockets = socketsByMember.get(memberId) ?? new Map<WebSocket, Joined>()
     socketsByMember.set(memberId, sockets.set(socket, joined))
     socket.once('close', () => {
-      if (sockets.delete(socket) && sockets.size === 0) socketsByMember.delete(memberId)
+      if (!sockets.delete(socket) || sockets.size > 0) return
+      socketsByMember.delete(memberId)
+      void live.setPresent(memberId, false)
     })
     // Counted apart, so that a stranger's sockets never close the owner's.
     const alike = [...sockets].filter(([, other]) => other.isConfirmed === joined.isConfirmed)
@@ -82,5 +84,6 @@ export function createHub(
       sockets.delete(oldest)
       oldest.terminate()
     }
+    return live.setPresent(memberId, true)
   }
 }

@@ -99,6 +99,7 @@ export async function openSharedBus(
 
   return {
     subscribe: local.subscribe,
+    setPresent: local.setPresent,
     onGap: local.onGap,
     countPeers: () => silentBeatsByPeer.size,
     publish(events) {

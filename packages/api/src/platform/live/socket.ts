@@ -91,7 +91,7 @@ export async function serveSocket(
       if (!caller) throw await explainToken(token)
       if (socket.readyState !== socket.OPEN) return
       request.caller = caller
-      join(
+      await join(
         caller.id,
         socket,
         Object.assign(joined, { sessionId: caller.sessionId, isConfirmed: caller.isConfirmed }),

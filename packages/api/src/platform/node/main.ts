@@ -1,0 +1,48 @@
+import type { ChildProcess } from 'node:child_process'
+import type { LiveBus, LiveEvent } from '../live/bus'
+import { type ExtraCalls, link, type MainCalls } from './link'
+import { onNode } from './shared-limits'
+
+/** Keeps an extra process's limits, and hands it the events of the members who are connected to it. */
+export function serveExtra(
+  child: ChildProcess,
+  live: LiveBus,
+  ready: () => void,
+): Pick<ExtraCalls, 'readMetrics'> {
+  const present = new Set<string>()
+  const turns = new Map<number, () => void>()
+  let ownEvents: LiveEvent[] = []
+
+  const extra = link<ExtraCalls, MainCalls>(child, {
+    ready,
+    leave: () => present.clear(),
+    count: onNode.count,
+    takeTurn: (id, queue) =>
+      new Promise((answer) => {
+        const hold = (): Promise<void> =>
+          new Promise((end) => {
+            turns.set(id, end)
+            answer(true)
+          })
+        onNode.inTurn(queue, hold).catch(() => answer(false))
+      }),
+    endTurn(id) {
+      turns.get(id)?.()
+      turns.delete(id)
+    },
+    setPresent: (memberId, isPresent) => void present[isPresent ? 'add' : 'delete'](memberId),
+    publish(events) {
+      ownEvents = events
+      live.publish(events)
+    },
+  })
+
+  live.onGap(() => void extra.announceGap())
+  live.subscribe((events) => {
+    // It has already served its own sockets.
+    if (events === ownEvents) return
+    const wanted = events.filter(({ memberId }) => memberId === null || present.has(memberId))
+    if (wanted.length > 0 && present.size > 0) void extra.publish(wanted)
+  })
+  return { readMetrics: () => extra.readMetrics() }
+}
