@@ -14,37 +14,38 @@ const others = await Promise.all(Array.from({ length: 8 }, () => server.member()
 
 const rarely = fc.integer({ min: 0, max: 7 }).map((roll) => roll === 7)
 const interests = fc.subarray([...interestIds.slice(0, 4), ...interestIds.slice(-2)])
-const worlds = fc.record({
-  interests,
-  hasFreshPool: fc.boolean(),
-  pageSize: fc.integer({ min: 5, max: 40 }),
-  authors: fc.array(
-    fc.record({
-      interests,
-      isFollowed: fc.boolean(),
-      followsBack: fc.boolean(),
-      isSuspended: rarely,
-      isBlocked: rarely,
-      hasBlocked: rarely,
-    }),
-    { minLength: others.length, maxLength: others.length },
-  ),
-  posts: fc.array(
-    fc.record({
-      author: fc.nat(others.length - 1),
-      // Whole hours and few likes make ties common.
-      minutesOld: fc.oneof(
-        fc.nat(8 * 24 * 60),
-        fc.constantFrom(0, 120, 360, 7 * 24 * 60, 7 * 24 * 60 + 1),
-      ),
-      likeCount: fc.oneof(fc.constantFrom(0, 2, 4, 8), fc.nat(600)),
-      isForFriends: rarely,
-      isHidden: rarely,
-      isStory: rarely,
-    }),
-    { minLength: 1, maxLength: 150, size: 'max' },
-  ),
-})
+const worldsOf = (maxPosts: number) =>
+  fc.record({
+    interests,
+    hasFreshPool: fc.boolean(),
+    pageSize: fc.integer({ min: 5, max: 40 }),
+    authors: fc.array(
+      fc.record({
+        interests,
+        isFollowed: fc.boolean(),
+        followsBack: fc.boolean(),
+        isSuspended: rarely,
+        isBlocked: rarely,
+        hasBlocked: rarely,
+      }),
+      { minLength: others.length, maxLength: others.length },
+    ),
+    posts: fc.array(
+      fc.record({
+        author: fc.nat(others.length - 1),
+        // Whole hours and few likes make ties common.
+        minutesOld: fc.oneof(
+          fc.nat(8 * 24 * 60),
+          fc.constantFrom(0, 120, 360, 7 * 24 * 60, 7 * 24 * 60 + 1),
+        ),
+        likeCount: fc.oneof(fc.constantFrom(0, 2, 4, 8), fc.nat(600)),
+        isForFriends: rarely,
+        isHidden: rarely,
+        isStory: rarely,
+      }),
+      { minLength: 1, maxLength: maxPosts, size: 'max' },
+    ),
+  })
 
 /** The feed as the rules state it, with no SQL and none of the server's code. */
 function expectedFeed(world) {
@@ -77,8 +78,8 @@ async function build(world) {
         status: isSuspended ? 'suspended' : 'active',
       })
       .where(eq(users.id, id))
-  const follow = (followerId, followeeId) =>
-    db.insert(follows).values({ followerId, followeeId, createdAt: now })
+  const follow = (followerId, followeeId, isMutual) =>
+    db.insert(follows).values({ followerId, followeeId, isMutual, createdAt: now })
   const block = (blockerId, blockedId) =>
     db.insert(blocks).values({ blockerId, blockedId, createdAt: now })
 
@@ -86,8 +87,8 @@ async function build(world) {
   for (const [index, author] of world.authors.entries()) {
     const { id } = others[index]
     await describe(id, author)
-    if (author.isFollowed) await follow(reader.id, id)
-    if (author.followsBack) await follow(id, reader.id)
+    if (author.isFollowed) await follow(reader.id, id, author.followsBack)
+    if (author.followsBack) await follow(id, reader.id, author.isFollowed)
     if (author.isBlocked) await block(reader.id, id)
     if (author.hasBlocked) await block(id, reader.id)
   }
@@ -108,16 +109,25 @@ async function build(world) {
 
 test('the feed’s order, across pages, matches an independent model', async () => {
   let cappedFeeds = 0
+  let longFeeds = 0
   await fc.assert(
-    fc.asyncProperty(worlds, async (drawn) => {
-      const world = { ...drawn, posts: drawn.posts.map((post) => ({ ...post, id: randomUUID() })) }
-      await build(world)
-      const feed = await readAll(reader, `/feed?limit=${world.pageSize}`)
-      const brief = ({ id, isSuggested }) => ({ id, isSuggested })
-      expect(feed.map(brief)).toEqual(expectedFeed(world).map(brief))
-      if (feed.filter(({ isSuggested }) => isSuggested).length === 20) cappedFeeds++
-    }),
+    fc.asyncProperty(
+      fc.oneof({ arbitrary: worldsOf(150), weight: 5 }, worldsOf(1_200)),
+      async (drawn) => {
+        const world = {
+          ...drawn,
+          posts: drawn.posts.map((post) => ({ ...post, id: randomUUID() })),
+        }
+        await build(world)
+        const feed = await readAll(reader, `/feed?limit=${world.pageSize}`)
+        const brief = ({ id, isSuggested }) => ({ id, isSuggested })
+        expect(feed.map(brief)).toEqual(expectedFeed(world).map(brief))
+        if (feed.filter(({ isSuggested }) => isSuggested).length === 20) cappedFeeds++
+        if (feed.length > 150) longFeeds++
+      },
+    ),
     { seed: 5, numRuns: 60 },
   )
   expect(cappedFeeds).toBeGreaterThan(0)
+  expect(longFeeds).toBeGreaterThan(0)
 })

@@ -80,10 +80,10 @@ test('a post is suggested while among the 2,000 newest, and after that if it is 
   expect(await readAll(reader, '/feed')).toMatchObject([suggestion])
 })
 
-test('a refresh stores 500 posts, and a reader who goes further misses and repeats none', async () => {
+test('a refresh stores 125 posts, and a reader who goes further misses and repeats none', async () => {
   const { author, reader } = await readerWithPosts(0)
   server.deps.clock.advance(8 * 86_400)
-  const made = Array.from({ length: 1_000 }, (_, age) => ({
+  const made = Array.from({ length: 375 }, (_, age) => ({
     id: randomUUID(),
     authorId: author.id,
     kind: 'post' as const,
@@ -92,7 +92,7 @@ test('a refresh stores 500 posts, and a reader who goes further misses and repea
   await server.db.insert(posts).values(made)
   await reader.get('/feed')
   const [stored] = await server.db.select().from(feedOrders).where(eq(feedOrders.userId, reader.id))
-  expect(stored.postIds).toHaveLength(500)
+  expect(stored.postIds).toHaveLength(125)
 
   const feed = await readAll(reader, '/feed?limit=100', { between: () => publish(author) })
   expect(idsOf(feed)).toEqual(idsOf(made))

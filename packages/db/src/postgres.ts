@@ -127,3 +127,9 @@ export function connectPostgres(
     },
   })
 }
+
+/** Its waits are short, since the primary can answer instead. */
+export function connectReplica(url: string): Db & Pick<pg.Pool, 'end'> {
+  const waits = { connectionTimeoutMillis: 1_000, query_timeout: 3_000, statement_timeout: 3_000 }
+  return openPool({ connectionString: url, application_name: 'snp_replica', max: 3, ...waits })
+}

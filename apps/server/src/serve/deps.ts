@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto'
 import { createLogger, createVault, type Deps, noticeRecovery } from '@snp/api'
-import type { Database } from '@snp/db'
+import { connectReplica, type Database } from '@snp/db'
 import { stepsAfterRestore } from '../backup/next-steps'
 import { createGateways } from './gateways'
 import { requireKeys } from './keys'
@@ -22,6 +22,7 @@ export async function createServeDeps(
     mode: 'serve',
     service: toService(settings.SERVICE),
     db,
+    replica: settings.REPLICA_URL ? connectReplica(settings.REPLICA_URL) : undefined,
     log,
     vault,
     clock,

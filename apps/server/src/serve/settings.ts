@@ -28,8 +28,11 @@ const encryptionKeysSchema = z
   )
   .refine((keys) => new Set(keys.map(({ id }) => id)).size === keys.length, 'repeats an id')
 
+const databaseUrlSchema = z.string().regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
+
 export const settingsSchema = z.object({
-  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
+  DATABASE_URL: databaseUrlSchema,
+  REPLICA_URL: databaseUrlSchema.optional(),
   PUBLIC_URL: secureAddressSchema.pipe(
     z
       .string()

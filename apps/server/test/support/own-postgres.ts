@@ -43,11 +43,11 @@ export async function startOwnPostgres({ isArchived = false } = {}) {
   await run(join(binDir, 'initdb'), setup.split(' '), options)
   if (isArchived) await appendFile(join(cwd, 'data/postgresql.conf'), "include '../archive.conf'\n")
 
-  async function start() {
-    const flags = ['-D', 'data', '-h', '127.0.0.1', '-p', String(port), '-k', cwd, '-F']
+  async function start(folder = 'data', listenOn = port) {
+    const flags = ['-D', folder, '-h', '127.0.0.1', '-p', String(listenOn), '-k', cwd, '-F']
     const server = spawn(join(binDir, 'postgres'), flags, { ...options, stdio: 'ignore' })
     const exited = once(server, 'exit')
-    const probe = ['-h', '127.0.0.1', '-p', String(port), '-U', 'snp']
+    const probe = ['-h', '127.0.0.1', '-p', String(listenOn), '-U', 'snp']
     await vi.waitFor(() => run(join(binDir, 'pg_isready'), probe), {
       timeout: 60_000,
       interval: 200,
@@ -68,6 +68,13 @@ export async function startOwnPostgres({ isArchived = false } = {}) {
       } finally {
         crash = await start()
       }
+    },
+    /** A streaming replica. Stop it before this server. */
+    async startReplica() {
+      const copy = `-D replica -h ${cwd} -p ${port} -U snp -R --checkpoint fast --no-sync`
+      await run(join(binDir, 'pg_basebackup'), copy.split(' '), options)
+      const [replicaPort] = await freePorts(1)
+      return { port: replicaPort, stop: await start('replica', replicaPort) }
     },
     copyInFull: () => run('./back-up.sh', options),
     /** Loses the whole data directory, and starts again from the archive. */

@@ -1,7 +1,9 @@
 import { fromInterestMask, type PersonCard, type Ties } from '@snp/contract'
+import type { Db } from '@snp/db'
 import { type SQL, sql } from 'drizzle-orm'
 import { interestMaskOf } from '../members/lookups'
 import type { PersonRow } from '../members/person'
+import { isVisibleTo } from '../members/visibility'
 import { isFriendship } from './pair'
 import { tiesColumns, toKnownPerson } from './ties'
 
@@ -32,6 +34,20 @@ export function cardFields(viewerId: string): SQL {
     (select count(*)::int from follows theirs
      where theirs.follower_id = users.id and theirs.is_mutual and users.id <> ${viewerId}
        and ${isFriendOf(viewerId, sql`theirs.followee_id`)}) as "mutualFriendCount"`
+}
+
+/** The cards of those of these members whom the viewer may see, in the order given. */
+export function readCards(
+  db: Db,
+  viewerId: string,
+  ids: string[],
+  isWanted = sql`true`,
+): Promise<CardRow[]> {
+  return db.rows<CardRow>(sql`
+    select ${cardFields(viewerId)}
+    from unnest(${sql.param(ids)}::uuid[]) with ordinality as listed(id, place)
+    join users on users.id = listed.id
+    where ${isVisibleTo(viewerId)} and ${isWanted} order by place`)
 }
 
 export function toCard(row: CardRow): PersonCard {

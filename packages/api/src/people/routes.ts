@@ -47,7 +47,7 @@ export async function registerPeople(
   route(peopleRoutes.discover, ({ caller, query: { q, interest, ...page } }) => {
     const wanted = { ...page, interestMask: toInterestMask(interest ? [interest] : interestIds) }
     return q
-      ? searchPeople(db, caller.id, { ...wanted, name: readNameQuery(q) })
+      ? searchPeople(deps, caller.id, { ...wanted, name: readNameQuery(q) })
       : readSuggestions(deps, caller.id, wanted, readPictures)
   })
 

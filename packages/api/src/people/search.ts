@@ -3,8 +3,10 @@ import type { Db } from '@snp/db'
 import { type SQL, sql } from 'drizzle-orm'
 import { z } from 'zod'
 import { isVisibleTo } from '../members/visibility'
+import type { Deps } from '../platform/deps'
 import { onlyPage, readCursor, toPage } from '../platform/paging'
-import { type CardRow, cardFields, toCard } from './cards'
+import { onReplica } from '../platform/replica'
+import { readCards, toCard } from './cards'
 import {
   correctionsOf,
   hasWords,
@@ -31,6 +33,12 @@ type Position = z.infer<typeof positionSchema>
 
 const start: Position = [-1, '', '00000000-0000-0000-0000-000000000000']
 
+interface Hit {
+  tier: number
+  term: string
+  id: string
+}
+
 export interface Search extends PageQuery {
   name: NameQuery
   /** Members must have one of these interests. */
@@ -41,13 +49,12 @@ export interface Search extends PageQuery {
  * The exact handle, then people followed, then other matches, then matches with one typo. Each
  * tier walks the index of terms in order and stops at a page, however many members match.
  */
-export async function searchPeople(
+function findHits(
   db: Db,
   viewerId: string,
   { name, interestMask, cursor, limit }: Search,
-): Promise<Page<Suggestion>> {
+): Promise<Hit[]> {
   const { text } = name
-  if (!text) return onlyPage([])
   const [afterTier, afterTerm, afterId] = readCursor(positionSchema, cursor) ?? start
   // Behind a subquery, so that the planner does not spend its time estimating each one.
   const corrections = sql`(select texts from corrections)::text[]`
@@ -86,7 +93,7 @@ export async function searchPeople(
       and not term ^@ ${text} order by term, user_id limit ${matchesPerCorrection}) terms
     where (select count(*) from direct) <= ${limit} order by term, user_id offset 0)`
 
-  const rows = await db.rows<CardRow & { tier: number; term: string }>(sql`
+  return db.rows<Hit>(sql`
     with corrections as materialized (select ${sql.param(correctionsOf(text))}::text[] as texts),
     close as (select followee_id as id from follows where follower_id = ${viewerId}
                    order by created_at desc limit ${closeFollows}),
@@ -103,12 +110,21 @@ export async function searchPeople(
         sql`not ${hasWords(name)}`,
       )})
       order by tier, term, user_id limit ${limit + 1})
-    select page.tier, page.term, ${cardFields(viewerId)}
-    from page join users on users.id = page.user_id order by tier, term, user_id`)
-  return toPage(
-    rows,
-    limit,
-    (row) => [row.tier, row.term, row.id],
-    (row) => ({ ...toCard(row), bio: row.bio, pictures: [] }),
+    select tier, term, user_id as id from page order by tier, term, user_id`)
+}
+
+export async function searchPeople(
+  deps: Deps,
+  viewerId: string,
+  search: Search,
+): Promise<Page<Suggestion>> {
+  if (!search.name.text) return onlyPage([])
+  const { items: ids, nextCursor } = toPage(
+    await onReplica(deps, (db) => findHits(db, viewerId, search)),
+    search.limit,
+    (hit) => [hit.tier, hit.term, hit.id],
+    (hit) => hit.id,
   )
+  const rows = await readCards(deps.db, viewerId, ids)
+  return { items: rows.map((row) => ({ ...toCard(row), bio: row.bio, pictures: [] })), nextCursor }
 }

@@ -1,13 +1,13 @@
 import type { Page, PageQuery, PostPicture, Suggestion } from '@snp/contract'
 import { type Db, dismissals } from '@snp/db'
-import { and, eq, sql } from 'drizzle-orm'
+import { and, eq, type SQL, sql } from 'drizzle-orm'
 import { findMemberId, requireOther } from '../members/lookups'
-import { isFollowing, isVisibleTo } from '../members/visibility'
+import { isFollowing } from '../members/visibility'
 import type { Viewer } from '../platform/callers'
 import type { Deps } from '../platform/deps'
 import { readRankedPage } from '../platform/ranked-lists'
 import { found } from '../platform/refusal'
-import { type CardRow, cardFields, toCard } from './cards'
+import { readCards, toCard } from './cards'
 import { rankSuggestions } from './ranking'
 import { hasAsked } from './ties'
 
@@ -18,15 +18,9 @@ export type ReadPictures = (
   authorIds: string[],
 ) => Promise<Map<string, PostPicture[]>>
 
-function readCards(db: Db, viewerId: string, ids: string[]): Promise<CardRow[]> {
-  return db.rows<CardRow>(sql`
-    select ${cardFields(viewerId)}
-    from unnest(${sql.param(ids)}::uuid[]) with ordinality as listed(id, place)
-    join users on users.id = listed.id
-    where ${isVisibleTo(viewerId)} and not ${isFollowing(viewerId, sql`users.id`)}
-      and not ${hasAsked(viewerId, sql`users.id`)}
-      and not exists (select from dismissals where user_id = ${viewerId} and dismissed_id = users.id)
-    order by place`)
+function isStillNew(viewerId: string): SQL {
+  return sql`not ${isFollowing(viewerId, sql`users.id`)} and not ${hasAsked(viewerId, sql`users.id`)}
+    and not exists (select from dismissals where user_id = ${viewerId} and dismissed_id = users.id)`
 }
 
 export function readSuggestions(
@@ -37,10 +31,11 @@ export function readSuggestions(
 ): Promise<Page<Suggestion>> {
   const { db, clock } = deps
   return readRankedPage(deps, userId, page, {
-    rank: (listedIds, count) => rankSuggestions(db, userId, { interestMask, listedIds, count }),
+    rank: (from, listedIds, count) =>
+      rankSuggestions(from, userId, { interestMask, listedIds, count }),
     async read(ids) {
       const [cards, picturesById] = await Promise.all([
-        readCards(db, userId, ids),
+        readCards(db, userId, ids, isStillNew(userId)),
         readPictures(db, { id: userId, now: clock.now() }, ids),
       ])
       const items = cards.map((row) => ({

@@ -1,5 +1,5 @@
 import type { Country, Service } from '@snp/contract'
-import type { Pool } from '@snp/db'
+import type { Db, Pool } from '@snp/db'
 import type { Provider, SmsGateway } from '@snp/providers'
 import type { Logger } from 'pino'
 import type { Clock } from './clock'
@@ -13,6 +13,8 @@ export interface Deps {
   /** The owner's name for it, terms and support contact. */
   service: Service
   db: Pool
+  /** A read-only copy of the database. Use it through `onReplica`. */
+  replica?: Db
   clock: Clock
   vault: Vault
   live: LiveBus

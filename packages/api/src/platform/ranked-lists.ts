@@ -7,6 +7,7 @@ import { day, secondsAfter } from './clock'
 import type { Deps } from './deps'
 import { readCursor, writeCursor } from './paging'
 import { refuse } from './refusal'
+import { onReplica } from './replica'
 
 /** Ranked at a time; the list grows by this many pages as the member scrolls. */
 const pagesPerBatch = 4
@@ -18,7 +19,7 @@ const positionSchema = z.tuple([idSchema, z.int().min(0).max(maxListLength)])
 
 export interface Ranking<Item> {
   /** The next best ids that are not listed yet. */
-  rank(listedIds: string[], count: number): Promise<string[]>
+  rank(db: Db, listedIds: string[], count: number): Promise<string[]>
   /** Checks them again, since the order may be hours old. A page that ends early says how many it used. */
   read(ids: string[]): Promise<{ items: Item[]; used?: number }>
 }
@@ -40,15 +41,18 @@ async function readList(db: Db, userId: string, id: string): Promise<string[]> {
 
 /** A page of a ranking that keeps changing. Its order is stored, so paging never repeats on any node. */
 export async function readRankedPage<Item>(
-  { db, clock }: Deps,
+  deps: Deps,
   userId: string,
   { cursor, limit }: PageQuery,
   { rank, read }: Ranking<Item>,
 ): Promise<Page<Item>> {
+  const { db, clock } = deps
   const [id, start] = readCursor(positionSchema, cursor) ?? [uuid(), 0]
   const listedIds = cursor ? await readList(db, userId, id) : []
   const addedIds =
-    listedIds.length > start + limit ? [] : await rank(listedIds, pagesPerBatch * limit + 1)
+    listedIds.length > start + limit
+      ? []
+      : await onReplica(deps, (from) => rank(from, listedIds, pagesPerBatch * limit + 1))
   const ids = [...listedIds, ...addedIds].slice(0, maxListLength)
   const { items, used = limit } = await read(ids.slice(start, start + limit))
   const hasMore = ids.length > start + used

@@ -93,7 +93,7 @@ export const suggestionLists = pgTable(
     ids: uuid('member_ids').array().notNull(),
     createdAt: time().notNull(),
   },
-  (table) => [index().on(table.createdAt)],
+  (table) => [index().on(table.createdAt), index().on(table.userId, table.createdAt)],
 )
 
 /** What a search must be the start of to find a member. A trigger on `users` fills it. */

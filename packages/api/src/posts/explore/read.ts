@@ -87,7 +87,7 @@ export async function explore(
     interest && (q || tag) ? isAbout(interest) : undefined,
   )
   return readRankedPage(deps, viewer.id, query, {
-    rank: (listedIds, count) => rank(db, candidates, isWanted, listedIds, count),
+    rank: (from, listedIds, count) => rank(from, candidates, isWanted, listedIds, count),
     read: async (ids) => takeFairly(ids, await readPosts(db, viewer, ids)),
   })
 }

@@ -6,12 +6,13 @@ import { hour, secondsAfter } from '../../platform/clock'
 import type { Deps } from '../../platform/deps'
 import { dropOldestLists, maxListLength } from '../../platform/ranked-lists'
 import { refuse } from '../../platform/refusal'
+import { onReplica } from '../../platform/replica'
 import { rankFeed } from './ranking'
 
 const keptSeconds = 6 * hour
 const keptPerMember = 20
 /** A refresh stores this many posts. The next are ranked only for a reader who gets that far. */
-const postsPerStretch = 500
+const postsPerStretch = 125
 
 /** One reading of a feed, as far as it has been ranked. */
 export interface Order {
@@ -20,10 +21,13 @@ export interface Order {
 }
 
 /** Ranks the feed, and keeps the order if it runs past one page. */
-export async function startOrder({ db }: Deps, viewer: Viewer, limit: number): Promise<Order> {
-  const order = { id: uuid(), postIds: await rankFeed(db, viewer, postsPerStretch) }
+export async function startOrder(deps: Deps, viewer: Viewer, limit: number): Promise<Order> {
+  const order = {
+    id: uuid(),
+    postIds: await onReplica(deps, (db) => rankFeed(db, viewer, postsPerStretch)),
+  }
   if (order.postIds.length <= limit) return order
-  await db.rows(sql`with dropped as (${dropOldestLists(feedOrders, viewer.id, keptPerMember)})
+  await deps.db.rows(sql`with dropped as (${dropOldestLists(feedOrders, viewer.id, keptPerMember)})
     insert into ${feedOrders} (id, user_id, created_at, post_ids)
     values (${order.id}, ${viewer.id}, ${viewer.now.toISOString()}, ${sql.param(order.postIds)})`)
   return order
@@ -31,11 +35,12 @@ export async function startOrder({ db }: Deps, viewer: Viewer, limit: number): P
 
 /** The order, ranked past position `end` unless the feed ends first. What is listed never moves. */
 export async function continueOrder(
-  { db }: Deps,
+  deps: Deps,
   viewer: Viewer,
   id: string,
   end: number,
 ): Promise<Order> {
+  const { db } = deps
   const isThis = and(
     eq(feedOrders.id, id),
     eq(feedOrders.userId, viewer.id),
@@ -48,7 +53,9 @@ export async function continueOrder(
   if (isWhole || end < length) return order
 
   const asOf = { id: viewer.id, now: order.createdAt }
-  const added = await rankFeed(db, asOf, postsPerStretch, order.postIds)
+  const added = await onReplica(deps, (from) =>
+    rankFeed(from, asOf, postsPerStretch, order.postIds),
+  )
   // Of two requests that race, the second takes what the first added.
   const postIds = sql`case when cardinality(post_ids) = ${length}
     then post_ids || ${sql.param(added)}::uuid[] else post_ids end`

@@ -1,19 +1,23 @@
-import { type Db, popularPosts, posts, users } from '@snp/db'
-import { type SQL, sql } from 'drizzle-orm'
+import { type Db, popularPosts, posts, recentPosts, users } from '@snp/db'
+import { lt, type SQL, sql } from 'drizzle-orm'
 import { interestMaskOf } from '../../members/lookups'
 import { hasMuted, isFollowing, isVisibleTo } from '../../members/visibility'
 import type { Viewer } from '../../platform/callers'
 import { day, secondsAfter } from '../../platform/clock'
-import { isOpenTo } from '../visibility'
 
 const windowSeconds = 7 * day
 const maxSuggested = 20
 const poolSize = 2_000
 const maxInterestPoints = 6
+/** So that rounding never drops a post that ties. */
+const margin = 0.001
+
+function windowStart(now: Date): string {
+  return secondsAfter(now, -windowSeconds).toISOString()
+}
 
 function isRecent(now: Date): SQL {
-  const since = secondsAfter(now, -windowSeconds).toISOString()
-  return sql`${posts.kind} = 'post' and ${posts.createdAt} >= ${since}`
+  return sql`${posts.kind} = 'post' and ${posts.createdAt} >= ${windowStart(now)}`
 }
 
 export function isSuggestible(now: Date): SQL {
@@ -21,7 +25,10 @@ export function isSuggestible(now: Date): SQL {
 }
 
 /** Another node's clock may run a little ahead, so an age is never below zero. */
-export function popularity(now: Date, post: typeof posts | typeof popularPosts = posts): SQL {
+export function popularity(
+  now: Date,
+  post: typeof posts | typeof popularPosts | typeof recentPosts = posts,
+): SQL {
   const seconds = sql`date_part('epoch', ${now.toISOString()}::timestamptz - ${post.createdAt})`
   return sql`${post.likeCount} / (greatest(${seconds}, 0) / 3600 + 2)`
 }
@@ -31,19 +38,29 @@ function interestPoints(viewerId: string): SQL {
   return sql`least(2 * bit_count(${shared})::int, ${maxInterestPoints})`
 }
 
-/** `offset 0` keeps this a look-up per author, whose cost does not grow with the network. */
-function followedPosts(viewer: Viewer): SQL {
-  return sql`select recent.id, recent.created_at, author.points + recent.popularity as score
-    from (select ${users.id},
-            3 * ${isFollowing(users.id, viewer.id)}::int + 1 + ${interestPoints(viewer.id)} as points
-          from ${users}
-          where ${users.id} = any(array(select followee_id from follows where follower_id = ${viewer.id}))
-            and ${isVisibleTo(viewer.id)} and not ${hasMuted(viewer.id, users.id, 'post')}
-          order by ${users.id} offset 0) author,
-      lateral (select ${posts.id}, ${posts.createdAt}, ${popularity(viewer.now)} as popularity
-               from ${posts}
-               where ${posts.authorId} = author.id and ${isRecent(viewer.now)} and ${isOpenTo(viewer)}
-               offset 0) recent`
+/**
+ * Looking an author up is the cost, and her interests add at most `maxInterestPoints`. So a post
+ * that trails `count` eligible ones by more than that cannot be chosen, and is never looked up.
+ */
+function followedPosts({ id, now }: Viewer, count: number, isLeft: SQL): SQL {
+  const isFriend = sql`author_id in (select followee_id from follows where follower_id = ${id} and is_mutual)`
+  const author = sql`lateral (select ${interestPoints(id)} as points from ${users}
+    where ${users.id} = recent.author_id and ${isVisibleTo(id)}
+      and not ${hasMuted(id, users.id, 'post')} offset 0) author`
+  const bar = sql`select recent.score
+    from (select * from recent order by score desc offset 0) recent, ${author}
+    order by recent.score desc offset ${count - 1} limit 1`
+  return sql`with recent as materialized (
+      select * from (
+        select post_id as id, author_id, created_at, 3 * (${isFriend})::int + 1 as ties,
+          ${popularity(now, recentPosts)} as popularity
+        from ${recentPosts}
+        where author_id = any(array(select followee_id from follows where follower_id = ${id}))
+          and not is_story and created_at >= ${windowStart(now)} and (not is_for_friends or ${isFriend})
+        offset 0) found, lateral (select ties + popularity as score) scored
+      where ${isLeft})
+    select recent.id, recent.created_at, recent.ties + author.points + recent.popularity as score
+    from recent, ${author} where recent.score + ${maxInterestPoints + margin}::float8 >= coalesce((${bar}), 0)`
 }
 
 /** A post can be here twice: as it is now, and as it was at the last refresh. */
@@ -53,11 +70,8 @@ function candidatePool(now: Date): SQL {
     union all select ${popularPosts.postId}, ${popularity(now, popularPosts)} from ${popularPosts}`
 }
 
-/**
- * Looking candidates up is the cost. Interests add at most `maxInterestPoints`, so one that trails
- * twenty eligible posts by more than that cannot be chosen, and is never looked up.
- */
-function suggestedPosts({ id, now }: Viewer): SQL {
+/** Candidates are passed over as in `followedPosts`. Suggestions already listed count toward the most. */
+function suggestedPosts({ id, now }: Viewer, listed: SQL): SQL {
   const eligible = sql`lateral (
     select ${posts.id}, ${posts.createdAt}, ${interestPoints(id)} + ${popularity(now)} as score
     from ${posts} join ${users} on ${users.id} = ${posts.authorId}
@@ -72,8 +86,10 @@ function suggestedPosts({ id, now }: Viewer): SQL {
     select eligible.*
     from (select distinct id from pool where popularity + ${maxInterestPoints} >= coalesce((${bar}), 0)) pool,
       ${eligible}
-    where exists (select from follows where follower_id = ${id})
-    order by eligible.score desc, eligible.created_at desc, eligible.id desc limit ${maxSuggested}`
+    where exists (select from follows where follower_id = ${id}) and eligible.id not in (${listed})
+    order by eligible.score desc, eligible.created_at desc, eligible.id desc
+    limit greatest(0, ${maxSuggested} - (select count(*) from ${posts}
+      where ${posts.id} = any(array(${listed})) and not ${isFollowing(id, posts.authorId)}))`
 }
 
 /**
@@ -86,12 +102,12 @@ export async function rankFeed(
   count: number,
   listedIds?: string[],
 ): Promise<string[]> {
+  const listed = sql`select unnest(${sql.param(listedIds ?? [])}::uuid[])`
   const isLeft = listedIds
-    ? sql`created_at <= ${viewer.now.toISOString()}
-        and id not in (select unnest(${sql.param(listedIds)}::uuid[]))`
+    ? sql`created_at <= ${viewer.now.toISOString()} and id not in (${listed})`
     : sql`true`
   const rows = await db.rows<{ id: string }>(sql`
-    select id from ((${followedPosts(viewer)}) union all (${suggestedPosts(viewer)})) scored
+    select id from ((${followedPosts(viewer, count, isLeft)}) union all (${suggestedPosts(viewer, listed)})) scored
     where ${isLeft} order by score desc, created_at desc, id desc limit ${count}`)
   return rows.map(({ id }) => id)
 }
@@ -104,4 +120,11 @@ export function refreshPopularPosts(db: Db, now: Date): Promise<void> {
       where ${isSuggestible(now)} and ${posts.likeCount} > 0
       order by ${popularity(now)} desc limit ${poolSize} on conflict do nothing`)
   })
+}
+
+/** A day late, since an order goes on with the window of the time when it was begun. */
+export async function sweepRecentPosts(db: Db, now: Date): Promise<void> {
+  await db
+    .delete(recentPosts)
+    .where(lt(recentPosts.createdAt, secondsAfter(now, -windowSeconds - day)))
 }

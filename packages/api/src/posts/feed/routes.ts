@@ -1,13 +1,13 @@
 import { type FeedPost, feedRoutes, idSchema, type Page, type PageQuery } from '@snp/contract'
 import { z } from 'zod'
 import type { Viewer } from '../../platform/callers'
-import { minute } from '../../platform/clock'
+import { hour, minute } from '../../platform/clock'
 import type { Deps } from '../../platform/deps'
 import type { Api } from '../../platform/domain'
 import { readCursor, writeCursor } from '../../platform/paging'
 import { readPosts } from '../read'
 import { continueOrder, startOrder, sweepOrders } from './orders'
-import { refreshPopularPosts } from './ranking'
+import { refreshPopularPosts, sweepRecentPosts } from './ranking'
 
 const orderAndOffset = z.tuple([idSchema, z.int().min(0).max(1e9)])
 
@@ -40,5 +40,10 @@ export function registerFeed({ deps, route, scheduler }: Api): void {
     name: 'sweep-feed-orders',
     everySeconds: 10 * minute,
     run: () => sweepOrders(deps),
+  })
+  scheduler.add({
+    name: 'sweep-recent-posts',
+    everySeconds: hour,
+    run: () => sweepRecentPosts(db, clock.now()),
   })
 }

@@ -1,5 +1,5 @@
 import { postLimits, type StoriesQuery, type Story, storyPageLimits } from '@snp/contract'
-import { type Db, posts, storyViews, users } from '@snp/db'
+import { type Db, posts, recentPosts, storyViews, users } from '@snp/db'
 import { type SQL, sql } from 'drizzle-orm'
 import { hasMuted, isSelfOrVisibleTo, sharesWith } from '../../members/visibility'
 import type { Viewer } from '../../platform/callers'
@@ -19,13 +19,18 @@ function inMs(time: SQL): SQL {
   return sql`round(date_part('epoch', ${time}) * 1000)`
 }
 
-function authorsFor(viewerId: string, authorId: string | undefined): SQL {
+function authorsFor(
+  viewerId: string,
+  authorId: string | undefined,
+  since: string | undefined,
+): SQL {
   if (authorId) {
     return sql`select id from ${users}
       where id = ${authorId} and ${isSelfOrVisibleTo(viewerId)} and ${sharesWith(viewerId)}`
   }
-  return sql`select followee_id as id from follows
-    where follower_id = ${viewerId} and not ${hasMuted(viewerId, sql`followee_id`, 'story')}
+  return sql`select distinct author_id as id from ${recentPosts}
+    where author_id = any(array(select followee_id from follows where follower_id = ${viewerId}))
+      and is_story and created_at >= ${since} and not ${hasMuted(viewerId, sql`author_id`, 'story')}
     union all select ${viewerId}`
 }
 
@@ -64,7 +69,7 @@ export function readMarks(
     with ranked as (
       select author.id, unseen.created_at as unseen_at, ${inMs(sql`latest.created_at`)} as latest_ms,
         case when author.id = ${viewer.id} then 2 when unseen.created_at is null then 0 else 1 end as rank
-      from (${authorsFor(viewer.id, authorId)}) author
+      from (${authorsFor(viewer.id, authorId, from)}) author
       cross join lateral (select created_at from ${herStories} order by created_at desc limit 1) latest
       left join lateral (select created_at from ${herStories}
         and author.id <> ${viewer.id} and latest.created_at is not null
