@@ -1,7 +1,7 @@
 import { type ExecFileException, execFile } from 'node:child_process'
 import { promisify } from 'node:util'
 import { bytesPerMegabyte, compactVideo, mediaLimits } from '@snp/contract'
-import { onNode } from '../../platform/node/shared-limits'
+import { onNode } from '../../platform/node-limits'
 import { refuse } from '../../platform/refusal'
 import { blameFile, refuseTooManyPixels } from '../decoder/faults'
 import type { HighRange, RecordingType } from '../decoder/inspect'

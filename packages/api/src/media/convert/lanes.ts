@@ -2,7 +2,7 @@ import type { ChildProcess } from 'node:child_process'
 import { constants, getPriority, setPriority } from 'node:os'
 import { bytesPerMegabyte } from '@snp/contract'
 import pidusage from 'pidusage'
-import { onNode } from '../../platform/node/shared-limits'
+import { onNode } from '../../platform/node-limits'
 import { isRefusal, refuse } from '../../platform/refusal'
 import type { Queue } from '../../platform/turns'
 

@@ -1,4 +1,4 @@
-import { onNode } from '../../platform/node/shared-limits'
+import { onNode } from '../../platform/node-limits'
 import type { Queue } from '../../platform/turns'
 
 const allFiles: Queue = { name: 'files', atOnce: 500, maxLength: 500 }

@@ -1,6 +1,6 @@
 import type { FastifyRequest } from 'fastify'
 import { limitKeyOf } from '../callers'
-import { onNode } from '../node/shared-limits'
+import { onNode } from '../node-limits'
 import { refuse } from '../refusal'
 import { inTurn, type Queue } from '../turns'
 

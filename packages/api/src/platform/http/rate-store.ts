@@ -1,5 +1,5 @@
 import type { FastifyRateLimitStore, FastifyRateLimitStoreCtor } from '@fastify/rate-limit'
-import { onNode } from '../node/shared-limits'
+import { onNode } from '../node-limits'
 
 interface ChildOptions {
   /** Empty for the limit on a socket's frames. */

@@ -1,7 +1,7 @@
 import { createLocalBus, type LiveBus, type LiveEvent } from '../live/bus'
+import { onNode } from '../node-limits'
 import { refuse } from '../refusal'
 import { type ExtraCalls, link, type MainCalls } from './link'
-import { onNode } from './shared-limits'
 
 /** Makes this process share the limits and live events of the main process that forked it. */
 export function joinMain(readMetrics: ExtraCalls['readMetrics']): {

@@ -1,7 +1,7 @@
 import { type BirpcReturn, createBirpc } from 'birpc'
 import type { LiveEvent } from '../live/bus'
+import type { NodeLimits } from '../node-limits'
 import type { Queue } from '../turns'
-import type { NodeLimits } from './shared-limits'
 
 /** What a node's main process does for the others. */
 export interface MainCalls {

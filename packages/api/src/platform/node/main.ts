@@ -1,7 +1,7 @@
 import type { ChildProcess } from 'node:child_process'
 import type { LiveBus, LiveEvent } from '../live/bus'
+import { onNode } from '../node-limits'
 import { type ExtraCalls, link, type MainCalls } from './link'
-import { onNode } from './shared-limits'
 
 /** Keeps an extra process's limits, and hands it the events of the members who are connected to it. */
 export function serveExtra(

@@ -1,5 +1,5 @@
 import { LruMap } from 'toad-cache'
-import { type InTurn, inTurn } from '../turns'
+import { type InTurn, inTurn } from './turns'
 
 export interface Count {
   current: number
