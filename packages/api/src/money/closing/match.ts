@@ -1,5 +1,6 @@
 import type { Difference, Period, StatementLine } from '@snp/contract/support'
-import { type Movement, matchKeyOf } from './movements'
+import { matchKeyOf } from '../ledger/reference'
+import type { Movement } from './movements'
 
 /** All that the two sides have under one reference, such as a payment and its fee. */
 interface Group {

@@ -3,6 +3,7 @@ import { bookings, type Db } from '@snp/db'
 import { lengthen, shorten } from '@snp/providers'
 import { and, between, eq, isNotNull, ne, or, type SQL, sql } from 'drizzle-orm'
 import { clearingAccountOf } from '../ledger/movements'
+import { matchKeyOf } from '../ledger/reference'
 import { boundsOf } from './period'
 
 /** A transfer or a booking, as its operator's statement should show it. */
@@ -15,11 +16,6 @@ export interface Movement {
   amount: number
   transactionId: string | null
   status: string | null
-}
-
-/** Spreadsheets drop a reference's leading zeros. */
-export function matchKeyOf(reference: string): string {
-  return reference.toUpperCase().replace(/^0+/, '')
 }
 
 /** Our own reference, whole or as it is shortened for some operators. */

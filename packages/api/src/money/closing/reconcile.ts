@@ -10,8 +10,9 @@ import { sql } from 'drizzle-orm'
 import { day, secondsAfter } from '../../platform/clock'
 import { refuse } from '../../platform/refusal'
 import { readStamp, writeStamp } from '../../platform/stamps'
+import { matchKeyOf } from '../ledger/reference'
 import { type Matching, match, withFeeLines } from './match'
-import { matchKeyOf, readMovements } from './movements'
+import { readMovements } from './movements'
 
 export interface LastStatement {
   columns: StatementColumns | null

@@ -11,3 +11,8 @@ function spell(hex: string): string {
 export function referenceOf(id: string): string {
   return `${spell(id.slice(-10, -5))}-${spell(id.slice(-5))}`
 }
+
+/** Spreadsheets drop a reference's leading zeros. */
+export function matchKeyOf(reference: string): string {
+  return reference.toUpperCase().replace(/^0+/, '')
+}

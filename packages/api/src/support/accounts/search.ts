@@ -2,7 +2,7 @@ import { countryCodes, idSchema, maxPageSize, type RouteReply, readPhone } from 
 import { type accountSupportRoutes, referenceSchema } from '@snp/contract/support'
 import { transactions, transfers, users } from '@snp/db'
 import { eq, inArray, or, sql } from 'drizzle-orm'
-import { matchKeyOf } from '../../money/closing/movements'
+import { matchKeyOf } from '../../money/ledger/reference'
 import type { Deps } from '../../platform/deps'
 import { logAction, penOf } from '../log'
 import { toMemberFile } from '../members'
