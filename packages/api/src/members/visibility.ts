@@ -28,7 +28,7 @@ export function isVisibleTo(
 }
 
 /** For a query of `users`: whether the viewer may see this member's posts, stories and lists. */
-export function sharesWith(viewerId: string): SQL<boolean> {
+export function sharesWith(viewerId: MemberId): SQL<boolean> {
   return sql`(not users.is_private or users.id = ${viewerId} or ${isFollowing(viewerId, sql`users.id`)})`
 }
 
@@ -56,6 +56,6 @@ export function takesMessagesFrom(writerId: string): SQL<boolean> {
 }
 
 /** A member always sees themselves, also while suspended. */
-export function isSelfOrVisibleTo(viewerId: string): SQL {
+export function isSelfOrVisibleTo(viewerId: MemberId): SQL {
   return sql`(${users.id} = ${viewerId} or ${isVisibleTo(viewerId)})`
 }
