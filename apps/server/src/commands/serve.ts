@@ -1,16 +1,16 @@
-import { buildServer, createMonitor, openSharedBus, scheduleAudits } from '@snp/api'
+import { createMonitor, openSharedBus, scheduleAudits } from '@snp/api'
 import { connectPostgres } from '@snp/db'
 import { Command } from 'commander'
 import { prepareFor, reachPostgres } from '../database'
 import { listen, listenOn } from '../listen'
 import { dataDirOption, portOption } from '../options'
-import { serveAppLinks } from '../serve/app-links'
 import { createServeDeps } from '../serve/deps'
 import { readEnvironment } from '../serve/environment'
 import { runExtra } from '../serve/extra'
 import { extraMark, planProcesses, prepareExtras } from '../serve/processes'
+import { buildPublicApi } from '../serve/public-api'
 import { settingsSchema } from '../serve/settings'
-import { consolePortOf, readTransport, reloadCertificateOnHangUp } from '../serve/transport'
+import { consolePortOf, readTransport } from '../serve/transport'
 import { stopOnSignal } from '../shutdown'
 
 interface ServeFlags {
@@ -23,7 +23,7 @@ const queryTimeoutMs = 60_000
 
 async function runServe({ port, host, dataDir }: ServeFlags): Promise<void> {
   const settings = readEnvironment(settingsSchema, process.env)
-  const { DATABASE_URL, METRICS, TLS, CONSOLE } = settings
+  const { DATABASE_URL, METRICS, CONSOLE } = settings
   const transport = readTransport(settings)
   const { processes, connections } = planProcesses(settings)
   const db = await reachPostgres(DATABASE_URL, { queryTimeoutMs, connections })
@@ -32,9 +32,8 @@ async function runServe({ port, host, dataDir }: ServeFlags): Promise<void> {
   await prepareFor(db, 'serve')
   const parts = await createServeDeps(settings, db, dataDir)
   const deps = { ...parts, live: await openSharedBus(DATABASE_URL, parts) }
-  const api = await buildServer(deps, [], transport)
+  const api = await buildPublicApi(settings, deps, transport)
   scheduleAudits(api, connectPostgres(DATABASE_URL), settings.AUDIT_EVERY_MINUTES * 60)
-  reloadCertificateOnHangUp(api, TLS)
   const extras = prepareExtras(api, processes - 1)
 
   // To standard error, so that standard output is JSON lines alone.
@@ -47,7 +46,6 @@ async function runServe({ port, host, dataDir }: ServeFlags): Promise<void> {
     )
     console.error(`Metrics at ${address}/metrics`)
   }
-  serveAppLinks(api.app, settings.APP_LINKS)
   const address = await listen(api, { host, port })
   const consoleAt = { host: CONSOLE.HOST, port: consolePortOf(settings, port) }
   console.error(

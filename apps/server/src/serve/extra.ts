@@ -1,11 +1,12 @@
 import type { Server } from 'node:net'
-import { buildServer, joinMain, measureProcess } from '@snp/api'
+import { joinMain, measureProcess } from '@snp/api'
 import type { Database } from '@snp/db'
 import { backlog, serveWebBuilds } from '../listen'
 import { stopOnSignal } from '../shutdown'
 import { createServeDeps } from './deps'
+import { buildPublicApi } from './public-api'
 import type { Settings } from './settings'
-import { readTransport, reloadCertificateOnHangUp } from './transport'
+import { readTransport } from './transport'
 
 /** Serves a share of the public port. Jobs, the console and the metrics' port stay with the main process. */
 export async function runExtra(settings: Settings, db: Database, dataDir: string): Promise<void> {
@@ -15,11 +16,10 @@ export async function runExtra(settings: Settings, db: Database, dataDir: string
 
   const { live, ready } = joinMain(() => readMetrics())
   const parts = await createServeDeps(settings, db, dataDir)
-  const api = await buildServer({ ...parts, live }, [], readTransport(settings))
+  const api = await buildPublicApi(settings, { ...parts, live }, readTransport(settings))
   const readMetrics = settings.METRICS ? measureProcess(api.app) : async () => []
   await serveWebBuilds(api)
   await api.app.ready()
-  reloadCertificateOnHangUp(api, settings.TLS)
   stopOnSignal(api, [live, db])
   process.on('message', (message, port) => {
     if (message === 'port') api.app.server.listen(port as Server, backlog)

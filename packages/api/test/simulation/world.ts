@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto'
-import { createSampleMember } from '../../src/demo/members'
+import { createSampleMember, grantPlayMoney } from '../../src/demo/members'
 import { linkNumber, lookUp } from '../../src/money/methods/mobile-money'
 import { createSender } from '../../src/money/sends/sender'
 import { createWorker } from '../../src/money/transfers/worker'
@@ -67,7 +67,8 @@ export function createWorld(base, seed: string) {
         const digits = String(village * 10 + index).padStart(8, '0')
         const phone = `+225${kind === 'mtn' ? '05' : '07'}${digits}`
         const profile = { handle: `m${digits}`, displayName: 'Sample', bio: '', interests: [] }
-        const userId = await createSampleMember(deps, { ...profile, phone, balance })
+        const userId = await createSampleMember(deps, { ...profile, phone })
+        if (balance > 0) await grantPlayMoney(deps, userId, balance)
         const { lookupId } = await lookUp(deps, userId, { kind, msisdn: phone })
         const method = await linkNumber(deps, { id: lookupId, userId }, 'Sample')
         members.push({
