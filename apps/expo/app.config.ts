@@ -4,7 +4,7 @@ import { type ConfigPlugin, withAndroidManifest } from 'expo/config-plugins'
 const applicationId = 'example.socialnetworkpayments.app'
 
 const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL
-/** The app opens this host's links, once the server vouches for it (`APP_LINKS_*`). */
+/** The app opens this host's links once the server has its `APP_LINKS_*` settings. */
 const linkHosts = serverUrl?.startsWith('https://') ? [new URL(serverUrl).hostname] : []
 
 /** Why iOS is asked for each permission. Android shows its own words. */

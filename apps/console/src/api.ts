@@ -19,7 +19,7 @@ export const queryClient: QueryClient = new QueryClient({
     queries: { retry: false, refetchInterval: pollMs, networkMode: 'always' },
     mutations: { networkMode: 'always' },
   },
-  // Also after a failure, which may only mean that another operator was first.
+  // Reload after a failed action too: it may have failed because another operator acted first.
   mutationCache: new MutationCache({ onSettled: () => queryClient.invalidateQueries() }),
 })
 

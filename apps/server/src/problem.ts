@@ -5,7 +5,7 @@ export function startupProblem(message: string): Error {
   return Object.assign(new Error(message), { name })
 }
 
-/** Also a path that the system refuses, whose message gives the path and the reason. */
+/** File system errors count too, since their message already gives the path and the reason. */
 export function isStartupProblem(error: unknown): error is Error {
   return error instanceof Error && (error.name === name || ('syscall' in error && 'path' in error))
 }

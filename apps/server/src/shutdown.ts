@@ -7,7 +7,10 @@ interface Part {
   close(): unknown
 }
 
-/** On a signal, finishes what is under way here and in `extras`, then closes `parts` in order. A second one kills. */
+/**
+ * On a signal, finishes the work under way here and in `extras`, then closes `parts` in order. A
+ * second signal ends the process at once.
+ */
 export function stopOnSignal({ app, deps: { log } }: Api, parts: Part[], extras?: Part): void {
   async function stop(): Promise<void> {
     process.off('SIGINT', stop).off('SIGTERM', stop)

@@ -1,6 +1,6 @@
 import { formatNumber, type Language } from '@snp/contract'
 
-/** After an empty line, with amounts to the right. */
+/** Prints an empty line and then the table, with amounts aligned to the right. */
 export function printTable(
   headings: string[],
   rows: (string | number)[][],

@@ -12,7 +12,7 @@ export const canvasLimits = {
   texts: 10,
   /** Of all its texts together, as for a caption. */
   characters: 2_200,
-  /** The same in UTF-16 units. A reply holds the words twice, and a page of stories is bounded. */
+  /** The same limit in UTF-16 units, so that one story always fits in a page of `GET /stories`. */
   units: 10_000,
   minTextSize: 20,
   maxTextSize: 120,

@@ -21,7 +21,10 @@ export const dismissRate: Rate = { max: 500, perSeconds: 86_400 }
 export const muteRate: Rate = { max: 500, perSeconds: 86_400 }
 export const followRate: Rate = { max: 300, perSeconds: 3_600 }
 
-/** Numbers that one member may look up. An address book stops short, so that paying a number still works. */
+/**
+ * Numbers that a member may look up. Address books get less, so that some are always left for
+ * paying.
+ */
 export const numberLookUpRate: Rate = { max: 5_500, perSeconds: 7 * 86_400 }
 export const addressBookRate: Rate = { ...numberLookUpRate, max: 5_000 }
 

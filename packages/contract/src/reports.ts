@@ -22,7 +22,10 @@ export const reportReasons = {
 
 export const reportFormSchema = z.object({
   targetType: z.enum(reportTargetTypes),
-  /** A member may also be named as `@handle`, which is all that is left of one who has blocked. */
+  /**
+   * A member may be named as `@handle`, since her profile cannot be opened after she blocks the
+   * reporter.
+   */
   targetId: z.union([idSchema, z.string().regex(/^@[a-z0-9_]{3,20}$/)]),
   reason: requiredTextSchema(maxReportLength),
   details: textSchema(maxReportLength).default(''),

@@ -105,7 +105,7 @@ export const transactionSchema = z.object({
   reversedAmount: z.int(),
   /** What its recipient has sent back. */
   returnedAmount: z.int(),
-  /** Those two add up to the amount. */
+  /** True when `reversedAmount` and `returnedAmount` add up to the whole amount. */
   isRefunded: z.boolean(),
   /** On a top-up or withdrawal, when its provider's last word means that it was paid twice. */
   debt: debtSchema.nullable(),

@@ -9,7 +9,7 @@ export const transferLimits = {
   maxPendingTopUps: 3,
   /** A top-up whose code is not typed in this time ends, having charged nothing. */
   codeWaitSeconds: 15 * 60,
-  /** So does one on an operator's page or link that was left unpaid. */
+  /** A top-up also ends when the operator's page or link stays unpaid for this long. */
   pageWaitSeconds: 15 * 60,
   topUpWaitSeconds: 24 * 3600,
   /** Support sees a transfer as stuck after this long. */

@@ -10,7 +10,7 @@ export const historyLimits = { searchLength: 100, notesSearched: 500 } as const
 
 export const walletSchema = z.object({
   balance: z.int(),
-  /** It comes out of the next money in, and meanwhile nothing goes out. */
+  /** The member's debt. It is taken from the next money in, and until then nothing can go out. */
   owed: z.int(),
   spentToday: z.int(),
   /** What may still go out today under the daily limit. */

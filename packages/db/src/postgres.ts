@@ -21,8 +21,8 @@ const migrationLockId = 7_301
 const maxIdleInTransactionMs = 30_000
 
 /**
- * JSON is written far faster than the driver writes a flat array, and differs only in its
- * brackets, unless it has escaped a control character.
+ * Writes a PostgreSQL array through JSON, which is much faster than the driver. The two formats
+ * differ only in their brackets, unless JSON has escaped a control character.
  */
 function toParameter(value: unknown): unknown {
   if (!Array.isArray(value)) return value
@@ -43,7 +43,8 @@ function openPool(config: pg.PoolConfig): Pool & Pick<pg.Pool, 'end'> {
     // JIT compiling costs more than any of our queries takes to run.
     options: '-c jit=off',
   })
-  // A lost connection also fails its query, which is where it is handled. Unheard, it would crash.
+  // A lost connection is handled where its query fails. Without a listener, this event would crash
+  // Node.
   pool.on('error', () => undefined)
   pool.on('connect', (client) => client.on('error', () => undefined))
 

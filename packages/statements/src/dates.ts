@@ -43,7 +43,7 @@ function readDay(cell: string, order: Order): string | undefined {
     : /\D/.test(first)
       ? 'mdy'
       : /\D/.test(second) && 'dmy'
-  // Nobody here puts a short year first, except between dashes.
+  // A two-digit year comes first only in a date written with dashes.
   if (!fixed && order === 'ymd' && !text.includes('-')) return undefined
   const [year = '', month = '', day = ''] = [...'ymd'].map(
     (part) => parts[(fixed || order).indexOf(part)],

@@ -28,7 +28,8 @@ async function readXlsx(file: string, bytes: ArrayBuffer): Promise<Sheet[]> {
       return true
     },
   })
-  // The reader would unpack with no limit, in workers that the console's security policy forbids.
+  // Repack uncompressed: the xlsx reader would unzip with no size limit, in workers that the
+  // console forbids.
   const stored = new Uint8Array(zipSync(parts, { level: 0 })).buffer
   function toText(cell: unknown): string {
     if (cell instanceof Date) return cell.toISOString()

@@ -25,7 +25,7 @@ function needsAttention({ direction, pauses, failuresInARow, balance }: Channel)
   return pauses.length > 0 || failuresInARow > 0 || isLow
 }
 
-/** How many need someone to look. */
+/** How many providers and pauses need an operator's attention. */
 export function useProviderCount(): number {
   const { data } = useProviders()
   return data ? data.channels.filter(needsAttention).length + Math.min(data.pauses.length, 1) : 0
@@ -82,7 +82,7 @@ function Switch({ scope, pauses }: { scope: string; pauses: Pause[] }): ReactNod
   })
   const causes = pauses.map(({ cause }) => cause)
   if (causes.some((cause) => ownersCauses.includes(cause))) return null
-  // A pause by hand can be laid over one that would end by itself.
+  // Support can also pause what is paused automatically, so that it does not reopen by itself.
   const choices = [!causes.includes('support') && choose(true), causes.length > 0 && choose(false)]
   return (
     <details>

@@ -17,7 +17,10 @@ import { Differences } from './differences'
 
 const columnNames = statementColumnsSchema.keyof().options
 
-/** Files are read here, so that a large one never holds up a node. Text is why one is unreadable. */
+/**
+ * Parses the files in the browser, to spare the server. A string result says why a file is
+ * unreadable.
+ */
 async function reconcile(providerId: string, form: FormData): Promise<Reconciliation | string> {
   const { isUnreadable, readStatement } = await import('@snp/statements')
   const typed = (name: string): string | undefined => String(form.get(name)) || undefined

@@ -9,7 +9,7 @@ export function useBooksState(): UseQueryResult<BooksState> {
   return useQuery({ queryKey: ['books'], queryFn: () => call(booksRoutes.state, {}) })
 }
 
-/** On every page, so that nobody needs metrics to learn of these. */
+/** Warns on every page of an audit fault, a restore to reconcile, or a missing log archive. */
 export function BooksNotices(): ReactNode {
   const { audit, isUnprotected, restore } = useBooksState().data ?? {}
   const providers = restore?.unreconciled.join(', ')

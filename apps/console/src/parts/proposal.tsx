@@ -11,7 +11,7 @@ interface ProposalProps<Pending> {
   effectOf(proposal: Pending): string
 }
 
-/** It stays mounted without a proposal, to show why an approval that ended one was refused. */
+/** Stays mounted after the proposal is gone, so that a refused approval can still show its error. */
 export function Proposal<Pending extends PendingProposal>({
   proposal,
   effectOf,

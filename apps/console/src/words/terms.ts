@@ -147,7 +147,7 @@ export function term(name: Term | (string & {})): string {
   return lookUp(terms, name)?.[language] ?? name
 }
 
-/** Each says what happens to the money, since "complete" and "fail" do not. */
+/** What each proposal does to the money, which names such as "complete" and "fail" do not say. */
 const effects = {
   reverse: {
     en: 'take {refundable} back from the recipient and return it to the sender',

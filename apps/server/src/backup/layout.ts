@@ -6,7 +6,7 @@ import { startupProblem } from '../problem'
 const manifestSchema = z.object({
   takenAt: z.string(),
   files: z.int(),
-  /** Those of 0.1.0 are not. */
+  /** Backups made by 0.1.0 lack this field, and are not encrypted. */
   isEncrypted: z.boolean().default(false),
 })
 type Manifest = z.infer<typeof manifestSchema>

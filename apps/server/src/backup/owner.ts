@@ -1,7 +1,10 @@
 import { lchown, opendir, stat } from 'node:fs/promises'
 import { join } from 'node:path'
 
-/** What root wrote in a service's data directory, the service could neither change nor delete. */
+/**
+ * Hands files that root restored to the data directory's owner, or the service could not delete
+ * them.
+ */
 export async function giveToOwnerOf(dataDir: string): Promise<void> {
   const { uid, gid } = await stat(dataDir)
   if (process.getuid?.() !== 0 || uid === 0) return

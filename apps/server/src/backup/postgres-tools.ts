@@ -30,7 +30,7 @@ async function runTool(
       return error
     }),
   ])
-  // A pipe that broke is only the sign of the tool's own trouble.
+  // A failing tool also breaks the pipe, so prefer the tool's own message when it gave one.
   if (failure && (isStartupProblem(failure) || !complaint)) throw failure
   if (code !== 0) throw startupProblem(complaint.trim())
 }

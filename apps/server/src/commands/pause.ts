@@ -14,7 +14,7 @@ interface Flags {
   unreconciled?: string[]
 }
 
-/** All money needs only the database, so that it can be paused whatever else is wrong. */
+/** Pausing all money reads only DATABASE_URL, so that it works even when other settings are wrong. */
 function scopesOf(providerId: string | undefined, { topUps, withdrawals }: Flags): string[] {
   if (!providerId && (topUps || withdrawals))
     throw startupProblem('Name the operator, such as mtn-ci.')

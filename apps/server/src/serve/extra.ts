@@ -10,7 +10,7 @@ import { readTransport } from './transport'
 
 /** Serves a share of the public port. Jobs, the console and the metrics' port stay with the main process. */
 export async function runExtra(settings: Settings, db: Database, dataDir: string): Promise<void> {
-  // With the main process gone, it must not keep the port.
+  // If the main process has died, this one exits so that the port is free for a restart.
   if (!process.connected) process.exit(1)
   process.on('disconnect', () => process.exit(1))
 

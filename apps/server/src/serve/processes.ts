@@ -7,7 +7,7 @@ import type { z } from 'zod'
 import { startupProblem } from '../problem'
 import { wholeNumberSchema } from './numbers'
 
-/** For live events and for the audit. */
+/** Two connections are outside the pools: one for live events and one for the audit. */
 const connectionsApart = 2
 
 export const processSettings = {
@@ -61,7 +61,8 @@ export function prepareExtras({ app, deps: { live, log } }: Api, count: number):
     })
     const exited = once(child, 'close').then(([code, signal]) => {
       if (isStopping) return
-      // Its events and turns are lost. Ending the node sets both right, as after any crash.
+      // The child's unsent events and places in queues are lost. A restart of the whole node
+      // recovers both.
       log.fatal({ code, signal }, 'a process of this node ended')
       process.exit(1)
     })

@@ -62,7 +62,7 @@ export function reloadCertificateOnHangUp(
   { app, consoleApp, deps: { log } }: Api,
   files?: TlsFiles,
 ): void {
-  // Also with no certificate to reload, since an unheard SIGHUP ends the process.
+  // Listen even when there is no certificate, because an unhandled SIGHUP ends the process.
   process.on('SIGHUP', () => {
     if (!files) return log.info('there is no certificate to reload')
     try {

@@ -18,7 +18,10 @@ export function counterOf({ isConfirmed }: { isConfirmed: boolean }): Counter {
   return isConfirmed ? confirmedCounter : newDeviceCounter
 }
 
-/** The code that opened the session now counts as the member's own proof of the number. */
+/**
+ * Confirms a session. The SMS code that opened it now counts as proof that the member has the
+ * number.
+ */
 export async function markConfirmed(commit: Commit, userId: string, id: string): Promise<void> {
   const [session] = await setConfirmed(commit, userId, eq(sessions.id, id), true)
   if (session) await noteNumberProved(commit.tx, userId, session.createdAt)

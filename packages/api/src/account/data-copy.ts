@@ -121,7 +121,7 @@ function listsOf(deps: Deps, userId: string): Record<string, Pages> {
     disputes: walk(disputes, disputes.id, eq(disputes.userId, userId), (rows) =>
       rows.map(({ sealedMessage, ...dispute }) => ({ ...dispute, message: open(sealedMessage) })),
     ),
-    // An unconfirmed session's may be a stranger's words.
+    // Requests from unconfirmed sessions are left out, since a stranger may have written them.
     helpRequests: walk(
       helpRequests,
       helpRequests.id,

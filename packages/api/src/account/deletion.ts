@@ -37,7 +37,8 @@ export function deleteAccount(deps: Deps, pinTry: PinTry): Promise<void> {
     requireOpenAccount(books, userId)
     requirePin(books, pinTry)
     const wallet = walletOf(books, userId)
-    // Every payment under way reserves room.
+    // Every payment under way reserves room in the wallet, so `reserved` tells whether there is
+    // one.
     const obstacle = checkDeletion(toWallet(wallet, now), wallet.reserved > 0)
     if (obstacle) throw refuse(obstacle)
 

@@ -53,7 +53,8 @@ export function revokeSession(deps: Deps, caller: Caller, id: string, pin?: stri
     else if (target?.isConfirmed) throw refuse('pin_needed')
     if (!target) return
     dropSessions(books, caller.id, [id], 'by_other_device')
-    // Or a stranger who was shown the door would come back a day later, with the PIN that he chose.
+    // Cancel that session's PIN reset too, or a stranger could return tomorrow with the PIN that he
+    // chose.
     const { pinReset } = walletOf(books, caller.id)
     if (pinReset?.sessionId === id && !pinReset.isBySupport) await withdrawReset(books, caller)
   })

@@ -21,11 +21,11 @@ import { day, hour, minute, secondsAfter } from '../platform/clock'
 import type { Deps } from '../platform/deps'
 import { removePostsOfMember } from '../posts/removal'
 
-/** The spec's limit, and how long a provider can still confirm a transfer late. */
+/** A deleted member's record is kept for as long as a provider can still confirm a transfer late. */
 export const minKeptDays = 30
 const leaseSeconds = 10 * minute
 
-/** Transactions stay. Their notes go, on both halves where the member wrote them. */
+/** Erases the member's payment notes, also from her recipients' receipts. The transactions stay. */
 async function eraseNotes({ db }: Deps, userId: string): Promise<void> {
   const isOwn = eq(transactions.userId, userId)
   const receiptIds = db
@@ -40,7 +40,10 @@ async function eraseNotes({ db }: Deps, userId: string): Promise<void> {
   }
 }
 
-/** Asking a provider can take the number, so a transfer that may yet succeed keeps it, sealed. */
+/**
+ * Erases linked accounts. A transfer that may still succeed keeps its number, to ask the provider
+ * with.
+ */
 async function eraseAccounts({ db, vault }: Deps, userId: string, isLast: boolean): Promise<void> {
   await db.delete(linkedMethods).where(eq(linkedMethods.userId, userId))
   await db.delete(methodDrafts).where(eq(methodDrafts.userId, userId))
@@ -59,7 +62,7 @@ async function eraseAccounts({ db, vault }: Deps, userId: string, isLast: boolea
     )
 }
 
-/** Reports about the member go last. What they reported stays with support, without their own words. */
+/** Erases the words of reports that the member filed, and on the last pass the reports about her. */
 async function eraseReports({ db }: Deps, userId: string, isLast: boolean): Promise<void> {
   if (isLast) await db.delete(reports).where(eq(reports.targetUserId, userId))
   const isListed = inArray(reports.reason, Object.keys(reportReasons))

@@ -33,7 +33,10 @@ export async function findNumberChange(
   return (await db.select().from(numberChanges).where(eq(numberChanges.userId, userId)))[0]
 }
 
-/** A bare account does not count: people try signing in with their new number first. */
+/**
+ * An empty account does not count, since people often sign in with a new number before moving to
+ * it.
+ */
 export async function isNumberTaken(db: Db, phone: string): Promise<boolean> {
   return (await db.$count(users, and(eq(users.phone, phone), not(isBare)))) > 0
 }
@@ -60,7 +63,7 @@ export async function setNumber(
   }
   await tx.update(users).set({ phone, phoneProvedAt: provedAt }).where(eq(users.id, userId))
   await endSessions(books, userId, 'number_changed', eq(sessions.isConfirmed, false))
-  // Also marks the wallet as changed, which the alert needs.
+  // `bookAlert` needs a changed wallet, and this empty update marks it as changed.
   updatePinState(books, userId, {})
   bookAlert(books, { userId, event: phone ? 'number.changed' : 'number.detached', refId: userId })
   tellWatchers(books, userId, [userId])
@@ -86,7 +89,7 @@ export async function askForNumberChange(
   { phone, code, pin }: Record<'phone' | 'code' | 'pin', string>,
 ): Promise<NumberChange> {
   const userId = caller.id
-  /** Gives the change that an earlier try made, if its reply was lost. */
+  /** Checks the session and the PIN. Returns the pending change if an earlier try already made it. */
   async function check(books: Books): Promise<NumberChange | undefined> {
     await readOwnSession(books.tx, caller)
     requireOpenAccount(books, userId)

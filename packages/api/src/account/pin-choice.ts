@@ -28,7 +28,7 @@ export function setFirstPin(deps: Deps, caller: Caller, pin: string): Promise<vo
 
     updatePinState(books, userId, { pinHash: hashPin(books.vault, pin) })
     await markConfirmed(books, userId, sessionId)
-    // They were let in while there was nothing to protect.
+    // Other sessions were confirmed while the account was empty. They must now give the new PIN.
     await setConfirmed(books, userId, ne(sessions.id, sessionId), false)
   })
 }

@@ -38,7 +38,7 @@ export function toPinReset(reset: PendingReset, sessionId: string | null): PinRe
   }
 }
 
-/** Whether a code is too little proof for a reset from this session. */
+/** Whether only support may reset the PIN, because an SMS code is not proof enough for this session. */
 export async function needsSupport(
   db: Db,
   now: Date,
@@ -58,7 +58,10 @@ export async function needsSupport(
   return user?.status !== 'active' || (user.isDormant && !isConfirmed)
 }
 
-/** A reset is never replaced from another session: its asker would take the warning for her own. */
+/**
+ * One session cannot replace another's reset, or the member would think that the warning was about
+ * hers.
+ */
 export async function requireResettable(
   db: Db,
   now: Date,
@@ -117,7 +120,10 @@ export function cancelPinReset(deps: Deps, caller: Caller): Promise<void> {
   })
 }
 
-/** New devices get their ten tries back, but a lock runs on. */
+/**
+ * Applies a reset that is due. Unconfirmed sessions get their ten tries back, but a PIN lock
+ * continues.
+ */
 async function finishReset(books: Books, userId: string): Promise<void> {
   const wallet = walletOf(books, userId)
   const { pinReset } = wallet
@@ -129,7 +135,7 @@ async function finishReset(books: Books, userId: string): Promise<void> {
   updateTrouble(books, userId, { strikes: {}, isContested: false })
   newDeviceCounter.write(books, userId, { ...newDeviceCounter.read(wallet), wrong: 0 })
   if (sessionId) await markConfirmed(books, userId, sessionId)
-  // As when a first PIN is set at once.
+  // This is the account's first PIN, so its other sessions must now give it.
   if (sessionId && !wallet.pinHash)
     await setConfirmed(books, userId, ne(sessions.id, sessionId), false)
   bookAlert(books, { userId, event: 'pin.reset_done', refId: userId })

@@ -19,7 +19,7 @@ export async function voidPin(books: Books, userId: string): Promise<void> {
   const { pinReset, outgoingHeldUntil } = walletOf(books, userId)
   const earlierHold = pinReset ? pinReset.earlierHold : (outgoingHeldUntil?.toISOString() ?? null)
   updatePinState(books, userId, {
-    // Of a secret that nobody keeps, since a wallet with no PIN would take one from any session.
+    // Store the hash of a random secret: with no hash at all, any session could set a first PIN.
     pinHash: hashPin(vault, createToken()),
     pinFailCount: 0,
     pinLockedUntil: null,
@@ -55,7 +55,7 @@ export async function reassignNumber(
 ): Promise<void> {
   if (phone && (await isNumberTaken(books.tx, phone))) throw refuse('number_taken')
   await dropMembersChanges(books, userId)
-  // The old number may have chosen the PIN that support's reset was waiting for.
+  // Restart support's reset, since whoever holds the old number may have chosen its new PIN.
   if (walletOf(books, userId).pinReset) await voidPin(books, userId)
   await setNumber(books, userId, { phone, provedAt: null })
   if (!phone) return

@@ -4,7 +4,10 @@ import { and, eq } from 'drizzle-orm'
 import type { Commit } from '../platform/commit'
 import type { Vault } from '../platform/vault'
 
-/** Also those that were unlinked: a cheat would remove his before he left. A card shows its last digits. */
+/**
+ * Lists the member's payout accounts, unlinked ones included, since a cheat would unlink his before
+ * leaving.
+ */
 async function readAccounts(
   { tx, vault }: Commit,
   userId: string,

@@ -7,7 +7,7 @@ import type { Caller } from '../platform/callers'
 import { toAlert } from './view'
 import { mayShowActorTo } from './visibility'
 
-/** The search for unshown alerts ends once it has passed this many others. */
+/** The search for unshown alerts stops after passing this many alerts that were shown. */
 const lookBack = 200
 const maxGathered = 5_000
 
@@ -16,7 +16,10 @@ export interface UnshownAlert {
   actor: PersonRow | null
 }
 
-/** It walks the newest end of the primary key: an index of its own would slow every payment. */
+/**
+ * Selects unshown alerts among the member's newest. An index of unshown alerts would slow every
+ * payment.
+ */
 function isUnshownOf(db: Db, userId: string): SQL | undefined {
   const isOwn = eq(alerts.userId, userId)
   const horizon = db
@@ -33,7 +36,10 @@ function isUnshownOf(db: Db, userId: string): SQL | undefined {
   )
 }
 
-/** A device is not alarmed by its own sign-in, and cannot keep it from the member either. */
+/**
+ * Leaves out the alert about this session's own sign-in, so that only other devices can mark it as
+ * shown.
+ */
 export function isNotOwnSignIn(sessionId: string): SQL {
   return sql`(${alerts.event} <> 'session.started' or ${alerts.refId} <> ${sessionId})`
 }
@@ -61,7 +67,10 @@ export function withoutOutdated(unshown: UnshownAlert[]): UnshownAlert[] {
   return unshown.filter(({ row }) => !isPaymentIn(row.event) || !correctedIds.has(row.refId))
 }
 
-/** Of those that are no payment in: the newest about security, or else the newest. */
+/**
+ * Among the alerts that are not about money received, the newest security alert, or else the
+ * newest.
+ */
 export function mostPressing(unshown: UnshownAlert[]): UnshownAlert | undefined {
   const others = unshown.filter(({ row }) => !isPaymentIn(row.event))
   return others.find(({ row }) => definitionOf(row.event).kind === 'security') ?? others[0]

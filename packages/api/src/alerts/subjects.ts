@@ -7,7 +7,7 @@ export type AlertDetails = Partial<
   Pick<Alert, 'actor' | 'otherCount' | 'picture' | 'excerpt' | 'ties'>
 >
 
-/** What a higher domain knows of its own alerts. It is asked at each read, so no alert goes stale. */
+/** Lets a domain such as posts say, at each read, whether its alerts still hold and what they show. */
 export interface AlertSubject {
   events: AlertEvent[]
   /** For a query of `notifications`. An alert is listed only while this holds. */

@@ -11,10 +11,16 @@ import { foldAlerts } from './text-wording'
 
 const wording = { en: '{service}: {news}', fr: '{service} : {news}' }
 
-/** After her first texts of the day a member's are spaced out, so two members cannot empty the share. */
+/**
+ * A member's later texts of the day are spaced out, so two members paying each other cannot spend
+ * the budget.
+ */
 const promptTexts = { max: 5, perSeconds: day }
 const spacedTexts = { max: 1, perSeconds: 2 * hour }
-/** While so many wait for the gateway or for tomorrow's budget, further alerts wait to be folded. */
+/**
+ * With this many texts in the queue, no more are added. Waiting alerts are later combined into one
+ * text.
+ */
 const maxQueued = 20
 const giveUpSeconds = 3 * day
 const giveUpBatchSize = 5_000
@@ -73,7 +79,7 @@ export async function sendDueTexts(deps: Deps): Promise<void> {
   while ((await queueDueAlerts(deps)) > 0)
 }
 
-/** Under a budget that is always too small, old news would otherwise keep new news waiting. */
+/** Drops texts that have waited too long, so that a small budget is spent on recent news. */
 export async function giveUpOldTexts({ db, clock }: Deps): Promise<void> {
   const isOld = lt(alerts.textDueAt, secondsAfter(clock.now(), -giveUpSeconds))
   let count = giveUpBatchSize

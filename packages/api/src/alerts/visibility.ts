@@ -3,7 +3,7 @@ import { alerts } from '@snp/db'
 import { inArray, type SQL, sql } from 'drizzle-orm'
 import { isVisibleTo } from '../members/visibility'
 
-/** Shown even when their last actor is hidden. A group then shows another of its members. */
+/** Alerts that stay listed when their actor is blocked. A grouped alert then names another actor. */
 const lastingEvents = alertEvents.filter(
   (event) => outlastsBlock({ event, kind: alertCatalog[event].kind }) || isGrouped(event),
 )

@@ -18,7 +18,8 @@ export function registerChat({ deps, route, onFrame }: Api): void {
       const original = await sendMessage(deps, { ...frame, senderId: caller.id })
       if (original) answer({ type: 'message.new', message: original })
     } catch (error) {
-      // A fault is no refusal: the phone hears nothing about this id, and sends it again.
+      // A server fault is rethrown and sends no `message.refused`, so the phone retries the
+      // message.
       const refusal = toRefusalBody(keepRefusal(error), caller.language)
       answer({ type: 'message.refused', id: frame.id, ...refusal })
     }

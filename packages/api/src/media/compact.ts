@@ -53,7 +53,8 @@ async function settleVariants(
       others.compact = (await stat(target)).size
       await files.put(storedName(row.key, 'compact'), target)
     }
-    // Release 0.1.0 stored trimmed videos with the footage that was cut off.
+    // Release 0.1.0 stored trimmed videos with their cut footage, so only the small copy of those
+    // is kept.
     return hiddenSeconds > 0 ? others : { ...others, main }
   })
 }
@@ -65,7 +66,8 @@ async function makeCopy(deps: Deps, row: MediaRow, signal: AbortSignal): Promise
     .set({ variants, sizeBytes: variants[wholeVariantOf({ variants })], compactAt: null })
     .where(and(eq(media.key, row.key), isNotNull(media.compactAt)))
     .returning({ key: media.key })
-  // Released meanwhile: the sweep may have been and gone.
+  // The media was deleted meanwhile and the sweep may have run already, so remove the new copy
+  // here.
   if (recorded.length === 0) await deps.files.remove(storedName(row.key, 'compact'))
   if (!variants.main) await deps.files.remove(storedName(row.key, 'main'))
 }

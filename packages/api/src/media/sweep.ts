@@ -8,7 +8,7 @@ const batchSize = 200
 
 /** Removes released media and uploads that were never attached: the files, then the row. A report keeps its own. */
 export async function sweepMedia({ db, files, clock }: Deps): Promise<void> {
-  // Releasing first settles any race with a late attach.
+  // Release expired uploads first, so that none can be attached while its files are being removed.
   await releaseWhere(db, and(gt(media.purgeAt, released), lte(media.purgeAt, clock.now())))
   const reported = db.select().from(reportedMedia).where(eq(reportedMedia.key, media.key))
   for (;;) {

@@ -44,7 +44,7 @@ export function acceptUpload(
       usedIn,
       name: name ?? part.filename,
       async admit({ type, sizeBytes }) {
-        // The sender is rightly silent while the file is converted.
+        // Turn off the idle time-out: the phone has nothing to send while the file is converted.
         request.raw.setTimeout(0)
         requireMaySend(caller, type)
         await countBytes(deps, caller, sizeBytes)

@@ -7,7 +7,7 @@ import type { Deps } from '../platform/deps'
 import { refuse } from '../platform/refusal'
 
 const keptSeconds = 180 * day
-/** Or one member could keep every good handle from the others. */
+/** Without this cap, one member could reserve every good handle by renaming herself. */
 const maxKept = 5
 
 type Reader = Pick<Commit, 'tx' | 'now' | 'vault'>
@@ -49,7 +49,10 @@ export async function keepHandle(
     .onConflictDoUpdate({ target: formerHandles.handleHash, set: kept })
 }
 
-/** Call it once the member's row has the new handle: the unique index has then waited for its last owner. */
+/**
+ * Call it after saving the new handle. The unique index makes that save wait for the last owner's
+ * commit.
+ */
 export async function settleHandleChange(
   commit: Commit,
   userId: string,

@@ -27,7 +27,10 @@ export async function lockMembers(tx: Db, ids: string[]): Promise<void> {
     .for('no key update')
 }
 
-/** Keeps a block or suspension of the member waiting until the commit, so that it finds what she adds. */
+/**
+ * Makes a block or suspension wait for this commit, so that it also removes what the member is
+ * adding.
+ */
 export async function holdMember(tx: Db, id: string): Promise<void> {
   const [member] = await tx
     .select({ status: users.status })

@@ -10,7 +10,7 @@ import { type Commit, tell } from '../platform/commit'
 import type { Deps } from '../platform/deps'
 import { found, type Refusal, refuse } from '../platform/refusal'
 
-/** Longer than it takes an account to count as dormant. */
+/** Longer than `dormantSeconds`, since ended sessions show when an account was last used. */
 const endedKeptSeconds = 90 * day
 
 const findCallers: Statement = {
@@ -95,14 +95,17 @@ export async function startSession(
   return found(started)
 }
 
-/** Read again under the wallet's lock, it also tells of a revocation of a moment ago. */
+/**
+ * Refuses a session that has ended. Call it under the wallet's lock to catch a very recent
+ * sign-out.
+ */
 export async function readOwnSession(db: Db, caller: Caller): Promise<SessionRow> {
   const [session] = await db.select().from(sessions).where(eq(sessions.id, caller.sessionId))
   if (!session) throw refuse('unauthenticated')
   return session
 }
 
-/** Has every session of the member, confirmed or not, read its standing again. */
+/** Tells every session of the member, confirmed or not, to read `/me/standing` again. */
 export function tellStanding(commit: Commit, userId: string): void {
   tell(commit, userId, { type: 'standing.changed' })
 }

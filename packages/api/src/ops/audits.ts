@@ -3,7 +3,7 @@ import { continueAudit, isFullAuditAsked } from '../money/audit/routine'
 import { hour } from '../platform/clock'
 import type { Api } from '../platform/domain'
 
-/** `db` must have no time limit. */
+/** `db` must have no query time-out, since a full audit can take minutes. */
 export function scheduleAudits({ scheduler, deps }: Api, db: Db, everySeconds = hour): void {
   async function run(): Promise<void> {
     const { faults = [] } = (await continueAudit(db, deps.clock.now())) ?? {}

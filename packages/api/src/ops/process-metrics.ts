@@ -24,7 +24,8 @@ export function measureProcess(app: FastifyInstance): () => Promise<object[]> {
 
   return async () => {
     sockets.set(app.websocketServer.clients.size)
-    // The start time would otherwise be left out of the node's figures.
+    // prom-client omits the process's start time when it adds processes up, so keep the first
+    // one's.
     return (await registry.getMetricsAsJSON()).map((metric) =>
       metric.aggregator === 'omit' ? { ...metric, aggregator: 'first' } : metric,
     )

@@ -16,7 +16,7 @@ export async function beginRestore(db: Db): Promise<void> {
   await db.rows(sql`create schema if not exists ${sql.identifier(unfinished)}`)
 }
 
-/** Their owner may have cancelled them since. */
+/** Drops pending changes of PIN and number, which their owners may have cancelled after the backup. */
 async function dropPendingChanges(tx: Db): Promise<void> {
   await tx.delete(numberChanges)
   await tx.rows(sql`
@@ -25,7 +25,7 @@ async function dropPendingChanges(tx: Db): Promise<void> {
     where pin_reset is not null and not (pin_reset->>'isBySupport')::boolean`)
 }
 
-/** They were most likely sent, and the codes used. */
+/** Drops queued texts and SMS codes, which were probably sent and used after the backup. */
 async function dropStaleTexts(tx: Db): Promise<void> {
   await tx.delete(smsCodes)
   await tx.delete(queuedTexts)

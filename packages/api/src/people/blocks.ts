@@ -9,7 +9,10 @@ import { isPast, toPage } from '../platform/paging'
 import { found } from '../platform/refusal'
 import { changePair, type Pair, setRelation } from './pair'
 
-/** The other member hears only what a deletion or a suspension would also tell them. */
+/**
+ * Only the blocker is told of the block. To the other member it looks like a deletion or a
+ * suspension.
+ */
 async function announce(pair: Pair, isBlocked: boolean): Promise<void> {
   const { tx, callerId, otherId } = pair
   await raiseVersions(tx, [callerId, otherId])
@@ -20,7 +23,7 @@ async function announce(pair: Pair, isBlocked: boolean): Promise<void> {
 /** Removes what a higher domain holds between two members. */
 export type RemoveBetween = (commit: Commit, one: string, other: string) => Promise<void>
 
-/** Also works on a member who blocked first, so that lifting theirs does not reopen the door. */
+/** Also works on a member who blocked first, so that this block stays if they lift theirs. */
 export function block(
   deps: Deps,
   blockerId: string,

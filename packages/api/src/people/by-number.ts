@@ -37,7 +37,10 @@ export async function findByNumbers(
   })
 }
 
-/** A book that is refused takes nothing from the look-ups that are left for paying. */
+/**
+ * The book's own quota is checked first, so a refused book uses none of the look-ups kept for
+ * paying.
+ */
 export async function matchAddressBook(
   deps: Deps,
   callerId: string,

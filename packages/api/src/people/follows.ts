@@ -54,7 +54,7 @@ async function admit(pair: Pair): Promise<RelationNews> {
   const relation = await setRelation(pair, { followsYou: true })
   const { isFollowing } = relation
   await alertOnce(pair, isFollowing ? 'follow.friends' : 'follow.accepted', pair.otherId)
-  // It takes the request's place in her list, with Follow back on it.
+  // This alert replaces the request in the owner's list, and offers "Follow back".
   await alertOnce(pair, isFollowing ? 'follow.friends' : 'follow.started', pair.callerId, true)
   return relation
 }

@@ -5,7 +5,10 @@ import { and, type SQL, sql } from 'drizzle-orm'
 /** A shorter text is one typo away from too many names. */
 const minTypoLength = 4
 const maxTypoLength = 24
-/** As in `search_terms_of`: a pair's term holds this much of its first word. */
+/**
+ * A search term for two words holds this many letters of the first. It must match
+ * `search_terms_of`.
+ */
 const keyLength = 3
 const maxProbedWords = 4
 

@@ -27,7 +27,7 @@ export interface Viewer {
 
 export type FindCaller = (token: string | undefined) => Promise<Caller | null>
 
-/** An unconfirmed session reads under its own id, which no member, follow or post has. */
+/** An unconfirmed session reads under its session id, so it sees only what a stranger would. */
 export function viewerIdOf(caller: Pick<Caller, 'id' | 'sessionId' | 'isConfirmed'>): string {
   return caller.isConfirmed ? caller.id : caller.sessionId
 }

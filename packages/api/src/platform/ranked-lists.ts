@@ -20,7 +20,10 @@ const positionSchema = z.tuple([idSchema, z.int().min(0).max(maxListLength)])
 export interface Ranking<Item> {
   /** The next best ids that are not listed yet. */
   rank(db: Db, listedIds: string[], count: number): Promise<string[]>
-  /** Checks them again, since the order may be hours old. A page that ends early says how many it used. */
+  /**
+   * Loads the ids that are still visible. If it ends the page early, `used` says how many ids it
+   * took.
+   */
   read(ids: string[]): Promise<{ items: Item[]; used?: number }>
 }
 

@@ -48,7 +48,10 @@ export function createVault({ encryption, hashing }: Keys): Vault {
   }
 }
 
-/** Opens what it has itself sealed without decrypting. For one short piece of work. */
+/**
+ * A vault that remembers what it encrypted, so that reading it back costs nothing. Keep it only
+ * briefly.
+ */
 export function rememberSealed(vault: Vault): Vault {
   const texts = new Map<string, string>()
   return {

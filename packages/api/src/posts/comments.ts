@@ -40,7 +40,7 @@ async function findAnswered(
   return answered
 }
 
-/** The closest reason comes first, since each member gets only one. */
+/** The most specific alert comes first, since each member gets only one for a comment. */
 function alertsAbout(comment: CommentRow, post: PostRow, answered?: PostComment): NewAlert[] {
   const about = { refId: post.id, actorId: comment.authorId, commentId: comment.id }
   const alertOf = (event: NewAlert['event'], userIds: string[]): NewAlert[] =>

@@ -29,7 +29,8 @@ function writeLike(deps: Deps, member: Viewer, postId: string, isLiked: boolean)
 
     const likeCount = post.likeCount + (isLiked ? 1 : -1)
     await tx.update(posts).set({ likeCount }).where(eq(posts.id, postId))
-    // Not everyone: each like of a popular post would make all of its readers ask again.
+    // Tell only the author and the liker, or each like of a popular post would make all its readers
+    // reload it.
     tellWatchers(commit, postId, [post.authorId, member.id])
     if (!isLiked) return tellAlertsChanged(commit, post.authorId)
     await raiseAlert(

@@ -27,7 +27,7 @@ export async function resolveMentions(
   return Object.fromEntries(members.map(({ id, handle }) => [handle, id]))
 }
 
-/** After an edit, a handle that finds nobody today still means whom it meant. */
+/** When a text is edited, a mention keeps its member even if she has since changed her handle. */
 export function keepMentions(
   text: string,
   before: Mentioned | null,

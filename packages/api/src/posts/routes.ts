@@ -59,7 +59,10 @@ export function registerPosts({ deps, route, onFrame }: Api): void {
     readAnswers(db, viewer(caller), params.id, query),
   )
 
-  /** The count is the post's as this member sees it, unless they no longer may. */
+  /**
+   * Adds the post, with the comment count that this member sees. It is null if she can no longer
+   * see it.
+   */
   async function withPost<Reply extends { postId: string; commentCount: number }>(
     caller: Caller,
     reply: Reply,

@@ -12,7 +12,7 @@ import { found, refuse } from '../platform/refusal'
 /** A viewer whose id may be a column, to ask for many at once. */
 type AnyViewer = Pick<Viewer, 'now'> & { id: string | SQLWrapper }
 
-/** The post's own side of the rule, for a query of authors whom the viewer follows. */
+/** Checks the post's status, expiry and audience, but not its author. `maySee` checks both. */
 export function isOpenTo({ id, now }: AnyViewer): SQL {
   return sql`(${posts.status} = 'visible'
     and (${posts.expiresAt} is null or ${posts.expiresAt} > ${now.toISOString()})

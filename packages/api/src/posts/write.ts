@@ -163,7 +163,8 @@ export async function editPost(
 
 /** Empties posts, and removes their media, likes, comments and views. Returns how many. */
 export async function erasePosts(tx: Db, which: SQL | undefined): Promise<number> {
-  // Or a picture that moderators hid would be back on its receipts.
+  // Remove the thumbnails of hidden posts, or deleting one would show its picture on receipts
+  // again.
   const hidden = tx
     .select({ id: posts.id })
     .from(posts)

@@ -21,7 +21,7 @@ export async function readMemberFile(db: Db, id: string): Promise<MemberFile> {
   return toMemberFile(found((await db.select().from(users).where(eq(users.id, id)))[0]))
 }
 
-/** In books that hold the member's wallet, so that no payment of theirs slips in after it. */
+/** `books` must hold the member's wallet, so that no payment can commit just after a suspension. */
 export async function setMemberStatus(
   books: Books,
   operatorId: string,

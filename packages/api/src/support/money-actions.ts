@@ -54,7 +54,10 @@ export async function prepare(deps: Deps, action: MoneyAction, id: string): Prom
   if (action !== 'reverse') await askForStatus(deps, id)
 }
 
-/** In books that hold the wallets of `partiesOf`. Gives true when the member has her whole answer. */
+/**
+ * `books` must hold the wallets of `partiesOf`. Returns false if something is left, as after a
+ * partial reversal.
+ */
 export async function carryOut(books: Books, action: MoneyAction, id: string): Promise<boolean> {
   switch (action) {
     case 'reverse':

@@ -25,8 +25,8 @@ type Draft = Pick<ProposalRow, 'proposerId' | 'action'> &
   ({ transactionId: string } | { memberId: string }) & { reason: string; phone?: string }
 
 /**
- * Returns the proposal's id. `isRival` picks the pending proposals that it cannot stand beside,
- * except that its own proposer asking again gets the same one.
+ * Files a proposal and returns its id. It is refused while a proposal that matches `isRival` is
+ * pending, unless it repeats that very proposal.
  */
 async function file(
   books: Books,
@@ -129,7 +129,7 @@ async function decide(
   const isThis = eq(proposals.id, id)
   const { topic, targetId, walletIds } = await subjectOf(deps, await readProposal(deps, id))
   await writeBooks(deps, walletIds, async (books) => {
-    // Locked too, since disabling its proposer rejects it without any wallet.
+    // Lock the proposal too, since disabling its proposer rejects it without taking a wallet lock.
     const proposal = found((await books.tx.select().from(proposals).where(isThis).for('update'))[0])
     if (proposal.state === state) return
     if (proposal.state !== 'pending') throw refuse('already_decided')

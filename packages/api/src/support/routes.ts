@@ -80,7 +80,7 @@ function registerCases({ deps, route }: Api): void {
 
   route(caseRoutes.recheck, async ({ operator, params, body: { reason } }) => {
     const targetId = (await readTransfer(deps.db, params.id)).transaction.id
-    // First, since the provider's answer is booked in a commit of its own.
+    // Log first, since the provider's answer is booked in a separate commit.
     await logAction(penOf(deps, deps.db), operator.id, 'case.rechecked', { targetId, reason })
     await recheckTransfer(deps, targetId)
   })

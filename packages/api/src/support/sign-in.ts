@@ -57,7 +57,8 @@ export async function signInOperator(
   const token = createToken()
   const expiresAt = secondsAfter(clock.now(), sessionSeconds)
   await db.atomically(async (tx) => {
-    // A reset since the password was checked ended every session but this one, not yet made.
+    // Check the password hash again: an `operator reset` a moment ago could not end this new
+    // session.
     const [current] = await tx
       .select()
       .from(operators)

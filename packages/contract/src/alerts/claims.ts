@@ -1,6 +1,6 @@
 import type { AlertCatalog } from './definition'
 
-/** A text goes to the number itself, under limits that keep a sender from flooding it. */
+/** `hasOwnText`: the held send texts the number itself, under its own limits. */
 const claims = { kind: 'txn', path: 'claims', hasOwnText: true } as const
 
 /** For the member whose number was paid. One that says money waits is rewritten when it no longer does. */

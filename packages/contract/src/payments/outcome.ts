@@ -50,7 +50,7 @@ export function outcomeOf(facts: PaymentFacts): Outcome {
   return `${type}.${(isHalfOfSend(type) && refundOf(facts)) || status}` as Outcome
 }
 
-/** Money that came back is told by the alert of the send-back itself. */
+/** A returned payment has no event of its own, since the send-back raises the alert. */
 export type PaymentEvent =
   | Exclude<Outcome, `${Half}.${'returned' | 'partlyReturned'}` | 'unknown'>
   | 'send.accepted'

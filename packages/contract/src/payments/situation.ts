@@ -42,7 +42,8 @@ function stageOf(transaction: Transaction, now: number): Stage | null {
   if (nextStep?.kind === 'code') return 'deposit.code'
   if (isLate) return has('accepted') ? 'deposit.late' : 'deposit.lateUnheard'
   if (!has('submitted')) return 'deposit.starting'
-  // Some operators answer the first call only once the member has approved.
+  // Some operators answer an order only after the member approves, so it is "unheard" only after a
+  // poll.
   if (checkedAt && !has('accepted')) return 'deposit.unheard'
   if (nextStep?.kind === 'page') return 'deposit.page'
   return nextStep?.kind === 'approve' ? 'deposit.approve' : null

@@ -103,7 +103,7 @@ export function timelineOf(
   }
   const recorded = timeline.map(({ step, at, amount }) => {
     const rule = lookUp(steps, step) ?? unknownStep
-    // A setback that was overcome, as by a late success, is only history.
+    // A setback is drawn as `past` when the payment succeeded after all.
     return line(rule, rule.mark ? (mood === 'done' ? 'past' : rule.mark) : usual, at, amount)
   })
   if (!awaiting) return recorded

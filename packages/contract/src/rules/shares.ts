@@ -14,7 +14,7 @@ function divideEvenly(amount: number, count: number): number[] {
   return Array.from({ length: count }, (_, index) => least + Number(index < amount % count))
 }
 
-/** The member who asks comes first, so nobody is asked for more than she bears. */
+/** Spare francs go first to the member who asks: 10,000 among three is 3,334 for her and 3,333 each. */
 export function shareEqually(amount: number, payerIds: string[], hasOwnShare: boolean): Bill {
   const parts = divideEvenly(amount, payerIds.length + Number(hasOwnShare))
   const [ownShare = 0, ...others] = hasOwnShare ? parts : [0, ...parts]

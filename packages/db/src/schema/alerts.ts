@@ -40,7 +40,7 @@ export const alerts = pgTable(
       .on(table.userId, table.onceKey)
       .where(sql`${table.onceKey} is not null`),
     index('notifications_to_text').on(table.textDueAt).where(sql`${table.textDueAt} is not null`),
-    // For pruning. A payment's alert has an amount, so no payment pays for this index.
+    // For pruning social alerts. It leaves out alerts with an amount, so it does not slow payments.
     index('notifications_by_age')
       .on(table.event, table.createdAt)
       .where(sql`${table.amount} is null`),

@@ -28,7 +28,7 @@ export const bookings = pgTable(
     /** The reference as statements are matched by it. */
     matchKey: text().notNull(),
     memberId: uuid().references(() => users.id),
-    /** Its sum on the suspense account. */
+    /** What this booking left on the suspense account. */
     suspense: integer().notNull().default(0),
     /** Null until its proposal is approved. */
     bookedAt: time(),

@@ -16,7 +16,7 @@ export const pauses = pgTable(
 /** How one provider's top-ups, or its withdrawals, are doing. */
 export const channelHealth = pgTable('channel_health', {
   scope: text().primaryKey(),
-  /** In a row. Whose the last one was is kept until the run ends. */
+  /** Failures in a row. `memberId` is the member whose transfer failed last. */
   failures: integer().notNull().default(0),
   memberId: uuid(),
   /** Of the last failure, in the provider's own code or words. */

@@ -96,7 +96,10 @@ export const suggestionLists = pgTable(
   (table) => [index().on(table.createdAt), index().on(table.userId, table.createdAt)],
 )
 
-/** What a search must be the start of to find a member. A trigger on `users` fills it. */
+/**
+ * A search finds a member when it is the start of one of her terms. A trigger on `users` fills
+ * this.
+ */
 export const searchTerms = pgTable(
   'search_terms',
   { userId: uuid().notNull(), term: text().notNull() },

@@ -1,4 +1,4 @@
-/** A new PIN that waits for its day. Times are ISO 8601. */
+/** A new PIN during its 24-hour wait. Times are ISO 8601. */
 export interface PendingReset {
   /** Null while support's reset waits for the member to choose one. */
   pinHash: string | null
@@ -7,7 +7,7 @@ export interface PendingReset {
   isBySupport: boolean
   askedAt: string
   dueAt: string
-  /** The hold on outgoing money that a cancel brings back. */
+  /** The hold on outgoing money from before this reset, which a cancel puts back. */
   earlierHold: string | null
 }
 

@@ -16,7 +16,7 @@ export const transfers = pgTable(
     accountDigest: text().notNull(),
     sealedMemo: text(),
     sealedCode: text(),
-    /** Of another name that a callback may use. */
+    /** The hash of another name that a callback may use for it, such as Orange's notification token. */
     aliasDigest: text(),
     /** Raised and committed before each call that could move money. */
     submissions: integer().notNull().default(0),

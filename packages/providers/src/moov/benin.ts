@@ -121,7 +121,7 @@ export function createMoovBenin(settings: Settings, options: WireOptions): RealP
     const moovId = order.memo.referenceid
     const answer = await askStatus(moovId ?? shorten(order.reference))
     const { status, description, referenceid } = answer
-    // Status 0 could mean only that the question was answered.
+    // Status 0 may only mean that the query worked, so the description must say success too.
     if (
       status === statuses.done &&
       description &&

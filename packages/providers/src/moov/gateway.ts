@@ -116,7 +116,8 @@ export function createMoovGateway(
       : send('payout', data))
     if (reply.status === 401) return failed(order, 'provider_error', 'HTTP 401')
     const answer = readReply(reply, answerSchema)
-    // Here it is the subscriber that does not exist. In a search it is the request.
+    // In reply to an order, status 11 means "no such subscriber". In a search it means "no such
+    // request".
     if (answer.status === statuses.notFound)
       return failed(order, 'account_unavailable', 'status 11')
     const providerRef = answer['trans-id']

@@ -135,7 +135,8 @@ export function adaptBusiness(
     check: async (order) => reportOf(order, await askStatus(order.direction, order.reference)),
     readCallback: ({ body }) =>
       lengthen(notificationSchema.safeParse(body).data?.transactionData.transactionId ?? ''),
-    // Orange adds a path to each call of this API, and Web Payment's calls have none.
+    // Only Business API callbacks carry the password. They have a path, and Web Payment's have
+    // none.
     admitsCallback: ({ path, headers }) =>
       !path || isSameSecret(String(headers.authorization), `Basic ${login}`),
     probes: [{ subject: 'Business API keys', run: probe }],

@@ -11,7 +11,8 @@ function combine(page: Adapter, business: Adapter): Adapter {
     ...business,
     nextStep: page.nextStep,
     submit: (order) => (order.direction === 'collect' ? page : business).submit(order),
-    // Not by direction: a top-up may date from before Web Payment was set up.
+    // Choose by `payToken`, not direction: a top-up may have been made before Web Payment was set
+    // up.
     check: (order) => (order.memo.payToken ? page : business).check(order),
     readCallback: (request) => page.readCallback(request) ?? business.readCallback(request),
     probes: [

@@ -149,7 +149,8 @@ export function createSonatel(
     }
     const report = await find(order)
     if (report?.state !== 'failed') return report ?? reportUnpaid(order)
-    // After a try that failed, the link may still be paid. Such a try is the payer's, not ours.
+    // The link can still be paid after a failed try. That failure is the payer's, so it must not
+    // pause Orange.
     const reason = report.reason === 'provider_error' ? 'declined' : report.reason
     return { ...report, reason, isProvisional: !isPageOver(order) }
   }

@@ -27,7 +27,7 @@ export function unknown(cause: string): Silence {
   return { state: 'unknown', cause }
 }
 
-/** These tell a member to fund or approve, which in a payout is no part of theirs. */
+/** Failures that the member could fix in a top-up. In a payout the payer is the service, not her. */
 const payerReasons: FailureReason[] = ['low_funds', 'expired', 'wrong_code']
 
 /** A definite failure, with a reason that suits its direction. `said` is the operator's own. */

@@ -27,7 +27,10 @@ export function stopBeforeSending(error: unknown): never {
   throw fault(causeOf(error), { isUnsent: true })
 }
 
-/** For the `catch` of a step that comes after it: that this step never left says nothing of that one. */
+/**
+ * For the `catch` of a step after the request that moves money: its fault must never count as
+ * "unsent".
+ */
 export function stopAfterSending(error: unknown): never {
   throw fault(causeOf(error))
 }

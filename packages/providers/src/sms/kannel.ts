@@ -40,7 +40,7 @@ export function createKannel(
       const coding = isGsmText(text) ? '0' : '2'
       return call({ from: settings.SENDER, to: phone, text, coding, charset: 'UTF-8' }, 202)
     },
-    // Kannel checks the password (403) before it misses the recipient (400).
+    // With no recipient, Kannel answers 400 if the password is right and 403 if it is wrong.
     probes: [{ subject: 'user name and password', run: () => call({}, 400) }],
   }
 }

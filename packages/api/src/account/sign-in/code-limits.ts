@@ -15,13 +15,16 @@ export interface CodeSubject {
 
 const restoreStamp = 'restore-codes-until'
 const restoreCodes = { max: 3, perSeconds: 7 * day }
-/** A whole mobile carrier can sit behind one address, and all its members are signing in again. */
+/**
+ * A whole mobile carrier can share one IP address, and after a restore all its members sign in
+ * again.
+ */
 const addressRateAfterRestore = { max: 2_000, perSeconds: hour }
 const numberRates = [
   { max: 10, perSeconds: hour },
   { max: 20, perSeconds: day },
 ]
-/** As parts of the daily budget. Both are less than a share, so that no address can empty one. */
+/** How much of the daily SMS budget one IP address may spend. It is too little to empty any share. */
 const addressParts = [
   { part: 1 / 20, perSeconds: hour },
   { part: 1 / 12, perSeconds: day },
@@ -32,7 +35,10 @@ export function allowSignInsAfterRestore(db: Db, now: Date): Promise<void> {
   return writeStamp(db, restoreStamp, secondsAfter(now, restoreCodes.perSeconds).toISOString())
 }
 
-/** By purpose, since anyone can ask for a number's sign-in codes. */
+/**
+ * Each purpose has its own count, so a stranger who asks for sign-in codes cannot block a PIN
+ * reset.
+ */
 export async function countForNumber(
   deps: Deps,
   { purpose, phone }: CodeSubject,
@@ -49,7 +55,10 @@ async function readRestoreWeek({ db, clock }: Deps): Promise<string | null> {
   return until && new Date(until) > clock.now() ? until : null
 }
 
-/** The same for members' numbers and others, so that it tells nobody which is which. */
+/**
+ * Counts members' numbers and unknown ones alike, so that the limit does not reveal who is a
+ * member.
+ */
 export async function countForAddress(deps: Deps, address: string, codes: 1 | -1): Promise<void> {
   const rates = (await readRestoreWeek(deps))
     ? [addressRateAfterRestore]

@@ -40,9 +40,11 @@ export async function sendCode(
   const wording = codeTexts[purpose]
   const outcome = await sendText(deps, { phone, share, language, wording, values: { code } })
   if (outcome !== 'sent') {
-    // An outage must not lock the number out. The code is never stored, so this gives no guesses.
+    // Give the try back, so that an outage cannot lock the number out. No code was stored to be
+    // guessed.
     await countForNumber(deps, subject, -1)
-    // This answer can tell a member's number from a new one, so it still counts for the address.
+    // This refusal can reveal whether a number is a member's, so it still counts against the IP
+    // address.
     if (outcome === 'overBudget') throw refuse('sms_budget_spent')
     await countForAddress(deps, address, -1)
     throw refuse('sms_unavailable')

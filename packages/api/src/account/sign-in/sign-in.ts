@@ -46,7 +46,8 @@ export async function signIn(
     const user = await openAccount(tx, now, phone, language)
     const hasNothing = (await tx.$count(users, and(eq(users.id, user.id), isBare))) > 0
     if (hasNothing) await noteNumberProved(tx, user.id, now)
-    // A code alone may be a stranger's, who cannot accept for an account's owner.
+    // Only a new account accepts the terms here. For an existing one, the code may be in a
+    // stranger's hands.
     if (hasNothing && termsVersion === deps.service.termsVersion)
       await recordTerms(commit, user.id, termsVersion)
     const session = await startSession(commit, {

@@ -63,7 +63,8 @@ export async function withinLimits<Result>(
     return await work
   } catch (error) {
     if (hasOutgrown) throw refuse('media_too_heavy')
-    // The system kills a process when the machine is out of memory, which says nothing of the file.
+    // A SIGKILL that we did not send means that the machine ran out of memory. The file may be
+    // fine.
     throw child.signalCode === 'SIGKILL' ? refuse('busy') : error
   } finally {
     isWorking = false

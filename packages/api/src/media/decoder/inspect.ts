@@ -40,7 +40,7 @@ async function readLayout(path: string): Promise<Mp4Layout> {
   return readMp4Layout(read, (await file.stat()).size).finally(() => file.close())
 }
 
-/** The demuxer quietly plays what is left of a file that was cut, so it cannot be asked. */
+/** Finds out whether the file is truncated or trimmed, which the demuxer does not report. */
 async function layoutOf(input: Input, source: string): Promise<Layout> {
   if ((await input.getFormat()) instanceof IsobmffInputFormat) return readLayout(source)
   const promised = (await input.getDurationFromMetadata()) ?? 0

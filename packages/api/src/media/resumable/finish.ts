@@ -15,7 +15,10 @@ const patienceMs = 10_000
 
 const converting = new Map<string, Promise<void>>()
 
-/** Only what is wrong with the file is final. After a fault of the server, the parts serve again. */
+/**
+ * A refusal of the file is stored as the outcome. A server fault is rethrown, so the parts can be
+ * retried.
+ */
 function keepVerdict(error: unknown): UploadOutcome {
   if (!isRefusal(error) || statusOf(error.refusal) >= 500) throw error
   return { refusal: error.refusal, details: error.details }
@@ -26,7 +29,7 @@ async function convert(deps: Deps, caller: Caller, upload: UploadRow): Promise<v
     ...upload.options,
     admit: async ({ type }) => requireMaySend(caller, type),
   }).then(({ key }) => ({ key }), keepVerdict)
-  // If two nodes were asked, the first outcome stands, and the other's media is swept unattached.
+  // If two nodes converted it, the first outcome wins. The sweep removes the other node's media.
   await deps.db
     .update(uploads)
     .set({ outcome })

@@ -38,7 +38,7 @@ export async function findUpload(
   return found(row)
 }
 
-/** What came before the connection broke was paid for, so it is kept. */
+/** Ends quietly when the connection breaks, so that the bytes which did arrive are kept. */
 async function* untilCut(chunks: Chunks): AsyncGenerator<Uint8Array> {
   try {
     for await (const chunk of chunks) yield chunk
@@ -68,7 +68,8 @@ export async function addPart(
   const { db, files, clock } = deps
   const isInStep = (): SQL | undefined =>
     and(eq(uploads.id, id), eq(uploads.receivedBytes, offset), gt(uploads.purgeAt, clock.now()))
-  // The number is taken first, so that after a crash the sweep still knows of every file.
+  // Record the part's number before writing its file, so that the sweep finds the file after a
+  // crash.
   const [upload] = await db
     .update(uploads)
     .set({ lastPart: sql`${uploads.lastPart} + 1` })

@@ -74,7 +74,8 @@ export const checks = {
           or (t.status in ('pending', 'processing')) <> (f.closed_at is null)
           or (t.status in ('completed', 'reversed') and not f.is_closed_by_hand) end`,
 
-  // What a debt says of itself, against its recoveries and the two house accounts.
+  // Compares each debt's figures with its recoveries, and with the `debts` and `write-offs`
+  // accounts.
   debts: `
     with debts as (
       select id, user_id, type, status, amount, (debt->>'owed')::int as owed,
@@ -116,7 +117,8 @@ export const checks = {
     where t.type in ('deposit', 'withdrawal') and t.status in ('pending', 'processing')
       and (f.due_at is null or f.verdict is not null)`,
 
-  // The held account has the whole of each send that waits, nothing else, and a job that will end it.
+  // Each waiting send has its whole amount in the held account, and a job to end it. Nothing else
+  // is there.
   held_payments: `
     select id from (select id, amount from transactions where type = 'send' and status = 'pending') t
     full join (select transaction_id as id, sum(delta) as total from ledger_entries
@@ -130,7 +132,8 @@ export const checks = {
                where status in ('pending', 'processing') group by 1) t using (user_id)
     where reserved <> coalesce(total, 0)`,
 
-  // A wallet keeps the chart's days as of its last change, and forgets older ones when it likes.
+  // A wallet must have the totals of the 30 days before its last change. It may have dropped older
+  // days.
   day_totals: `
     with kept as (
       select user_id, 'completed' as status, key::date as day, value::bigint as total

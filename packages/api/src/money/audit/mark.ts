@@ -20,7 +20,10 @@ async function listWriters(db: Db): Promise<string[]> {
   return rows.map(({ id }) => id)
 }
 
-/** An id below which no entry can still appear. Ids commit out of order, so this outwaits their writers. */
+/**
+ * The highest entry id that is safe to audit. Ids commit out of order, so it waits for current
+ * writers.
+ */
 export async function findSettledId(db: Db): Promise<number> {
   const [last] = await db.rows<{ id: number | null }>(
     sql`select max(id)::float8 as id from ledger_entries`,

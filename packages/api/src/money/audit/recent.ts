@@ -6,7 +6,10 @@ import type { CheckName } from './checks'
 // An audit that continues from a mark runs the very same checks. It only puts smaller tables in
 // place of the real ones, under the same names.
 
-/** Reaches back from a wallet's oldest listed transaction, with room for nodes whose clocks differ. */
+/**
+ * Each wallet to check, from 10 minutes before its oldest new transaction, since nodes' clocks
+ * differ.
+ */
 const owners = `(select user_id, min(created_at) - interval '10 minutes' as since
   from recent_transactions group by 1) owner`
 

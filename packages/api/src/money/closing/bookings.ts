@@ -18,7 +18,7 @@ export type BookingDraft = Omit<BookingRow, 'suspense' | 'bookedAt'>
 export const openSuspense = sql<number>`(select coalesce(sum(other.suspense), 0)::float8 from bookings other
   where other.provider_id = bookings.provider_id and other.match_key = bookings.match_key)`
 
-/** A transfer whose operator has not answered has no reference yet, and may be this very movement. */
+/** Refuses to book what the ledger has already, or what may be a transfer that is still under way. */
 async function requireMissing(db: Db, booking: BookingDraft): Promise<void> {
   const { providerId, matchKey, kind, memberId, amount } = booking
   const known = await readMovements(db, providerId, [matchKey])
@@ -43,7 +43,7 @@ async function requireMissing(db: Db, booking: BookingDraft): Promise<void> {
 /** Refuses what cannot be booked as things stand. Gives what its reference has in suspense. */
 export async function vetBooking({ tx, owners }: Books, booking: BookingDraft): Promise<number> {
   const { providerId, matchKey, kind, memberId, amount } = booking
-  // Bookings of one reference may hold different wallets, or none.
+  // Lock the reference itself, since two bookings of it may lock different wallets, or none.
   await tx.rows(
     sql`select pg_advisory_xact_lock(hashtextextended(${`${providerId} ${matchKey}`}, 0))`,
   )
@@ -62,7 +62,7 @@ export async function vetBooking({ tx, owners }: Books, booking: BookingDraft): 
   return suspense
 }
 
-/** The member did not start it now, and it may be only part of what the operator paid. */
+/** Explains on the receipt why its date, and perhaps its amount, differ from the operator's. */
 const note = {
   en: 'Entered by support for {amount} XOF on the operator’s statement of {day}.',
   fr: 'Inscrit par l’assistance pour {amount} XOF figurant au relevé de l’opérateur du {day}.',

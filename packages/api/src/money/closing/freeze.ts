@@ -11,7 +11,7 @@ const isRestores = eq(pauses.cause, 'restore')
 
 /** Stops all money in a database that has forgotten whatever happened after `lostSince`. */
 export async function freezeMoney(tx: Db, now: Date, lostSince: Date): Promise<void> {
-  // A backup that was taken while frozen still lacks what the first restore lost.
+  // If the backup was itself taken during a freeze, keep that freeze's earlier start day.
   const earlier = await tx.delete(pauses).where(isRestores).returning()
   if (earlier.length === 0) await writeStamp(tx, stamp, dayOf(lostSince))
   await addPause({ tx, now }, allMoney, 'restore')

@@ -26,7 +26,7 @@ export async function readLastStatement(db: Db, providerId: string): Promise<Las
   return stamp ? JSON.parse(stamp) : { columns: null, reconciliation: null }
 }
 
-/** So that a payment on the operator's side of midnight is not missed on ours. */
+/** Saves the statement's day for each matched transfer, since near midnight it can differ from ours. */
 async function keepStatementDays(db: Db, { matched }: Matching): Promise<void> {
   const days = matched.flatMap(({ lines: [line], movements }) =>
     movements

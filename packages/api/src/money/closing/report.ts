@@ -42,7 +42,10 @@ function readUnderWay(tx: Db, day: string): Promise<Sum[]> {
     where (ended_at is null or ended_at >= ${start}) and created_at < ${end} group by 1, 2`)
 }
 
-/** A clearing account is the opposite of the money there, and takes a withdrawal before it is paid. */
+/**
+ * Our money at an operator: the clearing account with its sign reversed, plus withdrawals not yet
+ * paid.
+ */
 function toOperator(
   account: string,
   booked: Sum[],

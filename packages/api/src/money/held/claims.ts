@@ -45,7 +45,10 @@ async function readClaimant(db: Db, vault: Vault, now: Date, id: string): Promis
   }
 }
 
-/** For a query of `users`. Across a block there is no claim, nor from a suspended sender. */
+/**
+ * For a query of `users`: senders whose held money she may accept. Blocked and suspended ones are
+ * out.
+ */
 function mayPay({ id }: Claimant): SQL | undefined {
   return and(ne(users.id, id), isVisibleTo(id))
 }
@@ -101,7 +104,10 @@ export async function listClaims(
   )
 }
 
-/** The sender's lock orders an answer with a cancel and the expiry, and hers with a change of number. */
+/**
+ * Locks both wallets, so that an answer cannot race with a cancel, the expiry or a change of
+ * number.
+ */
 async function answer<Result>(
   deps: Deps,
   memberId: string,

@@ -13,8 +13,8 @@ import { requireUnpaused } from '../ledger/limits'
 import { writeBooks } from '../ledger/write'
 import { type Held, readHeld, updateJob } from './read'
 
-// Each ending makes the job due, which then tells the recipient. So a cancel, like the send,
-// takes the same time whoever has the number.
+// Ending a held send only makes its job due, and the job tells the recipient. A cancel therefore
+// takes the same time whether or not the number is a member's.
 
 /** Moves a pending send from the held account to its recipient. Gives her receipt. */
 export async function deliver(books: Books, held: Held, recipientId: string): Promise<Transaction> {

@@ -52,13 +52,16 @@ export function newLink(vault: Vault): Record<'linkPath' | 'linkDigest', string>
   return { linkPath: `/c/${code}`, linkDigest: digestOfCode(vault, code) }
 }
 
-/** Anyone may hold the link, so it never shows a whole name: one of a single word gives its initial. */
+/** Anyone may hold the link, so it shows only a first name, or the initial of a one-word name. */
 function shortNameOf(displayName: string): string {
   const [first = '', second] = displayName.match(/[\p{L}\p{M}'’-]+/gu) ?? []
   return second ? first : `${[...first][0] ?? ''}.`
 }
 
-/** The same whoever has the number, since the sender can open her own link. */
+/**
+ * The page must not reveal whether the number is a member's, since the sender can open her own
+ * link.
+ */
 async function readWaiting(
   { db, vault, clock }: Deps,
   code: string,

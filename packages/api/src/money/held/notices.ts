@@ -11,11 +11,11 @@ import type { Books } from '../ledger/books'
 import { paidNumberOf } from '../ledger/paid-number'
 import { type Held, hasProvedNumber, updateJob } from './read'
 
-/** To one number, about payments that it has not accepted. Two a day leaves room to correct an amount. */
+/** Limits on texts to one number about unaccepted money. Two a day lets a sender correct an amount. */
 const maxTexts = { fromSenderPerDay: 2, fromSenderPerMonth: 6, perDay: 6 }
 const monthDays = 30
 
-/** With no name: an SMS that a stranger could word would be a tool for fraud. */
+/** They leave out the sender's name, or a fraudster could write his own message in it. */
 export const heldTexts = {
   announce: {
     en: '{service}: {amount} XOF is waiting. It is not yours until you accept it: {site}{linkPath}',
@@ -29,7 +29,7 @@ export const heldTexts = {
 
 async function mayText({ tx, now }: Books, { job }: Held): Promise<boolean> {
   const ago = (days: number): string => secondsAfter(now, -days * day).toISOString()
-  // Its senders hold different wallet locks, so the number needs one of its own.
+  // Lock the number itself, since two senders who pay it lock different wallets.
   await tx.rows(sql`select pg_advisory_xact_lock(hashtextextended(${job.phoneDigest}, 0))`)
   const texts = await tx.rows<{ isSenders: boolean; isRecent: boolean }>(
     sql`select sender_id = ${job.senderId} as "isSenders", sent_at > ${ago(1)} as "isRecent"
@@ -49,7 +49,7 @@ function alertKeyOf({ send }: Held): string {
   return `claim ${send.id}`
 }
 
-/** Stops an alert from saying that money waits. It stays only to tell its member that she missed it. */
+/** Removes the alert that says money is waiting, or rewords it if the recipient missed the money. */
 async function withdrawAlert(books: Books, held: Held): Promise<void> {
   const { alertedId } = held.job
   if (!alertedId) return
@@ -61,7 +61,7 @@ async function withdrawAlert(books: Books, held: Held): Promise<void> {
   tellAlertsChanged(books, alertedId)
 }
 
-/** For a send that has ended. Whoever has the number now may have joined since the text. */
+/** Withdraws the text and alert of a send that has ended, and tells whoever has the number now. */
 export async function withdrawNotice(books: Books, held: Held): Promise<void> {
   await withdrawTexts(books.tx, held.send.id)
   await withdrawAlert(books, held)

@@ -22,7 +22,7 @@ export interface HoldRequest extends Attempt, PinTry {
   note: string | null
 }
 
-/** A number counts on each day that it is paid while new, whatever then becomes of the payment. */
+/** Limits how many new numbers a sender pays in a day. Cancelled payments count too. */
 async function requireFewNewNumbers(
   { tx, now }: Books,
   senderId: string,
@@ -96,6 +96,7 @@ export async function holdForNumber(deps: Deps, request: HoldRequest): Promise<T
     )
   })
   if (!made.counterpartyUserId) return made
-  // A replay of a send that has been accepted since: these books did not hold its recipient.
+  // This is a repeat of a send that has since been accepted, so read it again with its recipient's
+  // name.
   return found((await readTransactions(deps, userId, eq(transactions.id, made.id)))[0])
 }

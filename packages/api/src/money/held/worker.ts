@@ -11,7 +11,7 @@ import { isWaiting, readHeld, updateJob } from './read'
 
 const jobsPerRead = 100
 
-/** It makes no outside call, so the sender's lock is its lease: a second node finds nothing due. */
+/** Runs under the sender's wallet lock and calls nothing outside, so it needs no lease. */
 async function takeStep(books: Books, id: string): Promise<void> {
   const { tx, now } = books
   const held = await readHeld(tx, id)
@@ -45,7 +45,7 @@ async function stepHeld(deps: Deps, senderId: string, id: string): Promise<boole
   }
 }
 
-/** No send wakes it: work that followed a request at once would show in the time of the next. */
+/** Runs only on the scheduler's tick. Run right after a send, its load could reveal who is a member. */
 export async function stepDueHeld(deps: Deps): Promise<void> {
   const due = await deps.db
     .select()

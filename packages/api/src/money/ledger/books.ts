@@ -32,7 +32,7 @@ export interface Books extends Commit {
   changes: Changes
   /** Of the movement that is being booked, if any. */
   legs: Leg[] | null
-  /** What `keepIfRefused` was given. */
+  /** The changes that stay even if the request is refused: see `keepIfRefused`. */
   lasting: ((books: Books) => void)[]
 }
 

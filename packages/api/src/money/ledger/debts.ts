@@ -93,7 +93,7 @@ export async function collectDebts(books: Books): Promise<void> {
   }
 }
 
-/** Those that stand, by the debt that they repaid or by the money that they took. */
+/** The recoveries that were not reversed, found by the debt they repaid or by the money they took. */
 export function readRecoveries(
   db: Db,
   link: 'refundOfId' | 'takenFromId',

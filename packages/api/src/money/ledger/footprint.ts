@@ -12,7 +12,7 @@ import { day, secondsAfter } from '../../platform/clock'
 import { found } from '../../platform/refusal'
 import { clearingAccountOf, debtsAccount, heldAccount, type Leg } from './movements'
 
-/** The other member's wallet has no name here: the other half of the pair makes that entry. */
+/** `counterparty` has no house account, since the other half of the send makes that entry. */
 const houseAccounts: Record<OppositeAccount, ((row: TransactionRow) => string) | null> = {
   counterparty: null,
   clearing: ({ providerId }) => clearingAccountOf(found(providerId)),

@@ -3,7 +3,7 @@ import { isRefusal, type Refusal, refuse } from '../../platform/refusal'
 
 /** While Node decides one batch, PostgreSQL reads for, writes or commits the others. */
 const batchesInFlightWhen = { calm: 2, busy: 4 }
-/** Below this, more batches would only be smaller ones, and each has its fixed cost. */
+/** With fewer sends waiting, four batches would each be small, and every batch has a fixed cost. */
 const busyFromUnanswered = 32
 const maxBatchSize = 500
 const maxUnanswered = 10_000
@@ -20,9 +20,9 @@ function locksOf(batch: { locks: string[] }[]): string[] {
 }
 
 /**
- * Parts the queue into a batch of about `size` and the rest. The batch needs no lock that is
- * `held`, and nobody passes an earlier request for the same lock. It takes all who wait for its own
- * locks, since they could join no other batch.
+ * Splits the queue into a batch of about `size` and the rest. The batch needs no lock that is
+ * `held`, and no request overtakes an earlier one for the same lock. Requests for a lock that the
+ * batch already has join it even past `size`, since no other batch could take them.
  */
 function pickBatch<Item extends { locks: string[] }>(
   waiting: Item[],

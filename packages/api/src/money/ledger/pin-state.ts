@@ -36,7 +36,10 @@ export function updateTrouble(books: Books, userId: string, change: PinTrouble):
   updatePinState(books, userId, { pinTrouble: isOver ? null : trouble })
 }
 
-/** Ends the pending reset, if any. After a contested one, the next reset takes support. */
+/**
+ * Ends the pending reset, if any. If another session contested it, only support can make the next
+ * one.
+ */
 export function dropReset(books: Books, userId: string, isContested: boolean): void {
   const { pinReset } = walletOf(books, userId)
   if (!pinReset) return

@@ -8,9 +8,9 @@ import { dropReset, matchesPin, type PinState, updatePinState, updateTrouble } f
 
 const wrongPinsPerLock = 5
 const lockSeconds = 30 * minute
-/** In a row, for one session. The count of wrong PINs stops one that never goes as far as a lock. */
+/** A session ends after this many locks or wrong PINs with no right PIN in between. */
 const sessionEndsAt = { locks: 2, wrong: 10 }
-/** For all unconfirmed sessions together, since a stranger with the SIM card can open any number. */
+/** Shared by all unconfirmed sessions, since someone with the SIM card can open as many as he likes. */
 const maxWrongOnNewDevices = 10
 const maxSessionsWithStrikes = 200
 
@@ -30,7 +30,10 @@ interface Count {
   lockedUntil: Date | null
 }
 
-/** Where wrong PINs are counted. There are two, so that neither side can lock the other out. */
+/**
+ * A count of wrong PINs. Confirmed and unconfirmed sessions have one each, so a stranger cannot
+ * lock the owner out.
+ */
 export interface Counter {
   read(state: PinState): Count
   write(books: Books, userId: string, count: Count): void
@@ -117,7 +120,8 @@ export function requirePin(books: Books, pinTry: PinTry, counter = confirmedCoun
   const count = counter.read(wallet)
   const barrier = barrierOf(counter, count, books.now)
   if (barrier) throw barrier
-  // Before the present PIN, or asking for a reset to a guess would test that guess for free.
+  // Check the reset's PIN first. Otherwise a thief could reset to a guess, and then try that guess
+  // uncounted.
   if (pinReset && isPin(pinReset.pinHash))
     throw refuse('outgoing_on_hold', { until: pinReset.dueAt })
   if (!pinHash && !pinReset) throw refuse('pin_required')

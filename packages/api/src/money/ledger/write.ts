@@ -31,8 +31,8 @@ const lockWallets: Statement = {
 }
 
 /**
- * Apart from the lock, so that it sees what the lock's last holder committed. The pause of all money
- * rides along, so that it costs a send no statement, and no node can hold a stale copy of it.
+ * A separate statement from the lock, so that it sees what the lock's last holder committed. It
+ * also reads the pause of all money, which then costs no extra query and is never stale.
  */
 const readOwners: Statement = {
   name: 'read_owners',
@@ -71,7 +71,10 @@ function writesOf(changes: Changes): Write[] {
 
 const savepoint: Statement = { name: 'savepoint_books', text: 'savepoint books' }
 const rollBack: Statement = { name: 'roll_back_books', text: 'rollback to savepoint books' }
-/** Updating a row from a savepoint while its parent holds the lock would cost a multixact. */
+/**
+ * Released before the write, since PostgreSQL is slower to update a locked row from inside a
+ * savepoint.
+ */
 const release: Statement = { name: 'release_books', text: 'release savepoint books' }
 
 /** Forgets all that was decided, except what `keepIfRefused` was given. */

@@ -45,11 +45,11 @@ async function examine(deps: Deps, channel: Channel): Promise<boolean> {
   return false
 }
 
-/** Keeps the balance, where the provider has a call for it. One that has risen ends a dry spell. */
+/** Stores our balance at the provider, if it reports one. A rise ends a pause for lack of funds. */
 async function refreshBalance(deps: Deps, channel: Channel): Promise<number | undefined> {
   const { provider, direction, scope } = channel
   const answer = await askProvider(deps, async () => provider.balances?.[direction]?.())
-  // A contract may leave this call out, so its silence is only a reason to look closer.
+  // Some contracts exclude the balance call, so probe the provider before deciding that it is down.
   if (answer?.state === 'unknown') await examine(deps, channel)
   if (answer?.state !== 'known') return undefined
   const [before] = await deps.db.select().from(channelHealth).where(eq(channelHealth.scope, scope))

@@ -9,7 +9,10 @@ import { writeStamp } from '../../platform/stamps'
 import { type Channel, channelsOf } from './channels'
 
 const versionStamp = 'pauses-version'
-/** A command or a restore has no sockets, so a change waits here for a node to announce it. */
+/**
+ * Marks a change that no node has announced yet. `snp pause` and `snp restore` cannot reach
+ * sockets.
+ */
 const newsStamp = 'pauses-unannounced'
 
 async function noteChange(tx: Db, changed: unknown[]): Promise<boolean> {
@@ -38,7 +41,7 @@ export async function liftPauses(tx: Db, scope: string, cause?: PauseCause): Pro
   return noteChange(tx, await tx.delete(pauses).where(which).returning())
 }
 
-/** By a pause of its own. `Books` knows of a pause of all money. */
+/** Ignores a pause of all money, which is in `Books.isPaused`. */
 export async function isChannelPaused(db: Db, { scope }: Channel): Promise<boolean> {
   return (await db.$count(pauses, eq(pauses.scope, scope))) > 0
 }

@@ -22,7 +22,7 @@ export async function payRequest(
   deps: Deps,
   { requestId, ...attempt }: Attempt & PinTry & { requestId: string },
 ): Promise<Transaction> {
-  // Read whatever the blocks, so that a replay still finds its payment.
+  // Blocks are ignored here, so that a repeat made after a block still finds its payment.
   const [asked] = await deps.db.select().from(moneyRequests).where(eq(moneyRequests.id, requestId))
   if (asked?.payerId !== attempt.userId) throw refuse('not_found')
   const request: SendRequest = {

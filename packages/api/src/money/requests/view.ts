@@ -37,7 +37,8 @@ export function toMoneyRequest(
     remindableAt: remindableAtOf(row)?.toISOString() ?? null,
     createdAt: row.createdAt.toISOString(),
     expiresAt: row.expiresAt.toISOString(),
-    // Time alone expires a request, before the write that raises its version.
+    // A request reads as expired before the job has written that, so its version must rise here
+    // too.
     version: row.version + Number(status === 'expired' && row.status === 'open'),
   }
 }

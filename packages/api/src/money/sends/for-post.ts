@@ -9,7 +9,7 @@ export interface PostPayer {
   postId?: string | null
 }
 
-/** What each payer's post offers, held so until the commit. One that she may not see is left out. */
+/** The price of each payer's post, locked until the commit. Posts that she may not see are left out. */
 export type ReadOffers = (tx: Db, payers: PostPayer[]) => Promise<Map<PostPayer, Offer>>
 
 /** What money needs of posts, which it may not import. */

@@ -29,7 +29,7 @@ async function readPayees({ db, clock }: Deps, payerId: string, which: SQL): Pro
       followsPayer,
       timesPaid: sql<number>`paid.times`,
       lastPaidAt: sql`paid.last_at`.mapWith(users.createdAt),
-      // Apart, so that the count reads only the index.
+      // A separate subquery, so that the count of payments below reads only the index.
       justPaid: sql<number[]>`array(select amount ${fromSends} and created_at > ${repeatSince}
         order by created_at desc limit ${maxCountedPayments})`,
     })

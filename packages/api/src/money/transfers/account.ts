@@ -39,7 +39,7 @@ export async function findNamedAccount(
   const lookup = await findLookup(deps, { id: lookupId, userId })
   if (!lookup) return undefined
   const { kind, msisdn, holderName } = lookup
-  // With no name to confirm, a mistyped number would be paid for good.
+  // Only pay a number whose holder is named, since a payout to a mistyped number cannot be undone.
   const operator = holderName ? operatorOf(deps, kind, msisdn) : undefined
   return {
     userId,

@@ -23,7 +23,7 @@ const returnWords = {
   },
 }
 
-/** It claims no result, because arriving here proves nothing. */
+/** The page never says "paid", since anyone can open this address without paying. */
 function returnPage(language: Language): PlainPage {
   const title = say(returnWords.title, language)
   return { language, title, body: `<p>${say(returnWords.text, language)}</p>` }

@@ -7,7 +7,7 @@ import { spendQuota } from '../../platform/quota'
 import { aliasDigestOf } from './read'
 import { dueAtOnce } from './schedule'
 
-/** Anyone who knows a reference can hint, and each hint costs a call to the provider. */
+/** Anyone who knows a reference can send a callback, and each one costs a call to the provider. */
 const hintsPerTransfer: Rate = { max: 30, perSeconds: minute }
 
 /**

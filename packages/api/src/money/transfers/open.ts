@@ -79,7 +79,7 @@ export async function openTransfer(deps: Deps, request: TransferRequest): Promis
     ? await findNamedAccount(deps, userId, lookupId)
     : await findLinkedAccount(deps, userId, found(methodId))
   const { provider, named } = method ?? {}
-  // A look-up lapses, and a repeat of its payout must still find that payout.
+  // Compare repeats by number and not by look-up id, since the look-up expires.
   const terms = { type, methodId, amount, ...(named && { phone: named.phone }) }
 
   return writeBooks(deps, [userId], async (books) => {

@@ -33,7 +33,7 @@ function secondsWaited({ timeline, createdAt }: TransactionRow, now: Date): numb
   return (now.getTime() - new Date(since).getTime()) / 1000
 }
 
-/** A prompt long after the member gave up would be a surprise, so top-ups stop sooner. */
+/** Whether to resend an order. Top-ups stop sooner, since a late prompt would surprise the member. */
 export function isWorthRepeating(transaction: TransactionRow, now: Date): boolean {
   const limit = transaction.type === 'deposit' ? eager.forSeconds : day
   return !isAccepted(transaction) && secondsWaited(transaction, now) < limit
@@ -48,7 +48,8 @@ export function nextLookAt({ transaction, job }: Transfer, now: Date): Date | nu
     const isWatched =
       job.submissions > 0 && now < secondsAfter(job.closedAt, watchAfterClosingSeconds)
     if (!isWatched) return null
-    // It may well be wrong for a day: an operator's word, or a top-up that was ended early.
+    // A transfer ended by support or by a time-out is polled as usual for a day, and daily after
+    // that.
     const since = job.isClosedByHand ? job.closedAt : transaction.createdAt
     return now < secondsAfter(since, day) ? poll : secondsAfter(now, day)
   }

@@ -55,7 +55,7 @@ function vet({ transaction, job }: Transfer, from: 'submit' | 'check', report: R
   if (reference !== job.reference || amount !== transaction.amount || currency !== 'XOF') {
     return { state: 'unknown', cause: 'The answer names another reference, amount or currency' }
   }
-  // One of several submissions being refused says nothing about the others.
+  // A refused repeat proves nothing, since an earlier submission may have been paid.
   if (from === 'submit' && report.state === 'failed' && job.submissions > 1) {
     return { state: 'unknown', cause: `A repeated submission was refused: ${report.reason}` }
   }
@@ -148,7 +148,7 @@ async function saveJob({ tx, now }: Books, decision: Decision, dueAt: Date | nul
       isClosedByHand: job.isClosedByHand,
       suspense: job.suspense,
       adjusted: job.adjusted,
-      // Callbacks take no wallet lock, so one that came a moment ago is read here, in the row.
+      // Keep the due time set by a callback that has just arrived. Callbacks take no wallet lock.
       dueAt: sql`case when ${transfers.isHinted} then ${transfers.dueAt} else ${lookAt}::timestamptz end`,
     })
     .where(eq(transfers.transactionId, transactionId))
@@ -177,7 +177,8 @@ export async function settle(
   }
   book(books, decision)
 
-  // The provider's final word outranks the clock's and the operators', and its own earlier one.
+  // The provider's final answer overrides a time-out, a settlement by support, and its own earlier
+  // answer.
   const correction = hasNewVerdict && walletRemedyFor(decision, owner)
   if (correction) await applyRemedy(books, decision, correction, report)
   if (finding.from === 'suspense') {
@@ -186,7 +187,7 @@ export async function settle(
   }
   bookSuspense(books, decision)
   const dueAt = nextLookAt(decision, books.now)
-  // An operator's word is checked at once, so that a mistake shows while they are still there.
+  // After support settles a transfer, ask the provider at once, so that a mistake shows right away.
   await saveJob(books, decision, dueAt && finding.from === 'operator' ? books.now : dueAt)
   return viewTransaction(books, decision.transaction)
 }

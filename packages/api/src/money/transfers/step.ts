@@ -62,7 +62,8 @@ function markSubmitted(deps: Deps, channel: Channel, seen: Transfer): Promise<Tr
     if (isSuspended && transaction.type === 'withdrawal') return null
     if (books.isPaused || job.isRestored) return null
     if (await isChannelPaused(books.tx, channel)) {
-      // Nothing has left, so its member need not wait for the provider to recover.
+      // The order was never sent, so fail it now rather than make the member wait for the pause to
+      // end.
       if (job.submissions === 0) await settle(books, id, { from: 'submit', report: neverSent })
       return null
     }
@@ -76,7 +77,8 @@ function markSubmitted(deps: Deps, channel: Channel, seen: Transfer): Promise<Tr
 }
 
 async function send(deps: Deps, channel: Channel, seen: Transfer): Promise<Transaction> {
-  // Whatever can fail comes before the mark: a mark with no call leaves the transfer in doubt.
+  // Build the order first. If that failed after the mark, an unsent transfer would look as if it
+  // were sent.
   const order = await orderOf(deps, seen)
   const marked = await markSubmitted(deps, channel, seen)
   if (!marked) return record(deps, seen, { from: 'clock' })

@@ -8,7 +8,7 @@ import type { Transfer } from './read'
  */
 export type Remedy = 'credit' | 'recover' | 'adjust'
 
-/** What the provider's word gives the member, beyond what the books already give her. */
+/** What the member should gain (or lose, below zero) for the books to match the provider's answer. */
 function gapOf({ transaction, job }: Transfer): number {
   if (!job.verdict) return 0
   const { type, status, amount, debt } = transaction
@@ -16,7 +16,7 @@ function gapOf({ transaction, job }: Transfer): number {
   return unbooked * (type === 'deposit' ? amount : -amount) + (debt ? amount : 0) - job.adjusted
 }
 
-/** A gap that no wallet has taken sits in suspense. */
+/** Books in suspense whatever part of `gapOf` no wallet has covered. */
 export function bookSuspense(books: Books, transfer: Transfer): void {
   const { job } = transfer
   const amount = gapOf(transfer) - job.suspense
@@ -31,9 +31,10 @@ type Holder = Pick<Owner, 'status'> & { balance: number }
 /** How the wallet can close the gap, if there is one and it can. */
 export function walletRemedyFor(transfer: Transfer, owner: Holder): Remedy | null {
   const gap = gapOf(transfer)
-  // After an adjustment, a gap only means that the provider changed its answer.
+  // Support has already settled an adjusted transfer outside the wallets, so the wallet is left
+  // alone.
   if (gap === 0 || transfer.job.adjusted !== 0 || owner.status === 'deleted') return null
-  // A restore may have forgotten the very sends that covered it, so it never becomes a debt.
+  // No debt for a restored transfer: the restore may have lost the receipts that paid for it.
   if (transfer.job.isRestored && owner.balance < -gap) return null
   return gap > 0 ? 'credit' : 'recover'
 }

@@ -8,7 +8,7 @@ import type { Deps } from '../../platform/deps'
 import { maxCallSeconds } from '../../platform/http/app'
 import { claimTurn } from '../../platform/scheduler'
 
-/** Only a node that died keeps its turn this long. */
+/** Longer than any call, so a turn expires only when its node has died. */
 const turnSeconds = maxCallSeconds + 30
 const askAgainMs = 100
 

@@ -59,7 +59,7 @@ interface Track {
 
 export function createWorker(deps: Deps, provider: Provider): Worker {
   const { clock, log } = deps
-  // Apart, so that the polls left by an outage take neither the places nor the connections of new transfers.
+  // Two tracks, so that a backlog of polls after an outage cannot delay new transfers.
   const tracks: Track[] = [
     {
       deps,

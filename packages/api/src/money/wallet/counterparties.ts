@@ -6,7 +6,7 @@ import { readNameQuery, startsWith } from '../../people/search-terms'
 const fewCounterparties = 300
 const fewNamesakes = 5_000
 
-/** One probe of the index for each, however many payments there were with her. */
+/** Everyone whom the member has paid or been paid by, at one index look-up for each person. */
 function counterpartiesOf(userId: string): SQL {
   const first = (isNext: SQL): SQL => sql`(select counterparty_id from transactions
     where user_id = ${userId} and counterparty_id ${isNext} order by counterparty_id limit 1)`

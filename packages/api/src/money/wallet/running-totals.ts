@@ -38,7 +38,7 @@ async function keepNext(tx: Db, userId: string, type: string): Promise<boolean> 
   return true
 }
 
-/** Made when they are first missed, so that a payment pays nothing for them. */
+/** Running totals are written when a read first needs them, so that payments do no extra work. */
 export async function keepRunningTotals(db: Db, userId: string, type: string): Promise<void> {
   let hasKept = true
   while (hasKept) hasKept = await db.atomically((tx) => keepNext(tx, userId, type))

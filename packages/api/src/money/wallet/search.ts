@@ -17,7 +17,7 @@ import { findCounterparties } from './counterparties'
 import { newestOf, passesFilter, type Selection, selectFiltered } from './selection'
 
 interface Found extends NoteReach {
-  /** No transaction is in two of them. */
+  /** They never overlap, so their totals can be added. */
   selections: Selection[]
 }
 

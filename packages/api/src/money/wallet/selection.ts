@@ -8,7 +8,7 @@ import { isInPeriod } from './period'
  * `ranges`. A list merges the newest of each range, and a total adds the ranges up.
  */
 export interface Selection {
-  /** Each holds one type, which is `wanted.name`. */
+  /** Each range holds one type of transaction, which the SQL reads as `wanted.name`. */
   ranges: SQL
   where: SQL | undefined
 }

@@ -9,7 +9,10 @@ import type { Selection } from './selection'
 
 type Sums = Record<'count' | 'total' | 'returned' | 'read', number>
 
-/** Whatever became of them, so that it reads nothing but an index. */
+/**
+ * Sums transactions whatever their status, which needs only an index. `corrections` fixes the
+ * result.
+ */
 function sumAsMade({ ranges, where }: Selection): SQL {
   return sql`select wanted.name, count, total, 0, 0 from ${ranges}, lateral (
     select count(*) as count, coalesce(sum(amount), 0) as total from ${transactions} where ${where}) made`

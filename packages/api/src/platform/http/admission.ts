@@ -16,7 +16,10 @@ const readQueues: Record<Tier, Queue> = {
 const atOnceForMember: Record<Tier, number> = { social: 1, general: 3 }
 const maxUnansweredForMember = 100
 
-/** Runs a member's request in its turn. Her reads never hold up her writes, nor posts her payments. */
+/**
+ * Queues a member's request. Reads and writes queue separately, and so do social routes and the
+ * others.
+ */
 export function inRequestsTurn<Result>(
   tier: Tier,
   { caller, method, socket }: FastifyRequest,
@@ -29,7 +32,7 @@ export function inRequestsTurn<Result>(
     atOnce: atOnceForMember[tier],
     maxLength: maxUnansweredForMember,
   }
-  // Asking the main process would cost a payment more than it saves.
+  // Only social work queues across the node's processes: the extra round trip would slow a payment.
   const inOwnTurn = tier === 'social' ? onNode.inTurn : inTurn
   if (!isRead) return inOwnTurn(own, work)
   const readIfAwaited = (): Promise<Result> =>

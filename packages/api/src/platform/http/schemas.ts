@@ -11,7 +11,10 @@ function compileLater(schema: z.ZodType): () => z.ZodType {
   }
 }
 
-/** Checks every request and reply against the contract. A reply loses any field that it lacks. */
+/**
+ * Checks requests and replies against the contract, and strips reply fields that the contract
+ * lacks.
+ */
 export function checkSchemas(app: FastifyInstance): void {
   app.setValidatorCompiler<z.ZodType>((part) => {
     const compiled = compileLater(part.schema)

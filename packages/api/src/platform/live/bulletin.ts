@@ -11,7 +11,7 @@ export interface Bulletin {
   isLeaving: boolean
 }
 
-/** Frames hold notes and messages, and whoever can connect to the database can listen. */
+/** Encrypted, since frames hold notes and messages, and any database user can LISTEN. */
 export function sealBulletin(vault: Vault, bulletin: Bulletin): string {
   const packed = deflateRawSync(JSON.stringify(bulletin), { level: constants.Z_BEST_SPEED })
   return vault.seal(packed.toString('base64'))

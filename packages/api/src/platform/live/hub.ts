@@ -26,7 +26,7 @@ export function sendFrame(socket: WebSocket, frame: ServerFrame): void {
 
 function hand(socket: WebSocket, { isConfirmed, stream }: Joined, frame: ServerFrame): void {
   if (!isConfirmed && frame.type !== 'standing.changed') return
-  // A payment's status and its alert then share a packet.
+  // Frames written in the same tick, such as a payment's status and its alert, leave in one packet.
   gatherWrites(stream)
   sendFrame(socket, frame)
 }
@@ -60,7 +60,7 @@ export function createHub(
     }
   })
 
-  // The app refetches when its socket reconnects, and a session that has ended is refused then.
+  // Events may have been lost, so close every socket. Each app then reconnects and reads again.
   live.onGap(() => {
     const all = [...socketsByMember.values()].flatMap((sockets) => [...sockets.keys()])
     for (const [index, socket] of all.entries()) {
@@ -77,7 +77,8 @@ export function createHub(
       socketsByMember.delete(memberId)
       void live.setPresent(memberId, false)
     })
-    // Counted apart, so that a stranger's sockets never close the owner's.
+    // Confirmed and unconfirmed sockets have separate limits, so a stranger's never close the
+    // owner's.
     const alike = [...sockets].filter(([, other]) => other.isConfirmed === joined.isConfirmed)
     const [oldest] = alike[0] ?? []
     if (oldest && alike.length > maxSocketsPerMember) {

@@ -76,7 +76,7 @@ export async function openSharedBus(
     for (const [peerId, beats] of silentBeatsByPeer) {
       silentBeatsByPeer.set(peerId, beats + 1)
       if (beats < maxSilentBeats) continue
-      // It may have died between a commit and its bulletin.
+      // A silent node may have died after a commit and before announcing its events.
       silentBeatsByPeer.delete(peerId)
       announceGap('another node fell silent')
     }
@@ -85,7 +85,7 @@ export async function openSharedBus(
   const channel = await openChannel(databaseUrl, channelName, {
     onMessage(text) {
       try {
-        // Our own comes back too, and is not worth opening.
+        // NOTIFY also delivers this node's own bulletin, which is skipped.
         if (text !== sent) receive(openBulletin(vault, text))
       } catch (error) {
         log.error({ err: error }, 'a bulletin from another node could not be read')

@@ -84,7 +84,8 @@ export async function serveSocket(
     dropWhenSilent(socket)
 
     async function signIn(frame: ClientFrame): Promise<void> {
-      // The phone has done its part, however long a crowded server takes over the rest.
+      // The deadline is for the phone's first frame, not for the time that a busy server takes to
+      // check it.
       clearTimeout(deadline)
       const token = frame.type === 'auth' ? frame.token : undefined
       caller = await findSession(token)
@@ -97,7 +98,8 @@ export async function serveSocket(
         Object.assign(joined, { sessionId: caller.sessionId, isConfirmed: caller.isConfirmed }),
       )
       answer({ type: 'ready' })
-      // What changed just before the socket joined was announced to nobody.
+      // Read the session again, since it may have ended or been confirmed just before the socket
+      // joined.
       const present = await findSession(token)
       if (!present) socket.close(unauthenticatedCloseCode)
       else if (present.isConfirmed !== caller.isConfirmed) joined.isConfirmed = present.isConfirmed

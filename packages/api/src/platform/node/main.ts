@@ -39,7 +39,7 @@ export function serveExtra(
 
   live.onGap(() => void extra.announceGap())
   live.subscribe((events) => {
-    // It has already served its own sockets.
+    // Do not send a process its own events: it has already delivered them to its sockets.
     if (events === ownEvents) return
     const wanted = events.filter(({ memberId }) => memberId === null || present.has(memberId))
     if (wanted.length > 0 && present.size > 0) void extra.publish(wanted)

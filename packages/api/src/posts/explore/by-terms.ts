@@ -3,7 +3,10 @@ import { type SQL, sql } from 'drizzle-orm'
 /** How many of the newest posts with the rarest term are searched, whatever the network's size. */
 const scannedPosts = 1_000
 
-/** Shown the count, the planner may take a common term for a rare one, and sort all its posts. */
+/**
+ * The limit is a subquery to hide it from the planner, which might otherwise sort all of a term's
+ * posts.
+ */
 function newestWith(term: SQL, count: number, skipped = 0): SQL {
   return sql`select * from post_terms where term = ${term} order by created_at desc, post_id desc
     offset ${skipped} limit (select ${count}::int)`

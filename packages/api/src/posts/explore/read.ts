@@ -22,7 +22,10 @@ import { postsWithTerms } from './by-terms'
 
 const maxPerAuthor = 4
 
-/** Everyone's best few come before anyone's next few. The rule is checked only as far as `count`. */
+/**
+ * Ranks every author's best few posts before anyone's next few. Visibility is checked only up to
+ * `count`.
+ */
 async function rank(
   db: Db,
   candidates: SQL,

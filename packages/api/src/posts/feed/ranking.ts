@@ -39,8 +39,8 @@ function interestPoints(viewerId: string): SQL {
 }
 
 /**
- * Looking an author up is the cost, and her interests add at most `maxInterestPoints`. So a post
- * that trails `count` eligible ones by more than that cannot be chosen, and is never looked up.
+ * Looking up an author is the costly part, and shared interests add at most `maxInterestPoints`. So
+ * a post that trails the best `count` by more than that is skipped without a look-up.
  */
 function followedPosts({ id, now }: Viewer, count: number, isLeft: SQL): SQL {
   const isFriend = sql`author_id in (select followee_id from follows where follower_id = ${id} and is_mutual)`
@@ -70,7 +70,10 @@ function candidatePool(now: Date): SQL {
     union all select ${popularPosts.postId}, ${popularity(now, popularPosts)} from ${popularPosts}`
 }
 
-/** Candidates are passed over as in `followedPosts`. Suggestions already listed count toward the most. */
+/**
+ * Skips hopeless candidates as `followedPosts` does. Those already listed count toward
+ * `maxSuggested`.
+ */
 function suggestedPosts({ id, now }: Viewer, listed: SQL): SQL {
   const eligible = sql`lateral (
     select ${posts.id}, ${posts.createdAt}, ${interestPoints(id)} + ${popularity(now)} as score
@@ -122,7 +125,10 @@ export function refreshPopularPosts(db: Db, now: Date): Promise<void> {
   })
 }
 
-/** A day late, since an order goes on with the window of the time when it was begun. */
+/**
+ * Keeps one extra day, since a feed that is still being paged uses the 7 days before its first
+ * page.
+ */
 export async function sweepRecentPosts(db: Db, now: Date): Promise<void> {
   await db
     .delete(recentPosts)

@@ -4,7 +4,10 @@ import type { Offer, PostPayer } from '../../money/sends/for-post'
 import { found } from '../../platform/refusal'
 import { maySee } from '../visibility'
 
-/** The lock is the weakest, which waits for a change of price and never for a like or a comment. */
+/**
+ * Takes the weakest row lock, so a payment waits for a change of price but not for a like or
+ * comment.
+ */
 export async function readOffers(
   tx: Db,
   payers: PostPayer[],

@@ -20,12 +20,12 @@ const cursorSchema = z.tuple([
   z.tuple([z.int().min(0).max(2), milliseconds, idSchema, milliseconds, idSchema]),
 ])
 
-/** A story counts with its author a second time, for the group that it may start. */
+/** Counts the author twice, since the story may start a group, which repeats its author. */
 function bytesOf(story: Story): number {
   return Buffer.byteLength(JSON.stringify([story, story.author]))
 }
 
-/** Only descriptions of thousands of long emoji do this. `GET /posts/:id` still gives them. */
+/** Drops the picture descriptions of a story too large for a page. `GET /posts/:id` still has them. */
 function fitOnePage(story: Story): Story {
   if (bytesOf(story) <= storyPageLimits.bytes) return story
   return { ...story, media: story.media.map((media) => ({ ...media, altText: '' })) }

@@ -11,7 +11,7 @@ import { logAction } from '../log'
 import { setMemberStatus } from '../members'
 import { isOpenReport } from './files'
 
-/** The author's wallet lock puts two operators' decisions in turn. */
+/** Locks the author's wallet, so that two operators cannot decide at the same time. */
 async function withReport(
   deps: Deps,
   id: string,

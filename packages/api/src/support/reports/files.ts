@@ -20,7 +20,7 @@ import { gatherEvidence, openEvidence } from './evidence'
 
 export const isOpenReport = eq(reports.state, 'open')
 
-/** A subquery, or the planner takes it for rare and sorts every report to fill a page. */
+/** A subquery, or the planner expects few matches and sorts every report to fill one page. */
 const isHidden = sql<boolean>`(select 'hidden' in (${posts.status}, ${comments.status}) is true)`
 const reporters = alias(users, 'reporters')
 const others = alias(reports, 'others')
