@@ -43,7 +43,7 @@ const strings = defineStrings('account-notice', {
 
 interface WaitingProps {
   text: string
-  /** Someone else may have asked for it. */
+  /** True when someone other than the member may have asked for the change. */
   isAlarming?: boolean
   cancel?: {
     label: string

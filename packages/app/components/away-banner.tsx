@@ -60,7 +60,7 @@ function AwayBanner({ away }: { away: Away }): ReactNode {
   useEffect(() => {
     if (isInFront) reportShown(away)
   }, [isInFront, away])
-  // She has seen it, so it does not follow her to the next screen.
+  // Dismiss the banner on leaving, so that it does not follow her to the next screen.
   useEffect(() => dismissAway, [])
 
   const [news = '', ...rest] = linesOf(away)
@@ -85,7 +85,7 @@ function AwayBanner({ away }: { away: Away }): ReactNode {
   )
 }
 
-/** What the tab in front pins under its header after an absence, or null. */
+/** The "While you were away" banner for the current tab, or null when there is no news. */
 export function useAwayBanner(tab: keyof TabRoutes): ReactNode {
   const isFocused = useIsFocused()
   const away = useAway((state) => state.away)

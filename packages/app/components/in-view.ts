@@ -15,7 +15,7 @@ export function useIsInView(): boolean {
   return useIsFocused() && !isAway
 }
 
-/** Where the phone cannot tell, or the member is saving it, data is taken to cost money. */
+/** False with the data saver on, and when the phone cannot tell whether its connection is metered. */
 export function useIsDataFree(): boolean {
   const { type, details } = useNetInfo()
   const isSavingData = usePreferences((preferences) => preferences.isSavingData)

@@ -24,7 +24,7 @@ interface MediaImageProps extends MediaFrameProps {
   /** The member tapped to see it, so a moving picture moves whatever it weighs. */
   isOpened?: boolean
   onLoad?(): void
-  /** Whoever gives it says the failure in its own words. */
+  /** When this is given, the caller shows the failure itself. */
   onError?(): void
   children?: ReactNode
 }
@@ -48,7 +48,7 @@ export function MediaImage({
   const { key, url, placeholder } = media
   const source = useMemo(() => pictureSource(url, width), [url, width])
   const isOffline = useIsOffline()
-  // Lists reuse this component for other media, so a failure says whose it was.
+  // Lists reuse this component for other media, so a failure records which media key it belongs to.
   const [failure, setFailure] = useState({ key, count: 0, isWaiting: false })
   const failures = failure.key === key ? failure.count : 0
   const isWaiting = failure.key === key && failure.isWaiting

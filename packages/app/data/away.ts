@@ -32,7 +32,7 @@ async function readAway(): Promise<null> {
   const { away } = await call(alertRoutes.away)
   if (!away) return null
   const { shownIds } = useAway.getState()
-  // The report that it was shown got lost, or is still on its way.
+  // These alerts were already shown but the server does not know yet, so tell it again.
   if (shownIds.includes(away.fromId) && shownIds.includes(away.upToId)) reportShown(away)
   else {
     useAway.setState({ away })

@@ -10,7 +10,7 @@ import { useStored } from './core/tables'
 import { acceptMember } from './members'
 import { acceptPost } from './posts'
 
-/** A comment never changes, so its list holds it. */
+/** A comment never changes, so it is stored in its list and needs no table. */
 export type CommentEntry = Entry & Omit<PostComment, 'author'>
 
 /** With its latest answers. */

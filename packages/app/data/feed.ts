@@ -43,7 +43,7 @@ export function isFeedOutdated(): boolean {
 }
 
 export async function refreshFeed(): Promise<void> {
-  // First, so that a follow during the read outdates it again.
+  // Set before the read, so that a follow made during the read marks the feed as outdated again.
   useFreshness.setState({ freshUntilMs: Date.now() + freshMs })
   await readFromTop(feedList).catch((error: unknown) => {
     markFeedOutdated()

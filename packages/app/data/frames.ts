@@ -48,12 +48,12 @@ const handlers: Handlers = {
     }
     for (const post of posts) {
       acceptPost(post)
-      // A comment that came between two watches shows only here.
+      // Reload its comments, since this frame may be the only sign of a new one.
       void markStale(['posts', 'about', post.id])
     }
     const isMemberLost = gone.some(({ id }) => findName(id) && !isGone(id))
     for (const { id, version } of gone) markGone(id, version)
-    // Counts change with her, and a deleted member's payments lose her name.
+    // Losing a member changes counts and the names on payments, so read everything again.
     if (isMemberLost) void markAllStale()
   },
 

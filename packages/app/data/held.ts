@@ -52,7 +52,7 @@ export async function cancelHeld(id: string): Promise<void> {
   try {
     hearTransaction(await call(heldRoutes.cancel, { params: { id } }))
   } catch (error) {
-    // It may have been accepted first, or cancelled with the reply lost.
+    // Read the payment again: it may have been accepted first, or cancelled with the reply lost.
     void markStale(['transactions', 'one', id])
     throw error
   }

@@ -82,7 +82,7 @@ export function adoptPreferences(id: string): void {
 export function usePreferenceSync(): void {
   const { theme, language: choice } = usePreferences()
   const phoneLanguage = languageOf(useLocales())
-  // Not the language on screen, which follows a choice a moment late.
+  // Computed from the choice, since the language on screen changes a moment later.
   const language = choice === 'system' ? phoneLanguage : choice
   const isOffline = useIsOffline()
   const id = useMemberId()

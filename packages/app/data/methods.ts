@@ -29,7 +29,10 @@ export function useMethodOptions(): Loading<MethodOption[]> {
   })
 }
 
-/** Asks the number's operator whose account it is. A member has few of these, so it is not repeated. */
+/**
+ * Asks the operator who holds this number. Look-ups are rate limited, so a reconnect does not
+ * repeat it.
+ */
 export function useLookup(msisdn: string): Loading<HolderLookup> {
   return useRead({
     key: ['holder', msisdn],

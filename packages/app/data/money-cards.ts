@@ -41,7 +41,7 @@ function unloadedOf({ items, more, readMore }: List<Entry>): Unloaded | [] {
   return { before: oldest.at, state: more, read: readMore }
 }
 
-/** The lists only fill the tables. Cards come from those, so a frame alone draws a new one. */
+/** Cards are drawn from the tables and not from these lists, so a socket frame is enough to add one. */
 export function useMoneyCards(peerId: string): { cards: MoneyCard[]; unloaded: Unloaded[] } {
   const query = { counterpartyId: peerId }
   const options = { freshMs: 0, isKeptOffline: true }

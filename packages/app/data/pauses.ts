@@ -5,7 +5,7 @@ import { type Row, tableNamed, useStored } from './core/tables'
 
 const onlyId = 'now'
 const table = tableNamed<Row & Pauses>('pauses')
-/** Until the server has been heard. It refuses a paused payment whatever is shown. */
+/** Assumed until the server answers. This is safe, since the server refuses a paused payment anyway. */
 const none: Pauses = { version: 0, isAllPaused: false, transfers: [] }
 
 export function acceptPauses(pauses: Pauses): string {

@@ -18,7 +18,7 @@ import { acceptTies, relationWith } from './relations'
 /** A member in a list, with what she has in common with the viewer. */
 export type CardEntry = Entry & Pick<PersonCard, 'sharedInterests' | 'mutualFriendCount'>
 
-/** Its relation is the one that its counts include, which may be older than the one shown. */
+/** Keeps the relation as it was when the counts were read, so that a later follow can adjust them. */
 type StoredProfile = Row &
   Omit<Profile, keyof Person | 'mutualFriends'> & { mutualFriendIds: string[] }
 

@@ -16,7 +16,10 @@ import { watchAgain } from './core/watch'
 
 type OtherTies = Omit<Ties, keyof Relation>
 
-/** By the other member's id, at her version. Two tables, since a post tells only of the follows. */
+/**
+ * Keyed by the other member's id and version. There are two tables since a post reports only
+ * follows.
+ */
 const relations = tableNamed<Row & Relation>('relations')
 const otherTies = tableNamed<Row & OtherTies>('ties')
 

@@ -25,7 +25,7 @@ async function readStanding(): Promise<Standing> {
   const wasConfirmed = useSession.getState().isConfirmed
   const standing = await call(accountRoutes.standing)
   syncClock(standing.asOf)
-  // A read that began before the PIN was given must not take that back.
+  // Ignore the answer if the PIN confirmed the session while this read was under way.
   if (useSession.getState().isConfirmed === wasConfirmed) setConfirmed(standing.isConfirmed)
   return standing
 }

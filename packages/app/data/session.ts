@@ -64,7 +64,8 @@ export async function beginSession(token: string, isConfirmed = true): Promise<v
   acceptMe(me)
   if (isConfirmed) adoptPreferences(me.id)
   await enter(session)
-  // For `readSession`, since nothing else may be saved before the app is closed.
+  // `readSession` takes a session with no saved data for one left by an uninstall, so save
+  // something now.
   await memberStorage().setItem('signed-in', 'true')
 }
 

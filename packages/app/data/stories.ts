@@ -95,11 +95,11 @@ export function useStoriesOf(authorId: string): { stories: Story[]; list: List<M
   useEffect(() => {
     if (wantsMore) list.readMore()
   }, [wantsMore, list.items.length])
-  // The row then moves on to her next unseen ones.
+  // On leaving, reload the stories row so that it holds her next unseen stories.
   useEffect(() => () => void (isPartial && refreshStories()), [isPartial, authorId])
 
   const findStories = useFindStories()
-  // The row may move on while she is being watched, and what is on screen must stay.
+  // Keep every story loaded so far, since the row can be reloaded while one is playing.
   const marks = useMemo(() => new Map<string, Mark>(), [authorId])
   for (const mark of [...list.items, ...(inRow?.stories ?? [])]) marks.set(mark.id, mark)
   const stories = useStored(() =>

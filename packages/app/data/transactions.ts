@@ -63,7 +63,7 @@ function paymentsToNumbers(): Omit<Transaction, 'counterparty'>[] {
     .filter(({ toNumber, status }) => toNumber && status !== 'reversed')
 }
 
-/** Without those that accepted, who are then among the contacts by name. */
+/** Numbers paid recently. One that has accepted is left out, since its member is now listed by name. */
 export function useRecentNumbers(): PaidNumber[] {
   const paid = useStored(paymentsToNumbers)
   const accepted = new Set(paid.map(({ pairId, toNumber }) => pairId && toNumber?.phone))
@@ -93,7 +93,7 @@ function isStillUnderWay({ id }: Entry): boolean {
   return transaction !== undefined && isUnderWay(transaction)
 }
 
-/** One that has left the server's list ended unheard, so it is read for every screen to learn how. */
+/** Also reads each payment that has left this list, since the frame about its ending was missed. */
 async function readUnderWay(): Promise<Page<Transaction>> {
   const page = await call(walletRoutes.underWay)
   const ended = entriesOf(underWayList)
@@ -140,7 +140,8 @@ export function hearTransaction(transaction: Transaction, { hasWallet = false } 
   if (isUnderWay(transaction) && !entriesOf(underWayList).some(isListed))
     showInList(underWayList.key, entry)
   if (!entriesOf(historyList).some(isListed)) {
-    // One that is not new may be older than the pages that are loaded.
+    // Only a brand-new transaction goes on top. An older one may belong on a page that is not
+    // loaded.
     if (transaction.version === 1) showInList(historyList.key, entry)
     else void markStale(historyList.key)
   }

@@ -41,7 +41,7 @@ export function noteMemberBrowsing(): void {
   hasMemberBrowsed = true
 }
 
-/** A browser's address is where the last member left off. A later one starts on their own feed. */
+/** True once the browser's address is an earlier member's last screen, which the next must not open. */
 export function isAddressSpent(): boolean {
   return Platform.OS === 'web' && hasMemberBrowsed
 }

@@ -32,8 +32,8 @@ export type Routes = {
   TopUpAndSend: NonNullable<Routes['Send']>
   Withdraw: { amount?: string } | undefined
   Transaction: { id: string }
-  /** `with` narrows it to the payments with one member. */
   Claims: undefined
+  /** `with` narrows it to the payments with one member. */
   History: { with?: string } | undefined
   Methods: undefined
   LinkNumber: undefined

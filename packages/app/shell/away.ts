@@ -10,7 +10,8 @@ export function useShownReports(): void {
   useAwayChecks()
   useEffect(() => pushService.onMessage((alert) => isInFront() && noteShownLive(alert)), [])
 
-  // She came back to the very screen that tells it, as after approving a top-up in another app.
+  // No banner if she returns to the screen that already shows the news, such as a top-up's own
+  // screen.
   const away = useAway((state) => state.away)
   useEffect(() => {
     if (!away || !isInFront() || !isShowing(pathOfAway(away))) return

@@ -6,8 +6,8 @@ import { heldStrings } from './strings'
 const maxRepeats = 2
 
 /**
- * For the mutation of an accept, a decline or a cancel. Each is safe to repeat, so a lost reply is
- * asked for again. One that stays unanswered may have happened, and is not called failed.
+ * Mutation options for accepting, declining or cancelling held money. These are safe to repeat, so
+ * a lost reply is retried. An unanswered call may have worked, so it is never shown as failed.
  */
 export const untilAnswered = {
   retry: (repeats: number, error: unknown): boolean =>

@@ -42,7 +42,7 @@ interface Attempts {
 }
 
 const recheckMs = 4_000
-/** Release 0.1.0 saved the same fields with no number. A saved key must never be dropped. */
+/** Release 0.1.0 saved the same fields with no format number. A saved key must never be dropped. */
 const savedFormat = 1
 
 export const useAttempts = createMemberStore<Attempts>({
@@ -123,7 +123,7 @@ export async function cancelAttempt(key: string): Promise<void> {
   await conclude(key, transaction)
 }
 
-/** Its alert was missed, and a pill that only vanished would invite a second payment. */
+/** Shows the result of a payment whose reply was lost, or the member might pay a second time. */
 function announce(transaction: Transaction): void {
   const { id } = transaction
   showToast({

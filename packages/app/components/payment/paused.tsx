@@ -73,7 +73,10 @@ export interface ChosenMethod {
 
 interface UnlessPausedProps {
   chosen?: ChosenMethod
-  /** A payment that has left is the server's to answer, whatever was paused since. */
+  /**
+   * While the request is in flight the pause is not shown, since the server may still make the
+   * payment.
+   */
   isSending: boolean
   children: ReactNode
 }

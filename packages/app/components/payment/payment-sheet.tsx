@@ -45,7 +45,7 @@ interface PaymentSheetProps extends Pick<SheetFrameProps, 'label'> {
 }
 
 function announceRefusal({ amount, label }: Payment, error: unknown): void {
-  // Refused by a sign-out: the welcome screen must show nothing of the member.
+  // After a sign-out, Welcome must not show a toast about the last member's payment.
   if (!useSession.getState().session) return
   const text = translate(paymentStrings, 'refused', {
     amount,
@@ -93,7 +93,8 @@ export function PaymentSheet({
     try {
       await pay(key, payment, pin)
     } catch (error) {
-      // A member who left while it was in flight would take silence for success.
+      // She closed the sheet before the refusal came, and without a toast would think that she had
+      // paid.
       if (!isInView.current) announceRefusal(payment, error)
       throw error
     }

@@ -27,7 +27,7 @@ export function FollowButton({ person, shape }: FollowButtonProps): ReactNode {
   const spokenLabel = t('withName', { action: label, name: person.displayName })
 
   function toggle(): unknown {
-    // Neither can be undone by tapping again without the other member noticing.
+    // Ask first in these two cases: following again would not quietly undo the tap.
     if (isFollowing && followsYou) return askToUnfollow(person, 'endFriendship')
     if (isFollowing && isPrivate) return askToUnfollow(person, 'leavePrivate')
     return setFollowing(person.id, !isOn)

@@ -31,7 +31,7 @@ import Trophy from 'lucide-react-native/icons/trophy'
 import Volleyball from 'lucide-react-native/icons/volleyball'
 import Wheat from 'lucide-react-native/icons/wheat'
 
-/** For those who read little. */
+/** A pictogram for each interest, for members who read little. */
 export const interestIcons: Record<Interest, Glyph> = {
   music: Music,
   football: Volleyball,

@@ -6,7 +6,7 @@ import { go } from '../../navigation/go'
 import { interestIcons } from './interest-icons'
 
 interface InterestLinksProps {
-  /** They come first, and are lit. */
+  /** Interests shared with the viewer, which come first and are highlighted. */
   shared: Interest[]
   others: Interest[]
 }

@@ -2,7 +2,10 @@ import { IsCoveredContext } from '@snp/ui'
 import { allowScreenCaptureAsync, preventScreenCaptureAsync } from 'expo-screen-capture'
 import { useContext, useEffect } from 'react'
 
-/** Counted here, not with the library's keys: asked twice, iOS never shows in a screenshot again. */
+/**
+ * We count callers ourselves: if the library is asked twice on iOS, screenshots stay black for
+ * good.
+ */
 let holders = 0
 
 /** Keeps the screen out of recordings, shares and screenshots while this is in front. */

@@ -45,7 +45,7 @@ export function PostVideo({
   const isWanted = tappedKey ? tappedKey === video.key : isInView && isDataFree
   const isPlaying = useIsInView() && isWanted
 
-  // A tap is spent once its video leaves the screen.
+  // Forget the tap when the video leaves the screen, so that it does not restart by itself.
   useEffect(() => {
     if (!isPlaying) return
     return () => {

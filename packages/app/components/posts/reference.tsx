@@ -81,7 +81,7 @@ export function PostReference({ id, kind }: { id: string; kind: PostKind }): Rea
   if (post && isLive(post, now)) {
     return kind === 'story' ? <StoryPreview story={post} /> : <PostPreview post={post} />
   }
-  // Its copy comes by the socket, so this is what shows offline.
+  // The post is loaded through the socket, so until then, and offline, show a plain link.
   if (!post && !isGone) {
     return (
       <Touch onPress={() => go('Post', { id })}>

@@ -18,7 +18,10 @@ interface RowProps {
   isLarge?: boolean
 }
 
-/** The name in the member's own book stands in for a number, and never hides who got the money. */
+/**
+ * Shows the address book's name in place of a bare number, or beside the name of whoever got the
+ * money.
+ */
 function useTitle({ toNumber, counterpartyUserId }: Transaction, party: string): string {
   const bookName = useBookName(toNumber?.phone ?? counterpartyUserId)
   if (!bookName || bookName === party) return party

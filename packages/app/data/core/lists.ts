@@ -70,14 +70,17 @@ export function useList<Item, Listed extends Entry>(
     const visible = entries.filter(isShown)
     return source.arrange?.(visible) ?? visible
   })
-  // Nothing draws a row that is left out, so the list itself watches what becomes of it.
+  // A hidden row has no component to watch it, so the list does, in case it becomes visible again.
   const leftOut = useMemo(() => {
     const drawnIds = new Set(items.map(({ id }) => id))
     return entries.flatMap(({ id, needs }) => (drawnIds.has(id) ? [] : needs))
   }, [entries, items])
   useWatch(...leftOut)
 
-  /** The end of a list is reached once, so a next page that cannot start now follows the read under way. */
+  /**
+   * Waits for a read under way and then loads the next page, since `onEndReached` will not fire
+   * again.
+   */
   async function readMore(): Promise<void> {
     if (!query.hasNextPage || query.isFetchingNextPage) return
     await untilIdle(source.key)

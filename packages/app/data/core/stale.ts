@@ -4,7 +4,7 @@ import { queryClient } from './client'
 const cache = queryClient.getQueryCache()
 const followUps = new WeakMap<Query, Promise<void>>()
 
-/** Sign-out removes a query in the middle of its read, and it then says `fetching` for good. */
+/** Also checks the cache: a query that sign-out removed in mid-read says `fetching` for ever. */
 function isBeingRead(query: Query): boolean {
   return query.state.fetchStatus !== 'idle' && cache.get(query.queryHash) === query
 }
@@ -51,7 +51,7 @@ export async function markAllStale(): Promise<void> {
   await Promise.all(cache.findAll({ predicate }).map(readAgain))
 }
 
-/** For a screen that broke on what it read. Offline, there is nothing better to read. */
+/** Drops cached reads that no screen shows, in case one crashed a screen. Offline, they are kept. */
 export function forgetUnshownReads(): void {
   if (onlineManager.isOnline()) queryClient.removeQueries({ type: 'inactive' })
 }

@@ -8,7 +8,7 @@ export interface Row {
 
 /** Things of one kind, each stored once by its id. */
 export interface Table<Stored extends Row> {
-  /** The one door for replies and frames. The highest version wins, and on a tie the later copy. */
+  /** Stores a row from a reply or a frame. The highest version wins, and on a tie the later copy. */
   accept(row: Stored): void
   get(id: string): Stored | undefined
   all(): Stored[]

@@ -60,7 +60,7 @@ function collect(memberId: string): Saved {
       updatedAt: state.dataUpdatedAt,
     }))
   const roots = [memberId, reads, holders.map((getState) => getState())]
-  // Twice, since a saved payment names a member in its turn.
+  // Two passes, since a saved payment refers to a member who must be saved too.
   return { format: savedFormat, reads, tables: rowsNamedIn([roots, rowsNamedIn(roots)]) }
 }
 

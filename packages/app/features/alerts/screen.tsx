@@ -51,7 +51,8 @@ export function AlertsScreen(): ReactNode {
   const unreadCount = useUnreadAlerts({ freshMs: 0 })
   const marking = useMutation({ mutationFn: markAllRead, onError: showFailure })
   const { items } = alerts
-  // Under a filter, this would also mark what the member has not seen.
+  // No "mark all as read" under a filter, since it would also mark the alerts that the filter
+  // hides.
   const [newest] = filter ? [] : items
   const hasUnread = unreadCount > 0 || items.some(({ read }) => !read)
 

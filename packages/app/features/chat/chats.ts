@@ -31,7 +31,8 @@ export function useChats(conversations: List<ConversationEntry>): Chat[] {
 
   for (const { id, lastMessage: message, unreadCount } of conversations.items)
     note(id, { kind: 'message', id: message.id, at: message.sentAt, message }, { unreadCount })
-  // An older card may belong to a conversation on a page that is not loaded.
+  // A card older than the loaded pages starts no row, since its conversation may be on a later
+  // page.
   const loadedSince =
     conversations.more === 'none' ? '' : (conversations.items.at(-1)?.lastMessage.sentAt ?? '')
   for (const card of cards) {

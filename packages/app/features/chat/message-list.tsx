@@ -55,7 +55,7 @@ export function MessageList({ peerId, thread }: MessageListProps): ReactNode {
     const index = entries.findIndex((entry) => entry.id === id)
     if (index >= 0) list.current?.scrollToIndex({ index, viewPosition: 0.8, animated: false })
   }
-  // At each drawing, since an entry far up is measured only once the list has come near it.
+  // Runs at every render, since the list measures a distant entry only after scrolling near it.
   useEffect(() => bringOnScreen(soughtId))
 
   useEffect(() => {

@@ -18,7 +18,7 @@ import { useIsOffline } from '../../stores/connection'
 
 interface ClaimCardProps {
   claim: ClaimEntry
-  /** Its receipt then takes the place of the list. */
+  /** When the only claim is accepted, its receipt replaces the list. */
   isOnly: boolean
 }
 

@@ -43,7 +43,8 @@ async function createPost(outgoing: Outgoing): Promise<Post> {
   try {
     return await call(postRoutes.create, { body: { ...toNewPost(outgoing), clientId } })
   } catch (error) {
-    // A refusal settles this try, not an earlier one that got no answer.
+    // Go back to the earlier `isInDoubt`: this try was refused, but an unanswered one may have
+    // posted.
     if (isDefiniteRefusal(error)) changeOutgoing(clientId, () => ({ isInDoubt }))
     throw error
   }
@@ -61,7 +62,7 @@ export async function publish(clientId: string, signal: AbortSignal): Promise<Po
   async function attempt(): Promise<Post | null> {
     const before = findOutgoing(clientId)
     if (before?.items.some(({ key }) => !key)) await uploadMissing(before, signal)
-    // With nothing to upload, this finds a dead network while the post can still be edited.
+    // Check the network first, so that a post which cannot leave is never marked as in doubt.
     else await call(authRoutes.health)
     const uploaded = findOutgoing(clientId)
     return uploaded && !signal.aborted ? createPost(uploaded) : null

@@ -19,7 +19,7 @@ import {
 import { publish } from './publish'
 import { composerStrings } from './strings'
 
-/** Posts about which a question is open. The network's return must not share them meanwhile. */
+/** Posts for which a dialog is open, such as "Delete?". They must not be sent before it is answered. */
 const held = new Set<string>()
 let underWay: { clientId: string; stopper: AbortController } | null = null
 

@@ -13,7 +13,7 @@ import { historyStrings } from './strings'
 export interface Filter {
   type?: TransactionType
   counterpartyId?: string
-  /** The chart's days are the ledger's, and all others are the phone's. */
+  /** A day tapped on the chart is a UTC day. All other days are in the phone's time zone. */
   days: Days & { isFromChart?: true }
 }
 

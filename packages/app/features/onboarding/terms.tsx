@@ -42,7 +42,7 @@ export function TermsQuestion(): ReactNode {
   const service = useService()
   const { termsVersion } = useMe()
   const accepting = useMutation({ mutationFn: acceptTerms, onError: showFailure })
-  // What an earlier release saved on the phone does not say.
+  // `termsVersion` is undefined in an account that an earlier release saved on the phone.
   if (!service || termsVersion === undefined || termsVersion === service.termsVersion) return null
   return (
     <FeedQuestion title={t('newTerms', { service: service.name })} help={t('newTermsHelp')}>

@@ -90,7 +90,7 @@ function PostPage({ post, leadId, onRefresh }: PostPageProps): ReactNode {
     const offset = (list.current?.getFirstItemOffset() ?? 0) - videoInViewPoints
     list.current?.scrollToOffset({ offset: Math.max(0, offset), animated: true })
   }
-  // Once, when the list is long enough to scroll to the comment that an alert was about.
+  // True until the list has scrolled to the comment that an alert was about.
   const isLeadAhead = useRef(Boolean(leadId))
   function showLead(): void {
     if (!isLeadAhead.current || comments.items.length === 0) return

@@ -7,7 +7,7 @@ import { goInstead } from '../../navigation/go'
 import { isDefiniteRefusal, messageOf, refusalOf } from '../../services/http'
 import { showDone } from '../../services/toasts'
 
-/** Where a refusal for a reused key names what that key made. */
+/** The field of an `idempotency_key_reused` refusal that holds the id of what the key already made. */
 const earlierIdFields = { MoneyRequest: 'requestId', Split: 'splitId' }
 
 export interface Asking<Terms> {

@@ -42,7 +42,10 @@ interface NumberReviewProps {
   onConfirm(): void
 }
 
-/** With no name to check, the number is what is large. A payout shows its holder's name there. */
+/**
+ * The review of a send to a number. It shows the number in large type, or for a payout the holder's
+ * name.
+ */
 export function NumberReview({
   phone,
   payoutKind,

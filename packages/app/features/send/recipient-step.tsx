@@ -47,7 +47,7 @@ export function RecipientStep({ onPick }: { onPick(recipient: Recipient): void }
   const written = readTypedNumbers(typed, home)
   const isWholeNumber = written?.problem === null
   const inBook = useBookMatches(wanted)
-  // A number stays out of the search's address. A handle of digits alone is found with its @.
+  // A phone number is never sent to the people search. A handle made of digits is found with its @.
   const search = usePeopleSearch(useDebounce(written ? '' : wanted, 250)[0])
   const found = useNamed(search)
   const known = useNamed(contacts)

@@ -43,7 +43,7 @@ export function ReviewStep({
     const latest = await readPayee(payee.id).catch(showFailure)
     setIsChecking(false)
     if (!latest) return
-    // On a slow network they come only now, and must be seen before the PIN.
+    // On a slow network the cautions arrive only now, so stop and show them before the PIN.
     if (!cautions && hasCautions(latest.cautions)) return setLateCautions(latest.cautions)
     const isRepeat = latest.justPaid.includes(amount)
     if (!isRepeat || (await confirmRepeat(amount, payee.displayName))) onConfirm()

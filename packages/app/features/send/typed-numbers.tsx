@@ -31,7 +31,7 @@ export function TypedNumberRows({ numbers, problem, onPick }: TypedNumbers & Pic
     <>
       {problem && <Meta lines={3} text={describeProblem(problem, language)} />}
       {numbers.map((number) =>
-        // A guess is not looked up: eight digits are usually the start of ten.
+        // An old 8-digit number is not looked up, since she is usually still typing a 10-digit one.
         number.isRenumbered ? (
           <NumberRow key={number.e164} {...number} onPress={() => onPick(number.e164)} />
         ) : (

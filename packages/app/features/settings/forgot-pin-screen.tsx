@@ -68,7 +68,8 @@ export function ResetPinPage({ onBack }: { onBack(): void }): ReactNode {
       />
     )
   }
-  // The notice above offers to cancel what is in the way.
+  // Another session's reset or a change of number prevents this one. The notice above can cancel
+  // it.
   const isInTheWay = Boolean(isOthers || standing?.numberChange)
   const start = (
     <Button

@@ -38,7 +38,7 @@ export function Reel({ authorId, storyId, following, onSkip }: ReelProps): React
 
   const frames = framesOf(stories)
   const start = storyId ? frames.find(({ story }) => story.id === storyId) : firstOf(frames)
-  // Held in place, since it would move on as soon as this story counts as seen.
+  // Save the starting frame, since `start` moves on as soon as this story counts as seen.
   if (!place && start) moveTo(start)
   const index = frames.findIndex(({ key }) => key === place?.key)
   const frame = frames[index]

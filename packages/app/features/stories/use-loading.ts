@@ -35,7 +35,7 @@ export function useLoading({ story, media }: Frame, isWanted: boolean): FrameLoa
     if (!isOffline && phase === 'failed') retry()
   }, [isOffline])
 
-  // Its file stops being served the moment that it is deleted.
+  // The file may have failed to load because the story was deleted, so ask the server.
   useEffect(() => {
     if (phase === 'failed') readPost(story.id).catch(() => undefined)
   }, [phase, story.id])

@@ -63,7 +63,7 @@ function Receipt({
   const isDemo = useServer((server) => server.isDemo)
   const description = useDescription(transaction)
   const { mood, remark } = description
-  // Later changes have their own lines in a statement, so one figure would mislead.
+  // No "balance after" for a payment that was later returned or reversed, since it would mislead.
   const balanceAfter =
     mood === 'changed' && !transaction.refundOfId ? null : transaction.balanceAfter
   return (

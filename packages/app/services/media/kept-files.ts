@@ -21,7 +21,7 @@ export async function openKeptFile(id: string): Promise<string | null> {
   return (await FileSystem.getInfoAsync(folder() + id)).exists ? folder() + id : null
 }
 
-/** The same for a file after a restart, when its address may not be. */
+/** The file's name, which stays the same after a restart even when its folder moves. */
 export function fileIdOf(uri: string): string {
   return uri.slice(uri.lastIndexOf('/') + 1)
 }

@@ -39,7 +39,7 @@ function longSideFor({ width, height }: ImagePickerAsset, bitsPerSecond: number)
   return Math.round(Math.min(longSide, shortSide * shape) * scale)
 }
 
-/** Android's encoder has one switch for all its jobs, so they take turns. */
+/** Videos are encoded one at a time, since cancelling one on Android cancels them all. */
 let lastTurn: Promise<unknown> = Promise.resolve()
 
 async function encodeInView(job: Omit<Encoding, 'signal' | 'onProgress'>): Promise<string> {

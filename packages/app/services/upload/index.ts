@@ -24,7 +24,7 @@ interface Sending extends Pick<UploadOptions, 'onProgress'> {
 
 /** A cut costs one part at most. Parts shrink while they keep failing. */
 const partBytes = { max: 512 * 1024, min: 128 * 1024 }
-/** While the socket is up, nothing else will start the upload again, so it tries for minutes. */
+/** Retry longer while the socket is up, since no reconnect will come to restart the upload. */
 const maxFailures = { isLive: 20, otherwise: 2 }
 const retryMs = { first: 500, max: 30_000 }
 

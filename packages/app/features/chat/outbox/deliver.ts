@@ -118,7 +118,7 @@ export function runOutbox(): () => void {
   }
 
   function review(): void {
-    // A socket that blinks must not cost the member a half-done upload.
+    // An upload goes on through a brief drop of the socket, since it does not use the socket.
     const mayGoOn = ({ id, file, mediaKey }: Outgoing): boolean =>
       underWay.has(id) && file !== undefined && !mediaKey && !isOffline(useConnection.getState())
     keepOnly(firstInLine().filter((item) => canDeliver() || mayGoOn(item)))
@@ -127,7 +127,7 @@ export function runOutbox(): () => void {
   const stops = [
     useOutbox.subscribe(review),
     useConnection.subscribe(review),
-    // A fault names no message, so it counts for each one that is left unanswered.
+    // An `error` frame has no message id, so it becomes the cause for every message under way.
     onFrame('error', ({ code, details, message }) => {
       if (code === 'invalid_request') return
       for (const delivery of underWay.values()) delivery.cause = { code, details, message }

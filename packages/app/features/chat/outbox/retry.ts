@@ -3,7 +3,10 @@ import { useMe } from '../../../data/me'
 import { useMember } from '../../../data/members'
 import { useRelation } from '../../../data/relations'
 
-/** These pass by themselves. An upload that the server has lost is simply made again. */
+/**
+ * Temporary failures, for which a retry can succeed. An upload that the server has lost is sent
+ * again.
+ */
 const passing: FailureCode[] = [
   'no_answer',
   'internal',

@@ -16,7 +16,7 @@ interface Choice {
   onChange(ids: string[]): void
 }
 
-/** By her name alone, so that a chosen member who has since gone can still be taken out. */
+/** Uses `useName`, so that a chosen member who has since blocked or left can still be unticked. */
 function PayerCheckbox({ id, chosenIds, onChange }: Choice & { id: string }): ReactNode {
   const person = useName(id)
   const isChosen = chosenIds.includes(id)
