@@ -1,5 +1,5 @@
 import type { ExpoConfig } from 'expo/config'
-import { type ConfigPlugin, withAndroidManifest } from 'expo/config-plugins'
+import { AndroidConfig, type ConfigPlugin, withAndroidManifest } from 'expo/config-plugins'
 
 const applicationId = 'example.socialnetworkpayments.app'
 
@@ -44,10 +44,18 @@ const withLegacyStorage: ConfigPlugin = (config) =>
     return android
   })
 
+/** A library under react-native-compressor allows backups, and Gradle stops at the conflict. */
+const withOwnBackupRule: ConfigPlugin = (config) =>
+  withAndroidManifest(config, (android) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(android.modResults)
+    application.$['tools:replace'] = 'android:allowBackup'
+    return android
+  })
+
 const config: ExpoConfig = {
   name: process.env.SERVICE_NAME || 'SNP',
   slug: 'social-network-payments',
-  version: '0.1.0',
+  version: '0.2.0',
   scheme: 'snp',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
@@ -101,4 +109,4 @@ const config: ExpoConfig = {
   ],
 }
 
-export default withLegacyStorage(config)
+export default withOwnBackupRule(withLegacyStorage(config))

@@ -102,6 +102,12 @@ test('iOS gives a reason for each permission, in English and in French', () => {
   }
 })
 
+test('both apps carry the product’s version', () => {
+  const { version } = require('../../../package.json')
+  assert.equal(plist.CFBundleShortVersionString, version)
+  assert.ok(read('android/app/build.gradle').includes(`versionName "${version}"`))
+})
+
 test('snp:// links open the app', () => {
   assert.ok(AndroidConfig.Scheme.getSchemesFromManifest({ manifest }).includes('snp'))
   assert.ok(
@@ -131,6 +137,8 @@ test('Android never pans the window for the keyboard', () => {
 test('a release allows no plain HTTP, and Android keeps the app out of backups', () => {
   const [{ $: application }] = manifest.application
   assert.equal(application['android:allowBackup'], 'false')
+  // TAndroidLame, which Gradle fetches for the video encoder, declares the opposite.
+  assert.equal(application['tools:replace'], 'android:allowBackup')
   assert.equal(application['android:usesCleartextTraffic'], undefined)
   assert.equal(plist.NSAppTransportSecurity.NSAllowsArbitraryLoads, false)
 })
