@@ -47,6 +47,15 @@ test('a link that arrives during a send opens over it, and changes nothing of it
   expect([await fatou.balance(), await friend.balance()]).toEqual([1_200, 0])
 })
 
+test('a text’s link that is tapped while the app runs opens the money that waits', async () => {
+  const [yao, awa] = [await member({ balance: 5_000 }), await member()]
+  const { body: held } = await yao.pay('/sends', { phone: awa.phone, amount: 5_000, pin: '1234' })
+  await openApp(awa)
+  await screen.findByRole('button', { name: 'Wallet' })
+  openLink(serverUrl + held.toNumber.linkPath)
+  await screen.findByRole('button', { name: 'Accept 5,000 XOF' })
+})
+
 test('the link that opened the app is not followed again for the next member', async () => {
   await openPinStep()
   await cleanupAsync()

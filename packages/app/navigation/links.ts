@@ -6,6 +6,7 @@ import {
   type NavigationAction,
   StackActions,
 } from '@react-navigation/native'
+import { heldLinkPrefix } from '@snp/contract'
 import * as Linking from 'expo-linking'
 import { useEffect } from 'react'
 import { Platform } from 'react-native'
@@ -22,6 +23,11 @@ let paths: NonNullable<LinkingOptions<Routes>['config']>['screens'] = {}
 
 let lastFollowedLink: string | null = null
 
+/** A held payment's link is a page of the server's. With the app installed, it opens what waits. */
+function toAppLink(link: string): string {
+  return link.startsWith(serverUrl + heldLinkPrefix) ? linkTo('claims') : link
+}
+
 /**
  * The last link that reached the app, even while it asked for a sign-in, and only once. React
  * Navigation's own gives up after 150 ms, which a slow phone's start can exceed.
@@ -32,7 +38,7 @@ function takeWaitingLink(): string | null {
   lastFollowedLink = link
   const { waitingLink } = usePreferences.getState()
   usePreferences.setState({ waitingLink: null })
-  return (isNew && link) || waitingLink
+  return (isNew && link && toAppLink(link)) || waitingLink
 }
 
 let hasMemberBrowsed = false
@@ -49,7 +55,7 @@ export function isAddressSpent(): boolean {
 /** While nobody is signed in: the link that will be followed after the sign-in, if any. */
 export function useWaitingLink(): string | null {
   const latest = Linking.useLinkingURL()
-  const link = latest === lastFollowedLink || isAddressSpent() ? null : latest
+  const link = !latest || latest === lastFollowedLink || isAddressSpent() ? null : toAppLink(latest)
   const kept = usePreferences(({ waitingLink }) => waitingLink)
   useEffect(() => {
     // A browser keeps it in its address.
@@ -66,6 +72,10 @@ export function createLinking(screenPaths: typeof paths): LinkingOptions<Routes>
     enabled: !demoFrame,
     prefixes: [Linking.createURL('/'), `${serverUrl}/${webBase}`],
     getInitialURL: takeWaitingLink,
+    subscribe(follow) {
+      const listening = Linking.addEventListener('url', ({ url }) => follow(toAppLink(url)))
+      return () => listening.remove()
+    },
     // By default a link rewrites the screen in front, even the recipient of a send under way.
     getActionFromState(state, config) {
       takeWaitingLink()

@@ -14,6 +14,9 @@ export const heldLimits = {
   maxWaitingPerSender: 50,
 } as const
 
+/** The path of a held payment's link, before its code. */
+export const heldLinkPrefix = '/c/'
+
 /** When a send to a number goes back, unless it is accepted first. */
 export function heldUntil(sentAt: Date | string | number): Date {
   return new Date(new Date(sentAt).getTime() + heldLimits.waitDays * 86_400_000)

@@ -1,4 +1,5 @@
 import type { Api } from '@snp/api'
+import { heldLinkPrefix } from '@snp/contract'
 import { z } from 'zod'
 
 const fingerprintPattern = '[0-9a-f]{2}(:[0-9a-f]{2}){31}'
@@ -46,7 +47,7 @@ export function serveAppLinks(
   }
   if (IOS_ID) {
     // Android has these paths in apps/expo/app.config.ts.
-    const components = [{ '/': '/app/*' }, { '/': '/c/*' }]
+    const components = [{ '/': '/app/*' }, { '/': `${heldLinkPrefix}*` }]
     serve('apple-app-site-association', {
       applinks: { details: [{ appIDs: [IOS_ID], components }] },
     })

@@ -1,5 +1,12 @@
 import { randomInt } from 'node:crypto'
-import { endingOf, heldUntil, type Language, say, type Wording } from '@snp/contract'
+import {
+  endingOf,
+  heldLinkPrefix,
+  heldUntil,
+  type Language,
+  say,
+  type Wording,
+} from '@snp/contract'
 import { heldPayments, users } from '@snp/db'
 import { and, eq } from 'drizzle-orm'
 import escapeHtml from 'escape-html'
@@ -49,7 +56,7 @@ export function newLink(vault: Vault): Record<'linkPath' | 'linkDigest', string>
     { length: codeLength },
     () => codeAlphabet[randomInt(codeAlphabet.length)],
   ).join('')
-  return { linkPath: `/c/${code}`, linkDigest: digestOfCode(vault, code) }
+  return { linkPath: heldLinkPrefix + code, linkDigest: digestOfCode(vault, code) }
 }
 
 /** Anyone may hold the link, so it shows only a first name, or the initial of a one-word name. */
@@ -104,7 +111,7 @@ async function pageFor(deps: Deps, code: string, language: Language): Promise<Pl
 /** The page behind the text's link. It has no script, so it opens at once on any network. */
 export function serveLinkPage(app: FastifyInstance, deps: Deps): void {
   app.get<{ Params: { code: string } }>(
-    '/c/:code',
+    `${heldLinkPrefix}:code`,
     { schema: { hide: true } },
     async (request, reply) =>
       sendPlainPage(reply, await pageFor(deps, request.params.code, languageOf(request))),
