@@ -7,6 +7,7 @@ import { registerMedia } from './media/routes'
 import { maySeeAvatar } from './members/avatar'
 import { registerMembers } from './members/routes'
 import { registerDisputes } from './money/disputes/routes'
+import { withdrawTextsBetween } from './money/held/notices'
 import { registerHeld } from './money/held/routes'
 import { registerMethods } from './money/methods/routes'
 import { registerPauses } from './money/pauses/routes'
@@ -39,7 +40,9 @@ export const domains: Domain[] = [
   (api) => registerMedia(api, mediaRules),
   registerMembers,
   (api) => registerAlerts(api, [followAlerts, postAlerts]),
-  asSocial((api) => registerPeople(api, readRecentPictures, removeMarksBetween)),
+  asSocial((api) =>
+    registerPeople(api, readRecentPictures, [removeMarksBetween, withdrawTextsBetween]),
+  ),
 
   registerWallet,
   (api) => registerSends(api, paidPostsOf(api.deps)),

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { formatPhone } from '@snp/contract'
 import { sql } from 'drizzle-orm'
-import { afterEach, beforeEach, describe, expect, onTestFinished, test } from 'vitest'
+import { afterEach, beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest'
 import { addSampleOperators } from '../src/demo'
 import { auditBooks } from '../src/money/audit/audit'
 import { stepDueHeld } from '../src/money/held/worker'
@@ -279,6 +279,28 @@ describe('a send to a number', () => {
     for (const total of [8, 10, 12, 12]) expect(await pester(await newSender())).toBe(total)
   })
 
+  test('costs ten texts a day at most, however often its recipient accepts', async () => {
+    const [yao, awa] = await Promise.all([newSender(), server.member()])
+    for (let times = 0; times < 11; times++) {
+      const sent = await hold(yao, awa.phone, 100)
+      await invitationsTo(awa.phone, yao)
+      await accept(awa, sent)
+    }
+    expect(await invitationsTo(awa.phone, yao)).toHaveLength(10)
+    expect(await awa.balance()).toBe(1_100)
+  })
+
+  test('is not texted across a block that came while the gateway was down', async () => {
+    const [yao, awa] = await Promise.all([newSender(), server.member()])
+    const outage = vi.spyOn(server.deps.sms, 'send').mockRejectedValue(new Error('gateway down'))
+    await hold(yao, awa.phone)
+    await server.advance(0)
+    await awa.put(`/users/${yao.id}/block`)
+    outage.mockRestore()
+    await server.advance(61)
+    expect(await invitationsTo(awa.phone, yao)).toEqual([])
+  })
+
   test('goes to five new numbers a day, cancelled ones included', async () => {
     const [yao, awa] = await Promise.all([newSender(), server.member()])
     await accept(awa, await hold(yao, awa.phone, 100))
@@ -334,6 +356,9 @@ describe('a payout to a named number', () => {
       .poll(() => read(yao, payout))
       .toMatchObject({ type: 'withdrawal', status: 'completed', toNumber: { phone, holderName } })
     expect((await yao.get('/methods')).body.items).toEqual([])
+    expect(await alertsOf(yao)).toContain(
+      'The 5,000 XOF you sent to a mobile money account has arrived',
+    )
     const other = { ...order, lookupId: (await lookUp(yao, randomPhone())).lookupId }
     expect((await yao.pay('/withdrawals', other, key)).body.code).toBe('idempotency_key_reused')
     expect((await (await newSender()).pay('/withdrawals', order)).body.code).toBe('lookup_expired')

@@ -2,7 +2,9 @@ import { alertCatalog, countSmsParts, mustBeShown } from '@snp/contract'
 import { beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest'
 import { allowSignInsAfterRestore } from '../src/account/sign-in/code-limits'
 import { sendDueTexts } from '../src/alerts/texts'
+import { inCommit } from '../src/platform/commit'
 import { readTodaysBudget } from '../src/texts/budget'
+import { queueText, sendQueuedTexts } from '../src/texts/queue'
 import { writeOut } from '../src/texts/send'
 import { randomPhone, startServer } from './support'
 import { confirmedDevice, resetPin } from './support/devices'
@@ -21,6 +23,12 @@ function setPolicy(change) {
   const before = { ...deps.smsPolicy }
   Object.assign(deps.smsPolicy, change)
   onTestFinished(() => void Object.assign(deps.smsPolicy, before))
+}
+
+/** The gateway takes each text, and then answers like this. */
+function afterGatewayTakes(answer, gateway = deps.sms) {
+  const { send } = gateway
+  return vi.spyOn(gateway, 'send').mockImplementation((...text) => send(...text).then(answer))
 }
 
 let addressCount = 0
@@ -101,6 +109,50 @@ describe('money never arrives in silence', () => {
     expect(await readTodaysBudget(deps)).toContainEqual(
       expect.objectContaining({ share: 'alerts', sent: 1, failed: 3 }),
     )
+  })
+
+  test('a text that the gateway took without answering is paid for, and not sent again', async () => {
+    const awa = await server.member({ balance: 500 })
+    const silence = afterGatewayTakes(async () => 'unanswered')
+    for (let round = 0; round < 3; round++) await server.advance(61)
+    expect(await textsTo(awa)).toHaveLength(1)
+    expect(await readTodaysBudget(deps)).toContainEqual(
+      expect.objectContaining({ share: 'alerts', sent: 1 }),
+    )
+
+    // The code that may have gone works, and the warning about the reset is repeated.
+    await resetPin(awa)
+    await server.advance(0)
+    silence.mockRestore()
+    await server.advance(61)
+    expect((await textsTo(awa)).filter((text) => text.includes('was asked for. No'))).toHaveLength(
+      2,
+    )
+  })
+
+  test('a text whose node dies before the gateway answers is not sent by the next', async () => {
+    const awa = await server.member()
+    const dying = { ...deps, sms: { ...deps.sms } }
+    afterGatewayTakes(() => new Promise(() => {}), dying.sms)
+    const text = { phone: awa.phone, share: 'alerts', language: 'en', wording: { en: 'Once' } }
+    await inCommit(dying, (commit) => queueText(commit, text))
+    void sendQueuedTexts(dying)
+    await expect.poll(() => textsTo(awa)).toEqual(['Once'])
+    await server.advance(7_200)
+    expect(await textsTo(awa)).toEqual(['Once'])
+  })
+
+  test('a receipt that an app showed without its socket is not texted, and a later change is', async () => {
+    const [yao, awa] = [await server.member({ balance: 9_000 }), await server.member()]
+    await yao.put('/notifications/shown', await awayOf(yao))
+    const { body: sent } = await yao.send(awa, 1_000)
+    const report = (asOf) => yao.put('/notifications/shown', { transactionId: sent.id, asOf })
+    await report(new Date(Date.parse(sent.completedAt) - 1).toISOString())
+    expect(await awayOf(yao)).toMatchObject({ otherCount: 1 })
+    await report(sent.completedAt)
+    await server.advance(61)
+    expect([await awayOf(yao), await textsTo(yao)]).toEqual([null, []])
+    expect(await textsTo(awa)).toHaveLength(1)
   })
 
   test('each alert fits in one SMS', () => {

@@ -1,7 +1,19 @@
-import { type Alert, type Away, alertRoutes, isPaymentIn, mustBeShown } from '@snp/contract'
+import {
+  type Alert,
+  type Away,
+  alertRoutes,
+  isPaymentIn,
+  isUnderWay,
+  mustBeShown,
+  type Shown,
+  type Transaction,
+} from '@snp/contract'
+import { useEffect } from 'react'
+import { useIsInFront } from '../services/foreground'
 import { call } from '../services/http'
 import { createMemberStore } from '../stores/member-store'
-import { useRead } from './core/reads'
+import { serverNow } from '../stores/server'
+import { readOnce, useRead } from './core/reads'
 
 /** What happened to the member's money or account while no open app could show it. */
 export const useAway = createMemberStore<{ away: Away | null; shownIds: string[] }>({
@@ -13,13 +25,33 @@ export const useAway = createMemberStore<{ away: Away | null; shownIds: string[]
 export const useWalletMark = createMemberStore({ isMarked: false }, 'wallet-mark')
 
 const maxRemembered = 20
+/** Looking through older receipts costs no request. */
+const freshReceiptMs = 3_600_000
 
 /** If the server never hears this, the worst that follows is an SMS that was not needed. */
+function report(body: Shown): void {
+  // As a read, so that it is tried again on a weak network.
+  readOnce({
+    key: ['shown', body],
+    read: () => call(alertRoutes.markShown, { body }).then(() => null),
+  }).catch(() => undefined)
+}
+
 export function reportShown({ fromId, upToId }: Pick<Away, 'fromId' | 'upToId'>): void {
   useAway.setState(({ shownIds }) => ({
     shownIds: [fromId, upToId, ...shownIds].slice(0, maxRemembered),
   }))
-  call(alertRoutes.markShown, { body: { fromId, upToId } }).catch(() => undefined)
+  report({ fromId, upToId })
+}
+
+/** A receipt can come by a reply while the socket is down. Its alert is then no news either. */
+export function useReceiptShown(transaction: Transaction | undefined): void {
+  const isShown = useIsInFront() && transaction !== undefined && !isUnderWay(transaction)
+  const [transactionId, asOf] = [transaction?.id, transaction?.timeline.at(-1)?.at]
+  useEffect(() => {
+    if (!isShown || !transactionId || !asOf) return
+    if (serverNow() - Date.parse(asOf) < freshReceiptMs) report({ transactionId, asOf })
+  }, [isShown, transactionId, asOf])
 }
 
 /** For an alert that came while the member was looking at the app. */

@@ -12,6 +12,7 @@ import { createSonatel } from '../src/orange/sonatel'
 import { lengthen, shorten } from '../src/shared/formats'
 import { withToken } from '../src/shared/token'
 import { createWire } from '../src/shared/wire'
+import { createKannel } from '../src/sms/kannel'
 import { freePorts } from './simulators'
 import { moovBeninReply } from './simulators/moov-benin'
 import { sonatelProblem } from './simulators/sonatel'
@@ -263,6 +264,25 @@ describe('verdicts', () => {
     expect(await found(['FAILED'], ['ACCEPTED'])).toBe('pending')
     expect(await found(['FAILED'])).toBe('failed')
   })
+})
+
+test('a Kannel that leaves a text unanswered is handed no other until it answers again', async () => {
+  const kannelAt = (URL) => createKannel({ URL, ...login, SENDER: 'SNP' }, options)
+  const kannel = kannelAt(url)
+  const handed = []
+  let isSilent = true
+  script = (request) => {
+    const text = new URL(request.url, url).searchParams.get('text')
+    if (text) handed.push(text)
+    return isSilent ? void request.destroy() : [text ? 202 : 400, '']
+  }
+  expect(await kannel.send('+2250500000001', 'first')).toBe('unanswered')
+  await expect(kannel.send('+2250500000001', 'second')).rejects.toThrow('sendsms')
+  isSilent = false
+  expect(await kannel.send('+2250500000001', 'third')).toBe('sent')
+  expect(handed).toEqual(['first', 'third'])
+  const closed = kannelAt(`http://127.0.0.1:${await freePorts(1)}`)
+  await expect(closed.send('+2250500000001', 'fourth')).rejects.toThrow('ECONNREFUSED')
 })
 
 describe('formats', () => {

@@ -1,6 +1,13 @@
-import { type Away, definitionOf, isPaymentIn, type Language, maxNamedPayers } from '@snp/contract'
+import {
+  type Away,
+  definitionOf,
+  isPaymentIn,
+  type Language,
+  maxNamedPayers,
+  type Shown,
+} from '@snp/contract'
 import { type AlertRow, alerts, type Db, users } from '@snp/db'
-import { and, between, desc, eq, gt, not, type SQL, sql } from 'drizzle-orm'
+import { and, between, desc, eq, gt, lte, not, type SQL, sql } from 'drizzle-orm'
 import { NIL as lowestId } from 'uuid'
 import { type PersonRow, personColumns, toPerson } from '../members/person'
 import type { Caller } from '../platform/callers'
@@ -99,18 +106,22 @@ export async function readAway(db: Db, caller: Caller, language: Language): Prom
 
 export const shown = { isUnshown: false, textDueAt: null }
 
-export async function markShown(
-  db: Db,
-  caller: Caller,
-  { fromId, upToId }: Pick<Away, 'fromId' | 'upToId'>,
-): Promise<void> {
+export async function markShown(db: Db, caller: Caller, what: Shown): Promise<void> {
+  const isMeant =
+    'asOf' in what
+      ? and(
+          isUnshownOf(db, caller.id),
+          eq(alerts.refId, what.transactionId),
+          lte(alerts.createdAt, new Date(what.asOf)),
+        )
+      : between(alerts.id, what.fromId, what.upToId)
   await db
     .update(alerts)
     .set(shown)
     .where(
       and(
         eq(alerts.userId, caller.id),
-        between(alerts.id, fromId, upToId),
+        isMeant,
         eq(alerts.isUnshown, true),
         isNotOwnSignIn(caller.sessionId),
       ),

@@ -28,14 +28,14 @@ export function block(
   deps: Deps,
   blockerId: string,
   blockedId: string,
-  removeMarks: RemoveBetween,
+  removals: RemoveBetween[],
 ): Promise<void> {
   return changePair(deps, blockerId, blockedId, async (pair) => {
     const { tx, now } = pair
     found(await findMemberId(tx, blockedId))
     await tx.insert(blocks).values({ blockerId, blockedId, createdAt: now }).onConflictDoNothing()
     await setRelation(pair, { isFollowing: false, followsYou: false })
-    await removeMarks(pair, blockerId, blockedId)
+    for (const remove of removals) await remove(pair, blockerId, blockedId)
     await announce(pair, true)
   })
 }

@@ -32,7 +32,7 @@ import { dismiss, type ReadPictures, readSuggestions, undoDismissal } from './su
 export async function registerPeople(
   api: Api,
   readPictures: ReadPictures,
-  removeMarks: RemoveBetween,
+  removals: RemoveBetween[],
 ): Promise<void> {
   const { deps, route, scheduler } = api
   const { db } = deps
@@ -119,7 +119,7 @@ export async function registerPeople(
 
   route(peopleRoutes.muted, ({ caller, query }) => readMuted(db, caller.id, query))
 
-  route(peopleRoutes.block, ({ caller, params }) => block(deps, caller.id, params.id, removeMarks))
+  route(peopleRoutes.block, ({ caller, params }) => block(deps, caller.id, params.id, removals))
 
   route(peopleRoutes.unblock, ({ caller, params }) => unblock(deps, caller.id, params.id))
 

@@ -1,11 +1,11 @@
 import { dayOf } from '@snp/contract'
 import { type Db, type QueuedTextRow, queuedTexts, type TextShare } from '@snp/db'
-import { eq, inArray, lte } from 'drizzle-orm'
+import { and, eq, inArray, lte } from 'drizzle-orm'
 import { day, minute, secondsAfter } from '../platform/clock'
 import type { Commit } from '../platform/commit'
 import type { Deps } from '../platform/deps'
 import { newId } from '../platform/random'
-import { sendText, type Text, type TextOutcome } from './send'
+import { sendText, type Text } from './send'
 
 export interface QueuedText extends Text {
   /** What `withdrawTexts` finds it by. */
@@ -59,28 +59,49 @@ async function leaseTexts({ db, clock }: Deps): Promise<QueuedTextRow[]> {
   return leased.sort((first, second) => first.id.localeCompare(second.id))
 }
 
-/** A text that the gateway does not take comes due again when its lease ends. */
-async function sendLeased(deps: Deps, row: QueuedTextRow): Promise<TextOutcome | 'expired'> {
+/** Missing a warning about a PIN reset or a change of number is worse than getting it twice. */
+function mayArriveTwice({ share }: QueuedTextRow): boolean {
+  return share === 'resets'
+}
+
+/** False if the text was withdrawn, or another node took it over, while it waited for its turn. */
+async function startSending({ db }: Deps, row: QueuedTextRow): Promise<boolean> {
+  const started = await db
+    .update(queuedTexts)
+    // It expires now, so that it is not sent again if this node dies before the gateway answers.
+    .set({ expiresAt: mayArriveTwice(row) ? row.expiresAt : new Date(0) })
+    .where(and(eq(queuedTexts.id, row.id), eq(queuedTexts.dueAt, row.dueAt)))
+    .returning({ id: queuedTexts.id })
+  return started.length > 0
+}
+
+/** False if the gateway did not take the text, which then comes due again when its lease ends. */
+async function sendLeased(deps: Deps, row: QueuedTextRow): Promise<boolean> {
   const { db, vault, clock } = deps
+  const { id, expiresAt, sealedContent } = row
   const now = clock.now()
-  const isThis = eq(queuedTexts.id, row.id)
-  const outcome =
-    row.expiresAt < now
-      ? 'expired'
-      : await sendText(deps, JSON.parse(vault.open(row.sealedContent)) as Text)
-  if (outcome === 'overBudget') {
-    const tomorrow = new Date(dayOf(secondsAfter(now, day)))
-    await db.update(queuedTexts).set({ dueAt: tomorrow }).where(isThis)
-  } else if (outcome !== 'failed') {
-    await db.delete(queuedTexts).where(isThis)
+  const isThis = eq(queuedTexts.id, id)
+  if (expiresAt >= now) {
+    if (!(await startSending(deps, row))) return true
+    const outcome = await sendText(deps, JSON.parse(vault.open(sealedContent)) as Text)
+    if (outcome === 'failed' || (outcome === 'unanswered' && mayArriveTwice(row))) {
+      await db.update(queuedTexts).set({ expiresAt }).where(isThis)
+      return false
+    }
+    if (outcome === 'overBudget') {
+      const tomorrow = new Date(dayOf(secondsAfter(now, day)))
+      await db.update(queuedTexts).set({ expiresAt, dueAt: tomorrow }).where(isThis)
+      return true
+    }
   }
-  return outcome
+  await db.delete(queuedTexts).where(isThis)
+  return true
 }
 
 export async function sendQueuedTexts(deps: Deps): Promise<void> {
   for (let due = await leaseTexts(deps); due.length > 0; due = await leaseTexts(deps)) {
-    const outcomes: string[] = []
-    for (const row of due) outcomes.push(await sendLeased(deps, row))
-    if (outcomes.includes('failed')) return
+    const taken: boolean[] = []
+    for (const row of due) taken.push(await sendLeased(deps, row))
+    if (taken.includes(false)) return
   }
 }

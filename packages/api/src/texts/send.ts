@@ -12,7 +12,8 @@ export interface Text {
   values?: Record<string, string | number | null>
 }
 
-export type TextOutcome = 'sent' | 'overBudget' | 'failed'
+/** An `unanswered` text may have gone, so it is paid for. A `failed` one certainly did not go. */
+export type TextOutcome = 'sent' | 'unanswered' | 'overBudget' | 'failed'
 
 export function writeOut(
   { service, publicUrl }: Pick<Deps, 'service' | 'publicUrl'>,
@@ -29,8 +30,7 @@ export async function sendText(deps: Deps, text: Text): Promise<TextOutcome> {
   const purse = { day: dayOf(deps.clock.now()), share: text.share }
   if (!(await spendBudget(deps, purse, parts))) return 'overBudget'
   try {
-    await deps.sms.send(text.phone, words)
-    return 'sent'
+    return await deps.sms.send(text.phone, words)
   } catch (error) {
     deps.log.warn({ err: error, share: text.share }, 'SMS not sent')
     await refundBudget(deps, purse, parts)

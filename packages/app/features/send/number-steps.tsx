@@ -50,7 +50,8 @@ function LookedUpSteps({
   const [{ payee, payoutKind }] = useState(lookup)
   const [choice, setChoice] = useState<{ holder?: Holder }>()
   const holder = choice?.holder
-  const returnTo: Routes['Send'] = { phone, note: entry?.note, via: holder && 'payout' }
+  const via = choice ? holder && 'payout' : initial?.via
+  const returnTo: Routes['Send'] = { phone, note: entry?.note, via }
   const bookName = useBookName(phone)
   useEffect(() => {
     if (payee) keepBookName(payee.id, bookName)

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native'
 import { isUnderWay, type Transaction } from '@snp/contract'
 import { Button, Column, Fact, IconButton, metrics, Notice, Text, usePalette } from '@snp/ui'
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
@@ -13,6 +14,7 @@ import { WaitingSendNotice } from '../../components/payment/waiting-send'
 import { iconOf, useDescription } from '../../components/transaction/describe'
 import { Hero } from '../../components/transaction/hero'
 import { transactionStrings } from '../../components/transaction/strings'
+import { useReceiptShown } from '../../data/away'
 import { useTransactionLoading } from '../../data/transactions'
 import { commonStrings } from '../../i18n/common'
 import { formatCount } from '../../i18n/format'
@@ -113,6 +115,7 @@ export function TransactionScreen({ route }: RouteProps<'Transaction'>): ReactNo
   const loading = useTransactionLoading(route.params.id)
   const shared = useRef<View>(null)
   const { data } = loading
+  useReceiptShown(useIsFocused() ? data : undefined)
   const isOpen = data !== undefined && isUnderWay(data)
   const title = data && titleOf(data)
   // Until the payment has loaded, nothing may suggest that it has ended.

@@ -119,6 +119,16 @@ export const moneyAlerts = {
     en: 'Your withdrawal of {amount} XOF was paid after all. Its refund comes out of your balance, and you owe any rest',
     fr: 'Votre retrait de {amount} XOF a finalement été versé. Son remboursement est repris sur votre solde, et tout reste est dû',
   },
+  'payout.completed': {
+    ...receipt,
+    en: 'The {amount} XOF you sent to a mobile money account has arrived',
+    fr: 'Les {amount} XOF envoyés sur un compte mobile money sont arrivés',
+  },
+  'payout.reversed': {
+    ...receipt,
+    en: 'Your payment to a mobile money account failed. {amount} XOF is back in your wallet',
+    fr: 'Votre envoi sur un compte mobile money a échoué. {amount} XOF sont de retour dans votre portefeuille',
+  },
   'recovery.completed': {
     ...receipt,
     en: '{amount} XOF was taken from your balance to repay what you owed',

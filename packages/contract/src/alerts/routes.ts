@@ -81,6 +81,10 @@ export const unreadSchema = z.object({ count: z.int() })
 /** The alerts from one id to another, both included. */
 const spanSchema = z.object({ fromId: idSchema, upToId: idSchema })
 
+/** Some alerts, or a payment's receipt as it stood at one time, which tells what its alerts do. */
+const shownSchema = z.union([spanSchema, z.object({ transactionId: idSchema, asOf: timeSchema })])
+export type Shown = z.infer<typeof shownSchema>
+
 const awaySchema = spanSchema.extend({
   /** What other members paid, with the latest few of them. */
   moneyIn: z.int(),
@@ -147,7 +151,7 @@ export const alertRoutes = {
     path: '/notifications/shown',
     summary: 'Say that some alerts were shown, so that no SMS follows them',
     access: 'session',
-    body: spanSchema,
+    body: shownSchema,
   }),
   settings: defineRoute({
     method: 'GET',

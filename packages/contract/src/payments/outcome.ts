@@ -54,6 +54,7 @@ export function outcomeOf(facts: PaymentFacts): Outcome {
 export type PaymentEvent =
   | Exclude<Outcome, `${Half}.${'returned' | 'partlyReturned'}` | 'unknown'>
   | 'send.accepted'
+  | `payout.${'completed' | 'reversed'}`
   | 'debt.reopened'
   | 'debt.cleared'
 
@@ -61,16 +62,20 @@ export type PaymentEvent =
 export function alertOf(
   before: PaymentFacts | null,
   after: PaymentFacts,
+  isToNumber = false,
 ): { event: PaymentEvent; amount: number } | null {
-  const { type, amount, debt } = after
+  const { type, status, amount, debt } = after
   const reversed = after.reversedAmount - (before?.reversedAmount ?? 0)
   if (isHalfOfSend(type) && reversed > 0 && reversed < amount) {
     return { event: `${type}.partlyReversed`, amount: reversed }
   }
-  if (type === 'send' && before?.status === 'pending' && after.status === 'completed') {
+  if (type === 'send' && before?.status === 'pending' && status === 'completed') {
     return { event: 'send.accepted', amount }
   }
-  if (before?.status !== after.status || (debt && !before.debt)) {
+  if (isToNumber && before?.status === 'processing' && status !== 'processing') {
+    return { event: status === 'completed' ? 'payout.completed' : 'payout.reversed', amount }
+  }
+  if (before?.status !== status || (debt && !before.debt)) {
     return { event: outcomeOf(after) as PaymentEvent, amount }
   }
   if (!before.debt) return null

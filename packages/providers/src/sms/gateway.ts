@@ -1,4 +1,4 @@
 export interface SmsGateway {
-  /** Rejects unless the gateway accepted the message. */
-  send(phone: string, text: string): Promise<void>
+  /** Rejects only if the message certainly did not go. One that is `unanswered` may have gone. */
+  send(phone: string, text: string): Promise<'sent' | 'unanswered'>
 }

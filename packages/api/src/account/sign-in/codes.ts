@@ -39,7 +39,7 @@ export async function sendCode(
   const share = await chooseShare(deps, subject)
   const wording = codeTexts[purpose]
   const outcome = await sendText(deps, { phone, share, language, wording, values: { code } })
-  if (outcome !== 'sent') {
+  if (outcome === 'overBudget' || outcome === 'failed') {
     // Give the try back, so that an outage cannot lock the number out. No code was stored to be
     // guessed.
     await countForNumber(deps, subject, -1)

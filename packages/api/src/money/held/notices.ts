@@ -1,10 +1,10 @@
 import { heldLimits, type Wording } from '@snp/contract'
-import { alerts, users } from '@snp/db'
-import { and, eq, sql } from 'drizzle-orm'
+import { alerts, heldPayments, users } from '@snp/db'
+import { and, eq, gt, inArray, sql } from 'drizzle-orm'
 import { raiseAlert, tellAlertsChanged } from '../../alerts/raise'
 import { isBlockedEitherWay } from '../../members/visibility'
 import { day, secondsAfter } from '../../platform/clock'
-import { tell } from '../../platform/commit'
+import { type Commit, tell } from '../../platform/commit'
 import { found } from '../../platform/refusal'
 import { queueText, withdrawTexts } from '../../texts/queue'
 import type { Books } from '../ledger/books'
@@ -13,6 +13,8 @@ import { type Held, hasProvedNumber, updateJob } from './read'
 
 /** Limits on texts to one number about unaccepted money. Two a day lets a sender correct an amount. */
 const maxTexts = { fromSenderPerDay: 2, fromSenderPerMonth: 6, perDay: 6 }
+/** Accepted payments included, so that two members cannot empty the share by paying each other. */
+const maxTextsPerDayInAll = 10
 const monthDays = 30
 
 /** They leave out the sender's name, or a fraudster could write his own message in it. */
@@ -31,14 +33,17 @@ async function mayText({ tx, now }: Books, { job }: Held): Promise<boolean> {
   const ago = (days: number): string => secondsAfter(now, -days * day).toISOString()
   // Lock the number itself, since two senders who pay it lock different wallets.
   await tx.rows(sql`select pg_advisory_xact_lock(hashtextextended(${job.phoneDigest}, 0))`)
-  const texts = await tx.rows<{ isSenders: boolean; isRecent: boolean }>(
-    sql`select sender_id = ${job.senderId} as "isSenders", sent_at > ${ago(1)} as "isRecent"
+  const all = await tx.rows<Record<'isSenders' | 'isRecent' | 'isAccepted', boolean>>(
+    sql`select sender_id = ${job.senderId} as "isSenders", sent_at > ${ago(1)} as "isRecent",
+          accepted_at is not null as "isAccepted"
         from held_payments, unnest(array[announced_at, reminded_at]) as sent_at
-        where phone_digest = ${job.phoneDigest} and accepted_at is null
+        where phone_digest = ${job.phoneDigest}
           and created_at > ${ago(monthDays + heldLimits.waitDays)} and sent_at > ${ago(monthDays)}`,
   )
+  const texts = all.filter(({ isAccepted }) => !isAccepted)
   const recent = texts.filter(({ isRecent }) => isRecent)
   return (
+    all.filter(({ isRecent }) => isRecent).length < maxTextsPerDayInAll &&
     recent.length < maxTexts.perDay &&
     recent.filter(({ isSenders }) => isSenders).length < maxTexts.fromSenderPerDay &&
     texts.filter(({ isSenders }) => isSenders).length < maxTexts.fromSenderPerMonth
@@ -114,4 +119,24 @@ export async function giveNotice(
   })
   await updateJob(tx, held, { alertedId: member.id })
   tell(books, member.id, { type: 'claims.changed' })
+}
+
+/** For a block. A text can wait for hours, when the gateway is down or the day's budget is spent. */
+export async function withdrawTextsBetween(
+  { tx, now }: Commit,
+  one: string,
+  other: string,
+): Promise<void> {
+  const { transactionId, senderId, alertedId, createdAt } = heldPayments
+  const between = await tx
+    .select({ id: transactionId })
+    .from(heldPayments)
+    .where(
+      and(
+        inArray(senderId, [one, other]),
+        inArray(alertedId, [one, other]),
+        gt(createdAt, secondsAfter(now, -heldLimits.waitDays * day)),
+      ),
+    )
+  for (const { id } of between) await withdrawTexts(tx, id)
 }

@@ -187,7 +187,7 @@ function post(books: Books, before: TransactionRow | null, row: TransactionRow):
   const previous = walletOf(books, row.userId)
   const wallet = applyToWallet(previous, before, row, now)
   const delta = wallet.balance - previous.balance
-  const alert = alertOf(before, row)
+  const alert = alertOf(before, row, row.sealedPayee !== null)
 
   if (row.status === 'completed' && before?.status !== 'completed') row.completedAt = now
   if (delta !== 0) row.balanceAfter = wallet.balance
