@@ -2,7 +2,7 @@ import { defineConfig } from 'vitest/config'
 
 const serverTests = ['packages/api/test/**/*.test.ts', 'apps/server/test/**/*.test.ts']
 
-/** These race nothing and touch no code that differs by driver, so one database is enough. */
+/** These tests have no races and no driver-specific code, so they skip real PostgreSQL. */
 const embeddedOnly = [
   'access-walk',
   'blocks',

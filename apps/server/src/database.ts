@@ -15,7 +15,7 @@ function lockDirectory(dataDir: string): void {
   }
 }
 
-/** Asks once at the start, so that a wrong host, password, name or certificate is said in a line. */
+/** Connects at start-up, so that a wrong host, password or certificate gets a one-line message. */
 export async function reachPostgres(
   ...args: Parameters<typeof connectPostgres>
 ): Promise<Database> {

@@ -20,7 +20,10 @@ export async function serveWebBuilds({ app, consoleApp }: Api): Promise<void> {
   if (consoleApp !== app) consoleApp.get('/', hidden, (_, reply) => reply.redirect('/console/'))
 }
 
-/** Every phone reconnects at once after a restart, and Node's default holds only 511 of them. */
+/**
+ * Every phone reconnects at once after a restart, and Node's default queue holds only 511
+ * connections.
+ */
 export const backlog = 65_535
 
 interface Where {

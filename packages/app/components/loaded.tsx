@@ -8,7 +8,7 @@ import { commonStrings } from '../i18n/common'
 import { useStrings } from '../i18n/strings'
 import { isOutage, isRefusedWith, isUnreachable, messageOf } from '../services/http'
 
-/** A mistyped link is refused as a bad request, which to the member is the same as not found. */
+/** A mistyped link gets a 400, which the app shows in the same way as a 404. */
 export function hasGone({ isGone, error }: Loading<unknown>): boolean {
   return isGone || isRefusedWith(error, 'not_found') || isRefusedWith(error, 'invalid_request')
 }
@@ -34,7 +34,7 @@ interface LoadedProps<Data> {
   children(data: Data): ReactNode
 }
 
-/** The data, or its skeleton, or why it failed. Saved data outranks a failed refresh. */
+/** Shows the data, its skeleton, or its error. Saved data is still shown when a refresh fails. */
 export function Loaded<Data>({
   of,
   skeleton = <RowsSkeleton />,

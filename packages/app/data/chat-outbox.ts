@@ -59,7 +59,7 @@ export interface Outgoing {
   /** The post that it shares, or the story that it answers. */
   postId?: string
   postKind?: PostKind
-  /** Its place in the conversation, should it fail. */
+  /** Where it is shown in the conversation if it fails. */
   placedAt: string
   /** Its frame went out and was not refused, so the server may have it. */
   mayHaveArrived?: boolean
@@ -152,7 +152,7 @@ export function removeOutgoing(id: string): void {
   if (removed.file) void dropKeptFile(removed.file.keptId)
 }
 
-/** The server has these, whatever the outbox believed. */
+/** Removes messages from the outbox once the server is known to have them. */
 export function settleOutgoing(stored: Message[]): void {
   for (const { id } of stored) removeOutgoing(id)
 }

@@ -28,7 +28,7 @@ function isMe(id: string): boolean {
 /** What each frame does to the data. A frame of an unknown type does nothing. */
 const handlers: Handlers = {
   ready() {
-    // Whatever happened while the socket was down went unheard.
+    // Events were missed while the socket was down, so everything is read again.
     watchAgain()
     void markAllStale()
   },

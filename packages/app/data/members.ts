@@ -6,13 +6,13 @@ import { useWatch } from './core/watch'
 
 const members = tableNamed<Person>('members')
 
-/** For a reply that names a member whether or not she can be seen, as a receipt does. */
+/** Stores a member's name without marking her as visible. A receipt names even a member who blocked. */
 export function acceptName({ id, handle, displayName, avatarUrl, version }: Person): string {
   members.accept({ id, handle, displayName, avatarUrl, version })
   return id
 }
 
-/** For a reply that would have left her out if she could not be seen. */
+/** Stores a member and marks her as visible. Use it for replies that leave hidden members out. */
 export function acceptMember(person: Person): Entry {
   markPresent(person)
   return { id: acceptName(person), needs: [person.id] }

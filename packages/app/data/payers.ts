@@ -6,7 +6,7 @@ import { useRead } from './core/reads'
 import { acceptMember } from './members'
 import { useRelation } from './relations'
 
-/** Under `payees`, which every payment marks stale. */
+/** Kept under the `payees` key, so that every payment marks it as stale. */
 const payersKey = ['payees', 'payers']
 
 export function useRecentPayers(): List<Entry> {

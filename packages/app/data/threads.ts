@@ -29,8 +29,8 @@ function threadKeyOf(peerId: string): string[] {
 }
 
 /**
- * Merging never goes backwards, so replies and frames may come in any order. What lies beyond a
- * gap is dropped, and is fetched again by scrolling: no missed message can hide between two others.
+ * Replies and frames may come in any order. Messages older than a gap in `seq` are dropped and
+ * fetched again on scroll, so the thread never shows two messages with a missing one between.
  */
 function merge(peerId: string, arrived: Partial<Thread>): Thread {
   const kept = queryClient.getQueryData<Thread>(threadKeyOf(peerId)) ?? noThread

@@ -1,7 +1,10 @@
 import { useSyncExternalStore } from 'react'
 import { AppState } from 'react-native'
 
-/** A socket can outlive a switch to another app, and what it brings then is seen by nobody. */
+/**
+ * Whether the app is on screen. Its socket can stay open in the background, where nobody sees
+ * alerts.
+ */
 export function isInFront(): boolean {
   return AppState.currentState !== 'background'
 }

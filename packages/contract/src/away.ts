@@ -5,7 +5,7 @@ import { moodOfAlert } from './payments/describe'
 export const textAfterSeconds = 60
 export const maxNamedPayers = 2
 
-/** A change of money or security. A request is only a message, and a payment's start is no news. */
+/** Whether an alert goes by SMS if no app shows it. Requests and the start of a payment do not. */
 export function mustBeShown(event: string): boolean {
   const { kind } = definitionOf(event)
   if (kind !== 'txn') return kind === 'security'

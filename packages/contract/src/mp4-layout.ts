@@ -104,7 +104,10 @@ async function readTracks(read: ReadBytes, movie: Box): Promise<Omit<Mp4Layout, 
   return { hasSound, edits }
 }
 
-/** What an MP4 says of itself, and neither the server's demuxer nor the phone's encoder heeds. */
+/**
+ * Reads an MP4's trimming and truncation, which the server's demuxer and the phone's encoder both
+ * ignore.
+ */
 export async function readMp4Layout(read: ReadBytes, size: number): Promise<Mp4Layout> {
   const boxes = await boxesIn(read, { type: 'file', start: 0, end: size })
   const movie = boxes.find(({ type }) => type === 'moov')

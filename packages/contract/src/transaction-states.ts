@@ -29,7 +29,7 @@ export interface StateRule {
   opposite?: OppositeAccount
   /** Whose answer ends the wait. Meanwhile the amount keeps its room under the balance cap. */
   awaits?: 'provider' | 'recipient'
-  /** Both count toward the limit of the day it was made, and only `spent` is that day's spending. */
+  /** `spent` and `leaving` both count toward the daily limit. Only `spent` counts as spending. */
   countsAs?: 'spent' | 'leaving'
 }
 

@@ -85,7 +85,7 @@ function renderDevices(devices: AccountFile['devices']): ReactNode {
   )
 }
 
-/** Left out when it has nothing to list. */
+/** A section of the page, which is left out when it has nothing to list. */
 function Part<Item>(props: {
   title: string
   of: Item[]

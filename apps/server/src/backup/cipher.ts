@@ -10,7 +10,7 @@ function toWeb(bytes: Readable): ReadableStream<Uint8Array> {
   return Readable.toWeb(bytes) as ReadableStream<Uint8Array>
 }
 
-/** The age format. Each file has a key of its own, which the service's keys seal. */
+/** Encrypts backups in the age format. Each file has its own key, sealed with the service's keys. */
 export function createCipher(keys: Keys): { encrypt: Convert; decrypt: Convert } {
   const vault = createVault(keys)
   const encrypter = new Encrypter()

@@ -35,7 +35,7 @@ async function runTool(
   if (code !== 0) throw startupProblem(complaint.trim())
 }
 
-/** The dump is a stream, so it never lies on a disk in the clear. */
+/** The dump is streamed, so it is never on disk unencrypted. */
 export function dumpDatabase(url: string, save: (dump: Readable) => Promise<void>): Promise<void> {
   return runTool(['pg_dump', '--format=custom'], url, ({ stdout }) => save(stdout))
 }

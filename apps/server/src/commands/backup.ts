@@ -47,7 +47,7 @@ async function runBackup(folder: string, flags: { keys: string; dataDir: string 
   await dumpDatabase(settings.DATABASE_URL, async (dump) =>
     pipeline(await encrypt(dump), createWriteStream(dumpIn(folder), { flush: true })),
   )
-  // After the dump, so that every file it names is copied, unless deleted meanwhile.
+  // Copy media after the dump, so that every file named in the dump is included.
   const copy = createDiskStore(folder)
   const store = await openStore(settings.S3, flags.dataDir)
   const { files, missing } = await copyMedia(db, store, copy, encrypt)

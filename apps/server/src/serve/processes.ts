@@ -47,7 +47,7 @@ export function prepareExtras({ app, deps: { live, log } }: Api, count: number):
   function forkOne(): void {
     const child = fork(process.argv[1] ?? '', process.argv.slice(2), {
       env: { ...process.env, [extraMark]: '1' },
-      // Out of the terminal's group, so that Ctrl-C reaches it once, through this process.
+      // Detached, so that Ctrl-C reaches the child only once, through this process.
       detached: true,
     })
     let isReady = false

@@ -8,7 +8,7 @@ import { wholeNumberSchema } from './numbers'
 const proxySchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()])
 
 const loopbackHosts = ['127.0.0.1', '::1', 'localhost']
-/** Far enough that nodes on neighbouring ports do not meet each other's consoles. */
+/** Large enough that nodes on neighbouring ports do not clash with each other's consoles. */
 const consolePortOffset = 1_000
 
 export const transportSettings = {

@@ -130,8 +130,8 @@ async function isUnderInquiry({ db }: Deps, userId: string): Promise<boolean> {
 }
 
 /**
- * When the pass after this one is due: an hour on, for requests that were in flight at the deletion,
- * and at the end of the period. An inquiry puts that last pass off day by day.
+ * When to erase again: after an hour, to catch requests that were in flight at the deletion, and
+ * once more when the record's period ends. An open report or dispute delays that last pass.
  */
 async function nextPassAt(deps: Deps, userId: string, deletedAt: Date): Promise<Date | undefined> {
   const now = deps.clock.now()

@@ -10,8 +10,8 @@ import { waitSeconds } from './pin-reset'
 const secondsToChoosePin = 7 * day
 
 /**
- * Support's reset. No PIN works and nobody is signed in until whoever holds the number has chosen
- * a new one, and its 24 hours have passed.
+ * Support's reset. It ends every session and voids the PIN. Whoever holds the number then chooses a
+ * new PIN, which works after 24 hours.
  */
 export async function voidPin(books: Books, userId: string): Promise<void> {
   const { now, vault } = books
@@ -45,8 +45,8 @@ export async function dropMembersChanges(books: Books, userId: string): Promise<
 }
 
 /**
- * Support's change of number, or with null its detachment. It is at once, so that whoever holds the
- * old number cannot cancel it, and the day's hold on outgoing money comes after it.
+ * Support's change of number, or with null its removal. It takes effect at once, so that whoever
+ * holds the old number cannot cancel it. Outgoing money is then held for a day.
  */
 export async function reassignNumber(
   books: Books,

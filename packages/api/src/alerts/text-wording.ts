@@ -17,7 +17,7 @@ function describe({ row, actor }: UnshownAlert, language: Language): string {
   return say(definitionOf(row.event), language, { name, amount: row.amount })
 }
 
-/** Folds any number of alerts into a few sentences, with no balance, note or display name. */
+/** Sums up any number of alerts in a few sentences, with no balance, note or display name. */
 export function foldAlerts(all: UnshownAlert[], language: Language): string {
   const unshown = withoutOutdated(all)
   const { payments, total } = paymentsIn(unshown)

@@ -37,7 +37,7 @@ async function spendMemberQuota(deps: Deps, { tx }: Commit, userId: string): Pro
 function textNextMember(deps: Deps): Promise<boolean> {
   return inCommit(deps, async (commit) => {
     const { tx, now } = commit
-    // One node folds at a time, or two could each text half of a burst.
+    // One node at a time, or two nodes could each text half of a member's alerts.
     const [turn] = await tx.rows<{ isMine: boolean }>(
       sql`select pg_try_advisory_xact_lock(hashtext('alert-texts')) as "isMine"`,
     )

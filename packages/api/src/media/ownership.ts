@@ -15,7 +15,7 @@ export interface Attachment {
   altTexts?: string[]
 }
 
-/** A `purgeAt` that is always due. Nothing that has it can be attached or served again. */
+/** A `purgeAt` in the distant past. Media that has it can never be attached or served again. */
 export const released = new Date(0)
 
 /**

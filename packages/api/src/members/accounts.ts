@@ -28,7 +28,7 @@ export async function openAccount(
 export const isBare = sql`(${users.handle} is null and exists (select from ${wallets}
   where ${wallets.userId} = ${users.id} and ${wallets.pinHash} is null and ${wallets.balance} = 0))`
 
-/** A code alone may be a stranger's, so call it only for a session that is or becomes confirmed. */
+/** Call it only for a confirmed session, since an SMS code alone may be in a stranger's hands. */
 export async function noteNumberProved(tx: Db, userId: string, provedAt: Date): Promise<void> {
   const isNewer = sql`coalesce(${users.phoneProvedAt}, 'epoch') < ${provedAt.toISOString()}`
   await tx

@@ -42,7 +42,7 @@ export function hashToken(token: string): string {
   return createHash('sha256').update(token).digest('base64url')
 }
 
-/** No request waits for this, and it waits for no lock. */
+/** Records that the session was used. No request waits for it, and it skips a row that is locked. */
 function noteUse({ db, clock, log }: Deps, ids: string[]): void {
   const free = db
     .select({ id: sessions.id })

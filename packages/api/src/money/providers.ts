@@ -33,7 +33,7 @@ export async function askProvider<Answer>(
   try {
     return await pTimeout(call(), { milliseconds: maxCallSeconds * 1000 })
   } catch (error) {
-    // The name alone: an HTTP client's error carries the request, with its keys and numbers.
+    // Log only the error's name, since an HTTP client's error holds the request's keys and numbers.
     const cause = error instanceof Error ? error.name : 'Error'
     log.warn({ cause }, 'provider call failed')
     return { state: 'unknown', cause }

@@ -20,7 +20,10 @@ async function announce(pair: Pair, isBlocked: boolean): Promise<void> {
   tellWatchers(pair, callerId, [otherId])
 }
 
-/** Removes what a higher domain holds between two members. */
+/**
+ * Passed in by `posts`, which this folder may not import: removes the two members' likes and
+ * comments.
+ */
 export type RemoveBetween = (commit: Commit, one: string, other: string) => Promise<void>
 
 /** Also works on a member who blocked first, so that this block stays if they lift theirs. */

@@ -11,7 +11,10 @@ import {
 import { and, eq, isNull, or, sql } from 'drizzle-orm'
 import { lockMembers } from '../members/lookups'
 
-/** Members locked at a time, so that a star's departure holds nobody up for long. */
+/**
+ * Members are locked this many at a time, so that deleting a popular account blocks nobody for
+ * long.
+ */
 const batchSize = 500
 
 /** Ends the member's follows with some others, and says whether there were any. */

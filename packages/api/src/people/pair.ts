@@ -20,7 +20,10 @@ export interface Pair extends Commit {
   isVisible: boolean
 }
 
-/** Taking something back succeeds with an id that is nobody's, as it does with a hidden member. */
+/**
+ * Undoing a follow or block of an unknown id succeeds, so that it looks the same as for a hidden
+ * member.
+ */
 const withNobody: RelationNews = {
   isFollowing: false,
   followsYou: false,

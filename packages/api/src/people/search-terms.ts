@@ -2,7 +2,7 @@ import { foldText, toTerm, wordsOf } from '@snp/contract'
 import type { Db } from '@snp/db'
 import { and, type SQL, sql } from 'drizzle-orm'
 
-/** A shorter text is one typo away from too many names. */
+/** A shorter search gets no typo matching, since it would match too many names. */
 const minTypoLength = 4
 const maxTypoLength = 24
 /**

@@ -19,7 +19,7 @@ export interface Operator {
   tokenHash: string
 }
 
-/** Who is looking, and when: a story ends by the clock alone, with no job to wait for. */
+/** Who is looking, and at what time. The time decides whether a story has ended. */
 export interface Viewer {
   id: string
   now: Date

@@ -1,7 +1,10 @@
 import type { FastifyInstance } from 'fastify'
 import { type DestinationStream, type Level, type Logger, pino } from 'pino'
 
-/** Libraries put values in quotes, so a message ends at its first. Addresses, tokens and long numbers go wherever they stand. */
+/**
+ * Libraries quote values in errors, so a message is cut at its first quote. Addresses, tokens and
+ * long numbers are masked anywhere.
+ */
 const sensitiveText = /["'].*|\w+:\/\/\S+|\?\S+|[\w-]{32,}|\+?\d[\d ]{4,}\d/g
 const safeErrorFields = ['code', 'constraint', 'table', 'column', 'syscall', 'refusal']
 const maxCauses = 3

@@ -5,7 +5,10 @@ import type { Deps } from './deps'
 
 export interface Job {
   name: string
-  /** One node runs it this often. Without it, every node runs it each tick: it leases its rows. */
+  /**
+   * With this, one node runs the job this often. Without it, every node runs it at each tick, so it
+   * must lease its rows.
+   */
   everySeconds?: number
   run(): Promise<unknown>
 }

@@ -7,8 +7,8 @@ const batchSize = 200
 const batchesPerTick = 10
 
 /**
- * Makes searchable what a migration left in the backlog. The first turn comes before the server
- * answers, so a small network is whole at once; a job does the rest, newest first.
+ * Indexes for search what a migration left in the backlog. The first batches run before the server
+ * answers, which is enough for a small network. A job does the rest, newest first.
  */
 export async function workOffBacklog(
   { deps: { db }, scheduler }: Api,

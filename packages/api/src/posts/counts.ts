@@ -2,7 +2,7 @@ import { comments, likes, posts, users } from '@snp/db'
 import { type SQL, type SQLWrapper, sql } from 'drizzle-orm'
 import { type Commit, tellWatchers } from '../platform/commit'
 
-/** A post's stored counts leave out suspended members, whose likes and comments no list shows. */
+/** A post's stored counts leave out suspended members, since lists hide their likes and comments. */
 export function isCounted(memberId: string | SQLWrapper): SQL<boolean> {
   return sql`(select status <> 'suspended' from ${users} marker where marker.id = ${memberId})`
 }

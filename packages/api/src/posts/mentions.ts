@@ -42,7 +42,10 @@ export function idsIn(mentioned: Mentioned | null): string[] {
   return Object.values(mentioned ?? {})
 }
 
-/** Each member gets the first of these that is for her, and only if she may see the post. */
+/**
+ * Each member gets only the first of these alerts that is for her, and only if she may see the
+ * post.
+ */
 export async function alertReaders(commit: Commit, alerts: NewAlert[]): Promise<void> {
   const firsts = alerts.filter(
     (alert) => alert === alerts.find(({ userId }) => userId === alert.userId),

@@ -14,7 +14,7 @@ import { found } from '../platform/refusal'
 import { listBookings, proposeBooking } from './bookings'
 import { logAction, penOf } from './log'
 
-/** An archive counts only while its last try worked. */
+/** A log archive counts only if its last attempt succeeded. */
 async function hasArchiveOrStandby(db: Db): Promise<boolean> {
   const signs = await db.rows(sql`
     select 1 from pg_stat_replication

@@ -6,7 +6,10 @@ import { hour, secondsAfter } from '../platform/clock'
 import type { Commit } from '../platform/commit'
 import type { Deps } from '../platform/deps'
 
-/** Where and when a line is written. A commit is one, so an action and its line commit together. */
+/**
+ * The transaction and time of a log line. Pass the action's own `Commit`, so that both commit
+ * together.
+ */
 export type Pen = Pick<Commit, 'tx' | 'now' | 'vault'>
 
 export function penOf({ clock, vault }: Pick<Deps, 'clock' | 'vault'>, tx: Db): Pen {
@@ -26,7 +29,7 @@ export async function logAction(
     .values({ id: uuid(), operatorId, action, targetId, sealedReason, createdAt: now })
 }
 
-/** Payments and accounts are private, so a look is logged too: once an hour, as the console keeps asking. */
+/** Viewing a payment or an account is logged too, but only once an hour, since the console polls. */
 export async function logView(
   deps: Deps,
   operatorId: string,

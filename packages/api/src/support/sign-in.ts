@@ -49,7 +49,7 @@ export async function signInOperator(
     .select()
     .from(operators)
     .where(and(eq(operators.name, name), isNull(operators.disabledAt)))
-  // An unknown name costs one hash too, so that timing does not tell the names.
+  // Hash a password for an unknown name too, so that timing does not reveal which names exist.
   const isRight = operator ? await verify(operator.passwordHash, password) : !(await hash(password))
   if (!operator || !isRight) throw refuse('wrong_sign_in')
   await spendCode(deps, operator, code)

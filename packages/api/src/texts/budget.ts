@@ -5,7 +5,7 @@ import type { Deps } from '../platform/deps'
 
 type Counts = Pick<typeof textCounts.$inferSelect, 'sent' | 'overBudget' | 'failed'>
 
-/** One share on one day. */
+/** One share of the SMS budget, on one day. */
 export interface Purse {
   day: string
   share: TextShare

@@ -22,7 +22,7 @@ export function hasCautions(cautions?: Cautions): boolean {
   return order.some((name) => cautions?.[name])
 }
 
-/** Signs that someone may be posing. Being new is no alarm by itself. */
+/** Warns that a payee may be posing as someone else. A new account alone is not shown as a danger. */
 export function CautionNotice({ of: cautions }: { of?: Cautions }): ReactNode {
   const t = useStrings(strings)
   if (!cautions || !hasCautions(cautions)) return null

@@ -14,14 +14,14 @@ export type Span = { start: number; text: string } & (
   | ({ kind: 'link' } & WebLink)
 )
 
-/** Few endings count without "https://", or "merci.je" and "bon.et" would be links. */
+/** Only common domain endings count without "https://", or "merci.je" would become a link. */
 const usualEndings = 'com net org info me ly io app shop africa fr ci sn bj bf ml ne tg gw'.split(
   ' ',
 )
 
 let linkFinder: LinkifyIt | undefined
 
-/** Only a host in plain letters leads anywhere, since any other can be drawn to look like a bank's. */
+/** Only hosts in plain ASCII become links, since look-alike letters could imitate a bank's address. */
 const plainAddress = /^(https?:\/\/)?([a-z0-9.-]+)(:\d+)?([/?#].*)?$/i
 
 function findLinks(text: string): Span[] {

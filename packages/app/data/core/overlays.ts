@@ -10,7 +10,7 @@ export interface Entry {
   needs: string[]
 }
 
-/** Past this many, reading the list is as cheap as keeping them. */
+/** Past this many added rows, the list is read again instead. */
 const maxPerList = 20
 
 /** By the hash of a list's key, newest first. */

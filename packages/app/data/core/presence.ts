@@ -14,8 +14,8 @@ export function heldVersionOf(id: string): number {
 }
 
 /**
- * Marks a thing as deleted, blocked or hidden. The server gives no version with that, so the marker
- * sits just above the one that was held when it was asked: only a newer copy brings the thing back.
+ * Marks a thing as deleted, blocked or hidden. The server gives no version for that, so the marker
+ * gets one just above the version held when we asked. Only a newer copy brings the thing back.
  */
 export function markGone(id: string, heldVersion = heldVersionOf(id)): void {
   presence.accept({ id, version: heldVersion + 0.5, isGone: true })

@@ -26,7 +26,7 @@ import { alertStrings } from './strings'
 
 const filterIcons = { money: Wallet, social: Users }
 
-/** Requests outlive their alerts, and come even when alerts of followers are off. */
+/** Shown apart from the alerts, since a follow request can outlast its alert or have none. */
 function WaitingRequests(): ReactNode {
   const t = useStrings(peopleStrings)
   const { items, more } = useFollowRequests()

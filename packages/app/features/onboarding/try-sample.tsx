@@ -13,7 +13,7 @@ const strings = defineStrings('try-sample', {
   entered: { en: 'You are {name}. Your PIN is {pin}', fr: 'Vous êtes {name}. Code PIN : {pin}' },
 })
 
-/** Only once, so that a visitor who signs out of a framed phone can sign up on it. */
+/** Used only once, so that a visitor can sign out of a demo phone and sign up on it. */
 let waitingSampleId = demoFrame?.sampleId
 
 export function TrySample(): ReactNode {

@@ -23,7 +23,7 @@ import { serverNow } from '../../stores/server'
 import { confirmRepeat, ReviewTotals } from './review-totals'
 import { sendStrings } from './strings'
 
-/** A mobile money account, as its operator has named it. */
+/** A mobile money account, with the holder's name that its operator gave. */
 export interface Holder {
   lookupId: string
   holderName: string

@@ -46,7 +46,7 @@ function LookedUpSteps({
   renderMember,
 }: NumberStepsProps & { lookup: NumberLookup }): ReactNode {
   const t = useStrings(sendStrings)
-  // The first answer stands: a later one must not change the kind of payment that was reviewed.
+  // Keep the first look-up, so that a later one cannot change the kind of payment after its review.
   const [{ payee, payoutKind }] = useState(lookup)
   const [choice, setChoice] = useState<{ holder?: Holder }>()
   const holder = choice?.holder

@@ -11,7 +11,7 @@ import { call, isDefiniteRefusal } from '../../services/http'
 import { showDone } from '../../services/toasts'
 import { settingsStrings } from './strings'
 
-/** The current PIN comes last, so that a slip in it costs four taps and not twelve. */
+/** The current PIN is asked last, so that mistyping it does not mean typing the new one again. */
 export function ChangePinScreen(): ReactNode {
   const t = useStrings(settingsStrings)
   const [newPin, setNewPin] = useState<string | null>(null)

@@ -33,7 +33,8 @@ export async function createUpload(
 export async function sendPart(id: string, part: Omit<Transfer, 'url' | 'headers'>): Promise<void> {
   const stopper = new AbortController()
   const stop = (): void => stopper.abort()
-  // Ticks, not a deadline: timers stand still in the background, and all fall due on return.
+  // Count ticks and not elapsed time: timers pause in the background, and a deadline would fire on
+  // return.
   let silentTicks = 0
   const watchdog = setInterval(() => ++silentTicks > stall.ticks && stop(), stall.tickMs)
   part.signal.addEventListener('abort', stop)

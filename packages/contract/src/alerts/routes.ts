@@ -63,12 +63,12 @@ export function describeAlert(
     : say(definitionOf(event), language, { name, amount })
 }
 
-/** Alerts about a member's money and account. Neither a setting nor a block hides them. */
+/** Alerts about money and security, which neither a setting nor a block can hide. */
 export function isAlwaysOn(kind: Alert['kind']): boolean {
   return kind === 'txn' || kind === 'security'
 }
 
-/** Records of money moved outlast a block. A request or a claim has moved none, and goes with it. */
+/** Alerts about money that moved stay after a block. Those about a request or a claim are hidden. */
 export function outlastsBlock({ kind, event }: Pick<Alert, 'kind' | 'event'>): boolean {
   return isAlwaysOn(kind) && !/^(request|claim)\./.test(event)
 }

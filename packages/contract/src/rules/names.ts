@@ -17,7 +17,7 @@ export function cleanName(name: string): string {
 
 const letterOfDigit: Record<string, string> = { 0: 'o', 1: 'i', 3: 'e', 4: 'a', 5: 's', 7: 't' }
 
-/** Words as the eye takes them: Cyrillic "а" is "a", "l" is "I", and "rn" is "m". */
+/** Replaces letters that look alike with one form: Cyrillic "а" and "a", "l" and "I", "rn" and "m". */
 function shapesOf(text: string): string[] {
   const plain = foldText(toLatin(cleanName(text).replace(/^l['’]/i, '')))
   return (
@@ -116,7 +116,7 @@ const figure = new RegExp(
   'giu',
 )
 
-/** For a sentence about money, where the only figure must be the real one. */
+/** Removes amounts from a name, so that "Awa sent 50,000" as a name cannot fake a payment alert. */
 export function withoutFigures(name: string): string {
   return name.replace(figure, '…')
 }

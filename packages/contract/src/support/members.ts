@@ -8,7 +8,7 @@ import { caseLineSchema, proposalSchema } from './cases'
 import { memberFileSchema, reportFileSchema } from './moderation'
 import { logEntrySchema, reasonBody } from './operators'
 
-/** Each hands an account, or a deleted member's records, to someone. So each takes two operators. */
+/** Each gives someone an account or a deleted member's records, so each takes two operators. */
 const accountActionSchema = z.enum(['reset_pin', 'change_number', 'detach_number', 'unseal'])
 export type AccountAction = z.infer<typeof accountActionSchema>
 

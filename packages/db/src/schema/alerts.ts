@@ -23,7 +23,7 @@ export const alerts = pgTable(
     refId: uuid().notNull(),
     actorId: uuid(),
     amount: integer(),
-    /** The comment whose words the alert shows. */
+    /** The comment that the alert quotes. */
     commentId: uuid(),
     /** Alerts with the same key are raised once. */
     onceKey: text(),

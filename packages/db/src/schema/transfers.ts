@@ -33,7 +33,10 @@ export const transfers = pgTable(
     endedAt: time(),
     /** The day that its operator's statement gave it. */
     statementDay: date(),
-    /** It had no verdict in a restored database, so it may have been sent since: it is only asked about. */
+    /**
+     * It was open when the backup was taken, so it may have been sent since. It is polled, never
+     * resent.
+     */
     isRestored: boolean().notNull().default(false),
     /** Its sum on the suspense account: above zero we hold money, below zero we are short. */
     suspense: integer().notNull().default(0),

@@ -29,7 +29,7 @@ const statusSchema = z.object({
   currency: codeSchema.optional(),
   externalId: codeSchema.optional(),
   financialTransactionId: optionalCodeSchema,
-  // The specification has an object here, and production a string.
+  // MTN's specification has an object here, but its live service sends a string.
   reason: z
     .preprocess((reason) => fieldOf(reason, 'code') ?? reason, optionalCodeSchema)
     .optional(),

@@ -55,7 +55,7 @@ const statusSchema = detailsSchema.extend({
 const notificationSchema = z.object({ transactionData: z.object({ transactionId: z.string() }) })
 const problemSchema = z.object({ description: z.string() })
 
-/** Orange explains a failure in words alone. They choose what is said, never whether money moved. */
+/** Orange explains a failure only in words. They choose our message, never whether money moved. */
 function reasonIn(words: string, otherwise: FailureReason): FailureReason {
   if (/account is unknown/i.test(words)) return 'account_unavailable'
   if (/insuffi/i.test(words)) return 'low_funds'

@@ -26,7 +26,7 @@ export function isPageOver({ ageSeconds }: Order): boolean {
   return ageSeconds >= transferLimits.pageWaitSeconds
 }
 
-/** Orange never ends a page or link that was abandoned, so we do, and go on watching it. */
+/** Orange never ends an abandoned page or link, so we end the top-up and keep polling it. */
 export function reportUnpaid(order: Order): Report {
   if (!isPageOver(order)) return { state: 'pending' }
   return { ...failed(order, 'expired', 'never paid'), isProvisional: true }

@@ -134,7 +134,7 @@ export function createSonatel(
     return get('search', `${wallet}/v1/transactions`, { reference })
   }
 
-  /** The search may lag, and the status by id is the authority on what it shows as pending. */
+  /** Sonatel's search can lag, so a payment that it shows as pending is checked again by its id. */
   async function find(order: Order): Promise<Report | undefined> {
     const found = readSearch(order, await search(order.reference))
     if (found?.state !== 'pending' || !found.providerRef) return found

@@ -24,8 +24,8 @@ function trustOnly(certificates: X509Certificate[]): https.AgentOptions {
 }
 
 /**
- * Each call has a connection of its own. On a reused one that the operator had just closed, nobody
- * could tell whether a payout had arrived.
+ * Each call opens a new connection. If a reused one turned out to be closed, we could not tell
+ * whether the payout had reached the operator.
  */
 export function createConnector(trusted?: X509Certificate[]): () => Transport {
   const plain = { send: http.request, agent: new http.Agent(), opens: 'connect' }

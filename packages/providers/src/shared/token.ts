@@ -40,7 +40,7 @@ export function withToken(wire: Wire, tokenCall: Call): Wire {
       wire({ ...call, headers: { ...call.headers, Authorization: `Bearer ${value}` } })
     const token = await getToken()
     const reply = await sendWith(token)
-    // A 401 is given before the request is looked at, so even a payout may go again.
+    // A 401 comes before the operator reads the request, so even a payout is safe to resend.
     return reply.status === 401 ? sendWith(await getToken(token)) : reply
   }
 }

@@ -62,7 +62,10 @@ export async function sendCode(
     .onConflictDoUpdate({ target: smsCodes.subjectHash, set: fresh })
 }
 
-/** Uses the code up, or says why not. One statement counts the try, so racing guesses get five. */
+/**
+ * Spends the code, or says why it cannot. One statement counts the try, so parallel guesses still
+ * get only five.
+ */
 export async function tryCode(
   { db, vault, clock }: Pick<Deps, 'vault' | 'clock'> & { db: Db },
   { purpose, phone }: CodeSubject,

@@ -27,7 +27,7 @@ async function findJustSignedIn(
   return user
 }
 
-/** With a `retrySecret` the token follows from the request, so a repeat finds the session it made. */
+/** With a `retrySecret`, the token is derived from the request, so a repeat finds the same session. */
 export async function signIn(
   deps: Deps,
   { phone, code, device, retrySecret, termsVersion }: RouteRequest<Verify>['body'],

@@ -9,7 +9,7 @@ import { inEitherLane, type Lane, slowLane, withinLimits } from './lanes'
 
 const run = promisify(execFile)
 
-/** What phones and their galleries write. ffmpeg may read a stranger's file as nothing else. */
+/** The formats that phones write. ffmpeg is not allowed to read an upload as any other. */
 const allowed = {
   containers: 'mov,matroska,avi,ogg',
   pictures: 'h264,hevc,vp8,vp9,libdav1d,libaom-av1,mpeg4,h263,mjpeg',
@@ -50,7 +50,8 @@ function pictureOptions(highRange?: HighRange): string[] {
 
 function explain(error: ExecFileException): never {
   const { code, stderr = '' } = error
-  // It was stopped, could not start, or was built without a part: none of it is the file's doing.
+  // ffmpeg was stopped, could not start, or lacks a feature. None of these means that the file is
+  // bad.
   if (typeof code !== 'number' || /No such filter|Unknown encoder/.test(stderr)) throw error
   if (/max pixel count/.test(stderr)) refuseTooManyPixels('video')
   if (/not on whitelist|Decoder .*not found/.test(stderr)) {

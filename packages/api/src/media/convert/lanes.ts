@@ -30,7 +30,7 @@ export const slowLane: Lane = {
 
 const measureEveryMs = 40
 
-/** Most files are light. One that turns out heavy starts again where it holds up no others. */
+/** Tries a quick lane first. A file that is too heavy for it starts again in the slow lane. */
 export async function inEitherLane<Result>(work: (lane: Lane) => Promise<Result>): Promise<Result> {
   try {
     return await onNode.inTurn(quickLane, () => work(quickLane))

@@ -3,8 +3,8 @@ import type { Db } from '@snp/db'
 import { sql } from 'drizzle-orm'
 import type { CheckName } from './checks'
 
-// An audit that continues from a mark runs the very same checks. It only puts smaller tables in
-// place of the real ones, under the same names.
+// An audit of recent entries runs the same checks as a full one. It only substitutes smaller tables
+// that have the same names as the real ones.
 
 /**
  * Each wallet to check, from 10 minutes before its oldest new transaction, since nodes' clocks
@@ -65,7 +65,7 @@ const ofTransactions = `with
   transfers as (select * from transfers where transaction_id in (select id from recent_transactions)),
   bookings as (select * from bookings where id in (select transaction_id from new_entries))`
 
-/** Every wallet is still compared, with its audited balance standing for all its earlier entries. */
+/** Every wallet is still checked, with its last audited balance in place of its earlier entries. */
 const ofBalances = `with ledger_entries as (
   select id, transaction_id, wallet_id, delta, balance_after from new_entries
   union all select 0, wallet_id, wallet_id, balance, balance from audited_balances)`

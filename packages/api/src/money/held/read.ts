@@ -43,7 +43,7 @@ export async function updateJob(
   await db.update(heldPayments).set(change).where(eq(heldPayments.transactionId, send.id))
 }
 
-/** The clock ends the wait, even if the job is late to return the money. */
+/** A held send stops waiting at its deadline, even if the job has not yet returned the money. */
 export function isWaiting(send: TransactionRow, now: Date): boolean {
   return send.status === 'pending' && now < heldUntil(send.createdAt)
 }

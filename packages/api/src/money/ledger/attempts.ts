@@ -55,7 +55,7 @@ export async function readAttempts(tx: Db, attempts: Attempt[]): Promise<Attempt
   return log
 }
 
-/** The transaction that this key already made, or null when the key is free. */
+/** The transaction that this key already made, or null if the key is unused. */
 export function findReplay(
   books: Books,
   log: AttemptLog,

@@ -77,7 +77,7 @@ export function createGroupCommit<Request, Result>(
         for (const waiter of batch) waiter.reject(error)
         return
       }
-      // Halving finds the one bad request, so that its neighbours still go through.
+      // Retry each half, so that one request which causes a fault does not fail the whole batch.
       const half = Math.ceil(batch.length / 2)
       await settle(batch.slice(0, half))
       await settle(batch.slice(half))

@@ -103,7 +103,7 @@ function countWrongPin(books: Books, pinTry: PinTry, counter: Counter, wrong: nu
   return barrierOf(counter, count, books.now) ?? refuse('wrong_pin', { triesLeft })
 }
 
-/** Whoever knows the PIN has not forgotten it, so a pending reset is someone else's or needless. */
+/** A right PIN cancels a pending reset: either a stranger asked for it, or it is no longer needed. */
 function acceptPin(books: Books, { userId, sessionId }: PinTry, counter: Counter): void {
   const { [sessionId]: _, ...strikes } = walletOf(books, userId).pinTrouble?.strikes ?? {}
   counter.write(books, userId, { wrong: 0, lockedUntil: null })

@@ -17,7 +17,7 @@ import { operatorKindOf, requireOperator } from './carrier'
 import { confirmDraft, type DraftKey, findDraft, saveDraft } from './drafts'
 import { viewMethod } from './store'
 
-/** A look-up turns a number into a name, so it must not serve as a directory. */
+/** A look-up turns a number into a name, so it is limited to stop anyone from building a directory. */
 const lookupRates: Rate[] = [
   { max: 10, perSeconds: hour },
   { max: 20, perSeconds: day },

@@ -11,7 +11,7 @@ import { type Channel, channelsOf } from './channels'
 import { addPause, announcePauses, liftPauses } from './pauses'
 
 const failuresBeforePause = 3
-/** Below this, a float that has refused one withdrawal would refuse most. */
+/** If a float below this refuses one withdrawal, payouts pause at once. */
 const dryFloat = 10_000
 /** How long a pause that ends by itself lasts before the provider is tried again. */
 const restSeconds: Partial<Record<PauseCause, number>> = { failing: 2 * minute, float: 15 * minute }
@@ -59,7 +59,7 @@ async function refreshBalance(deps: Deps, channel: Channel): Promise<number | un
   return answer.amount
 }
 
-/** One member's failures in a row count once, since they may lie with that member's account. */
+/** One member's failures in a row count once, since the cause may be her own account. */
 async function countFailure(
   { db, clock }: Deps,
   { scope }: Channel,

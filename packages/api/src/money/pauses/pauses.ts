@@ -25,7 +25,7 @@ async function noteChange(tx: Db, changed: unknown[]): Promise<boolean> {
   return true
 }
 
-/** Each cause is a pause of its own, so that one ending by itself never lifts another. */
+/** Each cause is a separate pause, so an outage that ends does not lift a pause made by hand. */
 export async function addPause(
   { tx, now }: Pick<Commit, 'tx' | 'now'>,
   scope: string,
@@ -52,7 +52,7 @@ export async function requireOpenChannel(db: Db, channel: Channel): Promise<void
   throw refuse(code, { operator: methodNames[channel.provider.kind].en })
 }
 
-/** As members see them: with no cause, which is the service's own business. */
+/** The pauses as members see them, without their causes. */
 export async function readPauses({ db, providers }: Deps): Promise<Pauses> {
   const [state] = await db.rows<{ version: number | null; scopes: string[] }>(
     sql`select (select value::int from ${stamps} where name = ${versionStamp}) as version,

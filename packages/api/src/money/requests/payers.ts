@@ -4,7 +4,7 @@ import { and, eq, ne, type SQL, sql } from 'drizzle-orm'
 import { personColumns, toPerson } from '../../members/person'
 import { isFollowing, isVisibleTo } from '../../members/visibility'
 
-/** So that a long history costs no more. */
+/** Only this many recent receipts are read, so that a long history is no slower. */
 const scannedReceipts = 200
 
 /** For a query of `users`. Only a member's own act, a follow or a payment, lets another ask her. */

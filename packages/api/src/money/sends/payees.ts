@@ -8,7 +8,7 @@ import type { Deps } from '../../platform/deps'
 import { found } from '../../platform/refusal'
 
 const maxContacts = 100
-/** So that a long history costs no more. */
+/** Only this many recent sends are read, so that a long history is no slower. */
 const scannedSends = 200
 
 function relationOf(isFollowed: boolean, followsPayer: boolean): Payee['relation'] {

@@ -11,8 +11,8 @@ import { dueAtOnce } from './schedule'
 const hintsPerTransfer: Rate = { max: 30, perSeconds: minute }
 
 /**
- * Makes a transfer due now because someone says that it has news. Nothing they say is believed.
- * Returns the provider to ask, or null when no such transfer could have news.
+ * Makes a transfer due now because a callback named it. The callback's content is never trusted.
+ * Returns the provider to ask, or null if no such transfer could have news.
  */
 export async function noteHint(deps: Deps, name: string, from?: string): Promise<string | null> {
   const { db, vault } = deps

@@ -37,7 +37,7 @@ export interface Started {
 
 /** A late top-up does not count, so that an operator's silence never blocks the next one. */
 async function requireFewPending({ tx, now }: Books, method: OutsideAccount): Promise<void> {
-  // Members who share a number hold different wallet locks, so the number needs one of its own.
+  // Lock the number itself, since two members who linked it lock different wallets.
   await tx.rows(sql`select pg_advisory_xact_lock(hashtextextended(${method.accountDigest}, 0))`)
   const isPending = sql`${transactions.type} = 'deposit' and ${transactions.status} = 'pending' and not (${isStuck(now)})`
   const ofMember = await tx.$count(

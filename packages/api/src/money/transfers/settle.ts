@@ -45,7 +45,7 @@ function fail(decision: Decision, failureReason: FailureReason): void {
   tell(decision, { status, nextStep: null, failureReason }, status)
 }
 
-/** Turns an answer that cannot be relied on into silence. */
+/** Turns an answer that cannot be trusted, such as one with the wrong amount, into `unknown`. */
 function vet({ transaction, job }: Transfer, from: 'submit' | 'check', report: Report): Report {
   const {
     reference = job.reference,

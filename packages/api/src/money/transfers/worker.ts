@@ -13,7 +13,7 @@ const maxStepsAtOnce = { watched: 64, polls: 32 }
 const leaseSeconds = maxCallSeconds + 30
 const lookAgainMs = 1000
 
-/** Works on one provider's transfers, so that a provider that stalls holds up only its own. */
+/** Works on one provider's transfers, so that a provider that stalls delays no other. */
 export interface Worker {
   /** Starts what is due now, without waiting for it. */
   wake(): void

@@ -8,7 +8,7 @@ import { addSecurityHeaders } from './headers'
 import { requireTls, type Transport } from './transport'
 
 const maxBodyBytes = 256 * 1024
-/** The largest video, at 256 kbit/s. */
+/** Long enough to upload the largest video at 256 kbit/s. */
 const maxRequestSeconds = 2 * hour
 /** How long a route may wait for an outside service. */
 export const maxCallSeconds = 120

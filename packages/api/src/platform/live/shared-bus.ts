@@ -18,9 +18,9 @@ const maxEventsPerBulletin = 1_000
 const maxWaitingEvents = 50_000
 
 /**
- * Serves this node's sockets at once, and the other nodes' through PostgreSQL. A node that knows
- * of no other sends no events. That is safe because every way of missing one ends in a gap: the
- * sender says that it skipped some, the sender falls silent, or our own connection drops.
+ * Delivers events to this node's sockets at once, and to other nodes through PostgreSQL. A node
+ * that knows of no other sends no events. A missed event is always noticed: the sender says that it
+ * skipped some, the sender falls silent, or our own connection drops. `onGap` is then called.
  */
 export async function openSharedBus(
   databaseUrl: string,

@@ -44,7 +44,10 @@ export function openEvidence(vault: Vault, { sealedEvidence }: ReportRow): Evide
   return sealedEvidence ? JSON.parse(vault.open(sealedEvidence)) : null
 }
 
-/** Lets go of old reports' files, and secures what open reports from an earlier release are about. */
+/**
+ * Releases the files of old reports, and saves evidence for open reports made by an earlier
+ * release.
+ */
 export async function tendEvidence(deps: Deps): Promise<void> {
   const { db, clock } = deps
   const isOld = lt(reports.closedAt, secondsAfter(clock.now(), -mediaKeptAfterClosingSeconds))

@@ -45,7 +45,7 @@ async function record(
   const { signal } = take.ending
   const ended = new Promise((resolve) => signal.addEventListener('abort', resolve))
   if (!(await mayUse('microphone'))) return
-  // The finger has left already: for the permission prompt, or because it only tapped.
+  // The button was released before recording began, for the permission prompt or after a short tap.
   if (signal.aborted) return hint('holdHelp')
   stopPlaying()
   haptic('tap')
