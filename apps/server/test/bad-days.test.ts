@@ -51,6 +51,16 @@ test('an outage is noticed with no member’s order, and its end lifts no pause 
   expect(await causesOf(scope)).toEqual(['support'])
 })
 
+test('an operator that takes orders but gives no status is paused until it does', async () => {
+  const { end, standing } = await begin('orange-bf', withdrawal)
+  simulators['orange-bf'].statusMishap = 'http-500'
+  await end('succeeded', minute)
+  expect(await causesOf('orange-bf:payout')).toEqual(['failing'])
+  simulators['orange-bf'].statusMishap = undefined
+  await advance(3 * minute)
+  expect([await causesOf('orange-bf:payout'), await standing()]).toEqual([[], withdrawal.done])
+})
+
 test('three members’ failures in a row pause a provider, and one member’s do not', async () => {
   const [moov, scope] = [simulators['moov-bf'], 'moov-bf:payout']
   moov.firstOutcome = 'declined'

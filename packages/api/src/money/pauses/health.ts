@@ -6,6 +6,7 @@ import { minute, secondsAfter } from '../../platform/clock'
 import { inCommit } from '../../platform/commit'
 import type { Deps } from '../../platform/deps'
 import { found } from '../../platform/refusal'
+import { claimTurn } from '../../platform/scheduler'
 import { askProvider } from '../providers'
 import { type Channel, channelsOf } from './channels'
 import { addPause, announcePauses, liftPauses } from './pauses'
@@ -105,6 +106,14 @@ export async function noteAnswer(
   } else if (!ourFault) {
     await (keepsFailing ? pause(deps, channel, 'failing') : examine(deps, channel))
   }
+}
+
+/** An operator may take orders and give no status, which would leave each new member waiting. */
+export async function noteUnknownStatus(deps: Deps, channel: Channel): Promise<void> {
+  if (!channel.provider.probe) return
+  const now = deps.clock.now()
+  const isDue = await claimTurn(deps.db, `probe:${channel.scope}`, now, secondsAfter(now, minute))
+  if (isDue) await examine(deps, channel)
 }
 
 export async function refreshBalances(deps: Deps): Promise<void> {

@@ -7,13 +7,16 @@ import { found } from '../../platform/refusal'
 import { changeTransaction } from '../ledger/books'
 import { writeBooks } from '../ledger/write'
 import { type Channel, channelOf } from '../pauses/channels'
-import { noteAnswer } from '../pauses/health'
+import { noteAnswer, noteUnknownStatus } from '../pauses/health'
 import { isChannelPaused } from '../pauses/pauses'
 import { askProvider, meetProvider, providerNamed, returnUrlOf } from '../providers'
 import { directionOf, memoOf, readTransfer, type Transfer } from './read'
 import { awaitsCode, isOverdue, isWorthRepeating } from './schedule'
 import { type Finding, settle } from './settle'
 import { inTurn } from './turn'
+
+/** Until then, an operator may simply not have recorded the order yet. */
+const usualWaitSeconds = 60
 
 const neverSent: Report = {
   state: 'failed',
@@ -106,9 +109,12 @@ async function check(
   const order = await orderOf(deps, transfer)
   const report = await askProvider(deps, () => provider.check(order))
   const checked = await record(deps, transfer, { from: 'check', report })
-  const hasJustEnded = isUnderWay(transfer.transaction) && !isUnderWay(checked)
-  if (hasJustEnded && report.state !== 'unknown') {
-    await noteAnswer(deps, channelOf(provider, order.direction), checked.userId, report)
+  const channel = channelOf(provider, order.direction)
+  if (report.state === 'unknown') {
+    if (isUnderWay(checked) && order.ageSeconds >= usualWaitSeconds)
+      await noteUnknownStatus(deps, channel)
+  } else if (isUnderWay(transfer.transaction) && !isUnderWay(checked)) {
+    await noteAnswer(deps, channel, checked.userId, report)
   }
   return [report, checked]
 }
