@@ -97,6 +97,8 @@ test('a node told to stop finishes the send under way in its extra process', asy
     await expect.poll(() => sql('select from pg_locks where not granted')).toHaveLength(1)
     const exit = nodes[0].stop()
     await leaving.closed
+    // As from a supervisor that signals every process.
+    process.kill(extra, 'SIGTERM')
     return { reply, exit }
   })
   expect([await reply, await exit]).toEqual([201, [0, null]])

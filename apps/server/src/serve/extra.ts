@@ -21,6 +21,8 @@ export async function runExtra(settings: Settings, db: Database, dataDir: string
   await serveWebBuilds(api)
   await api.app.ready()
   stopOnSignal(api, [live, db])
+  // Some supervisors signal every process. The main one's signal is then a second, which would kill.
+  process.on('SIGTERM', () => undefined)
   process.on('message', (message, port) => {
     if (message === 'port') api.app.server.listen(port as Server, backlog)
   })
