@@ -4,6 +4,7 @@ import { afterEach, beforeEach, expect, test, vi } from 'vitest'
 import { addSampleOperators } from '../src/demo/operators'
 import { auditBooks } from '../src/money/audit/audit'
 import { continueAudit } from '../src/money/audit/routine'
+import { freezeMoney } from '../src/money/closing/freeze'
 import { liftPauses } from '../src/money/pauses/pauses'
 import { beginRestore, noticeRecovery } from '../src/ops/restore'
 import { pin, startServer } from './support'
@@ -191,6 +192,40 @@ test('what a wallet cannot cover of a missing payout goes to suspense, until it 
   await book('settlement', 280_000, 'W3')
   expect([await awa.balance(), await open()]).toEqual([30_000, []])
   expect((await auditBooks(db)).accounts).toMatchObject({ suspense: 0, adjustments: -280_000 })
+})
+
+test('lost days can be reconciled one at a time, and a second restore starts the count again', async () => {
+  const first = today()
+  server.startNewDay()
+  const freeze = () => freezeMoney(db, deps.clock.now(), new Date(first))
+  const isAwaited = async () => (await get('books')).body.restore.unreconciled.includes(providerId)
+  await reconcile([], first)
+  await freeze()
+  await reconcile([])
+  expect(await isAwaited()).toBe(true)
+  await reconcile([], first)
+  expect(await isAwaited()).toBe(false)
+  await reconcile([['LATE', 500]])
+  expect(await isAwaited()).toBe(true)
+  await reconcile([])
+  await freeze()
+  expect(await isAwaited()).toBe(true)
+  await liftPauses(db, 'all')
+})
+
+test('a suspension is in the server’s log, which a restore does not undo', async () => {
+  const { id } = await server.member()
+  const warn = vi.spyOn(deps.log, 'warn').mockReturnValue()
+  await (await desk.first()).put(`/support/members/${id}/status`, {
+    status: 'suspended',
+    reason: 'Fraud',
+  })
+  expect(warn).toHaveBeenCalledWith(
+    { memberId: id, status: 'suspended' },
+    'support changed the status of a member',
+  )
+  warn.mockRestore()
+  expect((await post('search', { text: id })).body.members).toMatchObject([{ id }])
 })
 
 test('a restored database trusts no session, sends no order again, and makes no debt', async () => {

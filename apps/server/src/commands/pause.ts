@@ -1,6 +1,6 @@
 import { addPause, channelsOf, liftPauses, readFreeze } from '@snp/api'
 import { allMoney } from '@snp/contract/support'
-import type { Db } from '@snp/db'
+import { type Db, pauses } from '@snp/db'
 import { Command, Option } from 'commander'
 import { reachPostgres, requireTables } from '../database'
 import { startupProblem } from '../problem'
@@ -44,7 +44,7 @@ async function requireReconciled(db: Db, excused: string[]): Promise<void> {
   )
   if (!freeze?.unreconciled.length) return
   throw startupProblem(
-    `Money stays frozen after the restore until "snp reconcile --from ${freeze.from} --to ${freeze.to}" finds no difference for: ${freeze.unreconciled.join(', ')}.`,
+    `Money stays frozen after the restore until "snp reconcile" has found no difference on each day from ${freeze.from} to ${freeze.to} for: ${freeze.unreconciled.join(', ')}.`,
   )
 }
 
@@ -69,6 +69,12 @@ function defineCommand(
       for (const scope of scopes) {
         console.log(`${await db.atomically((tx) => change(tx, scope, flags))}: ${describe(scope)}.`)
       }
+      const paused = await db
+        .selectDistinct({ scope: pauses.scope })
+        .from(pauses)
+        .orderBy(pauses.scope)
+      const others = paused.flatMap(({ scope }) => (scopes.includes(scope) ? [] : describe(scope)))
+      if (others.length > 0) console.log(`Still paused: ${others.join(', ')}.`)
       await db.close()
     })
 }

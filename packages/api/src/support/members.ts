@@ -8,6 +8,7 @@ import { toPerson } from '../members/person'
 import { tellStanding } from '../members/sessions'
 import type { Books, Owner } from '../money/ledger/books'
 import { tellWatchers } from '../platform/commit'
+import type { Deps } from '../platform/deps'
 import { readCursor, toPage } from '../platform/paging'
 import { found, refuse } from '../platform/refusal'
 import { shiftMarksOf } from '../posts/counts'
@@ -23,6 +24,7 @@ export async function readMemberFile(db: Db, id: string): Promise<MemberFile> {
 
 /** `books` must hold the member's wallet, so that no payment can commit just after a suspension. */
 export async function setMemberStatus(
+  { log }: Deps,
   books: Books,
   operatorId: string,
   userId: string,
@@ -39,6 +41,8 @@ export async function setMemberStatus(
   const event = `member.${status}` as const
   await logAction(books, operatorId, event, { targetId: userId, reason })
   await raiseAlert(books, { userId, event, refId: userId })
+  // A restore forgets this and the operators' log alike, so the owner repeats it from this line.
+  log.warn({ memberId: userId, status }, 'support changed the status of a member')
 }
 
 export async function listMembers(

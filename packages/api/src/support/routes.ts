@@ -67,7 +67,7 @@ function registerModeration({ deps, route }: Api): void {
   )
 
   route(moderationRoutes.setStatus, ({ operator, params: { id }, body }) =>
-    writeBooks(deps, [id], (books) => setMemberStatus(books, operator.id, id, body)),
+    writeBooks(deps, [id], (books) => setMemberStatus(deps, books, operator.id, id, body)),
   )
 }
 

@@ -11,6 +11,7 @@ import { day, secondsAfter } from '../../platform/clock'
 import { refuse } from '../../platform/refusal'
 import { readStamp, writeStamp } from '../../platform/stamps'
 import { matchKeyOf } from '../ledger/reference'
+import { noteReconciled } from './freeze'
 import { type Matching, match, withFeeLines } from './match'
 import { readMovements } from './movements'
 
@@ -59,5 +60,6 @@ export async function reconcile(
   const counts = { matchedCount: matched.length, differenceCount: differences.length }
   const reconciliation = { ...period, ...counts, at: now.toISOString() }
   await writeStamp(db, stampOf(providerId), JSON.stringify({ columns, reconciliation }))
+  await noteReconciled(db, providerId, period, differences.length === 0)
   return { ...reconciliation, differences: differences.slice(0, statementLimits.listedDifferences) }
 }

@@ -18,16 +18,17 @@ export async function search(
   // A number that was read out has no dial code, and may be valid in several countries.
   const phones = countryCodes.flatMap((country) => readPhone(text, country).e164 ?? [])
   const handle = text.replace(/^@/, '').toLowerCase()
+  // The server's log names a member by id.
+  const id = idSchema.safeParse(text).data ?? null
   const members = await db
     .select()
     .from(users)
-    .where(or(inArray(users.phone, phones), eq(users.handle, handle)))
+    .where(or(inArray(users.phone, phones), eq(users.handle, handle), sql`${users.id} = ${id}`))
 
   const reference = referenceSchema.safeParse(text).data
-  const ourReference = idSchema.safeParse(text).data ?? null
   const isTransfer = sql`${transactions.id} = any(array(
     select id from ${transactions} where ltrim(upper(provider_ref), '0') = ${matchKeyOf(text)} and provider_ref is not null
-    union all select transaction_id from ${transfers} where reference = ${ourReference}))`
+    union all select transaction_id from ${transfers} where reference = ${id}))`
   const cases = [
     ...(reference ? (await lookUpReference(db, reference)).items : []),
     ...(await listCases(db, isTransfer, { limit: maxPageSize })).items,

@@ -46,7 +46,7 @@ export function decideReport(
     if (targetType === 'user' && decision === 'hide') throw refuse('action_unavailable')
     if (before !== 'open' && before !== state) throw refuse('already_decided')
     if (decision === 'suspend') {
-      await setMemberStatus(books, operatorId, targetUserId, { status: 'suspended', reason })
+      await setMemberStatus(deps, books, operatorId, targetUserId, { status: 'suspended', reason })
     }
     if (before !== 'open') return
 
