@@ -1,7 +1,7 @@
 import { existsSync, mkdirSync, openSync } from 'node:fs'
 import { join } from 'node:path'
-import { claimStamp, type Deps } from '@snp/api'
-import { connectPostgres, type Database, type Db, openEmbedded } from '@snp/db'
+import { claimStamp, type Deps, isAnyNodeConnected } from '@snp/api'
+import { connectPostgres, type Database, type Db, openEmbedded, type Postgres } from '@snp/db'
 import { tryLock } from 'fs-native-extensions'
 import { startupProblem } from './problem'
 
@@ -18,7 +18,7 @@ function lockDirectory(dataDir: string): void {
 /** Connects at start-up, so that a wrong host, password or certificate gets a one-line message. */
 export async function reachPostgres(
   ...args: Parameters<typeof connectPostgres>
-): Promise<Database> {
+): Promise<Postgres> {
   try {
     const db = connectPostgres(...args)
     await db.run({ name: '', text: 'select' }, [])
@@ -35,6 +35,13 @@ export async function connect(dataDir: string): Promise<Database> {
   if (url) return reachPostgres(url)
   lockDirectory(dataDir)
   return openEmbedded({ dataDir: join(dataDir, 'database') })
+}
+
+/** A lock-down closes no socket, and cannot stop a payout that a running node has begun. */
+export async function requireStoppedNodes(db: Db): Promise<void> {
+  if (await isAnyNodeConnected(db)) {
+    throw startupProblem('A node is running on this database. Stop every node, and try again.')
+  }
 }
 
 export async function hasTables(db: Db): Promise<boolean> {

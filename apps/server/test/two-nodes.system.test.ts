@@ -340,13 +340,33 @@ describe('a day with an outage, a dry float and a restore', () => {
         patience,
       )
       .toBe(1)
-    await stopNodes()
+    // The nodes are left running, as an owner in a hurry would leave them.
     await postgres.recoverFromArchive()
     await expect.poll(() => ask('pg_is_in_recovery()'), patience).toBe(false)
-    await startNode(0)
     expect((await read(kofi, '/wallet')).details).toEqual({ reason: 'restored' })
     await comeBack(kofi)
     expect((await read(kofi, '/wallet')).balance).toBe(1_234)
     expect((await send(kofi.on[0], awa, 100)).body.code).toBe('money_paused')
+    const output = nodes.map((node) => node.output()).join('')
+    expect(output.match(/All money is frozen/g)).toHaveLength(1)
+  })
+
+  test('a freeze by hand waits for the nodes to stop, and can be lifted without a statement', async () => {
+    await expect.poll(() => nodes[0].output()).toContain('the live channel is back')
+    expect(await snp('freeze')).toEqual({
+      code: 1,
+      output: expect.stringContaining('Stop every node'),
+    })
+    await Promise.all(nodes.map((node) => node.stop()))
+    expect((await snp('freeze', '--since', '2026-01-05')).code).toBe(0)
+    expect((await snp('pause', 'mtn-ci', '--top-ups')).output).toContain('Still paused: all money.')
+    expect(await snp('resume')).toEqual({
+      code: 1,
+      output: expect.stringContaining('from 2026-01-05'),
+    })
+    expect(await snp('resume', '--unreconciled', 'mtn-ci')).toEqual({
+      code: 0,
+      output: 'Reopened: all money.\nStill paused: mtn-ci top-ups.\n',
+    })
   })
 })

@@ -18,7 +18,7 @@ export function isUnavailable(error: unknown): boolean {
   const { code = '', message = '' } = driverErrorOf(error)
   return (
     /^(08|25P03|53|57|ECONN|EPIPE|ETIMEDOUT|E\w+UNREACH|ENOTFOUND|EAI_AGAIN)/.test(code) ||
-    /Connection terminated|timeout (exceeded|expired)|Query read timeout|not queryable/.test(
+    /Connection terminated|timeout (exceeded|expired)|Query read timeout|not queryable|recovery is in progress/.test(
       message,
     )
   )

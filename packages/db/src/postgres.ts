@@ -30,11 +30,35 @@ function toParameter(value: unknown): unknown {
   return /\\[bfnrtu]/.test(json) ? value : `{${json.slice(1, -1)}}`
 }
 
+type OnConnect = (connection: Db) => Promise<void>
+
+export interface Postgres extends Database {
+  /** Runs on each later connection before anything else can. If it throws, the connection is not used. */
+  onConnect(prepare: OnConnect): void
+}
+
 function toQuery(statement: Statement, values: unknown[]): pg.QueryConfig {
   return { ...statement, values: values.map(toParameter) }
 }
 
-function openPool(config: pg.PoolConfig): Pool & Pick<pg.Pool, 'end'> {
+function runOn(client: pg.Pool | pg.PoolClient): Db['run'] {
+  return async (statement, values) => {
+    if ('connection' in client) gatherWrites(client.connection.stream)
+    return (await client.query(toQuery(statement, values))).rows
+  }
+}
+
+function handleOf(client: pg.PoolClient): Db {
+  const orm = drizzle(client, ormOptions)
+  return createHandle(orm, runOn(client), (work) =>
+    orm.transaction((tx) => work(createTransactionHandle(tx, runOn(client)))),
+  )
+}
+
+function openPool(
+  config: pg.PoolConfig,
+  preparations: OnConnect[] = [],
+): Pool & Pick<pg.Pool, 'end'> {
   const pool = new pg.Pool({
     ...config,
     idle_in_transaction_session_timeout: maxIdleInTransactionMs,
@@ -42,6 +66,9 @@ function openPool(config: pg.PoolConfig): Pool & Pick<pg.Pool, 'end'> {
     pipeline: true,
     // JIT compiling costs more than any of our queries takes to run.
     options: '-c jit=off',
+    async onConnect(client) {
+      for (const prepare of preparations) await prepare(handleOf(client as pg.PoolClient))
+    },
   })
   // A lost connection is handled where its query fails. Without a listener, this event would crash
   // Node.
@@ -49,13 +76,6 @@ function openPool(config: pg.PoolConfig): Pool & Pick<pg.Pool, 'end'> {
   pool.on('connect', (client) => client.on('error', () => undefined))
 
   const handles = new WeakMap<pg.PoolClient, Db>()
-
-  function runOn(client: pg.Pool | pg.PoolClient): Db['run'] {
-    return async (statement, values) => {
-      if ('connection' in client) gatherWrites(client.connection.stream)
-      return (await client.query(toQuery(statement, values))).rows
-    }
-  }
 
   async function commitWith<Result>(work: (tx: Db) => Promise<[Result, Write[]]>): Promise<Result> {
     const client = await pool.connect()
@@ -95,22 +115,27 @@ function openPool(config: pg.PoolConfig): Pool & Pick<pg.Pool, 'end'> {
 export function connectPostgres(
   url: string,
   { queryTimeoutMs = 0, connections = 3 * minConnections } = {},
-): Database {
+): Postgres {
+  const preparations: OnConnect[] = []
   const pools = forEachPool((name) =>
-    openPool({
-      connectionString: url,
-      application_name: `snp_${name}`,
-      max: Math.floor((connections * poolRules[name].shares) / minConnections),
-      connectionTimeoutMillis: poolRules[name].waitSeconds * 1000,
-      query_timeout: queryTimeoutMs,
-      statement_timeout: queryTimeoutMs,
-    }),
+    openPool(
+      {
+        connectionString: url,
+        application_name: `snp_${name}`,
+        max: Math.floor((connections * poolRules[name].shares) / minConnections),
+        connectionTimeoutMillis: poolRules[name].waitSeconds * 1000,
+        query_timeout: queryTimeoutMs,
+        statement_timeout: queryTimeoutMs,
+      },
+      preparations,
+    ),
   )
   for (const pool of Object.values(pools)) pool.pools = pools
   // Background work stays on its own connections, even to change a balance.
   pools.background.pools = forEachPool(() => pools.background)
 
   return Object.assign(pools.general, {
+    onConnect: (prepare: OnConnect): void => void preparations.push(prepare),
     async migrate(): Promise<void> {
       // Outside the pool, whose time limits a migration may well pass.
       const client = new pg.Client({ connectionString: url, connectionTimeoutMillis })

@@ -14,7 +14,7 @@ import { dumpIn, readManifest } from '../backup/layout'
 import { stepsAfterRestore } from '../backup/next-steps'
 import { giveToOwnerOf } from '../backup/owner'
 import { loadDump } from '../backup/postgres-tools'
-import { hasTables, prepareFor, reachPostgres } from '../database'
+import { hasTables, prepareFor, reachPostgres, requireStoppedNodes } from '../database'
 import { dataDirOption } from '../options'
 import { startupProblem } from '../problem'
 import { readEnvironment } from '../serve/environment'
@@ -23,7 +23,7 @@ import { openStore } from '../serve/media'
 import { storageSettingsSchema } from '../serve/settings'
 
 async function runRestore(folder: string, flags: { keys: string; dataDir: string }): Promise<void> {
-  const { takenAt, isEncrypted } = readManifest(folder)
+  const { takenAt, isEncrypted, files: savedFiles } = readManifest(folder)
   const dump = dumpIn(folder, isEncrypted)
   for (const path of [dump, flags.keys]) {
     if (!existsSync(path)) throw startupProblem(`There is no file ${path}.`)
@@ -35,6 +35,7 @@ async function runRestore(folder: string, flags: { keys: string; dataDir: string
   if (await hasTables(db)) {
     throw startupProblem('DATABASE_URL already has tables. Restore into a new, empty database.')
   }
+  await requireStoppedNodes(db)
 
   const open: Convert = isEncrypted
     ? createCipher(keysOf(settings)).decrypt
@@ -47,6 +48,12 @@ async function runRestore(folder: string, flags: { keys: string; dataDir: string
   const { files } = await copyMedia(db, createDiskStore(folder), store, open)
   await giveToOwnerOf(flags.dataDir)
   console.log(`Restored the database as of ${takenAt}, and ${files} files.`)
+  if (files < savedFiles) {
+    console.log(
+      `WARNING: ${folder} has lost ${savedFiles - files} of its ${savedFiles} media files.`,
+    )
+    process.exitCode = 1
+  }
   await requireKeys(db, settings)
   const { isClean } = await auditBooks(db).finally(db.close)
   if (!isClean) throw startupProblem('The books are NOT clean. Run "snp audit".')

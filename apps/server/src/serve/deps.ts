@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto'
 import { createLogger, createVault, type Deps, noticeRecovery } from '@snp/api'
-import { connectReplica, type Database } from '@snp/db'
+import { connectReplica, type Db, type Postgres } from '@snp/db'
 import { stepsAfterRestore } from '../backup/next-steps'
 import { createGateways } from './gateways'
 import { requireKeys } from './keys'
@@ -11,13 +11,18 @@ import type { Settings } from './settings'
 /** The parts of a server that holds real money. */
 export async function createServeDeps(
   settings: Settings,
-  db: Database,
+  db: Postgres,
   dataDir: string,
 ): Promise<Omit<Deps, 'live'>> {
   const vault = createVault(await requireKeys(db, settings))
   const log = createLogger(settings.LOG_LEVEL)
   const clock = { now: () => new Date() }
-  if (await noticeRecovery({ db, vault, clock })) console.error(stepsAfterRestore)
+  async function lockDownIfRecovered(connection: Db): Promise<void> {
+    if (await noticeRecovery({ db: connection, vault, clock })) console.error(stepsAfterRestore)
+  }
+  // A node that runs through a recovery reconnects by itself, and must not send a payout again.
+  db.onConnect(lockDownIfRecovered)
+  await lockDownIfRecovered(db)
   return {
     mode: 'serve',
     service: toService(settings.SERVICE),

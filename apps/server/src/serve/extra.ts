@@ -1,6 +1,6 @@
 import type { Server } from 'node:net'
 import { joinMain, measureProcess } from '@snp/api'
-import type { Database } from '@snp/db'
+import type { Postgres } from '@snp/db'
 import { backlog, serveWebBuilds } from '../listen'
 import { stopOnSignal } from '../shutdown'
 import { createServeDeps } from './deps'
@@ -9,7 +9,7 @@ import type { Settings } from './settings'
 import { readTransport } from './transport'
 
 /** Serves a share of the public port. Jobs, the console and the metrics' port stay with the main process. */
-export async function runExtra(settings: Settings, db: Database, dataDir: string): Promise<void> {
+export async function runExtra(settings: Settings, db: Postgres, dataDir: string): Promise<void> {
   // If the main process has died, this one exits so that the port is free for a restart.
   if (!process.connected) process.exit(1)
   process.on('disconnect', () => process.exit(1))

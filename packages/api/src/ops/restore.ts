@@ -57,21 +57,28 @@ export function lockDown(deps: OperatorDeps, lostSince?: Date): Promise<void> {
   })
 }
 
-/**
- * Locks a database down, once, if it was recovered from the log archive or its restore was cut short.
- * A recovery starts a new timeline, and deploy/postgres/pgbackrest.conf has it set `snp.recovered`.
- */
-export function noticeRecovery(deps: OperatorDeps): Promise<boolean> {
+/** Null unless the database awaits its lock-down. `timeline` is that of a recovery from the archive. */
+async function findRecovery(db: Db): Promise<{ timeline: string | null } | null> {
+  // A recovery starts a new timeline, and deploy/postgres/pgbackrest.conf has it set `snp.recovered`.
+  const [signs] = await db.rows<{ isUnfinished: boolean; timeline: string | null }>(sql`
+    select exists (select from pg_namespace where nspname = ${unfinished}) as "isUnfinished",
+      case when current_setting('snp.recovered', true) = 'on'
+        then left(pg_walfile_name(pg_current_wal_lsn()), 8) end as timeline`)
+  const { isUnfinished, timeline } = found(signs)
+  const isRecovered = timeline !== null && timeline !== (await readStamp(db, timelineStamp))
+  return isRecovered || isUnfinished ? { timeline } : null
+}
+
+/** Locks a database down, once, if it was recovered from the log archive or its restore was cut short. */
+export async function noticeRecovery(deps: OperatorDeps): Promise<boolean> {
+  // Every new connection asks, so the usual answer takes no lock.
+  if (!(await findRecovery(deps.db))) return false
   return deps.db.atomically(async (tx) => {
     await tx.rows(sql`select pg_advisory_xact_lock(${lockId})`)
-    const [signs] = await tx.rows<{ isUnfinished: boolean; timeline: string | null }>(sql`
-      select to_regnamespace(${unfinished}) is not null as "isUnfinished",
-        case when current_setting('snp.recovered', true) = 'on'
-          then left(pg_walfile_name(pg_current_wal_lsn()), 8) end as timeline`)
-    const { isUnfinished, timeline } = found(signs)
-    const isRecovered = timeline !== null && timeline !== (await readStamp(tx, timelineStamp))
-    if (isRecovered) await writeStamp(tx, timelineStamp, timeline)
-    if (isRecovered || isUnfinished) await lockDown({ ...deps, db: tx })
-    return isRecovered || isUnfinished
+    const recovery = await findRecovery(tx)
+    if (!recovery) return false
+    if (recovery.timeline) await writeStamp(tx, timelineStamp, recovery.timeline)
+    await lockDown({ ...deps, db: tx })
+    return true
   })
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { setImmediate } from 'node:timers/promises'
-import { openChannel } from '@snp/db'
+import { type Db, openChannel } from '@snp/db'
+import { sql } from 'drizzle-orm'
 import type { Deps } from '../deps'
 import { type Bulletin, openBulletin, sealBulletin } from './bulletin'
 import { createLocalBus, type LiveBus, type LiveEvent } from './bus'
@@ -16,6 +17,12 @@ const beatMs = 1_000
 const maxSilentBeats = 10
 const maxEventsPerBulletin = 1_000
 const maxWaitingEvents = 50_000
+
+export async function isAnyNodeConnected(db: Db): Promise<boolean> {
+  const channels = await db.rows(sql`
+    select 1 from pg_stat_activity where datname = current_database() and application_name = ${channelName}`)
+  return channels.length > 0
+}
 
 /**
  * Delivers events to this node's sockets at once, and to other nodes through PostgreSQL. A node
