@@ -25,7 +25,8 @@ import { removeMarksBetween } from './posts/counts'
 import { readRecentPictures } from './posts/explore/pictures'
 import { registerExplore } from './posts/explore/routes'
 import { registerFeed } from './posts/feed/routes'
-import { paidPostsOf, registerPaidPosts } from './posts/paid/routes'
+import { readOffers } from './posts/paid/offers'
+import { registerPaidPosts } from './posts/paid/routes'
 import { registerPosts } from './posts/routes'
 import { registerStories } from './posts/stories/routes'
 import { maySeePostWithId } from './posts/visibility'
@@ -45,7 +46,7 @@ export const domains: Domain[] = [
   ),
 
   registerWallet,
-  (api) => registerSends(api, paidPostsOf(api.deps)),
+  (api) => registerSends(api, (tx, payers) => readOffers(tx, payers, api.deps.clock.now())),
   registerHeld,
   registerRequests,
   registerSplits,

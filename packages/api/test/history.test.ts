@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto'
 import { historyLimits } from '@snp/contract'
-import { posts, runningTotals } from '@snp/db'
-import { eq, sql } from 'drizzle-orm'
-import { expect, test } from 'vitest'
+import { media, posts, postThumbnails, runningTotals } from '@snp/db'
+import { eq, inArray, sql } from 'drizzle-orm'
+import { expect, test, vi } from 'vitest'
 import { addSampleOperators } from '../src/demo/operators'
 import { createSender } from '../src/money/sends/sender'
 import { runningTotalStride } from '../src/money/wallet/running-totals'
@@ -257,19 +257,51 @@ test('a post is paid only to its author, at its present price, while it is for s
   expect(await buyer.balance()).toBe(77_500)
 })
 
-test('no payment arrives after the seller is told that her post is sold', async () => {
+test.each([
+  ['sold', (seller, id) => seller.patch(`/posts/${id}`, { isSold: true })],
+  ['dearer', (seller, id) => seller.patch(`/posts/${id}`, { price: 200 })],
+  ['deleted', (seller, id) => seller.delete(`/posts/${id}`)],
+])('no payment arrives after the seller is told that her post is %s', async (_, withdraw) => {
   const [buyer, seller] = [await server.member({ balance: 500_000 }), await server.member()]
-  for (let round = 0; round < 5; round++) {
+  for (let round = 0; round < 3; round++) {
     const { id: postId } = await publish(seller, { price: 100 })
     async function payUntilRefused() {
       const { status } = await buyer.send(seller, 100, { postId })
       return status === 201 ? 1 + (await payUntilRefused()) : 0
     }
     const paying = Promise.all([1, 2, 3].map(payUntilRefused))
-    await seller.patch(`/posts/${postId}`, { isSold: true })
+    await withdraw(seller, postId)
     const { count } = await totalsOf(seller, { postId })
     expect((await paying).reduce((sum, paid) => sum + paid)).toBe(count)
   }
+})
+
+test('a story is paid until it ends, and only its two receipts keep its picture', async () => {
+  const [buyer, seller, other] = await Promise.all(
+    [9_000, 0, 0].map((balance) => server.member({ balance })),
+  )
+  const offer = async (kind) =>
+    (await publish(seller, { kind, price: 500, mediaKeys: [await uploadPhoto(seller)] })).id
+  const [postId, ...unpaidIds] = [await offer('story'), await offer('story'), await offer('post')]
+  const reads = vi.spyOn(server.deps.files, 'read')
+  const { body: paid } = await buyer.send(seller, 500, { postId })
+  expect(reads).not.toHaveBeenCalled()
+  reads.mockRestore()
+
+  await seller.delete(`/posts/${unpaidIds[1]}`)
+  await server.advance(86_400)
+  expect((await buyer.send(seller, 500, { postId })).body.code).toBe('post_unavailable')
+  await server.advance(3 * 86_400)
+  await server.advance(60)
+  expect(await server.db.$count(media, eq(media.uploaderId, seller.id))).toBe(0)
+  expect(await server.db.$count(postThumbnails, inArray(postThumbnails.postId, unpaidIds))).toBe(0)
+
+  await seller.put(`/users/${buyer.id}/block`)
+  expect(await pictureOn(buyer, paid.id)).toMatch(/^data:image/)
+  expect(await pictureOn(seller, paid.pairId)).toMatch(/^data:image/)
+  expect((await other.get(`/transactions/${paid.id}/thumbnail`)).status).toBe(404)
+  expect(await listOf(other, { postId })).toEqual([])
+  expect(await totalsOf(other, { postId })).toMatchObject({ count: 0, moneyIn: 0 })
 })
 
 test('both receipts keep a post’s picture and words, until its author leaves', async () => {

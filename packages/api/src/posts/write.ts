@@ -17,11 +17,10 @@ import {
   type PostRow,
   posts,
   postTerms,
-  postThumbnails,
   savedPosts,
   storyViews,
 } from '@snp/db'
-import { and, eq, inArray, ne, type SQL, sql } from 'drizzle-orm'
+import { and, eq, ne, type SQL, sql } from 'drizzle-orm'
 import { v7 as uuid } from 'uuid'
 import { attachMedia, releaseMedia } from '../media'
 import type { Viewer } from '../platform/callers'
@@ -31,6 +30,8 @@ import type { Deps } from '../platform/deps'
 import { spendQuota } from '../platform/quota'
 import { found, refuse } from '../platform/refusal'
 import { alertReaders, idsIn, keepMentions, resolveMentions } from './mentions'
+import { dropSpareThumbnails, keepThumbnails } from './paid/keepsakes'
+import { lockOffer } from './paid/offers'
 import { readPost, selectPosts } from './read'
 import { indexPosts } from './terms'
 import { maySeePostWithId } from './visibility'
@@ -140,8 +141,7 @@ export async function editPost(
     const { caption = before.caption, price = before.price } = edit
     const isSold = price !== null && (edit.isSold ?? before.isSold)
     if (price !== before.price || isSold !== before.isSold) {
-      // Waits for the payments that saw the old price, and makes the next ones see the new.
-      await tx.select({ id: posts.id }).from(posts).where(eq(posts.id, id)).for('update')
+      await lockOffer(tx, id)
       await tx.update(posts).set({ price, isSold }).where(eq(posts.id, id))
       tellWatchers(commit, id)
     }
@@ -163,13 +163,7 @@ export async function editPost(
 
 /** Empties posts, and removes their media, likes, comments and views. Returns how many. */
 export async function erasePosts(tx: Db, which: SQL | undefined): Promise<number> {
-  // Remove the thumbnails of hidden posts, or deleting one would show its picture on receipts
-  // again.
-  const hidden = tx
-    .select({ id: posts.id })
-    .from(posts)
-    .where(and(which, eq(posts.status, 'hidden')))
-  await tx.delete(postThumbnails).where(inArray(postThumbnails.postId, hidden))
+  await dropSpareThumbnails(tx, which)
   const erased = await tx
     .update(posts)
     .set({
@@ -198,7 +192,10 @@ export async function deletePost(deps: Deps, authorId: string, id: string): Prom
   const isOwn = and(eq(posts.id, id), eq(posts.authorId, authorId))
   const [post] = await deps.db.select({ id: posts.id }).from(posts).where(isOwn)
   found(post)
+  // Also if it is unpaid, since a payment may be on its way. A file store that is down stops no deletion.
+  await keepThumbnails(deps, isOwn).catch((err) => deps.log.warn({ err }, 'thumbnail not kept'))
   await inCommit(deps, async (commit) => {
+    await lockOffer(commit.tx, id)
     if ((await erasePosts(commit.tx, isOwn)) > 0) tellWatchers(commit, id)
   })
 }

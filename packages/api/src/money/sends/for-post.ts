@@ -9,14 +9,11 @@ export interface PostPayer {
   postId?: string | null
 }
 
-/** The price of each payer's post, locked until the commit. Posts that she may not see are left out. */
+/**
+ * Reads each payer's post, and locks its price until the commit. A post that she may not see is left
+ * out. It is passed in, because money may not import posts.
+ */
 export type ReadOffers = (tx: Db, payers: PostPayer[]) => Promise<Map<PostPayer, Offer>>
-
-/** What money needs of posts, which it may not import. */
-export interface PaidPosts {
-  readOffers: ReadOffers
-  keepThumbnail(postId: string): Promise<void>
-}
 
 export function requireOffer(
   offer: Offer | undefined,

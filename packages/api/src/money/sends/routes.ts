@@ -7,21 +7,19 @@ import { holdForNumber } from '../held/open'
 import { pinTryOf } from '../ledger/pin'
 import { namedPayoutKindOf } from '../methods/mobile-money'
 import { readCautions } from './cautions'
-import type { PaidPosts } from './for-post'
+import type { ReadOffers } from './for-post'
 import { readContacts, readPayee } from './payees'
 import { createSender } from './sender'
 
-export function registerSends({ deps, route }: Api, paidPosts: PaidPosts): void {
-  const send = createSender(deps, paidPosts.readOffers)
+export function registerSends({ deps, route }: Api, readOffers: ReadOffers): void {
+  const send = createSender(deps, readOffers)
 
   route(sendRoutes.send, async ({ caller, key, body }) => {
     const { phone, recipientId, postId } = body
     const order = { ...body, ...pinTryOf(caller, body.pin), key, note: body.note || null }
     if (phone && postId) throw refuse('invalid_request', { field: 'postId' })
     if (phone) return holdForNumber(deps, { ...order, phone })
-    const sent = await send({ ...order, recipientId: found(recipientId) })
-    if (postId) await paidPosts.keepThumbnail(postId)
-    return sent
+    return send({ ...order, recipientId: found(recipientId) })
   })
 
   route(sendRoutes.lookUpNumber, async ({ caller, body: { phone } }) => {

@@ -1,5 +1,5 @@
 import { type Db, posts, users } from '@snp/db'
-import { sql } from 'drizzle-orm'
+import { eq, sql } from 'drizzle-orm'
 import type { Offer, PostPayer } from '../../money/sends/for-post'
 import { found } from '../../platform/refusal'
 import { maySee } from '../visibility'
@@ -23,4 +23,9 @@ export async function readOffers(
     join ${posts} on ${posts.id} = asked.post_id join ${users} on ${users.id} = ${posts.authorId}
     where ${maySee({ id: sql`asked.payer_id`, now })} for key share of ${posts}`)
   return new Map(offers.map((offer) => [found(paying[offer.place - 1]), offer]))
+}
+
+/** Waits for the payments that saw the post as it is, and makes the next ones see what is committed here. */
+export async function lockOffer(tx: Db, postId: string): Promise<void> {
+  await tx.select({ id: posts.id }).from(posts).where(eq(posts.id, postId)).for('update')
 }

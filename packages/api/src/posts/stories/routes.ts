@@ -8,7 +8,9 @@ import { findVisiblePost } from '../visibility'
 import { readStoriesRow } from './row'
 import { sweepStories } from './sweep'
 
-export function registerStories({ deps: { db, clock }, route, scheduler }: Api): void {
+export function registerStories({ deps, route, scheduler }: Api): void {
+  const { db, clock } = deps
+
   route(storyRoutes.row, ({ caller, query }) =>
     readStoriesRow(db, { id: caller.id, now: clock.now() }, query),
   )
@@ -36,6 +38,6 @@ export function registerStories({ deps: { db, clock }, route, scheduler }: Api):
   scheduler.add({
     name: 'sweep-stories',
     everySeconds: 10 * minute,
-    run: () => sweepStories(db, clock.now()),
+    run: () => sweepStories(deps),
   })
 }
