@@ -92,6 +92,16 @@ test('a stall shows each payment, even through a dropped socket, and History fin
   await untilLive(buyer)
   await fatou.send(koffi, 300)
   await expect(group(buyer, 'Totals')).toHaveText(/in300 XOF.*out1,700 XOF3 completed/)
+
+  // Midnight passes while her History is open.
+  await seller.getByLabel('Name, amount, reference, note').fill('')
+  await choose(seller, 'This month')
+  await expect(rows(seller)).toHaveCount(2)
+  await koffi.post('/stand-in/clock', { advanceSeconds: 86_400 })
+  await seller.clock.setSystemTime(Date.now() + 86_400_000)
+  await expect(seller.getByRole('heading', { name: 'Yesterday' })).toBeVisible()
+  await koffi.send(fatou, 800)
+  await expect(rows(seller)).toHaveCount(3)
 })
 
 test('a post is paid at its present price, and its author sees who paid', async ({
@@ -112,7 +122,12 @@ test('a post is paid at its present price, and its author sees who paid', async 
   await fatou.patch(`/posts/${post.id}`, { price: 14_000 })
   await expect(shown(buyer, 'The price is now 14,000 XOF. Nothing was paid.')).toBeVisible()
   await buyer.getByRole('dialog').getByRole('button', { name: 'Pay 14,000' }).click()
-  await confirmSend(buyer)
+  await button(buyer, 'Send 14,000 XOF').click()
+  await tapDigits(buyer, '12')
+  await fatou.patch(`/posts/${post.id}`, { isSold: true })
+  await expect(shown(buyer, 'This has been sold. Nothing was paid.')).toBeVisible()
+  await fatou.patch(`/posts/${post.id}`, { isSold: false })
+  await tapDigits(buyer, '1234')
   await button(seller, '14,000 XOF · 1 payment').click()
   await fatou.patch(`/posts/${post.id}`, { caption: 'Vendu', isSold: true })
   await expect(rows(seller)).toHaveText([/Koffi Yao.*Pagne wax\+14,000/])
@@ -122,4 +137,10 @@ test('a post is paid at its present price, and its author sees who paid', async 
   }
   await button(seller, 'Message').click()
   await expect(seller).toHaveURL(new RegExp(`chats/${koffi.id}`))
+  await expect(seller.getByTestId('money-card')).toContainText('Pagne wax')
+  await button(buyer, 'Send again').click()
+  await button(buyer, 'Continue').click()
+  await expect(shown(buyer, 'This has been sold. Nothing was paid.')).toBeVisible()
+  await fatou.delete(`/posts/${post.id}`)
+  await expect(shown(buyer, 'This post is no longer available. Nothing was paid.')).toBeVisible()
 })

@@ -3,7 +3,7 @@ import { call } from '../services/http'
 import { type List, useList } from './core/lists'
 import type { Entry } from './core/overlays'
 import { type Loading, useRead } from './core/reads'
-import { acceptTransaction, historyList, searchesKey, usePollMs } from './transactions'
+import { acceptFound, historyList, searchesKey, usePollMs } from './transactions'
 
 /** A seller who waits for a payment must see it even when her socket cannot connect. */
 const awaitedPollMs = 5_000
@@ -24,7 +24,7 @@ export function useHistory(
       : {
           key: [...searchesKey, 'rows', search],
           read: (cursor) => call(walletRoutes.history, { query: { ...search, cursor } }),
-          accept: acceptTransaction,
+          accept: acceptFound,
           pollMs,
         },
   )

@@ -4,7 +4,7 @@ import { type List, useList } from './core/lists'
 import type { Entry } from './core/overlays'
 import { useStored } from './core/tables'
 import { acceptRequest, requestListsKey, requests, useRequests } from './requests'
-import { acceptTransaction, historyList, transactions } from './transactions'
+import { acceptFound, historyList, transactions } from './transactions'
 
 /** The place of a payment or a request in a conversation. No message stands for it. */
 export interface MoneyCard {
@@ -49,7 +49,7 @@ export function useMoneyCards(peerId: string): { cards: MoneyCard[]; unloaded: U
     ...options,
     key: [...cardKeys.payments, peerId],
     read: (cursor) => call(walletRoutes.history, { query: { ...query, cursor } }),
-    accept: acceptTransaction,
+    accept: acceptFound,
   })
   const asked = useList<MoneyRequest, Entry>({
     ...options,

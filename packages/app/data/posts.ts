@@ -1,5 +1,5 @@
 import { type Post, type PostEdit, postRoutes } from '@snp/contract'
-import { call } from '../services/http'
+import { call, isRefusedWith } from '../services/http'
 import { useSession } from '../stores/session'
 import { type List, useList } from './core/lists'
 import type { Entry } from './core/overlays'
@@ -53,6 +53,20 @@ export function usePost(id: string): Post | undefined {
 
 export async function readPost(id: string): Promise<Entry> {
   return acceptPost(await askAbout(id, () => call(postRoutes.read, { params: { id } })))
+}
+
+const offerRefusals = ['price_changed', 'post_sold', 'post_unavailable'] as const
+
+/** A refusal can show that the post has changed unheard, while the socket was down. It is then read again. */
+export function payingFor<Reply>(
+  id: string | undefined,
+  pay: () => Promise<Reply>,
+): Promise<Reply> {
+  return pay().catch((error: unknown) => {
+    if (id && offerRefusals.some((code) => isRefusedWith(error, code)))
+      readPost(id).catch(() => undefined)
+    throw error
+  })
 }
 
 /** For a post's own screens. They open at once, and offline, with the copy that is held. */

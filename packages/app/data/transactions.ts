@@ -16,7 +16,7 @@ import { markStale } from './core/stale'
 import { tableNamed, useStored } from './core/tables'
 import { useWatch } from './core/watch'
 import { acceptName, findName } from './members'
-import { spendingKey, walletKey } from './wallet'
+import { isWalletOlderThan, spendingKey, walletKey } from './wallet'
 
 const pollWithoutSocketMs = 3_000
 
@@ -30,6 +30,13 @@ export function acceptTransaction({ counterparty, ...transaction }: Transaction)
   if (counterparty) acceptName(counterparty)
   transactions.accept(transaction)
   return { id: transaction.id, needs: [] }
+}
+
+/** For a filtered list, which may be the first to find a payment that came while the socket was down. */
+export function acceptFound(transaction: Transaction): Entry {
+  const isUnheard = !transactions.get(transaction.id) && isWalletOlderThan(transaction.createdAt)
+  if (isUnheard) hearTransaction(transaction)
+  return acceptTransaction(transaction)
 }
 
 function findTransaction(id: string): Transaction | undefined {

@@ -15,6 +15,10 @@ export function acceptWallet(wallet: Wallet): string {
   return ownId
 }
 
+export function isWalletOlderThan(time: string): boolean {
+  return (wallets.get(ownId)?.updatedAt ?? time) < time
+}
+
 export async function readWallet(): Promise<string> {
   const wallet = await call(walletRoutes.wallet)
   syncClock(wallet.asOf)

@@ -1,7 +1,9 @@
 import { formatNumber } from '@snp/contract'
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays'
+import { parseISO } from 'date-fns/parseISO'
 import { serverNow } from '../stores/server'
 import { commonStrings } from './common'
+import { phoneDayOf } from './days'
 import { currentLanguage, translate } from './strings'
 
 // These read the current language, so call them from components that use `useStrings`.
@@ -55,9 +57,9 @@ export function formatDayAndClock(time: string): string {
   return `${formatTime(time, 'day')}, ${formatTime(time, 'clock')}`.replaceAll(' ', '\u00a0')
 }
 
-/** "14:02", "Yesterday", "Monday", "2 Jan": for rows in a list. */
-export function formatWhen(time: Time): string {
-  const daysAgo = differenceInCalendarDays(serverNow(), time)
+/** "14:02", "Yesterday", "Monday", "2 Jan": for rows in a list. `today` is from `usePhoneToday`. */
+export function formatWhen(time: Time, today: string): string {
+  const daysAgo = differenceInCalendarDays(parseISO(today), time)
   if (daysAgo <= 0) return formatTime(time, 'clock')
   if (daysAgo === 1) return translate(commonStrings, 'yesterday')
   if (daysAgo < 7) return formatTime(time, 'weekday')
@@ -65,8 +67,8 @@ export function formatWhen(time: Time): string {
 }
 
 /** "Today", "Yesterday", "Monday 4 Jan 2027": over the rows of one day. */
-export function formatDayHeading(time: Time): string {
-  const daysAgo = differenceInCalendarDays(serverNow(), time)
+export function formatDayHeading(time: Time, today: string): string {
+  const daysAgo = differenceInCalendarDays(parseISO(today), time)
   if (daysAgo > 1) return formatTime(time, 'fullDate')
   return translate(commonStrings, daysAgo === 1 ? 'yesterday' : 'today')
 }
@@ -79,7 +81,7 @@ export function formatAge(time: Time): string {
   if (hours < 1) return translate(commonStrings, 'minutes', { count: minutes })
   if (hours < 24) return translate(commonStrings, 'hours', { count: hours })
   if (hours < 7 * 24) return translate(commonStrings, 'days', { count: Math.floor(hours / 24) })
-  return formatWhen(time)
+  return formatWhen(time, phoneDayOf(serverNow()))
 }
 
 /** "29:59" */

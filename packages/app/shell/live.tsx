@@ -4,6 +4,7 @@ import { useWatch } from '../data/core/watch'
 import { usePreferenceSync } from '../data/me'
 import { useLiveChat } from '../features/chat/live'
 import { usePostSending } from '../features/composer/sending'
+import { useMidnights } from '../i18n/days'
 import { keepSocketOpen } from '../services/socket'
 import { useMemberId, useSession } from '../stores/session'
 import { useAlertToasts } from './alert-toasts'
@@ -27,5 +28,6 @@ export function Live(): ReactNode {
   usePostSending()
   useLiveChat()
   useAttemptChecks()
+  useMidnights()
   return null
 }

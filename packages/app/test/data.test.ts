@@ -1,17 +1,21 @@
+import { randomUUID } from 'node:crypto'
 import { befriend, pin } from '@snp/api/testing'
 import { sendMessage } from '@snp/api/testing/chat'
 import { publish } from '@snp/api/testing/posts'
 import { describe, expect, test } from 'vitest'
+import { submitPayment } from '../components/payment/payment'
 import { addComment } from '../data/comments'
 import { conversationsList } from '../data/conversations'
 import { untilIdle } from '../data/core/stale'
 import { isFeedOutdated, refreshFeed, showOwnPost } from '../data/feed'
+import { useHistory } from '../data/history'
 import { alertSwitches, editProfile, useMeLoading } from '../data/me'
 import { useProfile } from '../data/people'
-import { usePost } from '../data/posts'
+import { usePost, usePostLoading } from '../data/posts'
 import { block, setFollowing } from '../data/relations'
 import { markSeen, refreshStories, useStories } from '../data/stories'
 import { useThread } from '../data/threads'
+import { useWallet } from '../data/wallet'
 import { keepSocketOpen } from '../services/socket'
 import { closeApp, draw, network, server, signIn, storage, untilHeld, untilLive } from './support'
 import {
@@ -295,4 +299,30 @@ test('a comment that comes between two watches still shows on the open post', as
   await expect.poll(comments, { interval: 5 }).toEqual(['Un'])
   await comment('Deux')
   await expect.poll(comments).toEqual(['Deux', 'Un'])
+})
+
+describe('with no socket', () => {
+  test('a sale that the stall finds reaches the balance and the latest payments', async () => {
+    const [buyer, me] = [await server.member({ balance: 5_000 }), await server.member()]
+    await signIn(me, { isLive: false })
+    const wallet = draw(() => [useWallet().data?.balance, useHistory().data?.length])
+    const stall = draw(() => useHistory({ type: 'receipt' }))
+    await expect.poll(wallet).toEqual([0, 0])
+    await server.advance(1)
+    await buyer.send(me, 1_200)
+    await stall().refresh()
+    await expect.poll(wallet).toEqual([1_200, 1])
+  })
+
+  test('a refusal brings the price that a post has by now', async () => {
+    const [seller, me] = [await server.member(), await server.member({ balance: 5_000 })]
+    const { id: postId } = await publish(seller, { price: 1_200 })
+    await signIn(me, { isLive: false })
+    const price = draw(() => usePostLoading(postId).data?.price)
+    await expect.poll(price).toBe(1_200)
+    await seller.patch(`/posts/${postId}`, { price: 1_500 })
+    const payment = { kind: 'send', recipientId: seller.id, postId, amount: 1_200, note: '' }
+    await expect(submitPayment(payment, randomUUID(), pin)).rejects.toBeDefined()
+    await expect.poll(price).toBe(1_500)
+  })
 })

@@ -1,4 +1,13 @@
-import { digitsOf, formatNumber, type Language, parseAmount } from '@snp/contract'
+import {
+  checkAmount,
+  describeError,
+  describeProblem,
+  digitsOf,
+  formatNumber,
+  type Language,
+  parseAmount,
+  problem,
+} from '@snp/contract'
 
 const maxDigits = 9
 
@@ -33,4 +42,13 @@ export function editAmountText(before: string, after: string, language: Language
 export function amountTextOf(given: string | undefined, language: Language): string {
   const amount = parseAmount(given ?? '')
   return amount ? formatNumber(amount, language) : ''
+}
+
+/** Why a text is not an amount that can be paid. An empty field has no error. */
+export function amountErrorOf(text: string, language: Language): string | undefined {
+  if (text.trim() === '') return undefined
+  const amount = parseAmount(text)
+  if (amount === null) return describeProblem(problem('amount_format'), language)
+  const refusal = checkAmount(amount)
+  return refusal ? describeError(refusal, language) : undefined
 }

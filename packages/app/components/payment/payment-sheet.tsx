@@ -31,6 +31,8 @@ import { paymentStrings } from './strings'
 export interface PaymentContext {
   wallet: Wallet
   attemptKey: string
+  /** The payment has been asked for, and not refused. */
+  hasLeft: boolean
   /** Uses the sheet's one idempotency key, so it makes at most one payment. Rejects if refused. */
   submit(payment: Payment, pin?: string): Promise<void>
 }
@@ -74,6 +76,7 @@ export function PaymentSheet({
   const own = open.find((attempt) => attempt.key === key)
   const isUnanswered = own !== undefined && own.state !== 'sending'
   const id = outcomes[key]
+  const hasLeft = own !== undefined || Boolean(id)
 
   useEffect(() => {
     if (!isFocused) return
@@ -130,9 +133,9 @@ export function PaymentSheet({
           isLoaded && (
             <Loaded of={wallet}>
               {(data) => (
-                <UnlessPaused chosen={chosen} isSending={own !== undefined}>
+                <UnlessPaused chosen={chosen} isSending={hasLeft}>
                   <UnlessStopped wallet={data} isChecked={isOutgoing && !isAtPin}>
-                    {children({ wallet: data, attemptKey: key, submit })}
+                    {children({ wallet: data, attemptKey: key, hasLeft, submit })}
                   </UnlessStopped>
                 </UnlessPaused>
               )}

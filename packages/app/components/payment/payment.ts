@@ -1,4 +1,5 @@
 import { requestRoutes, sendRoutes, type Transaction, transferRoutes } from '@snp/contract'
+import { payingFor } from '../../data/posts'
 import { call } from '../../services/http'
 
 /** What the member asked for. It is saved on the phone, so it never holds the PIN. */
@@ -13,17 +14,12 @@ export type Payment = { amount: number; label: string } & (
 export function submitPayment(payment: Payment, key: string, pin: string): Promise<Transaction> {
   const { amount } = payment
   switch (payment.kind) {
-    case 'send':
-      return call(sendRoutes.send, {
-        key,
-        body: {
-          recipientId: payment.recipientId,
-          postId: payment.postId,
-          amount,
-          note: payment.note,
-          pin,
-        },
-      })
+    case 'send': {
+      const { recipientId, postId, note } = payment
+      return payingFor(postId, () =>
+        call(sendRoutes.send, { key, body: { recipientId, postId, amount, note, pin } }),
+      )
+    }
     case 'held':
       return call(sendRoutes.send, {
         key,

@@ -1,11 +1,4 @@
-import {
-  checkAmount,
-  describeError,
-  describeProblem,
-  type Post,
-  parseAmount,
-  problem,
-} from '@snp/contract'
+import { type Post, parseAmount } from '@snp/contract'
 import { Button, Chip, Field, Row, Text } from '@snp/ui'
 import Check from 'lucide-react-native/icons/check'
 import type { ReactNode } from 'react'
@@ -14,17 +7,13 @@ import { formatCount } from '../../i18n/format'
 import { currentLanguage, useStrings } from '../../i18n/strings'
 import { go } from '../../navigation/go'
 import { showFailure } from '../../services/toasts'
-import { editAmountText } from '../payment/amount-text'
+import { amountErrorOf, editAmountText } from '../payment/amount-text'
 import { postStrings } from './strings'
 
 /** A price as typed. An empty field is no price. */
 export function readPrice(text = ''): { price: number | null; error?: string } {
-  if (text.trim() === '') return { price: null }
-  const price = parseAmount(text)
-  if (price === null)
-    return { price, error: describeProblem(problem('amount_format'), currentLanguage()) }
-  const refusal = checkAmount(price)
-  return refusal ? { price: null, error: describeError(refusal, currentLanguage()) } : { price }
+  const error = amountErrorOf(text, currentLanguage())
+  return { price: error ? null : parseAmount(text), error }
 }
 
 interface PriceFieldProps {

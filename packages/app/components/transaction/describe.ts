@@ -49,3 +49,8 @@ export function iconOf({ status }: Transaction, { mood }: PaymentDescription): G
 export function summaryOf(transaction: Transaction): string {
   return `${formatCount(transaction.amount)} XOF · ${describe(transaction).headline}`
 }
+
+/** What a payment was for: its note, or else the words of the post that it paid. */
+export function purposeOf({ note, postCaption }: Transaction): string | null {
+  return note || postCaption || null
+}

@@ -2,13 +2,13 @@ import { isOutgoing, type Transaction } from '@snp/contract'
 import { Column, Icon, IconDisc, ListRow, Meta, Row, SectionLabel, Text } from '@snp/ui'
 import type { ReactNode } from 'react'
 import { useTransaction } from '../../data/transactions'
-import { phoneDayOf } from '../../i18n/days'
+import { phoneDayOf, usePhoneToday } from '../../i18n/days'
 import { formatDayHeading, formatTime, formatWhen } from '../../i18n/format'
 import { go } from '../../navigation/go'
 import { useBookName } from '../../stores/book-names'
 import { iconOfMethod } from '../methods/method-row'
 import { PersonAvatar } from '../people/person-avatar'
-import { iconOf, useDescription } from './describe'
+import { iconOf, purposeOf, useDescription } from './describe'
 
 interface RowProps {
   transaction: Transaction
@@ -30,7 +30,7 @@ function useTitle({ toNumber, counterpartyUserId }: Transaction, party: string):
 
 function DescribedRow({ transaction, hasHeading, isLarge }: RowProps): ReactNode {
   const { id, counterparty, method, createdAt } = transaction
-  const note = transaction.note || transaction.postCaption
+  const note = purposeOf(transaction)
   const description = useDescription(transaction)
   const { situation, mood, party, status, amount } = description
   const icon = iconOf(transaction, description)
@@ -39,7 +39,8 @@ function DescribedRow({ transaction, hasHeading, isLarge }: RowProps): ReactNode
   const tone = mood === 'waiting' ? 'accent' : 'muted'
   // Nearly every payment is simply completed, so a tick says that and leaves the room to the note.
   const isUsual = /\.(completed|accepted)$/.test(situation)
-  const when = hasHeading ? formatTime(createdAt, 'clock') : formatWhen(createdAt)
+  const today = usePhoneToday()
+  const when = hasHeading ? formatTime(createdAt, 'clock') : formatWhen(createdAt, today)
   const words = [!isUsual && status, when, note?.replace(/\s+/g, ' ')].filter(Boolean).join(' · ')
   return (
     <ListRow
@@ -84,11 +85,12 @@ export function TransactionRow({ id, isLarge }: { id: string; isLarge?: boolean 
 export function RowUnderDay({ id, aboveId = '' }: { id: string; aboveId?: string }): ReactNode {
   const transaction = useTransaction(id)
   const above = useTransaction(aboveId)
+  const today = usePhoneToday()
   if (!transaction) return null
   const startsDay = !above || phoneDayOf(above.createdAt) !== phoneDayOf(transaction.createdAt)
   return (
     <>
-      {startsDay && <SectionLabel label={formatDayHeading(transaction.createdAt)} />}
+      {startsDay && <SectionLabel label={formatDayHeading(transaction.createdAt, today)} />}
       <DescribedRow transaction={transaction} hasHeading />
     </>
   )

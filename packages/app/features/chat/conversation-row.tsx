@@ -5,6 +5,7 @@ import type { ReactNode } from 'react'
 import { PersonAvatar } from '../../components/people/person-avatar'
 import { postStrings } from '../../components/posts/strings'
 import { useMember } from '../../data/members'
+import { usePhoneToday } from '../../i18n/days'
 import { formatWhen } from '../../i18n/format'
 import { useStrings } from '../../i18n/strings'
 import { go } from '../../navigation/go'
@@ -39,6 +40,7 @@ export function ConversationRow({ chat }: { chat: Chat }): ReactNode {
   const t = useStrings(chatStrings)
   const { id, latest, hasFailed, unreadCount: count } = chat
   const peer = useMember(id)
+  const today = usePhoneToday()
   const isWaiting = latest.kind === 'outgoing'
   return (
     <ListRow
@@ -48,7 +50,7 @@ export function ConversationRow({ chat }: { chat: Chat }): ReactNode {
       trailing={
         <Column alignItems='flex-end' gap={4} flexShrink={0}>
           <Text kind='small' tone={count > 0 ? 'accent' : 'muted'}>
-            {!isWaiting && formatWhen(latest.at)}
+            {!isWaiting && formatWhen(latest.at, today)}
           </Text>
           <Row gap={6}>
             {hasFailed && !isWaiting && (

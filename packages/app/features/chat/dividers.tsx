@@ -1,16 +1,16 @@
 import { Column, Row, Text } from '@snp/ui'
-import { isSameDay } from 'date-fns/isSameDay'
 import type { ReactNode } from 'react'
-import { formatWhen } from '../../i18n/format'
-import { useStrings } from '../../i18n/strings'
-import { serverNow } from '../../stores/server'
+import { usePhoneToday } from '../../i18n/days'
+import { formatDayHeading } from '../../i18n/format'
+import { useLanguage, useStrings } from '../../i18n/strings'
 import { chatStrings } from './strings'
 
 export function DayLabel({ time }: { time: string }): ReactNode {
-  const t = useStrings(chatStrings)
+  useLanguage()
+  const today = usePhoneToday()
   return (
     <Text kind='label' tone='muted' textAlign='center' paddingVertical={10}>
-      {isSameDay(time, serverNow()) ? t('today') : formatWhen(time)}
+      {formatDayHeading(time, today)}
     </Text>
   )
 }

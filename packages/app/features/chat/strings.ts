@@ -21,7 +21,6 @@ export const chatStrings = defineStrings('chat', {
   new_one: { en: '{count} new message', fr: '{count} nouveau message' },
   new_other: { en: '{count} new messages', fr: '{count} nouveaux messages' },
   yours: { en: 'You: {text}', fr: 'Vous : {text}' },
-  today: { en: 'Today', fr: 'Aujourd’hui' },
   typing: { en: 'typing…', fr: 'écrit…' },
   earlier: { en: 'Earlier messages', fr: 'Messages précédents' },
   viewProfile: { en: 'View profile', fr: 'Voir le profil' },

@@ -1,26 +1,14 @@
-import {
-  checkAmount,
-  cleanText,
-  describeError,
-  describeProblem,
-  parseAmount,
-  problem,
-} from '@snp/contract'
+import { cleanText, parseAmount } from '@snp/contract'
 import { Button, Column, Field } from '@snp/ui'
 import { type ReactNode, useState } from 'react'
+import { amountErrorOf, amountTextOf, editAmountText } from '../../components/payment/amount-text'
 import type { CodeTerms } from '../../components/payment/pay-link'
 import { commonStrings } from '../../i18n/common'
-import { currentLanguage, useStrings } from '../../i18n/strings'
+import { useLanguage, useStrings } from '../../i18n/strings'
 import { getPaidStrings } from './strings'
 
 /** A longer label makes a code too dense for a cheap camera. */
 const maxLabelLength = 40
-
-function problemWith(amount: number | null): string | null {
-  if (amount === null) return describeProblem(problem('amount_format'), currentLanguage())
-  const refusal = checkAmount(amount)
-  return refusal && describeError(refusal, currentLanguage())
-}
 
 export function TermsForm({
   terms,
@@ -31,16 +19,17 @@ export function TermsForm({
 }): ReactNode {
   const t = useStrings(getPaidStrings)
   const common = useStrings(commonStrings)
-  const [typed, setTyped] = useState(String(terms.amount ?? ''))
+  const language = useLanguage()
+  const [typed, setTyped] = useState(amountTextOf(String(terms.amount ?? ''), language))
   const [label, setLabel] = useState(terms.label)
   const amount = parseAmount(typed)
-  const error = typed.trim() ? problemWith(amount) : null
+  const error = amountErrorOf(typed, language)
   return (
     <Column gap={12}>
       <Field
         label={t('amount')}
         value={typed}
-        onChangeText={setTyped}
+        onChangeText={(after) => setTyped(editAmountText(typed, after, language))}
         keyboardType='number-pad'
         error={error}
       />
@@ -54,7 +43,7 @@ export function TermsForm({
       />
       <Button
         label={common('done')}
-        isDisabled={error !== null}
+        isDisabled={Boolean(error)}
         onPress={() => onDone({ amount, label: cleanText(label) })}
       />
     </Column>

@@ -10,24 +10,30 @@ import { type Days, phoneDayOf, usePhoneToday } from '../../i18n/days'
 import { currentLanguage, useStrings } from '../../i18n/strings'
 import { historyStrings } from './strings'
 
-export interface Filter {
-  type?: TransactionType
-  counterpartyId?: string
-  /** A day tapped on the chart is a UTC day. All other days are in the phone's time zone. */
-  days: Days & { isFromChart?: true }
-}
-
 const types = ['deposit', 'send', 'receipt', 'withdrawal'] as const
 const periodNames = ['anyTime', 'today', 'thisMonth', 'lastMonth'] as const
 
-function periodsUpTo(today: string): Record<(typeof periodNames)[number], Days> {
+type PeriodName = (typeof periodNames)[number]
+
+/** The chart's days are the ledger's, and all others are the phone's. */
+type ChosenDays = Days & { isFromChart?: true }
+
+export interface Filter {
+  type?: TransactionType
+  counterpartyId?: string
+  /** A named period moves on at midnight, and chosen days stay. */
+  period: PeriodName | ChosenDays
+}
+
+export function daysOf({ period }: Filter, today: string): ChosenDays {
+  if (typeof period !== 'string') return period
   const monthUpTo = (to: string): Days => ({ from: phoneDayOf(setDate(parseISO(to), 1)), to })
   return {
     anyTime: {},
     today: { from: today, to: today },
     thisMonth: monthUpTo(today),
     lastMonth: monthUpTo(phoneDayOf(setDate(parseISO(today), 0))),
-  }
+  }[period]
 }
 
 export function Filters({
@@ -39,11 +45,11 @@ export function Filters({
 }): ReactNode {
   const t = useStrings(historyStrings)
   const { type, counterpartyId } = filter
-  const { from, to } = filter.days
   const person = useName(counterpartyId ?? null)
   const today = usePhoneToday()
-  const periods = periodsUpTo(today)
-  const setDays = (days: Days): void => onChange({ days })
+  const { from, to } = daysOf(filter, today)
+  const setDays = (days: Days): void =>
+    onChange({ period: days.from || days.to ? days : 'anyTime' })
   return (
     <Column>
       {counterpartyId && (
@@ -68,11 +74,8 @@ export function Filters({
         <ChipChoice
           label={t('period')}
           options={periodNames.map((value) => ({ value, label: t(value) }))}
-          chosen={periodNames.find(
-            (name) =>
-              !filter.days.isFromChart && periods[name].from === from && periods[name].to === to,
-          )}
-          onChoose={(name) => setDays(periods[name])}
+          chosen={periodNames.find((name) => name === filter.period)}
+          onChoose={(period) => onChange({ period })}
         />
       </ChipStrip>
       <Row gap={8} alignItems='flex-end'>

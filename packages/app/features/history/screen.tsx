@@ -9,7 +9,7 @@ import { PagedList } from '../../components/paged-list'
 import { useSettledText } from '../../components/people/search'
 import { RowUnderDay } from '../../components/transaction/row'
 import { useHistory } from '../../data/history'
-import { momentsOf, phoneDayOf } from '../../i18n/days'
+import { momentsOf, phoneDayOf, usePhoneToday } from '../../i18n/days'
 import { utcOffsetMinutes } from '../../i18n/format'
 import { useStrings } from '../../i18n/strings'
 import type { RouteProps } from '../../navigation/routes'
@@ -17,7 +17,7 @@ import { call } from '../../services/http'
 import { shareCsv } from '../../services/share'
 import { showFailure } from '../../services/toasts'
 import { serverNow } from '../../stores/server'
-import { type Filter, Filters } from './filters'
+import { daysOf, type Filter, Filters } from './filters'
 import { SpendingChart } from './spending-chart'
 import { historyStrings } from './strings'
 import { Totals } from './totals'
@@ -50,9 +50,13 @@ function StatementButton({ search: { type, from, to } }: { search: HistorySearch
 export function HistoryScreen({ route }: RouteProps<'History'>): ReactNode {
   const t = useStrings(historyStrings)
   const [typed, setTyped] = useState('')
-  const [filter, setFilter] = useState<Filter>({ counterpartyId: route.params?.with, days: {} })
+  const [filter, setFilter] = useState<Filter>({
+    counterpartyId: route.params?.with,
+    period: 'anyTime',
+  })
   const change = (changed: Partial<Filter>): void => setFilter({ ...filter, ...changed })
-  const { type, counterpartyId, days } = filter
+  const { type, counterpartyId } = filter
+  const days = daysOf(filter, usePhoneToday())
   const q = useSettledText(typed) || undefined
   const { from, to } = days.isFromChart ? days : momentsOf(days)
   const search = { type, counterpartyId, q, from, to }
@@ -94,7 +98,8 @@ export function HistoryScreen({ route }: RouteProps<'History'>): ReactNode {
                 chosen={days.from}
                 onChoose={(day) =>
                   change({
-                    days: day === days.from ? {} : { from: day, to: day, isFromChart: true },
+                    period:
+                      day === days.from ? 'anyTime' : { from: day, to: day, isFromChart: true },
                   })
                 }
               />

@@ -16,7 +16,7 @@ import { NumberSteps, type Step } from './number-steps'
 import { type Recipient, RecipientStep } from './recipient-step'
 import { ReviewStep } from './review-step'
 import { sendStrings } from './strings'
-import { WhileOnOffer } from './while-on-offer'
+import { OfferWords, WhileOnOffer } from './while-on-offer'
 
 type SendParams = NonNullable<Routes['Send']>
 
@@ -36,11 +36,12 @@ function Steps({
   entry,
   initial,
   fixed,
-  sheet: { wallet, submit },
+  sheet: { wallet, hasLeft, submit },
   onStep,
 }: StepsProps): ReactNode {
   const t = useStrings(sendStrings)
   const loading = usePayee(to)
+  const postId = initial?.postId
   if (to === useMemberId()) return <EmptyState icon={Ban} title={t('ownCode')} />
 
   return (
@@ -60,37 +61,40 @@ function Steps({
             </>
           )
         }
-        if (step === 'review') {
-          return (
-            <>
-              <PayeeRow payee={payee} />
-              <WhileOnOffer
-                postId={initial?.postId}
-                amount={entry.amount}
-                onAccept={(amount) => onStep('review', { ...entry, amount })}
-              >
-                <ReviewStep
-                  payee={payee}
-                  entry={entry}
-                  wallet={wallet}
-                  returnTo={{ ...initial, to, note: entry.note }}
-                  isReturn={fixed?.kind === 'sendBack'}
-                  onConfirm={() => onStep('pin', entry)}
-                />
-              </WhileOnOffer>
-            </>
-          )
-        }
         const payment: Payment = {
           ...entry,
           label: payee.displayName,
-          ...(fixed ?? { kind: 'send', recipientId: to, postId: initial?.postId }),
+          ...(fixed ?? { kind: 'send', recipientId: to, postId }),
         }
         return (
-          <AskPin
-            detail={t('sending', { amount: entry.amount, name: payee.displayName })}
-            onPin={(pin) => submit(payment, pin)}
-          />
+          <>
+            {step === 'review' && <PayeeRow payee={payee} />}
+            <WhileOnOffer
+              postId={postId}
+              amount={entry.amount}
+              hasLeft={hasLeft}
+              onAccept={(amount) => onStep('review', { ...entry, amount })}
+            >
+              {step === 'review' ? (
+                <>
+                  <OfferWords postId={postId} />
+                  <ReviewStep
+                    payee={payee}
+                    entry={entry}
+                    wallet={wallet}
+                    returnTo={{ ...initial, to, note: entry.note }}
+                    isReturn={fixed?.kind === 'sendBack'}
+                    onConfirm={() => onStep('pin', entry)}
+                  />
+                </>
+              ) : (
+                <AskPin
+                  detail={t('sending', { amount: entry.amount, name: payee.displayName })}
+                  onPin={(pin) => submit(payment, pin)}
+                />
+              )}
+            </WhileOnOffer>
+          </>
         )
       }}
     </Loaded>

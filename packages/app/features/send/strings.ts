@@ -69,6 +69,10 @@ export const sendStrings = defineStrings('send', {
     en: 'There is nothing here that can be sent back.',
     fr: 'Il n’y a ici rien à rembourser.',
   },
+  offerEnded: {
+    en: 'This post is no longer available. Nothing was paid.',
+    fr: 'Cette publication n’est plus disponible. Rien n’a été payé.',
+  },
   requestClosed: { en: 'There is nothing for you to pay.', fr: 'Vous n’avez rien à payer.' },
   leftToday: { en: 'Daily limit left', fr: 'Plafond du jour restant' },
   confirm: { en: 'Send {amount} XOF', fr: 'Envoyer {amount} XOF' },

@@ -12,6 +12,7 @@ import { requestStrings } from '../../components/requests/strings'
 import { useDescription } from '../../components/transaction/describe'
 import { transactionStrings } from '../../components/transaction/strings'
 import { useIsGone } from '../../data/members'
+import { usePost } from '../../data/posts'
 import { commonStrings } from '../../i18n/common'
 import { useStrings } from '../../i18n/strings'
 import { go, goInstead } from '../../navigation/go'
@@ -29,6 +30,8 @@ export function TransactionActions({ transaction }: { transaction: Transaction }
   const { id, type, counterpartyUserId, refundOfId, disputeState, note } = transaction
   const to = counterpartyUserId ?? ''
   const canPay = !useIsGone(to)
+  // While the post is there, a second payment goes through it too, and so heeds its price.
+  const postId = usePost(transaction.postId ?? '')?.id
   const amount = String(transaction.amount)
   const stopReporting = (): void => setIsReporting(false)
   const chip = (icon: Glyph, label: string, onPress: () => void): ReactNode => (
@@ -40,7 +43,7 @@ export function TransactionActions({ transaction }: { transaction: Transaction }
       {actions.includes('sendAgain') &&
         canPay &&
         chip(Repeat, t('sendAgain'), () =>
-          goInstead('Send', { to, amount, note: note ?? undefined }),
+          goInstead('Send', { to, amount, note: note ?? undefined, postId }),
         )}
       {actions.includes('payNumberAgain') &&
         chip(Repeat, t('sendAgain'), () =>

@@ -4,7 +4,7 @@ import HandCoins from 'lucide-react-native/icons/hand-coins'
 import Wallet from 'lucide-react-native/icons/wallet'
 import { memo, type ReactNode } from 'react'
 import { describeRequest } from '../../../components/requests/row'
-import { iconOf, useDescription } from '../../../components/transaction/describe'
+import { iconOf, purposeOf, useDescription } from '../../../components/transaction/describe'
 import { useRequest } from '../../../data/requests'
 import { useTransaction } from '../../../data/transactions'
 import { formatCount, formatTime } from '../../../i18n/format'
@@ -98,7 +98,7 @@ function DescribedPayment({ transaction }: { transaction: Transaction }): ReactN
         icon: iconOf(transaction, description),
         tone: mood === 'done' ? 'positive' : 'muted',
       }}
-      note={transaction.note}
+      note={purposeOf(transaction)}
       time={transaction.createdAt}
       onPress={() => go('Transaction', { id: transaction.id })}
     />

@@ -3,9 +3,7 @@ import {
   checkAmount,
   checkBill,
   describeError,
-  describeProblem,
   parseAmount,
-  problem,
   shareEqually,
   unsharedOf,
 } from '@snp/contract'
@@ -24,7 +22,7 @@ import type { ReactNode } from 'react'
 import { Amount } from '../../../components/amount'
 import { Page } from '../../../components/page'
 import type { AmountEntry } from '../../../components/payment/amount-form'
-import { editAmountText } from '../../../components/payment/amount-text'
+import { amountErrorOf, editAmountText } from '../../../components/payment/amount-text'
 import { PersonAvatar } from '../../../components/people/person-avatar'
 import { requestStrings } from '../../../components/requests/strings'
 import { useName } from '../../../data/members'
@@ -83,14 +81,13 @@ function Share({ share: { payerId, amount }, refusal, division, onChange }: Shar
     )
   }
   const text = division.typed[payerId] ?? formatCount(amount)
-  const isUnreadable = text !== '' && parseAmount(text) === null
   return (
     <Field
       label={`${payer.displayName} · @${payer.handle}`}
       value={text}
       inputMode='numeric'
       selectTextOnFocus
-      error={isUnreadable ? describeProblem(problem('amount_format'), language) : error}
+      error={amountErrorOf(text, language) ?? error}
       onChangeText={(after) =>
         onChange({
           ...division,
