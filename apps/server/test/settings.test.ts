@@ -150,16 +150,18 @@ test('demo loads no real adapter, and serve no stand-in', async () => {
     write: false,
     metafile: true,
   })
-  const sourcesOf = (chunk) => [
-    ...Object.keys(chunk.inputs),
-    ...chunk.imports
-      .filter(({ kind, external }) => kind === 'import-statement' && !external)
-      .flatMap(({ path }) => sourcesOf(metafile.outputs[path])),
-  ]
-  const loadedBy = (command) =>
-    ['src/snp.ts', `src/commands/${command}.ts`].flatMap((entry) =>
-      sourcesOf(Object.values(metafile.outputs).find(({ entryPoint }) => entryPoint === entry)),
+  function loadedBy(command) {
+    const entries = ['src/snp.ts', `src/commands/${command}.ts`]
+    const chunks = new Set(
+      Object.values(metafile.outputs).filter(({ entryPoint }) => entries.includes(entryPoint)),
     )
+    for (const { imports } of chunks) {
+      for (const { kind, external, path } of imports) {
+        if (kind === 'import-statement' && !external) chunks.add(metafile.outputs[path])
+      }
+    }
+    return [...chunks].flatMap(({ inputs }) => Object.keys(inputs))
+  }
   const isReal = (source) => /providers\/src\/(mtn|orange|moov|sms)\//.test(source)
   const isPlay = (source) => /api\/src\/demo\/|(api|providers)\/src\/.*stand-in/.test(source)
 

@@ -29,7 +29,10 @@ test('a member downloads all that is hers, however long its lists, five times a 
   expect(body.transactions.find(({ id }) => id === ids.send).note).toBe(secret)
   expect(body.posts.find(({ id }) => id === ids.post).media).toMatchObject([{ key: ids.postPhoto }])
   expect(new Set(body.comments.map(({ id }) => id)).size).toBe(400)
-  expect(String(bytes)).not.toMatch(new RegExp(`sealed|Hash|${friend.phone.slice(4)}`))
+  expect(String(bytes)).not.toMatch(/sealed|Hash/)
+  // Her friend's number stands only where she typed it herself.
+  expect(body.transactions.find(({ id }) => id === ids.heldSend).toNumber.phone).toBe(friend.phone)
+  expect(String(bytes).match(new RegExp(friend.phone.slice(4), 'g'))).toHaveLength(1)
 
   const statuses = []
   while (statuses.length < 5) statuses.push((await owner.get('/me/data')).status)

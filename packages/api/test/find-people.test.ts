@@ -1,11 +1,11 @@
 import { addressBookRate } from '@snp/contract'
 import { users } from '@snp/db'
 import { eq } from 'drizzle-orm'
-import { describe, expect, onTestFinished, test } from 'vitest'
+import { describe, expect, test } from 'vitest'
 import { findByNumbers } from '../src/people/by-number'
 import { idsOf, randomPhone, readAll, signIn, startServer } from './support'
 
-const server = await startServer()
+const server = await startServer({ isRateLimited: true })
 
 describe('an address book', () => {
   const match = (member, phones) => member.post('/contacts/match', { phones })
@@ -35,8 +35,6 @@ describe('an address book', () => {
 
   test('is limited, and leaves room to look up a number to pay', async () => {
     const me = await server.member()
-    server.deps.isRateLimited = true
-    onTestFinished(() => void Object.assign(server.deps, { isRateLimited: false }))
     const book = Array.from({ length: 1_000 }, randomPhone)
     expect((await match(me, [...book, randomPhone()])).status).toBe(400)
     for (let sent = 0; sent < addressBookRate.max; sent += book.length) {

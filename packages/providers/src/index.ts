@@ -1,4 +1,3 @@
 export type * from './provider'
 export { lengthen, shorten } from './shared/formats'
 export type * from './sms/gateway'
-export * from './stand-in'

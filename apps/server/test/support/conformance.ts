@@ -4,9 +4,10 @@ import { join } from 'node:path'
 import { auditBooks, buildServer } from '@snp/api'
 import { createDemoDeps, grantPlayMoney } from '@snp/api/demo'
 import { openTestDatabase, pin, signUp } from '@snp/api/testing'
-import { channelHealth, pauses } from '@snp/db'
+import { channelHealth, pauses, transfers } from '@snp/db'
 import { createOperators, operatorSettings } from '@snp/providers/real'
 import { freePorts } from '@snp/providers/testing'
+import { isNotNull } from 'drizzle-orm'
 import { pino } from 'pino'
 import { afterAll, afterEach, expect } from 'vitest'
 import { z } from 'zod'
@@ -25,6 +26,7 @@ const numberPrefixes = {
   'orange-bf': '+22676',
 }
 let numbersGiven = 0
+const farFuture = new Date('2200-01-01')
 
 // Each member starts with 10,000 XOF and moves 3,000.
 export const topUp = {
@@ -74,8 +76,11 @@ export async function startConformanceServer() {
   afterAll(async () => {
     deadline.abort()
     await api.app.close()
+    // The ledger only grows, so one audit finds a fault that any test left.
+    const { faults } = await auditBooks(db)
     await db.close()
     await rm(dataDir, { recursive: true })
+    expect(faults).toEqual([])
   })
 
   afterEach(async () => {
@@ -86,7 +91,8 @@ export async function startConformanceServer() {
     // One test's mishaps must not add up to a pause in the next.
     await db.delete(pauses)
     await db.delete(channelHealth)
-    expect((await auditBooks(db)).faults).toEqual([])
+    // What a test left open would be polled in every later one.
+    await db.update(transfers).set({ dueAt: farFuture }).where(isNotNull(transfers.dueAt))
   })
 
   /** Moves the clock, and waits until the workers have nothing left to do. */
