@@ -13,10 +13,13 @@ test('what 0.1.0 saved on a phone opens whole, with no network', async ({ openAp
   const savedAs = (name) =>
     JSON.parse(Object.entries(savedByFirstRelease).find(([key]) => key.endsWith(name))[1])
   const page = await openApp(null)
+  // The app has stored today's time, at which the saved top-up would be late.
+  await page.goto('/health')
+  await page.evaluate(() => localStorage.clear())
   await page.clock.setFixedTime(savedAs('/queries').timestamp)
   await page.evaluate((saved) => Object.assign(localStorage, saved), savedByFirstRelease)
   await saveSession(page, { id: savedAs('/store/me').state.me.id, token: 'of another server' })
-  await restartOffline(page)
+  await restartOffline(page, '/app/')
   // Again, since the first start rewrites it in today's format.
   await page.reload()
 

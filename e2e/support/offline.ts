@@ -10,9 +10,9 @@ export function savedQueries(page: Page) {
 }
 
 /** Starts the app again with the server out of reach, as a phone without a network would. */
-export async function restartOffline(page: Page) {
+export async function restartOffline(page: Page, path?: string) {
   await page.route(apiCalls, (route) => route.abort())
   await page.routeWebSocket(/\/ws$/, (socket) => socket.close())
-  await page.reload()
+  await (path ? page.goto(path) : page.reload())
   await expect(shown(page, "You're offline")).toBeVisible()
 }

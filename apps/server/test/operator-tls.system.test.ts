@@ -41,7 +41,7 @@ async function payOutThrough(server, trusted?: string, timeoutMs = 60_000) {
   })
   const reference = crypto.randomUUID()
   const order = { reference, direction: 'payout', amount: 500, account: '+22670000001' }
-  return (await moov.submit({ ...order, language: 'fr' })).state
+  return (await moov.submit({ ...order, language: 'fr', serviceName: 'SNP' })).state
 }
 
 function serveAs(name: string, handle) {

@@ -7,6 +7,8 @@ import { postSketches } from '../src/demo/post-sketches'
 import { buildDemoServer } from '../src/demo/server'
 import { createClient, startServer } from './support'
 
+// An earlier file in this worker may have loaded the module that is replaced below.
+vi.hoisted(() => vi.resetModules())
 // At their real size the pictures would take most of this file's time.
 vi.mock('../src/demo/pictures', async (load) => {
   const { drawPicture } = await load()

@@ -4,10 +4,9 @@ import { join } from 'node:path'
 import { auditBooks, buildServer } from '@snp/api'
 import { createDemoDeps, grantPlayMoney } from '@snp/api/demo'
 import { openTestDatabase, pin, signUp } from '@snp/api/testing'
-import { channelHealth, pauses, transfers } from '@snp/db'
+import { channelHealth, pauses } from '@snp/db'
 import { createOperators, operatorSettings } from '@snp/providers/real'
 import { freePorts } from '@snp/providers/testing'
-import { isNotNull } from 'drizzle-orm'
 import { pino } from 'pino'
 import { afterAll, afterEach, expect } from 'vitest'
 import { z } from 'zod'
@@ -26,7 +25,9 @@ const numberPrefixes = {
   'orange-bf': '+22676',
 }
 let numbersGiven = 0
-const farFuture = new Date('2200-01-01')
+const postponePolls = {
+  text: `update transfers set due_at = '2200-01-01' where due_at is not null`,
+}
 
 // Each member starts with 10,000 XOF and moves 3,000.
 export const topUp = {
@@ -92,7 +93,7 @@ export async function startConformanceServer() {
     await db.delete(pauses)
     await db.delete(channelHealth)
     // What a test left open would be polled in every later one.
-    await db.update(transfers).set({ dueAt: farFuture }).where(isNotNull(transfers.dueAt))
+    await db.run(postponePolls, [])
   })
 
   /** Moves the clock, and waits until the workers have nothing left to do. */
