@@ -120,7 +120,7 @@ test('a narrow French phone shows every history filter and all of a payment’s 
   await me.post('/stand-in/provider', { outcome: 'PENDING' })
   await me.pay('/topups', { methodId, amount: 450_000 })
   const page = await openApp(me, 'feed', { locale: 'fr-CI', viewport })
-  const hiddenPoints = await shown(page, '450 000 XOF · Validez sur votre téléphone').evaluate(
+  const hiddenPoints = await shown(page, '450 000 F CFA · Validez sur votre téléphone').evaluate(
     (text) => text.scrollWidth - text.clientWidth + text.scrollHeight - text.clientHeight,
   )
   expect(hiddenPoints).toBe(0)

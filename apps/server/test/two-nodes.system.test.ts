@@ -64,7 +64,7 @@ test('an alert that no app showed and an invitation each go through Kannel once'
     "update notifications set text_due_at = text_due_at - interval '1 minute' where user_id = $1",
     [kofi.id],
   )
-  const folded = ['Wallet Sénégal : Vous avez recu 5 000 XOF en 2 paiements.']
+  const folded = ['Wallet Sénégal : Vous avez recu 5 000 F CFA en 2 paiements.']
   await expect.poll(() => textsTo(kofi.phone)).toEqual(folded)
 
   const phone = randomPhone()

@@ -58,7 +58,7 @@ describe('money never arrives in silence', () => {
     deps.clock.advance(31)
     await Promise.all([sendDueTexts(deps), sendDueTexts(deps), sendDueTexts(deps)])
     await server.advance(3_600)
-    expect(await textsTo(awa)).toEqual([`SNP : @${yao.handle} vous a envoyé 25 000 XOF.`])
+    expect(await textsTo(awa)).toEqual([`SNP : @${yao.handle} vous a envoyé 25 000 F CFA.`])
     expect(await awayOf(awa)).toMatchObject({ moneyIn: 25_000, payers: [{ id: yao.id }] })
   })
 

@@ -1,5 +1,7 @@
+import { currencyLabels } from '@snp/contract'
 import { Row, Text, type Tone } from '@snp/ui'
 import type { ReactNode } from 'react'
+import { useLanguage } from '../i18n/strings'
 
 interface AmountProps {
   /** Already formatted, with its sign. */
@@ -10,6 +12,7 @@ interface AmountProps {
 
 /** The one large figure of a money screen. */
 export function Amount({ text, tone, isStruck }: AmountProps): ReactNode {
+  const language = useLanguage()
   return (
     <Row alignItems='baseline' columnGap={8} flexWrap='wrap'>
       <Text
@@ -21,7 +24,7 @@ export function Amount({ text, tone, isStruck }: AmountProps): ReactNode {
         {text}
       </Text>
       <Text kind='strong' tone='muted' fontSize={18}>
-        XOF
+        {currencyLabels[language]}
       </Text>
     </Row>
   )

@@ -1,10 +1,10 @@
-import { formatNumber } from '@snp/contract'
+import { currencyLabels, formatNumber } from '@snp/contract'
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays'
 import { parseISO } from 'date-fns/parseISO'
 import { serverNow } from '../stores/server'
 import { commonStrings } from './common'
 import { phoneDayOf } from './days'
-import { currentLanguage, translate } from './strings'
+import { currentLanguage, keepTogether, translate } from './strings'
 
 // These read the current language, so call them from components that use `useStrings`.
 
@@ -35,6 +35,15 @@ export function formatTime(time: Time, layout: keyof typeof layouts): string {
 
 export function formatCount(value: number): string {
   return formatNumber(value, currentLanguage())
+}
+
+export function currencyLabel(): string {
+  return keepTogether(currencyLabels[currentLanguage()], currentLanguage())
+}
+
+/** "2,500 XOF" or "2 500 F CFA" */
+export function formatMoney(amount: number): string {
+  return keepTogether(`${formatCount(amount)} ${currencyLabel()}`, currentLanguage())
 }
 
 /** The phone's distance from UTC, in minutes: 60 in Benin. */

@@ -32,7 +32,7 @@ void i18next.use(initReactI18next).init({
 /** In French no line may start with punctuation, or part an amount from its currency. */
 export function keepTogether(sentence: string, language: Language): string {
   if (language !== 'fr') return sentence
-  return sentence.replace(/ (?=[?!:;»]|XOF)/g, '\u00a0').replace(/« /g, '«\u00a0')
+  return sentence.replace(/ (?=[?!:;»]|F\sCFA|CFA)/g, '\u00a0').replace(/« /g, '«\u00a0')
 }
 
 export function defineStrings<Key extends string>(

@@ -3,7 +3,7 @@ import { mostPressing, paymentsIn, type UnshownAlert, withoutOutdated } from './
 
 const received: Wording = {
   en: 'You received {total} XOF in {count} payments',
-  fr: 'Vous avez reçu {total} XOF en {count} paiements',
+  fr: 'Vous avez reçu {total} F CFA en {count} paiements',
 }
 const oneMore: Wording = { en: '1 more update is in the app', fr: '1 autre alerte dans l’appli' }
 const manyMore: Wording = {

@@ -3,7 +3,7 @@ import { defineStrings } from '../../i18n/strings'
 
 export const heldStrings = defineStrings('held', {
   title: { en: 'Money waiting', fr: 'Argent en attente' },
-  waiting: { en: '{amount} XOF is waiting for you', fr: '{amount} XOF vous attendent' },
+  waiting: { en: '{amount} XOF is waiting for you', fr: '{amount} F CFA vous attendent' },
   waitingMany: {
     en: 'Several payments are waiting for you',
     fr: 'Plusieurs paiements vous attendent',
@@ -17,13 +17,13 @@ export const heldStrings = defineStrings('held', {
     fr: 'L’expéditeur peut encore annuler, et il lui revient le {date}.',
   },
   accept: { en: 'Accept', fr: 'Accepter' },
-  acceptAmount: { en: 'Accept {amount} XOF', fr: 'Accepter {amount} XOF' },
+  acceptAmount: { en: 'Accept {amount} XOF', fr: 'Accepter {amount} F CFA' },
   decline: { en: 'Decline', fr: 'Refuser' },
-  declineAmount: { en: 'Decline {amount} XOF', fr: 'Refuser {amount} XOF' },
+  declineAmount: { en: 'Decline {amount} XOF', fr: 'Refuser {amount} F CFA' },
   declineTitle: { en: 'Decline this money?', fr: 'Refuser cet argent ?' },
   declineBody: {
     en: 'The {amount} XOF goes back to its sender, who is told that it was declined.',
-    fr: 'Les {amount} XOF retournent à l’expéditeur, qui est informé du refus.',
+    fr: 'Les {amount} F CFA retournent à l’expéditeur, qui est informé du refus.',
   },
   declined: { en: 'It went back to its sender', fr: 'L’argent est retourné à l’expéditeur' },
   unsure: {
@@ -44,7 +44,7 @@ export const heldStrings = defineStrings('held', {
   cancelTitle: { en: 'Take this money back?', fr: 'Reprendre cet argent ?' },
   cancelBody: {
     en: 'The {amount} XOF returns to your wallet, and can no longer be accepted.',
-    fr: 'Les {amount} XOF reviennent dans votre portefeuille, et ne pourront plus être acceptés.',
+    fr: 'Les {amount} F CFA reviennent dans votre portefeuille, et ne pourront plus être acceptés.',
   },
   cancelAction: { en: 'Take it back', fr: 'Le reprendre' },
 })

@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod'
 import {
   checkAmount,
   checkOutgoing,
+  currencyLabels,
   describeError,
   type ErrorCode,
   moneyLimits,
@@ -147,7 +148,7 @@ export function AmountForm({
           }}
         />
         <Text kind='strong' tone='muted' fontSize={18} paddingTop={16}>
-          XOF
+          {currencyLabels[language]}
         </Text>
       </Row>
       {problem || failure ? (

@@ -4,17 +4,17 @@ export const paymentStrings = defineStrings('payment', {
   amount: { en: 'Amount', fr: 'Montant' },
   addNote: { en: 'Add a note', fr: 'Ajouter une note' },
   noFee: { en: 'Fee 0', fr: 'Frais : 0' },
-  balance: { en: 'Balance {amount} XOF', fr: 'Solde : {amount} XOF' },
-  range: { en: 'From {min} to {max} XOF', fr: 'De {min} à {max} XOF' },
+  balance: { en: 'Balance {amount} XOF', fr: 'Solde : {amount} F CFA' },
+  range: { en: 'From {min} to {max} XOF', fr: 'De {min} à {max} F CFA' },
   leftToday: {
     en: '{amount} XOF left of today’s limit',
-    fr: 'Plafond du jour restant : {amount} XOF',
+    fr: 'Plafond du jour restant : {amount} F CFA',
   },
   heldUntil: {
     en: 'Your PIN or number is changing. Money can leave your wallet again on {time}.',
     fr: 'Votre code PIN ou votre numéro change. Les sorties d’argent reprendront le {time}.',
   },
-  readAs: { en: 'That is {amount} XOF', fr: 'Soit {amount} XOF' },
+  readAs: { en: 'That is {amount} XOF', fr: 'Soit {amount} F CFA' },
   locked: { en: 'Your PIN is locked', fr: 'Votre code PIN est bloqué' },
   inDebt: { en: 'Repay what you owe first', fr: 'Réglez d’abord votre dette' },
   topUp: { en: 'Top up', fr: 'Recharger' },
@@ -42,7 +42,7 @@ export const paymentStrings = defineStrings('payment', {
   wasRefused: { en: 'Refused. No money moved.', fr: 'Refusé. Aucun argent n’a bougé.' },
   refused: {
     en: '{amount} XOF · {name}: no money moved. {reason}',
-    fr: '{amount} XOF · {name} : aucun argent n’a bougé. {reason}',
+    fr: '{amount} F CFA · {name} : aucun argent n’a bougé. {reason}',
   },
   unresolved: {
     en: 'An earlier payment is still being checked. Settle it first, so that you do not pay twice.',

@@ -20,11 +20,11 @@ interface WaitingSend {
 const strings = defineStrings('waiting-send', {
   next: {
     en: 'Once this arrives, you will review your send of {amount} XOF. Nothing is sent without your PIN.',
-    fr: 'Dès son arrivée, vous vérifierez votre envoi de {amount} XOF. Rien ne part sans votre code PIN.',
+    fr: 'Dès son arrivée, vous vérifierez votre envoi de {amount} F CFA. Rien ne part sans votre code PIN.',
   },
   kept: {
     en: 'The {amount} XOF was not sent. Try the top-up again to go on with it.',
-    fr: 'Les {amount} XOF n’ont pas été envoyés. Réessayez la recharge pour continuer.',
+    fr: 'Les {amount} F CFA n’ont pas été envoyés. Réessayez la recharge pour continuer.',
   },
 })
 

@@ -1,10 +1,10 @@
-import { type Post, parseAmount } from '@snp/contract'
+import { currencyLabels, type Post, parseAmount } from '@snp/contract'
 import { Button, Chip, Field, Row, Text } from '@snp/ui'
 import Check from 'lucide-react-native/icons/check'
 import type { ReactNode } from 'react'
 import { editPost } from '../../data/posts'
 import { formatCount } from '../../i18n/format'
-import { currentLanguage, useStrings } from '../../i18n/strings'
+import { currentLanguage, useLanguage, useStrings } from '../../i18n/strings'
 import { go } from '../../navigation/go'
 import { showFailure } from '../../services/toasts'
 import { amountErrorOf, editAmountText } from '../payment/amount-text'
@@ -66,6 +66,7 @@ export function PriceAction({ post, price }: { post: Post; price: number }): Rea
 }
 
 export function PriceRow({ post }: { post: Post }): ReactNode {
+  const language = useLanguage()
   const { price, isSold } = post
   if (price === null) return null
   return (
@@ -79,7 +80,7 @@ export function PriceRow({ post }: { post: Post }): ReactNode {
           {formatCount(price)}
         </Text>
         <Text kind='captionStrong' tone='muted'>
-          XOF
+          {currencyLabels[language]}
         </Text>
       </Row>
       <PriceAction post={post} price={price} />

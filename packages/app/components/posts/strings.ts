@@ -64,7 +64,7 @@ export const postStrings = defineStrings('posts', {
   openHost: { en: 'Open {host}', fr: 'Ouvrir {host}' },
 
   price: { en: 'Price', fr: 'Prix' },
-  priceInXof: { en: 'Price in XOF', fr: 'Prix en XOF' },
+  priceInXof: { en: 'Price in XOF', fr: 'Prix en F CFA' },
   noPrice: { en: 'No price', fr: 'Pas de prix' },
   priceHint: {
     en: 'Readers get a button to pay you this amount.',
@@ -74,7 +74,7 @@ export const postStrings = defineStrings('posts', {
   changePrice: { en: 'Change the price', fr: 'Modifier le prix' },
   removePrice: { en: 'Remove the price', fr: 'Retirer le prix' },
   pay: { en: 'Pay {price}', fr: 'Payer {price}' },
-  inXof: { en: '{price} XOF', fr: '{price} XOF' },
+  inXof: { en: '{price} XOF', fr: '{price} F CFA' },
   sold: { en: 'Sold', fr: 'Vendu' },
   markSold: { en: 'Mark as sold', fr: 'Marquer vendu' },
   markUnsold: { en: 'Put back on sale', fr: 'Remettre en vente' },

@@ -25,7 +25,7 @@ export const requestStrings = defineStrings('requests', {
   refunded: { en: 'Paid, then returned', fr: 'Payée, puis remboursée' },
   partlyRefunded: {
     en: 'Paid, then {amount} XOF returned',
-    fr: 'Payée, puis {amount} XOF remboursés',
+    fr: 'Payée, puis {amount} F CFA remboursés',
   },
   notOpen: { en: 'No longer open', fr: 'N’est plus en attente' },
   tooLate: {

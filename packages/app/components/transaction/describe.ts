@@ -12,7 +12,7 @@ import LoaderCircle from 'lucide-react-native/icons/loader-circle'
 import Receipt from 'lucide-react-native/icons/receipt-text'
 import Undo from 'lucide-react-native/icons/undo-2'
 import X from 'lucide-react-native/icons/x'
-import { formatCount } from '../../i18n/format'
+import { formatMoney } from '../../i18n/format'
 import { currentLanguage, keepTogether, useLanguage } from '../../i18n/strings'
 import { serverNow, useHasPassed } from '../../stores/server'
 
@@ -47,7 +47,7 @@ export function iconOf({ status }: Transaction, { mood }: PaymentDescription): G
 
 /** "2,500 XOF · Awa has it" */
 export function summaryOf(transaction: Transaction): string {
-  return `${formatCount(transaction.amount)} XOF · ${describe(transaction).headline}`
+  return `${formatMoney(transaction.amount)} · ${describe(transaction).headline}`
 }
 
 /** What a payment was for: its note, or else the words of the post that it paid. */

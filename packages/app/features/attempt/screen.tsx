@@ -13,7 +13,7 @@ import { paymentStrings } from '../../components/payment/strings'
 import { AskPin } from '../../components/pin/ask-pin'
 import { Hero } from '../../components/transaction/hero'
 import { commonStrings } from '../../i18n/common'
-import { formatCount } from '../../i18n/format'
+import { formatCount, formatMoney } from '../../i18n/format'
 import { useStrings } from '../../i18n/strings'
 import { goBack, goInstead } from '../../navigation/go'
 import type { RouteProps } from '../../navigation/routes'
@@ -45,7 +45,7 @@ function RetryOrCancel({ attempt: { key, payment } }: { attempt: Attempt }): Rea
       />
       {isAskingPin && (
         <Sheet
-          label={`${formatCount(payment.amount)} XOF · ${payment.label}`}
+          label={`${formatMoney(payment.amount)} · ${payment.label}`}
           isTall
           onClose={closePin}
         >

@@ -2,7 +2,7 @@ import { Column, palettes, Text } from '@snp/ui'
 import type { ReactNode } from 'react'
 import { type CodeTerms, payLinkOf } from '../../components/payment/pay-link'
 import { useMe } from '../../data/me'
-import { formatCount } from '../../i18n/format'
+import { formatMoney } from '../../i18n/format'
 import { useStrings } from '../../i18n/strings'
 import { QrCode } from './qr-code'
 import { getPaidStrings } from './strings'
@@ -18,9 +18,7 @@ export function PayCode({
   const t = useStrings(getPaidStrings)
   const me = useMe()
   const ink = isOnPaper ? { color: palettes.light.color } : {}
-  const asked = [terms.label, terms.amount && `${formatCount(terms.amount)}\u00a0XOF`].filter(
-    Boolean,
-  )
+  const asked = [terms.label, terms.amount && formatMoney(terms.amount)].filter(Boolean)
   return (
     <Column alignItems='center' gap={2}>
       <QrCode text={payLinkOf(me.id, terms)} label={t('code')} />

@@ -19,7 +19,7 @@ export const getPaidStrings = defineStrings('get-paid', {
   posterHelp: { en: 'With {service}, and no fee', fr: 'Avec {service}, sans frais' },
   savePoster: { en: 'Save the poster', fr: 'Enregistrer l’affiche' },
   posterFile: { en: 'poster', fr: 'affiche' },
-  amount: { en: 'Amount in XOF (optional)', fr: 'Montant en XOF (facultatif)' },
+  amount: { en: 'Amount in XOF (optional)', fr: 'Montant en F CFA (facultatif)' },
   share: { en: 'Share my pay link', fr: 'Partager mon lien' },
   scanTitle: { en: 'Scan to pay', fr: 'Scanner pour payer' },
   notOurs: {

@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { BarChart } from 'react-native-chart-kit'
 import { useSpending } from '../../data/wallet'
-import { formatCount, formatTime, inLedgerDays } from '../../i18n/format'
+import { formatCount, formatMoney, formatTime, inLedgerDays } from '../../i18n/format'
 import { useStrings } from '../../i18n/strings'
 import { historyStrings } from './strings'
 
@@ -136,7 +136,11 @@ export function SpendingChart(props: ChartProps): ReactNode {
     <Column paddingBottom={8}>
       <SectionLabel
         label={inLedgerDays(t('spending'))}
-        action={<Text kind='captionStrong' flexShrink={0}>{`${formatCount(spent)} XOF`}</Text>}
+        action={
+          <Text kind='captionStrong' flexShrink={0}>
+            {formatMoney(spent)}
+          </Text>
+        }
       />
       {spent > 0 && (
         <>

@@ -24,7 +24,7 @@ export const historyStrings = defineStrings('history', {
     en: 'Tap a day to see its payments.',
     fr: 'Touchez un jour pour voir ses paiements.',
   },
-  spentOn: { en: '{amount} XOF spent on {day}', fr: '{amount} XOF dépensés le {day}' },
+  spentOn: { en: '{amount} XOF spent on {day}', fr: '{amount} F CFA dépensés le {day}' },
   search: { en: 'Name, amount, reference, note', fr: 'Nom, montant, référence, note' },
   noMatchHelp: {
     en: 'No payment matches. Check what you typed, and the filters above.',

@@ -2,7 +2,7 @@ import { type HistorySearch, type HistoryTotals, isOutgoing } from '@snp/contrac
 import { Bone, Button, Column, Row, Skeleton, Text, type Tone } from '@snp/ui'
 import type { ReactNode } from 'react'
 import { useTotals } from '../../data/history'
-import { formatCount, formatTime } from '../../i18n/format'
+import { formatMoney, formatTime } from '../../i18n/format'
 import { useStrings } from '../../i18n/strings'
 import { historyStrings } from './strings'
 
@@ -12,10 +12,9 @@ function Sum({ label, amount, tone }: { label: string; amount: number; tone?: To
       <Text kind='label' tone='muted'>
         {label}
       </Text>
-      <Text
-        kind='heading'
-        tone={amount === 0 ? 'muted' : tone}
-      >{`${formatCount(amount)} XOF`}</Text>
+      <Text kind='heading' tone={amount === 0 ? 'muted' : tone}>
+        {formatMoney(amount)}
+      </Text>
     </Column>
   )
 }

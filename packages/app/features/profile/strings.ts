@@ -5,7 +5,7 @@ export const profileStrings = defineStrings('profile', {
   betweenYou: { en: 'Between you', fr: 'Entre vous' },
   exchanged: {
     en: 'You sent {sent} XOF and received {received} XOF',
-    fr: 'Vous avez envoyé {sent} XOF et reçu {received} XOF',
+    fr: 'Vous avez envoyé {sent} F CFA et reçu {received} F CFA',
   },
   followers_one: { en: 'Follower', fr: 'Abonné' },
   followers_other: { en: 'Followers', fr: 'Abonnés' },

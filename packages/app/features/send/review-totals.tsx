@@ -4,7 +4,7 @@ import type { ReactNode } from 'react'
 import type { AmountEntry } from '../../components/payment/amount-form'
 import { ShortBalance } from '../../components/payment/short-balance'
 import { transactionStrings } from '../../components/transaction/strings'
-import { formatCount, inLedgerDays } from '../../i18n/format'
+import { formatMoney, inLedgerDays } from '../../i18n/format'
 import { translate, useLanguage, useStrings } from '../../i18n/strings'
 import type { Routes } from '../../navigation/routes'
 import { useIsOffline } from '../../stores/connection'
@@ -59,17 +59,14 @@ export function ReviewTotals({
       {isButtonFirst && action}
       <Column flexGrow={1}>
         {note !== '' && <Fact label={facts('note')} value={note} />}
-        <Fact label={facts('fee')} value='0 XOF' />
+        <Fact label={facts('fee')} value={formatMoney(0)} />
         {!refusal && (
-          <Fact
-            label={facts('balanceAfter')}
-            value={`${formatCount(wallet.balance - amount)} XOF`}
-          />
+          <Fact label={facts('balanceAfter')} value={formatMoney(wallet.balance - amount)} />
         )}
         {!refusal && (
           <Fact
             label={inLedgerDays(t('leftToday'))}
-            value={`${formatCount(wallet.remainingToday - amount)} XOF`}
+            value={formatMoney(wallet.remainingToday - amount)}
           />
         )}
       </Column>

@@ -28,7 +28,10 @@ export const sendStrings = defineStrings('send', {
     en: 'Type a name to see the others.',
     fr: 'Saisissez un nom pour voir les autres.',
   },
-  noMobile: { en: 'No mobile number in an XOF country', fr: 'Aucun numéro mobile de la zone XOF' },
+  noMobile: {
+    en: 'No mobile number in an XOF country',
+    fr: 'Aucun numéro mobile de la zone UEMOA',
+  },
   renumbered: {
     en: 'Converted from an old 8-digit number. Check it.',
     fr: 'Converti d’un ancien numéro à 8 chiffres. Vérifiez-le.',
@@ -75,12 +78,12 @@ export const sendStrings = defineStrings('send', {
   },
   requestClosed: { en: 'There is nothing for you to pay.', fr: 'Vous n’avez rien à payer.' },
   leftToday: { en: 'Daily limit left', fr: 'Plafond du jour restant' },
-  confirm: { en: 'Send {amount} XOF', fr: 'Envoyer {amount} XOF' },
-  sending: { en: '{amount} XOF to {name}', fr: '{amount} XOF à {name}' },
+  confirm: { en: 'Send {amount} XOF', fr: 'Envoyer {amount} F CFA' },
+  sending: { en: '{amount} XOF to {name}', fr: '{amount} F CFA à {name}' },
   repeatTitle: { en: 'Send it again?', fr: 'Envoyer à nouveau ?' },
   repeatBody: {
     en: 'You sent {amount} XOF to {name} less than two minutes ago.',
-    fr: 'Vous avez envoyé {amount} XOF à {name} il y a moins de deux minutes.',
+    fr: 'Vous avez envoyé {amount} F CFA à {name} il y a moins de deux minutes.',
   },
   repeatAction: { en: 'Yes, send again', fr: 'Oui, envoyer à nouveau' },
 })

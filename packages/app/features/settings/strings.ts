@@ -105,13 +105,13 @@ export const settingsStrings = defineStrings('settings', {
   },
   hasBalance: {
     en: 'You still have {balance} XOF. Send or withdraw all of it first.',
-    fr: 'Il vous reste {balance} XOF. Envoyez ou retirez tout d’abord.',
+    fr: 'Il vous reste {balance} F CFA. Envoyez ou retirez tout d’abord.',
   },
   lastCoins: {
     en: 'You still have {balance} XOF, under the minimum of {min} XOF for a withdrawal. Top up {min} XOF, then withdraw all {total} XOF.',
-    fr: 'Il vous reste {balance} XOF, moins que le minimum de {min} XOF pour un retrait. Rechargez {min} XOF, puis retirez les {total} XOF.',
+    fr: 'Il vous reste {balance} F CFA, moins que le minimum de {min} F CFA pour un retrait. Rechargez {min} F CFA, puis retirez les {total} F CFA.',
   },
-  topUpMin: { en: 'Top up {min} XOF', fr: 'Recharger {min} XOF' },
+  topUpMin: { en: 'Top up {min} XOF', fr: 'Recharger {min} F CFA' },
   withdraw: { en: 'Withdraw', fr: 'Retirer' },
   deleteMine: { en: 'Delete my account', fr: 'Supprimer mon compte' },
   deletePin: {

@@ -9,7 +9,7 @@ import { labelOfLinked } from '../../components/methods/method-row'
 import { type PaymentContext, PaymentSheet } from '../../components/payment/payment-sheet'
 import { openReview, putSendAside } from '../../components/payment/waiting-send'
 import { useMethods } from '../../data/methods'
-import { formatCount } from '../../i18n/format'
+import { formatCount, formatMoney } from '../../i18n/format'
 import { useStrings } from '../../i18n/strings'
 import { goInstead } from '../../navigation/go'
 import type { RouteProps, Routes } from '../../navigation/routes'
@@ -53,8 +53,8 @@ function Shortfall({ send, sheet: { wallet, attemptKey, submit } }: ShortfallPro
         </Text>
       )}
       <Column>
-        <Fact label={t('toSend')} value={`${formatCount(toSend)} XOF`} />
-        <Fact label={t('balance')} value={`${formatCount(wallet.balance)} XOF`} />
+        <Fact label={t('toSend')} value={formatMoney(toSend)} />
+        <Fact label={t('balance')} value={formatMoney(wallet.balance)} />
       </Column>
       <SectionLabel label={t('from')} />
       <Loaded of={linked} skeleton={<RowsSkeleton count={1} />}>

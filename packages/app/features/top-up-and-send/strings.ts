@@ -7,10 +7,10 @@ export const topUpAndSendStrings = defineStrings('top-up-and-send', {
   from: { en: 'Top up from', fr: 'Recharger depuis' },
   smallest: {
     en: 'The smallest top-up is {amount} XOF. The rest stays in your wallet.',
-    fr: 'La recharge minimale est de {amount} XOF. Le reste demeure dans votre portefeuille.',
+    fr: 'La recharge minimale est de {amount} F CFA. Le reste demeure dans votre portefeuille.',
   },
-  topUp: { en: 'Top up {amount} XOF', fr: 'Recharger {amount} XOF' },
-  linkAndTopUp: { en: 'Link and top up {amount} XOF', fr: 'Associer et recharger {amount} XOF' },
+  topUp: { en: 'Top up {amount} XOF', fr: 'Recharger {amount} F CFA' },
+  linkAndTopUp: { en: 'Link and top up {amount} XOF', fr: 'Associer et recharger {amount} F CFA' },
   other: { en: 'Change', fr: 'Changer' },
   enough: {
     en: 'Your balance now covers this send',

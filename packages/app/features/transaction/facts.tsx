@@ -7,7 +7,7 @@ import { transactionStrings } from '../../components/transaction/strings'
 import { useMe } from '../../data/me'
 import { useIsGone } from '../../data/members'
 import { useService } from '../../data/service'
-import { formatMoment } from '../../i18n/format'
+import { formatMoment, formatMoney } from '../../i18n/format'
 import { useStrings } from '../../i18n/strings'
 import { go } from '../../navigation/go'
 import { PaidPost } from './paid-post'
@@ -50,7 +50,7 @@ export function TransactionFacts({ transaction }: { transaction: Transaction }):
       {hasSides && <Sides transaction={transaction} />}
       {number && number !== party && <Fact label={held('number')} value={number} />}
       {note && <Fact label={t('note')} value={note} />}
-      <Fact label={t('fee')} value={`${fee} XOF`} />
+      <Fact label={t('fee')} value={formatMoney(fee)} />
       <Fact label={t('status')} value={status} />
       <Fact label={t('date')} value={formatMoment(createdAt)} />
       <Fact label={t('reference')} value={reference} />

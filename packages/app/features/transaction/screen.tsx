@@ -17,7 +17,7 @@ import { transactionStrings } from '../../components/transaction/strings'
 import { useReceiptShown } from '../../data/away'
 import { useTransactionLoading } from '../../data/transactions'
 import { commonStrings } from '../../i18n/common'
-import { formatCount } from '../../i18n/format'
+import { formatCount, formatMoney } from '../../i18n/format'
 import { useStrings } from '../../i18n/strings'
 import { goBack, goToTab } from '../../navigation/go'
 import type { RouteProps } from '../../navigation/routes'
@@ -91,7 +91,7 @@ function Receipt({
         <TransactionFacts transaction={transaction} />
       </View>
       {balanceAfter !== null && (
-        <Fact label={t('balanceAfter')} value={`${formatCount(balanceAfter)} XOF`} />
+        <Fact label={t('balanceAfter')} value={formatMoney(balanceAfter)} />
       )}
     </Column>
   )

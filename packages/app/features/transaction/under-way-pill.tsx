@@ -7,7 +7,7 @@ import { paymentStrings } from '../../components/payment/strings'
 import { summaryOf } from '../../components/transaction/describe'
 import { transactionStrings } from '../../components/transaction/strings'
 import { useUnderWay } from '../../data/transactions'
-import { formatCount } from '../../i18n/format'
+import { formatMoney } from '../../i18n/format'
 import { useStrings } from '../../i18n/strings'
 import { go } from '../../navigation/go'
 import { serverNow, useHasPassed } from '../../stores/server'
@@ -24,7 +24,7 @@ function usePill(): { text: string; open(): void } | null {
   useHasPassed(latest ? lateAtOf(latest) : null)
   if (attempt) {
     return {
-      text: `${formatCount(attempt.payment.amount)} XOF · ${paymentText('checking')}`,
+      text: `${formatMoney(attempt.payment.amount)} · ${paymentText('checking')}`,
       open: () => go('Attempt', { key: attempt.key }),
     }
   }

@@ -28,7 +28,7 @@ import { messageOf } from '../../services/http'
 const strings = defineStrings('transfers', {
   topUpFrom: { en: 'Top up from', fr: 'Recharger depuis' },
   withdrawTo: { en: 'Withdraw to', fr: 'Retirer vers' },
-  withdrawing: { en: '{amount} XOF to {name}', fr: '{amount} XOF vers {name}' },
+  withdrawing: { en: '{amount} XOF to {name}', fr: '{amount} F CFA vers {name}' },
 })
 
 function checkTopUp(amount: number, wallet: Wallet): ErrorCode | null {

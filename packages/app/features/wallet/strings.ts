@@ -4,7 +4,7 @@ export const walletStrings = defineStrings('wallet', {
   balance: { en: 'Balance', fr: 'Solde' },
   hide: { en: 'Hide the balance', fr: 'Masquer le solde' },
   show: { en: 'Show the balance', fr: 'Afficher le solde' },
-  spentToday: { en: 'Spent today {amount} XOF', fr: 'Dépensé aujourd’hui : {amount} XOF' },
+  spentToday: { en: 'Spent today {amount} XOF', fr: 'Dépensé aujourd’hui : {amount} F CFA' },
   asOf: { en: 'As of {time}', fr: 'Au {time}' },
   topUp: { en: 'Top up', fr: 'Recharger' },
   send: { en: 'Send', fr: 'Envoyer' },

@@ -6,6 +6,9 @@ export type Language = z.infer<typeof languageSchema>
 /** One sentence in every language, with `{name}` placeholders. */
 export type Wording = Record<Language, string>
 
+/** French speakers know the currency by its everyday name, and few know its bank code. */
+export const currencyLabels: Wording = { en: 'XOF', fr: 'F CFA' }
+
 /** The first supported language among tags in order of preference, such as `fr-CI`. */
 export function pickLanguage(tags: readonly string[]): Language {
   const codes = tags.map((tag) => tag.trim().slice(0, 2).toLowerCase())

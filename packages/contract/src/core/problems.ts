@@ -10,7 +10,7 @@ export const problems = {
   },
   phone_invalid: {
     en: 'Enter a mobile number from one of the eight XOF countries.',
-    fr: 'Saisissez un numéro mobile d’un des huit pays de la zone XOF.',
+    fr: 'Saisissez un numéro mobile d’un des huit pays de la zone UEMOA.',
   },
   phone_length: {
     en: 'Mobile numbers in this country have {digits} digits.',

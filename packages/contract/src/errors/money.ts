@@ -3,7 +3,7 @@ import { moneyLimits } from '../rules/amounts'
 import type { ErrorCatalog } from './definition'
 
 function xof(amount: number): Wording {
-  return { en: `${formatNumber(amount, 'en')} XOF`, fr: `${formatNumber(amount, 'fr')} XOF` }
+  return { en: `${formatNumber(amount, 'en')} XOF`, fr: `${formatNumber(amount, 'fr')} F CFA` }
 }
 
 const min = xof(moneyLimits.minAmount)
@@ -12,7 +12,8 @@ const daily = xof(moneyLimits.maxDailyOutgoing)
 const cap = xof(moneyLimits.maxBalance)
 
 export const moneyErrors = {
-  amount_too_small: { status: 422, en: `Minimum ${min.en}`, fr: `Minimum ${min.fr}` },
+  // The specification fixes this sentence, which reads the same in French.
+  amount_too_small: { status: 422, en: `Minimum ${min.en}`, fr: `Minimum ${min.en}` },
   amount_too_large: { status: 422, en: `Maximum ${max.en}`, fr: `Maximum ${max.fr}` },
   insufficient_balance: { status: 422, en: 'Insufficient balance', fr: 'Solde insuffisant' },
   money_owed: {
@@ -53,7 +54,7 @@ export const moneyErrors = {
   refund_changed: {
     status: 422,
     en: 'Support has reversed part of this payment. {amount} XOF is left to send back.',
-    fr: 'L’assistance a annulé une partie de ce paiement. Il reste {amount} XOF à rembourser.',
+    fr: 'L’assistance a annulé une partie de ce paiement. Il reste {amount} F CFA à rembourser.',
   },
   return_not_returnable: {
     status: 422,

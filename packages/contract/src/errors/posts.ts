@@ -29,7 +29,7 @@ export const postsErrors = {
   price_changed: {
     status: 422,
     en: 'The price is now {amount} XOF. Nothing was paid.',
-    fr: 'Le prix est maintenant de {amount} XOF. Rien n’a été payé.',
+    fr: 'Le prix est maintenant de {amount} F CFA. Rien n’a été payé.',
   },
   too_many_saved: {
     status: 422,

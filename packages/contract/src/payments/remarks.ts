@@ -46,14 +46,14 @@ export function describeFailure(reason: string | null, language: Language): stri
 }
 
 const debtSentences = {
-  recovered: { en: '{recovered} XOF was taken back.', fr: '{recovered} XOF ont été repris.' },
+  recovered: { en: '{recovered} XOF was taken back.', fr: '{recovered} F CFA ont été repris.' },
   writtenOff: {
     en: 'Support cancelled {writtenOff} XOF.',
-    fr: 'L’assistance a annulé {writtenOff} XOF.',
+    fr: 'L’assistance a annulé {writtenOff} F CFA.',
   },
   owed: {
     en: 'You owe {owed} XOF. It comes out of your next money in, and until then nothing can go out.',
-    fr: 'Vous devez {owed} XOF. Ils seront pris sur vos prochaines entrées, et rien ne peut sortir d’ici là.',
+    fr: 'Vous devez {owed} F CFA. Ils seront pris sur vos prochaines entrées, et rien ne peut sortir d’ici là.',
   },
   settled: { en: 'You owe nothing for it.', fr: 'Vous ne devez rien pour cette opération.' },
 }

@@ -25,7 +25,7 @@ export const sendStories: Record<SendSituation, Story> = {
     headline: partlyReversed,
     detail: {
       en: 'Support returned {reversed} of the {amount} XOF to your wallet. The rest stays with {name}.',
-      fr: 'L’assistance vous a retourné {reversed} des {amount} XOF. Le reste est chez {name}.',
+      fr: 'L’assistance vous a retourné {reversed} des {amount} F CFA. Le reste est chez {name}.',
     },
   },
   'send.reversed': {
@@ -52,7 +52,7 @@ export const sendStories: Record<SendSituation, Story> = {
     headline: partlySentBack,
     detail: {
       en: '{returned} XOF came back from {name}, who still has the rest.',
-      fr: '{name} vous a remboursé {returned} XOF, et a toujours le reste.',
+      fr: '{name} vous a remboursé {returned} F CFA, et a toujours le reste.',
     },
   },
   'send.return': {
@@ -86,7 +86,7 @@ export const sendStories: Record<SendSituation, Story> = {
     headline: partlyReversed,
     detail: {
       en: 'Support returned {reversed} of the {amount} XOF to {name}.',
-      fr: 'L’assistance a retourné {reversed} des {amount} XOF à {name}.',
+      fr: 'L’assistance a retourné {reversed} des {amount} F CFA à {name}.',
     },
     offers: ['sendBack'],
   },
@@ -111,7 +111,7 @@ export const sendStories: Record<SendSituation, Story> = {
     headline: partlySentBack,
     detail: {
       en: '{returned} XOF went back to {name}. You still have the rest.',
-      fr: '{returned} XOF sont retournés à {name}. Vous avez toujours le reste.',
+      fr: '{returned} F CFA sont retournés à {name}. Vous avez toujours le reste.',
     },
   },
   'receipt.return': {

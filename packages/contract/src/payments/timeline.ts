@@ -64,13 +64,13 @@ const steps: Record<TimelineStep, StepRule> = {
   partly_reversed: {
     mark: 'undone',
     en: 'Support reversed {amount} XOF',
-    fr: 'L’assistance a annulé {amount} XOF',
+    fr: 'L’assistance a annulé {amount} F CFA',
   },
-  sent_back: { mark: 'undone', en: '{amount} XOF sent back', fr: '{amount} XOF remboursés' },
+  sent_back: { mark: 'undone', en: '{amount} XOF sent back', fr: '{amount} F CFA remboursés' },
   return_reversed: {
     mark: 'undone',
     en: 'Support reversed {amount} XOF of the refund',
-    fr: 'L’assistance a annulé {amount} XOF du remboursement',
+    fr: 'L’assistance a annulé {amount} F CFA du remboursement',
   },
   contradicted: {
     mark: 'failed',

@@ -65,7 +65,7 @@ export async function vetBooking({ tx, owners }: Books, booking: BookingDraft): 
 /** Explains on the receipt why its date, and perhaps its amount, differ from the operator's. */
 const note = {
   en: 'Entered by support for {amount} XOF on the operator’s statement of {day}.',
-  fr: 'Inscrit par l’assistance pour {amount} XOF figurant au relevé de l’opérateur du {day}.',
+  fr: 'Inscrit par l’assistance pour {amount} F CFA figurant au relevé de l’opérateur du {day}.',
 }
 
 /** Moves `amount` from the clearing account into the wallet, or out of it as far as it goes. Gives what moved. */

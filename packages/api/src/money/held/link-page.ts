@@ -24,7 +24,7 @@ const codeLength = 12
 
 const words = {
   title: { en: 'Money is waiting for you', fr: 'De l’argent vous attend' },
-  amount: { en: '{amount} XOF', fr: '{amount} XOF' },
+  amount: { en: '{amount} XOF', fr: '{amount} F CFA' },
   from: {
     en: 'From {name}, on {service}, for the number that ends in {ending}.',
     fr: 'De la part de {name}, sur {service}, pour le numéro qui finit par {ending}.',

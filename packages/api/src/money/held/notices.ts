@@ -21,11 +21,11 @@ const monthDays = 30
 export const heldTexts = {
   announce: {
     en: '{service}: {amount} XOF is waiting. It is not yours until you accept it: {site}{linkPath}',
-    fr: '{service} : {amount} XOF en attente. Ils ne sont à vous qu’une fois acceptés : {site}{linkPath}',
+    fr: '{service} : {amount} F CFA en attente. Ils ne sont à vous qu’une fois acceptés : {site}{linkPath}',
   },
   remind: {
     en: '{service}: {amount} XOF goes back soon. It is not yours until you accept it: {site}{linkPath}',
-    fr: '{service} : dernier rappel, {amount} XOF ne sont à vous qu’une fois acceptés : {site}{linkPath}',
+    fr: '{service} : dernier rappel, {amount} F CFA ne sont à vous qu’une fois acceptés : {site}{linkPath}',
   },
 } satisfies Record<string, Wording>
 

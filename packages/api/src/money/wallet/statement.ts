@@ -84,11 +84,15 @@ function columnsFor(language: Language, offsetMinutes: number): Column[] {
     { en: 'Type', fr: 'Type', cell: (line) => kindOf(line).type[language] },
     { en: 'Status', fr: 'Statut', cell: (line) => kindOf(line).status[language] },
     { en: 'To or from', fr: 'Contrepartie', cell: whoOf },
-    { en: 'Amount (XOF)', fr: 'Montant (XOF)', cell: ({ delta }) => Math.abs(delta) },
-    { en: 'Fee (XOF)', fr: 'Frais (XOF)', cell: ({ transaction }) => transaction.fee },
-    { en: 'Balance change (XOF)', fr: 'Effet sur le solde (XOF)', cell: ({ delta }) => delta },
+    { en: 'Amount (XOF)', fr: 'Montant (F CFA)', cell: ({ delta }) => Math.abs(delta) },
+    { en: 'Fee (XOF)', fr: 'Frais (F CFA)', cell: ({ transaction }) => transaction.fee },
+    { en: 'Balance change (XOF)', fr: 'Effet sur le solde (F CFA)', cell: ({ delta }) => delta },
     { en: 'Note', fr: 'Note', cell: ({ transaction }) => asText(transaction.note ?? '') },
-    { en: 'Balance after (XOF)', fr: 'Solde après (XOF)', cell: (line) => line.balanceAfter ?? '' },
+    {
+      en: 'Balance after (XOF)',
+      fr: 'Solde après (F CFA)',
+      cell: (line) => line.balanceAfter ?? '',
+    },
   ]
 }
 

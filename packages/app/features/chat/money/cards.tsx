@@ -7,7 +7,7 @@ import { describeRequest } from '../../../components/requests/row'
 import { iconOf, purposeOf, useDescription } from '../../../components/transaction/describe'
 import { useRequest } from '../../../data/requests'
 import { useTransaction } from '../../../data/transactions'
-import { formatCount, formatTime } from '../../../i18n/format'
+import { currencyLabel, formatCount, formatTime } from '../../../i18n/format'
 import { useStrings } from '../../../i18n/strings'
 import { go } from '../../../navigation/go'
 import { useIsOffline } from '../../../stores/connection'
@@ -69,7 +69,7 @@ function Card({
               tone={tone}
               textDecorationLine={isStruck ? 'line-through' : 'none'}
             >
-              {`${amount} XOF`}
+              {`${amount} ${currencyLabel()}`}
             </Text>
             <Meta {...status} lines={2} />
             {note && <Meta text={t('note', { note })} lines={2} />}

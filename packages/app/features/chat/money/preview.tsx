@@ -7,11 +7,11 @@ import { describeRequest } from '../../../components/requests/row'
 import { useDescription } from '../../../components/transaction/describe'
 import { useRequest } from '../../../data/requests'
 import { useTransaction } from '../../../data/transactions'
-import { formatCount } from '../../../i18n/format'
+import { currencyLabel, formatMoney } from '../../../i18n/format'
 
 function PaymentPreview({ transaction }: { transaction: Transaction }): ReactNode {
   const { amount, status } = useDescription(transaction)
-  return <Meta icon={Wallet} tone='accent' text={`${amount} XOF · ${status}`} />
+  return <Meta icon={Wallet} tone='accent' text={`${amount} ${currencyLabel()} · ${status}`} />
 }
 
 /** A card as one line of Chats, with an icon and a colour that no message has. */
@@ -19,6 +19,6 @@ export function CardPreview({ id }: { id: string }): ReactNode {
   const transaction = useTransaction(id)
   const request = useRequest(id)
   if (!request) return transaction && <PaymentPreview transaction={transaction} />
-  const text = `${formatCount(request.amount)} XOF · ${describeRequest(request).text}`
+  const text = `${formatMoney(request.amount)} · ${describeRequest(request).text}`
   return <Meta icon={HandCoins} tone='accent' text={text} />
 }

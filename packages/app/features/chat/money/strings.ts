@@ -7,6 +7,6 @@ export const cardStrings = defineStrings('money-cards', {
   outgoing: { en: 'Your request', fr: 'Votre demande' },
   share: { en: 'Share of a bill', fr: 'Part d’une addition' },
   note: { en: '“{note}”', fr: '« {note} »' },
-  pay: { en: 'Pay {amount} XOF', fr: 'Payer {amount} XOF' },
+  pay: { en: 'Pay {amount} XOF', fr: 'Payer {amount} F CFA' },
   request: { en: 'Request', fr: 'Demander' },
 })

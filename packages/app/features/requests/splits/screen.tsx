@@ -7,7 +7,7 @@ import { Page } from '../../../components/page'
 import { RequestLine } from '../../../components/requests/row'
 import { requestStrings } from '../../../components/requests/strings'
 import { hearSplit, useSplitLoading } from '../../../data/splits'
-import { formatCount, formatMoment } from '../../../i18n/format'
+import { formatMoment, formatMoney } from '../../../i18n/format'
 import { useStrings } from '../../../i18n/strings'
 import type { RouteProps } from '../../../navigation/routes'
 import { call } from '../../../services/http'
@@ -66,8 +66,8 @@ function Shares({ split }: { split: Split }): ReactNode {
         ))}
       </Column>
       <Column>
-        <Fact label={t('ownShare')} value={`${formatCount(split.ownShare)} XOF`} />
-        <Fact label={t('bill')} value={`${formatCount(split.amount)} XOF`} />
+        <Fact label={t('ownShare')} value={formatMoney(split.ownShare)} />
+        <Fact label={t('bill')} value={formatMoney(split.amount)} />
         {split.note && <Fact label={requests('note')} value={split.note} />}
         <Fact label={requests('made')} value={formatMoment(split.createdAt)} />
       </Column>

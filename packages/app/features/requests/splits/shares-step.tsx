@@ -26,7 +26,7 @@ import { amountErrorOf, editAmountText } from '../../../components/payment/amoun
 import { PersonAvatar } from '../../../components/people/person-avatar'
 import { requestStrings } from '../../../components/requests/strings'
 import { useName } from '../../../data/members'
-import { formatCount } from '../../../i18n/format'
+import { formatCount, formatMoney } from '../../../i18n/format'
 import { useLanguage, useStrings } from '../../../i18n/strings'
 import { useIsOffline } from '../../../stores/connection'
 import type { Asking } from '../use-asking'
@@ -74,7 +74,7 @@ function Share({ share: { payerId, amount }, refusal, division, onChange }: Shar
           title={payer.displayName}
           detail={`@${payer.handle}`}
           leading={<PersonAvatar person={payer} />}
-          trailing={<Text>{`${formatCount(amount)} XOF`}</Text>}
+          trailing={<Text>{formatMoney(amount)}</Text>}
         />
         <ErrorText>{error}</ErrorText>
       </Column>
@@ -162,7 +162,7 @@ export function SharesStep({
             {...dividing}
           />
         ))}
-        <Fact label={t('ownShare')} value={`${formatCount(Math.max(0, bill.ownShare))} XOF`} />
+        <Fact label={t('ownShare')} value={formatMoney(Math.max(0, bill.ownShare))} />
       </Column>
     </Page>
   )

@@ -9,7 +9,7 @@ export const splitStrings = defineStrings('splits', {
     fr: 'Demandez sa part à chacun',
   },
   none: { en: 'No split bills yet', fr: 'Aucune addition partagée' },
-  who: { en: 'Who shares {amount} XOF?', fr: 'Qui partage {amount} XOF ?' },
+  who: { en: 'Who shares {amount} XOF?', fr: 'Qui partage {amount} F CFA ?' },
   chosen_one: { en: 'Continue with {count} person', fr: 'Continuer avec {count} personne' },
   chosen_other: { en: 'Continue with {count} people', fr: 'Continuer avec {count} personnes' },
   atMost: {
@@ -23,14 +23,14 @@ export const splitStrings = defineStrings('splits', {
   ownShare: { en: 'Your share', fr: 'Votre part' },
   over: {
     en: 'The shares are {amount} XOF more than the bill.',
-    fr: 'Les parts dépassent l’addition de {amount} XOF.',
+    fr: 'Les parts dépassent l’addition de {amount} F CFA.',
   },
-  ask: { en: 'Ask for {amount} XOF', fr: 'Demander {amount} XOF' },
+  ask: { en: 'Ask for {amount} XOF', fr: 'Demander {amount} F CFA' },
   paid_one: { en: '{count} of {total} has paid', fr: '{count} sur {total} a payé' },
   paid_other: { en: '{count} of {total} have paid', fr: '{count} sur {total} ont payé' },
   received: {
     en: '{received} of {asked} XOF received',
-    fr: '{received} XOF reçus sur {asked}',
+    fr: '{received} F CFA reçus sur {asked}',
   },
   bill: { en: 'Whole bill', fr: 'Total de l’addition' },
   cancel: { en: 'Cancel unpaid shares', fr: 'Annuler les parts impayées' },
