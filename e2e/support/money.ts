@@ -34,3 +34,8 @@ export async function startTransfer(page: Page, kind: 'Top up' | 'Withdraw', amo
 export function rows(page: Page) {
   return page.getByRole('button', { name: /[+−][\d,]+$/ })
 }
+
+/** In the month that the open calendar shows. */
+export function pickDay(page: Page, day: number) {
+  return page.getByRole('radio', { name: new RegExp(`^${day} `) }).click()
+}

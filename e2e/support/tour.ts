@@ -77,6 +77,7 @@ export async function planTour(member) {
     [`top-up-and-send?to=${friend.id}&amount=500000`],
     ['withdraw', /^MTN MoMo ··/],
     ['history'],
+    ['history', /^(From|Du)$/],
     ['methods'],
     ['methods/number'],
     ['methods/card'],

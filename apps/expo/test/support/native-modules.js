@@ -79,7 +79,6 @@ jest.mock('expo-camera', () => {
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
   default: require('react-native').View,
-  DateTimePickerAndroid: { open: jest.fn() },
 }))
 // SharingModule.swift never answers when an app is picked and then left without sharing.
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(() => new Promise(() => {})) }))

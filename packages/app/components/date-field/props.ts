@@ -1,8 +1,7 @@
-export interface DateFieldProps {
-  label: string
+export interface CalendarProps {
   /** A `YYYY-MM-DD` day, as are the bounds. */
   value: string | undefined
   min?: string
-  max?: string
-  onChange(day: string | undefined): void
+  max: string
+  onChange(day: string): void
 }
