@@ -27,9 +27,7 @@ test('each kind of alert arrives live and opens its target, and leaves with it',
   await page.getByRole('radio', { name: 'All' }).click()
   await expectAccessible(page)
 
-  // From the keyboard, since the last alert's toast may still cover the first row.
-  const open = (text: string) =>
-    button(page, new RegExp(`^Bob.*${text}.*, (now|\\d+ min)`)).press('Enter')
+  const open = (text: string) => button(page, new RegExp(`^Bob.*${text}.*, (now|\\d+ min)`)).click()
   const targets = {
     '2,500 XOF': shown(page, 'Loyer'),
     message: message(page, 'Salut'),

@@ -23,8 +23,30 @@ function findMisfits(page: Page) {
   })
 }
 
+/** The buttons in front that wear the brand's gradient, if there are several. */
+async function findRivalButtons(page: Page) {
+  const names = await page.evaluate(() => {
+    const front = [...document.querySelectorAll('[role=dialog]')].at(-1) ?? document
+    return [...front.querySelectorAll('button')]
+      .filter((control) => control.offsetWidth > 0 && !control.closest('[aria-hidden=true]'))
+      .filter((control) =>
+        [...control.querySelectorAll('div')].some(
+          (fill) =>
+            fill.offsetWidth === control.offsetWidth &&
+            fill.style.backgroundImage.includes('gradient'),
+        ),
+      )
+      .map((control) => control.ariaLabel)
+  })
+  return names.length > 1 ? [`several gradients: ${names.join(', ')}`] : []
+}
+
 async function findFaults(page: Page) {
-  return [...(await findViolations(page)), ...(await findMisfits(page))]
+  return [
+    ...(await findViolations(page)),
+    ...(await findMisfits(page)),
+    ...(await findRivalButtons(page)),
+  ]
 }
 
 const viewport = { width: 320, height: 568 }
@@ -109,6 +131,22 @@ test('a sheet stays in place when the browser scrolls to one of its fields', asy
   await expect(close).toBeInViewport({ ratio: 1 })
   await page.getByLabel('Name or @handle').evaluate((field) => field.scrollIntoView())
   await expect(close).toBeInViewport({ ratio: 1 })
+})
+
+test('Send keeps its buttons in sight on a small phone, for a stranger with a long name', async ({
+  member,
+  openApp,
+}) => {
+  const to = await member({ displayName: 'Mouhamadou-Moustapha Abdourahmane Tchagnirou-Gnass' })
+  const page = await openApp(await member({ balance: 500_000 }), `send?to=${to.id}&amount=487500`, {
+    locale: 'fr-CI',
+    viewport,
+  })
+  await page.getByLabel('Ajouter une note').fill('Loyer de janvier et scolarité des enfants')
+  await expect(button(page, 'Continuer')).toBeInViewport({ ratio: 1 })
+  await button(page, 'Continuer').click()
+  await expect(shown(page, '0 F CFA')).toBeInViewport({ ratio: 1 })
+  await expect(button(page, 'Envoyer 487 500 F CFA')).toBeInViewport({ ratio: 1 })
 })
 
 test('a narrow French phone shows every history filter and all of a payment’s state', async ({

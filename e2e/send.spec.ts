@@ -21,7 +21,7 @@ test('a send arrives live on the other phone, and can be sent back', async ({
   await tapDigits(phoneA, '1234')
 
   await expect(phoneB.getByRole('status')).toHaveText('Awa Koné sent you 2,500 XOF')
-  await expect(phoneA.getByRole('status')).toHaveText('You sent 2,500 XOF to Moussa Diallo')
+
   await expect(shown(phoneB, '2,500')).toBeVisible()
   await expect(rows(phoneB)).toHaveAccessibleName(/Awa Koné.*Completed.*\+2,500/)
   await expectAccessible(phoneB)
@@ -32,6 +32,7 @@ test('a send arrives live on the other phone, and can be sent back', async ({
     /Delivered/,
   ])
   await expectAccessible(phoneA)
+  expect(await phoneA.getByRole('status').textContent()).toBe('')
   const picture = phoneA.waitForEvent('download')
   await button(phoneA, 'Share the receipt').click()
   expect((await picture).suggestedFilename()).toMatch(/^\w{4}-\w{4}\.png$/)

@@ -50,7 +50,7 @@ test('the second half of a double tap lands on nothing that has just appeared', 
   expect([dismissals.length, (await a.get('/me/blocks')).body.items.length]).toEqual([1, 1])
 })
 
-test('a new code clears the old error, under a toast that can be read', async ({ openApp }) => {
+test('a new code clears the old error, under a toast that covers nothing', async ({ openApp }) => {
   const page = await openApp(null)
   await page.getByLabel('Phone number').fill(randomPhone())
   await button(page, 'Continue').click()
@@ -59,5 +59,9 @@ test('a new code clears the old error, under a toast that can be read', async ({
   await button(page, 'Send a new code').click()
   await expect(page.getByRole('alert')).toHaveCount(0)
   // A click fails on whatever another layer covers.
-  await button(page, 'A new code is on its way.').click()
+  const toast = button(page, 'A new code is on its way.')
+  await toast.click({ trial: true })
+  await page.getByRole('heading', { level: 1 }).click()
+  await button(page, 'Back').click({ trial: true })
+  await toast.click()
 })

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises'
 import { linkOwnNumber } from '@snp/api/testing/client'
 import { button, expect, expectAccessible, shown, test } from './support'
-import { enterAmount, rows, startTransfer } from './support/money'
+import { enterAmount, pickDay, rows, startTransfer } from './support/money'
 
 const latestId = async (member) => (await member.get('/transactions')).body.items[0].id
 
@@ -42,8 +42,8 @@ test('a member links MTN, tops up, and follows it to the end from any tab', asyn
   await expect(shown(page, /do not pay again/)).toBeVisible()
 
   await a.post(`/stand-in/transactions/${await latestId(a)}`, { outcome: 'SUCCESSFUL' })
-  await expect(page.getByRole('status')).toHaveText('5,000 XOF was added to your wallet')
   await expect(shown(page, 'Top-up complete')).toBeVisible()
+  expect(await page.getByRole('status').textContent()).toBe('')
   await button(page, 'Done').click()
   await button(page, 'Wallet').click()
   await expect(shown(page, '5,000')).toBeVisible()
@@ -190,7 +190,10 @@ test('history filters by type and date, and exports what it shows', async ({ mem
   expect(statement).toMatch(/^\ufeff[^\ufeff]+'=1\+1 été/)
   expect(statement.trim().split('\n')).toHaveLength(2)
 
-  await page.getByLabel('To', { exact: true }).fill('2020-01-01')
+  await button(page, 'To').click()
+  await expect(button(page, 'Next month')).toBeDisabled()
+  await button(page, 'Previous month').click()
+  await pickDay(page, 1)
   await expect(shown(page, 'Nothing here')).toBeVisible()
 })
 
@@ -206,8 +209,10 @@ test('in Benin, history has the phone’s days, and draws a made-up type plainly
   const page = await openApp(a, 'wallet', { timezoneId: 'Africa/Porto-Novo' })
   await expect(shown(page, 'Spent today 300 XOF (UTC+0)')).toBeVisible()
   await button(page, 'History').click()
-  const day = new Date(midnight).toISOString().slice(0, 10)
-  for (const label of ['From', 'To']) await page.getByLabel(label, { exact: true }).fill(day)
+  for (const label of ['From', 'To']) {
+    await button(page, label).click()
+    await pickDay(page, new Date(midnight).getUTCDate())
+  }
   await expect(rows(page)).toHaveText([/00:30.*−300/])
 
   await page.route(/\/transactions\/[\w-]{36}$/, async (route) => {

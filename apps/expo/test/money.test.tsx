@@ -1,4 +1,3 @@
-import { DateTimePickerAndroid } from '@react-native-community/datetimepicker'
 import { linkOwnNumber } from '@snp/api/testing/client'
 import { editAmountText } from '@snp/app/components/payment/amount-text'
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
@@ -26,8 +25,8 @@ test('a send completes, and an incoming one shows with no refresh', async () => 
   await screen.findByText('0 XOF')
   await tap('Send 2,500 XOF')
   await tapDigits('1234')
-  await screen.findByText('You sent 2,500 XOF to Moussa')
   await screen.findByText('Moussa has it')
+  expect(screen.queryByText('You sent 2,500 XOF to Moussa')).toBeNull()
   await tap('Done')
   await screen.findByText('7,500')
   expect(await b.balance()).toBe(2_500)
@@ -74,8 +73,9 @@ test('a top-up goes from pending to completed, with an alert', async () => {
   await tap('Continue')
   await screen.findByText('Approve on your phone')
   const [{ id }] = (await a.get('/transactions')).body.items
+  await tap('Back to wallet')
   await a.post(`/stand-in/transactions/${id}`, { outcome: 'SUCCESSFUL' })
-  await screen.findByText('5,000 XOF was added to your wallet')
+  await tap('5,000 XOF was added to your wallet')
   await screen.findByText('Top-up complete')
   await tap('Done')
   await screen.findByText('5,000')
@@ -99,17 +99,19 @@ test('a withdrawal that fails is felt as a failure, and Try again keeps its amou
   expect(await screen.findByLabelText('Amount')).toHaveDisplayValue('3,000')
 })
 
-test('the platform’s date picker narrows the history', async () => {
+test('a day picked in the calendar narrows the history', async () => {
   await openWallet(await member({ balance: 1_000 }))
   await tap('History')
   await screen.findByText('+1,000')
   await tap('To')
-  const { onChange } =
-    Platform.OS === 'android'
-      ? DateTimePickerAndroid.open.mock.calls[0][0]
-      : screen.UNSAFE_getByProps({ display: 'inline' }).props
-  act(() => onChange({ type: 'set' }, new Date(2020, 0, 1)))
-  await screen.findByText('To 1 Jan')
+  if (Platform.OS === 'ios') {
+    const { onChange } = screen.UNSAFE_getByProps({ display: 'inline' }).props
+    act(() => onChange({ type: 'set' }, new Date(2020, 0, 1)))
+  } else {
+    await tap('Previous month')
+    await tap(/^1 /, 'radio')
+  }
+  await screen.findByText(/^To 1 /)
   await screen.findByText('Nothing here')
 })
 

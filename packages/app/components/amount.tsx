@@ -1,5 +1,5 @@
 import { currencyLabels } from '@snp/contract'
-import { Row, Text, type Tone } from '@snp/ui'
+import { Row, Text, type Tone, useAppWidth } from '@snp/ui'
 import type { ReactNode } from 'react'
 import { useLanguage } from '../i18n/strings'
 
@@ -17,6 +17,7 @@ export function Amount({ text, tone, isStruck }: AmountProps): ReactNode {
     <Row alignItems='baseline' columnGap={8} flexWrap='wrap'>
       <Text
         kind='display'
+        fontSize={useAppWidth() < 360 ? 38 : 44}
         tone={tone}
         maxFontSizeMultiplier={1.15}
         textDecorationLine={isStruck ? 'line-through' : 'none'}

@@ -1,11 +1,13 @@
-import { type Mood, moodOfAlert } from '@snp/contract'
-import { haptic, showToast } from '@snp/ui'
+import { type Alert, type Mood, moodOfAlert } from '@snp/contract'
+import { haptic, hideToastAbout, showToast } from '@snp/ui'
 import Bell from 'lucide-react-native/icons/bell'
 import Wallet from 'lucide-react-native/icons/wallet'
 import { useEffect } from 'react'
+import { useAttempts } from '../components/payment/attempts'
 import { textOfAlert } from '../features/alerts/describe'
 import { openAlert } from '../features/alerts/open'
 import { currentLanguage } from '../i18n/strings'
+import { navigationRef } from '../navigation/go'
 import { isShowing } from '../navigation/links'
 import { pushService } from '../services/push'
 
@@ -17,23 +19,39 @@ const haptics: Record<Mood, Parameters<typeof haptic>[0]> = {
   plain: 'tap',
 }
 
-/** Shows each alert over whatever screen is open, unless that screen is its target. */
+/** A send's alert can overtake its reply, while the sheet is about to give way to the receipt. */
+function isReceiptComing({ event }: Alert): boolean {
+  const isSending = useAttempts.getState().open.length > 0
+  return isSending && isShowing('send') && (event === 'send.completed' || event === 'send.return')
+}
+
+function isOnScreen(alert: Alert): boolean {
+  return isShowing(alert.path) || isShowing('notifications') || isReceiptComing(alert)
+}
+
+function announce(alert: Alert): void {
+  const isMoney = alert.kind === 'txn'
+  const mood = moodOfAlert(alert.event)
+  // The start of a payment shows as the pill over the tabs.
+  if (isMoney && mood === 'waiting') return
+  if (isMoney) haptic(haptics[mood])
+  if (isOnScreen(alert)) return
+  showToast({
+    text: textOfAlert(alert, currentLanguage()),
+    icon: isMoney ? Wallet : Bell,
+    tone: isMoney && mood === 'done' ? 'positive' : 'accent',
+    path: alert.path,
+    onPress: () => openAlert(alert),
+    canWait: !isMoney && alert.kind !== 'security',
+  })
+}
+
+/** Shows each alert above whatever screen is open, unless that screen already says it. */
 export function useAlertToasts(): void {
+  useEffect(() => navigationRef.addListener('state', () => hideToastAbout(isShowing)), [])
   useEffect(() => {
     // Alerts still come by the socket if this fails, and it is tried again at the next start.
     pushService.register().catch(() => undefined)
-    return pushService.onMessage((alert) => {
-      const path = alert.path
-      const mood = moodOfAlert(alert.event)
-      // The end of a payment is always announced; its start shows as the pill over the tabs.
-      if (alert.kind === 'txn' ? mood === 'waiting' : isShowing(path)) return
-      if (alert.kind === 'txn') haptic(haptics[mood])
-      showToast({
-        text: textOfAlert(alert, currentLanguage()),
-        icon: alert.kind === 'txn' ? Wallet : Bell,
-        onPress: () => openAlert(alert),
-        canWait: alert.kind !== 'txn' && alert.kind !== 'security',
-      })
-    })
+    return pushService.onMessage(announce)
   }, [])
 }

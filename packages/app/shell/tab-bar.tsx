@@ -77,7 +77,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
       pointerEvents='box-none'
     >
       <UnderWayPill />
-      <TabPill>
+      <TabPill activePlace={state.index < middle ? state.index : state.index + 1}>
         {items.slice(0, middle)}
         <TabButton icon={Plus} label={t('create')} onPress={showCreateMenu} />
         {items.slice(middle)}

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native'
 import { Icon } from './icon'
 import { Column } from './layout'
 import { Text } from './text'
-import { avatarColors } from './theme/palettes'
+import { hueOf } from './theme/hues'
 
 interface AvatarProps {
   name: string
@@ -22,7 +22,6 @@ function initialsOf(name: string): string {
 
 /** A photo over initials, so that a slow or failed download still shows who it is. */
 export function Avatar({ name, seed, source, size = 44 }: AvatarProps): ReactNode {
-  const hash = [...seed].reduce((sum, letter) => sum + letter.charCodeAt(0), 0)
   const initials = initialsOf(name)
   return (
     <Column
@@ -33,7 +32,7 @@ export function Avatar({ name, seed, source, size = 44 }: AvatarProps): ReactNod
       overflow='hidden'
       alignItems='center'
       justifyContent='center'
-      backgroundColor={avatarColors[hash % avatarColors.length]}
+      backgroundColor={hueOf(seed)}
     >
       {initials ? (
         <Text

@@ -1,16 +1,17 @@
 import type { ReactNode } from 'react'
 import { ActivityIndicator, StyleSheet } from 'react-native'
 import { haptic } from './haptics'
-import { type Glyph, Icon } from './icon'
+import { type Glyph, Icon, IconDisc } from './icon'
 import { Column, Row } from './layout'
 import { Gradient } from './surfaces'
 import { Text } from './text'
 import { usePalette } from './theme/config'
-import type { Tone } from './theme/palettes'
+import { groundOf, type Tone } from './theme/palettes'
 import { Touch } from './touch'
 
 const tones = {
   primary: 'onAccent',
+  soft: 'accent',
   secondary: 'color',
   danger: 'danger',
   link: 'accent',
@@ -19,7 +20,7 @@ const tones = {
 interface ButtonProps {
   label: string
   onPress(): unknown
-  /** `primary` is the gradient: one per screen, or one per row in a list of people. */
+  /** `primary` is the gradient, which a screen has once. The action of a row is `soft`. */
   kind?: keyof typeof tones
   icon?: Glyph
   isSmall?: boolean
@@ -68,7 +69,7 @@ export function Button({
         justifyContent='center'
         borderRadius={isLink ? 0 : 26}
         overflow='hidden'
-        backgroundColor={isLink || isLit ? 'transparent' : '$control'}
+        backgroundColor={isLink || isLit ? 'transparent' : groundOf(tone)}
       >
         {isLit && <Gradient style={StyleSheet.absoluteFill} />}
         {isLoading ? (
@@ -96,6 +97,8 @@ interface IconButtonProps {
   tone?: Tone
   /** On the round gradient, as for sending a comment. */
   isPrimary?: boolean
+  /** On a tinted disc, for the action of a row. */
+  isSoft?: boolean
   isDisabled?: boolean
   isRepeatable?: boolean
   badge?: number
@@ -107,6 +110,7 @@ export function IconButton({
   onPress,
   tone,
   isPrimary,
+  isSoft,
   isDisabled,
   isRepeatable,
   badge,
@@ -121,7 +125,11 @@ export function IconButton({
       style={{ alignItems: 'center' }}
     >
       {isLit && <Gradient style={[StyleSheet.absoluteFill, { borderRadius: 22 }]} />}
-      <Icon of={icon} size={22} tone={isLit ? 'onAccent' : tone} />
+      {isSoft ? (
+        <IconDisc of={icon} size={40} tone='accent' />
+      ) : (
+        <Icon of={icon} size={22} tone={isLit ? 'onAccent' : tone} />
+      )}
       <Column position='absolute' top={2} right={0}>
         <Badge count={badge} />
       </Column>

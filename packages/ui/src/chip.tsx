@@ -4,6 +4,8 @@ import { type Glyph, Icon } from './icon'
 import { Row } from './layout'
 import { Text } from './text'
 import { metrics } from './theme/config'
+import { type Hue, paleOf } from './theme/hues'
+import type { Palette, Tone } from './theme/palettes'
 import { Touch } from './touch'
 
 interface ChipProps {
@@ -12,9 +14,24 @@ interface ChipProps {
   /** Without it, the chip is a plain tag. */
   onPress?(): unknown
   isSelected?: boolean
+  /** Colours it, as for an interest. */
+  hue?: Hue
   isDisabled?: boolean
   /** `checkbox` for several of many, `radio` for one of many. */
   role?: 'button' | 'checkbox' | 'radio'
+}
+
+interface ChipColors {
+  tone: Tone
+  borderColor: `$${keyof Palette}` | 'transparent'
+  backgroundColor: `$${keyof Palette}` | `#${string}`
+}
+
+function colorsOf({ hue, isSelected, onPress }: Partial<ChipProps>): ChipColors {
+  if (hue && onPress) return { tone: 'onMedia', borderColor: 'transparent', backgroundColor: hue }
+  if (hue) return { tone: 'color', borderColor: 'transparent', backgroundColor: paleOf(hue) }
+  if (isSelected) return { tone: 'accent', borderColor: '$accent', backgroundColor: '$accentTint' }
+  return { tone: 'color', borderColor: '$outline', backgroundColor: '$sheet' }
 }
 
 export function Chip({
@@ -22,20 +39,20 @@ export function Chip({
   icon,
   onPress,
   isSelected,
+  hue,
   isDisabled,
   role = 'button',
 }: ChipProps): ReactNode {
-  const tone = isSelected ? 'accent' : 'color'
+  const { tone, ...colors } = colorsOf({ hue, isSelected, onPress })
   const face = (
     <Row
       minHeight={onPress ? 34 : 26}
       paddingHorizontal={onPress ? 10 : 8}
       gap={6}
       justifyContent='center'
-      borderRadius={9}
+      borderRadius={onPress ? 12 : 9}
       borderWidth={1}
-      borderColor={isSelected ? '$accent' : '$outline'}
-      backgroundColor={isSelected ? '$halo' : 'transparent'}
+      {...colors}
     >
       {icon && <Icon of={icon} size={14} tone={tone} />}
       <Text kind={onPress ? 'caption' : 'small'} tone={tone} flexShrink={1}>

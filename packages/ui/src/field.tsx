@@ -77,11 +77,23 @@ export interface FieldProps extends InputProps {
   /** Such as "12/160". */
   counter?: string
   leading?: ReactNode
+  /** Large and borderless, for the member's own words. */
+  isLarge?: boolean
 }
 
-export function Field({ error, hint, counter, leading, onBlur, ...input }: FieldProps): ReactNode {
+const largeType: TextStyle = { fontSize: 22, lineHeight: 29, minHeight: 120, paddingVertical: 0 }
+
+export function Field({
+  error,
+  hint,
+  counter,
+  leading,
+  isLarge,
+  onBlur,
+  ...input
+}: FieldProps): ReactNode {
   const [isFocused, setIsFocused] = useState(false)
-  const restingBorder = isFocused ? '$accent' : '$control'
+  const restingBorder = isFocused ? '$accent' : 'transparent'
   return (
     <Column gap={6}>
       <Row justifyContent='space-between' gap={8}>
@@ -96,17 +108,22 @@ export function Field({ error, hint, counter, leading, onBlur, ...input }: Field
       </Row>
       <Row
         gap={8}
-        paddingHorizontal={14}
+        paddingHorizontal={isLarge ? 0 : 14}
         paddingVertical={3}
         borderRadius={14}
-        borderWidth={1}
+        borderWidth={isLarge ? 0 : 1}
         borderColor={error ? '$danger' : restingBorder}
-        backgroundColor='$control'
+        backgroundColor={isLarge ? 'transparent' : '$control'}
       >
         {leading}
         <Input
           {...input}
-          style={[{ flex: 1 }, input.multiline && { minHeight: 88 }, input.style]}
+          style={[
+            { flex: 1 },
+            input.multiline && { minHeight: 88 },
+            isLarge && largeType,
+            input.style,
+          ]}
           onFocus={() => setIsFocused(true)}
           onBlur={(event) => {
             setIsFocused(false)
@@ -126,7 +143,14 @@ export function Field({ error, hint, counter, leading, onBlur, ...input }: Field
 
 export function SearchField(props: InputProps): ReactNode {
   return (
-    <Row gap={8} paddingHorizontal={14} borderRadius={22} backgroundColor='$control'>
+    <Row
+      gap={8}
+      paddingHorizontal={14}
+      borderRadius={23}
+      borderWidth={1}
+      borderColor='$outline'
+      backgroundColor='$sheet'
+    >
       <Icon of={Search} size={18} tone='muted' />
       <Input
         placeholder={props.label}

@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native'
 import type { ReactNode } from 'react'
 import { Column } from './layout'
 import { usePalette } from './theme/config'
-import type { Tone } from './theme/palettes'
+import { groundOf, type Tone } from './theme/palettes'
 
 export type Glyph = LucideIcon
 
@@ -23,18 +23,23 @@ export function Icon({ of: Shape, size = 20, tone = 'color', isFilled }: IconPro
   )
 }
 
+interface IconDiscProps extends IconProps {
+  /** In place of the ground that goes with its tone. */
+  color?: `#${string}`
+}
+
 /** An icon on a disc, where a row about a person would have their avatar. */
-export function IconDisc({ size = 44, ...icon }: IconProps): ReactNode {
+export function IconDisc({ size = 44, color, ...icon }: IconDiscProps): ReactNode {
   return (
     <Column
       width={size}
       height={size}
       borderRadius={size}
-      backgroundColor='$control'
+      backgroundColor={color ?? groundOf(icon.tone)}
       alignItems='center'
       justifyContent='center'
     >
-      <Icon size={Math.round(size * 0.45)} {...icon} />
+      <Icon size={Math.round(size * 0.45)} tone={color && 'onMedia'} {...icon} />
     </Column>
   )
 }

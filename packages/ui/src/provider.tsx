@@ -9,6 +9,7 @@ import { KeyboardWatcher } from './keyboard-space'
 import { type Labels, LabelsContext } from './labels'
 import { DialogHost } from './overlays/dialogs'
 import { ToastHost } from './overlays/toast'
+import { BelowToast } from './overlays/toast-room'
 import { TapShield } from './tap-shield'
 import { tamaguiConfig } from './theme/config'
 import { fontFiles } from './theme/font-files'
@@ -44,13 +45,15 @@ export function UiProvider({ scheme, labels, children }: UiProviderProps): React
           <Theme name={scheme}>
             <LabelsContext value={labels}>
               <KeyboardWatcher>
-                <PortalProvider>
-                  {/* A layer of its own, so that no header rises above a toast or a sheet. */}
-                  <View collapsable={false} style={{ flex: 1, zIndex: 0 }}>
-                    {(hasFonts || fontError) && children}
-                  </View>
-                </PortalProvider>
-                <DialogHost />
+                <BelowToast>
+                  <PortalProvider>
+                    {/* A layer of its own, so that no header rises above a toast or a sheet. */}
+                    <View collapsable={false} style={{ flex: 1, zIndex: 0 }}>
+                      {(hasFonts || fontError) && children}
+                    </View>
+                  </PortalProvider>
+                  <DialogHost />
+                </BelowToast>
                 <ToastHost />
               </KeyboardWatcher>
             </LabelsContext>

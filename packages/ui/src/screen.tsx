@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient'
 import { createContext, type ReactNode, useContext, useMemo, useState } from 'react'
 import { ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -5,13 +6,15 @@ import { KeyboardSpace } from './keyboard-space'
 import { Column, Row } from './layout'
 import { Glass } from './surfaces'
 import { Text } from './text'
-import { metrics } from './theme/config'
+import { metrics, usePalette } from './theme/config'
 
 /** How much of the content's top and bottom lies under the header and the bars. */
 export const ScreenInsetsContext = createContext({ top: 0, bottom: 0 })
 
 /** The height that floats over the bottom of each screen inside it, such as the tab bar's. */
 export const FloatingBarContext = createContext(0)
+
+const washHeight = 180
 
 export interface ScreenProps {
   title: string
@@ -40,6 +43,7 @@ export function Screen({
   layout = 'scroll',
   children,
 }: ScreenProps): ReactNode {
+  const { wash, background } = usePalette()
   const safe = useSafeAreaInsets()
   const [top, setTop] = useState(safe.top + metrics.headerHeight)
   const barsHeight = safe.bottom + useContext(FloatingBarContext)
@@ -48,6 +52,13 @@ export function Screen({
 
   return (
     <Column flex={1} backgroundColor='$background'>
+      {wash !== background && (
+        <LinearGradient
+          colors={[wash, background]}
+          locations={[top / (top + washHeight), 1]}
+          style={{ position: 'absolute', top: 0, left: 0, right: 0, height: top + washHeight }}
+        />
+      )}
       {/* Not a Column: on the web, its onLayout polls at every frame. Hidden, it measures 0. */}
       <View
         style={{ position: 'absolute', zIndex: 1, top: 0, left: 0, right: 0, paddingTop: safe.top }}

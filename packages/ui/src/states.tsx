@@ -11,7 +11,7 @@ import { useLabels } from './labels'
 import { Column, Row } from './layout'
 import { Text } from './text'
 import { usePalette } from './theme/config'
-import type { Tone } from './theme/palettes'
+import { groundOf, type Tone } from './theme/palettes'
 
 /** Fades its content in and out. Reanimated holds it still when motion is reduced. */
 export function Pulse({ children }: { children: ReactNode }): ReactNode {
@@ -93,7 +93,7 @@ interface EmptyStateProps {
 export function EmptyState({ icon, title, body, children }: EmptyStateProps): ReactNode {
   return (
     <Column alignItems='center' gap={10} paddingVertical={32} paddingHorizontal={16}>
-      <IconDisc of={icon} size={56} tone='accent' />
+      <IconDisc of={icon} size={64} tone='accent' />
       <Text kind='heading' textAlign='center'>
         {title}
       </Text>
@@ -124,7 +124,7 @@ export function Notice({ icon, text, tone = 'color', action }: NoticeProps): Rea
       paddingHorizontal={12}
       paddingVertical={action ? 2 : 10}
       borderRadius={12}
-      backgroundColor='$control'
+      backgroundColor={groundOf(tone)}
     >
       <Icon of={icon} size={18} tone={tone} />
       <Text aria-live='polite' kind='caption' tone={tone} flex={1} paddingVertical={action ? 8 : 0}>

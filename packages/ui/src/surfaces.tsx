@@ -1,3 +1,4 @@
+import { Theme } from '@tamagui/core'
 import { BlurView } from 'expo-blur'
 import { LinearGradient } from 'expo-linear-gradient'
 import type { ReactNode } from 'react'
@@ -18,6 +19,11 @@ export function Gradient({ colors, ...view }: GradientProps): ReactNode {
   return (
     <LinearGradient colors={[brand.lime, brand.cyan]} start={[0, 0.3]} end={[1, 0.7]} {...view} />
   )
+}
+
+/** What is inside takes the colours of a deep teal panel, whose ground is `$background`. */
+export function OnInk({ children }: { children: ReactNode }): ReactNode {
+  return <Theme name='ink'>{children}</Theme>
 }
 
 /** Fills its parent with a translucent ground. Android skips the blur, which slows cheap phones. */

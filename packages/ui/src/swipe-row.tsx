@@ -7,6 +7,7 @@ import { Column } from './layout'
 interface SwipeRowProps {
   icon: Glyph
   onSwipe(): void
+  /** They need a ground of their own, to hide the action behind them. */
   children: ReactNode
 }
 
@@ -29,7 +30,7 @@ export function SwipeRow({ icon, onSwipe, children }: SwipeRowProps): ReactNode 
         </Column>
       )}
     >
-      <Column backgroundColor='$background'>{children}</Column>
+      {children}
     </Swipeable>
   )
 }

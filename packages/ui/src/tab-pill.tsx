@@ -1,23 +1,42 @@
-import type { ReactNode } from 'react'
+import { Theme } from '@tamagui/core'
+import { Children, type ReactNode, useEffect } from 'react'
+import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated'
 import { Badge } from './button'
 import { haptic } from './haptics'
 import { type Glyph, Icon } from './icon'
 import { Column, Row } from './layout'
 import { Glass } from './surfaces'
-import { metrics } from './theme/config'
+import { metrics, useScheme } from './theme/config'
 import { Touch } from './touch'
 
-export function TabPill({ children }: { children: ReactNode }): ReactNode {
+interface TabPillProps {
+  /** The place among the buttons of the one that is open. */
+  activePlace: number
+  children: ReactNode
+}
+
+const spring = { damping: 26, stiffness: 320, mass: 0.8 }
+
+export function TabPill({ activePlace, children }: TabPillProps): ReactNode {
+  const place = useSharedValue(activePlace)
+  useEffect(() => place.set(withSpring(activePlace, spring)), [place, activePlace])
+  const slide = useAnimatedStyle(() => ({ transform: [{ translateX: `${place.get() * 100}%` }] }))
+  const width = `${100 / Children.count(children)}%` as const
   return (
-    <Row
-      role='navigation'
-      height={metrics.tabBarHeight}
-      borderRadius={metrics.tabBarHeight}
-      overflow='hidden'
-    >
-      <Glass tint='pill' />
-      {children}
-    </Row>
+    <Theme name={useScheme() === 'dark' ? 'dark' : 'ink'}>
+      <Row
+        role='navigation'
+        height={metrics.tabBarHeight}
+        borderRadius={metrics.tabBarHeight}
+        overflow='hidden'
+      >
+        <Glass tint='pill' />
+        <Animated.View style={[{ position: 'absolute', top: 0, bottom: 0, left: 0, width }, slide]}>
+          <Column flex={1} margin={6} borderRadius={metrics.tabBarHeight} backgroundColor='$halo' />
+        </Animated.View>
+        {children}
+      </Row>
+    </Theme>
   )
 }
 
@@ -70,16 +89,6 @@ export function TabButton({
           />
         )}
       </Column>
-      {isActive && (
-        <Column
-          position='absolute'
-          bottom={9}
-          width={4}
-          height={4}
-          borderRadius={2}
-          backgroundColor='$accent'
-        />
-      )}
     </Touch>
   )
 }

@@ -18,7 +18,13 @@ export const Text = styled(BaseText, {
       caption: { fontSize: 14, lineHeight: 19 },
       captionStrong: { fontFamily: '$strong', fontSize: 14, lineHeight: 19 },
       small: { fontSize: 12, lineHeight: 16 },
-      label: { fontSize: 12, lineHeight: 16, letterSpacing: 1, textTransform: 'uppercase' },
+      label: {
+        fontFamily: '$strong',
+        fontSize: 12,
+        lineHeight: 16,
+        letterSpacing: 0.7,
+        textTransform: 'uppercase',
+      },
     },
     tone: {
       color: { color: '$color' },

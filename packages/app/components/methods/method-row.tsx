@@ -1,14 +1,9 @@
 import { endingOf, formatPhone, type LinkedMethod, labelOfMethod } from '@snp/contract'
-import { type Glyph, IconDisc, ListRow, Meta } from '@snp/ui'
-import CreditCard from 'lucide-react-native/icons/credit-card'
-import Smartphone from 'lucide-react-native/icons/smartphone'
+import { ListRow, Meta } from '@snp/ui'
 import type { ReactNode } from 'react'
 import { currentLanguage, useStrings } from '../../i18n/strings'
+import { MethodDisc } from './method-disc'
 import { methodStrings } from './strings'
-
-export function iconOfMethod(kind: string | undefined): Glyph {
-  return kind === 'card' ? CreditCard : Smartphone
-}
 
 export function labelOfLinked({ kind, cardLast4, msisdn }: LinkedMethod): string {
   return labelOfMethod({ kind, lastDigits: cardLast4 ?? endingOf(msisdn ?? '') }, currentLanguage())
@@ -39,7 +34,7 @@ export function MethodRow({ method, status, ...row }: MethodRowProps): ReactNode
           {status}
         </>
       }
-      leading={<IconDisc of={iconOfMethod(method.kind)} />}
+      leading={<MethodDisc kind={method.kind} />}
       {...row}
     />
   )

@@ -22,6 +22,7 @@ import {
   metrics,
   Row,
   Text,
+  useIsShortScreen,
 } from '@snp/ui'
 import type { ReactNode } from 'react'
 import { useController, useForm } from 'react-hook-form'
@@ -84,6 +85,7 @@ export function AmountForm({
   const t = useStrings(paymentStrings)
   const common = useStrings(commonStrings)
   const language = useLanguage()
+  const isShortScreen = useIsShortScreen()
   const isOffline = useIsOffline()
   const { control, handleSubmit, getValues } = useForm({
     resolver: zodResolver(formSchema),
@@ -115,7 +117,10 @@ export function AmountForm({
   const canContinue = amount !== undefined && !problem && !isOffline
   const submit = handleSubmit((entry) => canContinue && onContinue(entry))
   const isShort = returnTo && wallet && amount !== undefined && shortfallOf(amount, wallet) !== null
-  const fontSize = text.length > 8 ? 34 : 48
+  const fullSize = isShortScreen ? 40 : 48
+  const fontSize = text.length > 8 ? 34 : fullSize
+  // On a small phone, the quick amounts give their line to a long name.
+  const hasQuickAmounts = !isShort && !(hasNote && isShortScreen)
 
   function describeRoom(): string {
     if (amount !== undefined && text !== formatCount(amount)) return t('readAs', { amount })
@@ -140,7 +145,7 @@ export function AmountForm({
           style={{
             fontFamily: fontFamilies.heading,
             fontSize,
-            height: 60,
+            height: fullSize * 1.25,
             paddingVertical: 0,
             flexShrink: 1,
             minWidth: metrics.touchTarget,
@@ -174,7 +179,7 @@ export function AmountForm({
           returnKeyType='done'
         />
       )}
-      <Row gap={8} display={isShort ? 'none' : 'flex'}>
+      <Row gap={8} display={hasQuickAmounts ? 'flex' : 'none'}>
         {quickAmounts.map((quick) => (
           <Chip
             key={quick}

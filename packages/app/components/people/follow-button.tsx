@@ -13,7 +13,7 @@ import { peopleStrings } from './strings'
 
 interface FollowButtonProps {
   person: Person
-  /** `wide` shares a row with other buttons; `icon` leaves a narrow row's room to the name. */
+  /** `wide` is a profile's main button; `icon` leaves a narrow row's room to the name. */
   shape?: 'wide' | 'icon'
 }
 
@@ -35,13 +35,13 @@ export function FollowButton({ person, shape }: FollowButtonProps): ReactNode {
 
   if (shape === 'icon') {
     const icon = isFollowing ? UserCheck : isRequested ? Clock : UserPlus
-    return <IconButton icon={icon} label={spokenLabel} isPrimary={!isOn} onPress={toggle} />
+    return <IconButton icon={icon} label={spokenLabel} isSoft={!isOn} onPress={toggle} />
   }
   return (
     <Button
       label={label}
       spokenLabel={spokenLabel}
-      kind={isOn ? 'secondary' : 'primary'}
+      kind={isOn ? 'secondary' : shape === 'wide' ? 'primary' : 'soft'}
       icon={isFollowing ? Check : undefined}
       isSmall
       isWide={shape === 'wide'}

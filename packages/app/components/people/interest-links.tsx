@@ -3,10 +3,11 @@ import { Chip, ChipStrip } from '@snp/ui'
 import type { ReactNode } from 'react'
 import { useLanguage } from '../../i18n/strings'
 import { go } from '../../navigation/go'
+import { interestHues } from './interest-hues'
 import { interestIcons } from './interest-icons'
 
 interface InterestLinksProps {
-  /** Interests shared with the viewer, which come first and are highlighted. */
+  /** Interests shared with the viewer, which come first in their colours. */
   shared: Interest[]
   others: Interest[]
 }
@@ -21,7 +22,7 @@ export function InterestLinks({ shared, others }: InterestLinksProps): ReactNode
           key={interest}
           label={interestLabels[interest][language]}
           icon={interestIcons[interest]}
-          isSelected={shared.includes(interest)}
+          hue={shared.includes(interest) ? interestHues[interest] : undefined}
           onPress={() => go('Interest', { interest })}
         />
       ))}

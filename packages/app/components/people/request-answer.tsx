@@ -19,6 +19,7 @@ export function RequestAnswer({
       <Button
         label={t('accept')}
         spokenLabel={t('withName', { action: t('accept'), name })}
+        kind='soft'
         isSmall
         isLoading={answer === true}
         isDisabled={answer === false}

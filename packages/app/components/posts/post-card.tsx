@@ -4,8 +4,11 @@ import {
   Column,
   type Glyph,
   haptic,
+  hueOf,
   Icon,
   IconButton,
+  Pop,
+  paleOf,
   Row,
   Text,
   Touch,
@@ -16,7 +19,7 @@ import Banknote from 'lucide-react-native/icons/banknote'
 import Heart from 'lucide-react-native/icons/heart'
 import MessageCircle from 'lucide-react-native/icons/message-circle'
 import Send from 'lucide-react-native/icons/send'
-import type { ReactNode } from 'react'
+import { type ReactNode, useState } from 'react'
 import { setLiked, useLikes } from '../../data/posts'
 import { commonStrings } from '../../i18n/common'
 import { formatCount } from '../../i18n/format'
@@ -30,11 +33,21 @@ import { PostMedia } from './post-media'
 import { PriceRow, payFor } from './price'
 import { postStrings } from './strings'
 
-function Tally({ icon, count, isOn }: { icon: Glyph; count: number; isOn?: boolean }): ReactNode {
+interface TallyProps {
+  icon: Glyph
+  count: number
+  isOn?: boolean
+  isFresh?: boolean
+}
+
+function Tally({ icon, count, isOn, isFresh }: TallyProps): ReactNode {
+  const glyph = <Icon of={icon} size={22} tone={isOn ? 'danger' : 'color'} isFilled={isOn} />
   return (
-    <Row gap={6} paddingRight={14}>
-      <Icon of={icon} size={22} tone={isOn ? 'danger' : 'color'} isFilled={isOn} />
-      <Text maxFontSizeMultiplier={1.2}>{formatCount(count)}</Text>
+    <Row gap={6} paddingRight={16}>
+      {isOn && isFresh ? <Pop>{glyph}</Pop> : glyph}
+      <Text kind='captionStrong' maxFontSizeMultiplier={1.2}>
+        {formatCount(count)}
+      </Text>
     </Row>
   )
 }
@@ -62,6 +75,7 @@ export function PostCard({ post, place, isSuggested, isInView, isFar }: PostCard
   const t = useStrings(postStrings)
   const { id, author, commentCount } = post
   const { isLiked, likeCount } = useLikes(post)
+  const [tappedId, setTappedId] = useState<string>()
   const isInFeed = place === 'feed'
   const hasMedia = post.media.length > 0
   const comments = <Tally icon={MessageCircle} count={commentCount} />
@@ -72,6 +86,7 @@ export function PostCard({ post, place, isSuggested, isInView, isFar }: PostCard
 
   function like(isOn: boolean): void {
     haptic('tap')
+    setTappedId(id)
     void setLiked(id, isOn)
   }
 
@@ -96,7 +111,9 @@ export function PostCard({ post, place, isSuggested, isInView, isFar }: PostCard
           onLike={() => like(true)}
         />
       ) : (
-        caption
+        <Column padding={18} borderRadius={18} backgroundColor={paleOf(hueOf(author.id))}>
+          {caption}
+        </Column>
       )}
       <PriceRow post={post} />
       {post.relation === 'self' && <PaidSoFar postId={id} />}
@@ -106,7 +123,7 @@ export function PostCard({ post, place, isSuggested, isInView, isFar }: PostCard
           isRepeatable
           onPress={() => like(!isLiked)}
         >
-          <Tally icon={Heart} count={likeCount} isOn={isLiked} />
+          <Tally icon={Heart} count={likeCount} isOn={isLiked} isFresh={tappedId === id} />
         </Touch>
         {isInFeed ? (
           <Touch

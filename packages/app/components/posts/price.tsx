@@ -62,7 +62,14 @@ export function PriceAction({ post, price }: { post: Post; price: number }): Rea
       <Button label={t('markSold')} kind='secondary' isSmall onPress={() => toggleSold(post)} />
     )
   }
-  return <Button label={t('pay', { price })} isSmall onPress={() => payFor(post)} />
+  return (
+    <Button
+      label={t('pay', { price })}
+      kind={post.kind === 'story' ? 'primary' : 'soft'}
+      isSmall
+      onPress={() => payFor(post)}
+    />
+  )
 }
 
 export function PriceRow({ post }: { post: Post }): ReactNode {

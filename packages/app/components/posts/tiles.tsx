@@ -1,4 +1,15 @@
-import { Bone, Column, MediaTag, metrics, Skeleton, Text, Touch, useAppWidth } from '@snp/ui'
+import {
+  Bone,
+  Column,
+  hueOf,
+  MediaTag,
+  metrics,
+  paleOf,
+  Skeleton,
+  Text,
+  Touch,
+  useAppWidth,
+} from '@snp/ui'
 import Copy from 'lucide-react-native/icons/copy'
 import Play from 'lucide-react-native/icons/play'
 import type { ReactElement, ReactNode } from 'react'
@@ -41,7 +52,7 @@ function Tile({ id, size }: { id: string; size: number }): ReactNode {
           borderRadius={radius}
           overflow='hidden'
           justifyContent='center'
-          backgroundColor='$control'
+          backgroundColor={paleOf(hueOf(post.authorId))}
         >
           <Text kind='small' numberOfLines={4} textAlign='center'>
             {caption}

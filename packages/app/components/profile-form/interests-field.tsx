@@ -1,8 +1,8 @@
 import { type Interest, interestIds, interestLabels } from '@snp/contract'
-import { Column, Icon, Row, Text, Touch } from '@snp/ui'
-import CircleCheck from 'lucide-react-native/icons/circle-check'
+import { IconDisc, Row, Tile, Touch } from '@snp/ui'
 import { memo, type ReactNode } from 'react'
 import { useLanguage } from '../../i18n/strings'
+import { interestHues } from '../people/interest-hues'
 import { interestIcons } from '../people/interest-icons'
 
 const gap = 6
@@ -14,36 +14,10 @@ const Face = memo(function Face({
   id: Interest
   isSelected: boolean
 }): ReactNode {
-  const tone = isSelected ? 'accent' : 'color'
   return (
-    <Column
-      flexGrow={1}
-      minHeight={76}
-      paddingVertical={10}
-      gap={6}
-      alignItems='center'
-      justifyContent='center'
-      borderRadius={14}
-      borderWidth={1}
-      borderColor={isSelected ? '$accent' : '$outline'}
-      backgroundColor={isSelected ? '$halo' : 'transparent'}
-    >
-      <Icon of={interestIcons[id]} size={28} tone={tone} />
-      <Text
-        kind='small'
-        tone={tone}
-        textAlign='center'
-        maxWidth='100%'
-        maxFontSizeMultiplier={1.25}
-      >
-        {interestLabels[id][useLanguage()]}
-      </Text>
-      {isSelected && (
-        <Column position='absolute' top={6} right={6}>
-          <Icon of={CircleCheck} size={16} tone='accent' />
-        </Column>
-      )}
-    </Column>
+    <Tile label={interestLabels[id][useLanguage()]} isSelected={isSelected}>
+      <IconDisc of={interestIcons[id]} size={40} color={interestHues[id]} />
+    </Tile>
   )
 })
 

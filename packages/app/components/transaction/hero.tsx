@@ -5,6 +5,7 @@ import {
   Gradient,
   Icon,
   IconDisc,
+  Pop,
   Pulse,
   Text,
   useIsShortScreen,
@@ -25,7 +26,8 @@ interface HeroProps {
 /** The top of a payment's screen. A new headline is read out. */
 export function Hero({ icon, mood, amount, over, headline, detail }: HeroProps): ReactNode {
   useEffect(() => AccessibilityInfo.announceForAccessibility(headline), [headline])
-  const discSize = useIsShortScreen() ? 48 : 76
+  const isShort = useIsShortScreen()
+  const discSize = isShort ? 48 : 76
   const isLit = mood === 'waiting' || mood === 'done'
   const haloSize = discSize * 1.25
   const halo = (
@@ -46,17 +48,19 @@ export function Hero({ icon, mood, amount, over, headline, detail }: HeroProps):
         {!isLit ? (
           <IconDisc of={icon} size={discSize} tone={mood === 'undone' ? 'danger' : 'color'} />
         ) : (
-          <Gradient
-            style={{
-              width: discSize,
-              height: discSize,
-              borderRadius: discSize,
-              alignItems: 'center',
-              justifyContent: 'center',
-            }}
-          >
-            <Icon of={icon} size={discSize / 2} tone='onAccent' />
-          </Gradient>
+          <Pop key={mood}>
+            <Gradient
+              style={{
+                width: discSize,
+                height: discSize,
+                borderRadius: discSize,
+                alignItems: 'center',
+                justifyContent: 'center',
+              }}
+            >
+              <Icon of={icon} size={discSize / 2} tone='onAccent' />
+            </Gradient>
+          </Pop>
         )}
       </Column>
       {over && (
@@ -65,7 +69,7 @@ export function Hero({ icon, mood, amount, over, headline, detail }: HeroProps):
         </Text>
       )}
       <Amount text={amount} tone={isLit ? 'color' : 'muted'} isStruck={mood === 'undone'} />
-      <Text aria-live='polite' kind='heading' textAlign='center'>
+      <Text aria-live='polite' kind={isShort ? 'strong' : 'heading'} textAlign='center'>
         {headline}
       </Text>
       <Text kind='caption' tone='muted' textAlign='center'>

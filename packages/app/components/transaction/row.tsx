@@ -6,7 +6,7 @@ import { phoneDayOf, usePhoneToday } from '../../i18n/days'
 import { formatDayHeading, formatTime, formatWhen } from '../../i18n/format'
 import { go } from '../../navigation/go'
 import { useBookName } from '../../stores/book-names'
-import { iconOfMethod } from '../methods/method-row'
+import { MethodDisc } from '../methods/method-disc'
 import { PersonAvatar } from '../people/person-avatar'
 import { iconOf, purposeOf, useDescription } from './describe'
 
@@ -58,8 +58,10 @@ function DescribedRow({ transaction, hasHeading, isLarge }: RowProps): ReactNode
       leading={
         counterparty ? (
           <PersonAvatar person={counterparty} />
+        ) : method ? (
+          <MethodDisc kind={method.kind} />
         ) : (
-          <IconDisc of={method ? iconOfMethod(method.kind) : icon} />
+          <IconDisc of={icon} />
         )
       }
       trailing={

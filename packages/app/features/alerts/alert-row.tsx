@@ -1,5 +1,5 @@
-import { isAlwaysOn, type Person } from '@snp/contract'
-import { Column, type Glyph, Gradient, Icon, IconDisc, Meta, Row, Text, Touch } from '@snp/ui'
+import { isAlwaysOn, moodOfAlert, type Person } from '@snp/contract'
+import { Column, type Glyph, IconDisc, Meta, Row, Text, Touch } from '@snp/ui'
 import Bell from 'lucide-react-native/icons/bell'
 import Heart from 'lucide-react-native/icons/heart'
 import MessageCircle from 'lucide-react-native/icons/message-circle'
@@ -43,24 +43,13 @@ function FollowAction({ actor }: { actor: Person }): ReactNode {
   )
 }
 
-/** Money has the app's gradient where others have a face, so that it stands out from a run of likes. */
+/** Money has a wallet where others have a face, so that it stands out from a run of likes. */
 function Leading({ alert, actor }: { alert: AlertEntry; actor: Person | null }): ReactNode {
-  if (alert.kind !== 'txn') {
-    return actor ? <PersonAvatar person={actor} /> : <IconDisc of={icons[alert.kind] ?? Bell} />
-  }
-  return (
-    <Gradient
-      style={{
-        width: 44,
-        height: 44,
-        borderRadius: 14,
-        alignItems: 'center',
-        justifyContent: 'center',
-      }}
-    >
-      <Icon of={Wallet} size={22} tone='onAccent' />
-    </Gradient>
-  )
+  if (alert.kind === 'txn')
+    return (
+      <IconDisc of={Wallet} tone={moodOfAlert(alert.event) === 'done' ? 'positive' : 'accent'} />
+    )
+  return actor ? <PersonAvatar person={actor} /> : <IconDisc of={icons[alert.kind] ?? Bell} />
 }
 
 export function AlertRow({ alert }: { alert: AlertEntry }): ReactNode {

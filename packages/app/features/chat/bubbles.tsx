@@ -1,5 +1,16 @@
 import { countCharacters, type Message } from '@snp/contract'
-import { Button, Column, type Glyph, Icon, Meta, ProgressBar, Row, Text, type Tone } from '@snp/ui'
+import {
+  Button,
+  Column,
+  type Glyph,
+  Icon,
+  Meta,
+  OnInk,
+  ProgressBar,
+  Row,
+  Text,
+  type Tone,
+} from '@snp/ui'
 import Check from 'lucide-react-native/icons/check'
 import CheckCheck from 'lucide-react-native/icons/check-check'
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
@@ -49,7 +60,7 @@ function isFewEmoji(text: string): boolean {
 
 function Bubble({ state, text, time, children }: BubbleProps): ReactNode {
   const t = useStrings(chatStrings)
-  return (
+  const bubble = (
     <Column
       testID='message'
       alignSelf={state ? 'flex-end' : 'flex-start'}
@@ -61,7 +72,7 @@ function Bubble({ state, text, time, children }: BubbleProps): ReactNode {
       borderRadius={18}
       borderBottomRightRadius={state ? 6 : 18}
       borderBottomLeftRadius={state ? 18 : 6}
-      backgroundColor={state ? '$halo' : '$control'}
+      backgroundColor={state ? '$background' : '$control'}
     >
       {children}
       {text && (
@@ -84,6 +95,7 @@ function Bubble({ state, text, time, children }: BubbleProps): ReactNode {
       </Row>
     </Column>
   )
+  return state ? <OnInk>{bubble}</OnInk> : bubble
 }
 
 export const MessageBubble = memo(function MessageBubble({

@@ -144,6 +144,7 @@ export function MessageList({ peerId, thread }: MessageListProps): ReactNode {
           <Button
             label={t('new', { count: unread.length })}
             icon={ArrowDown}
+            kind='soft'
             isSmall
             onPress={() => bringOnScreen(unread.at(-1)?.id)}
           />

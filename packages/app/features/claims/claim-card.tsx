@@ -78,6 +78,7 @@ export function ClaimCard({ claim, isOnly }: ClaimCardProps): ReactNode {
           />
           <Button
             label={t('accept')}
+            kind={isOnly ? 'primary' : 'soft'}
             spokenLabel={t('acceptAmount', { amount })}
             isWide
             isDisabled={isOffline || declining.isPending || obstacle === 'claim_over_cap'}

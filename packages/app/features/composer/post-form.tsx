@@ -89,6 +89,7 @@ export function PostForm(): ReactNode {
         placeholder={t('captionPrompt')}
         onChangeText={write}
         multiline
+        isLarge
       />
       {draft.price === undefined ? (
         <Row marginVertical={-8}>

@@ -1,5 +1,5 @@
 import { mediaLimits, type PostKind } from '@snp/contract'
-import { Column, Icon, type MenuItem, Row, showMenu, Text, Touch } from '@snp/ui'
+import { Column, hues, IconDisc, type MenuItem, Row, showMenu, Text, Tile, Touch } from '@snp/ui'
 import Camera from 'lucide-react-native/icons/camera'
 import Images from 'lucide-react-native/icons/images'
 import Video from 'lucide-react-native/icons/video'
@@ -27,30 +27,19 @@ export function offerMorePhotos(): void {
   showMenu(translate(composerStrings, 'addPhotos'), sourcesOf('post', ['images']))
 }
 
+const sourceHues = [hues.indigo, hues.lagoon, hues.hibiscus]
+
 /** What a draft without media shows in their place. */
 export function Sources({ isDisabled }: { isDisabled: boolean }): ReactNode {
   const t = useStrings(composerStrings)
   return (
     <Column gap={8}>
       <Row gap={8} alignItems='stretch'>
-        {sourcesOf('post', ['images', 'videos']).map(({ label, icon, onPress }) => (
+        {sourcesOf('post', ['images', 'videos']).map(({ label, icon, onPress }, place) => (
           <Touch key={label} disabled={isDisabled} onPress={() => onPress()} style={{ flex: 1 }}>
-            <Column
-              flexGrow={1}
-              minHeight={112}
-              gap={8}
-              paddingHorizontal={6}
-              paddingTop={26}
-              paddingBottom={10}
-              alignItems='center'
-              borderRadius={16}
-              backgroundColor='$control'
-            >
-              <Icon of={icon} size={28} tone='accent' />
-              <Text kind='captionStrong' textAlign='center'>
-                {label}
-              </Text>
-            </Column>
+            <Tile label={label}>
+              <IconDisc of={icon} size={52} color={sourceHues[place]} />
+            </Tile>
           </Touch>
         ))}
       </Row>

@@ -102,7 +102,7 @@ function Halted({ outgoing, halt }: { outgoing: Outgoing; halt: Halt }): ReactNo
         }
       />
       <Row columnGap={8} flexWrap='wrap'>
-        <Button isSmall label={common('retry')} onPress={() => retry(clientId)} />
+        <Button kind='soft' isSmall label={common('retry')} onPress={() => retry(clientId)} />
         {!isInDoubt && (
           <Button
             isSmall

@@ -21,6 +21,7 @@ import X from 'lucide-react-native/icons/x'
 import type { ReactNode } from 'react'
 import { MediaImage } from '../../components/media-image'
 import { FollowButton } from '../../components/people/follow-button'
+import { interestHues } from '../../components/people/interest-hues'
 import { interestIcons } from '../../components/people/interest-icons'
 import { PersonRow } from '../../components/people/person-row'
 import { peopleStrings } from '../../components/people/strings'
@@ -37,6 +38,8 @@ import { discoverStrings } from './strings'
 const maxChips = 3
 const picturesAcross = 3
 const pictureGap = 4
+/** The card's padding and its border. */
+const inset = 13
 
 export function SharedInterests({ card }: { card: CardEntry }): ReactNode {
   const language = useLanguage()
@@ -48,6 +51,7 @@ export function SharedInterests({ card }: { card: CardEntry }): ReactNode {
           key={interest}
           label={interestLabels[interest][language]}
           icon={interestIcons[interest]}
+          hue={interestHues[interest]}
         />
       ))}
       {extra > 0 && <Chip label={`+${extra}`} />}
@@ -70,11 +74,12 @@ function Reason({ card }: { card: CardEntry }): ReactNode {
 
 function Pictures({ card, person }: { card: SuggestionEntry; person: Person }): ReactNode {
   const t = useStrings(discoverStrings)
-  const size = (useAppWidth() - 2 * metrics.gutter + pictureGap) / picturesAcross - pictureGap
+  const size =
+    (useAppWidth() - 2 * (metrics.gutter + inset) + pictureGap) / picturesAcross - pictureGap
   const pictures = useStored(() => card.pictures.filter(({ postId }) => !isGone(postId)))
   if (useIsLocked(card.id) || pictures.length === 0) return null
   return (
-    <Row gap={pictureGap} paddingTop={8}>
+    <Row gap={pictureGap} paddingTop={8} paddingBottom={4}>
       {pictures.map(({ postId, media }) => (
         <Touch
           key={media.key}
@@ -116,21 +121,35 @@ export function SuggestionCard({ card }: { card: SuggestionEntry }): ReactNode {
   }
   return (
     <SwipeRow icon={EyeOff} onSwipe={dismiss}>
-      <PersonRow
-        entry={card}
-        detail={<Reason card={card} />}
-        action={() => <FollowButton person={person} />}
-      />
-      {card.bio !== '' && (
-        <Text kind='caption' numberOfLines={1}>
-          {card.bio.replace(/\s+/g, ' ')}
-        </Text>
-      )}
-      <Pictures card={card} person={person} />
-      <Row paddingVertical={2} marginBottom={4} borderBottomWidth={1} borderColor='$line'>
-        <SharedInterests card={card} />
-        <IconButton icon={X} tone='muted' label={t('dismiss', { name })} onPress={dismiss} />
-      </Row>
+      <Column
+        marginBottom={10}
+        paddingTop={3}
+        paddingBottom={6}
+        paddingHorizontal={inset - 1}
+        borderRadius={22}
+        borderWidth={1}
+        borderColor='$line'
+        backgroundColor='$sheet'
+      >
+        <PersonRow
+          entry={card}
+          detail={<Reason card={card} />}
+          action={() => <FollowButton person={person} />}
+        />
+        {card.bio !== '' && (
+          <Text kind='caption' numberOfLines={1}>
+            {card.bio.replace(/\s+/g, ' ')}
+          </Text>
+        )}
+        {/* The interests stand beside a single picture, and under several. */}
+        <Row flexWrap='wrap' columnGap={12}>
+          <Pictures card={card} person={person} />
+          <Row flexGrow={1} flexBasis={160} paddingVertical={3} marginRight={-8}>
+            <SharedInterests card={card} />
+            <IconButton icon={X} tone='muted' label={t('dismiss', { name })} onPress={dismiss} />
+          </Row>
+        </Row>
+      </Column>
     </SwipeRow>
   )
 }

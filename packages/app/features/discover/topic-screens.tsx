@@ -3,10 +3,13 @@ import {
   Button,
   Chip,
   ChipStrip,
+  Cloth,
+  Column,
   EmptyState,
   type Glyph,
-  IconDisc,
-  Row,
+  type Hue,
+  hueOf,
+  Icon,
   SectionLabel,
   Text,
   useBackButton,
@@ -16,6 +19,7 @@ import SearchX from 'lucide-react-native/icons/search-x'
 import { type ReactNode, useState } from 'react'
 import { Page } from '../../components/page'
 import { FollowButton } from '../../components/people/follow-button'
+import { interestHues } from '../../components/people/interest-hues'
 import { interestIcons } from '../../components/people/interest-icons'
 import { PersonRow } from '../../components/people/person-row'
 import { PostTiles } from '../../components/posts/tiles'
@@ -28,14 +32,22 @@ import { AllPeopleLabel, PeoplePreview } from './people-preview'
 import { discoverStrings } from './strings'
 import { Suggestions } from './suggestions'
 
-function Heading({ icon, title }: { icon: Glyph; title: string }): ReactNode {
+function Heading({ icon, title, hue }: { icon: Glyph; title: string; hue: Hue }): ReactNode {
   return (
-    <Row gap={14} paddingVertical={6}>
-      <IconDisc of={icon} size={56} tone='accent' />
-      <Text kind='title' flex={1}>
+    <Column
+      gap={14}
+      padding={16}
+      marginBottom={6}
+      borderRadius={22}
+      overflow='hidden'
+      backgroundColor={hue}
+    >
+      <Cloth seed={hue} opacity={0.1} />
+      <Icon of={icon} size={30} tone='onMedia' />
+      <Text kind='title' tone='onMedia'>
         {title}
       </Text>
-    </Row>
+    </Column>
   )
 }
 
@@ -61,7 +73,13 @@ function InterestContent({ interest }: { interest: Interest }): ReactNode {
   useBackButton(isOnPeople ? () => setIsOnPeople(false) : undefined)
   const icon = interestIcons[interest]
   const tags = interestTags[interest]
-  const heading = <Heading icon={icon} title={interestLabels[interest][useLanguage()]} />
+  const heading = (
+    <Heading
+      icon={icon}
+      hue={interestHues[interest]}
+      title={interestLabels[interest][useLanguage()]}
+    />
+  )
 
   if (isOnPeople) {
     return (
@@ -121,7 +139,7 @@ export function TagScreen({ route }: RouteProps<'Tag'>): ReactNode {
   return (
     <Page title={t('explore')} layout='list'>
       <PostTiles list={useExplore({ tag: `#${tag}` })} empty={<NoPosts icon={Hash} tag={tag} />}>
-        <Heading icon={Hash} title={tag} />
+        <Heading icon={Hash} hue={hueOf(tag)} title={tag} />
       </PostTiles>
     </Page>
   )

@@ -1,5 +1,5 @@
 import { type HistorySearch, type HistoryTotals, isOutgoing } from '@snp/contract'
-import { Bone, Button, Column, Row, Skeleton, Text, type Tone } from '@snp/ui'
+import { Bone, Button, Column, groundOf, Row, Skeleton, Text, type Tone } from '@snp/ui'
 import type { ReactNode } from 'react'
 import { useTotals } from '../../data/history'
 import { formatMoney, formatTime } from '../../i18n/format'
@@ -8,11 +8,18 @@ import { historyStrings } from './strings'
 
 function Sum({ label, amount, tone }: { label: string; amount: number; tone?: Tone }): ReactNode {
   return (
-    <Column flexGrow={1} minWidth='45%'>
+    <Column
+      flexGrow={1}
+      minWidth='45%'
+      gap={2}
+      padding={12}
+      borderRadius={16}
+      backgroundColor={groundOf(tone)}
+    >
       <Text kind='label' tone='muted'>
         {label}
       </Text>
-      <Text kind='heading' tone={amount === 0 ? 'muted' : tone}>
+      <Text kind='heading' fontSize={17} tone={amount === 0 ? 'muted' : tone}>
         {formatMoney(amount)}
       </Text>
     </Column>
@@ -28,7 +35,7 @@ function Figures({
   const isOut = type && isOutgoing({ type })
   return (
     <>
-      <Row flexWrap='wrap' columnGap={8}>
+      <Row flexWrap='wrap' gap={8} paddingBottom={4}>
         {isOut !== true && <Sum label={t('moneyIn')} amount={moneyIn} tone='positive' />}
         {isOut !== false && <Sum label={t('moneyOut')} amount={moneyOut} />}
       </Row>
@@ -52,7 +59,7 @@ export function Totals({ search }: { search: HistorySearch }): ReactNode {
     <Button label={t('retryTotals')} kind='link' isSmall onPress={refresh} />
   ) : (
     <Skeleton>
-      <Bone height={63} />
+      <Bone height={93} />
     </Skeleton>
   )
   return (

@@ -11,18 +11,21 @@ import {
 } from '@snp/contract'
 import {
   Button,
-  ChipChoice,
   Column,
   ErrorText,
   Notice,
+  Row,
   RowsSkeleton,
   SectionLabel,
   Text,
+  Tile,
+  Touch,
 } from '@snp/ui'
 import { useMutation } from '@tanstack/react-query'
 import Info from 'lucide-react-native/icons/info'
 import { type ReactNode, useState } from 'react'
 import { Loaded } from '../../components/loaded'
+import { MethodDisc } from '../../components/methods/method-disc'
 import { methodStrings } from '../../components/methods/strings'
 import { Page } from '../../components/page'
 import { PhoneField } from '../../components/phone-field'
@@ -82,12 +85,21 @@ export function LinkNumberScreen(): ReactNode {
             offered.length === 0 ? (
               <Text tone='muted'>{t('noOperator')}</Text>
             ) : (
-              <ChipChoice
-                label={t('operator')}
-                options={offered.map((value) => ({ value, label: methodNames[value][language] }))}
-                chosen={kind}
-                onChoose={(kind) => setKind(kind)}
-              />
+              <Row role='radiogroup' aria-label={t('operator')} gap={8} alignItems='stretch'>
+                {offered.map((each) => (
+                  <Touch
+                    key={each}
+                    role='radio'
+                    aria-checked={each === kind}
+                    style={{ flex: 1 }}
+                    onPress={() => setKind(each)}
+                  >
+                    <Tile label={methodNames[each][language]} isSelected={each === kind}>
+                      <MethodDisc kind={each} />
+                    </Tile>
+                  </Touch>
+                ))}
+              </Row>
             )
           }
         </Loaded>

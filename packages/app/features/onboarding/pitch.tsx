@@ -1,9 +1,20 @@
-import { Column, Gradient, Icon, IconDisc, Row, Text, useIsShortScreen } from '@snp/ui'
+import {
+  Cloth,
+  Column,
+  Gradient,
+  Icon,
+  IconDisc,
+  OnInk,
+  Row,
+  Text,
+  useIsShortScreen,
+} from '@snp/ui'
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right'
 import Radio from 'lucide-react-native/icons/radio'
 import Send from 'lucide-react-native/icons/send'
 import Users from 'lucide-react-native/icons/users'
 import type { ReactNode } from 'react'
+import { useService } from '../../data/service'
 import { useStrings } from '../../i18n/strings'
 import { onboardingStrings } from './strings'
 
@@ -16,25 +27,40 @@ const promises = [
 /** What the service promises a newcomer. */
 export function Pitch(): ReactNode {
   const t = useStrings(onboardingStrings)
+  const service = useService()
   const isShort = useIsShortScreen()
   return (
     <Column flexGrow={1} justifyContent='center' gap={isShort ? 12 : 24}>
-      {!isShort && (
-        <Gradient
-          style={{
-            width: 64,
-            height: 64,
-            borderRadius: 20,
-            alignItems: 'center',
-            justifyContent: 'center',
-          }}
+      <OnInk>
+        <Column
+          gap={28}
+          padding={isShort ? 14 : 22}
+          borderRadius={isShort ? 20 : 30}
+          overflow='hidden'
+          backgroundColor='$background'
         >
-          <Icon of={ArrowUpRight} size={36} tone='onAccent' />
-        </Gradient>
-      )}
-      <Text kind='title' fontSize={isShort ? 28 : 36} lineHeight={isShort ? 34 : 42}>
-        {t('headline')}
-      </Text>
+          <Cloth seed='' opacity={0.05} />
+          {!isShort && (
+            <Row gap={12}>
+              <Gradient
+                style={{
+                  width: 48,
+                  height: 48,
+                  borderRadius: 16,
+                  alignItems: 'center',
+                  justifyContent: 'center',
+                }}
+              >
+                <Icon of={ArrowUpRight} size={28} tone='onAccent' />
+              </Gradient>
+              <Text aria-hidden kind='heading' tone='positive' flex={1}>
+                {service?.name}
+              </Text>
+            </Row>
+          )}
+          <Text kind={isShort ? 'heading' : 'title'}>{t('headline')}</Text>
+        </Column>
+      </OnInk>
       <Column gap={isShort ? 6 : 14}>
         {promises.map(({ key, icon }) => (
           <Row key={key} gap={12}>

@@ -51,6 +51,7 @@ function CaptionForm({ post }: { post: Post }): ReactNode {
           label={t('caption')}
           maxCharacters={postLimits.caption}
           multiline
+          isLarge
           autoFocus
           style={{ height: 140 }}
         />

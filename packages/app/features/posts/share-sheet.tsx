@@ -81,7 +81,13 @@ function Recipient({ id, messageId, onSend }: RecipientProps): ReactNode {
         messageId ? (
           <Meta {...states[state]} text={t(state)} />
         ) : (
-          <Button label={t('send')} spokenLabel={spokenLabel} isSmall onPress={onSend} />
+          <Button
+            label={t('send')}
+            spokenLabel={spokenLabel}
+            kind='soft'
+            isSmall
+            onPress={onSend}
+          />
         )
       }
     />

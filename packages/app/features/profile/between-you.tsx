@@ -16,9 +16,9 @@ export function BetweenYou({ id }: { id: string }): ReactNode {
     <ListRow
       title={t('betweenYou')}
       detail={
-        <Meta lines={2} text={t('exchanged', { sent: data.moneyOut, received: data.moneyIn })} />
+        <Meta lines={3} text={t('exchanged', { sent: data.moneyOut, received: data.moneyIn })} />
       }
-      leading={<IconDisc of={ArrowLeftRight} size={36} />}
+      leading={<IconDisc of={ArrowLeftRight} size={36} tone='positive' />}
       trailing={<Icon of={ChevronRight} tone='muted' />}
       onPress={() => go('History', { with: id })}
     />

@@ -1,5 +1,5 @@
 import type { Person, Profile } from '@snp/contract'
-import { Column, Meta, Notice, Row, Text, Touch } from '@snp/ui'
+import { Cloth, Column, hueOf, Meta, Notice, Row, Text, Touch, useIsShortScreen } from '@snp/ui'
 import Lock from 'lucide-react-native/icons/lock'
 import UserPlus from 'lucide-react-native/icons/user-plus'
 import Users from 'lucide-react-native/icons/users'
@@ -33,7 +33,7 @@ function Counts({ profile }: { profile: Profile }): ReactNode {
     ['friends', profile.friendCount + gain('isFriend')],
   ] as const
   return (
-    <Row flexWrap='wrap' columnGap={16}>
+    <Row flexWrap='wrap' columnGap={18}>
       {counts.map(([list, count]) => (
         <Touch
           key={list}
@@ -41,7 +41,7 @@ function Counts({ profile }: { profile: Profile }): ReactNode {
           onPress={() => go('PeopleList', { id: profile.id, list })}
         >
           <Text kind='caption' tone='muted'>
-            <Text kind='captionStrong'>{formatCount(count)}</Text> {t(list, { count })}
+            <Text kind='heading'>{formatCount(count)}</Text> {t(list, { count })}
           </Text>
         </Touch>
       ))}
@@ -99,23 +99,40 @@ function Identity({
   ].filter(Boolean)
   return (
     <>
-      <Row gap={14}>
+      <Column
+        height={useIsShortScreen() ? 64 : 104}
+        borderRadius={22}
+        overflow='hidden'
+        backgroundColor={hueOf(profile.id)}
+      >
+        <Cloth seed={profile.id} />
+      </Column>
+      <Column
+        alignSelf='flex-start'
+        marginTop={-46}
+        marginLeft={12}
+        padding={4}
+        borderRadius={44}
+        backgroundColor='$background'
+      >
         <PersonAvatar person={profile} size={72} />
-        <Column flex={1} gap={1}>
-          <Text kind='heading'>{profile.displayName}</Text>
-          <Text kind='caption' tone='muted'>
-            @{profile.handle}
-          </Text>
-          {facts.length > 0 && (
-            <Meta
-              icon={profile.isPrivate ? Lock : undefined}
-              tone='accent'
-              lines={2}
-              text={facts.join(' · ')}
-            />
-          )}
-        </Column>
-      </Row>
+      </Column>
+      <Column gap={1} paddingTop={2}>
+        <Text kind='title' fontSize={24} lineHeight={30}>
+          {profile.displayName}
+        </Text>
+        <Text kind='caption' tone='muted'>
+          @{profile.handle}
+        </Text>
+        {facts.length > 0 && (
+          <Meta
+            icon={profile.isPrivate ? Lock : undefined}
+            tone='accent'
+            lines={2}
+            text={facts.join(' · ')}
+          />
+        )}
+      </Column>
       <Bio bio={profile.bio} />
     </>
   )
@@ -147,7 +164,10 @@ export function ProfileHeader({ profile }: { profile: Profile }): ReactNode {
       <Counts profile={profile} />
       {isMine ? <OwnActions /> : <OtherActions profile={profile} />}
       {!isMine && <BetweenYou id={profile.id} />}
-      <InterestLinks shared={profile.sharedInterests} others={profile.interests} />
+      <InterestLinks
+        shared={isMine ? profile.interests : profile.sharedInterests}
+        others={profile.interests}
+      />
       <MutualFriends profile={profile} />
     </Column>
   )

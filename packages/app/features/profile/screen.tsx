@@ -1,4 +1,4 @@
-import { Bone, Button, Column, EmptyState, Row, Skeleton } from '@snp/ui'
+import { Bone, Button, Column, EmptyState, Skeleton } from '@snp/ui'
 import Camera from 'lucide-react-native/icons/camera'
 import type { ReactNode } from 'react'
 import { hasGone, Loaded } from '../../components/loaded'
@@ -21,10 +21,8 @@ import { profileStrings } from './strings'
 const skeleton = (
   <Skeleton>
     <Column gap={16}>
-      <Row gap={16}>
-        <Bone width={72} height={72} radius={36} />
-        <Bone width='45%' height={20} />
-      </Row>
+      <Bone height={104} radius={22} />
+      <Bone width='45%' height={24} />
       <Bone width='70%' height={40} />
       <Bone height={36} radius={18} />
     </Column>

@@ -50,7 +50,7 @@ export function ReviewStep({
   }
 
   return (
-    <Column flexGrow={1} gap={12}>
+    <Column flexGrow={1} gap={8}>
       <Amount text={formatCount(amount)} />
       {!isReturn && <CautionNotice of={cautions} />}
       {isReturn && <Notice icon={Undo} text={t('returning', { name: payee.displayName })} />}

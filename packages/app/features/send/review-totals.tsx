@@ -1,6 +1,7 @@
 import { checkOutgoing, describeError, type Wallet } from '@snp/contract'
-import { Button, Column, confirm, ErrorText, Fact } from '@snp/ui'
+import { Button, confirm, ErrorText, Fact } from '@snp/ui'
 import type { ReactNode } from 'react'
+import { ScrollView } from 'react-native'
 import type { AmountEntry } from '../../components/payment/amount-form'
 import { ShortBalance } from '../../components/payment/short-balance'
 import { transactionStrings } from '../../components/transaction/strings'
@@ -17,6 +18,8 @@ export function confirmRepeat(amount: number, name: string): Promise<boolean> {
     action: translate(sendStrings, 'repeatAction'),
   })
 }
+
+const feeLineHeight = 45
 
 interface ReviewTotalsProps {
   entry: AmountEntry
@@ -57,9 +60,14 @@ export function ReviewTotals({
   return (
     <>
       {isButtonFirst && action}
-      <Column flexGrow={1}>
-        {note !== '' && <Fact label={facts('note')} value={note} />}
+      {/* The figures scroll in whatever room is left, so that the button stays in sight. */}
+      <ScrollView
+        nestedScrollEnabled
+        tabIndex={0}
+        style={!isButtonFirst && { height: feeLineHeight }}
+      >
         <Fact label={facts('fee')} value={formatMoney(0)} />
+        {note !== '' && <Fact label={facts('note')} value={note} />}
         {!refusal && (
           <Fact label={facts('balanceAfter')} value={formatMoney(wallet.balance - amount)} />
         )}
@@ -69,7 +77,7 @@ export function ReviewTotals({
             value={formatMoney(wallet.remainingToday - amount)}
           />
         )}
-      </Column>
+      </ScrollView>
       {!isButtonFirst && action}
     </>
   )

@@ -57,7 +57,7 @@ function Entry({ icon, ...row }: EntryProps): ReactNode {
     <ListRow
       {...row}
       titleLines={2}
-      leading={<IconDisc of={icon} size={36} tone={row.tone} />}
+      leading={<IconDisc of={icon} size={36} tone={row.tone ?? 'accent'} />}
       trailing={<Icon of={ChevronRight} size={18} tone='muted' />}
     />
   )

@@ -84,7 +84,9 @@ export function Reel({ authorId, storyId, following, onSkip }: ReelProps): React
       <LoadFailure of={list} />
     ) : (
       <EmptyState icon={Hourglass} title={posts('storyEnded')} body={t('endedHelp')}>
-        {(next ?? following) && <Button label={t('nextStory')} isSmall onPress={() => step(1)} />}
+        {(next ?? following) && (
+          <Button label={t('nextStory')} kind='soft' isSmall onPress={() => step(1)} />
+        )}
       </EmptyState>
     )
   return (

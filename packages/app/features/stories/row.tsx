@@ -13,6 +13,8 @@ import { storyStrings } from './strings'
 
 const ringSize = 66
 const faceSize = 56
+/** The brand's own gradient is too pale to see there. */
+const ringOnWhite = ['#6CB800', '#00A0AE'] as const
 
 interface BubbleProps {
   name: string
@@ -24,8 +26,7 @@ interface BubbleProps {
 
 /** A new story has a thick bright ring and a bold name, so colour is not the only sign. */
 function Bubble({ name, label, isNew, onPress, children }: BubbleProps): ReactNode {
-  // The gradient is too pale to see on white.
-  const isDark = useScheme() === 'dark'
+  const colors = useScheme() === 'dark' ? undefined : ringOnWhite
   const gapSize = ringSize - (isNew ? 6 : 2)
   const centred = { alignItems: 'center', justifyContent: 'center' } as const
   return (
@@ -38,7 +39,7 @@ function Bubble({ name, label, isNew, onPress, children }: BubbleProps): ReactNo
         overflow='hidden'
         backgroundColor={isNew ? '$accent' : '$outline'}
       >
-        {isNew && isDark && <Gradient style={StyleSheet.absoluteFill} />}
+        {isNew && <Gradient colors={colors} style={StyleSheet.absoluteFill} />}
         <Column
           {...centred}
           position='relative'

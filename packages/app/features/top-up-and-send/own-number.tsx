@@ -5,11 +5,11 @@ import {
   methodNames,
   methodRoutes,
 } from '@snp/contract'
-import { ErrorText, Field, IconDisc, ListRow, Meta, RowsSkeleton } from '@snp/ui'
+import { ErrorText, Field, ListRow, Meta, RowsSkeleton } from '@snp/ui'
 import { type ReactNode, useState } from 'react'
 import { Loaded } from '../../components/loaded'
 import { LinkRows } from '../../components/methods/link-rows'
-import { iconOfMethod } from '../../components/methods/method-row'
+import { MethodDisc } from '../../components/methods/method-disc'
 import { methodStrings } from '../../components/methods/strings'
 import { useMe } from '../../data/me'
 import { showLinked, useLookup } from '../../data/methods'
@@ -47,7 +47,7 @@ function Holder({
       <ListRow
         title={methodNames[kind][language]}
         detail={<Meta text={holderName ? `${holderName} · ${number}` : number} lines={3} />}
-        leading={<IconDisc of={iconOfMethod(kind)} />}
+        leading={<MethodDisc kind={kind} />}
         action={change}
       />
       {!holderName && (

@@ -7,7 +7,7 @@ import Share from 'lucide-react-native/icons/share'
 import { type ReactNode, type Ref, useRef } from 'react'
 import { View } from 'react-native'
 import { Loaded } from '../../components/loaded'
-import { iconOfMethod } from '../../components/methods/method-row'
+import { iconOfMethod } from '../../components/methods/method-disc'
 import { Page } from '../../components/page'
 import { paymentStrings } from '../../components/payment/strings'
 import { WaitingSendNotice } from '../../components/payment/waiting-send'
@@ -70,26 +70,29 @@ function Receipt({
     mood === 'changed' && !transaction.refundOfId ? null : transaction.balanceAfter
   return (
     <Column>
-      <View
-        ref={shared}
-        collapsable={false}
-        style={{
-          backgroundColor,
-          gap: 12,
-          marginHorizontal: -metrics.gutter,
-          paddingHorizontal: metrics.gutter,
-        }}
+      <Column
+        marginTop={-8}
+        marginHorizontal={-metrics.gutter}
+        borderTopLeftRadius={28}
+        borderTopRightRadius={28}
+        overflow='hidden'
       >
-        {isDemo && (
-          <Text kind='small' tone='muted' textAlign='center'>
-            {common('demo')}
-          </Text>
-        )}
-        <Hero {...description} icon={iconOf(transaction, description)} />
-        {remark && <Notice icon={CircleAlert} text={remark} />}
-        <Timeline transaction={transaction} lines={description.timeline} />
-        <TransactionFacts transaction={transaction} />
-      </View>
+        <View
+          ref={shared}
+          collapsable={false}
+          style={{ backgroundColor, gap: 12, paddingTop: 10, paddingHorizontal: metrics.gutter }}
+        >
+          {isDemo && (
+            <Text kind='small' tone='muted' textAlign='center'>
+              {common('demo')}
+            </Text>
+          )}
+          <Hero {...description} icon={iconOf(transaction, description)} />
+          {remark && <Notice icon={CircleAlert} text={remark} />}
+          <Timeline transaction={transaction} lines={description.timeline} />
+          <TransactionFacts transaction={transaction} />
+        </View>
+      </Column>
       {balanceAfter !== null && (
         <Fact label={t('balanceAfter')} value={formatMoney(balanceAfter)} />
       )}

@@ -4,6 +4,7 @@ import {
   Button,
   Column,
   EmptyState,
+  OnInk,
   Row,
   RowsSkeleton,
   SectionLabel,
@@ -47,35 +48,32 @@ function WalletActions(): ReactNode {
   const t = useStrings(walletStrings)
   const { isAllPaused } = usePauses()
   const isDisabled = useIsOffline() || isAllPaused
-  const hasRoomForIcons = useWindowDimensions().width >= 375
+  const hasRoomForIcons = useWindowDimensions().width >= 390
   return (
-    <Column gap={8}>
-      <Row gap={8} flexWrap='wrap'>
-        <Button
-          label={t('topUp')}
-          icon={hasRoomForIcons ? Plus : undefined}
-          kind='secondary'
-          isWide
-          isDisabled={isDisabled}
-          onPress={() => go('TopUp')}
-        />
-        <Button
-          label={t('send')}
-          icon={hasRoomForIcons ? ArrowUp : undefined}
-          isWide
-          isDisabled={isDisabled}
-          onPress={() => go('Send')}
-        />
-        <Button
-          label={t('withdraw')}
-          kind='secondary'
-          isWide
-          isDisabled={isDisabled}
-          onPress={() => go('Withdraw')}
-        />
-      </Row>
-      <Shortcuts />
-    </Column>
+    <Row gap={6} flexWrap='wrap'>
+      <Button
+        label={t('topUp')}
+        icon={hasRoomForIcons ? Plus : undefined}
+        kind='secondary'
+        isWide
+        isDisabled={isDisabled}
+        onPress={() => go('TopUp')}
+      />
+      <Button
+        label={t('send')}
+        icon={hasRoomForIcons ? ArrowUp : undefined}
+        isWide
+        isDisabled={isDisabled}
+        onPress={() => go('Send')}
+      />
+      <Button
+        label={t('withdraw')}
+        kind='secondary'
+        isWide
+        isDisabled={isDisabled}
+        onPress={() => go('Withdraw')}
+      />
+    </Row>
   )
 }
 
@@ -92,16 +90,31 @@ export function WalletScreen(): ReactNode {
 
   return (
     <TabPage tab='Wallet' isMoney>
-      <Loaded of={wallet} skeleton={balanceSkeleton}>
-        {(data) => (
-          <Balance
-            wallet={data}
-            isCached={isOffline || isFromEarlierDay || Boolean(wallet.error)}
-          />
-        )}
-      </Loaded>
-      <PauseNotice />
-      <WalletActions />
+      <OnInk>
+        <Column
+          gap={14}
+          marginHorizontal={-6}
+          marginTop={-4}
+          padding={12}
+          paddingTop={6}
+          borderRadius={30}
+          backgroundColor='$background'
+        >
+          <Column paddingHorizontal={8}>
+            <Loaded of={wallet} skeleton={balanceSkeleton}>
+              {(data) => (
+                <Balance
+                  wallet={data}
+                  isCached={isOffline || isFromEarlierDay || Boolean(wallet.error)}
+                />
+              )}
+            </Loaded>
+          </Column>
+          <PauseNotice />
+          <WalletActions />
+        </Column>
+      </OnInk>
+      <Shortcuts />
       <WaitingMoney />
       <OpenRequests />
       <Column marginTop={-12}>

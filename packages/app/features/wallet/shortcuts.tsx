@@ -1,4 +1,4 @@
-import { type Glyph, Icon, Row, Text, Touch } from '@snp/ui'
+import { type Glyph, IconDisc, Row, Text, Touch } from '@snp/ui'
 import CreditCard from 'lucide-react-native/icons/credit-card'
 import HandCoins from 'lucide-react-native/icons/hand-coins'
 import QrCode from 'lucide-react-native/icons/qr-code'
@@ -21,10 +21,10 @@ function Shortcut({ icon, label, to, isDisabled }: ShortcutProps): ReactNode {
   return (
     <Touch
       disabled={isDisabled}
-      style={{ flex: 1, alignItems: 'center', gap: 4, paddingVertical: 8 }}
+      style={{ flex: 1, alignItems: 'center', gap: 4 }}
       onPress={() => go(to)}
     >
-      <Icon of={icon} size={22} tone='accent' />
+      <IconDisc of={icon} tone='accent' />
       <Text kind='small' textAlign='center' maxFontSizeMultiplier={1.15}>
         {label}
       </Text>

@@ -68,7 +68,7 @@ export function DialogHost(): ReactNode {
               titleLines={2}
               detail={detail}
               tone={isDestructive ? 'danger' : 'color'}
-              leading={<IconDisc of={icon} tone={isDestructive ? 'danger' : 'color'} />}
+              leading={<IconDisc of={icon} tone={isDestructive ? 'danger' : 'accent'} />}
               onPress={() => {
                 closeDialog()
                 onPress()

@@ -16,6 +16,7 @@ import { useTapShield } from '../tap-shield'
 import { Text } from '../text'
 import { metrics, usePalette } from '../theme/config'
 import { useSheetFocus } from './sheet-focus'
+import { BehindToast, useToastRoom } from './toast-room'
 import { TopLayer } from './top-layer'
 
 export const InSheetContext = createContext(false)
@@ -62,7 +63,7 @@ export function SheetFrame({
 }: SheetFrameProps): ReactNode {
   const safe = useSafeAreaInsets()
   const labels = useLabels()
-  const maxHeight = useWindowDimensions().height - safe.top - 8
+  const maxHeight = useWindowDimensions().height - safe.top - Math.max(useToastRoom(), 8)
   const frame = useRef<View>(null)
   const shield = useTapShield()
   useSheetFocus(frame)
@@ -87,40 +88,42 @@ export function SheetFrame({
         }}
         style={[StyleSheet.absoluteFill, { backgroundColor: '#000000A6' }]}
       />
-      <BottomSheet
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
-        enableDynamicSizing={!isTall}
-        snapPoints={isTall ? [Math.min(maxHeight, tallSheetHeight + safe.bottom)] : undefined}
-        maxDynamicContentSize={maxHeight}
-        topInset={safe.top}
-        enablePanDownToClose={!isSticky}
-        enableContentPanningGesture={false}
-        keyboardBlurBehavior='restore'
-        animationConfigs={spring}
-        onClose={onClose}
-        backgroundComponent={Ground}
-        handleComponent={Handle}
-      >
-        <BottomSheetScrollView
-          keyboardShouldPersistTaps='handled'
-          contentContainerStyle={{
-            flexGrow: isTall ? 1 : 0,
-            paddingHorizontal: metrics.gutter,
-            paddingBottom: safe.bottom + metrics.gutter,
-          }}
+      <BehindToast>
+        <BottomSheet
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          enableDynamicSizing={!isTall}
+          snapPoints={isTall ? [Math.min(maxHeight, tallSheetHeight + safe.bottom)] : undefined}
+          maxDynamicContentSize={maxHeight}
+          topInset={safe.top}
+          enablePanDownToClose={!isSticky}
+          enableContentPanningGesture={false}
+          keyboardBlurBehavior='restore'
+          animationConfigs={spring}
+          onClose={onClose}
+          backgroundComponent={Ground}
+          handleComponent={Handle}
         >
-          <Row marginRight={-10} marginLeft={back ? -10 : 0}>
-            {back && <IconButton icon={ArrowLeft} tone='muted' {...back} />}
-            <Text role='heading' aria-level={2} kind='label' tone='muted' flex={1}>
-              {label}
-            </Text>
-            <IconButton icon={X} tone='muted' label={labels.close} onPress={onClose} />
-          </Row>
-          <InSheetContext value>{children}</InSheetContext>
-        </BottomSheetScrollView>
-      </BottomSheet>
+          <BottomSheetScrollView
+            keyboardShouldPersistTaps='handled'
+            contentContainerStyle={{
+              flexGrow: isTall ? 1 : 0,
+              paddingHorizontal: metrics.gutter,
+              paddingBottom: safe.bottom + metrics.gutter,
+            }}
+          >
+            <Row marginRight={-10} marginLeft={back ? -10 : 0}>
+              {back && <IconButton icon={ArrowLeft} tone='muted' {...back} />}
+              <Text role='heading' aria-level={2} kind='label' tone='muted' flex={1}>
+                {label}
+              </Text>
+              <IconButton icon={X} tone='muted' label={labels.close} onPress={onClose} />
+            </Row>
+            <InSheetContext value>{children}</InSheetContext>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </BehindToast>
     </View>
   )
 }

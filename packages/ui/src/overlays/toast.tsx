@@ -1,14 +1,16 @@
 import { type ReactNode, useEffect } from 'react'
 import { AccessibilityInfo } from 'react-native'
-import Animated, { FadeInUp } from 'react-native-reanimated'
+import Animated, { FadeIn } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { create } from 'zustand'
 import { type Glyph, Icon } from '../icon'
 import { Column, Row } from '../layout'
+import { Pop } from '../pop'
 import { Text } from '../text'
 import { metrics } from '../theme/config'
-import type { Tone } from '../theme/palettes'
+import { groundOf, type Tone } from '../theme/palettes'
 import { Touch } from '../touch'
+import { setToastRoom } from './toast-room'
 import { TopLayer } from './top-layer'
 
 interface Toast {
@@ -16,6 +18,8 @@ interface Toast {
   icon: Glyph
   tone?: Tone
   onPress?(): void
+  /** The screen that says the same thing in full. */
+  path?: string
   /** Waits its turn behind a toast that matters more, so that a like never hides a payment. */
   canWait?: boolean
 }
@@ -37,7 +41,7 @@ function showNext(): void {
   if (waiting) showToast(waiting)
 }
 
-/** Shows a line at the top of any screen for a few seconds, and reads it out. */
+/** Shows a line above any screen for a few seconds, and reads it out. */
 export function showToast(toast: Toast): void {
   const current = useToast.getState().toast
   if (toast.canWait && current && !current.canWait) {
@@ -48,11 +52,41 @@ export function showToast(toast: Toast): void {
   AccessibilityInfo.announceForAccessibility(toast.text)
 }
 
+/** Ends the toast early if the screen that it leads to is now open. */
+export function hideToastAbout(isOpen: (path: string) => boolean): void {
+  const path = useToast.getState().toast?.path
+  if (path && isOpen(path)) showNext()
+}
+
+function Band({ toast }: { toast: Toast }): ReactNode {
+  const { text, icon, tone = 'accent', onPress } = toast
+  useEffect(() => () => setToastRoom(0), [])
+  return (
+    <Animated.View entering={FadeIn.duration(160)}>
+      <Column paddingTop={useSafeAreaInsets().top} backgroundColor={groundOf(tone)}>
+        <Touch
+          onLayout={({ nativeEvent }) => setToastRoom(nativeEvent.layout.height)}
+          onPress={() => {
+            hideToast()
+            onPress?.()
+          }}
+        >
+          <Row gap={10} paddingHorizontal={metrics.gutter + 4} paddingVertical={3}>
+            <Pop key={text}>
+              <Icon of={icon} tone={tone} />
+            </Pop>
+            <Text kind='captionStrong' flex={1}>
+              {text}
+            </Text>
+          </Row>
+        </Touch>
+      </Column>
+    </Animated.View>
+  )
+}
+
 export function ToastHost(): ReactNode {
   const { toast } = useToast()
-  // Over the header's title only, so that it hides neither the content nor the buttons.
-  const top = useSafeAreaInsets().top + 4
-  const side = metrics.touchTarget + 8
   useEffect(() => {
     if (!toast) return
     const timer = setTimeout(showNext, visibleMs)
@@ -61,33 +95,8 @@ export function ToastHost(): ReactNode {
 
   return (
     <TopLayer contentKey={toast?.text}>
-      <Column role='status' position='absolute' top={top} left={side} right={side}>
-        {toast && (
-          <Animated.View key={toast.text} entering={FadeInUp}>
-            <Row
-              borderRadius={18}
-              borderWidth={1}
-              borderColor='$outline'
-              backgroundColor='$sheet'
-              boxShadow='0 6px 20px rgba(0, 0, 0, 0.25)'
-            >
-              <Touch
-                style={{ flex: 1 }}
-                onPress={() => {
-                  hideToast()
-                  toast.onPress?.()
-                }}
-              >
-                <Row gap={10} paddingHorizontal={12} paddingVertical={6}>
-                  <Icon of={toast.icon} tone={toast.tone ?? 'accent'} />
-                  <Text kind='captionStrong' flex={1}>
-                    {toast.text}
-                  </Text>
-                </Row>
-              </Touch>
-            </Row>
-          </Animated.View>
-        )}
+      <Column role='status' position='absolute' top={0} left={0} right={0}>
+        {toast && <Band toast={toast} />}
       </Column>
     </TopLayer>
   )

@@ -1,6 +1,7 @@
 import type { Key, ReactNode } from 'react'
 import { Platform, StyleSheet, View } from 'react-native'
 import { FullWindowOverlay } from 'react-native-screens'
+import { BelowToast } from './toast-room'
 
 interface TopLayerProps {
   /** Keeps a screen reader inside it. */
@@ -15,14 +16,18 @@ export function TopLayer({ isModal = false, contentKey, children }: TopLayerProp
   if (Platform.OS !== 'ios') return children
   return (
     <FullWindowOverlay unstable_accessibilityContainerViewIsModal={isModal}>
-      <View
-        key={contentKey}
-        collapsable={false}
-        pointerEvents='box-none'
-        style={StyleSheet.absoluteFill}
-      >
-        {children}
-      </View>
+      {isModal ? (
+        <BelowToast>{children}</BelowToast>
+      ) : (
+        <View
+          key={contentKey}
+          collapsable={false}
+          pointerEvents='box-none'
+          style={StyleSheet.absoluteFill}
+        >
+          {children}
+        </View>
+      )}
     </FullWindowOverlay>
   )
 }

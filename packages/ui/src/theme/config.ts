@@ -34,10 +34,10 @@ declare module '@tamagui/core' {
 export const metrics = { gutter: 16, touchTarget: 44, headerHeight: 52, tabBarHeight: 60 } as const
 
 export function useScheme(): Scheme {
-  return useThemeName() === 'dark' ? 'dark' : 'light'
+  return useThemeName() === 'light' ? 'light' : 'dark'
 }
 
 /** Plain colour values, for what is not a Tamagui component. Those take `$accent` and the like. */
 export function usePalette(): Palette {
-  return palettes[useScheme()]
+  return palettes[useThemeName() as keyof typeof palettes]
 }

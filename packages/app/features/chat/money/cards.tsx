@@ -47,7 +47,8 @@ function Card({
       marginVertical={5}
       padding={12}
       gap={6}
-      borderRadius={14}
+      borderRadius={18}
+      backgroundColor='$sheet'
       borderWidth={1.5}
       borderStyle={isRequest ? 'dashed' : 'solid'}
       borderColor={isRequest ? '$outline' : '$accent'}
@@ -133,6 +134,7 @@ export const RequestCard = memo(function RequestCard({ id }: { id: string }): Re
       {status === 'open' && direction === 'incoming' && (
         <Button
           label={t('pay', { amount })}
+          kind='soft'
           isSmall
           isDisabled={isOffline}
           onPress={() => go('Send', { requestId: id })}
