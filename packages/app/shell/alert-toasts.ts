@@ -25,8 +25,11 @@ function isReceiptComing({ event }: Alert): boolean {
   return isSending && isShowing('send') && (event === 'send.completed' || event === 'send.return')
 }
 
-function isOnScreen(alert: Alert): boolean {
-  return isShowing(alert.path) || isShowing('notifications') || isReceiptComing(alert)
+/** The screens that draw this alert's news as it comes. */
+function pathsShowing({ event, path, actor }: Alert): string[] {
+  const chat = actor ? [`chats/${actor.id}`] : []
+  if (event === 'receipt.completed') return [path, 'notifications', 'get-paid', ...chat]
+  return [path, 'notifications', ...(event === 'request.received' ? chat : [])]
 }
 
 function announce(alert: Alert): void {
@@ -35,7 +38,7 @@ function announce(alert: Alert): void {
   // The start of a payment shows as the pill over the tabs.
   if (isMoney && mood === 'waiting') return
   if (isMoney) haptic(haptics[mood])
-  if (isOnScreen(alert)) return
+  if (pathsShowing(alert).some(isShowing) || isReceiptComing(alert)) return
   showToast({
     text: textOfAlert(alert, currentLanguage()),
     icon: isMoney ? Wallet : Bell,

@@ -81,7 +81,7 @@ export interface FieldProps extends InputProps {
   isLarge?: boolean
 }
 
-const largeType: TextStyle = { fontSize: 22, lineHeight: 29, minHeight: 120, paddingVertical: 0 }
+const largeType: TextStyle = { fontSize: 22, lineHeight: 29, paddingVertical: 0 }
 
 export function Field({
   error,

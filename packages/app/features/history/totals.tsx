@@ -1,5 +1,15 @@
 import { type HistorySearch, type HistoryTotals, isOutgoing } from '@snp/contract'
-import { Bone, Button, Column, groundOf, Row, Skeleton, Text, type Tone } from '@snp/ui'
+import {
+  Bone,
+  Button,
+  Column,
+  groundOf,
+  Row,
+  Skeleton,
+  Text,
+  type Tone,
+  useAppWidth,
+} from '@snp/ui'
 import type { ReactNode } from 'react'
 import { useTotals } from '../../data/history'
 import { formatMoney, formatTime } from '../../i18n/format'
@@ -12,14 +22,18 @@ function Sum({ label, amount, tone }: { label: string; amount: number; tone?: To
       flexGrow={1}
       minWidth='45%'
       gap={2}
-      padding={12}
+      padding={10}
       borderRadius={16}
       backgroundColor={groundOf(tone)}
     >
       <Text kind='label' tone='muted'>
         {label}
       </Text>
-      <Text kind='heading' fontSize={17} tone={amount === 0 ? 'muted' : tone}>
+      <Text
+        kind='heading'
+        fontSize={useAppWidth() < 360 ? 15 : 18}
+        tone={amount === 0 ? 'muted' : tone}
+      >
         {formatMoney(amount)}
       </Text>
     </Column>
@@ -59,7 +73,7 @@ export function Totals({ search }: { search: HistorySearch }): ReactNode {
     <Button label={t('retryTotals')} kind='link' isSmall onPress={refresh} />
   ) : (
     <Skeleton>
-      <Bone height={93} />
+      <Bone height={89} />
     </Skeleton>
   )
   return (

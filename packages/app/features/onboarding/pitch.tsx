@@ -14,7 +14,6 @@ import Radio from 'lucide-react-native/icons/radio'
 import Send from 'lucide-react-native/icons/send'
 import Users from 'lucide-react-native/icons/users'
 import type { ReactNode } from 'react'
-import { useService } from '../../data/service'
 import { useStrings } from '../../i18n/strings'
 import { onboardingStrings } from './strings'
 
@@ -27,42 +26,37 @@ const promises = [
 /** What the service promises a newcomer. */
 export function Pitch(): ReactNode {
   const t = useStrings(onboardingStrings)
-  const service = useService()
+
   const isShort = useIsShortScreen()
   return (
     <Column flexGrow={1} justifyContent='center' gap={isShort ? 12 : 24}>
       <OnInk>
         <Column
           gap={28}
-          padding={isShort ? 14 : 22}
+          padding={isShort ? 12 : 22}
           borderRadius={isShort ? 20 : 30}
           overflow='hidden'
           backgroundColor='$background'
         >
           <Cloth seed='' opacity={0.05} />
           {!isShort && (
-            <Row gap={12}>
-              <Gradient
-                style={{
-                  width: 48,
-                  height: 48,
-                  borderRadius: 16,
-                  alignItems: 'center',
-                  justifyContent: 'center',
-                }}
-              >
-                <Icon of={ArrowUpRight} size={28} tone='onAccent' />
-              </Gradient>
-              <Text aria-hidden kind='heading' tone='positive' flex={1}>
-                {service?.name}
-              </Text>
-            </Row>
+            <Gradient
+              style={{
+                width: 48,
+                height: 48,
+                borderRadius: 16,
+                alignItems: 'center',
+                justifyContent: 'center',
+              }}
+            >
+              <Icon of={ArrowUpRight} size={28} tone='onAccent' />
+            </Gradient>
           )}
           <Text kind={isShort ? 'heading' : 'title'}>{t('headline')}</Text>
         </Column>
       </OnInk>
       <Column gap={isShort ? 6 : 14}>
-        {promises.map(({ key, icon }) => (
+        {promises.slice(0, isShort ? 2 : undefined).map(({ key, icon }) => (
           <Row key={key} gap={12}>
             <IconDisc of={icon} size={isShort ? 28 : 40} tone='accent' />
             <Text flex={1}>{t(key)}</Text>

@@ -6,7 +6,7 @@ export const onboardingStrings = defineStrings('onboarding', {
     en: 'Your people and your money, together.',
     fr: 'Vos proches et votre argent, au même endroit.',
   },
-  noFee: { en: 'Send XOF with no fee', fr: 'Envoyez des francs CFA sans frais' },
+  noFee: { en: 'Send XOF with no fee', fr: 'Envoyez des F CFA sans frais' },
   live: { en: 'Follow each payment live', fr: 'Suivez chaque envoi en direct' },
   people: { en: 'Meet people with your interests', fr: 'Partagez vos passions' },
   otherLanguage: { en: 'Français', fr: 'English' },

@@ -92,6 +92,7 @@ function Identity({
   const t = useStrings(profileStrings)
   const people = useStrings(peopleStrings)
   const { isFriend, followsYou, mutesPosts, mutesStories } = useRelation(profile.id)
+  const isShort = useIsShortScreen()
   const facts = [
     followsYou && !isFriend && people('followsYou'),
     profile.isPrivate && t('private'),
@@ -100,7 +101,7 @@ function Identity({
   return (
     <>
       <Column
-        height={useIsShortScreen() ? 64 : 104}
+        height={isShort ? 64 : 104}
         borderRadius={22}
         overflow='hidden'
         backgroundColor={hueOf(profile.id)}
@@ -118,9 +119,7 @@ function Identity({
         <PersonAvatar person={profile} size={72} />
       </Column>
       <Column gap={1} paddingTop={2}>
-        <Text kind='title' fontSize={24} lineHeight={30}>
-          {profile.displayName}
-        </Text>
+        <Text kind={isShort ? 'heading' : 'title'}>{profile.displayName}</Text>
         <Text kind='caption' tone='muted'>
           @{profile.handle}
         </Text>

@@ -122,12 +122,12 @@ export const moneyAlerts = {
   'payout.completed': {
     ...receipt,
     en: 'The {amount} XOF you sent to a mobile money account has arrived',
-    fr: 'Les {amount} XOF envoyés sur un compte mobile money sont arrivés',
+    fr: 'Les {amount} F CFA envoyés sur un compte mobile money sont arrivés',
   },
   'payout.reversed': {
     ...receipt,
     en: 'Your payment to a mobile money account failed. {amount} XOF is back in your wallet',
-    fr: 'Votre envoi sur un compte mobile money a échoué. {amount} XOF sont de retour dans votre portefeuille',
+    fr: 'Votre envoi sur un compte mobile money a échoué. {amount} F CFA sont de retour dans votre portefeuille',
   },
   'recovery.completed': {
     ...receipt,
