@@ -55,8 +55,21 @@ export function readFee(row: Row): number {
   return Math.abs(readOptional(row, row.fee))
 }
 
+/** A spreadsheet formats an id as it does an amount. Unmatched, its payment could be booked twice. */
+function withoutNumberFormat(cell = ''): string {
+  const text = cell.normalize('NFKC')
+  const [, digits] = /^(\d+|\d{1,3}([ ,.'’])\d{3}(?:\2\d{3})*)(?:[.,]00?)?$/.exec(text) ?? []
+  return digits?.replace(/\D/g, '') ?? text
+}
+
+export function readNumber({ number }: Row): string {
+  return withoutNumberFormat(number)
+    .replace(/[^\d+]/g, '')
+    .slice(0, statementLimits.cellLength)
+}
+
 export function readReference(row: Row): string {
-  const { reference: value } = row
+  const value = withoutNumberFormat(row.reference)
   const max = statementLimits.cellLength
   if (!value) throw unreadable('noReference', row)
   if (value.length > max) throw unreadable('longReference', row, { max })

@@ -6,7 +6,7 @@ import {
   statementColumnsSchema,
   statementLimits,
 } from '@snp/contract/support'
-import { hasMoved, isSummary, readAmount, readFee, readReference } from './cells'
+import { hasMoved, isSummary, readAmount, readFee, readNumber, readReference } from './cells'
 import { readDays } from './dates'
 import { unreadable } from './problems'
 import { type Row, readRows } from './rows'
@@ -39,7 +39,7 @@ function toLines(rows: Row[], days: string[], hasTwoSides: boolean): StatementLi
           reference: readReference(row),
           amount: readAmount(row),
           fee: readFee(row),
-          number: (row.number ?? '').replace(/[^\d+]/g, '').slice(0, statementLimits.cellLength),
+          number: readNumber(row),
         }
       : [],
   )

@@ -42,6 +42,16 @@ test.each([
   expect(await linesOf(content)).toEqual(expected)
 })
 
+test.each([
+  ['7 100 234 501', '7100234501'],
+  ['7,100,234,501.00', '7100234501'],
+  ['7.100.234.501', '7100234501'],
+  ['7100234501.0', '7100234501'],
+  ['260314.0905.100', '260314.0905.100'],
+])('the reference %s is read as %s', async (cell, reference) => {
+  expect(await linesOf(`${header}14/03/2026;${cell};100`)).toEqual([['2026-03-14', reference, 100]])
+})
+
 test('a workbook is read from whichever sheet has the header', async () => {
   const date = (day) => ({ value: new Date(day), format: 'dd/mm/yyyy' })
   const data = [
