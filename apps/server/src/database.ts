@@ -70,6 +70,11 @@ export async function connectToExisting(dataDir: string): Promise<Database> {
 
 /** Brings the schema up to date, and refuses a database that belongs to the other mode. */
 export async function prepareFor(db: Database, mode: Deps['mode']): Promise<void> {
+  if ((await db.run({ name: '', text: 'select where pg_is_in_recovery()' }, [])).length > 0) {
+    throw startupProblem(
+      'DATABASE_URL is a standby, or is still replaying its log. Wait for it to finish, or name the primary.',
+    )
+  }
   await db.migrate()
   if (!(await claimStamp(db, 'mode', mode))) {
     throw startupProblem(

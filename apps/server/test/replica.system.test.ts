@@ -2,6 +2,7 @@ import { idsOf, startServer } from '@snp/api/testing'
 import { publish } from '@snp/api/testing/posts'
 import { connectPostgres, connectReplica } from '@snp/db'
 import { afterAll, expect, test } from 'vitest'
+import { runCommand } from './launch'
 import { startOwnPostgres } from './support/own-postgres'
 
 const postgres = await startOwnPostgres()
@@ -15,6 +16,13 @@ afterAll(async () => {
 })
 const server = await startServer({ db, replica })
 const ask = (text: string) => replica.run({ name: '', text }, [])
+
+test('a replica given as DATABASE_URL is refused in one line', async () => {
+  const { output } = await runCommand(['migrate'], {
+    DATABASE_URL: postgres.urlOf('postgres', copy.port),
+  })
+  expect(output).toMatch(/^DATABASE_URL is a standby.*\n$/)
+})
 
 test('a replica ranks and searches, shows nothing that the primary hides, and can be lost', async () => {
   const reader = await server.member()
