@@ -95,7 +95,6 @@ header {
   flex-direction: column;
   gap: 12px;
   height: 100vh;
-  overflow-y: auto;
   padding: 28px 16px;
   border-right: 1px solid var(--line);
 }
@@ -109,6 +108,7 @@ header p {
 }
 nav {
   flex: 1;
+  overflow-y: auto;
 }
 nav a {
   display: flex;
@@ -119,6 +119,7 @@ nav a {
   padding: 0 12px;
   border-radius: 12px;
   color: inherit;
+  outline-offset: -2px;
   text-decoration: none;
 }
 nav a:hover,
