@@ -186,8 +186,15 @@ test('two operators credit a top-up that only the statement shows', async ({
     await first.getByLabel(label).fill(heading)
   await match('12,5')
   await expect(first.getByRole('alert')).toContainText('Row 4: “12,5” is not a whole amount')
+  await match('-900')
+  await button(first, 'Book…').click()
+  await first.getByLabel('What it is').selectOption('withdrawal')
+  await expect(first.getByLabel('What it is')).not.toContainText('Missing top-up')
+  await expect(first.getByLabel('Member’s handle')).toHaveValue('')
   await match('12 500')
-  await expect(first.getByRole('row', { name: reference })).toContainText('Only on the statement')
+  await expect(first.getByRole('row', { name: reference })).toContainText(
+    /Only on the statement.*12,500/,
+  )
   await button(first, 'Book…').click()
   await first.getByLabel('What it is').selectOption('top_up')
   await first.getByLabel('Your reason').fill('Lost in the restore')

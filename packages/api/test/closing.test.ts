@@ -213,6 +213,18 @@ test('lost days can be reconciled one at a time, and a second restore starts the
   await liftPauses(db, 'all')
 })
 
+test('the server’s log names the member behind an operator’s reference', async () => {
+  const awa = await payer(server, { outcome: 'PENDING' }, 1_000)
+  const info = vi.spyOn(deps.log, 'info').mockReturnValue()
+  const { providerRef } = await finish(awa, awa.withdraw(500))
+  const references = expect.arrayContaining([providerRef])
+  expect(info).toHaveBeenCalledWith(
+    { memberId: awa.id, type: 'withdrawal', providerId, references },
+    'transfer',
+  )
+  info.mockRestore()
+})
+
 test('a suspension is in the server’s log, which a restore does not undo', async () => {
   const { id } = await server.member()
   const warn = vi.spyOn(deps.log, 'warn').mockReturnValue()

@@ -19,8 +19,14 @@ export type BookingStart = Partial<
   Record<'providerId' | 'day' | 'reference' | 'member', string> & {
     amount: number
     kind: BookingKind
+    /** Which way a statement says that the money went. Only the kinds that agree are offered. */
+    sign: number
+    /** The mobile money number on the statement. */
+    number: string
   }
 >
+
+const kindSchema = bookingFormSchema.shape.kind
 
 /** False when what was typed names no single member. */
 async function propose(kind: BookingKind, form: FormData): Promise<boolean> {
@@ -47,7 +53,11 @@ export function BookingForm({ start }: { start: BookingStart }): ReactNode {
   const proposal = useMutation({
     mutationFn: async (form: FormData) => kind && propose(kind, form),
   })
-  const kinds = bookingFormSchema.shape.kind
+  const kinds = kindSchema.options.filter(
+    (each) => !start.sign || bookingKinds[each].sign === start.sign,
+  )
+  // A member can withdraw to someone else's number, whose holder must not be the one debited.
+  const paidNumber = kind === 'withdrawal' && start.number
   return (
     <form
       className='form'
@@ -61,8 +71,8 @@ export function BookingForm({ start }: { start: BookingStart }): ReactNode {
           required
           autoFocus={Boolean(start.reference)}
           value={kind ?? ''}
-          onChange={({ target }) => setKind(kinds.safeParse(target.value).data)}
-          options={[['', ''], ...kinds.options.map((each): [string, string] => [each, word(each)])]}
+          onChange={({ target }) => setKind(kindSchema.safeParse(target.value).data)}
+          options={[['', ''], ...kinds.map((each): [string, string] => [each, word(each)])]}
         />
         <Select
           label={t('provider')}
@@ -85,12 +95,18 @@ export function BookingForm({ start }: { start: BookingStart }): ReactNode {
           defaultValue={start.reference}
         />
         {kind && bookingKinds[kind].hasMember && (
-          <Field label={word('memberField')} name='member' defaultValue={start.member} />
+          <Field
+            key={kind}
+            label={word('memberField')}
+            name='member'
+            defaultValue={paidNumber ? '' : (start.member ?? start.number)}
+          />
         )}
       </div>
       {kind && bookingKinds[kind].hasMember && (
         <p className='muted'>{word(kind === 'settlement' ? 'settlementHelp' : 'movementHelp')}</p>
       )}
+      {paidNumber && <p>{word('paidNumberHelp', { number: paidNumber })}</p>}
       <Field label={t('reason')} name='reason' required />
       <Problem
         text={

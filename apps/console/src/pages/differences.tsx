@@ -26,8 +26,15 @@ export function Differences({
 }): ReactNode {
   const [start, setStart] = useState<BookingStart>()
   const { differences, differenceCount } = result
-  const book = ({ day, reference, there, here, number }: Difference): void =>
-    setStart({ providerId, day, reference, amount: Math.abs(there - here), member: number })
+  const book = ({ day, reference, there, here, isSigned, number }: Difference): void =>
+    setStart({
+      providerId,
+      day,
+      reference,
+      amount: Math.abs(there - here),
+      sign: isSigned ? Math.sign(there - here) : undefined,
+      number,
+    })
   return (
     <>
       <h2 role='status'>{word('outcome', result)}</h2>

@@ -89,10 +89,14 @@ const words = {
   funding: { en: 'Funding of the float', fr: 'Apport de fonds' },
   sweep: { en: 'Taken out by the owner', fr: 'Prélèvement du propriétaire' },
   settlement: { en: 'Settlement of suspense', fr: 'Règlement du compte d’attente' },
-  memberField: { en: 'Member’s handle or number', fr: 'Pseudo ou numéro du membre' },
+  memberField: { en: 'Member’s handle, number or id', fr: 'Pseudo, numéro ou id du membre' },
   movementHelp: {
     en: 'With no member it goes to suspense, as does what a wallet cannot cover. Book top-ups before withdrawals.',
     fr: 'Sans membre, le montant va au compte d’attente, comme ce qu’un portefeuille ne couvre pas. Inscrivez les recharges avant les retraits.',
+  },
+  paidNumberHelp: {
+    en: 'It was paid to {number}, which may be someone else’s number. The owner can find the id of the member who ordered it in the server’s log, by its reference.',
+    fr: 'Il a été versé au {number}, qui peut être le numéro d’un tiers. Le propriétaire trouve l’identifiant du membre qui l’a demandé dans le journal du serveur, par sa référence.',
   },
   settlementHelp: {
     en: 'It pays into or takes from the member’s wallet. With no member, it is recorded as settled outside the wallets.',

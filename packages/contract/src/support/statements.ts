@@ -65,6 +65,8 @@ const differenceSchema = z.object({
   /** What the statement says, and what the ledger says. */
   there: z.int(),
   here: z.int(),
+  /** False when the statement does not say which way the money went. */
+  isSigned: z.boolean(),
   rows: z.array(z.int()),
   number: z.string(),
   transactionId: idSchema.nullable(),

@@ -78,7 +78,8 @@ function createBooks() {
       return direction === 'payout' && amount > this.float
     },
     accept(order: Omit<Payment, 'id' | 'outcome'>) {
-      const id = `00${randomUUID().replace(/\D/g, '')}`.padEnd(20, '0').slice(0, 20)
+      // With no 2 it holds no dial code, so a search of the log never takes it for a phone number.
+      const id = `00${randomUUID().replace(/[\D2]/g, '')}`.padEnd(20, '0').slice(0, 20)
       const isShort = this.isShortOf(order.direction, order.amount)
       const payment: Payment = { ...order, id, outcome: isShort ? 'no-funds' : this.firstOutcome }
       payments.push(payment)

@@ -56,7 +56,8 @@ export function match(lines: StatementLine[], movements: Movement[], period: Per
     const ofPeriod = group.movements.filter(isInPeriod)
     const ours = line ? group.movements : ofPeriod
     const [movement] = ours
-    const measure = line?.isSigned === false ? Math.abs : undefined
+    const isSigned = line?.isSigned ?? true
+    const measure = isSigned ? undefined : Math.abs
     const there = sumOf(group.lines)
     const here = sumOf(ours, measure)
     const first = line ?? movement
@@ -72,6 +73,7 @@ export function match(lines: StatementLine[], movements: Movement[], period: Per
       reference: first.reference,
       there,
       here,
+      isSigned,
       rows: group.lines.map(({ row }) => row),
       number: line?.number ?? '',
       transactionId: movement?.transactionId ?? null,

@@ -1,6 +1,6 @@
 import { isUnderWay, type Transaction } from '@snp/contract'
 import { transfers, users } from '@snp/db'
-import type { Order, Provider, Report } from '@snp/providers'
+import { type Order, type Provider, type Report, shorten } from '@snp/providers'
 import { eq } from 'drizzle-orm'
 import type { Deps } from '../../platform/deps'
 import { found } from '../../platform/refusal'
@@ -46,8 +46,20 @@ async function orderOf(deps: Deps, { transaction, job }: Transfer): Promise<Orde
   }
 }
 
-function record(deps: Deps, { transaction }: Transfer, finding: Finding): Promise<Transaction> {
-  return writeBooks(deps, [transaction.userId], (books) => settle(books, transaction.id, finding))
+async function record(
+  deps: Deps,
+  { transaction, job }: Transfer,
+  finding: Finding,
+): Promise<Transaction> {
+  const { id, userId: memberId, type } = transaction
+  const recorded = await writeBooks(deps, [memberId], (books) => settle(books, id, finding))
+  const { providerRef } = recorded
+  // After a restore, only this line says whose wallet a line of the statement belongs to.
+  if (finding.from === 'submit' || providerRef !== transaction.providerRef) {
+    const references = [job.reference, shorten(job.reference), providerRef]
+    deps.log.info({ memberId, type, providerId: job.providerId, references }, 'transfer')
+  }
+  return recorded
 }
 
 /**
