@@ -20,6 +20,7 @@ test('the second half of a double tap lands on nothing that has just appeared', 
   await page.getByRole('dialog').getByRole('button', { name: /··\d+/ }).click()
   await tapDigits(page, '1000')
   await doubleTap(button(page, 'Continue'))
+  expect(await page.evaluate(() => String(getSelection()))).toBe('')
   await tapDigits(page, '1234')
   await expect(shown(page, 'Withdrawal complete')).toBeVisible()
 

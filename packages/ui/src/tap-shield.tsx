@@ -68,6 +68,8 @@ export function TapShield(): ReactNode {
             top: tap.y - shieldSize / 2,
             width: shieldSize,
             height: shieldSize,
+            // In a browser, the double click would otherwise select all the text on the screen.
+            userSelect: 'none',
           }}
         />
       )}
