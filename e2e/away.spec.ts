@@ -69,6 +69,12 @@ test('a pay link survives sign-up, and a short balance ends in a delivered payme
   await button(page, '7,500 short: top up and send').click()
   await expect(shown(page, 'Orange Money')).toBeVisible()
   await expectAccessible(page)
+  let links = 0
+  await page.route('**/methods', (route) =>
+    route.request().method() === 'POST' && ++links === 1
+      ? route.fetch().then(() => route.abort())
+      : route.fallback(),
+  )
   await button(page, 'Link and top up 7,500 XOF').click()
   await settle('FAILED')
   await button(page, 'Try again').click()

@@ -6,6 +6,7 @@ import {
   methodRoutes,
 } from '@snp/contract'
 import { ErrorText, Field, ListRow, Meta, RowsSkeleton } from '@snp/ui'
+import { useMutation } from '@tanstack/react-query'
 import { type ReactNode, useState } from 'react'
 import { Loaded } from '../../components/loaded'
 import { LinkRows } from '../../components/methods/link-rows'
@@ -14,7 +15,7 @@ import { methodStrings } from '../../components/methods/strings'
 import { useMe } from '../../data/me'
 import { showLinked, useLookup } from '../../data/methods'
 import { useLanguage, useStrings } from '../../i18n/strings'
-import { call, isDefiniteRefusal, messageOf } from '../../services/http'
+import { call, isDefiniteRefusal, messageOf, retryUnanswered } from '../../services/http'
 import { type Confirmation, ConfirmTopUp } from './confirm'
 import { topUpAndSendStrings } from './strings'
 
@@ -35,12 +36,12 @@ function Holder({
   const [typedName, setTypedName] = useState('')
   const { kind, lookupId, holderName, canPayOut } = lookup
 
-  async function link(): Promise<LinkedMethod> {
-    const body = { lookupId, holderName: typedName || undefined }
-    const method = await call(methodRoutes.link, { body })
-    showLinked(method)
-    return method
-  }
+  const linking = useMutation({
+    mutationFn: (): Promise<LinkedMethod> =>
+      call(methodRoutes.link, { body: { lookupId, holderName: typedName || undefined } }),
+    retry: retryUnanswered,
+    onSuccess: (method) => showLinked(method),
+  })
 
   return (
     <>
@@ -63,7 +64,7 @@ function Holder({
         {...confirmation}
         label={t('linkAndTopUp', { amount: confirmation.amount })}
         canPayOut={canPayOut}
-        getMethod={link}
+        getMethod={() => linking.mutateAsync()}
       />
     </>
   )

@@ -19,6 +19,13 @@ export function isDefiniteRefusal(error: unknown): boolean {
   return refusalOf(error) !== null && isAxiosError(error) && (error.response?.status ?? 500) < 500
 }
 
+const maxRepeats = 2
+
+/** The `retry` of a mutation that is safe to repeat: a lost reply is asked for again. */
+export function retryUnanswered(repeats: number, error: unknown): boolean {
+  return repeats < maxRepeats && !isDefiniteRefusal(error)
+}
+
 export function isUnreachable(error: unknown): boolean {
   return isAxiosError(error) && refusalOf(error) === null
 }
