@@ -54,6 +54,7 @@ export function useNumberLookup(phone: string): Loading<NumberLookup> {
     key: ['numbers', phone],
     read: () => call(sendRoutes.lookUpNumber, { body: { phone } }),
     skipsCatchUp: true,
+    isFleeting: true,
   })
 }
 

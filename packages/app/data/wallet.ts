@@ -1,11 +1,15 @@
-import { type RouteReply, type Wallet, walletRoutes } from '@snp/contract'
+import { dayOf, type RouteReply, type Wallet, walletRoutes } from '@snp/contract'
 import { call } from '../services/http'
-import { syncClock } from '../stores/server'
+import { useConnection } from '../stores/connection'
+import { syncClock, useHasPassed } from '../stores/server'
 import { type Loading, type ReadOptions, useRead } from './core/reads'
 import { type Row, tableNamed, useStored } from './core/tables'
 
 export const walletKey = ['wallet']
 export const spendingKey = ['spending']
+
+const dayMs = 86_400_000
+const midnightPollMs = 2_000
 
 const ownId = 'own'
 const wallets = tableNamed<Row & Wallet>('wallets')
@@ -28,6 +32,15 @@ export async function readWallet(): Promise<string> {
 export function useWallet({ freshMs }: Pick<ReadOptions, 'freshMs'> = {}): Loading<Wallet> {
   const read = useRead({ key: walletKey, read: readWallet, freshMs })
   return { ...read, data: useStored(() => wallets.get(ownId)) }
+}
+
+/** The daily limit starts again at midnight UTC, and no frame says so. */
+export function useWalletAtMidnight(): void {
+  const asOf = useStored(() => wallets.get(ownId)?.asOf)
+  const hasDayEnded = useHasPassed(asOf ? Date.parse(dayOf(new Date(asOf))) + dayMs : null)
+  const isEnabled = useConnection(({ isLive }) => isLive) && hasDayEnded
+  // It asks until the answer is of the new day, since the phone's clock can be a moment ahead.
+  useRead({ key: walletKey, read: readWallet, isEnabled, freshMs: 0, pollMs: midnightPollMs })
 }
 
 export function useSpending(): Loading<RouteReply<typeof walletRoutes.spending>> {

@@ -2,6 +2,7 @@ import { type ReactNode, useEffect } from 'react'
 import { useAttemptChecks } from '../components/payment/attempts'
 import { useWatch } from '../data/core/watch'
 import { usePreferenceSync } from '../data/me'
+import { useWalletAtMidnight } from '../data/wallet'
 import { useLiveChat } from '../features/chat/live'
 import { usePostSending } from '../features/composer/sending'
 import { useMidnights } from '../i18n/days'
@@ -27,6 +28,7 @@ export function Live(): ReactNode {
   useWatch(useMemberId())
   usePostSending()
   useLiveChat()
+  useWalletAtMidnight()
   useAttemptChecks()
   useMidnights()
   return null

@@ -3,21 +3,37 @@ import { befriend, pin } from '@snp/api/testing'
 import { sendMessage } from '@snp/api/testing/chat'
 import { publish } from '@snp/api/testing/posts'
 import { describe, expect, test } from 'vitest'
+import { create } from 'zustand'
 import { submitPayment } from '../components/payment/payment'
 import { addComment } from '../data/comments'
 import { conversationsList } from '../data/conversations'
+import { queryClient } from '../data/core/client'
 import { untilIdle } from '../data/core/stale'
 import { isFeedOutdated, refreshFeed, showOwnPost } from '../data/feed'
+import { useClaims } from '../data/held'
 import { useHistory } from '../data/history'
 import { alertSwitches, editProfile, useMeLoading } from '../data/me'
+import { useMember } from '../data/members'
+import { useNumberLookup } from '../data/payees'
 import { useProfile } from '../data/people'
 import { usePost, usePostLoading } from '../data/posts'
 import { block, setFollowing } from '../data/relations'
 import { markSeen, refreshStories, useStories } from '../data/stories'
 import { useThread } from '../data/threads'
-import { useWallet } from '../data/wallet'
+import { useWallet, useWalletAtMidnight } from '../data/wallet'
 import { keepSocketOpen } from '../services/socket'
-import { closeApp, draw, network, server, signIn, storage, untilHeld, untilLive } from './support'
+import { syncClock } from '../stores/server'
+import {
+  closeApp,
+  draw,
+  drawRows,
+  network,
+  server,
+  signIn,
+  storage,
+  untilHeld,
+  untilLive,
+} from './support'
 import {
   drawAlerts,
   drawChats,
@@ -59,6 +75,65 @@ test('a new name reaches every row that shows its member', async () => {
   await expect
     .poll(() => [feed()[0], stories(), chats()])
     .toEqual(['Bintou Sow: Mine, 0 false, 0', 'Bintou Sow', ['Awa Koné: Hello (1)']])
+})
+
+test('waiting money and a comment that a block hid come back when it is lifted', async () => {
+  const [awa, me, author] = await Promise.all([1, 2, 3].map(() => server.member({ balance: 900 })))
+  await awa.pay('/sends', { phone: me.phone, amount: 900, pin })
+  const post = await publish(author)
+  await awa.post(`/posts/${post.id}/comments`, { id: crypto.randomUUID(), text: 'Bravo' })
+  await signIn(me)
+  const claims = draw(() => useClaims().items.map(({ amount }) => amount))
+  const comments = drawComments(post.id)
+  const authorName = draw(() => useMember(author.id)?.displayName)
+  draw(() => useMember(awa.id))
+  const both = () => [...claims(), ...comments()]
+  await expect.poll(both).toEqual([900, 'Bravo'])
+
+  // Slow reads leave the hidden rows in their lists, which then ask the server about them.
+  network.holds = /^GET .*(claims|comments)/
+  await me.put(`/users/${awa.id}/block`)
+  await expect.poll(both).toEqual([])
+  // Once a later question is answered, so are theirs.
+  await author.patch('/me/profile', { displayName: 'Fatou' })
+  await expect.poll(authorName).toBe('Fatou')
+  network.heal()
+  await me.delete(`/users/${awa.id}/block`)
+  await expect.poll(both).toEqual([900, 'Bravo'])
+})
+
+test('a number is looked up afresh for each send, so a member who has blocked since is not named', async () => {
+  const [awa, me] = await pair()
+  await awa.put('/me/privacy', { isFoundByNumber: true })
+  await signIn(me)
+  const useTyped = create(() => ({ items: [{ id: awa.phone }] }))
+  const seen = new Set()
+  const rows = drawRows(useTyped, ({ id }) => {
+    const name = useNumberLookup(id).data?.payee?.displayName
+    seen.add(name)
+    return name
+  })
+  await expect.poll(rows).toEqual(['Awa'])
+  useTyped.setState({ items: [] })
+  await expect.poll(() => queryClient.getQueryData(['numbers', awa.phone])).toBeUndefined()
+  await awa.put(`/users/${me.id}/block`)
+  seen.clear()
+  useTyped.setState(useTyped.getInitialState())
+  await expect.poll(() => countOf('POST /payees/lookup')).toBe(2)
+  expect([...seen]).toEqual([undefined])
+})
+
+test('the daily limit starts again at midnight, whichever screen is open', async () => {
+  const [awa, me] = [await server.member(), await server.member({ balance: 900 })]
+  server.startNewDay()
+  await me.send(awa, 900)
+  await signIn(me)
+  draw(useWalletAtMidnight)
+  const left = draw(() => useWallet().data?.remainingToday)
+  await expect.poll(left).toBe(999_100)
+  server.startNewDay()
+  syncClock(server.deps.clock.now().toISOString())
+  await expect.poll(left).toBe(1_000_000)
 })
 
 describe('a member who is gone leaves every screen', () => {

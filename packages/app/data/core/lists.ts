@@ -9,7 +9,7 @@ import {
 import { useMemo } from 'react'
 import { queryClient } from './client'
 import { type Entry, useOverlays } from './overlays'
-import { isGone } from './presence'
+import { hasPresence, isGone } from './presence'
 import { type Loading, type ReadOptions, toQueryOptions } from './reads'
 import { markStale, untilIdle } from './stale'
 import { useStored } from './tables'
@@ -73,7 +73,7 @@ export function useList<Item, Listed extends Entry>(
   // A hidden row has no component to watch it, so the list does, in case it becomes visible again.
   const leftOut = useMemo(() => {
     const drawnIds = new Set(items.map(({ id }) => id))
-    return entries.flatMap(({ id, needs }) => (drawnIds.has(id) ? [] : needs))
+    return entries.flatMap(({ id, needs }) => (drawnIds.has(id) ? [] : needs.filter(hasPresence)))
   }, [entries, items])
   useWatch(...leftOut)
 

@@ -8,6 +8,11 @@ export function markPresent({ id, version }: Row): void {
   presence.accept({ id, version, isGone: false })
 }
 
+/** False for a comment or a claim that is still there: the server watches only members and posts. */
+export function hasPresence(id: string): boolean {
+  return presence.get(id) !== undefined
+}
+
 /** The last version at which the server showed it. */
 export function heldVersionOf(id: string): number {
   return Math.floor(presence.get(id)?.version ?? 0)

@@ -8,6 +8,8 @@ export interface ReadOptions {
   isKeptOffline?: boolean
   /** A screen that opens within this time of the last read does not read again. */
   freshMs?: number
+  /** Dropped as soon as no screen shows it, where an old answer would mislead. */
+  isFleeting?: boolean
   isEnabled?: boolean
   pollMs?: number | false
   /** Not read again after a gap in the socket. */
@@ -45,6 +47,7 @@ export function toQueryOptions(options: ReadOptions): SharedOptions {
     enabled: options.isEnabled,
     refetchInterval: options.pollMs,
     meta: { isKeptOffline, skipsCatchUp },
+    ...(options.isFleeting && { gcTime: 0 }),
     ...(isKeptOffline && { gcTime: Number.POSITIVE_INFINITY }),
   }
 }

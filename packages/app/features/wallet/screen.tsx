@@ -13,7 +13,7 @@ import {
 import ArrowUp from 'lucide-react-native/icons/arrow-up'
 import Plus from 'lucide-react-native/icons/plus'
 import WalletIcon from 'lucide-react-native/icons/wallet'
-import { type ReactNode, useEffect } from 'react'
+import type { ReactNode } from 'react'
 import { useWindowDimensions } from 'react-native'
 import { WaitingMoney } from '../../components/held/waiting-money'
 import { Loaded } from '../../components/loaded'
@@ -84,9 +84,6 @@ export function WalletScreen(): ReactNode {
   const history = useHistory()
   const today = dayOf(new Date(useServerNow(60_000)))
   const isFromEarlierDay = wallet.data !== undefined && wallet.data.asOf < today
-  useEffect(() => {
-    if (isFromEarlierDay) void wallet.refresh()
-  }, [isFromEarlierDay])
 
   return (
     <TabPage tab='Wallet' isMoney>
