@@ -44,7 +44,7 @@ test('a search finds a person, an amount, a reference or a note, as people type 
     balance: 20_000,
   })
   const aicha = await server.member({ displayName: 'Aïcha Traoré', balance: 30_000 })
-  const rent = (await awa.send(koffi, 12_500, { note: 'Loyer d’août 🙏' })).body
+  const rent = (await awa.send(koffi, 12_500, { note: 'Loyer d’août, villa 300 🙏' })).body
   const gift = (await awa.send(aicha, 300, { note: 'Pour Koffi, 100% coton' })).body
   const both = (await awa.send(koffi, 300, { note: 'Koffi 300' })).body
   const { pairId, reference } = (await aicha.send(awa, 12_500)).body
@@ -58,7 +58,7 @@ test('a search finds a person, an amount, a reference or a note, as people type 
     ['aicha', [sale, gift]],
     ['12 500 F', [sale, rent]],
     ['−12,500', [sale, rent]],
-    ['300', [both, gift]],
+    ['300', [both, gift, rent]],
     [reference.toLowerCase().replace('-', ' ').replaceAll('0', 'o'), [sale]],
     [others.reference, []],
     ['aout loyer', [rent]],

@@ -12,7 +12,7 @@ import { personColumns } from '../../members/person'
 import type { Deps } from '../../platform/deps'
 import { isPast, toPage } from '../../platform/paging'
 import { toTransaction } from '../ledger/views'
-import { resolveSearch } from './search'
+import { readFound } from './search'
 import { newestOf } from './selection'
 
 const newestFirst = [desc(transactions.createdAt), desc(transactions.id)]
@@ -39,17 +39,13 @@ export async function readHistory(
   { cursor, limit, ...search }: HistorySearch & PageQuery,
 ): Promise<Page<Transaction> & NoteReach> {
   const isNext = isPast(cursor, transactions.createdAt, transactions.id)
-  const { selections, notesSearchedFrom } = await resolveSearch(deps, userId, search)
-  const newest = selections.map((selection) => newestOf(selection, limit + 1, isNext))
-  const ids = sql`select id from (${sql.join(newest, sql` union all `)}) newest`
-  const items = await readTransactions(
-    deps,
-    userId,
-    sql`${transactions.id} = any(array(${ids}))`,
-    limit + 1,
-  )
+  const { rows, notesSearchedFrom } = await readFound(deps, userId, search, (selections) => {
+    const newest = selections.map((selection) => newestOf(selection, limit + 1, isNext))
+    const ids = sql`select id from (${sql.join(newest, sql` union all `)}) newest`
+    return readTransactions(deps, userId, sql`${transactions.id} = any(array(${ids}))`, limit + 1)
+  })
   const page = toPage(
-    items,
+    rows.sort((one, other) => (one.createdAt + one.id < other.createdAt + other.id ? 1 : -1)),
     limit,
     ({ createdAt, id }) => [createdAt, id],
     (item) => item,

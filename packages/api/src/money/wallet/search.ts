@@ -76,16 +76,14 @@ function amountIn(typed: string): number {
   return amount <= moneyLimits.maxBalance ? amount : 0
 }
 
-/** What a search selects: by person, by amount, and by reference or note. */
-export async function resolveSearch(
+/** What a text selects by person, reference or note, leaving out what it finds as an amount. */
+async function selectByWords(
   deps: Deps,
   userId: string,
   search: HistorySearch,
+  q: string,
 ): Promise<Found> {
-  const { q } = search
   const filtered = selectFiltered(userId, search)
-  if (!q) return { selections: [filtered] }
-
   const [people, { ids, notesSearchedFrom }] = await Promise.all([
     findCounterparties(deps.db, userId, q),
     searchNotes(deps, filtered, q),
@@ -93,7 +91,6 @@ export async function resolveSearch(
   const amount = amountIn(q)
   const peopleIds = sql`${sql.param(people)}::uuid[]`
   const hasOtherAmount = amount ? ne(transactions.amount, amount) : undefined
-  const byAmount = { ...filtered, where: and(filtered.where, eq(transactions.amount, amount)) }
   const byPerson = {
     ranges: sql`${filtered.ranges}, unnest(${peopleIds}) as person_id`,
     where: and(filtered.where, sql`counterparty_id = person_id`, hasOtherAmount),
@@ -111,7 +108,29 @@ export async function resolveSearch(
     where: sql`id = found_id`,
   }
   return {
-    selections: [byId, ...(amount ? [byAmount] : []), ...(people.length > 0 ? [byPerson] : [])],
+    selections: [byId, ...(people.length > 0 ? [byPerson] : [])],
     notesSearchedFrom,
   }
+}
+
+/** Gives `read` all that a search selects, in parts that share no transaction, and joins its rows. */
+export async function readFound<Row>(
+  deps: Deps,
+  userId: string,
+  search: HistorySearch,
+  read: (selections: Selection[]) => Promise<Row[]>,
+): Promise<NoteReach & { rows: Row[] }> {
+  const { q } = search
+  const filtered = selectFiltered(userId, search)
+  if (!q) return { rows: await read([filtered]) }
+
+  const amount = amountIn(q)
+  const byAmount = { ...filtered, where: and(filtered.where, eq(transactions.amount, amount)) }
+  const byWords = selectByWords(deps, userId, search, q)
+  // The database looks through the whole history for the amount while the notes are decrypted here.
+  const parts = await Promise.all([
+    byWords.then(({ selections }) => read(selections)),
+    amount ? read([byAmount]) : [],
+  ])
+  return { rows: parts.flat(), notesSearchedFrom: (await byWords).notesSearchedFrom }
 }

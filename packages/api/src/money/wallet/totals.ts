@@ -4,7 +4,7 @@ import { type SQL, sql } from 'drizzle-orm'
 import type { Deps } from '../../platform/deps'
 import { periodOf } from './period'
 import { keepRunningTotals, runningTotalStride, totalUpTo } from './running-totals'
-import { resolveSearch } from './search'
+import { readFound } from './search'
 import type { Selection } from './selection'
 
 type Sums = Record<'count' | 'total' | 'returned' | 'read', number>
@@ -35,22 +35,26 @@ function corrections({ ranges, where }: Selection): SQL {
     from ${ranges}, lateral (select * from ${transactions} where ${where} and ${isNotAsMade} offset 0) changed`
 }
 
+function sumByType(selections: Selection[], userId: string, search: HistorySearch): SQL {
+  const isWholePeriod = !search.q && !search.counterpartyId && !search.postId
+  const parts = selections.flatMap((selection) => [
+    isWholePeriod ? sumPeriod(selection, userId, search) : sumAsMade(selection),
+    corrections(selection),
+  ])
+  return sql`select type, sum(count)::int as count, sum(total)::float8 as total,
+      sum(returned)::float8 as returned, max(read)::int as read
+    from (${sql.join(parts, sql` union all `)}) parts(type, count, total, returned, read) group by type`
+}
+
 /** The count and sums of what completed, less what support has reversed of it. */
 export async function readTotals(
   deps: Deps,
   userId: string,
   search: HistorySearch,
 ): Promise<HistoryTotals> {
-  const { selections, notesSearchedFrom } = await resolveSearch(deps, userId, search)
-  const isWholePeriod = !search.q && !search.counterpartyId && !search.postId
-  const parts = selections.flatMap((selection) => [
-    isWholePeriod ? sumPeriod(selection, userId, search) : sumAsMade(selection),
-    corrections(selection),
-  ])
-  const byType = await deps.db.rows<Sums & { type: string }>(sql`
-    select type, sum(count)::int as count, sum(total)::float8 as total,
-      sum(returned)::float8 as returned, max(read)::int as read
-    from (${sql.join(parts, sql` union all `)}) parts(type, count, total, returned, read) group by type`)
+  const { rows: byType, notesSearchedFrom } = await readFound(deps, userId, search, (selections) =>
+    deps.db.rows<Sums & { type: string }>(sumByType(selections, userId, search)),
+  )
   for (const { type, read } of byType) {
     if (read >= runningTotalStride) await keepRunningTotals(deps.db, userId, type)
   }
