@@ -129,8 +129,9 @@ test('a post is paid at its present price, and its author sees who paid', async 
   await fatou.patch(`/posts/${post.id}`, { isSold: false })
   await tapDigits(buyer, '1234')
   await button(seller, '14,000 XOF · 1 payment').click()
-  await fatou.patch(`/posts/${post.id}`, { caption: 'Vendu', isSold: true })
+  await fatou.patch(`/posts/${post.id}`, { caption: 'Vendu' })
   await expect(rows(seller)).toHaveText([/Koffi Yao.*Pagne wax\+14,000/])
+  await button(seller, 'Mark as sold').click()
   await rows(seller).click()
   for (const page of [buyer, seller]) {
     await expect(button(page, /^Picture of the post For this post Pagne wax$/)).toBeVisible()

@@ -7,10 +7,16 @@ import { go } from '../../navigation/go'
 import { transactionStrings } from '../transaction/strings'
 
 /** For its author alone: what has been paid through a post or story, once there is something. */
-export function PaidSoFar({ postId }: { postId: string }): ReactNode {
+export function PaidSoFar({
+  postId,
+  untilPaid,
+}: {
+  postId: string
+  untilPaid?: ReactNode
+}): ReactNode {
   const t = useStrings(transactionStrings)
   const { data } = useTotals({ type: 'receipt', postId })
-  if (!data?.count) return null
+  if (!data?.count) return untilPaid
   const text = t('paidSoFar', { count: data.count, amount: data.moneyIn - data.sentBack })
   return (
     <Touch style={{ flexShrink: 1 }} onPress={() => go('PostPayments', { id: postId })}>

@@ -1,5 +1,6 @@
 import { currencyLabels, type Post, parseAmount } from '@snp/contract'
 import { Button, Chip, Field, Row, Text } from '@snp/ui'
+import { useMutation } from '@tanstack/react-query'
 import Check from 'lucide-react-native/icons/check'
 import type { ReactNode } from 'react'
 import { editPost } from '../../data/posts'
@@ -53,15 +54,24 @@ export function toggleSold({ id, isSold }: Post): Promise<void> {
   return editPost(id, { isSold: !isSold }).catch(showFailure)
 }
 
+function MarkSold({ post }: { post: Post }): ReactNode {
+  const { mutate, isPending } = useMutation({ mutationFn: toggleSold })
+  return (
+    <Button
+      label={useStrings(postStrings)('markSold')}
+      kind='secondary'
+      isSmall
+      isLoading={isPending}
+      onPress={() => mutate(post)}
+    />
+  )
+}
+
 /** What can be done about a price: pay it, or for the seller, mark it sold. */
 export function PriceAction({ post, price }: { post: Post; price: number }): ReactNode {
   const t = useStrings(postStrings)
   if (post.isSold) return <Chip icon={Check} label={t('sold')} />
-  if (post.relation === 'self') {
-    return (
-      <Button label={t('markSold')} kind='secondary' isSmall onPress={() => toggleSold(post)} />
-    )
-  }
+  if (post.relation === 'self') return <MarkSold key={post.id} post={post} />
   return (
     <Button
       label={t('pay', { price })}

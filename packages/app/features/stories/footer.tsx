@@ -49,6 +49,7 @@ export function StoryFooter({ story, onReply }: { story: Story; onReply(): void 
   const common = useStrings(commonStrings)
   const { id, price, viewCount } = story
   const isOwn = story.relation === 'self'
+  const action = price !== null && <PriceAction post={story} price={price} />
   return (
     <Row
       position='absolute'
@@ -70,8 +71,8 @@ export function StoryFooter({ story, onReply }: { story: Story; onReply(): void 
       ) : (
         <Answering story={story} onReply={onReply} />
       )}
-      {isOwn && <PaidSoFar postId={id} />}
-      {price !== null && <PriceAction post={story} price={price} />}
+      {/* A small phone has no room for both, and the total leads to a screen that has the action. */}
+      {isOwn ? <PaidSoFar postId={id} untilPaid={action} /> : action}
       {price === null && !isOwn && (
         <IconButton icon={Banknote} label={common('sendMoney')} onPress={() => payFor(story)} />
       )}

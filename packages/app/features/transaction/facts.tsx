@@ -10,7 +10,6 @@ import { useService } from '../../data/service'
 import { formatMoment, formatMoney } from '../../i18n/format'
 import { useStrings } from '../../i18n/strings'
 import { go } from '../../navigation/go'
-import { PaidPost } from './paid-post'
 
 function nameAndHandle({ displayName, handle }: Person): string {
   return `${displayName} (@${handle})`
@@ -46,7 +45,6 @@ export function TransactionFacts({ transaction }: { transaction: Transaction }):
   const hasSides = mood !== 'plain' && transaction.type !== 'recovery'
   return (
     <Column>
-      {transaction.postId && <PaidPost transaction={transaction} postId={transaction.postId} />}
       {hasSides && <Sides transaction={transaction} />}
       {number && number !== party && <Fact label={held('number')} value={number} />}
       {note && <Fact label={t('note')} value={note} />}

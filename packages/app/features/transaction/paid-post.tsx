@@ -23,9 +23,9 @@ export function PaidPost({
   const isAuthor = isOutgoing(transaction) === Boolean(transaction.refundOfId)
   const { numberOfLines, button } = useReadMore(transaction.postCaption ?? '', shortLines)
   return (
-    <>
+    <Column>
       <Touch onPress={() => go(isAuthor ? 'PostPayments' : 'Post', { id: postId })}>
-        <Row gap={12} paddingVertical={8} alignItems='flex-start'>
+        <Row gap={12} alignItems='flex-start'>
           {picture && (
             <Image
               source={picture}
@@ -42,6 +42,6 @@ export function PaidPost({
         </Row>
       </Touch>
       {button}
-    </>
+    </Column>
   )
 }

@@ -28,6 +28,7 @@ import { TransactionActions } from './actions'
 import { TransactionFacts } from './facts'
 import { ReturnDate } from './held'
 import { NextStep } from './next-step'
+import { PaidPost } from './paid-post'
 import { Timeline } from './timeline'
 
 function Status({ transaction }: { transaction: Transaction }): ReactNode {
@@ -89,6 +90,7 @@ function Receipt({
           )}
           <Hero {...description} icon={iconOf(transaction, description)} />
           {remark && <Notice icon={CircleAlert} text={remark} />}
+          {transaction.postId && <PaidPost transaction={transaction} postId={transaction.postId} />}
           <Timeline transaction={transaction} lines={description.timeline} />
           <TransactionFacts transaction={transaction} />
         </View>
