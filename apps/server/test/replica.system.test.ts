@@ -24,7 +24,7 @@ test('a replica given as DATABASE_URL is refused in one line', async () => {
   expect(output).toMatch(/^DATABASE_URL is a standby.*\n$/)
 })
 
-test('a replica ranks and searches, shows nothing that the primary hides, and can be lost', async () => {
+test('a replica ranks and searches, shows nothing that the primary hides, and can stall or be lost', async () => {
   const reader = await server.member()
   const [awa, fatou] = await Promise.all(
     ['Awa Zongo', 'Fatou Zongo'].map((displayName) => server.member({ displayName })),
@@ -50,6 +50,9 @@ test('a replica ranks and searches, shows nothing that the primary hides, and ca
     )
   expect(await read()).toEqual([[kept.id], [kept.id], [awa.id]])
 
+  const onPrimary = [[late.id, kept.id], [late.id, kept.id], [awa.id]]
+  server.deps.clock.advance(61)
+  expect(await read()).toEqual(onPrimary)
   await copy.stop()
-  expect(await read()).toEqual([[late.id, kept.id], [late.id, kept.id], [awa.id]])
+  expect(await read()).toEqual(onPrimary)
 })
