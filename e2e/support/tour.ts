@@ -31,6 +31,8 @@ export async function planTour(member) {
   const methodId = (await me.get('/methods')).body.items[0].id
   await me.pay('/topups', { methodId, amount: 500_000 })
   await friend.send(me, 487_500, { note })
+  for (const amount of [2_000, 3_000])
+    await friend.pay('/sends', { phone: me.phone, amount, note, pin: '1234' })
   const sent = (await me.send(friend, 125_000, { note })).body
   await me.post('/stand-in/provider', { outcome: 'FAILED' })
   const reversed = (await me.pay('/withdrawals', { methodId, amount: 300_000, pin: '1234' })).body
@@ -76,6 +78,7 @@ export async function planTour(member) {
     ['top-up'],
     [`top-up-and-send?to=${friend.id}&amount=500000`],
     ['withdraw', /^MTN MoMo ··/],
+    ['claims'],
     ['history'],
     ['history', /^(From|Du)$/],
     ['methods'],
@@ -104,6 +107,7 @@ export async function planTour(member) {
     [`posts/${post.id}/edit`],
     [`posts/${post.id}/likes`],
     [`posts/${post.id}/price`],
+    [`posts/${post.id}/payments`],
     [`posts/${post.id}/share`],
     ['saved'],
     [`stories/of/${friend.id}`, /^(Pause|Mettre en pause)$/],

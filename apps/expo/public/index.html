@@ -4,7 +4,7 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1, interactive-widget=resizes-content" />
     <meta name="color-scheme" content="light dark" />
-    <meta name="theme-color" content="#FFFFFF" media="(prefers-color-scheme: light)" />
+    <meta name="theme-color" content="#E4FBF8" media="(prefers-color-scheme: light)" />
     <meta name="theme-color" content="#111111" media="(prefers-color-scheme: dark)" />
     <title>%WEB_TITLE%</title>
     <style>
@@ -21,7 +21,8 @@
         display: flex;
       }
       /* A sheet's frame is only `hidden`, which a browser can scroll and a member cannot scroll back. */
-      [aria-modal='true'] > div {
+      [aria-modal='true'] > div,
+      [aria-modal='true'] > div > div {
         /* biome-ignore lint/complexity/noImportantStyles: the library sets it inline */
         overflow: clip !important;
       }

@@ -62,14 +62,12 @@ export function Filters({
           />
         </Row>
       )}
-      <ChipStrip>
-        <ChipChoice<Filter['type']>
-          label={t('type')}
-          options={[undefined, ...types].map((value) => ({ value, label: t(value ?? 'all') }))}
-          chosen={type}
-          onChoose={(type) => onChange({ type })}
-        />
-      </ChipStrip>
+      <ChipChoice<Filter['type']>
+        label={t('type')}
+        options={[undefined, ...types].map((value) => ({ value, label: t(value ?? 'all') }))}
+        chosen={type}
+        onChoose={(type) => onChange({ type })}
+      />
       <ChipStrip>
         <ChipChoice
           label={t('period')}
