@@ -1,7 +1,7 @@
 import { expect, shown, test } from './support'
 import { savedQueries } from './support/offline'
 
-test('a browser that has been here before opens any screen with no network', async ({
+test('a browser that has been here before opens any screen with a silent network or none', async ({
   member,
   openApp,
 }) => {
@@ -10,6 +10,14 @@ test('a browser that has been here before opens any screen with no network', asy
   })
   await expect.poll(() => savedQueries(page)).toContain('"balance":7000')
   await page.evaluate(() => navigator.serviceWorker.ready)
+
+  let isSilenced = false
+  await page.context().route('**/app/history', () => {
+    isSilenced = true
+  })
+  await page.goto('/app/history')
+  await expect(shown(page, '+7,000')).toBeVisible()
+  expect(isSilenced).toBe(true)
 
   await page.context().setOffline(true)
   await page.goto('/app/wallet?never=visited')

@@ -17,7 +17,16 @@ await generateSW({
     {
       urlPattern: ({ request }) => request.mode === 'navigate',
       handler: 'NetworkOnly',
-      options: { precacheFallback: { fallbackURL: 'index.html' } },
+      options: {
+        precacheFallback: { fallbackURL: 'index.html' },
+        // A weak network more often stays silent than fails.
+        plugins: [
+          {
+            requestWillFetch: ({ request }) =>
+              new Request(request, { signal: AbortSignal.timeout(3000) }),
+          },
+        ],
+      },
     },
   ],
 })
