@@ -10,7 +10,6 @@ const unused = [
   /zod\/v4\/locales\/index\.js$/,
   /zod\/v4\/\w+\/(compile|serialize|deserialize|from-json-schema)\.js$/,
   /libphonenumber-js\/.*\/(AsYouType[\w.]*|PhoneNumberMatcher)\.js$/,
-  /react-i18next\/.*\/(Icu)?Trans\w*\.js$/,
   /react-native-gesture-handler\/.*\/(web_hammer\/|(Reanimated)?DrawerLayout\.)/,
   /react-native-svg\/.*\/fetchData\.[jt]s$/,
   /reanimated\/.*\/defaultAnimations\/(Bounce|Flip|Lightspeed|Pinwheel|Roll|Rotate|Stretch)\./,

@@ -1,14 +1,8 @@
 // Hermes has no Intl.PluralRules, which i18next needs.
 import 'intl-pluralrules'
-import {
-  formatNumber,
-  type Language,
-  languageSchema,
-  pickLanguage,
-  type Wording,
-} from '@snp/contract'
+import { formatNumber, type Language, languageSchema, type Wording } from '@snp/contract'
 import i18next from 'i18next'
-import { initReactI18next, useTranslation } from 'react-i18next'
+import { create } from 'zustand'
 
 /** A feature's sentences. A key ending in `_one` and `_other` is chosen by `count`. */
 export interface Strings<Key extends string> {
@@ -21,7 +15,7 @@ type Values = Record<string, string | number>
 
 export type Translate<Key extends string> = (key: BaseKey<Key>, values?: Values) => string
 
-void i18next.use(initReactI18next).init({
+void i18next.init({
   lng: 'en',
   resources: {},
   initAsync: false,
@@ -49,16 +43,19 @@ export function defineStrings<Key extends string>(
   return { namespace, table }
 }
 
+const useChosen = create<{ language: Language }>(() => ({ language: 'en' }))
+
 export function currentLanguage(): Language {
-  return pickLanguage([i18next.language])
+  return useChosen.getState().language
 }
 
 export function setLanguage(language: Language): void {
   void i18next.changeLanguage(language)
+  useChosen.setState({ language })
 }
 
 export function useLanguage(): Language {
-  return pickLanguage([useTranslation().i18n.language])
+  return useChosen(({ language }) => language)
 }
 
 /** Outside components. Numbers in `values` are grouped as the language does it. */
