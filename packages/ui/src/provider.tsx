@@ -12,7 +12,7 @@ import { ToastHost } from './overlays/toast'
 import { BelowToast } from './overlays/toast-room'
 import { TapShield } from './tap-shield'
 import { tamaguiConfig } from './theme/config'
-import { fontFiles } from './theme/font-files'
+import { fontFiles, mustWaitForFonts } from './theme/font-files'
 import { palettes, type Scheme } from './theme/palettes'
 
 interface UiProviderProps {
@@ -25,7 +25,8 @@ interface UiProviderProps {
 export const maxAppWidth = 520
 
 export function UiProvider({ scheme, labels, children }: UiProviderProps): ReactNode {
-  const [hasFonts, fontError] = useFonts(fontFiles)
+  const [isLoaded, fontError] = useFonts(fontFiles)
+  const hasFonts = isLoaded || !mustWaitForFonts
   return (
     <SafeAreaProvider
       initialMetrics={initialWindowMetrics}

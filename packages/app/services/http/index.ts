@@ -16,7 +16,8 @@ import { serverUrl } from './server-url'
 export * from './failure'
 export { serverUrl }
 
-const http = axios.create({ baseURL: serverUrl, timeout: 20_000 })
+// The app has no cookies, which axios would otherwise read before each request.
+const http = axios.create({ baseURL: serverUrl, timeout: 20_000, withXSRFToken: false })
 
 interface CallOptions {
   /** For a call that is made before its session is stored, or after it is forgotten. */

@@ -8,6 +8,9 @@ export const fontFiles = {
   Inter700: Inter_700Bold,
 }
 
+/** A phone does not draw a text again when its font arrives. */
+export const mustWaitForFonts = true
+
 export function fontStack(family: keyof typeof fontFiles): string {
   return family
 }
