@@ -18,9 +18,16 @@ export function go<Name extends keyof Routes>(...[name, params]: Target<Name>): 
   navigationRef.dispatch(StackActions.push(name, params))
 }
 
+let replacementKey: string | undefined
+
 /** Opens a screen in place of the current one. */
 export function goInstead<Name extends keyof Routes>(...[name, params]: Target<Name>): void {
   navigationRef.dispatch(StackActions.replace(name, params))
+  replacementKey = navigationRef.getCurrentRoute()?.key
+}
+
+export function isReplacement({ key }: { key: string }): boolean {
+  return key === replacementKey
 }
 
 export function goToTab(screen: keyof TabRoutes): void {

@@ -1,11 +1,6 @@
-import {
-  DarkTheme,
-  DefaultTheme,
-  NavigationContainer,
-  useIsFocused,
-} from '@react-navigation/native'
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
-import { Column, IsCoveredContext, usePalette, useScheme } from '@snp/ui'
+import { Column, usePalette, useScheme } from '@snp/ui'
 import type { ComponentType, ReactNode } from 'react'
 import { Loaded } from '../components/loaded'
 import { useMeLoading } from '../data/me'
@@ -21,6 +16,7 @@ import { useSession } from '../stores/session'
 import { ScreenBoundary, UpdateNeeded } from './fallbacks'
 import { Live } from './live'
 import { presentationOf } from './presentation'
+import { StackedScreen } from './screen-layouts'
 import { screens } from './screens'
 import { Tabs } from './tab-bar'
 import { tabs } from './tabs'
@@ -32,14 +28,6 @@ const linking = createLinking({
   Tabs: { screens: Object.fromEntries(tabs.map(({ name, path }) => [name, path])) },
   ...Object.fromEntries(Object.entries(screens).map(([name, { path }]) => [name, path])),
 })
-
-function StackedScreen({ children }: { children: ReactNode }): ReactNode {
-  return (
-    <IsCoveredContext value={!useIsFocused()}>
-      <ScreenBoundary>{children}</ScreenBoundary>
-    </IsCoveredContext>
-  )
-}
 
 /** Mounted only after sign-in, so a link that opened the app is followed then. */
 function MemberNavigation(): ReactNode {

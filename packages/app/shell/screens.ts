@@ -1,4 +1,5 @@
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack'
+import { lookUp } from '@snp/contract'
 import type { ComponentType } from 'react'
 import { AlertsScreen } from '../features/alerts/screen'
 import { AttemptScreen } from '../features/attempt/screen'
@@ -140,4 +141,8 @@ export const screens: Screens = {
   Blocked: { getComponent: () => BlockedScreen, path: 'settings/blocked' },
   Devices: { getComponent: () => DevicesScreen, path: 'settings/devices' },
   DeleteAccount: { getComponent: () => DeleteAccountScreen, path: 'settings/delete-account' },
+}
+
+export function isSheet({ name }: { name: string }): boolean {
+  return lookUp(screens, name)?.options === asSheet
 }

@@ -14,7 +14,7 @@ import { go } from '../navigation/go'
 import type { TabRoutes } from '../navigation/routes'
 import { navigationStrings } from '../navigation/strings'
 import { demoFrame } from '../services/frame'
-import { ScreenBoundary } from './fallbacks'
+import { TabScreen } from './screen-layouts'
 import { type Tab, tabs } from './tabs'
 
 const Navigator = createBottomTabNavigator<TabRoutes>()
@@ -93,7 +93,7 @@ export function Tabs(): ReactNode {
       <Navigator.Navigator
         initialRouteName={demoFrame ? 'Wallet' : undefined}
         screenOptions={{ headerShown: false }}
-        screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
+        screenLayout={({ children }) => <TabScreen>{children}</TabScreen>}
         tabBar={(props) => <TabBar {...props} />}
       >
         {tabs.map(({ name, getComponent }) => (

@@ -77,6 +77,16 @@ function kindOf({ id }: FeedEntry): string {
   return findPost(id)?.media[0]?.type ?? 'text'
 }
 
+/** Runs at each return to the screen or the network. As a hook it would draw the whole list again. */
+function OnReturn({ run }: { run(): void }): ReactNode {
+  const isOnScreen = useIsInView()
+  const isOffline = useIsOffline()
+  useEffect(() => {
+    if (isOnScreen && !isOffline) run()
+  }, [isOnScreen, isOffline])
+  return null
+}
+
 interface FeedScreenProps {
   /** Scrolls with the posts, above them. */
   header: ComponentType
@@ -92,8 +102,6 @@ export function FeedScreen({ header: Header, sharingCount }: FeedScreenProps): R
   const [lastNearIndex, setLastNearIndex] = useState(1)
   const list = useRef<ListRef<FeedEntry>>(null)
   const isNearTop = useRef(true)
-  const isOnScreen = useIsInView()
-  const isOffline = useIsOffline()
   const isEmpty = feed.items.length === 0
   const hasOnlyOwn = !isEmpty && feed.items.every(({ isOwnNew }) => isOwnNew)
   const hasExpired = isRefusedWith(feed.error, 'feed_expired')
@@ -108,13 +116,11 @@ export function FeedScreen({ header: Header, sharingCount }: FeedScreenProps): R
     }),
   )
 
-  // On each return to the screen or to the network.
-  useEffect(() => {
-    if (!isOnScreen || isOffline) return
+  function catchUp(): void {
     refreshStoriesIfStale()
     // The list shows its own failure.
     if (isEmpty || (isNearTop.current && isFeedOutdated())) refreshFeed().catch(() => undefined)
-  }, [isOnScreen, isOffline])
+  }
 
   useEffect(() => {
     if (hasExpired) void refreshAll().then(() => list.current?.scrollToOffset({ offset: 0 }))
@@ -128,6 +134,7 @@ export function FeedScreen({ header: Header, sharingCount }: FeedScreenProps): R
 
   return (
     <TabPage tab='Feed' layout='list'>
+      <OnReturn run={catchUp} />
       <PagedList
         ref={list}
         list={feed}

@@ -3,7 +3,7 @@ import { type RefObject, useEffect } from 'react'
 /** Sheets further down the stack stay in the page, hidden. */
 function topSheet(): HTMLElement | undefined {
   const sheets = [...document.querySelectorAll<HTMLElement>('[aria-modal=true]')]
-  return sheets.filter((sheet) => sheet.offsetParent !== null).at(-1)
+  return sheets.filter((sheet) => !sheet.closest('[aria-hidden=true]')).at(-1)
 }
 
 /** Keeps the keyboard's focus inside a sheet while it is on top, and hands it back afterwards. */

@@ -21,6 +21,8 @@ import { TopLayer } from './top-layer'
 
 export const InSheetContext = createContext(false)
 
+export const sheetScrim = '#000000A6'
+
 const tallSheetHeight = 680
 const spring = { damping: 80, stiffness: 700, mass: 2, overshootClamping: true }
 
@@ -86,7 +88,7 @@ export function SheetFrame({
           shield(event)
           onClose()
         }}
-        style={[StyleSheet.absoluteFill, { backgroundColor: '#000000A6' }]}
+        style={[StyleSheet.absoluteFill, { backgroundColor: sheetScrim }]}
       />
       <BehindToast>
         <BottomSheet

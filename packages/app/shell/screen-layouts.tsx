@@ -1,0 +1,57 @@
+import { useIsFocused, useNavigationState, useRoute } from '@react-navigation/native'
+import { IsCoveredContext, sheetScrim } from '@snp/ui'
+import { type ReactNode, useDeferredValue } from 'react'
+import { View } from 'react-native'
+import { commonStrings } from '../i18n/common'
+import { translate } from '../i18n/strings'
+import { isReplacement, navigationRef } from '../navigation/go'
+import { ScreenBoundary } from './fallbacks'
+import { Layer } from './layer'
+import { isSheet } from './screens'
+
+interface LayoutProps {
+  children: ReactNode
+}
+
+/** A tap is answered by the new screen's bare ground, and its content is built behind that frame. */
+function GroundFirst({ children }: LayoutProps): ReactNode {
+  const route = useRoute()
+  // The splash, or the PIN pad before its receipt, is better to wait on than a bare ground.
+  const isWholeAtOnce = !navigationRef.isReady() || isReplacement(route)
+  if (useDeferredValue(true, isWholeAtOnce)) return children
+  return (
+    <View
+      role='progressbar'
+      aria-label={translate(commonStrings, 'loading')}
+      style={[{ flex: 1 }, isSheet(route) && { backgroundColor: sheetScrim }]}
+    />
+  )
+}
+
+export function StackedScreen({ children }: LayoutProps): ReactNode {
+  const { key } = useRoute()
+  const isHidden = useNavigationState(({ routes }) => {
+    const above = routes.slice(routes.findIndex((route) => route.key === key) + 1)
+    return !above.every(isSheet)
+  })
+  return (
+    <IsCoveredContext value={!useIsFocused()}>
+      <Layer isHidden={isHidden}>
+        <ScreenBoundary>
+          <GroundFirst>{children}</GroundFirst>
+        </ScreenBoundary>
+      </Layer>
+    </IsCoveredContext>
+  )
+}
+
+export function TabScreen({ children }: LayoutProps): ReactNode {
+  const { key } = useRoute()
+  return (
+    <Layer isHidden={useNavigationState(({ routes, index }) => routes[index]?.key !== key)}>
+      <ScreenBoundary>
+        <GroundFirst>{children}</GroundFirst>
+      </ScreenBoundary>
+    </Layer>
+  )
+}
