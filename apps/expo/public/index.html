@@ -26,6 +26,13 @@
         /* biome-ignore lint/complexity/noImportantStyles: the library sets it inline */
         overflow: clip !important;
       }
+      @media (prefers-reduced-motion: no-preference) {
+        [data-glides] {
+          transition:
+            top 160ms,
+            transform 240ms cubic-bezier(0.3, 1.15, 0.5, 1);
+        }
+      }
       @media (prefers-color-scheme: dark) {
         html {
           background: #111111;

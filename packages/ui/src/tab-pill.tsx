@@ -1,7 +1,7 @@
 import { Theme } from '@tamagui/core'
-import { Children, type ReactNode, useEffect } from 'react'
-import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated'
+import { Children, type ReactNode } from 'react'
 import { Badge } from './button'
+import { GlideAcross } from './glide'
 import { haptic } from './haptics'
 import { type Glyph, Icon } from './icon'
 import { Column, Row } from './layout'
@@ -15,12 +15,7 @@ interface TabPillProps {
   children: ReactNode
 }
 
-const spring = { damping: 26, stiffness: 320, mass: 0.8 }
-
 export function TabPill({ activePlace, children }: TabPillProps): ReactNode {
-  const place = useSharedValue(activePlace)
-  useEffect(() => place.set(withSpring(activePlace, spring)), [place, activePlace])
-  const slide = useAnimatedStyle(() => ({ transform: [{ translateX: `${place.get() * 100}%` }] }))
   const width = `${100 / Children.count(children)}%` as const
   return (
     <Theme name={useScheme() === 'dark' ? 'dark' : 'ink'}>
@@ -31,9 +26,12 @@ export function TabPill({ activePlace, children }: TabPillProps): ReactNode {
         overflow='hidden'
       >
         <Glass tint='pill' />
-        <Animated.View style={[{ position: 'absolute', top: 0, bottom: 0, left: 0, width }, slide]}>
+        <GlideAcross
+          place={activePlace}
+          style={{ position: 'absolute', top: 0, bottom: 0, left: 0, width }}
+        >
           <Column flex={1} margin={6} borderRadius={metrics.tabBarHeight} backgroundColor='$halo' />
-        </Animated.View>
+        </GlideAcross>
         {children}
       </Row>
     </Theme>

@@ -1,17 +1,13 @@
 import type { ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
-import Animated, { makeMutable, useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import { create } from 'zustand'
+import { GlideDown } from '../glide'
 
 /** The height that the app gives up to the toast. */
 export const useToastRoom = create<number>(() => 0)
 
-/** The same height, on its way there. */
-const movingRoom = makeMutable(0)
-
 export function setToastRoom(height: number): void {
   useToastRoom.setState(height)
-  movingRoom.set(withTiming(height, { duration: 160 }))
 }
 
 const styles = StyleSheet.create({
@@ -27,16 +23,18 @@ const styles = StyleSheet.create({
 
 /** Fills its parent from the toast down, so that the toast covers nothing in it. */
 export function BelowToast({ children }: { children: ReactNode }): ReactNode {
-  const style = useAnimatedStyle(() => ({ top: movingRoom.get() }))
   return (
-    <Animated.View collapsable={false} style={[styles.layer, style]}>
+    <GlideDown top={useToastRoom()} collapsable={false} style={styles.layer}>
       {children}
-    </Animated.View>
+    </GlideDown>
   )
 }
 
 /** Takes that room back, so that a sheet's keys hold still when a toast comes or goes. */
 export function BehindToast({ children }: { children: ReactNode }): ReactNode {
-  const style = useAnimatedStyle(() => ({ top: -movingRoom.get() }))
-  return <Animated.View style={[styles.layer, style]}>{children}</Animated.View>
+  return (
+    <GlideDown top={-useToastRoom()} style={styles.layer}>
+      {children}
+    </GlideDown>
+  )
 }
