@@ -5,6 +5,7 @@ import { button, expect, expectAccessible, shown, tapDigits, test, untilLive } f
 import { message, messages, say, write } from './support/chat'
 import { finishSend } from './support/money'
 import { apiCalls, restartOffline, savedQueries } from './support/offline'
+import { onDisk } from './support/picker'
 
 const fixture = (path: string) => fileURLToPath(new URL(`../${path}`, import.meta.url))
 const names = [{ displayName: 'Awa Koné' }, { displayName: 'Bob Kaboré' }]
@@ -240,11 +241,7 @@ test('a refused message says why, and goes on a retry', async ({ member, openApp
   await button(hers, 'Try again').click()
   await expect(message(hers, 'second')).toContainText('Sent')
 
-  await attach(hers, /^File/, {
-    name: 'big.zip',
-    mimeType: 'application/zip',
-    buffer: Buffer.alloc(25 * 2 ** 20 + 1),
-  })
+  await attach(hers, /^File/, await onDisk('big.zip', Buffer.alloc(25 * 2 ** 20 + 1)))
   await expect(shown(hers, 'This file is too large. The limit is 25 MB.')).toBeVisible()
 
   const json = { code: 'storage_full', message: 'We cannot store files just now.' }

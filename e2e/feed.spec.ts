@@ -200,7 +200,7 @@ test('the feed stays under the reader’s eyes when her own post goes out', asyn
   await page.getByLabel('Caption').fill('La mienne')
   await button(page, 'Share').click()
   await shown(page, /^Note 10/).hover()
-  await page.mouse.wheel(0, 900)
+  await page.mouse.wheel(0, 1_200)
   const topOf = async () => Math.round((await shown(page, /^Note 5/).boundingBox()).y)
   await expect.poll(topOf).toBeLessThan(600)
   const before = await topOf()

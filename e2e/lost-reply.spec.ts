@@ -1,7 +1,8 @@
 import type { Route } from '@playwright/test'
-import { signIn } from '@snp/api/testing/client'
+import { pin, signIn } from '@snp/api/testing/client'
 import { button, expect, expectAccessible, shown, tapDigits, test } from './support'
 import { finishSend, startSend, startTransfer } from './support/money'
+import { signInOnScreen } from './support/sign-in'
 
 /** Cuts the phone off at its next money request, before or after that reaches the server. */
 async function cutAtPayment(page, { isDelivered }) {
@@ -103,9 +104,8 @@ test('an unanswered send outlasts a sign-out, holds other payments, and can be c
   await page.goto(`${server.url}/app/settings`)
   await page.getByRole('button', { name: 'Sign out' }).click()
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click()
-  await page.getByLabel('Phone number').fill(a.phone)
-  await button(page, 'Continue').click()
-  await page.getByLabel('6-digit code').fill('123456')
+  await signInOnScreen(page, a)
+  await tapDigits(page, pin)
   await button(page, 'Wallet').click()
   await expect(button(page, '2,500 XOF · Checking your payment')).toBeVisible()
   await button(page, 'Send').click()

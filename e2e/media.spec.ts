@@ -2,7 +2,7 @@ import { colourOf, drawDetailedPhoto, drawPhoto, readFixture, upload } from '@sn
 import sharp from 'sharp'
 import { button, expect, expectAccessible, shown, test, untilLive } from './support'
 import { openMeteredLine } from './support/metered-line'
-import { pick } from './support/picker'
+import { onDisk, pick } from './support/picker'
 
 const megabyte = 1024 * 1024
 
@@ -37,7 +37,7 @@ test('a 20 MB video goes up over five cuts and a reload, for at most 1.2 times i
   const awa = await member()
   const page = await openApp(awa, 'new/post', { baseURL: line.url })
   await untilLive(page)
-  await pick(page, [{ name: 'film.mp4', mimeType: 'video/mp4', buffer }])
+  await pick(page, await onDisk('film.mp4', buffer))
 
   const isPastHalf = (request) => Number(request.headers()['upload-offset']) > 11 * megabyte
   const halfWay = page.waitForRequest(isPastHalf, { timeout: 60_000 })
