@@ -193,8 +193,6 @@ test('the feed stays under the reader’s eyes when her own post goes out', asyn
   for (let number = 1; number <= 10; number++)
     await publish(awa, { caption: `Note ${number}\n.\n.\n.` })
   const me = await follower(member, awa)
-  // Her post would otherwise be suggested to the readers of other tests.
-  await me.put('/me/privacy', { isPrivate: true })
   const page = await openApp(me, 'new/post')
   const release = await holdBack(page, /\d\/posts$/)
   await page.getByLabel('Caption').fill('La mienne')

@@ -7,7 +7,7 @@ import { launchDemo } from '@snp/server/testing'
 export { expect }
 
 type Member = Awaited<ReturnType<typeof signUp>>
-type Server = Awaited<ReturnType<typeof launchDemo>>
+type Server = Awaited<ReturnType<typeof launchDemo>> & { runSql(command: string): Promise<void> }
 
 interface Fixtures {
   /** Signs a member up through the API, and tops their wallet up if given a balance. */
@@ -28,20 +28,23 @@ export const test = base.extend<Fixtures, { server: Server; isSeeded: boolean }>
     async ({ isSeeded }, use) => {
       const database = await createPostgresDatabase()
       const server = await launchDemo({ isSeeded, databaseUrl: database.url })
-      await use(server)
+      await use({ ...server, runSql: database.run })
       await server.stop()
       await database.drop()
     },
     { scope: 'worker', timeout: 120_000 },
   ],
 
-  member: ({ server }, use) =>
-    use(async (profile) => {
+  async member({ server, isSeeded }, use) {
+    // An earlier test's posts would be suggested in this one's feeds.
+    if (!isSeeded) await server.runSql(`update posts set audience = 'friends'`)
+    await use(async (profile) => {
       const member = await signUp(server.url, profile)
       // Answered, so that the question is not on top of every test's feed.
       await member.put('/me/privacy', { isFoundByNumber: false })
       return member
-    }),
+    })
+  },
 
   async openApp({ browser, server }, use) {
     const pages: Page[] = []

@@ -1,4 +1,4 @@
-/** Interests that no other test's members have, so that nothing of theirs is suggested. */
+/** Interests that the usual test member lacks, so that only followed authors show. */
 const loner = { interests: ['heritage', 'languages', 'nature'] }
 
 export async function follower(member, ...authors) {

@@ -9,8 +9,8 @@ function serverUrl() {
   return url
 }
 
-async function administer(command: string) {
-  const db = connectPostgres(serverUrl())
+async function administer(command: string, url = serverUrl()) {
+  const db = connectPostgres(url)
   await db.rows(sql.raw(command)).finally(db.close)
 }
 
@@ -19,5 +19,6 @@ export async function createPostgresDatabase(template = 'template0') {
   const name = `snp_test_${randomUUID().replaceAll('-', '')}`
   await administer(`create database ${name} template ${template}`)
   const url = Object.assign(new URL(serverUrl()), { pathname: name }).href
-  return { name, url, drop: () => administer(`drop database ${name} with (force)`) }
+  const run = (command: string) => administer(command, url)
+  return { name, url, run, drop: () => administer(`drop database ${name} with (force)`) }
 }
