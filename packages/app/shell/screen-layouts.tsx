@@ -13,10 +13,13 @@ interface LayoutProps {
   children: ReactNode
 }
 
-/** A tap is answered by the new screen's bare ground, and its content is built behind that frame. */
+/**
+ * Draws a new screen's background first and its content a frame later, so that a tap answers at
+ * once.
+ */
 function GroundFirst({ children }: LayoutProps): ReactNode {
   const route = useRoute()
-  // The splash, or the PIN pad before its receipt, is better to wait on than a bare ground.
+  // At start-up, and when a receipt replaces the PIN pad, an empty first frame would only flash.
   const isWholeAtOnce = !navigationRef.isReady() || isReplacement(route)
   if (useDeferredValue(true, isWholeAtOnce)) return children
   return (

@@ -55,7 +55,7 @@ export function readFee(row: Row): number {
   return Math.abs(readOptional(row, row.fee))
 }
 
-/** A spreadsheet formats an id as it does an amount. Unmatched, its payment could be booked twice. */
+/** Removes the number format that a spreadsheet gave an id, or its payment could be booked twice. */
 function withoutNumberFormat(cell = ''): string {
   const text = cell.normalize('NFKC')
   const [, digits] = /^(\d+|\d{1,3}([ ,.'’])\d{3}(?:\2\d{3})*)(?:[.,]00?)?$/.exec(text) ?? []

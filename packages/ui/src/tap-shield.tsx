@@ -9,7 +9,7 @@ import { TopLayer } from './overlays/top-layer'
 
 const shieldMs = 400
 const shieldSize = 56
-/** What goes away later than this is no longer under a waiting finger. */
+/** A control that disappears this long after its tap needs no shield, since the finger has moved on. */
 const waitingMs = 5_000
 
 interface Tap {
@@ -38,7 +38,7 @@ export function useTapShield(isRepeatable?: boolean): (event?: GestureResponderE
   )
   return (event) => {
     const { pageX: x, pageY: y } = event?.nativeEvent ?? {}
-    // A keyboard or a screen reader has no finger.
+    // A press from a keyboard or a screen reader has no position, so there is nothing to shield.
     lastTap = x && y ? { x, y, at: Date.now() } : undefined
     own.current = lastTap
     if (lastTap && !isRepeatable) useShield.setState({ tap: lastTap })

@@ -21,7 +21,8 @@ export async function runExtra(settings: Settings, db: Postgres, dataDir: string
   await serveWebBuilds(api)
   await api.app.ready()
   stopOnSignal(api, [live, db])
-  // Some supervisors signal every process. The main one's signal is then a second, which would kill.
+  // Some supervisors signal every process. The main process then signals again, which must not kill
+  // this one.
   process.on('SIGTERM', () => undefined)
   process.on('message', (message, port) => {
     if (message === 'port') api.app.server.listen(port as Server, backlog)

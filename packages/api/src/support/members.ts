@@ -41,7 +41,7 @@ export async function setMemberStatus(
   const event = `member.${status}` as const
   await logAction(books, operatorId, event, { targetId: userId, reason })
   await raiseAlert(books, { userId, event, refId: userId })
-  // A restore forgets this and the operators' log alike, so the owner repeats it from this line.
+  // A restore can lose this change and its console log, so the owner repeats it from this log line.
   log.warn({ memberId: userId, status }, 'support changed the status of a member')
 }
 

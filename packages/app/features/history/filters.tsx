@@ -15,7 +15,7 @@ const periodNames = ['anyTime', 'today', 'thisMonth', 'lastMonth'] as const
 
 type PeriodName = (typeof periodNames)[number]
 
-/** The chart's days are the ledger's, and all others are the phone's. */
+/** A day tapped on the chart is a UTC day. All other days are in the phone's time zone. */
 type ChosenDays = Days & { isFromChart?: true }
 
 export interface Filter {

@@ -13,7 +13,7 @@ import { storyStrings } from './strings'
 
 const ringSize = 66
 const faceSize = 56
-/** The brand's own gradient is too pale to see there. */
+/** The story ring in the light theme, where the brand's gradient is too pale to see. */
 const ringOnWhite = ['#6CB800', '#00A0AE'] as const
 
 interface BubbleProps {

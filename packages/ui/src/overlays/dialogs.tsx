@@ -33,7 +33,7 @@ const useDialog = create<{ dialog: Dialog | null }>(() => ({ dialog: null }))
 function replaceDialog(next: Dialog | null): void {
   const { dialog } = useDialog.getState()
   if (dialog && 'answer' in dialog) dialog.answer(false)
-  // The dialog would open behind it.
+  // Close the keyboard, or the dialog would open behind it.
   if (next) Keyboard.dismiss()
   useDialog.setState({ dialog: next })
 }
