@@ -92,7 +92,7 @@ test('a withdrawal that fails is felt as a failure, and Try again keeps its amou
   await tap('Continue')
   await screen.findByText('Enter your PIN')
   await tapDigits('1234')
-  await screen.findByText(/^Your withdrawal failed/)
+  await screen.findByText('Withdrawal reversed')
   expect(felt.mock.calls).toEqual([[Haptics.NotificationFeedbackType.Error]])
   await tap('Try again')
   await tap(/MTN MoMo/)

@@ -11,7 +11,7 @@ test('acceptance 11: Dark applies at once, and is read back from storage at a re
   await openApp(await member())
   await tap('My profile')
   await tap('Settings')
-  expect(await colorOfTitle('Settings')).toBe('#111111')
+  expect(await colorOfTitle('Settings')).toBe('#06262B')
   await tap('Dark', 'radio')
   await waitFor(async () => expect(await colorOfTitle('Settings')).toBe('#FFFFFF'))
 
