@@ -42,6 +42,18 @@ async function readList(db: Db, userId: string, id: string): Promise<string[]> {
   return list.ids
 }
 
+async function saveList(
+  db: Db,
+  list: typeof suggestionLists.$inferInsert,
+  isNew: boolean,
+): Promise<void> {
+  if (isNew) await db.rows(dropOldestLists(suggestionLists, list.userId, listsPerMember))
+  await db
+    .insert(suggestionLists)
+    .values(list)
+    .onConflictDoUpdate({ target: suggestionLists.id, set: { ids: list.ids } })
+}
+
 /** A page of a ranking that keeps changing. Its order is stored, so paging never repeats on any node. */
 export async function readRankedPage<Item>(
   deps: Deps,
@@ -57,16 +69,11 @@ export async function readRankedPage<Item>(
       ? []
       : await onReplica(deps, (from) => rank(from, listedIds, pagesPerBatch * limit + 1))
   const ids = [...listedIds, ...addedIds].slice(0, maxListLength)
-  const { items, used = limit } = await read(ids.slice(start, start + limit))
+  const [{ items, used = limit }] = await Promise.all([
+    read(ids.slice(start, start + limit)),
+    addedIds.length > 0 && saveList(db, { id, userId, ids, createdAt: clock.now() }, !cursor),
+  ])
   const hasMore = ids.length > start + used
-
-  if (hasMore && addedIds.length > 0) {
-    if (!cursor) await db.rows(dropOldestLists(suggestionLists, userId, listsPerMember))
-    await db
-      .insert(suggestionLists)
-      .values({ id, userId, ids, createdAt: clock.now() })
-      .onConflictDoUpdate({ target: suggestionLists.id, set: { ids } })
-  }
   return { items, nextCursor: hasMore ? writeCursor([id, start + used]) : null }
 }
 

@@ -20,17 +20,17 @@ export interface Order {
   postIds: string[]
 }
 
-/** Ranks the feed, and keeps the order if it runs past one page. */
-export async function startOrder(deps: Deps, viewer: Viewer, limit: number): Promise<Order> {
-  const order = {
+export async function startOrder(deps: Deps, viewer: Viewer): Promise<Order> {
+  return {
     id: uuid(),
     postIds: await onReplica(deps, (db) => rankFeed(db, viewer, postsPerStretch)),
   }
-  if (order.postIds.length <= limit) return order
+}
+
+export async function saveOrder(deps: Deps, viewer: Viewer, order: Order): Promise<void> {
   await deps.db.rows(sql`with dropped as (${dropOldestLists(feedOrders, viewer.id, keptPerMember)})
     insert into ${feedOrders} (id, user_id, created_at, post_ids)
     values (${order.id}, ${viewer.id}, ${viewer.now.toISOString()}, ${sql.param(order.postIds)})`)
-  return order
 }
 
 /** The order, ranked past position `end` unless the feed ends first. What is listed never moves. */

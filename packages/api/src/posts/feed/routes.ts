@@ -6,7 +6,7 @@ import type { Deps } from '../../platform/deps'
 import type { Api } from '../../platform/domain'
 import { readCursor, writeCursor } from '../../platform/paging'
 import { readPosts } from '../read'
-import { continueOrder, startOrder, sweepOrders } from './orders'
+import { continueOrder, saveOrder, startOrder, sweepOrders } from './orders'
 import { refreshPopularPosts, sweepRecentPosts } from './ranking'
 
 const orderAndOffset = z.tuple([idSchema, z.int().min(0).max(1e9)])
@@ -17,11 +17,15 @@ async function readFeed(deps: Deps, viewer: Viewer, query: PageQuery): Promise<P
   const end = start + query.limit
   const { id, postIds } = orderId
     ? await continueOrder(deps, viewer, orderId, end)
-    : await startOrder(deps, viewer, query.limit)
-  const posts = await readPosts(deps.db, viewer, postIds.slice(start, end))
+    : await startOrder(deps, viewer)
+  const hasMore = end < postIds.length
+  const [posts] = await Promise.all([
+    readPosts(deps.db, viewer, postIds.slice(start, end)),
+    hasMore && !orderId && saveOrder(deps, viewer, { id, postIds }),
+  ])
   return {
     items: posts.map((post) => ({ ...post, isSuggested: post.relation === 'none' })),
-    nextCursor: end < postIds.length ? writeCursor([id, end]) : null,
+    nextCursor: hasMore ? writeCursor([id, end]) : null,
   }
 }
 
