@@ -1,6 +1,6 @@
 import { type Media, mediaPath } from '@snp/contract'
 import { type Db, type MediaOwnerType, type MediaRow, media } from '@snp/db'
-import { and, eq, inArray } from 'drizzle-orm'
+import { and, eq, sql } from 'drizzle-orm'
 
 export function toMedia(row: MediaRow): Media {
   const { key, type, width, height, durationSec, sizeBytes, placeholder, altText, fileName } = row
@@ -26,7 +26,12 @@ export async function readMediaOf(
   const rows = await db
     .select()
     .from(media)
-    .where(and(eq(media.ownerType, ownerType), inArray(media.ownerId, ownerIds)))
+    .where(
+      and(
+        eq(media.ownerType, ownerType),
+        sql`${media.ownerId} = any(${sql.param(ownerIds)}::uuid[])`,
+      ),
+    )
     .orderBy(media.position)
   for (const row of rows) byOwner.get(row.ownerId ?? '')?.push(toMedia(row))
   return byOwner

@@ -50,22 +50,26 @@ export async function rankSuggestions(
       where (select status from users where id = friend.id) = 'active'
         and theirs.id not in (select id from excluded)
       group by theirs.id order by mutuals desc limit ${pool.friendsOfFriends}),
+    near as (
+      select id, bool_or(is_fan) as is_fan, max(mutuals) as mutuals
+      from (select id, true as is_fan, 0 as mutuals from fans
+            union all select id, false, mutuals from circle) ties group by id),
     candidates as (
       (select id, interest_mask, active_at, false as is_fan, 0::bigint as mutuals
        from (select id, interest_mask, active_at from users
              order by active_at desc, id desc limit ${pool.scanned}) recent
-       where ${isWanted(sql`recent`)} limit ${pool.recentlyActive})
+       where ${isWanted(sql`recent`)} and id not in (select id from near)
+       limit ${pool.recentlyActive})
       union all
       select known.*, near.is_fan, near.mutuals
-      from (select id, true as is_fan, 0 as mutuals from fans
-            union all select id, false, mutuals from circle) near,
+      from near,
         lateral (select id, interest_mask, active_at from users where id = near.id offset 0) known
       where ${isWanted(sql`known`)}),
     ranked as (
-      select id from candidates group by id, interest_mask, active_at
+      select id from candidates
       order by
         bit_count((interest_mask & ${interestMaskOf(viewerId)})::bit(32)) desc,
-        bool_or(is_fan) desc, max(mutuals) desc, active_at desc, id desc
+        is_fan desc, mutuals desc, active_at desc, id desc
       offset 0)
     select id from ranked
     where exists (select from users where users.id = ranked.id and ${isVisibleTo(viewerId)} offset 0)

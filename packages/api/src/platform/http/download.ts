@@ -1,13 +1,16 @@
 import { Readable } from 'node:stream'
+import { setTimeout } from 'node:timers/promises'
 import type { FastifyReply } from 'fastify'
 import { inTurn, type Queue } from '../turns'
 
 /** Making a chunk holds the event loop, so all downloads together make one at a time. */
 const chunksQueue: Queue = { name: 'downloads', atOnce: 1, maxLength: Infinity }
+/** Long enough for a payment to finish between two chunks. */
+const restMs = 5
 
 async function* inTurns(chunks: AsyncIterator<string>): AsyncGenerator<string> {
   for (;;) {
-    const next = await inTurn(chunksQueue, () => chunks.next())
+    const next = await inTurn(chunksQueue, () => setTimeout(restMs).then(() => chunks.next()))
     if (next.done) return
     yield next.value
   }
