@@ -12,6 +12,7 @@ import {
   type Statement,
   type Write,
 } from './handle'
+import { keepPlans } from './keep-plans'
 import { migrationsFolder } from './migrations'
 import { forEachPool, minConnections, poolRules } from './pools'
 
@@ -56,7 +57,7 @@ function handleOf(client: pg.PoolClient): Db {
 }
 
 function openPool(
-  config: pg.PoolConfig,
+  { keepsPlans, ...config }: pg.PoolConfig & { keepsPlans?: boolean },
   preparations: OnConnect[] = [],
 ): Pool & Pick<pg.Pool, 'end'> {
   const pool = new pg.Pool({
@@ -104,7 +105,8 @@ function openPool(
 
   const atomically: Db['atomically'] = (work) => commitWith(async (tx) => [await work(tx), []])
 
-  return Object.assign(createHandle(drizzle(pool, ormOptions), runOn(pool), atomically), {
+  const orm = drizzle(keepsPlans ? keepPlans(pool) : pool, ormOptions)
+  return Object.assign(createHandle(orm, runOn(pool), atomically), {
     commitWith,
     pools: {} as Pool['pools'],
     end: (): Promise<void> => pool.end(),
@@ -122,6 +124,7 @@ export function connectPostgres(
       {
         connectionString: url,
         application_name: `snp_${name}`,
+        keepsPlans: name === 'social',
         max: Math.floor((connections * poolRules[name].shares) / minConnections),
         connectionTimeoutMillis: poolRules[name].waitSeconds * 1000,
         query_timeout: queryTimeoutMs,
