@@ -10,9 +10,10 @@ export function isBlockedEitherWay(one: MemberId, other: MemberId): SQL<boolean>
     or exists (select from blocks b where b.blocker_id = ${other} and b.blocked_id = ${one}))`
 }
 
+/** "offset 0" keeps this one look-up. The planner would otherwise read all of a star's followers. */
 export function isFollowing(follower: MemberId, followee: MemberId): SQL<boolean> {
   return sql`exists (select from follows f
-    where f.follower_id = ${follower} and f.followee_id = ${followee})`
+    where f.follower_id = ${follower} and f.followee_id = ${followee} offset 0)`
 }
 
 /**

@@ -5,7 +5,7 @@ import { hasMuted, isFollowing } from '../members/visibility'
 
 export function hasAsked(follower: string | SQL, followee: string | SQL): SQL<boolean> {
   return sql`exists (select from follow_requests r
-    where r.follower_id = ${follower} and r.followee_id = ${followee})`
+    where r.follower_id = ${follower} and r.followee_id = ${followee} offset 0)`
 }
 
 /** For a query of `users`: how each stands with the viewer. */
