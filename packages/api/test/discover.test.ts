@@ -90,7 +90,7 @@ describe('suggestions', () => {
       if (['followed', 'friend'].includes(tie)) await viewer.put(`/users/${id}/follow`)
       if (tie === 'dismissed') await viewer.put(`/users/${id}/dismissal`)
       if (tie === 'blocked') await viewer.put(`/users/${id}/block`)
-      if (tie === 'blocker') await block(server.deps, id, viewer.id, removeMarksBetween)
+      if (tie === 'blocker') await block(server.deps, id, viewer.id, [removeMarksBetween])
       await server.db.update(users).set({ status }).where(eq(users.id, id))
     }
     return { viewer, ids }

@@ -172,9 +172,10 @@ async function live(dice, awa, others) {
 test.each([1, 2])('totals agree with the ledger, whatever the filter (seed %i)', async (seed) => {
   const dice = createDice('history', seed)
   const awa = await payer(server, { outcome: 'PENDING' }, 100_000)
+  // A search also finds the digits of a paid number, so these hold none of the amounts.
   const others = [
-    await server.member({ balance: 50_000, displayName: 'Koffi' }),
-    await server.member({ balance: 50_000, displayName: 'Mariam' }),
+    await server.member({ balance: 50_000, displayName: 'Koffi', phone: `+22505111111${seed}1` }),
+    await server.member({ balance: 50_000, displayName: 'Mariam', phone: `+22505111111${seed}2` }),
   ]
   await live(dice, awa, others)
   const booked = await server.db.rows(sql`

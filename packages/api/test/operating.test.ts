@@ -45,7 +45,8 @@ test('large JSON is compressed and never cached, and files are sent as stored', 
   const { key } = (await upload(member, Buffer.alloc(5_000, 'a'), '?as=file')).body
   const headersOf = async (path) =>
     (await member.get(path, { 'accept-encoding': 'br, gzip' })).headers
-  expect((await headersOf('/interests')).get('content-encoding')).toBe('br')
+  const { body: post } = await member.post('/posts', { kind: 'post', caption: 'a'.repeat(2_000) })
+  expect((await headersOf(`/posts/${post.id}`)).get('content-encoding')).toBe('br')
   expect((await headersOf(`/media/${key}`)).get('content-length')).toBe('5000')
   const small = await headersOf('/wallet')
   expect([small.get('content-encoding'), small.get('cache-control')]).toEqual([null, 'no-store'])

@@ -97,8 +97,8 @@ async function topUp(client: Client, amount: number) {
 }
 
 /** Signs up a member with a profile and a PIN, on any demo server. */
-export async function signUp(url: string, { balance = 0, ...profile } = {}) {
-  const client = await signIn(url)
+export async function signUp(url: string, { balance = 0, phone = randomPhone(), ...profile } = {}) {
+  const client = await signIn(url, phone)
   const { body: me } = await client.put('/me/profile', {
     handle: `m${client.phone.slice(4)}`,
     displayName: 'Test Member',
