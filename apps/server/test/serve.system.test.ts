@@ -155,13 +155,15 @@ describe('serve', () => {
     const member = await signIn(phone)
     const run = async (line: string) => (await runCommand(line.split(' '), env)).output
     expect(await run('pause')).toBe('Paused: all money.\n')
-    expect(await run('pause mtn-ci --withdrawals')).toBe('Paused: mtn-ci withdrawals.\n')
+    expect(await run('pause mtn-ci --withdrawals')).toBe(
+      'Paused: mtn-ci withdrawals.\nStill paused: all money.\n',
+    )
     expect(await run('pause mtn')).toContain('These are: mtn-ci top-ups, mtn-ci withdrawals')
     expect((await member.get('/pauses')).body).toMatchObject({
       isAllPaused: true,
       transfers: [{ kind: 'mtn', countries: ['CI'], direction: 'payout' }],
     })
-    expect(await run('resume')).toBe('Reopened: all money.\n')
+    expect(await run('resume')).toBe('Reopened: all money.\nStill paused: mtn-ci withdrawals.\n')
     expect(await run('resume mtn-ci')).toBe(
       'Was not paused: mtn-ci top-ups.\nReopened: mtn-ci withdrawals.\n',
     )

@@ -92,6 +92,7 @@ export function createWorld(base, seed: string) {
     clock: { now: () => new Date(world.now * 1000) },
     providers: [createOperator(world, 'mtn', true), createOperator(world, 'orange', false)],
     log: {
+      info() {},
       warn() {},
       error: ({ err }) => err.message === 'simulated crash' || world.faults.push(err),
     },
