@@ -1,6 +1,6 @@
 import { appVersionHeader, watchLimits } from '@snp/contract'
 import { alerts } from '@snp/db'
-import { describe, expect, test } from 'vitest'
+import { describe, expect, test, vi } from 'vitest'
 import { addSampleOperators } from '../src/demo'
 import { befriend, pin, startServer } from './support'
 import { drain } from './support/chat'
@@ -124,4 +124,15 @@ test('an app that is too old is told so, and other programs are not', async () =
   expect(await statusWith({ [appVersionHeader]: '1' })).toBe(426)
   expect(await statusWith({ [appVersionHeader]: '2' })).toBe(200)
   expect(await statusWith({})).toBe(200)
+})
+
+test('no event reaches a socket before its ready frame', async () => {
+  const member = await server.member()
+  const { live } = server.deps
+  // As in an extra process, which waits here for the main one.
+  vi.spyOn(live, 'setPresent').mockImplementationOnce(async (memberId) =>
+    live.publish([{ memberId, frame: { type: 'standing.changed' } }]),
+  )
+  const { frames } = await member.listen()
+  expect(frames).toEqual([{ type: 'ready' }])
 })

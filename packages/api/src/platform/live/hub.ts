@@ -12,6 +12,8 @@ const reconnectsPerSecond = 1_000
 export interface Joined {
   sessionId: string
   isConfirmed: boolean
+  /** `ready` is always the first frame. The catch-up that follows it covers earlier events. */
+  isReady: boolean
   /** The connection under the socket. */
   stream: Writable
   /** Ids of the members and posts whose next change the socket is to hear of. */
@@ -24,8 +26,9 @@ export function sendFrame(socket: WebSocket, frame: ServerFrame): void {
   else socket.send(JSON.stringify(frame))
 }
 
-function hand(socket: WebSocket, { isConfirmed, stream }: Joined, frame: ServerFrame): void {
-  if (!isConfirmed && frame.type !== 'standing.changed') return
+function hand(socket: WebSocket, joined: Joined, frame: ServerFrame): void {
+  const { isReady, isConfirmed, stream } = joined
+  if (!isReady || (!isConfirmed && frame.type !== 'standing.changed')) return
   // Frames written in the same tick, such as a payment's status and its alert, leave in one packet.
   gatherWrites(stream)
   sendFrame(socket, frame)

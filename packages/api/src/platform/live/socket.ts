@@ -80,7 +80,13 @@ export async function serveSocket(
     let turn = Promise.resolve()
     const waiting = { frames: 0, characters: 0 }
     const watched = new Set<string>()
-    const joined: Joined = { sessionId: '', isConfirmed: false, stream: request.socket, watched }
+    const joined: Joined = {
+      sessionId: '',
+      isConfirmed: false,
+      isReady: false,
+      stream: request.socket,
+      watched,
+    }
     dropWhenSilent(socket)
 
     async function signIn(frame: ClientFrame): Promise<void> {
@@ -98,6 +104,7 @@ export async function serveSocket(
         Object.assign(joined, { sessionId: caller.sessionId, isConfirmed: caller.isConfirmed }),
       )
       answer({ type: 'ready' })
+      joined.isReady = true
       // Read the session again, since it may have ended or been confirmed just before the socket
       // joined.
       const present = await findSession(token)
