@@ -20,7 +20,7 @@ test('a stall shows each payment, even through a dropped socket, and History fin
   await koffi.send(fatou, 9_000, { note: 'Loyer' })
   const now = new Date((await koffi.wallet()).asOf)
   const nextMonth = Date.UTC(now.getUTCFullYear(), now.getUTCMonth() + 1, 2, 9)
-  await koffi.post('/stand-in/clock', { advanceSeconds: Math.round((nextMonth - +now) / 1000) })
+  await koffi.post('/stand-in/clock', { advanceSeconds: (nextMonth - +now) / 1000 })
 
   const seller = await openApp(fatou, '../health', {
     permissions: ['clipboard-read', 'clipboard-write'],
