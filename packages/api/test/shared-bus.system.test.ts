@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto'
 import { connectPostgres, openChannel } from '@snp/db'
 import { sql } from 'drizzle-orm'
 import { pino } from 'pino'
-import { afterAll, expect, onTestFinished, test } from 'vitest'
+import { afterAll, expect, onTestFinished, test, vi } from 'vitest'
 import { openBulletin, sealBulletin } from '../src/platform/live/bulletin'
 import { openSharedBus } from '../src/platform/live/shared-bus'
 import { createVault } from '../src/platform/vault'
@@ -32,10 +32,38 @@ async function openPair() {
   return pair
 }
 
+/** Returns a way to let seconds pass for the nodes that are opened after this. */
+function controlBeats() {
+  const intervals = vi.spyOn(globalThis, 'setInterval')
+  onTestFinished(() => intervals.mockRestore())
+  return () => {
+    for (const [beat, ms] of intervals.mock.calls) if (ms === 1_000) beat()
+  }
+}
+
+/** Three nodes that have run long enough to know each other's members. */
+async function openSettled() {
+  const beat = controlBeats()
+  const { texts } = await openTap()
+  const nodes = [await openNode(), await openNode(), await openNode()]
+  await nodes[1].bus.setPresent('early', true)
+  for (let second = 0; second < 12; second++) {
+    const count = texts.length
+    beat()
+    await expect.poll(() => texts.length).toBeGreaterThanOrEqual(count + nodes.length)
+  }
+  const lastOfEach = () => {
+    const bulletins = texts.map((text) => openBulletin(vault, text))
+    return [...new Map(bulletins.map((each) => [each.nodeId, each.asked])).values()]
+  }
+  await expect.poll(lastOfEach).toEqual([[], [], []])
+  return nodes
+}
+
 /** A bare connection to the channel, as anyone with the database's password could open. */
 async function openTap() {
   const texts = []
-  const tap = await openChannel(url, 'snp_live', {
+  const tap = await openChannel(url, 'snp_live', 'tap', {
     onMessage: (text) => texts.push(text),
     onLost() {},
     onRegained() {},
@@ -53,6 +81,42 @@ test('events of any size cross once, in order and sealed; local ones do not wait
   await expect.poll(() => b.heard.length).toBe(events.length)
   expect([a.heard, b.heard, b.gaps]).toEqual([events, events, 0])
   expect(texts.filter((text) => !/^a\.[\w-]+$/.test(text))).toEqual([])
+})
+
+const eventFor = (memberId) => ({ memberId, changedId: 'post' })
+
+test('an event goes only to the nodes where its member is connected', async () => {
+  const [a, b, c] = await openSettled()
+  for (const processId of [1, 2]) await c.bus.setPresent('twice', true, processId)
+  await c.bus.setPresent('twice', false, 1)
+  await c.bus.setPresent('gone', true)
+  await c.bus.setPresent('gone', false)
+  for (const { bus } of [b, c]) await bus.setPresent('both', true)
+
+  a.bus.publish(['early', 'twice', 'gone', 'offline', 'both', null].map(eventFor))
+  await expect.poll(() => b.heard).toEqual(['early', 'both', null].map(eventFor))
+  await expect.poll(() => c.heard).toEqual(['twice', 'both', null].map(eventFor))
+})
+
+test('a member who has only just connected misses no event from another node', async () => {
+  const [a, b] = await openSettled()
+  const ids = Array.from({ length: 200 }, (_, n) => `member ${n}`)
+  for (const id of ids) {
+    await b.bus.setPresent(id, true)
+    a.bus.publish([eventFor(id)])
+  }
+  await expect.poll(() => b.heard).toEqual(ids.map(eventFor))
+})
+
+test('a member who connects while another node is not listening still gets its events', async () => {
+  const [a, b] = await openSettled()
+  await db.rows(sql`select pg_terminate_backend(pid, 5000) from (select pid from pg_stat_activity
+    where datname = current_database() and application_name = 'snp_live'
+    order by backend_start desc offset 2 limit 1) first_node`)
+  await b.bus.setPresent('late', true)
+  await expect.poll(() => a.gaps).toBe(1)
+  a.bus.publish([eventFor('late')])
+  await expect.poll(() => b.heard).toEqual([eventFor('late')])
 })
 
 test('a node alone sends no events, and says so to whoever has begun to listen', async () => {
@@ -73,10 +137,12 @@ test('a dropped listener comes back, catches up and hears again', async () => {
 })
 
 test('a node that skipped events, or dies without a word, makes the others catch up', async () => {
+  const beat = controlBeats()
   const [node, tap] = await Promise.all([openNode(), openTap()])
   await tap.send(
     sealBulletin(vault, { nodeId: 'other', events: [], hasSkipped: true, isLeaving: false }),
   )
   await expect.poll(() => [node.gaps, node.bus.countPeers()]).toEqual([1, 1])
-  await expect.poll(() => [node.gaps, node.bus.countPeers()], { timeout: 60_000 }).toEqual([2, 0])
+  for (let second = 0; second < 11; second++) beat()
+  expect([node.gaps, node.bus.countPeers()]).toEqual([2, 0])
 })

@@ -2,13 +2,13 @@ import { setTimeout } from 'node:timers/promises'
 import pg from 'pg'
 
 export interface Channel {
-  /** Rejects when the message may not have gone out. The text is ASCII, of any length. */
-  send(text: string): Promise<void>
+  /** To all, or to one address. Rejects when it may not have gone out. The text is ASCII, of any length. */
+  send(text: string, to?: string): Promise<void>
   close(): Promise<void>
 }
 
 export interface ChannelEvents {
-  /** What any connection sent, this one included, whole and in order. */
+  /** What any connection sent to all or to this address, this one included, whole and in order. */
   onMessage(text: string): void
   onLost(error: unknown): void
   /** Whatever was sent since `onLost` has been missed. */
@@ -33,10 +33,12 @@ function cutIntoPieces(text: string): string[] {
 export async function openChannel(
   url: string,
   name: string,
+  address: string,
   { onMessage, onLost, onRegained }: ChannelEvents,
 ): Promise<Channel> {
   let current: pg.Client | null = null
   let isClosed = false
+  const nameOf = (to?: string): string => (to ? `${name} ${to}` : name)
 
   async function connect(): Promise<pg.Client> {
     const client = new pg.Client({
@@ -55,7 +57,9 @@ export async function openChannel(
     })
     try {
       await client.connect()
-      await client.query(`listen ${client.escapeIdentifier(name)}`)
+      for (const each of [name, nameOf(address)]) {
+        await client.query(`listen ${client.escapeIdentifier(each)}`)
+      }
       return client
     } catch (error) {
       void client.end()
@@ -78,11 +82,11 @@ export async function openChannel(
 
   current = await connect()
   return {
-    async send(text) {
+    async send(text, to) {
       const client = current
       if (!client) throw new Error('The channel is down')
       await client
-        .query('select pg_notify($1, unnest($2::text[]))', [name, cutIntoPieces(text)])
+        .query('select pg_notify($1, unnest($2::text[]))', [nameOf(to), cutIntoPieces(text)])
         .catch((error: unknown) => {
           void replace(client, error)
           throw error

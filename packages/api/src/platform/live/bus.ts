@@ -12,14 +12,19 @@ export type LiveEvent =
 export interface LiveBus {
   publish(events: LiveEvent[]): void
   subscribe(listener: (events: LiveEvent[]) => void): void
-  /** Says whether this process has a socket of the member. Once it resolves, her events arrive. */
-  setPresent(memberId: string, isPresent: boolean): Promise<void>
+  /** Says whether a process of this node has a socket of the member. Once it resolves, her events arrive. */
+  setPresent(memberId: string, isPresent: boolean, processId?: number): Promise<void>
   /** Called when events for this node's sockets may have been lost. */
   onGap(listener: () => void): void
 }
 
 export interface LocalBus extends LiveBus {
   announceGap(): void
+}
+
+/** The events that sockets of these members may need. */
+export function eventsFor(members: Set<string>, events: LiveEvent[]): LiveEvent[] {
+  return events.filter(({ memberId }) => (memberId ? members.has(memberId) : members.size > 0))
 }
 
 export function createLocalBus(): LocalBus {

@@ -11,7 +11,7 @@ export interface MainCalls {
   endTurn(id: number): void
   publish(events: LiveEvent[]): void
   /** Whether the caller has a socket of this member. */
-  setPresent(memberId: string, isPresent: boolean): void
+  setPresent(memberId: string, isPresent: boolean): Promise<void>
   /** The caller wants a share of the public port. */
   ready(): void
   /** Its answer shows that every earlier call has arrived. */

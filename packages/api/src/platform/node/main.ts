@@ -1,5 +1,5 @@
 import type { ChildProcess } from 'node:child_process'
-import type { LiveBus, LiveEvent } from '../live/bus'
+import { eventsFor, type LiveBus, type LiveEvent } from '../live/bus'
 import { onNode } from '../node-limits'
 import { type ExtraCalls, link, type MainCalls } from './link'
 
@@ -30,7 +30,10 @@ export function serveExtra(
       turns.get(id)?.()
       turns.delete(id)
     },
-    setPresent: (memberId, isPresent) => void present[isPresent ? 'add' : 'delete'](memberId),
+    setPresent(memberId, isPresent) {
+      present[isPresent ? 'add' : 'delete'](memberId)
+      return live.setPresent(memberId, isPresent, child.pid)
+    },
     publish(events) {
       ownEvents = events
       live.publish(events)
@@ -41,8 +44,8 @@ export function serveExtra(
   live.subscribe((events) => {
     // Do not send a process its own events: it has already delivered them to its sockets.
     if (events === ownEvents) return
-    const wanted = events.filter(({ memberId }) => memberId === null || present.has(memberId))
-    if (wanted.length > 0 && present.size > 0) void extra.publish(wanted)
+    const wanted = eventsFor(present, events)
+    if (wanted.length > 0) void extra.publish(wanted)
   })
   return { readMetrics: () => extra.readMetrics() }
 }
