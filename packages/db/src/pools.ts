@@ -4,14 +4,14 @@
  */
 export const poolRules = {
   /** Token look-ups, which every request needs. */
-  sessions: { shares: 1, waitSeconds: 5 },
+  sessions: { shares: 1, waitSeconds: 5, keepsPlans: false },
   /** Whatever changes a balance. */
-  payments: { shares: 3, waitSeconds: 5 },
+  payments: { shares: 3, waitSeconds: 5, keepsPlans: false },
   /** People, posts and stories. */
-  social: { shares: 2, waitSeconds: 5 },
+  social: { shares: 2, waitSeconds: 5, keepsPlans: true },
   /** Work that nobody is watching. */
-  background: { shares: 1, waitSeconds: 60 },
-  general: { shares: 2, waitSeconds: 5 },
+  background: { shares: 1, waitSeconds: 60, keepsPlans: false },
+  general: { shares: 2, waitSeconds: 5, keepsPlans: false },
 }
 
 export type PoolName = keyof typeof poolRules

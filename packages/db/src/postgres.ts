@@ -20,6 +20,8 @@ const connectionTimeoutMillis = 5_000
 const migrationLockId = 7_301
 /** A node that dies without a word would otherwise keep its wallets locked for hours. */
 const maxIdleInTransactionMs = 30_000
+/** A new connection must plan each statement again, which takes longer than a whole payment. */
+const maxIdleMs = 180_000
 
 /**
  * Writes a PostgreSQL array through JSON, which is much faster than the driver. The two formats
@@ -38,8 +40,8 @@ export interface Postgres extends Database {
   onConnect(prepare: OnConnect): void
 }
 
-function toQuery(statement: Statement, values: unknown[]): pg.QueryConfig {
-  return { ...statement, values: values.map(toParameter) }
+function toQuery({ name, text }: Statement, values: unknown[]): pg.QueryConfig {
+  return { name, text, values: values.map(toParameter) }
 }
 
 function runOn(client: pg.Pool | pg.PoolClient): Db['run'] {
@@ -62,6 +64,7 @@ function openPool(
 ): Pool & Pick<pg.Pool, 'end'> {
   const pool = new pg.Pool({
     ...config,
+    idleTimeoutMillis: maxIdleMs,
     idle_in_transaction_session_timeout: maxIdleInTransactionMs,
     // Lets a caller send several statements before the first answer; they still run in order.
     pipeline: true,
@@ -124,7 +127,7 @@ export function connectPostgres(
       {
         connectionString: url,
         application_name: `snp_${name}`,
-        keepsPlans: name === 'social',
+        keepsPlans: poolRules[name].keepsPlans,
         max: Math.floor((connections * poolRules[name].shares) / minConnections),
         connectionTimeoutMillis: poolRules[name].waitSeconds * 1000,
         query_timeout: queryTimeoutMs,

@@ -1,4 +1,4 @@
-import { createHash, randomBytes } from 'node:crypto'
+import { hash, randomBytes } from 'node:crypto'
 import type { SessionEnding } from '@snp/contract'
 import { arrayAt, type Db, endedSessions, type SessionRow, type Statement, sessions } from '@snp/db'
 import DataLoader from 'dataloader'
@@ -39,7 +39,7 @@ export function createToken(): string {
 
 /** A token is 256 bits that nobody can guess, so a fast hash with no key is enough. */
 export function hashToken(token: string): string {
-  return createHash('sha256').update(token).digest('base64url')
+  return hash('sha256', token, 'base64url')
 }
 
 /** Records that the session was used. No request waits for it, and it skips a row that is locked. */
@@ -65,7 +65,7 @@ export function createSessionFinder(deps: Deps): FindCaller {
       const unnoted = rows.filter((row) => row.isUseUnnoted).map((row) => row.sessionId)
       if (unnoted.length > 0) noteUse(deps, unnoted)
       const byHash = new Map(rows.map((row) => [row.tokenHash, row]))
-      return hashes.map((hash) => byHash.get(hash) ?? null)
+      return hashes.map((each) => byHash.get(each) ?? null)
     },
     { cache: false, batchScheduleFn: setImmediate },
   )

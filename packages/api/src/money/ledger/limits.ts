@@ -2,7 +2,7 @@ import { checkAmount, checkOutgoing } from '@snp/contract'
 import { refuse } from '../../platform/refusal'
 import { type Books, walletOf } from './books'
 import { type PinTry, requirePin } from './pin'
-import { toWallet } from './views'
+import { roomIn, toWallet } from './views'
 
 /** Read under the wallet's lock, so it also catches a suspension or deletion of a moment ago. */
 export function requireOpenAccount(books: Books, userId: string): void {
@@ -34,5 +34,5 @@ export function requireOutgoing(books: Books, order: PinTry & { amount: number }
 }
 
 export function hasRoomFor(books: Books, userId: string, amount: number): boolean {
-  return amount <= toWallet(walletOf(books, userId), books.now).room
+  return amount <= roomIn(walletOf(books, userId))
 }

@@ -4,6 +4,10 @@ import { type PersonRow, toPerson } from '../../members/person'
 import type { Vault } from '../../platform/vault'
 import { paidNumberOf } from './paid-number'
 
+export function roomIn({ balance, reserved }: WalletRow): number {
+  return Math.max(0, moneyLimits.maxBalance - balance - reserved)
+}
+
 export function toWallet(row: WalletRow, now: Date): Wallet {
   const today = dayOf(now)
   const spentToday = row.spentByDay[today] ?? 0
@@ -15,7 +19,7 @@ export function toWallet(row: WalletRow, now: Date): Wallet {
     owed: row.owed,
     spentToday,
     remainingToday: Math.max(0, moneyLimits.maxDailyOutgoing - outgoingToday),
-    room: Math.max(0, moneyLimits.maxBalance - row.balance - row.reserved),
+    room: roomIn(row),
     pinLockedUntil: ifAhead(row.pinLockedUntil),
     outgoingHeldUntil: ifAhead(row.outgoingHeldUntil),
     version: row.version,

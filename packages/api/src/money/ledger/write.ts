@@ -98,7 +98,7 @@ export async function writeBooks<Result, Facts = undefined>(
   readFacts?: (tx: Db) => Promise<Facts>,
 ): Promise<Result> {
   const outcome = await inCommit(onPool(deps, 'payments'), async (commit) => {
-    const { tx, vault, lastWrites } = commit
+    const { tx, vault, events, lastWrites } = commit
     const [locked, owners, , facts] = await Promise.all([
       tx.run<WalletRow>(lockWallets, [memberIds]),
       tx.run<Owner & Pick<Books, 'isPaused'>>(readOwners, [memberIds]),
@@ -106,7 +106,9 @@ export async function writeBooks<Result, Facts = undefined>(
       readFacts?.(tx),
     ])
     const books: Books = {
-      ...commit,
+      tx,
+      events,
+      lastWrites,
       // Read under the locks, so that a wallet's entries are in the order of their times.
       now: deps.clock.now(),
       vault: rememberSealed(vault),

@@ -15,11 +15,11 @@ export function registerSends({ deps, route }: Api, readOffers: ReadOffers): voi
   const send = createSender(deps, readOffers)
 
   route(sendRoutes.send, async ({ caller, key, body }) => {
-    const { phone, recipientId, postId } = body
-    const order = { ...body, ...pinTryOf(caller, body.pin), key, note: body.note || null }
+    const { phone, recipientId, postId, amount, note, pin } = body
+    const order = { key, amount, postId, note: note || null, ...pinTryOf(caller, pin) }
     if (phone && postId) throw refuse('invalid_request', { field: 'postId' })
-    if (phone) return holdForNumber(deps, { ...order, phone })
-    return send({ ...order, recipientId: found(recipientId) })
+    if (phone) return holdForNumber(deps, { phone, ...order })
+    return send({ recipientId: found(recipientId), ...order })
   })
 
   route(sendRoutes.lookUpNumber, async ({ caller, body: { phone } }) => {

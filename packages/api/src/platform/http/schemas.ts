@@ -1,3 +1,4 @@
+import { transactionSchema } from '@snp/contract'
 import type { FastifyInstance } from 'fastify'
 import { validatorCompiler } from 'fastify-type-provider-zod'
 import { z } from 'zod'
@@ -21,6 +22,8 @@ export function checkSchemas(app: FastifyInstance): void {
     return (data) => validatorCompiler({ ...part, schema: compiled() })(data)
   })
   app.setSerializerCompiler<z.ZodType>(({ schema }) => {
+    // A transaction is built field by field, and its frames go out unchecked too.
+    if (schema === transactionSchema) return (data) => JSON.stringify(data)
     const compiled = compileLater(schema)
     return (data) => JSON.stringify(compiled().parse(data))
   })
