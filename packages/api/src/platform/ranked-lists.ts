@@ -1,6 +1,7 @@
 import { idSchema, type Page, type PageQuery } from '@snp/contract'
 import { type Db, suggestionLists } from '@snp/db'
-import { and, eq, lt, type SQL, sql, type Table } from 'drizzle-orm'
+import { and, type Column, eq, lt, sql } from 'drizzle-orm'
+import { toSnakeCase } from 'drizzle-orm/casing'
 import { v7 as uuid } from 'uuid'
 import { z } from 'zod'
 import { day, secondsAfter } from './clock'
@@ -10,7 +11,7 @@ import { refuse } from './refusal'
 import { onReplica } from './replica'
 
 /** Ranked at a time; the list grows by this many pages as the member scrolls. */
-const pagesPerBatch = 4
+const pagesPerBatch = 2
 export const maxListLength = 10_000
 const listsPerMember = 50
 const listLifeSeconds = day
@@ -27,10 +28,19 @@ export interface Ranking<Item> {
   read(ids: string[]): Promise<{ items: Item[]; used?: number }>
 }
 
-/** Makes room for one more of a member's stored orders. */
-export function dropOldestLists(table: Table, userId: string, max: number): SQL {
-  return sql`delete from ${table} where id = any(array(select id from ${table} where user_id = ${userId}
-    order by created_at desc offset ${max - 1} for update skip locked))`
+/** Stores a new order in the table of `column`, and drops the member's oldest past `max`. */
+export async function storeOrder(
+  db: Db,
+  column: Column,
+  max: number,
+  { id, userId, ids, createdAt }: typeof suggestionLists.$inferSelect,
+): Promise<void> {
+  const { table, name } = column
+  await db.rows(sql`
+    with dropped as (delete from ${table} where id = any(array(select id from ${table}
+      where user_id = ${userId} order by created_at desc offset ${max - 1} for update skip locked)))
+    insert into ${table} (id, user_id, created_at, ${sql.identifier(toSnakeCase(name))})
+    values (${id}, ${userId}, ${createdAt.toISOString()}, ${sql.param(ids)})`)
 }
 
 async function readList(db: Db, userId: string, id: string): Promise<string[]> {
@@ -44,14 +54,11 @@ async function readList(db: Db, userId: string, id: string): Promise<string[]> {
 
 async function saveList(
   db: Db,
-  list: typeof suggestionLists.$inferInsert,
+  list: typeof suggestionLists.$inferSelect,
   isNew: boolean,
 ): Promise<void> {
-  if (isNew) await db.rows(dropOldestLists(suggestionLists, list.userId, listsPerMember))
-  await db
-    .insert(suggestionLists)
-    .values(list)
-    .onConflictDoUpdate({ target: suggestionLists.id, set: { ids: list.ids } })
+  if (isNew) return storeOrder(db, suggestionLists.ids, listsPerMember, list)
+  await db.update(suggestionLists).set({ ids: list.ids }).where(eq(suggestionLists.id, list.id))
 }
 
 /** A page of a ranking that keeps changing. Its order is stored, so paging never repeats on any node. */

@@ -60,9 +60,9 @@ export async function selectPosts(
     ({ post: { clientId, mentioned, canvas, ...post }, author, sharedMask, ...asSeen }) => {
       const { mentions, rename } = showMentions(mentioned)
       return {
+        author: toPerson(author),
         ...post,
         ...asSeen,
-        author: toPerson(author),
         sharedInterests: fromInterestMask(sharedMask),
         caption: rename(post.caption),
         mentions,

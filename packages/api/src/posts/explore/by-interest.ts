@@ -1,5 +1,5 @@
 import { type Interest, interestIds, interestTags, toInterestMask } from '@snp/contract'
-import { type Db, interestPosts, posts } from '@snp/db'
+import { constant, type Db, interestPosts, posts, unseen } from '@snp/db'
 import { type SQL, sql } from 'drizzle-orm'
 import { day, secondsAfter } from '../../platform/clock'
 import { isSuggestible, popularity } from '../feed/ranking'
@@ -41,9 +41,9 @@ export function postsAbout(interests: Interest[], now: Date): SQL {
       select post_id as id, ${tagWeight}::int as weight from (${newestOfEach(terms, perTag)}) tagged
       union all select id, 1 from (
         select id, author_id from posts where kind = 'post' and status = 'visible' and audience = 'everyone'
-        order by created_at desc limit ${pool.newest}) posts where ${hasAuthorWith(interests)}
+        order by created_at desc limit ${constant(pool.newest)}) posts where ${hasAuthorWith(interests)}
       union all (select post_id, 1 from interest_posts
-        where interest = any(${sql.param(interests)}::text[]) order by post_id desc limit ${pool.liked}))
+        where interest = any(${unseen(interests, 'text[]')}) order by post_id desc limit ${constant(pool.liked)}))
     select recent.id, author_id, weight * (like_count + 1) / (${hours} + 2) as score
     from (select id, max(weight) as weight from candidates group by id) candidate,
       lateral (select * from posts where id = candidate.id and created_at >= ${since} offset 0) recent`

@@ -1,15 +1,13 @@
+import { unseen } from '@snp/db'
 import { type SQL, sql } from 'drizzle-orm'
 
 /** How many of the newest posts with the rarest term are searched, whatever the network's size. */
 const scannedPosts = 1_000
 
-/**
- * The limit is a subquery to hide it from the planner, which might otherwise sort all of a term's
- * posts.
- */
+/** A planner that saw the limit might sort all of a term's posts. */
 function newestWith(term: SQL, count: number, skipped = 0): SQL {
   return sql`select * from post_terms where term = ${term} order by created_at desc, post_id desc
-    offset ${skipped} limit (select ${count}::int)`
+    offset ${skipped} limit ${unseen(count, 'int')}`
 }
 
 /** The posts that have all these terms, as `(id, author_id, score)`. The newest scores highest. */
@@ -31,6 +29,6 @@ export function postsWithTerms(terms: string[]): SQL {
 
 /** The ids of each term's newest posts. */
 export function newestOfEach(terms: string[], count: number): SQL {
-  return sql`select post_id from unnest(${sql.param(terms)}::text[]) as wanted,
+  return sql`select post_id from unnest(${unseen(terms, 'text[]')}) as wanted,
     lateral (${newestWith(sql`wanted`, count)}) hit`
 }

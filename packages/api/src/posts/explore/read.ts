@@ -6,7 +6,7 @@ import {
   type Post,
   toTag,
 } from '@snp/contract'
-import type { Db } from '@snp/db'
+import { type Db, unseen } from '@snp/db'
 import { and, not, type SQL, sql } from 'drizzle-orm'
 import { interestMaskOf } from '../../members/lookups'
 import { hasMuted } from '../../members/visibility'
@@ -38,10 +38,10 @@ async function rank(
       select id from (${candidates}) candidate
       order by (row_number() over (partition by author_id order by score desc, id desc) - 1) / ${maxPerAuthor},
         score desc, id desc offset 0) ranked
-    where id not in (select unnest(${sql.param(listedIds)}::uuid[]))
+    where id not in (select unnest(${unseen(listedIds, 'uuid[]')}))
       and exists (select from posts join users on users.id = posts.author_id
         where posts.id = ranked.id and ${isWanted} offset 0)
-    limit ${count}`)
+    limit ${unseen(count, 'int')}`)
   return rows.map(({ id }) => id)
 }
 

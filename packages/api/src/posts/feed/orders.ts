@@ -4,7 +4,7 @@ import { v7 as uuid } from 'uuid'
 import type { Viewer } from '../../platform/callers'
 import { hour, secondsAfter } from '../../platform/clock'
 import type { Deps } from '../../platform/deps'
-import { dropOldestLists, maxListLength } from '../../platform/ranked-lists'
+import { maxListLength, storeOrder } from '../../platform/ranked-lists'
 import { refuse } from '../../platform/refusal'
 import { onReplica } from '../../platform/replica'
 import { rankFeed } from './ranking'
@@ -27,10 +27,9 @@ export async function startOrder(deps: Deps, viewer: Viewer): Promise<Order> {
   }
 }
 
-export async function saveOrder(deps: Deps, viewer: Viewer, order: Order): Promise<void> {
-  await deps.db.rows(sql`with dropped as (${dropOldestLists(feedOrders, viewer.id, keptPerMember)})
-    insert into ${feedOrders} (id, user_id, created_at, post_ids)
-    values (${order.id}, ${viewer.id}, ${viewer.now.toISOString()}, ${sql.param(order.postIds)})`)
+export function saveOrder({ db }: Deps, viewer: Viewer, { id, postIds }: Order): Promise<void> {
+  const order = { id, userId: viewer.id, ids: postIds, createdAt: viewer.now }
+  return storeOrder(db, feedOrders.postIds, keptPerMember, order)
 }
 
 /** The order, ranked past position `end` unless the feed ends first. What is listed never moves. */

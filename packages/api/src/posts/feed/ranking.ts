@@ -1,4 +1,4 @@
-import { type Db, popularPosts, posts, recentPosts, users } from '@snp/db'
+import { constant, type Db, popularPosts, posts, recentPosts, unseen, users } from '@snp/db'
 import { lt, type SQL, sql } from 'drizzle-orm'
 import { interestMaskOf } from '../../members/lookups'
 import { hasMuted, isFollowing, isVisibleTo } from '../../members/visibility'
@@ -12,8 +12,8 @@ const maxInterestPoints = 6
 /** So that rounding never drops a post that ties. */
 const margin = 0.001
 
-function windowStart(now: Date): string {
-  return secondsAfter(now, -windowSeconds).toISOString()
+function windowStart(now: Date): SQL {
+  return unseen(secondsAfter(now, -windowSeconds).toISOString(), 'timestamptz')
 }
 
 function isRecent(now: Date): SQL {
@@ -39,8 +39,8 @@ function interestPoints(viewerId: string): SQL {
 }
 
 /**
- * Looking up an author is the costly part, and shared interests add at most `maxInterestPoints`. So
- * a post that trails the best `count` by more than that is skipped without a look-up.
+ * Looking up an author is the costly part, so it is done once for all her posts. Shared interests add
+ * at most `maxInterestPoints`, so a post that trails the best `count` by more needs no look-up.
  */
 function followedPosts({ id, now }: Viewer, count: number, isLeft: SQL): SQL {
   const isFriend = sql`author_id in (select followee_id from follows where follower_id = ${id} and is_mutual)`
@@ -49,7 +49,7 @@ function followedPosts({ id, now }: Viewer, count: number, isLeft: SQL): SQL {
       and not ${hasMuted(id, users.id, 'post')} offset 0) author`
   const bar = sql`select recent.score
     from (select * from recent order by score desc offset 0) recent, ${author}
-    order by recent.score desc offset ${count - 1} limit 1`
+    order by recent.score desc offset ${constant(count - 1)} limit 1`
   return sql`with recent as materialized (
       select * from (
         select post_id as id, author_id, created_at, 3 * (${isFriend})::int + 1 as ties,
@@ -59,14 +59,18 @@ function followedPosts({ id, now }: Viewer, count: number, isLeft: SQL): SQL {
           and not is_story and created_at >= ${windowStart(now)} and (not is_for_friends or ${isFriend})
         offset 0) found, lateral (select ties + popularity as score) scored
       where ${isLeft})
-    select recent.id, recent.created_at, recent.ties + author.points + recent.popularity as score
-    from recent, ${author} where recent.score + ${maxInterestPoints + margin}::float8 >= coalesce((${bar}), 0)`
+    select post.id, post.created_at, recent.ties + author.points + post.popularity as score
+    from (select author_id, ties, array_agg(id) as ids, array_agg(created_at) as times,
+            array_agg(popularity) as popularities
+          from recent where score + ${maxInterestPoints + margin}::float8 >= coalesce((${bar}), 0)
+          group by author_id, ties) recent,
+      ${author}, unnest(ids, times, popularities) as post(id, created_at, popularity)`
 }
 
 /** A post can be here twice: as it is now, and as it was at the last refresh. */
 function candidatePool(now: Date): SQL {
   return sql`(select ${posts.id}, ${popularity(now)} as popularity from ${posts}
-      where ${isSuggestible(now)} order by ${posts.createdAt} desc limit ${poolSize})
+      where ${isSuggestible(now)} order by ${posts.createdAt} desc limit ${constant(poolSize)})
     union all select ${popularPosts.postId}, ${popularity(now, popularPosts)} from ${popularPosts}`
 }
 
@@ -84,7 +88,7 @@ function suggestedPosts({ id, now }: Viewer, listed: SQL): SQL {
       and ${isVisibleTo(id)} and not ${isFollowing(id, users.id)} offset 0) eligible`
   const bar = sql`select pool.popularity
     from (select * from pool order by popularity desc offset 0) pool, ${eligible}
-    order by pool.popularity desc offset ${2 * maxSuggested - 1} limit 1`
+    order by pool.popularity desc offset ${constant(2 * maxSuggested - 1)} limit 1`
   return sql`with pool as materialized (${candidatePool(now)})
     select eligible.*
     from (select distinct id from pool where popularity + ${maxInterestPoints} >= coalesce((${bar}), 0)) pool,
@@ -105,13 +109,13 @@ export async function rankFeed(
   count: number,
   listedIds?: string[],
 ): Promise<string[]> {
-  const listed = sql`select unnest(${sql.param(listedIds ?? [])}::uuid[])`
+  const listed = sql`select unnest(${unseen(listedIds ?? [], 'uuid[]')})`
   const isLeft = listedIds
     ? sql`created_at <= ${viewer.now.toISOString()} and id not in (${listed})`
     : sql`true`
   const rows = await db.rows<{ id: string }>(sql`
     select id from ((${followedPosts(viewer, count, isLeft)}) union all (${suggestedPosts(viewer, listed)})) scored
-    where ${isLeft} order by score desc, created_at desc, id desc limit ${count}`)
+    where ${isLeft} order by score desc, created_at desc, id desc limit ${constant(count)}`)
   return rows.map(({ id }) => id)
 }
 
