@@ -62,6 +62,8 @@ function findHits(
   /** One tier's next rows among `terms`. A member stands at the first of their terms to match. */
   function readTier(tier: number, terms: SQL, outranks: SQL, isWanted = sql`true`): SQL {
     const isResumed = tier === afterTier
+    // These tiers have no term. Sorting by it would make PostgreSQL test every candidate first.
+    const hasTerm = tier !== tiers.byWords && tier !== tiers.followedByWords
     return sql`select ${tier}::int as tier, hit.term, hit.user_id from ${terms} hit
       where ${tier >= afterTier}
         ${isResumed ? sql`and (hit.term, hit.user_id) > (${afterTerm}, ${afterId})` : sql``}
@@ -69,7 +71,7 @@ function findHits(
         and exists (select from users where users.id = hit.user_id and ${isVisibleTo(viewerId)}
           and users.interest_mask & ${interestMask} <> 0 and ${isWanted}
           and (users.handle = ${text}) = ${tier === tiers.handle} offset 0)
-      order by hit.term, hit.user_id limit ${limit + 1}`
+      order by ${hasTerm ? sql`hit.term,` : sql``} hit.user_id limit ${limit + 1}`
   }
 
   /** Those of `ids` whose name has the words, though none of their terms starts with the text. */
@@ -91,7 +93,7 @@ function findHits(
   const nearly = sql`(select terms.* from unnest(${corrections}) as correction, lateral (
     select * from search_terms where ${startsWith(sql`term`, sql`correction`)}
       and not term ^@ ${text} order by term, user_id limit ${matchesPerCorrection}) terms
-    where (select count(*) from direct) <= ${limit} order by term, user_id offset 0)`
+    where (select count(*) from exact) <= ${limit} order by term, user_id offset 0)`
 
   return db.rows<Hit>(sql`
     with corrections as materialized (select ${sql.param(correctionsOf(text))}::text[] as texts),
@@ -102,8 +104,9 @@ function findHits(
       union all (${readTier(tiers.followed, followed, isEarlierMatch)})
       ${orByWords(tiers.followedByWords, sql`close`)}
       union all (${readTier(tiers.match, others, isEarlierMatch)})),
+    exact as (select * from direct ${orByWords(tiers.byWords, worded)}),
     page as (
-      select * from direct ${orByWords(tiers.byWords, worded)} union all (${readTier(
+      select * from exact union all (${readTier(
         tiers.typo,
         nearly,
         sql`own.term ^@ ${text} or (own.term < hit.term and own.term ^@ any(${corrections}))`,
