@@ -119,6 +119,11 @@ export const moneyAlerts = {
     en: 'Your withdrawal of {amount} XOF was paid after all. Its refund comes out of your balance, and you owe any rest',
     fr: 'Votre retrait de {amount} F CFA a finalement été versé. Son remboursement est repris sur votre solde, et tout reste est dû',
   },
+  'payout.processing': {
+    ...receipt,
+    en: 'The {amount} XOF you sent to a mobile money account is on its way',
+    fr: 'Les {amount} F CFA envoyés sur un compte mobile money sont en route',
+  },
   'payout.completed': {
     ...receipt,
     en: 'The {amount} XOF you sent to a mobile money account has arrived',
@@ -128,6 +133,11 @@ export const moneyAlerts = {
     ...receipt,
     en: 'Your payment to a mobile money account failed. {amount} XOF is back in your wallet',
     fr: 'Votre envoi sur un compte mobile money a échoué. {amount} F CFA sont de retour dans votre portefeuille',
+  },
+  'payout.paidTwice': {
+    ...receipt,
+    en: 'Your payment of {amount} XOF arrived after all. Its refund comes out of your balance, and you owe any rest',
+    fr: 'Votre envoi de {amount} F CFA a finalement été versé. Son remboursement est repris sur votre solde, et tout reste est dû',
   },
   'recovery.completed': {
     ...receipt,

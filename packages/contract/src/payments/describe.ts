@@ -38,7 +38,7 @@ export interface PaymentDescription {
 
 /** The mood of the outcome that an alert is named after. */
 export function moodOfAlert(event: string): Mood {
-  return lookUp(stories, event)?.mood ?? 'plain'
+  return lookUp(stories, event.replace('payout.', 'withdrawal.'))?.mood ?? 'plain'
 }
 
 /** For a type or a status that a newer server has added. */

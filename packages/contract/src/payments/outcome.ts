@@ -54,7 +54,7 @@ export function outcomeOf(facts: PaymentFacts): Outcome {
 export type PaymentEvent =
   | Exclude<Outcome, `${Half}.${'returned' | 'partlyReturned'}` | 'unknown'>
   | 'send.accepted'
-  | `payout.${'completed' | 'reversed'}`
+  | `payout.${'processing' | 'completed' | 'reversed' | 'paidTwice'}`
   | 'debt.reopened'
   | 'debt.cleared'
 
@@ -72,11 +72,10 @@ export function alertOf(
   if (type === 'send' && before?.status === 'pending' && status === 'completed') {
     return { event: 'send.accepted', amount }
   }
-  if (isToNumber && before?.status === 'processing' && status !== 'processing') {
-    return { event: status === 'completed' ? 'payout.completed' : 'payout.reversed', amount }
-  }
   if (before?.status !== status || (debt && !before.debt)) {
-    return { event: outcomeOf(after) as PaymentEvent, amount }
+    const outcome = outcomeOf(after)
+    const event = isToNumber ? outcome.replace('withdrawal.', 'payout.') : outcome
+    return { event: event as PaymentEvent, amount }
   }
   if (!before.debt) return null
   if (!debt || debt.writtenOff > before.debt.writtenOff) return { event: 'debt.cleared', amount }
