@@ -19,6 +19,10 @@ export const commonStrings = defineStrings('common', {
     en: 'Our service is down. Your network is fine.',
     fr: 'Notre service est en panne. Votre réseau fonctionne.',
   },
+  unanswered: {
+    en: 'No answer came, so it may or may not be done.',
+    fr: 'Aucune réponse : c’est peut-être fait, ou non.',
+  },
   offlineHelp: {
     en: 'This will load when the network is back.',
     fr: 'Le contenu s’affichera au retour du réseau.',

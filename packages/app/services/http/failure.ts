@@ -35,6 +35,18 @@ export function isOutage(error: unknown): boolean {
   return isUnreachable(error) && isAxiosError(error) && (error.response?.status ?? 0) >= 500
 }
 
+const unsent = new WeakSet<object>()
+
+/** For a call that was made with no network, and so cannot have reached the server. */
+export function noteUnsent(error: unknown): void {
+  if (isAxiosError(error)) unsent.add(error)
+}
+
+function isUnansweredChange(error: unknown): boolean {
+  if (!isAxiosError(error) || !isUnreachable(error) || unsent.has(error)) return false
+  return (error.config?.method ?? 'get') !== 'get'
+}
+
 const localFailureName = 'LocalFailure'
 
 /** A failure on the phone itself, with a sentence that `messageOf` shows as it is. */
@@ -42,8 +54,13 @@ export function localFailure(message: string): Error {
   return Object.assign(new Error(message), { name: localFailureName })
 }
 
-/** What to tell the member about a failed call. */
+/** What to tell the member about a failed call. A change that got no answer may have been made. */
 export function messageOf(error: unknown): string {
+  return isUnansweredChange(error) ? translate(commonStrings, 'unanswered') : causeOf(error)
+}
+
+/** In place of `messageOf` for a look-up, which is posted but changes nothing. */
+export function causeOf(error: unknown): string {
   if (error instanceof Error && error.name === localFailureName) return error.message
   if (isUnreachable(error)) return translate(commonStrings, isOutage(error) ? 'outage' : 'offline')
   return refusalOf(error)?.message ?? describeError('internal', currentLanguage())

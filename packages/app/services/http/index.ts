@@ -10,7 +10,7 @@ import axios, { CanceledError } from 'axios'
 import { currentLanguage } from '../../i18n/strings'
 import { useConnection } from '../../stores/connection'
 import { useSession } from '../../stores/session'
-import { isOutage, isRefusedWith, isUnreachable, refusalOf } from './failure'
+import { isOutage, isRefusedWith, isUnreachable, noteUnsent, refusalOf } from './failure'
 import { serverUrl } from './server-url'
 
 export * from './failure'
@@ -53,6 +53,7 @@ export async function call<R extends Route>(
 ): Promise<RouteReply<R>> {
   const { params, query, body, key } = (input ?? {}) as Record<string, unknown>
   const { session } = useSession.getState()
+  const hadNetwork = useConnection.getState().hasNetwork
   const isSameSession = (): boolean => useSession.getState().session === session
   try {
     const { data } = await http.request<RouteReply<R>>({
@@ -72,6 +73,7 @@ export async function call<R extends Route>(
     if (route.access !== 'public' && !isSameSession()) throw new CanceledError()
     return data
   } catch (error) {
+    if (!hadNetwork) noteUnsent(error)
     if (!axios.isCancel(error)) {
       useConnection.setState({
         isServerReachable: !isUnreachable(error),
