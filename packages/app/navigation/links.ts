@@ -32,19 +32,22 @@ function toAppLink(link: string): string {
  * The last link that reached the app, even while it asked for a sign-in, and only once. React
  * Navigation's own gives up after 150 ms, which a slow phone's start can exceed.
  */
-function takeWaitingLink(): string | null {
+function findWaitingLink(): string | null {
   const link = Linking.getLinkingURL()
-  const isNew = link !== lastFollowedLink
-  lastFollowedLink = link
-  const { waitingLink } = usePreferences.getState()
+  return link && link !== lastFollowedLink ? toAppLink(link) : usePreferences.getState().waitingLink
+}
+
+/** Apart from `findWaitingLink`, which React Navigation calls during a render. */
+function noteLinkFollowed(): void {
+  lastFollowedLink = Linking.getLinkingURL()
   usePreferences.setState({ waitingLink: null })
-  return (isNew && link && toAppLink(link)) || waitingLink
 }
 
 let hasMemberBrowsed = false
 
 export function noteMemberBrowsing(): void {
   hasMemberBrowsed = true
+  noteLinkFollowed()
 }
 
 /** True once the browser's address is an earlier member's last screen, which the next must not open. */
@@ -71,14 +74,14 @@ export function createLinking(screenPaths: typeof paths): LinkingOptions<Routes>
     // Frames share their tab's history, so Back on one of the demo's phones would move the other.
     enabled: !demoFrame,
     prefixes: [Linking.createURL('/'), `${serverUrl}/${webBase}`],
-    getInitialURL: takeWaitingLink,
+    getInitialURL: findWaitingLink,
     subscribe(follow) {
       const listening = Linking.addEventListener('url', ({ url }) => follow(toAppLink(url)))
       return () => listening.remove()
     },
     // By default a link rewrites the screen in front, even the recipient of a send under way.
     getActionFromState(state, config) {
-      takeWaitingLink()
+      noteLinkFollowed()
       const route = findFocusedRoute(state)
       if (!route || !(route.name in paths)) return getActionFromState(state, config)
       // The library dispatches any action, though its type names only its own.

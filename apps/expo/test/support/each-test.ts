@@ -10,6 +10,8 @@ configure({ asyncUtilTimeout: 30_000 })
 // Replies and frames from the real server arrive when they will, not inside act().
 const { error: logError } = console
 jest.spyOn(console, 'error').mockImplementation((message, ...rest) => {
+  // React warns of this only once, so no single test can watch for it.
+  expect([message, ...rest].join()).not.toMatch(/while rendering.*NavigationContainer/s)
   if (!String(message).includes('act(')) logError(message, ...rest)
 })
 
