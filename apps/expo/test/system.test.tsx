@@ -1,9 +1,17 @@
+import { useAnimatedKeyboard } from '@gorhom/bottom-sheet/src/hooks/useAnimatedKeyboard'
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { publish } from '@snp/api/testing/posts'
 import { forgetSession } from '@snp/app/data/session'
 import { createMemberStore } from '@snp/app/stores/member-store'
 import { usePreferences } from '@snp/app/stores/preferences'
-import { act, cleanupAsync, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import {
+  act,
+  cleanupAsync,
+  fireEvent,
+  renderHook,
+  screen,
+  waitFor,
+} from '@testing-library/react-native'
 import { getLinkingURL } from 'expo-linking'
 import * as SecureStore from 'expo-secure-store'
 import * as Sharing from 'expo-sharing'
@@ -123,6 +131,18 @@ if (Platform.OS === 'ios') {
 }
 
 if (Platform.OS === 'android') {
+  // ReactRootView.java reports the keyboard only when it appears or disappears.
+  test('a sheet hears of an emoji panel that is taller than the keyboard', async () => {
+    await openApp()
+    await screen.findByLabelText('Phone number')
+    const { state } = renderHook(useAnimatedKeyboard).result.current
+    state.set({ ...state.get(), target: 1 })
+    for (const height of [300, 380]) {
+      setKeyboardHeight(height)
+      await waitFor(() => expect(state.get().height).toBe(height))
+    }
+  })
+
   test('the back button leaves the screen in front, then one step at a time', async () => {
     await openPinStep()
     await tap(/Forgot/)

@@ -15,5 +15,7 @@ module.exports = {
         if (name === step) handle({ height, progress: Math.sign(height) })
       }
     }
+    const name = height > 0 ? 'keyboardDidShow' : 'keyboardDidHide'
+    require('react-native').DeviceEventEmitter.emit(`KeyboardController::${name}`, { height })
   },
 }
