@@ -1,7 +1,7 @@
 import type { Locator } from '@playwright/test'
 import { randomPhone } from '@snp/api/testing/client'
 import { drawPhoto } from '@snp/api/testing/media'
-import { button, expect, shown, tapDigits, test } from './support'
+import { button, expect, shown, tapDigits, test, untilLive } from './support'
 
 /** As a finger does it: the second tap falls on the same spot, whatever is there by then. */
 async function doubleTap(target: Locator) {
@@ -65,4 +65,24 @@ test('a new code clears the old error, under a toast that covers nothing', async
   await page.getByRole('heading', { level: 1 }).click()
   await button(page, 'Back').click({ trial: true })
   await toast.click()
+})
+
+test('a tap that was aimed before a toast moved the page opens nothing', async ({
+  member,
+  openApp,
+}) => {
+  const [awa, moussa] = [await member(), await member()]
+  const page = await openApp(awa, 'wallet')
+  await expect(shown(page, 'No payments yet')).toBeVisible()
+  await untilLive(page)
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 10_000)
+  const before = await button(page, 'Get paid').boundingBox()
+  await moussa.put(`/users/${awa.id}/follow`)
+  await expect
+    .poll(async () => (await button(page, 'Get paid').boundingBox()).y)
+    .toBe(before.y + 44)
+  await page.mouse.click(before.x + 30, before.y + 50)
+  await page.clock.resume()
+  await button(page, 'History').click()
+  await expect(page).toHaveURL(/history/)
 })

@@ -32,6 +32,22 @@
             top 160ms,
             transform 240ms cubic-bezier(0.3, 1.15, 0.5, 1);
         }
+        [data-pops] {
+          animation: pop 300ms cubic-bezier(0.3, 1.9, 0.5, 1);
+        }
+        [data-pulses] {
+          animation: pulse 800ms ease-in-out infinite alternate;
+        }
+      }
+      @keyframes pop {
+        from {
+          transform: scale(0.5);
+        }
+      }
+      @keyframes pulse {
+        to {
+          opacity: 0.45;
+        }
       }
       @media (prefers-color-scheme: dark) {
         html {

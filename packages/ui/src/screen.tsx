@@ -4,6 +4,7 @@ import { ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { KeyboardSpace } from './keyboard-space'
 import { Column, Row } from './layout'
+import { MoveShield } from './overlays/toast-room'
 import { Glass } from './surfaces'
 import { Text } from './text'
 import { metrics, usePalette } from './theme/config'
@@ -122,6 +123,7 @@ export function Screen({
             {children}
           </Column>
         )}
+        <MoveShield />
         {footer && (
           <Column
             gap={8}

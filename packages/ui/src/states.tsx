@@ -1,25 +1,12 @@
-import { type ReactNode, useEffect } from 'react'
+import type { ReactNode } from 'react'
 import { ActivityIndicator, type DimensionValue } from 'react-native'
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withRepeat,
-  withTiming,
-} from 'react-native-reanimated'
 import { type Glyph, Icon, IconDisc } from './icon'
 import { useLabels } from './labels'
 import { Column, Row } from './layout'
+import { Pulse } from './motion'
 import { Text } from './text'
 import { usePalette } from './theme/config'
 import { groundOf, type Tone } from './theme/palettes'
-
-/** Fades its content in and out. Reanimated holds it still when motion is reduced. */
-export function Pulse({ children }: { children: ReactNode }): ReactNode {
-  const opacity = useSharedValue(1)
-  useEffect(() => opacity.set(withRepeat(withTiming(0.45, { duration: 800 }), -1, true)), [opacity])
-  const style = useAnimatedStyle(() => ({ opacity: opacity.get() }))
-  return <Animated.View style={style}>{children}</Animated.View>
-}
 
 interface BoneProps {
   width?: DimensionValue

@@ -1,13 +1,42 @@
 import type { ReactNode } from 'react'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { create } from 'zustand'
 import { GlideDown } from '../glide'
 
 /** The height that the app gives up to the toast. */
 export const useToastRoom = create<number>(() => 0)
 
+/** How long a tap lasts, and how long a thumb takes to follow a target that has moved. */
+const tapMs = 300
+
+const useHasJustMoved = create<boolean>(() => false)
+let wantedRoom = 0
+let pressing: ReturnType<typeof setTimeout> | undefined
+let settling: ReturnType<typeof setTimeout> | undefined
+
 export function setToastRoom(height: number): void {
+  wantedRoom = height
+  if (pressing || height === useToastRoom.getState()) return
   useToastRoom.setState(height)
+  useHasJustMoved.setState(true)
+  clearTimeout(settling)
+  settling = setTimeout(() => useHasJustMoved.setState(false), tapMs)
+}
+
+/** Keeps the page still under a finger that has just come down, and leaves the touch to its target. */
+function holdStill(): boolean {
+  clearTimeout(pressing)
+  pressing = setTimeout(() => {
+    pressing = undefined
+    setToastRoom(wantedRoom)
+  }, tapMs)
+  return false
+}
+
+/** Lies over content that a toast has just moved, where a tap meant for one row would hit the next. */
+export function MoveShield(): ReactNode {
+  if (!useHasJustMoved()) return null
+  return <View aria-hidden collapsable={false} style={StyleSheet.absoluteFill} />
 }
 
 const styles = StyleSheet.create({
@@ -24,7 +53,12 @@ const styles = StyleSheet.create({
 /** Fills its parent from the toast down, so that the toast covers nothing in it. */
 export function BelowToast({ children }: { children: ReactNode }): ReactNode {
   return (
-    <GlideDown top={useToastRoom()} collapsable={false} style={styles.layer}>
+    <GlideDown
+      top={useToastRoom()}
+      collapsable={false}
+      style={styles.layer}
+      onStartShouldSetResponderCapture={holdStill}
+    >
       {children}
     </GlideDown>
   )

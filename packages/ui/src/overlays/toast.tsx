@@ -1,16 +1,15 @@
 import { type ReactNode, useEffect } from 'react'
 import { AccessibilityInfo } from 'react-native'
-import Animated, { FadeIn } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { create } from 'zustand'
 import { type Glyph, Icon } from '../icon'
 import { Column, Row } from '../layout'
-import { Pop } from '../pop'
+import { Pop } from '../motion'
 import { Text } from '../text'
 import { metrics } from '../theme/config'
 import { groundOf, type Tone } from '../theme/palettes'
 import { Touch } from '../touch'
-import { setToastRoom } from './toast-room'
+import { setToastRoom, useToastRoom } from './toast-room'
 import { TopLayer } from './top-layer'
 
 interface Toast {
@@ -62,31 +61,31 @@ function Band({ toast }: { toast: Toast }): ReactNode {
   const { text, icon, tone = 'accent', onPress } = toast
   useEffect(() => () => setToastRoom(0), [])
   return (
-    <Animated.View entering={FadeIn.duration(160)}>
-      <Column paddingTop={useSafeAreaInsets().top} backgroundColor={groundOf(tone)}>
-        <Touch
-          onLayout={({ nativeEvent }) => setToastRoom(nativeEvent.layout.height)}
-          onPress={() => {
-            hideToast()
-            onPress?.()
-          }}
-        >
-          <Row gap={10} paddingHorizontal={metrics.gutter + 4} paddingVertical={3}>
-            <Pop key={text}>
-              <Icon of={icon} tone={tone} />
-            </Pop>
-            <Text kind='captionStrong' flex={1}>
-              {text}
-            </Text>
-          </Row>
-        </Touch>
-      </Column>
-    </Animated.View>
+    <Column paddingTop={useSafeAreaInsets().top} backgroundColor={groundOf(tone)}>
+      <Touch
+        onLayout={({ nativeEvent }) => setToastRoom(nativeEvent.layout.height)}
+        onPress={() => {
+          hideToast()
+          onPress?.()
+        }}
+      >
+        <Row gap={10} paddingHorizontal={metrics.gutter + 4} paddingVertical={3}>
+          <Pop key={text}>
+            <Icon of={icon} tone={tone} />
+          </Pop>
+          <Text kind='captionStrong' flex={1}>
+            {text}
+          </Text>
+        </Row>
+      </Touch>
+    </Column>
   )
 }
 
 export function ToastHost(): ReactNode {
   const { toast } = useToast()
+  // Until the page has made room, the band would cover its header.
+  const hasRoom = useToastRoom() > 0
   useEffect(() => {
     if (!toast) return
     const timer = setTimeout(showNext, visibleMs)
@@ -95,7 +94,14 @@ export function ToastHost(): ReactNode {
 
   return (
     <TopLayer contentKey={toast?.text}>
-      <Column role='status' position='absolute' top={0} left={0} right={0}>
+      <Column
+        role='status'
+        position='absolute'
+        top={0}
+        left={0}
+        right={0}
+        opacity={hasRoom ? 1 : 0}
+      >
         {toast && <Band toast={toast} />}
       </Column>
     </TopLayer>
