@@ -87,8 +87,8 @@ test('an alert that follows a payment waits until the payment’s has been seen'
   openApp,
 }) => {
   const [awa, moussa] = [await member({ displayName: 'Awa Koné', balance: 1_000 }), await member()]
-  const page = await openApp(moussa, 'wallet')
-  await expect(shown(page, 'No payments yet')).toBeVisible()
+  const page = await openApp(moussa, 'chats')
+  await expect(button(page, 'Notifications')).toBeVisible()
   await untilLive(page)
   await page.clock.pauseAt(Date.now() + 10_000)
   await awa.send(moussa, 500)

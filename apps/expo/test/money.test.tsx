@@ -2,7 +2,7 @@ import { linkOwnNumber } from '@snp/api/testing/client'
 import { editAmountText } from '@snp/app/components/payment/amount-text'
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import * as Haptics from 'expo-haptics'
-import { Linking, Platform } from 'react-native'
+import { AccessibilityInfo, Linking, Platform } from 'react-native'
 import { member, openApp, serverUrl, tap, tapDigits, type } from './support/app'
 
 async function openWallet(signedIn) {
@@ -33,8 +33,10 @@ test('a send completes, and an incoming one shows with no refresh', async () => 
   expect((await b.get('/notifications')).body.items).toMatchObject([{ event: 'receipt.completed' }])
 
   await b.send(a, 500)
-  await screen.findByText('Moussa sent you 500 XOF')
+  const news = 'Moussa sent you 500 XOF'
+  await waitFor(() => expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(news))
   await screen.findByText('8,000')
+  expect(screen.queryByText(news)).toBeNull()
 })
 
 test('too little, and more than the balance, cannot continue', async () => {

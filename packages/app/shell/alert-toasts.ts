@@ -1,8 +1,9 @@
-import { type Alert, type Mood, moodOfAlert } from '@snp/contract'
+import { type Alert, lookUp, type Mood, moodOfAlert } from '@snp/contract'
 import { haptic, hideToastAbout, showToast } from '@snp/ui'
 import Bell from 'lucide-react-native/icons/bell'
 import Wallet from 'lucide-react-native/icons/wallet'
 import { useEffect } from 'react'
+import { AccessibilityInfo } from 'react-native'
 import { useAttempts } from '../components/payment/attempts'
 import { textOfAlert } from '../features/alerts/describe'
 import { openAlert } from '../features/alerts/open'
@@ -28,8 +29,14 @@ function isReceiptComing({ event }: Alert): boolean {
 /** The screens that draw this alert's news as it comes. */
 function pathsShowing({ event, path, actor }: Alert): string[] {
   const chat = actor ? [`chats/${actor.id}`] : []
-  if (event === 'receipt.completed') return [path, 'notifications', 'get-paid', ...chat]
-  return [path, 'notifications', ...(event === 'request.received' ? chat : [])]
+  const others: Record<string, string[]> = {
+    'receipt.completed': ['wallet', 'get-paid', ...chat],
+    'receipt.return': ['wallet'],
+    'send.completed': ['wallet'],
+    'send.return': ['wallet'],
+    'request.received': chat,
+  }
+  return [path, 'notifications', ...(lookUp(others, event) ?? [])]
 }
 
 function announce(alert: Alert): void {
@@ -38,9 +45,14 @@ function announce(alert: Alert): void {
   // The start of a payment shows as the pill over the tabs.
   if (isMoney && mood === 'waiting') return
   if (isMoney) haptic(haptics[mood])
-  if (pathsShowing(alert).some(isShowing) || isReceiptComing(alert)) return
+  const text = textOfAlert(alert, currentLanguage())
+  if (pathsShowing(alert).some(isShowing) || isReceiptComing(alert)) {
+    // A screen reader would not mention the new row.
+    if (isMoney) AccessibilityInfo.announceForAccessibility(text)
+    return
+  }
   showToast({
-    text: textOfAlert(alert, currentLanguage()),
+    text,
     icon: isMoney ? Wallet : Bell,
     tone: isMoney && mood === 'done' ? 'positive' : 'accent',
     path: alert.path,
