@@ -9,7 +9,7 @@ export const heldStrings = defineStrings('held', {
     fr: 'Plusieurs paiements vous attendent',
   },
   notYours: {
-    en: 'It is not yours until you accept it.',
+    en: 'The money is not yours until you accept it.',
     fr: 'Cet argent n’est à vous qu’une fois accepté.',
   },
   goesBack: {

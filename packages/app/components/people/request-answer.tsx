@@ -1,10 +1,14 @@
 import type { Person } from '@snp/contract'
-import { Button, IconButton, Row } from '@snp/ui'
+import { Button, IconButton, Row, useAppWidth } from '@snp/ui'
+import Check from 'lucide-react-native/icons/check'
 import X from 'lucide-react-native/icons/x'
 import type { ReactNode } from 'react'
 import { requestAnswers } from '../../data/relations'
 import { useStrings } from '../../i18n/strings'
 import { peopleStrings } from './strings'
+
+/** Below this width a worded button would leave too little room for a first name. */
+const labelledFromWidth = 360
 
 /** Accept and Decline, for a member who asks to follow. */
 export function RequestAnswer({
@@ -14,17 +18,29 @@ export function RequestAnswer({
 }): ReactNode {
   const t = useStrings(peopleStrings)
   const answer = requestAnswers.useWish(id)
+  const spokenLabel = t('withName', { action: t('accept'), name })
+  const accept = (): Promise<void> => requestAnswers.set(id, true)
   return (
     <Row>
-      <Button
-        label={t('accept')}
-        spokenLabel={t('withName', { action: t('accept'), name })}
-        kind='soft'
-        isSmall
-        isLoading={answer === true}
-        isDisabled={answer === false}
-        onPress={() => requestAnswers.set(id, true)}
-      />
+      {useAppWidth() < labelledFromWidth ? (
+        <IconButton
+          icon={Check}
+          isSoft
+          label={spokenLabel}
+          isDisabled={answer !== undefined}
+          onPress={accept}
+        />
+      ) : (
+        <Button
+          label={t('accept')}
+          spokenLabel={spokenLabel}
+          kind='soft'
+          isSmall
+          isLoading={answer === true}
+          isDisabled={answer === false}
+          onPress={accept}
+        />
+      )}
       <IconButton
         icon={X}
         tone='muted'

@@ -8,7 +8,7 @@ export const peopleStrings = defineStrings('people', {
   requested: { en: 'Requested', fr: 'Demandé' },
   accept: { en: 'Accept', fr: 'Accepter' },
   decline: { en: 'Decline', fr: 'Refuser' },
-  requests: { en: 'Follow requests', fr: 'Demandes d’abonnement' },
+  requests: { en: 'Follow requests', fr: 'Abonnés en attente' },
   locked: { en: 'This account is private', fr: 'Ce compte est privé' },
   lockedHelp: {
     en: 'Follow it to ask to see its posts and stories.',
