@@ -4,7 +4,7 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up'
 import CirclePlus from 'lucide-react-native/icons/circle-fading-plus'
 import ImageIcon from 'lucide-react-native/icons/image'
 import Plus from 'lucide-react-native/icons/plus'
-import type { ReactNode } from 'react'
+import { memo, type ReactNode } from 'react'
 import { ResumeWaitingSend } from '../components/payment/waiting-send'
 import { useWalletMark } from '../data/away'
 import { UnderWayPill, useUnderWayPillHeight } from '../features/transaction/under-way-pill'
@@ -36,22 +36,29 @@ function showCreateMenu(): void {
   ])
 }
 
-function TabItem({
+interface TabItemProps extends Pick<BottomTabBarProps, 'navigation'> {
+  tab: Tab
+  /** The key of its route. */
+  target?: string
+  isActive: boolean
+}
+
+const TabItem = memo(function TabItem({
   tab,
-  state,
+  target,
+  isActive,
   navigation,
-}: { tab: Tab } & Pick<BottomTabBarProps, 'state' | 'navigation'>): ReactNode {
+}: TabItemProps): ReactNode {
   const t = useStrings(navigationStrings)
   const { name, icon, useBadge = () => 0 } = tab
   const isMarked = useWalletMark((mark) => mark.isMarked && name === 'Wallet')
-  const target = state.routes.find((route) => route.name === name)?.key
   return (
     <TabButton
       icon={icon}
       label={t(name)}
       badge={useBadge()}
       mark={isMarked ? t('newMoney') : undefined}
-      isActive={state.routes[state.index]?.name === name}
+      isActive={isActive}
       onPress={() => {
         // Lists listen for this to scroll back to their top.
         navigation.emit({ type: 'tabPress', target, canPreventDefault: true })
@@ -59,12 +66,18 @@ function TabItem({
       }}
     />
   )
-}
+})
 
 function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const t = useStrings(navigationStrings)
   const items = tabs.map((tab) => (
-    <TabItem key={tab.name} tab={tab} state={state} navigation={navigation} />
+    <TabItem
+      key={tab.name}
+      tab={tab}
+      target={state.routes.find(({ name }) => name === tab.name)?.key}
+      isActive={state.routes[state.index]?.name === tab.name}
+      navigation={navigation}
+    />
   ))
   const middle = Math.floor(items.length / 2)
   return (
@@ -86,9 +99,14 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   )
 }
 
+function AboveTabBar({ children }: { children: ReactNode }): ReactNode {
+  const height = metrics.tabBarHeight + barMargin + useUnderWayPillHeight()
+  return <FloatingBarContext value={height}>{children}</FloatingBarContext>
+}
+
 export function Tabs(): ReactNode {
   return (
-    <FloatingBarContext value={metrics.tabBarHeight + barMargin + useUnderWayPillHeight()}>
+    <AboveTabBar>
       <ResumeWaitingSend />
       <Navigator.Navigator
         initialRouteName={demoFrame ? 'Wallet' : undefined}
@@ -100,6 +118,6 @@ export function Tabs(): ReactNode {
           <Navigator.Screen key={name} name={name} getComponent={getComponent} />
         ))}
       </Navigator.Navigator>
-    </FloatingBarContext>
+    </AboveTabBar>
   )
 }

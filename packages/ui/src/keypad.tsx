@@ -1,5 +1,5 @@
 import Delete from 'lucide-react-native/icons/delete'
-import type { ReactNode } from 'react'
+import { memo, type ReactNode, type RefObject, useLayoutEffect, useRef } from 'react'
 import { haptic } from './haptics'
 import { Icon } from './icon'
 import { useLabels } from './labels'
@@ -8,15 +8,22 @@ import { useIsShortScreen } from './room'
 import { Text } from './text'
 import { Touch } from './touch'
 
-interface KeypadProps {
+interface Handlers {
   onDigits(digits: string): void
   onErase(): void
+}
+
+interface Look {
   /** The bottom-left key, such as "000". */
   extraKey?: string
   isDisabled?: boolean
 }
 
-export function Keypad({ onDigits, onErase, extraKey = '', isDisabled }: KeypadProps): ReactNode {
+const Keys = memo(function Keys({
+  handlers,
+  extraKey = '',
+  isDisabled,
+}: Look & { handlers: RefObject<Handlers> }): ReactNode {
   const labels = useLabels()
   const style = {
     flex: 1,
@@ -28,7 +35,7 @@ export function Keypad({ onDigits, onErase, extraKey = '', isDisabled }: KeypadP
     if (!digits) return <Column key='gap' flex={1} />
     const press = (): void => {
       haptic('tap')
-      onDigits(digits)
+      handlers.current.onDigits(digits)
     }
     return (
       <Touch key={digits} isRepeatable disabled={isDisabled} style={style} onPress={press}>
@@ -51,11 +58,20 @@ export function Keypad({ onDigits, onErase, extraKey = '', isDisabled }: KeypadP
           isRepeatable
           disabled={isDisabled}
           style={style}
-          onPress={onErase}
+          onPress={() => handlers.current.onErase()}
         >
           <Icon of={Delete} size={24} />
         </Touch>
       </Row>
     </Column>
   )
+})
+
+/** The handlers change with every digit. They go by a ref, so that the keys are not drawn again. */
+export function Keypad({ onDigits, onErase, ...look }: Handlers & Look): ReactNode {
+  const handlers = useRef({ onDigits, onErase })
+  useLayoutEffect(() => {
+    handlers.current = { onDigits, onErase }
+  })
+  return <Keys handlers={handlers} {...look} />
 }

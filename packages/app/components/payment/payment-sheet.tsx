@@ -57,6 +57,22 @@ function announceRefusal({ amount, label }: Payment, error: unknown): void {
   showToast({ text, icon: CircleAlert, tone: 'danger' })
 }
 
+/** Listens to the store itself, so that the receipt does not wait for the sheet to be drawn again. */
+function giveWayToPayment(key: string): () => void {
+  function check(): void {
+    const { open, outcomes } = useAttempts.getState()
+    const id = outcomes[key]
+    const isUnanswered = open.some((attempt) => attempt.key === key && attempt.state !== 'sending')
+    if (!id && !isUnanswered) return
+    stop()
+    if (id) goInstead('Transaction', { id })
+    else goInstead('Attempt', { key })
+  }
+  const stop = useAttempts.subscribe(check)
+  check()
+  return stop
+}
+
 /** The frame of Send, Top up and Withdraw. It gives way to the payment once that has left. */
 export function PaymentSheet({
   label,
@@ -74,15 +90,11 @@ export function PaymentSheet({
   const { isLoaded, open, outcomes } = useAttempts()
   const unresolved = open.find((attempt) => attempt.key !== key)
   const own = open.find((attempt) => attempt.key === key)
-  const isUnanswered = own !== undefined && own.state !== 'sending'
-  const id = outcomes[key]
-  const hasLeft = own !== undefined || Boolean(id)
+  const hasLeft = own !== undefined || Boolean(outcomes[key])
 
   useEffect(() => {
-    if (!isFocused) return
-    if (id) goInstead('Transaction', { id })
-    else if (isUnanswered) goInstead('Attempt', { key })
-  }, [isFocused, id, isUnanswered, key])
+    if (isFocused) return giveWayToPayment(key)
+  }, [isFocused, key])
 
   const isInView = useRef(false)
   useEffect(() => {

@@ -52,6 +52,28 @@ function Tally({ icon, count, isOn, isFresh }: TallyProps): ReactNode {
   )
 }
 
+function like(id: string, isOn: boolean): void {
+  haptic('tap')
+  void setLiked(id, isOn)
+}
+
+function LikeButton({ post }: { post: Post }): ReactNode {
+  const t = useStrings(postStrings)
+  const { isLiked, likeCount } = useLikes(post)
+  // A heart that scrolls into view already filled does not spring.
+  const [wasEmpty, setWasEmpty] = useState(!isLiked)
+  if (!isLiked && !wasEmpty) setWasEmpty(true)
+  return (
+    <Touch
+      aria-label={`${t(isLiked ? 'unlike' : 'like')}, ${t('likeCount', { count: likeCount })}`}
+      isRepeatable
+      onPress={() => like(post.id, !isLiked)}
+    >
+      <Tally icon={Heart} count={likeCount} isOn={isLiked} isFresh={wasEmpty} />
+    </Touch>
+  )
+}
+
 /** Below this width its French label would take a line of its own. */
 const labelledFromWidth = 360
 
@@ -74,8 +96,6 @@ interface PostCardProps {
 export function PostCard({ post, place, isSuggested, isInView, isFar }: PostCardProps): ReactNode {
   const t = useStrings(postStrings)
   const { id, author, commentCount } = post
-  const { isLiked, likeCount } = useLikes(post)
-  const [tappedId, setTappedId] = useState<string>()
   const isInFeed = place === 'feed'
   const hasMedia = post.media.length > 0
   const comments = <Tally icon={MessageCircle} count={commentCount} />
@@ -83,12 +103,6 @@ export function PostCard({ post, place, isSuggested, isInView, isFar }: PostCard
   const caption = (
     <Caption key={`caption ${id}`} post={post} isWhole={!isInFeed} isAlone={!hasMedia} />
   )
-
-  function like(isOn: boolean): void {
-    haptic('tap')
-    setTappedId(id)
-    void setLiked(id, isOn)
-  }
 
   return (
     <Column
@@ -108,7 +122,7 @@ export function PostCard({ post, place, isSuggested, isInView, isFar }: PostCard
           post={post}
           isInView={isInView}
           isFar={isFar}
-          onLike={() => like(true)}
+          onLike={() => like(id, true)}
         />
       ) : (
         <Column padding={18} borderRadius={18} backgroundColor={paleOf(hueOf(author.id))}>
@@ -118,13 +132,7 @@ export function PostCard({ post, place, isSuggested, isInView, isFar }: PostCard
       <PriceRow post={post} />
       {post.relation === 'self' && <PaidSoFar postId={id} />}
       <Row flexWrap='wrap'>
-        <Touch
-          aria-label={`${t(isLiked ? 'unlike' : 'like')}, ${t('likeCount', { count: likeCount })}`}
-          isRepeatable
-          onPress={() => like(!isLiked)}
-        >
-          <Tally icon={Heart} count={likeCount} isOn={isLiked} isFresh={tappedId === id} />
-        </Touch>
+        <LikeButton key={id} post={post} />
         {isInFeed ? (
           <Touch
             aria-label={t('commentCount', { count: commentCount })}

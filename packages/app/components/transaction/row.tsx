@@ -1,6 +1,6 @@
 import { isOutgoing, type Transaction } from '@snp/contract'
 import { Column, Icon, IconDisc, ListRow, Meta, Row, SectionLabel, Text } from '@snp/ui'
-import type { ReactNode } from 'react'
+import { memo, type ReactNode } from 'react'
 import { useTransaction } from '../../data/transactions'
 import { phoneDayOf, usePhoneToday } from '../../i18n/days'
 import { formatDayHeading, formatTime, formatWhen } from '../../i18n/format'
@@ -78,10 +78,16 @@ function DescribedRow({ transaction, hasHeading, isLarge }: RowProps): ReactNode
   )
 }
 
-export function TransactionRow({ id, isLarge }: { id: string; isLarge?: boolean }): ReactNode {
+export const TransactionRow = memo(function TransactionRow({
+  id,
+  isLarge,
+}: {
+  id: string
+  isLarge?: boolean
+}): ReactNode {
   const transaction = useTransaction(id)
   return transaction && <DescribedRow transaction={transaction} isLarge={isLarge} />
-}
+})
 
 /** A row, under the heading of its day unless the row above is of the same day. */
 export function RowUnderDay({ id, aboveId = '' }: { id: string; aboveId?: string }): ReactNode {

@@ -10,7 +10,7 @@ import { useMemo } from 'react'
 import { queryClient } from './client'
 import { type Entry, useOverlays } from './overlays'
 import { hasPresence, isGone } from './presence'
-import { type Loading, type ReadOptions, toQueryOptions } from './reads'
+import { afterDrawing, type Loading, type ReadOptions, toQueryOptions } from './reads'
 import { markStale, untilIdle } from './stale'
 import { useStored } from './tables'
 import { useWatch } from './watch'
@@ -40,7 +40,7 @@ function optionsOf<Item, Listed extends Entry>(source: ListSource<Item, Listed>)
     ...toQueryOptions(source),
     initialPageParam: undefined as string | undefined,
     async queryFn({ pageParam }): Promise<Page<Listed>> {
-      const { items, nextCursor } = await source.read(pageParam)
+      const { items, nextCursor } = await afterDrawing(() => source.read(pageParam))
       return { items: items.map((item) => source.accept(item)), nextCursor }
     },
     getNextPageParam: ({ nextCursor }) => nextCursor ?? undefined,

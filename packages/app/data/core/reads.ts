@@ -1,4 +1,6 @@
 import { type QueryKey, type QueryObserverOptions, useQuery } from '@tanstack/react-query'
+import { CanceledError } from 'axios'
+import { useSession } from '../../stores/session'
 import { queryClient } from './client'
 import { markStale } from './stale'
 
@@ -52,10 +54,18 @@ export function toQueryOptions(options: ReadOptions): SharedOptions {
   }
 }
 
+/** Starting a request costs a slow phone a frame or two, so the screen that asks is drawn first. */
+export async function afterDrawing<Data>(read: () => Promise<Data>): Promise<Data> {
+  const { session } = useSession.getState()
+  await new Promise((resolve) => setTimeout(resolve, 0))
+  if (useSession.getState().session !== session) throw new CanceledError()
+  return read()
+}
+
 export function useRead<Data>({ pollMs, ...source }: Read<Data>): Loading<Data> {
   const { data, error } = useQuery({
     ...toQueryOptions(source),
-    queryFn: () => source.read(),
+    queryFn: () => afterDrawing(source.read),
     refetchInterval: ({ state }) => (typeof pollMs === 'function' ? pollMs(state.data) : pollMs),
   })
   return { data, error, refresh: () => markStale(source.key) }

@@ -1,7 +1,7 @@
 import { lateAtOf } from '@snp/contract'
-import { Column, Icon, metrics, Pulse, Row, Text, Touch } from '@snp/ui'
+import { Column, Icon, IsCoveredContext, metrics, Pulse, Row, Text, Touch } from '@snp/ui'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
-import type { ReactNode } from 'react'
+import { type ReactNode, useContext } from 'react'
 import { useAttempts } from '../../components/payment/attempts'
 import { paymentStrings } from '../../components/payment/strings'
 import { summaryOf } from '../../components/transaction/describe'
@@ -16,7 +16,11 @@ import { serverNow, useHasPassed } from '../../stores/server'
 function usePill(): { text: string; open(): void } | null {
   const t = useStrings(transactionStrings)
   const paymentText = useStrings(paymentStrings)
-  const attempt = useAttempts(({ open }) => open[0])
+  const isCovered = useContext(IsCoveredContext)
+  // Behind the PIN pad nobody would see it, and every tab would be laid out twice before the receipt.
+  const attempt = useAttempts(({ open }) =>
+    open.find(({ state }) => state !== 'sending' || !isCovered),
+  )
   const [latest, ...others] = useUnderWay().filter(
     // A held send can wait for days, and is then followed from the wallet.
     (payment) => payment.type !== 'send' || serverNow() < lateAtOf(payment),

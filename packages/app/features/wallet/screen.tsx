@@ -77,14 +77,37 @@ function WalletActions(): ReactNode {
   )
 }
 
-export function WalletScreen(): ReactNode {
-  const t = useStrings(walletStrings)
+function LoadedBalance(): ReactNode {
   const isOffline = useIsOffline()
   const wallet = useWallet()
-  const history = useHistory()
   const today = dayOf(new Date(useServerNow(60_000)))
   const isFromEarlierDay = wallet.data !== undefined && wallet.data.asOf < today
+  return (
+    <Loaded of={wallet} skeleton={balanceSkeleton}>
+      {(data) => (
+        <Balance wallet={data} isCached={isOffline || isFromEarlierDay || Boolean(wallet.error)} />
+      )}
+    </Loaded>
+  )
+}
 
+function LatestPayments(): ReactNode {
+  const t = useStrings(walletStrings)
+  const history = useHistory()
+  return (
+    <Loaded of={history} skeleton={<RowsSkeleton count={latestCount} />}>
+      {(entries) => {
+        const latest = entries.slice(0, latestCount)
+        if (latest.length === 0)
+          return <EmptyState icon={WalletIcon} title={t('empty')} body={t('emptyHelp')} />
+        return latest.map(({ id }) => <TransactionRow key={id} id={id} />)
+      }}
+    </Loaded>
+  )
+}
+
+export function WalletScreen(): ReactNode {
+  const t = useStrings(walletStrings)
   return (
     <TabPage tab='Wallet' isMoney>
       <OnInk>
@@ -98,14 +121,7 @@ export function WalletScreen(): ReactNode {
           backgroundColor='$background'
         >
           <Column paddingHorizontal={8}>
-            <Loaded of={wallet} skeleton={balanceSkeleton}>
-              {(data) => (
-                <Balance
-                  wallet={data}
-                  isCached={isOffline || isFromEarlierDay || Boolean(wallet.error)}
-                />
-              )}
-            </Loaded>
+            <LoadedBalance />
           </Column>
           <PauseNotice />
           <WalletActions />
@@ -119,14 +135,7 @@ export function WalletScreen(): ReactNode {
           label={t('latest')}
           action={<Button label={t('history')} kind='link' isSmall onPress={() => go('History')} />}
         />
-        <Loaded of={history} skeleton={<RowsSkeleton count={latestCount} />}>
-          {(entries) => {
-            const latest = entries.slice(0, latestCount)
-            if (latest.length === 0)
-              return <EmptyState icon={WalletIcon} title={t('empty')} body={t('emptyHelp')} />
-            return latest.map(({ id }) => <TransactionRow key={id} id={id} />)
-          }}
-        </Loaded>
+        <LatestPayments />
       </Column>
     </TabPage>
   )
