@@ -3,7 +3,7 @@ import { generateSW } from 'workbox-build'
 
 await generateSW({
   globDirectory: 'dist',
-  globPatterns: ['index.html', '**/index-*.js', '**/*.{woff2,wav}'],
+  globPatterns: ['index.html', '**/{index,signed-in}-*.js', '**/*.{woff2,wav}'],
   // These have their content's hash in their name, so the browser's own copy is used.
   dontCacheBustURLsMatching: /[.-][0-9a-f]{32}\./,
   maximumFileSizeToCacheInBytes: 10_000_000,

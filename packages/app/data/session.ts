@@ -45,6 +45,10 @@ async function readSession(): Promise<Session | null> {
   return null
 }
 
+export async function hasSavedSession(): Promise<boolean> {
+  return Boolean(await secureStore.read(sessionKey))
+}
+
 /** Loads what the phone saved. It needs no network. */
 export async function resumeSession(): Promise<void> {
   const [saved] = await Promise.all([

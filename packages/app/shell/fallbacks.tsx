@@ -20,7 +20,7 @@ const strings = defineStrings('fallbacks', {
   update: { en: 'Update the app', fr: 'Mettez l’application à jour' },
 })
 
-function Centred({ children }: { children: ReactNode }): ReactNode {
+export function Centred({ children }: { children: ReactNode }): ReactNode {
   return (
     <Column flex={1} justifyContent='center' padding={16} backgroundColor='$background'>
       {children}
