@@ -125,7 +125,7 @@ test('a post is saved, sent into chats, and opened by its link only after sign-i
   await visitor.getByLabel('Phone number').fill(outsider.phone)
   await expect(visitor.getByText(/Pour tous|Awa/)).toHaveCount(0)
   await button(visitor, 'Continue').click()
-  await visitor.getByRole('textbox').fill('123456')
+  await visitor.getByLabel('6-digit code').fill('123456')
   await tapDigits(visitor, '1234')
   await expect(shown(visitor, 'Pour tous')).toBeVisible()
   await expect(visitor).toHaveURL(new RegExp(`posts/${open.id}$`))

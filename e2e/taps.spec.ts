@@ -79,8 +79,8 @@ test('a tap that was aimed before a toast moved the page opens nothing', async (
   const before = await button(page, 'Get paid').boundingBox()
   await moussa.put(`/users/${awa.id}/follow`)
   await expect
-    .poll(async () => (await button(page, 'Get paid').boundingBox()).y)
-    .toBe(before.y + 44)
+    .poll(() => page.clock.runFor(1).then(() => button(page, 'Get paid').boundingBox()))
+    .toMatchObject({ y: before.y + 44 })
   await page.mouse.click(before.x + 30, before.y + 50)
   await page.clock.resume()
   await button(page, 'History').click()
