@@ -1,9 +1,9 @@
 import { spawn } from 'node:child_process'
 import { once } from 'node:events'
 import { mkdtemp, rm, writeFile } from 'node:fs/promises'
-import { type AddressInfo, createServer } from 'node:net'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
+import { freePorts } from '@snp/providers/testing'
 import { AwsClient } from 'aws4fetch'
 import { expect, vi } from 'vitest'
 import { checkStore } from '../../src/platform/files/check'
@@ -12,18 +12,10 @@ import { createS3Store } from '../../src/platform/files/s3'
 const services = ['master', 'volume', 'filer', 's3']
 const portFlags = services.flatMap((service) => [`-${service}.port`, `-${service}.port.grpc`])
 
-async function findFreePorts(count: number) {
-  const holders = Array.from({ length: count }, () => createServer().listen(0, '127.0.0.1'))
-  await Promise.all(holders.map((holder) => once(holder, 'listening')))
-  const ports = holders.map((holder) => (holder.address() as AddressInfo).port)
-  await Promise.all(holders.map((holder) => once(holder.close(), 'close')))
-  return ports
-}
-
 /** Starts SeaweedFS (`weed`, from PATH) on loopback, with one empty bucket. Call `stop` after. */
 export async function startObjectStore() {
   const folder = await mkdtemp(join(tmpdir(), 'snp-s3-'))
-  const ports = await findFreePorts(portFlags.length)
+  const ports = await freePorts(portFlags.length)
   const credentials = { accessKeyId: 'test-key', secretAccessKey: 'test-secret' }
   const settings = {
     endpoint: `http://127.0.0.1:${ports[portFlags.indexOf('-s3.port')]}`,

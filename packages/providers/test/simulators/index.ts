@@ -1,4 +1,5 @@
-export { freePorts, startKannel } from './kannel'
+export { freePorts } from './free-ports'
+export { startKannel } from './kannel'
 export { startMoovBenin } from './moov-benin'
 export { startMoovGateway } from './moov-gateway'
 export { startMtn } from './mtn'
