@@ -1,5 +1,6 @@
 import { copyFile, readFile, stat, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
+import { setTimeout } from 'node:timers/promises'
 import {
   createClient,
   openSocket,
@@ -15,6 +16,10 @@ import { launch, runCommand } from './launch'
 import { makeCertificate } from './support/certificate'
 import { patience, startCluster } from './support/cluster'
 import { issueOperator } from './support/desk'
+
+// These tests read a day's totals, and the clock of `serve` cannot be moved away from midnight.
+const untilMidnightMs = 86_400_000 - (Date.now() % 86_400_000)
+if (untilMidnightMs < 180_000) await setTimeout(untilMidnightMs)
 
 const store = await startObjectStore()
 afterAll(store.stop)

@@ -34,7 +34,7 @@ test('a block hides a member’s alerts, but never a payment', async () => {
   expect(await kindsOf(bob)).toEqual(['message', 'txn'])
   await server.db
     .insert(blocks)
-    .values({ blockerId: awa.id, blockedId: bob.id, createdAt: new Date() })
+    .values({ blockerId: awa.id, blockedId: bob.id, createdAt: server.deps.clock.now() })
   expect([await kindsOf(bob), await unreadOf(bob)]).toEqual([['txn'], 1])
 })
 

@@ -12,7 +12,7 @@ import { payer } from './support/payer'
 
 const server = await startServer()
 const a = await payer(server, { outcome: 'PENDING' }, 10_000)
-await continueAudit(server.db, new Date())
+await continueAudit(server.db, server.deps.clock.now())
 await a.send(await server.member(), 2_500)
 await a.settle((await a.topUp(1_000)).body, 'SUCCESSFUL')
 await a.withdraw(3_000)
@@ -62,7 +62,7 @@ test.each(Object.keys(checks))(
       await tx.rows(sql.raw(damages[check]))
       // Thrown, so that the damage is rolled back.
       const inside = Object.create(tx, { atomically: { value: (work) => work(tx) } })
-      throw [await continueAudit(inside, new Date()), await auditBooks(inside)]
+      throw [await continueAudit(inside, server.deps.clock.now()), await auditBooks(inside)]
     })
     await expect(damaged).rejects.toMatchObject([
       { isFull: false, faults: [{ check }] },

@@ -29,7 +29,7 @@ const pair = () => Promise.all([online(), online()])
 const block = (blocker, blocked) =>
   server.db
     .insert(blocks)
-    .values({ blockerId: blocker.id, blockedId: blocked.id, createdAt: new Date() })
+    .values({ blockerId: blocker.id, blockedId: blocked.id, createdAt: server.deps.clock.now() })
 const burst = (from, to, count) => {
   for (let n = 1; n <= count; n++) {
     from.live.send({ type: 'message.send', id: randomUUID(), recipientId: to.id, text: `${n}` })

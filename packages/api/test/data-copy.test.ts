@@ -8,7 +8,12 @@ const server = await startServer({ isRateLimited: true })
 
 test('a member downloads all that is hers, however long its lists, five times a day', async () => {
   const { owner, friend, ids } = await createHousehold(server)
-  const comment = { postId: ids.post, authorId: owner.id, text: 'Encore', createdAt: new Date() }
+  const comment = {
+    postId: ids.post,
+    authorId: owner.id,
+    text: 'Encore',
+    createdAt: server.deps.clock.now(),
+  }
   await server.db
     .insert(comments)
     .values(Array.from({ length: 399 }, () => ({ ...comment, id: uuid() })))

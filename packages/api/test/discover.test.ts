@@ -17,7 +17,13 @@ beforeEach(async () => void (await hideEveryone()))
 async function addMembers(rows) {
   const members = rows.map((row) => {
     const id = crypto.randomUUID()
-    return { id, handle: `u${id.slice(0, 8)}`, interestMask: 7, createdAt: new Date(), ...row }
+    return {
+      id,
+      handle: `u${id.slice(0, 8)}`,
+      interestMask: 7,
+      createdAt: server.deps.clock.now(),
+      ...row,
+    }
   })
   await server.db.insert(users).values(members)
   return members.map(({ id }) => id)

@@ -7,7 +7,7 @@ import { expect, test } from 'vitest'
 import { refreshPopularPosts } from '../src/posts/feed/ranking'
 import { readAll, startServer } from './support'
 
-const now = new Date()
+const now = new Date('2030-01-01T09:00:00Z')
 const server = await startServer({ clock: { now: () => now, advance: () => 0 } })
 const reader = await server.member()
 const others = await Promise.all(Array.from({ length: 8 }, () => server.member()))

@@ -82,7 +82,8 @@ test('a signed address opens one file, for half an hour at most, while its sessi
   const sign = async () => (await member.get(`/media/${key}/address`)).body.url
   const url = await sign()
   expect(await statusOf(server.anonymous, url.replace(key, other))).toBe(401)
-  expect(await statusOf(server.anonymous, url.replace('.1', '.2'))).toBe(401)
+  const prolonged = url.replace(/\.(\d+)\./, (_, expiry) => `.${Number(expiry) + 1}.`)
+  expect(await statusOf(server.anonymous, prolonged)).toBe(401)
   await server.advance(14 * minute)
   expect(await statusOf(server.anonymous, url)).toBe(200)
   await server.advance(16 * minute)

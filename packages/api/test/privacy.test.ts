@@ -140,7 +140,7 @@ describe('a private account', () => {
   test('that goes public accepts all who were waiting, until it goes private again', async () => {
     const [awa] = await members(1)
     const ids = Array.from({ length: 110 }, () => crypto.randomUUID())
-    const createdAt = new Date()
+    const createdAt = server.deps.clock.now()
     await goPrivate(awa)
     await server.db
       .insert(users)

@@ -80,8 +80,8 @@ describe('a send', () => {
     const full = await server.member({ balance: 1_999_950 })
     const [blocked, suspended] = await pair(0)
     await server.db.insert(blocks).values([
-      { blockerId: blocker.id, blockedId: a.id, createdAt: new Date() },
-      { blockerId: a.id, blockedId: blocked.id, createdAt: new Date() },
+      { blockerId: blocker.id, blockedId: a.id, createdAt: server.deps.clock.now() },
+      { blockerId: a.id, blockedId: blocked.id, createdAt: server.deps.clock.now() },
     ])
     await server.db.update(users).set({ status: 'suspended' }).where(eq(users.id, suspended.id))
     const recipients = [a, blocker, blocked, full, suspended, { id: randomUUID() }]

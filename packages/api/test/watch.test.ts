@@ -112,7 +112,7 @@ test('an alert that a newer release stored is listed in general words', async ()
     event: 'tontine.due',
     refId: id,
     isRead: false,
-    createdAt: new Date(),
+    createdAt: server.deps.clock.now(),
   })
   expect((await member.get('/notifications')).body.items).toMatchObject([
     { event: 'tontine.due', body: 'Something new happened on your account', path: 'notifications' },

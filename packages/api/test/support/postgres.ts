@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { connectPostgres } from '@snp/db'
 import { sql } from 'drizzle-orm'
+import { prepareDatabase } from './prepare-database'
 
 function serverUrl() {
   const url = process.env.TEST_DATABASE_URL
@@ -21,4 +22,11 @@ export async function createPostgresDatabase(template = 'template0') {
   const url = Object.assign(new URL(serverUrl()), { pathname: name }).href
   const run = (command: string) => administer(command, url)
   return { name, url, run, drop: () => administer(`drop database ${name} with (force)`) }
+}
+
+export async function createPostgresTemplate() {
+  const template = await createPostgresDatabase()
+  const db = connectPostgres(template.url)
+  await prepareDatabase(db).finally(db.close)
+  return template
 }
