@@ -38,7 +38,7 @@ test('offline, the feed stays, without a blocked author or an ended story', asyn
     await publish(author, { caption: `Par ${author.displayName}` })
     await publish(author, { kind: 'story' })
   }
-  const page = await openApp(await follower(member, awa, pest))
+  const page = await openApp(await follower(member, awa, pest), '', { hasTestClock: true })
   await expect.poll(() => savedQueries(page)).toContain('Par Pest')
   await page.getByLabel('Post by Pest').getByLabel('Post options').click()
   await button(page, 'Block Pest').click()

@@ -1,6 +1,6 @@
 import { drawPhoto } from '@snp/api/testing/media'
 import { befriend } from '@snp/api/testing/people'
-import { button, expect, expectAccessible, shown, tapDigits, test } from './support'
+import { button, expect, expectAccessible, shown, tapDigits, test, untilLive } from './support'
 import { holdBack } from './support/hold-back'
 
 test('a newcomer finds someone by interest, becomes their friend and pays them', async ({
@@ -20,6 +20,7 @@ test('a newcomer finds someone by interest, becomes their friend and pays them',
   await expect(page.getByText('Lamine Sarr').filter({ visible: true })).toHaveCount(0)
   await expectAccessible(page)
 
+  await Promise.all([untilLive(page), untilLive(farmerPage)])
   await button(farmerPage, 'Follow back: Rokia Yeo').click()
   await expect(shown(page, 'You and Issa Zongo are now friends')).toBeVisible()
   await expect(button(page, 'Friends: Issa Zongo')).toBeVisible()
@@ -192,6 +193,7 @@ test('friends follow a request live, paid or declined', async ({ member, openApp
   await expect(button(page, 'See the receipt')).toBeVisible()
   expect([await asker.balance(), await payer.balance()]).toEqual([5_000, 5_000])
 
+  await Promise.all([untilLive(page), untilLive(payerPage)])
   await payer.pay('/requests', { payerId: asker.id, amount: 1_000 })
   await shown(page, 'Amadou Keïta asks you for 1,000 XOF').click()
   await button(page, 'Decline').click()

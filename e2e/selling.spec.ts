@@ -23,6 +23,7 @@ test('a stall shows each payment, even through a dropped socket, and History fin
   await koffi.post('/stand-in/clock', { advanceSeconds: (nextMonth - +now) / 1000 })
 
   const seller = await openApp(fatou, '../health', {
+    hasTestClock: true,
     permissions: ['clipboard-read', 'clipboard-write'],
   })
   let dropSocket = () => {}

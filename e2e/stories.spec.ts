@@ -32,7 +32,7 @@ test('stories answer to time, taps, holds and swipes, and the author sees who wa
   const awa = await member({ displayName: 'Awa Koné' })
   await publish(fatou, { kind: 'story', caption: 'Chez Fatou' })
   for (const caption of ['Un', 'Deux', 'Trois']) await publish(awa, { kind: 'story', caption })
-  const page = await openApp(await follower(member, awa, fatou))
+  const page = await openApp(await follower(member, awa, fatou), '', { hasTestClock: true })
   await expect(button(page, 'New story from Awa Koné')).toBeVisible()
   const swipe = async (dx: number, dy: number) => {
     await page.mouse.move(200, 400)
@@ -40,7 +40,7 @@ test('stories answer to time, taps, holds and swipes, and the author sees who wa
     await page.mouse.move(200 + dx, 400 + dy, { steps: 3 })
     await page.mouse.up()
   }
-  await page.clock.install()
+  await untilLive(page)
   await page.clock.pauseAt(Date.now() + 60_000)
   await button(page, 'New story from Awa Koné').click()
   await expect(shown(page, 'Un')).toBeVisible()
@@ -60,8 +60,9 @@ test('stories answer to time, taps, holds and swipes, and the author sees who wa
   await page.clock.resume()
   await expect(button(page, 'Seen story from Awa Koné')).toBeVisible()
 
-  const own = await openApp(fatou)
+  const own = await openApp(fatou, '', { hasTestClock: true })
   await expect(button(own, 'Watch your story')).toBeVisible()
+  await untilLive(own)
   await own.clock.pauseAt(Date.now() + 60_000)
   await button(own, 'Watch your story').click()
   await button(own, 'Pause').click()

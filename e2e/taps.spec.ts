@@ -16,6 +16,8 @@ test('the second half of a double tap lands on nothing that has just appeared', 
 }) => {
   const [a, b, c] = await Promise.all([member({ balance: 5_000 }), member(), member()])
   for (const { id } of [b, c]) await a.put(`/users/${id}/block`)
+  // Two for Discover to suggest.
+  await Promise.all([member(), member()])
   const page = await openApp(a, 'withdraw')
   await page.getByRole('dialog').getByRole('button', { name: /··\d+/ }).click()
   await tapDigits(page, '1000')

@@ -1,43 +1,54 @@
 import AxeBuilder from '@axe-core/playwright'
 import { type BrowserContextOptions, test as base, expect, type Page } from '@playwright/test'
 import { signUp } from '@snp/api/testing/client'
-import { createPostgresDatabase } from '@snp/api/testing/postgres'
+import { createPostgresDatabase, createPostgresTemplate } from '@snp/api/testing/postgres'
 import { launchDemo } from '@snp/server/testing'
 
 export { expect }
 
 type Member = Awaited<ReturnType<typeof signUp>>
-type Server = Awaited<ReturnType<typeof launchDemo>> & { runSql(command: string): Promise<void> }
+
+interface PhoneOptions extends BrowserContextOptions {
+  /** For tests that use `page.clock`. Put into a running app, it tells a wrong time for a moment. */
+  hasTestClock?: boolean
+}
 
 interface Fixtures {
+  isSeeded: boolean
+  /** This test's own, so that it meets no other test's members, posts or clock. */
+  server: Awaited<ReturnType<typeof launchDemo>>
   /** Signs a member up through the API, and tops their wallet up if given a balance. */
   member(profile?: Record<string, unknown> & { balance?: number }): Promise<Member>
   /** Opens the app on a phone of its own, signed in unless `member` is null. */
   openApp(
     member: Pick<Member, 'id' | 'token'> | null,
     path?: string,
-    options?: BrowserContextOptions,
+    options?: PhoneOptions,
   ): Promise<Page>
 }
 
-export const test = base.extend<Fixtures, { server: Server; isSeeded: boolean }>({
-  isSeeded: [false, { scope: 'worker', option: true }],
+export const test = base.extend<Fixtures, { templateName: string }>({
+  isSeeded: [false, { option: true }],
 
-  // One for each worker, whose tests run in turn: so a test may move its clock.
-  server: [
-    async ({ isSeeded }, use) => {
-      const database = await createPostgresDatabase()
-      const server = await launchDemo({ isSeeded, databaseUrl: database.url })
-      await use({ ...server, runSql: database.run })
-      await server.stop()
-      await database.drop()
+  templateName: [
+    // biome-ignore lint/correctness/noEmptyPattern: Playwright reads a fixture's needs from it.
+    async ({}, use) => {
+      const { name, drop } = await createPostgresTemplate()
+      await use(name)
+      await drop()
     },
-    { scope: 'worker', timeout: 120_000 },
+    { scope: 'worker' },
   ],
 
-  async member({ server, isSeeded }, use) {
-    // An earlier test's posts would be suggested in this one's feeds.
-    if (!isSeeded) await server.runSql(`update posts set audience = 'friends'`)
+  async server({ isSeeded, templateName }, use) {
+    const database = await createPostgresDatabase(templateName)
+    const server = await launchDemo({ isSeeded, databaseUrl: database.url })
+    await use(server)
+    await server.stop()
+    await database.drop()
+  },
+
+  async member({ server }, use) {
     await use(async (profile) => {
       const member = await signUp(server.url, profile)
       // Answered, so that the question is not on top of every test's feed.
@@ -49,7 +60,7 @@ export const test = base.extend<Fixtures, { server: Server; isSeeded: boolean }>
   async openApp({ browser, server }, use) {
     const pages: Page[] = []
     const crashes: string[] = []
-    await use(async (member, path = '', options = {}) => {
+    await use(async (member, path = '', { hasTestClock, ...options } = {}) => {
       const context = await browser.newContext({
         viewport: { width: 390, height: 844 },
         locale: 'en-GB',
@@ -57,6 +68,7 @@ export const test = base.extend<Fixtures, { server: Server; isSeeded: boolean }>
         baseURL: server.url,
         ...options,
       })
+      if (hasTestClock) await context.clock.install()
       await context.addInitScript(announceConnectionChanges)
       const page = await context.newPage()
       pages.push(page)

@@ -281,6 +281,28 @@ describe('a late reply undoes nothing', () => {
     await expect.poll(history).toEqual(['receipt 700 completed Yao'])
   })
 
+  test('a payment during a refresh of the wallet and the history', async () => {
+    const me = await server.member({ balance: 5_000 })
+    const payer = await server.member({ displayName: 'Yao', balance: 700 })
+    await signIn(me)
+    const balance = draw(() => useWallet().data?.balance)
+    const history = drawHistory()
+    const shown = () => [balance(), history().length]
+    await expect.poll(shown).toEqual([5_000, 1])
+    await expect.poll(() => queryClient.isFetching()).toBe(0)
+    network.holds = /^GET \/(wallet|transactions)$/
+    const refreshing = queryClient.refetchQueries({ type: 'active' })
+    await Promise.all([untilHeld('GET /wallet'), untilHeld('GET /transactions')])
+    await payer.send(me, 700)
+    await expect.poll(shown).toEqual([5_700, 2])
+    // Later reads stay held, so none of them can repair what these replies undo.
+    for (const { deliver } of network.held.splice(0)) deliver()
+    await refreshing
+    const balanceAfter = draw(() => useWallet().data?.balance)
+    const historyAfter = drawHistory()
+    await expect.poll(() => [balanceAfter(), historyAfter().length]).toEqual([5_700, 2])
+  })
+
   test('a comment during the first read of the comments', async () => {
     const [awa, me] = await pair()
     const { id } = await publish(awa)
