@@ -10,6 +10,7 @@ const project = (platform) => ({
   roots: ['<rootDir>/test'],
   setupFiles: ['<rootDir>/test/support/native-modules.js', '<rootDir>/test/support/connections.js'],
   setupFilesAfterEnv: ['<rootDir>/test/support/each-test.ts'],
+  transform: { '\\.[jt]sx?$': ['<rootDir>/test/support/transformer.js', { platform }] },
   transformIgnorePatterns: [`node_modules/(?!${shipsUntransformed})`],
   moduleNameMapper: {
     '^lucide-react-native/icons/(.*)$': join(modules, 'lucide-react-native/dist/cjs/icons/$1.js'),
@@ -31,5 +32,6 @@ module.exports = {
   globalSetup: '<rootDir>/test/support/start-server.mjs',
   globalTeardown: '<rootDir>/test/support/stop-server.mjs',
   testTimeout: 120_000,
-  maxWorkers: 2,
+  // In one process, the platforms share what Babel has transformed.
+  maxWorkers: 1,
 }
