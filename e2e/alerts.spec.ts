@@ -87,7 +87,7 @@ test('an alert that follows a payment waits until the payment’s has been seen'
   openApp,
 }) => {
   const [awa, moussa] = [await member({ displayName: 'Awa Koné', balance: 1_000 }), await member()]
-  const page = await openApp(moussa, 'chats')
+  const page = await openApp(moussa, 'chats', { hasTestClock: true })
   await expect(button(page, 'Notifications')).toBeVisible()
   await untilLive(page)
   await page.clock.pauseAt(Date.now() + 10_000)

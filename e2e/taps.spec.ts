@@ -74,7 +74,7 @@ test('a tap that was aimed before a toast moved the page opens nothing', async (
   openApp,
 }) => {
   const [awa, moussa] = [await member(), await member()]
-  const page = await openApp(awa, 'wallet')
+  const page = await openApp(awa, 'wallet', { hasTestClock: true })
   await expect(shown(page, 'No payments yet')).toBeVisible()
   await untilLive(page)
   await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 10_000)

@@ -18,7 +18,7 @@ export async function startServer(overrides: Partial<DemoDeps> = {}) {
   const log = pino({ level: 'error' })
   const dataDir = await mkdtemp(join(tmpdir(), 'snp-data-'))
   const deps = {
-    ...(await createDemoDeps({ db, log, dataDir, isRateLimited: false })),
+    ...(await createDemoDeps({ db: overrides.db ?? db, log, dataDir, isRateLimited: false })),
     hasFfmpeg: false,
     ...overrides,
   }
