@@ -7,8 +7,8 @@ import { brotliCompress, constants, gzip } from 'node:zlib'
 const [folder] = process.argv.slice(2)
 const names = await readdir(folder, { recursive: true })
 const formats = [
-  // The last level takes twice as long for 2% less.
-  ['br', promisify(brotliCompress), { params: { [constants.BROTLI_PARAM_QUALITY]: 10 } }],
+  // The last level takes twice as long, but a first visit gains every kilobyte.
+  ['br', promisify(brotliCompress), { params: { [constants.BROTLI_PARAM_QUALITY]: 11 } }],
   ['gz', promisify(gzip), { level: 9 }],
 ]
 
