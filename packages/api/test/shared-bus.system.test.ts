@@ -1,4 +1,4 @@
-import { randomBytes } from 'node:crypto'
+import { randomBytes, randomUUID } from 'node:crypto'
 import { connectPostgres, openChannel } from '@snp/db'
 import { sql } from 'drizzle-orm'
 import { pino } from 'pino'
@@ -81,6 +81,25 @@ test('events of any size cross once, in order and sealed; local ones do not wait
   await expect.poll(() => b.heard.length).toBe(events.length)
   expect([a.heard, b.heard, b.gaps]).toEqual([events, events, 0])
   expect(texts.filter((text) => !/^a\.[\w-]+$/.test(text))).toEqual([])
+})
+
+test('a node starts while others are speaking', async () => {
+  const tap = await openTap()
+  let isOver = false
+  async function speakAsStrangers() {
+    while (!isOver) {
+      const bulletin = { nodeId: randomUUID(), events: [], hasSkipped: false, isLeaving: false }
+      await tap.send(sealBulletin(vault, bulletin))
+    }
+  }
+  const speaking = speakAsStrangers()
+  for (let count = 0; count < 10; count++) {
+    const bus = await openSharedBus(url, { vault, log: pino({ enabled: false }) })
+    await expect.poll(bus.countPeers).toBeGreaterThan(0)
+    await bus.close()
+  }
+  isOver = true
+  await speaking
 })
 
 const eventFor = (memberId) => ({ memberId, changedId: 'post' })

@@ -57,9 +57,8 @@ export async function openChannel(
     })
     try {
       await client.connect()
-      for (const each of [name, nameOf(address)]) {
-        await client.query(`listen ${client.escapeIdentifier(each)}`)
-      }
+      const names = [name, nameOf(address)].map(pg.escapeIdentifier)
+      await client.query(names.map((each) => `listen ${each};`).join(''))
       return client
     } catch (error) {
       void client.end()

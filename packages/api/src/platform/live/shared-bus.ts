@@ -47,9 +47,10 @@ export async function openSharedBus(
   let sending: Promise<void> | null = null
   let sent = ''
 
-  function send(text: string, to?: string): Promise<void> {
+  /** Another node can be heard, and so need an answer, before the channel has finished opening. */
+  async function send(text: string, to?: string): Promise<void> {
     sent = text
-    return channel.send(text, to)
+    return (await opening).send(text, to)
   }
 
   async function sendToAll(events: LiveEvent[], isLeaving = false): Promise<void> {
@@ -122,7 +123,7 @@ export async function openSharedBus(
     if (peers.beat() > 0) announceGap('another node fell silent')
   }
 
-  const channel = await openChannel(databaseUrl, channelName, nodeId, {
+  const opening = openChannel(databaseUrl, channelName, nodeId, {
     onMessage(text) {
       try {
         // NOTIFY also delivers this node's own message, which is skipped.
@@ -137,6 +138,7 @@ export async function openSharedBus(
       announceGap('the live channel is back')
     },
   })
+  const channel = await opening
   await speak()
   const timer = setInterval(beat, beatMs).unref()
 
