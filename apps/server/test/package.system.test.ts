@@ -45,6 +45,8 @@ test('the tarball installs with plain npm, and its demo carries a send', {
     expect(headers.get('content-encoding')).toBe('br')
     // Compressed on the way out, it would have no length.
     expect(Number(headers.get('content-length'))).toBeGreaterThan(0)
+    expect((await browser.get(script.replace('.js', '-of-another-release.js'))).status).toBe(404)
+    expect((await browser.get(`${page}people/@awa.js`)).status).toBe(200)
   }
   expect((await browser.get('/docs/static/swagger-ui-bundle.js')).status).toBe(200)
 })

@@ -1,5 +1,9 @@
 import serveStatic from '@fastify/static'
 import type { FastifyInstance } from 'fastify'
+import { refuse } from '../refusal'
+
+/** A missing file here is another release's. A browser would keep the page in its place for good. */
+const builtFolders = ['_expo', 'assets']
 
 /** Serves a built web app under a prefix. Paths that are not files get its page, for deep links. */
 export async function serveSinglePage(
@@ -21,7 +25,11 @@ export async function serveSinglePage(
             reply.header('cache-control', 'no-cache')
         },
       })
-      scope.setNotFoundHandler((_, reply) => reply.code(200).sendFile('index.html'))
+      scope.setNotFoundHandler(({ url }, reply) => {
+        if (builtFolders.some((name) => url.startsWith(`${prefix}/${name}/`)))
+          throw refuse('not_found')
+        return reply.code(200).sendFile('index.html')
+      })
     },
     { prefix },
   )
