@@ -101,3 +101,15 @@ test('an alert that follows a payment waits until the payment’s has been seen'
   await page.clock.resume()
   await expect(page.getByRole('status')).toHaveText(/follow/)
 })
+
+test('a wallet with its balance hidden announces money with a toast', async ({
+  member,
+  openApp,
+}) => {
+  const [awa, moussa] = [await member({ displayName: 'Awa Koné', balance: 1_000 }), await member()]
+  const page = await openApp(moussa, 'wallet')
+  await button(page, /^Hide/).click()
+  await untilLive(page)
+  await awa.send(moussa, 500)
+  await expect(page.getByRole('status')).toContainText('Awa Koné sent you')
+})

@@ -88,3 +88,23 @@ test('a tap that was aimed before a toast moved the page opens nothing', async (
   await button(page, 'History').click()
   await expect(page).toHaveURL(/history/)
 })
+
+test('a toast waits for the last digit of a PIN', async ({ member, openApp }) => {
+  const [awa, moussa] = [await member(), await member()]
+  const page = await openApp(awa, 'settings', { hasTestClock: true })
+  await button(page, /^Change PIN/).click()
+  await button(page, '2').click({ trial: true })
+  await untilLive(page)
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 10_000)
+  await tapDigits(page, '24')
+  await moussa.put(`/users/${awa.id}/follow`)
+  const toast = page.getByRole('status')
+  await expect
+    .poll(() => page.clock.runFor(1).then(() => toast.textContent()))
+    .toMatch(/follows you/)
+  await page.clock.runFor(1_000)
+  await expect(toast).toHaveCSS('opacity', '0')
+  await tapDigits(page, '68')
+  await page.clock.runFor(100)
+  await expect(toast).toHaveCSS('opacity', '1')
+})

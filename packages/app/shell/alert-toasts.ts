@@ -11,6 +11,7 @@ import { currentLanguage } from '../i18n/strings'
 import { navigationRef } from '../navigation/go'
 import { isShowing } from '../navigation/links'
 import { pushService } from '../services/push'
+import { usePreferences } from '../stores/preferences'
 
 const haptics: Record<Mood, Parameters<typeof haptic>[0]> = {
   done: 'success',
@@ -29,11 +30,13 @@ function isReceiptComing({ event }: Alert): boolean {
 /** The screens that draw this alert's news as it comes. */
 function pathsShowing({ event, path, actor }: Alert): string[] {
   const chat = actor ? [`chats/${actor.id}`] : []
+  // The wallet's new row may be below the screen's edge, so it counts only while the balance shows.
+  const wallet = usePreferences.getState().isBalanceHidden ? [] : ['wallet']
   const others: Record<string, string[]> = {
-    'receipt.completed': ['wallet', 'get-paid', ...chat],
-    'receipt.return': ['wallet'],
-    'send.completed': ['wallet'],
-    'send.return': ['wallet'],
+    'receipt.completed': [...wallet, 'get-paid', ...chat],
+    'receipt.return': wallet,
+    'send.completed': wallet,
+    'send.return': wallet,
     'request.received': chat,
   }
   return [path, 'notifications', ...(lookUp(others, event) ?? [])]

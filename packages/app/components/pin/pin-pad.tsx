@@ -1,10 +1,13 @@
 import { pinLength } from '@snp/contract'
-import { Column, ErrorText, Keypad, Row, Spinner, Text } from '@snp/ui'
+import { Column, ErrorText, holdStill, Keypad, Row, Spinner, Text } from '@snp/ui'
 import { type ReactNode, useRef, useState } from 'react'
 import { useStrings } from '../../i18n/strings'
 import { pinStrings } from './strings'
 import { useTypedDigits } from './typed-digits'
 import { useUnrecorded } from './unrecorded'
+
+/** A toast that moved the page between two digits would lose one of them. */
+const betweenDigitsMs = 3_000
 
 export interface PinPadProps {
   prompt: string
@@ -38,6 +41,7 @@ export function PinPad({
     if (isBlocked) return
     typed.current = pin.length === pinLength ? '' : pin
     setCount(typed.current.length)
+    holdStill(typed.current ? betweenDigitsMs : 0)
     if (pin.length === pinLength) onComplete(pin)
   }
   const add = (digit: string): void => update(typed.current + digit)

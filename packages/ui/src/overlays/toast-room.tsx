@@ -23,13 +23,18 @@ export function setToastRoom(height: number): void {
   settling = setTimeout(() => useHasJustMoved.setState(false), tapMs)
 }
 
-/** Keeps the page still under a finger that has just come down, and leaves the touch to its target. */
-function holdStill(): boolean {
+/** No toast moves the page for this long. */
+export function holdStill(ms: number): void {
   clearTimeout(pressing)
   pressing = setTimeout(() => {
     pressing = undefined
     setToastRoom(wantedRoom)
-  }, tapMs)
+  }, ms)
+}
+
+/** Keeps the page still under a finger that has just come down, and leaves the touch to its target. */
+function holdForTap(): boolean {
+  holdStill(tapMs)
   return false
 }
 
@@ -57,7 +62,7 @@ export function BelowToast({ children }: { children: ReactNode }): ReactNode {
       top={useToastRoom()}
       collapsable={false}
       style={styles.layer}
-      onStartShouldSetResponderCapture={holdStill}
+      onStartShouldSetResponderCapture={holdForTap}
     >
       {children}
     </GlideDown>

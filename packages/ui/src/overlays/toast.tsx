@@ -101,6 +101,7 @@ export function ToastHost(): ReactNode {
         left={0}
         right={0}
         opacity={hasRoom ? 1 : 0}
+        pointerEvents={hasRoom ? 'auto' : 'none'}
       >
         {toast && <Band toast={toast} />}
       </Column>
