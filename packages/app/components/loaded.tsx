@@ -6,7 +6,7 @@ import type { ReactNode } from 'react'
 import type { Loading } from '../data/core/reads'
 import { commonStrings } from '../i18n/common'
 import { useStrings } from '../i18n/strings'
-import { causeOf, isOutage, isRefusedWith, isUnreachable } from '../services/http'
+import { isOutage, isRefusedWith, isUnreachable, messageOf } from '../services/http'
 
 /** A mistyped link gets a 400, which the app shows in the same way as a 404. */
 export function hasGone({ isGone, error }: Loading<unknown>): boolean {
@@ -21,7 +21,7 @@ export function LoadFailure({ of }: { of: Loading<unknown> }): ReactNode {
     <EmptyState
       icon={isOffline ? WifiOff : CircleAlert}
       title={t('loadFailed')}
-      body={isOffline ? t('offlineHelp') : causeOf(of.error)}
+      body={isOffline ? t('offlineHelp') : messageOf(of.error)}
     >
       <Button label={t('retry')} kind='secondary' isSmall onPress={of.refresh} />
     </EmptyState>

@@ -75,6 +75,7 @@ export const methodRoutes = {
   lookUp: defineRoute({
     method: 'POST',
     path: '/methods/lookup',
+    isLookUp: true,
     summary: 'Check a number against its operator; holderName is null where there is no look-up',
     /** With no `kind`, the operator is the one whose prefix the number has. */
     body: z.object({ kind: operatorKindSchema.optional(), msisdn: phoneSchema }),

@@ -108,6 +108,7 @@ export const peopleRoutes = {
   matchNumbers: defineRoute({
     method: 'POST',
     path: '/contacts/match',
+    isLookUp: true,
     summary: 'The members who chose to be found by these numbers. The numbers are not kept',
     body: z.object({
       phones: z

@@ -89,6 +89,7 @@ export const sendRoutes = {
   lookUpNumber: defineRoute({
     method: 'POST',
     path: '/payees/lookup',
+    isLookUp: true,
     summary: 'How a number can be paid; payee is null unless its member chose to be found',
     body: z.object({ phone: phoneSchema }),
     reply: numberLookupSchema,

@@ -33,7 +33,7 @@ import { useMe } from '../../data/me'
 import { useMethodOptions } from '../../data/methods'
 import { commonStrings } from '../../i18n/common'
 import { useLanguage, useStrings } from '../../i18n/strings'
-import { call, causeOf } from '../../services/http'
+import { call, messageOf } from '../../services/http'
 import { ConfirmHolder } from './confirm-holder'
 
 export function LinkNumberScreen(): ReactNode {
@@ -111,7 +111,7 @@ export function LinkNumberScreen(): ReactNode {
         value={typed}
         onChangeText={setTyped}
         onSubmitEditing={submit}
-        error={problem ?? (isAsAsked && lookUp.error ? causeOf(lookUp.error) : null)}
+        error={problem ?? (isAsAsked && lookUp.error ? messageOf(lookUp.error) : null)}
       />
       {chosen && !chosen.canPayOut && <Notice icon={Info} text={t('noPayout')} />}
     </Page>

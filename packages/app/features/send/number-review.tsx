@@ -17,7 +17,7 @@ import { wasNumberJustPaid } from '../../data/transactions'
 import { formatCount, formatTime } from '../../i18n/format'
 import { useLanguage, useStrings } from '../../i18n/strings'
 import type { Routes } from '../../navigation/routes'
-import { call, causeOf, localFailure } from '../../services/http'
+import { call, localFailure, messageOf } from '../../services/http'
 import { useBookName } from '../../stores/book-names'
 import { serverNow } from '../../stores/server'
 import { confirmRepeat, ReviewTotals } from './review-totals'
@@ -110,7 +110,7 @@ export function NumberReview({
           onPress={() => (holder ? onHolder() : choosePayout())}
         />
       )}
-      <ErrorText isCentred>{lookup.error && causeOf(lookup.error)}</ErrorText>
+      <ErrorText isCentred>{lookup.error && messageOf(lookup.error)}</ErrorText>
       <ReviewTotals
         entry={holder ? { ...entry, note: '' } : entry}
         wallet={wallet}

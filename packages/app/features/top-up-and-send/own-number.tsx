@@ -15,7 +15,7 @@ import { methodStrings } from '../../components/methods/strings'
 import { useMe } from '../../data/me'
 import { showLinked, useLookup } from '../../data/methods'
 import { useLanguage, useStrings } from '../../i18n/strings'
-import { call, causeOf, isDefiniteRefusal, retryUnanswered } from '../../services/http'
+import { call, isDefiniteRefusal, messageOf, retryUnanswered } from '../../services/http'
 import { type Confirmation, ConfirmTopUp } from './confirm'
 import { topUpAndSendStrings } from './strings'
 
@@ -76,7 +76,7 @@ export function OwnNumber(props: OwnNumberProps): ReactNode {
   if (isDefiniteRefusal(loading.error)) {
     return (
       <>
-        <ErrorText>{causeOf(loading.error)}</ErrorText>
+        <ErrorText>{messageOf(loading.error)}</ErrorText>
         <LinkRows />
       </>
     )

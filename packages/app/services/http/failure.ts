@@ -35,16 +35,11 @@ export function isOutage(error: unknown): boolean {
   return isUnreachable(error) && isAxiosError(error) && (error.response?.status ?? 0) >= 500
 }
 
-const unsent = new WeakSet<object>()
+const unansweredChanges = new WeakSet<object>()
 
-/** For a call that was made with no network, and so cannot have reached the server. */
-export function noteUnsent(error: unknown): void {
-  if (isAxiosError(error)) unsent.add(error)
-}
-
-function isUnansweredChange(error: unknown): boolean {
-  if (!isAxiosError(error) || !isUnreachable(error) || unsent.has(error)) return false
-  return (error.config?.method ?? 'get') !== 'get'
+/** For a call that asked for a change and may have reached the server. */
+export function noteChangeSent(error: unknown): void {
+  if (isAxiosError(error) && isUnreachable(error)) unansweredChanges.add(error)
 }
 
 const localFailureName = 'LocalFailure'
@@ -56,11 +51,8 @@ export function localFailure(message: string): Error {
 
 /** What to tell the member about a failed call. A change that got no answer may have been made. */
 export function messageOf(error: unknown): string {
-  return isUnansweredChange(error) ? translate(commonStrings, 'unanswered') : causeOf(error)
-}
-
-/** In place of `messageOf` for a look-up, which is posted but changes nothing. */
-export function causeOf(error: unknown): string {
+  if (isAxiosError(error) && unansweredChanges.has(error))
+    return translate(commonStrings, 'unanswered')
   if (error instanceof Error && error.name === localFailureName) return error.message
   if (isUnreachable(error)) return translate(commonStrings, isOutage(error) ? 'outage' : 'offline')
   return refusalOf(error)?.message ?? describeError('internal', currentLanguage())

@@ -10,7 +10,7 @@ import axios, { CanceledError } from 'axios'
 import { currentLanguage } from '../../i18n/strings'
 import { useConnection } from '../../stores/connection'
 import { useSession } from '../../stores/session'
-import { isOutage, isRefusedWith, isUnreachable, noteUnsent, refusalOf } from './failure'
+import { isOutage, isRefusedWith, isUnreachable, noteChangeSent, refusalOf } from './failure'
 import { serverUrl } from './server-url'
 
 export * from './failure'
@@ -73,7 +73,7 @@ export async function call<R extends Route>(
     if (route.access !== 'public' && !isSameSession()) throw new CanceledError()
     return data
   } catch (error) {
-    if (!hadNetwork) noteUnsent(error)
+    if (hadNetwork && route.method !== 'GET' && !route.isLookUp) noteChangeSent(error)
     if (!axios.isCancel(error)) {
       useConnection.setState({
         isServerReachable: !isUnreachable(error),

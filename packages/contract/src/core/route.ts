@@ -18,6 +18,8 @@ export interface Route {
   access?: 'public' | 'session' | 'operator'
   /** Needs an `Idempotency-Key` header. */
   isIdempotent?: true
+  /** Changes nothing. It is a POST only to keep phone numbers out of the address. */
+  isLookUp?: true
   params?: z.ZodType
   query?: z.ZodType
   body?: z.ZodType
