@@ -11,8 +11,6 @@ const embeddedOnly = [
   'data-copy',
   'demo',
   'discover',
-  'explore',
-  'feed-order',
   'find-people',
   'heartbeat',
   'hostile-text',

@@ -207,9 +207,12 @@ test('two operators credit a top-up that only the statement shows', async ({
   await expect(second.getByRole('row', { name: reference })).toContainText('12,500')
   expect(await awa.balance()).toBe(12_500)
   await follow(second, 'Day and audit')
+  await second
+    .getByLabel('Day', { exact: true })
+    .fill((await awa.get('/wallet')).body.asOf.slice(0, 10))
   const [saved] = await Promise.all([
     second.waitForEvent('download'),
     button(second, 'Save as CSV').click(),
   ])
-  expect(await readFile(await saved.path(), 'utf8')).toContain('Owed to members,Closing,')
+  expect(await readFile(await saved.path(), 'utf8')).toContain('Owed to members,Closing,12500')
 })

@@ -19,7 +19,7 @@ import { issueOperator } from './support/desk'
 
 // These tests read a day's totals, and the clock of `serve` cannot be moved away from midnight.
 const untilMidnightMs = 86_400_000 - (Date.now() % 86_400_000)
-if (untilMidnightMs < 180_000) await setTimeout(untilMidnightMs)
+if (untilMidnightMs < 240_000) await setTimeout(untilMidnightMs)
 
 const store = await startObjectStore()
 afterAll(store.stop)
