@@ -1,5 +1,5 @@
 import { posts, users } from '@snp/db'
-import { expect, test, vi } from 'vitest'
+import { expect, onTestFinished, test, vi } from 'vitest'
 import { auditBooks } from '../src'
 import { keepSamplePostsRecent, seedSamples } from '../src/demo'
 import { monthScript } from '../src/demo/month-script'
@@ -18,10 +18,10 @@ vi.mock('../src/demo/pictures', async (load) => {
 const { db, deps, url, anonymous } = await startServer()
 const day = 86_400
 
-async function enterAsSamples() {
+async function enterAsSamples(at = url) {
   const { items } = (await anonymous.get('/stand-in/samples')).body
   const sessions = items.map(({ id }) => anonymous.post(`/stand-in/samples/${id}/session`))
-  return (await Promise.all(sessions)).map(({ body }) => createClient(url, body.token))
+  return (await Promise.all(sessions)).map(({ body }) => createClient(at, body.token))
 }
 const listOf = async (member, path) => (await member.get(`${path}?limit=100`)).body.items
 
@@ -77,8 +77,12 @@ test('a start twelve days later finds recent payments, posts and stories', async
   const before = deps.clock.now().toISOString()
   deps.clock.advance(12 * day)
   await seedSamples(deps)
-  await postAll()
-  const [awa] = await enterAsSamples()
+  const api = await buildDemoServer(deps)
+  keepSamplePostsRecent(api)
+  onTestFinished(() => api.app.close())
+  const [awa] = await enterAsSamples(await api.app.listen({ host: '127.0.0.1', port: 0 }))
+  expect(await listOf(awa, '/feed'), 'the first visitor’s feed').not.toEqual([])
+  await api.scheduler.runDue()
   const recent = (await listOf(awa, '/transactions')).filter(({ createdAt }) => createdAt > before)
   expect(recent.length).toBeGreaterThanOrEqual(7)
   expect((await listOf(awa, '/feed')).length).toBeGreaterThan(5)
