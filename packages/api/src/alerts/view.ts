@@ -1,4 +1,4 @@
-import { type Alert, definitionOf, describeAlert, type Language } from '@snp/contract'
+import { type Alert, definitionOf, describeAlert, type Language, printTime } from '@snp/contract'
 import type { AlertRow } from '@snp/db'
 import { type PersonRow, toPerson } from '../members/person'
 import type { AlertDetails } from './subjects'
@@ -23,7 +23,7 @@ export function toAlert(
     body: describeAlert({ event, actor, amount, otherCount: details?.otherCount }, language),
     path: path.replace('{id}', refId).replace('{commentId}', row.commentId ?? ''),
     read: row.isRead,
-    createdAt: row.createdAt.toISOString(),
+    createdAt: printTime(row.createdAt),
     ...details,
   }
 }

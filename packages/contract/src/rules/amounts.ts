@@ -52,8 +52,3 @@ export function shortfallOf(
   const wouldGo = topUp <= wallet.room && !checkOutgoing(amount, { ...wallet, balance: amount })
   return missing > 0 && wouldGo ? { missing, topUp } : null
 }
-
-/** The calendar day that limits and spending count in: UTC+0, whatever the device's zone. */
-export function dayOf(time: Date): string {
-  return time.toISOString().slice(0, 10)
-}

@@ -1,4 +1,4 @@
-import { alertOf, type TimelineStep, type Transaction } from '@snp/contract'
+import { alertOf, printTime, type TimelineStep, type Transaction } from '@snp/contract'
 import type { AlertRow, EntryRow, TransactionRow, UserRow, WalletRow } from '@snp/db'
 import { type NewAlert, toAlertRow } from '../../alerts/raise'
 import { toAlert } from '../../alerts/view'
@@ -94,7 +94,7 @@ function counterpartyOf(books: Books, row: TransactionRow): Owner | null {
 }
 
 function stepsNow(books: Books, steps: Step[]): Transaction['timeline'] {
-  const at = books.now.toISOString()
+  const at = printTime(books.now)
   return steps.map((step) => (typeof step === 'string' ? { step, at } : { at, ...step }))
 }
 
@@ -205,7 +205,7 @@ function post(books: Books, before: TransactionRow | null, row: TransactionRow):
   const transaction = viewTransaction(books, row)
   tell(books, row.userId, { type: 'txn.status', transaction, wallet: toWallet(wallet, now) })
   if (alert)
-    bookAlert(books, { ...alert, userId: row.userId, refId: row.id, actorId: row.counterpartyId })
+    bookAlert(books, { userId: row.userId, refId: row.id, actorId: row.counterpartyId, ...alert })
   return transaction
 }
 

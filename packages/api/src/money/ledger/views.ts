@@ -1,4 +1,4 @@
-import { dayOf, moneyLimits, refundableOf, type Transaction, type Wallet } from '@snp/contract'
+import { dayOf, moneyLimits, printTime, refundableOf, type Transaction, type Wallet } from '@snp/contract'
 import type { TransactionRow, WalletRow } from '@snp/db'
 import { type PersonRow, toPerson } from '../../members/person'
 import type { Vault } from '../../platform/vault'
@@ -23,8 +23,8 @@ export function toWallet(row: WalletRow, now: Date): Wallet {
     pinLockedUntil: ifAhead(row.pinLockedUntil),
     outgoingHeldUntil: ifAhead(row.outgoingHeldUntil),
     version: row.version,
-    updatedAt: row.updatedAt.toISOString(),
-    asOf: now.toISOString(),
+    updatedAt: printTime(row.updatedAt),
+    asOf: printTime(now),
   }
 }
 
@@ -62,9 +62,9 @@ export function toTransaction(
     disputeState: row.disputeState,
     balanceAfter: row.balanceAfter,
     timeline: row.timeline,
-    checkedAt: row.checkedAt?.toISOString() ?? null,
-    createdAt: row.createdAt.toISOString(),
-    completedAt: row.completedAt?.toISOString() ?? null,
+    checkedAt: row.checkedAt && printTime(row.checkedAt),
+    createdAt: printTime(row.createdAt),
+    completedAt: row.completedAt && printTime(row.completedAt),
     version: row.version,
   }
 }
