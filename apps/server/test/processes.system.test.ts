@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs'
 import { request } from 'node:https'
 import { uncommonPin as pin } from '@snp/api/testing'
 import { openSocket } from '@snp/api/testing/client'
+import { drawPhoto } from '@snp/api/testing/media'
 import { expect, test, vi } from 'vitest'
 import { runCommand } from './launch'
 import { patience, startCluster } from './support/cluster'
@@ -31,10 +32,12 @@ async function connectTo(pid: number, connect) {
   return connect((request) => request.on('socket', (socket) => socket.on('secureConnect', thaw)))
 }
 
-function ask(pid: number, { token }, path: string, body?: unknown) {
+async function ask(pid: number, { token }, path: string, body?: unknown) {
+  const encoded = body instanceof FormData ? new Response(body) : Response.json(body ?? null)
+  const bytes = body && Buffer.from(await encoded.arrayBuffer())
   const headers = {
     authorization: `Bearer ${token}`,
-    'content-type': 'application/json',
+    'content-type': encoded.headers.get('content-type'),
     'idempotency-key': randomUUID(),
   }
   const options = { method: body ? 'POST' : 'GET', headers, agent: false }
@@ -44,7 +47,7 @@ function ask(pid: number, { token }, path: string, body?: unknown) {
       new Promise((resolve, reject) => {
         follow(request(urls[0] + path, options, (reply) => resolve(reply.resume().statusCode)))
           .on('error', reject)
-          .end(JSON.stringify(body))
+          .end(bytes)
       }),
   )
 }
@@ -77,6 +80,16 @@ test('a rate holds for both processes together', async () => {
     statuses.push(await ask(count % 2 ? main : extra, kofi, '/transactions/statement'))
   }
   expect(statuses).toEqual([...Array(10).fill(200), 429, 429])
+})
+
+test('work that queues across the node is served by either process', async () => {
+  const form = new FormData()
+  form.set('file', new Blob([await drawPhoto().toBuffer()]), 'photo.jpg')
+  for (const pid of [main, extra]) {
+    expect([await ask(pid, kofi, '/media', form), await ask(pid, kofi, '/feed')]).toEqual([
+      201, 200,
+    ])
+  }
 })
 
 test('a reload reaches both processes', async () => {

@@ -15,7 +15,6 @@ export interface Lane extends Queue {
 export const quickLane: Lane = {
   name: 'quick lane',
   atOnce: 2,
-  maxLength: Infinity,
   megabytes: 300,
   seconds: 20,
 }
@@ -23,7 +22,6 @@ export const quickLane: Lane = {
 export const slowLane: Lane = {
   name: 'slow lane',
   atOnce: 1,
-  maxLength: Infinity,
   megabytes: 850,
   seconds: 600,
 }

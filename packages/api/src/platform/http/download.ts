@@ -4,7 +4,7 @@ import type { FastifyReply } from 'fastify'
 import { inTurn, type Queue } from '../turns'
 
 /** Making a chunk holds the event loop, so all downloads together make one at a time. */
-const chunksQueue: Queue = { name: 'downloads', atOnce: 1, maxLength: Infinity }
+const chunksQueue: Queue = { name: 'downloads', atOnce: 1 }
 /** Long enough for a payment to finish between two chunks. */
 const restMs = 5
 
