@@ -25,12 +25,12 @@ export async function buildServer(
   await addPlugins(app, deps)
 
   const gate = createGate(deps)
-  const addRoute = createRouter(app, gate, deps.isRateLimited)
+  const addRoute = createRouter(app, gate, deps)
   const consoleApp = transport
     ? createApp(deps.log, transport.isConsoleLocal ? undefined : transport)
     : app
   if (transport) await addPlugins(consoleApp, deps)
-  const addConsoleRoute = transport ? createRouter(consoleApp, gate, deps.isRateLimited) : addRoute
+  const addConsoleRoute = transport ? createRouter(consoleApp, gate, deps) : addRoute
   const api: Api = {
     app,
     deps,

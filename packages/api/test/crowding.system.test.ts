@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm'
-import { expect, onTestFinished, test } from 'vitest'
+import { expect, onTestFinished, test, vi } from 'vitest'
 import { startServer } from './support'
 import { publish } from './support/posts'
 
@@ -80,4 +80,26 @@ test('with every other connection taken, a member signs her socket in, pays and 
   await expect.poll(() => socket.ofType('txn.status')).toHaveLength(1)
   release()
   await Promise.all(stalled)
+})
+
+test('social and background answers wait for a payment, and for 20 ms at most', async () => {
+  const { general, social, background } = server.db.pools
+  const answered = []
+  const ask = (pool, name) => pool.rows(sql`select 1`).then(() => answered.push(name))
+  await Promise.all([social, background].map((pool) => pool.rows(sql`select 1`)))
+  await general.rows(sql`select pg_sleep(0.05)`)
+  const laterMs = performance.now() + 60_000
+  vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout', 'performance'] })
+  onTestFinished(() => vi.useRealTimers())
+  vi.advanceTimersByTime(laterMs)
+
+  for (const end of [(answer) => answer(), () => vi.advanceTimersByTime(20)]) {
+    const answer = server.db.goFirst()
+    const waiting = [ask(social, 'social'), ask(background, 'background')]
+    await general.rows(sql`select pg_sleep(0.1)`)
+    expect(answered).toEqual([])
+    end(answer)
+    await Promise.all(waiting)
+    expect(answered.splice(0).sort()).toEqual(['background', 'social'])
+  }
 })

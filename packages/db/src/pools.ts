@@ -4,14 +4,14 @@
  */
 export const poolRules = {
   /** Token look-ups, which every request needs. */
-  sessions: { shares: 1, waitSeconds: 5, keepsPlans: false },
+  sessions: { shares: 1, waitSeconds: 5, keepsPlans: false, givesWay: false },
   /** Whatever changes a balance. */
-  payments: { shares: 3, waitSeconds: 5, keepsPlans: false },
+  payments: { shares: 3, waitSeconds: 5, keepsPlans: false, givesWay: false },
   /** People, posts and stories. */
-  social: { shares: 2, waitSeconds: 5, keepsPlans: true },
+  social: { shares: 2, waitSeconds: 5, keepsPlans: true, givesWay: true },
   /** Work that nobody is watching. */
-  background: { shares: 1, waitSeconds: 60, keepsPlans: false },
-  general: { shares: 2, waitSeconds: 5, keepsPlans: false },
+  background: { shares: 1, waitSeconds: 60, keepsPlans: false, givesWay: true },
+  general: { shares: 2, waitSeconds: 5, keepsPlans: false, givesWay: false },
 }
 
 export type PoolName = keyof typeof poolRules

@@ -15,6 +15,7 @@ import {
 import { keepPlans } from './keep-plans'
 import { migrationsFolder } from './migrations'
 import { forEachPool, minConnections, poolRules } from './pools'
+import { createRightOfWay } from './right-of-way'
 
 const connectionTimeoutMillis = 5_000
 const migrationLockId = 7_301
@@ -59,8 +60,9 @@ function handleOf(client: pg.PoolClient): Db {
 }
 
 function openPool(
-  { keepsPlans, ...config }: pg.PoolConfig & { keepsPlans?: boolean },
+  { keepsPlans, givesWay, ...config }: pg.PoolConfig & { keepsPlans?: boolean; givesWay?: boolean },
   preparations: OnConnect[] = [],
+  rightOfWay = createRightOfWay(),
 ): Pool & Pick<pg.Pool, 'end'> {
   const pool = new pg.Pool({
     ...config,
@@ -78,6 +80,7 @@ function openPool(
   // Node.
   pool.on('error', () => undefined)
   pool.on('connect', (client) => client.on('error', () => undefined))
+  if (givesWay) rightOfWay.add(pool)
 
   const handles = new WeakMap<pg.PoolClient, Db>()
 
@@ -111,6 +114,7 @@ function openPool(
   const orm = drizzle(keepsPlans ? keepPlans(pool) : pool, ormOptions)
   return Object.assign(createHandle(orm, runOn(pool), atomically), {
     commitWith,
+    goFirst: rightOfWay.goFirst,
     pools: {} as Pool['pools'],
     end: (): Promise<void> => pool.end(),
   })
@@ -122,18 +126,21 @@ export function connectPostgres(
   { queryTimeoutMs = 0, connections = 3 * minConnections } = {},
 ): Postgres {
   const preparations: OnConnect[] = []
+  const rightOfWay = createRightOfWay()
   const pools = forEachPool((name) =>
     openPool(
       {
         connectionString: url,
         application_name: `snp_${name}`,
         keepsPlans: poolRules[name].keepsPlans,
+        givesWay: poolRules[name].givesWay,
         max: Math.floor((connections * poolRules[name].shares) / minConnections),
         connectionTimeoutMillis: poolRules[name].waitSeconds * 1000,
         query_timeout: queryTimeoutMs,
         statement_timeout: queryTimeoutMs,
       },
       preparations,
+      rightOfWay,
     ),
   )
   for (const pool of Object.values(pools)) pool.pools = pools

@@ -12,6 +12,7 @@ import {
 import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from 'fastify'
 import { z } from 'zod'
 import { type Caller, type Gate, type Operator, viewerIdOf } from '../callers'
+import type { Deps } from '../deps'
 import { refuse } from '../refusal'
 import { inRequestsTurn, type Tier } from './admission'
 
@@ -72,7 +73,11 @@ function statusOf(route: Route): number {
 }
 
 /** Serves a route of the contract: its access rule, rate, validation and OpenAPI entry. */
-export function createRouter(app: FastifyInstance, gate: Gate, isRateLimited: boolean): AddRoute {
+export function createRouter(
+  app: FastifyInstance,
+  gate: Gate,
+  { db, isRateLimited }: Deps,
+): AddRoute {
   app.decorateRequest('caller', null)
   app.decorateRequest('operator', null)
 
@@ -83,7 +88,9 @@ export function createRouter(app: FastifyInstance, gate: Gate, isRateLimited: bo
   ) => {
     const role = roleBeforePin(route)
 
-    async function identify(request: FastifyRequest): Promise<void> {
+    async function identify(request: FastifyRequest, reply: FastifyReply): Promise<void> {
+      // Only routes that move or ask for money take a key.
+      if (route.isIdempotent) reply.raw.once('close', db.goFirst())
       const token = bearerTokenOf(request)
       if (route.access === 'operator') request.operator = await gate.findOperator(token)
       else request.caller = await gate.findSession(token)
