@@ -1,4 +1,4 @@
-import type { Db } from '@snp/db'
+import { constant, type Db, unseen } from '@snp/db'
 import { type SQL, sql } from 'drizzle-orm'
 import { interestMaskOf } from '../members/lookups'
 import { isVisibleTo } from '../members/visibility'
@@ -40,16 +40,16 @@ export async function rankSuggestions(
       union all select unnest(${sql.param(listedIds)}::uuid[])),
     fans as (
       select follower_id as id from follows where followee_id = ${viewerId}
-      order by created_at desc limit ${pool.newestFollowers}),
+      order by created_at desc limit ${constant(pool.newestFollowers)}),
     circle as (
       select theirs.id, count(*) as mutuals
       from (select followee_id as id from follows where follower_id = ${viewerId} and is_mutual
-            order by created_at desc limit ${pool.friends}) friend,
+            order by created_at desc limit ${constant(pool.friends)}) friend,
         lateral (select followee_id as id from follows where follower_id = friend.id and is_mutual
-                 order by created_at desc limit ${pool.friendsOfEach}) theirs
+                 order by created_at desc limit ${constant(pool.friendsOfEach)}) theirs
       where (select status from users where id = friend.id) = 'active'
         and theirs.id not in (select id from excluded)
-      group by theirs.id order by mutuals desc limit ${pool.friendsOfFriends}),
+      group by theirs.id order by mutuals desc limit ${constant(pool.friendsOfFriends)}),
     near as (
       select id, bool_or(is_fan) as is_fan, max(mutuals) as mutuals
       from (select id, true as is_fan, 0 as mutuals from fans
@@ -57,9 +57,9 @@ export async function rankSuggestions(
     candidates as (
       (select id, interest_mask, active_at, false as is_fan, 0::bigint as mutuals
        from (select id, interest_mask, active_at from users
-             order by active_at desc, id desc limit ${pool.scanned}) recent
+             order by active_at desc, id desc limit ${constant(pool.scanned)}) recent
        where ${isWanted(sql`recent`)} and id not in (select id from near)
-       limit ${pool.recentlyActive})
+       limit ${constant(pool.recentlyActive)})
       union all
       select known.*, near.is_fan, near.mutuals
       from near,
@@ -73,6 +73,6 @@ export async function rankSuggestions(
       offset 0)
     select id from ranked
     where exists (select from users where users.id = ranked.id and ${isVisibleTo(viewerId)} offset 0)
-    limit ${count}`)
+    limit ${unseen(count, 'int')}`)
   return rows.map(({ id }) => id)
 }

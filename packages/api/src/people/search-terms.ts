@@ -1,5 +1,5 @@
 import { foldText, toTerm, wordsOf } from '@snp/contract'
-import type { Db } from '@snp/db'
+import { constant, type Db } from '@snp/db'
 import { and, type SQL, sql } from 'drizzle-orm'
 
 /** A shorter search gets no typo matching, since it would match too many names. */
@@ -61,7 +61,7 @@ export function wordCandidates({ words }: NameQuery, max: number): SQL {
   })
   return sql`(select ids from unnest(${sql.param(pairs.length > 0 ? pairs : probed)}::text[]) as probe,
     lateral (select array(select user_id from search_terms where ${startsWith(sql`term`, sql`probe`)}
-      order by term, user_id limit ${max}) as ids offset 0) found
+      order by term, user_id limit ${constant(max)}) as ids offset 0) found
     order by cardinality(ids), probe limit 1)::uuid[]`
 }
 

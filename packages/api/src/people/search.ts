@@ -1,5 +1,5 @@
 import { idSchema, type Page, type PageQuery, type Suggestion } from '@snp/contract'
-import type { Db } from '@snp/db'
+import { constant, type Db, unseen } from '@snp/db'
 import { type SQL, sql } from 'drizzle-orm'
 import { z } from 'zod'
 import { isVisibleTo } from '../members/visibility'
@@ -55,6 +55,7 @@ function findHits(
   { name, interestMask, cursor, limit }: Search,
 ): Promise<Hit[]> {
   const { text } = name
+  const maxHits = unseen(limit + 1, 'int')
   const [afterTier, afterTerm, afterId] = readCursor(positionSchema, cursor) ?? start
   // Behind a subquery, so that the planner does not spend its time estimating each one.
   const corrections = sql`(select texts from corrections)::text[]`
@@ -71,7 +72,7 @@ function findHits(
         and exists (select from users where users.id = hit.user_id and ${isVisibleTo(viewerId)}
           and users.interest_mask & ${interestMask} <> 0 and ${isWanted}
           and (users.handle = ${text}) = ${tier === tiers.handle} offset 0)
-      order by ${hasTerm ? sql`hit.term,` : sql``} hit.user_id limit ${limit + 1}`
+      order by ${hasTerm ? sql`hit.term,` : sql``} hit.user_id limit ${maxHits}`
   }
 
   /** Those of `ids` whose name has the words, though none of their terms starts with the text. */
@@ -82,7 +83,7 @@ function findHits(
   }
 
   const isEarlierMatch = sql`own.term ^@ ${text} and own.term < hit.term`
-  const matching = startsWith(sql`term`, text)
+  const matching = startsWith(sql`term`, unseen(text, 'text'))
   const byHandle = sql`(select handle collate "C" as term, id as user_id from users where handle = ${text})`
   const followed = sql`(select term, user_id from close, lateral ${termsOf(sql`close.id`)} terms
     where ${matching})`
@@ -92,13 +93,13 @@ function findHits(
     where id not in (select id from close) and (select count(*) from direct) <= ${limit}`
   const nearly = sql`(select terms.* from unnest(${corrections}) as correction, lateral (
     select * from search_terms where ${startsWith(sql`term`, sql`correction`)}
-      and not term ^@ ${text} order by term, user_id limit ${matchesPerCorrection}) terms
+      and not term ^@ ${text} order by term, user_id limit ${constant(matchesPerCorrection)}) terms
     where (select count(*) from exact) <= ${limit} order by term, user_id offset 0)`
 
   return db.rows<Hit>(sql`
     with corrections as materialized (select ${sql.param(correctionsOf(text))}::text[] as texts),
     close as (select followee_id as id from follows where follower_id = ${viewerId}
-                   order by created_at desc limit ${closeFollows}),
+                   order by created_at desc limit ${constant(closeFollows)}),
     direct as (
       (${readTier(tiers.handle, byHandle, sql`false`)})
       union all (${readTier(tiers.followed, followed, isEarlierMatch)})
@@ -112,7 +113,7 @@ function findHits(
         sql`own.term ^@ ${text} or (own.term < hit.term and own.term ^@ any(${corrections}))`,
         sql`not ${hasWords(name)}`,
       )})
-      order by tier, term, user_id limit ${limit + 1})
+      order by tier, term, user_id limit ${maxHits})
     select tier, term, user_id as id from page order by tier, term, user_id`)
 }
 

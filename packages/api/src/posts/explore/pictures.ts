@@ -1,3 +1,4 @@
+import { constant, unseen } from '@snp/db'
 import { sql } from 'drizzle-orm'
 import { readMediaOf } from '../../media'
 import type { ReadPictures } from '../../people/suggestions'
@@ -12,11 +13,11 @@ export const readRecentPictures: ReadPictures = async (db, viewer, authorIds) =>
     select shown.id as "postId", users.id as "authorId" from users, lateral (
       select id, created_at from (
         select * from posts where author_id = users.id and kind = 'post'
-        order by created_at desc, id desc limit ${scannedPosts}) posts
+        order by created_at desc, id desc limit ${constant(scannedPosts)}) posts
       where ${maySee(viewer)}
         and exists (select from media where owner_id = posts.id and placeholder is not null offset 0)
-      order by created_at desc, id desc limit ${picturesPerAuthor}) shown
-    where users.id = any(${sql.param(authorIds)}::uuid[])
+      order by created_at desc, id desc limit ${constant(picturesPerAuthor)}) shown
+    where users.id = any(${unseen(authorIds, 'uuid[]')})
     order by shown.created_at desc, shown.id desc`)
   const mediaByPost = await readMediaOf(
     db,
