@@ -1,6 +1,7 @@
 import { defineConfig } from 'vitest/config'
 
 const serverTests = ['packages/api/test/**/*.test.ts', 'apps/server/test/**/*.test.ts']
+const appRuleTests = 'packages/app/test/{contrast,crop,spans}.test.ts'
 
 /** These tests have no races and no driver-specific code, so they skip real PostgreSQL. */
 const embeddedOnly = [
@@ -11,7 +12,7 @@ const embeddedOnly = [
   'data-copy',
   'demo',
   'discover',
-  'find-people',
+  'group-commit',
   'heartbeat',
   'hostile-text',
   'media-lanes',
@@ -51,7 +52,11 @@ export default defineConfig({
         test: {
           ...shared,
           name: 'unit',
-          include: ['packages/{contract,providers,statements}/test/**/*.test.ts', ...serverTests],
+          include: [
+            'packages/{contract,providers,statements}/test/**/*.test.ts',
+            appRuleTests,
+            ...serverTests,
+          ],
           exclude: ['**/*.system.test.ts'],
           globalSetup: 'packages/api/test/support/embedded-template.ts',
         },
@@ -64,6 +69,7 @@ export default defineConfig({
           // The app keeps its data in its modules.
           isolate: true,
           include: ['packages/app/test/**/*.test.ts'],
+          exclude: [appRuleTests],
           setupFiles: [
             'packages/app/test/support/phone.ts',
             'packages/app/test/support/network.ts',

@@ -37,6 +37,8 @@ config.transformer.getTransformOptions = async () => ({
   },
 })
 
+config.transformerPath = require.resolve('./transform-once.js')
+
 // Expo's cache does not notice a change to Babel's settings.
 config.cacheVersion = createHash('sha256')
   .update(readFileSync(require.resolve('./babel.config.js')))

@@ -9,10 +9,12 @@ import { parseEnv } from 'node:util'
 type Environment = Record<string, string | undefined>
 
 const builtCommand = fileURLToPath(new URL('../dist/bin/snp.js', import.meta.url))
+/** A test's server ends before the optimising compiler has repaid its work. */
+const shortLived = ['--no-opt']
 
 /** Starts `snp` with only the given settings, and in one process unless they ask for more. */
 function start(args: string[], env: Environment, command: string) {
-  const child = spawn(process.execPath, [command, ...args], {
+  const child = spawn(process.execPath, [...shortLived, command, ...args], {
     env: { PATH: process.env.PATH, PROCESSES: '1', ...env },
   })
   const run = { child, output: '', closed: once(child, 'close') }
