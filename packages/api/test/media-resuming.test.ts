@@ -3,7 +3,7 @@ import { request } from 'node:http'
 import { uploads } from '@snp/db'
 import { eq } from 'drizzle-orm'
 import { Upload } from 'tus-js-client'
-import { afterAll, expect, test } from 'vitest'
+import { afterAll, expect, onTestFinished, test } from 'vitest'
 import { buildDemoServer } from '../src/demo/server'
 import { releaseMediaOfMember } from '../src/media'
 import { inMembersTurn } from '../src/media/convert/turns'
@@ -55,6 +55,7 @@ const partsOf = async (id) =>
 async function sendStart(path, bytes, length) {
   const headers = { ...partHeaders(awa, 0), 'content-length': bytes.length }
   const call = request(server.url + path, { method: 'PATCH', headers }).on('error', () => {})
+  onTestFinished(() => call.destroy())
   call.write(bytes.subarray(0, length))
   await expect.poll(() => listFiles(server.dataDir)).toContain('part')
   return call
