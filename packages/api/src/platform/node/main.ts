@@ -21,6 +21,7 @@ export function serveExtra(
       new Promise((answer) => {
         const hold = (): Promise<void> =>
           new Promise((end) => {
+            if (!child.connected) return end()
             turns.set(id, end)
             answer(true)
           })
@@ -40,6 +41,10 @@ export function serveExtra(
     },
   })
 
+  // It may stop in the middle of a conversion, for whose lane a job of this process is waiting.
+  child.once('disconnect', () => {
+    for (const end of turns.values()) end()
+  })
   live.onGap(() => void extra.announceGap())
   live.subscribe((events) => {
     // Do not send a process its own events: it has already delivered them to its sockets.
