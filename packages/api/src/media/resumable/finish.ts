@@ -1,9 +1,10 @@
 import { type Media, statusOf } from '@snp/contract'
-import { media, type UploadOutcome, type UploadRow, uploads } from '@snp/db'
+import { media, type UploadOutcome, uploads } from '@snp/db'
 import { and, eq, isNull } from 'drizzle-orm'
 import pTimeout from 'p-timeout'
 import type { Caller } from '../../platform/callers'
 import type { Deps } from '../../platform/deps'
+import { onNode } from '../../platform/node-limits'
 import { found, isRefusal, refuse } from '../../platform/refusal'
 import { requireMaySend } from '../admit'
 import { ingestMedia } from '../ingest'
@@ -24,7 +25,10 @@ function keepVerdict(error: unknown): UploadOutcome {
   return { refusal: error.refusal, details: error.details }
 }
 
-async function convert(deps: Deps, caller: Caller, upload: UploadRow): Promise<void> {
+async function convert(deps: Deps, caller: Caller, id: string): Promise<void> {
+  const upload = await findUpload(deps, caller, id)
+  // Another process of this node has converted it meanwhile.
+  if (upload.outcome) return
   const outcome = await ingestMedia(deps, caller.id, readParts(deps, upload), {
     ...upload.options,
     admit: async ({ type }) => requireMaySend(caller, type),
@@ -44,7 +48,10 @@ export async function finishUpload(deps: Deps, caller: Caller, id: string): Prom
   if (receivedBytes < sizeBytes) throw refuse('upload_out_of_step', { receivedBytes })
   if (!upload.outcome) {
     const work =
-      converting.get(id) ?? convert(deps, caller, upload).finally(() => converting.delete(id))
+      converting.get(id) ??
+      onNode
+        .inTurn({ name: `upload ${id}`, atOnce: 1 }, () => convert(deps, caller, id))
+        .finally(() => converting.delete(id))
     converting.set(id, work)
     await pTimeout(work, { milliseconds: patienceMs, message: false })
     upload = await findUpload(deps, caller, id)
