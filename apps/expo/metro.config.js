@@ -43,6 +43,7 @@ config.transformerPath = require.resolve('./transform-once.js')
 config.cacheVersion = createHash('sha256')
   .update(readFileSync(require.resolve('./babel.config.js')))
   .update(readFileSync(require.resolve('./direct-imports.js')))
+  .update(readFileSync(config.transformerPath))
   .digest('hex')
 
 module.exports = config

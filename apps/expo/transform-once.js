@@ -1,4 +1,5 @@
 // An export for both phones would run Babel twice on each file, mostly with the same result.
+const { hash } = require('node:crypto')
 const { unstable_transformerPath } = require('expo/metro-config')
 
 const expo = require(unstable_transformerPath)
@@ -13,7 +14,7 @@ exports.transform = async (config, root, path, source, options) => {
   const isAlike = platform !== 'web' && rest.type === 'module' && !readsPlatform.test(source)
   if (rest.dev || !isAlike) return transform()
 
-  const key = JSON.stringify([path, rest])
+  const key = JSON.stringify([path, hash('sha256', source), rest])
   const result = awaitingOtherPhone.get(key) ?? transform()
   if (!awaitingOtherPhone.delete(key)) awaitingOtherPhone.set(key, result)
   return result
