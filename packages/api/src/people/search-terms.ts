@@ -43,7 +43,8 @@ export function termsOf(memberId: SQL): SQL {
 export function hasWords({ words, signs }: NameQuery): SQL {
   if (words.length === 0) return sql`false`
   return sql`(${and(
-    ...words.map((word) => sql`strpos(' ' || users.folded_name, ${` ${word}`}) > 0`),
+    // A word has only letters and digits, so none of it is a wildcard.
+    sql`' ' || users.folded_name like all(${sql.param(words.map((word) => `% ${word}%`))}::text[])`,
     ...signs.map((sign) => sql`strpos(users.display_name, ${sign}) > 0`),
   )})`
 }
