@@ -6,6 +6,7 @@ import { pinTryOf } from '../money/ledger/pin'
 import { writeBooks } from '../money/ledger/write'
 import type { Caller } from '../platform/callers'
 import { day } from '../platform/clock'
+import { onPool } from '../platform/deps'
 import type { Api } from '../platform/domain'
 import { asDownload } from '../platform/http/download'
 import { onlyPage } from '../platform/paging'
@@ -116,5 +117,9 @@ export function registerAccount(api: Api): void {
     deleteAccount(deps, pinTryOf(caller, body.pin)),
   )
 
-  scheduler.add({ name: 'erase-members', everySeconds: 10, run: () => eraseDeletedMembers(deps) })
+  scheduler.add({
+    name: 'erase-members',
+    everySeconds: 10,
+    run: () => eraseDeletedMembers(onPool(deps, 'background')),
+  })
 }

@@ -18,7 +18,7 @@ export function registerAlerts({ deps, route, scheduler }: Api, subjects: AlertS
   scheduler.add({
     name: 'prune-alerts',
     everySeconds: hour,
-    run: () => pruneSocialAlerts(db, clock.now()),
+    run: () => pruneSocialAlerts(db.pools.background, clock.now()),
   })
   scheduler.add({ name: 'texts', run: () => sendDueTexts(deps) })
   scheduler.add({

@@ -3,6 +3,7 @@ import { type MediaQuery, mediaParams, mediaQuery, mediaRoutes } from '@snp/cont
 import type { MediaRow } from '@snp/db'
 import { viewerIdOf } from '../platform/callers'
 import { hour, minute } from '../platform/clock'
+import { onPool } from '../platform/deps'
 import type { Api } from '../platform/domain'
 import { sweepScratch } from '../platform/files/scratch'
 import { bearerTokenOf } from '../platform/http/router'
@@ -66,7 +67,11 @@ export async function registerMedia(api: Api, rules: MediaRules): Promise<void> 
   registerUploads(api)
   serveBytes(api, findMedia)
 
-  scheduler.add({ name: 'sweep-media', everySeconds: minute, run: () => sweepMedia(deps) })
+  scheduler.add({
+    name: 'sweep-media',
+    everySeconds: minute,
+    run: () => sweepMedia(onPool(deps, 'background')),
+  })
   scheduler.add({ name: 'sweep-scratch', everySeconds: hour, run: () => sweepScratch(deps.files) })
   if (!deps.hasFfmpeg) return
   const closing = new AbortController()

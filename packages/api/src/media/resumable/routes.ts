@@ -1,5 +1,6 @@
 import { uploadPartType, uploadRoutes } from '@snp/contract'
 import { minute } from '../../platform/clock'
+import { onPool } from '../../platform/deps'
 import type { Api } from '../../platform/domain'
 import { finishUpload } from './finish'
 import { sweepUploads } from './parts'
@@ -19,5 +20,9 @@ export function registerUploads({ app, deps, route, scheduler }: Api): void {
     null,
   )
 
-  scheduler.add({ name: 'sweep-uploads', everySeconds: minute, run: () => sweepUploads(deps) })
+  scheduler.add({
+    name: 'sweep-uploads',
+    everySeconds: minute,
+    run: () => sweepUploads(onPool(deps, 'background')),
+  })
 }

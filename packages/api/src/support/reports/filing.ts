@@ -6,7 +6,7 @@ import { v7 as uuid } from 'uuid'
 import { lockMembers, requireOther } from '../../members/lookups'
 import { hour } from '../../platform/clock'
 import { inCommit } from '../../platform/commit'
-import type { Deps } from '../../platform/deps'
+import { type Deps, onPool } from '../../platform/deps'
 import type { Api } from '../../platform/domain'
 import { spendQuota } from '../../platform/quota'
 import { found } from '../../platform/refusal'
@@ -64,5 +64,9 @@ export function registerReports({ deps, route, scheduler }: Api): void {
     return { id: await fileReport(deps, caller.id, body) }
   })
 
-  scheduler.add({ name: 'tend-evidence', everySeconds: hour, run: () => tendEvidence(deps) })
+  scheduler.add({
+    name: 'tend-evidence',
+    everySeconds: hour,
+    run: () => tendEvidence(onPool(deps, 'background')),
+  })
 }
