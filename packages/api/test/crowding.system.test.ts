@@ -1,3 +1,6 @@
+import { once } from 'node:events'
+import { request } from 'node:http'
+import { setTimeout } from 'node:timers/promises'
 import { sql } from 'drizzle-orm'
 import { expect, onTestFinished, test, vi } from 'vitest'
 import { startServer } from './support'
@@ -27,8 +30,8 @@ async function hold(lock: string) {
   return release
 }
 
-async function countStalled() {
-  const rows = await server.db.pools.background.rows(sql`select from pg_stat_activity
+async function countStalled(pool = server.db.pools.background) {
+  const rows = await pool.rows(sql`select from pg_stat_activity
     where datname = current_database() and wait_event_type = 'Lock'`)
   return rows.length
 }
@@ -82,24 +85,49 @@ test('with every other connection taken, a member signs her socket in, pays and 
   await Promise.all(stalled)
 })
 
-test('social and background answers wait for a payment, and for 20 ms at most', async () => {
-  const { general, social, background } = server.db.pools
-  const answered = []
-  const ask = (pool, name) => pool.rows(sql`select 1`).then(() => answered.push(name))
-  await Promise.all([social, background].map((pool) => pool.rows(sql`select 1`)))
-  await general.rows(sql`select pg_sleep(0.05)`)
-  const laterMs = performance.now() + 60_000
-  vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout', 'performance'] })
-  onTestFinished(() => vi.useRealTimers())
-  vi.advanceTimersByTime(laterMs)
+/** Stops timers once the last payment's pause is over, so that a hold ends only when a test ends it. */
+async function stopTimers() {
+  const { social, background } = server.db.pools
+  await Promise.all([social, background, background].map((pool) => pool.rows(sql`select 1`)))
+  await setTimeout(50)
+  vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] })
+  onTestFinished(() => {
+    vi.advanceTimersByTime(50)
+    vi.useRealTimers()
+  })
+}
 
-  for (const end of [(answer) => answer(), () => vi.advanceTimersByTime(20)]) {
-    const answer = server.db.goFirst()
-    const waiting = [ask(social, 'social'), ask(background, 'background')]
-    await general.rows(sql`select pg_sleep(0.1)`)
-    expect(answered).toEqual([])
-    end(answer)
-    await Promise.all(waiting)
-    expect(answered.splice(0).sort()).toEqual(['background', 'social'])
+test.each([
+  ['is answered', (release) => release()],
+  ['has taken 20 ms', () => vi.advanceTimersByTime(20)],
+])('social and background answers wait until a payment %s', async (_, end) => {
+  const { general, social, background } = server.db.pools
+  const release = await hold(`select from wallets where user_id = '${awa.id}' for update`)
+  await stopTimers()
+  const sending = awa.send(moussa, 100)
+  while ((await countStalled(general)) === 0);
+
+  const answered = []
+  const asking = [social, background].map(async (pool) =>
+    answered.push(await pool.rows(sql`select 1`)),
+  )
+  await general.rows(sql`select pg_sleep(0.1)`)
+  expect(answered).toEqual([])
+  end(release)
+  await Promise.all(asking)
+  release()
+  expect((await sending).status).toBe(201)
+})
+
+test('nothing waits for a payment whose body has not come', async () => {
+  await stopTimers()
+  const headers = {
+    authorization: `Bearer ${awa.token}`,
+    'content-type': 'application/json',
+    expect: '100-continue',
   }
+  const call = request(`${server.url}/sends`, { method: 'POST', headers }).on('error', () => {})
+  onTestFinished(() => call.destroy())
+  await once(call, 'continue')
+  expect(await server.db.pools.social.rows(sql`select 1 as one`)).toEqual([{ one: 1 }])
 })

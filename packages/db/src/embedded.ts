@@ -45,8 +45,8 @@ export async function openEmbedded(
   }
 
   const db = Object.assign(createHandle(orm, runOn(client), atomically), {
+    size: 1,
     pools: {} as Database['pools'],
-    goFirst: () => (): void => undefined,
     commitWith: <Result>(work: (tx: Db) => Promise<[Result, Write[]]>): Promise<Result> =>
       atomically(async (tx) => {
         const [result, writes] = await work(tx)
@@ -57,7 +57,6 @@ export async function openEmbedded(
     close: (): Promise<void> => client.close(),
     dump: (): Promise<Blob> => client.dumpDataDir('none'),
   })
-  // It has only one connection, so no work can go ahead of other work.
   db.pools = forEachPool(() => db)
   return db
 }

@@ -1,7 +1,6 @@
 import type { SQL } from 'drizzle-orm'
 import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core'
 import type { PoolName } from './pools'
-import type { RightOfWay } from './right-of-way'
 
 type Orm = PgDatabase<PgQueryResultHKT>
 
@@ -26,8 +25,9 @@ export interface Db extends Omit<Orm, 'transaction' | 'execute'> {
 
 /** Some of the connections to the database. */
 export interface Pool extends Db {
+  /** The most connections that it opens. */
+  size: number
   pools: Record<PoolName, Pool>
-  goFirst: RightOfWay['goFirst']
   /** `atomically`, whose last writes travel with the COMMIT: its locks are held a round trip less. */
   commitWith<Result>(work: (tx: Db) => Promise<[Result, Write[]]>): Promise<Result>
 }

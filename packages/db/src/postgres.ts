@@ -15,7 +15,7 @@ import {
 import { keepPlans } from './keep-plans'
 import { migrationsFolder } from './migrations'
 import { forEachPool, minConnections, poolRules } from './pools'
-import { createRightOfWay } from './right-of-way'
+import { giveWay } from './right-of-way'
 
 const connectionTimeoutMillis = 5_000
 const migrationLockId = 7_301
@@ -60,9 +60,8 @@ function handleOf(client: pg.PoolClient): Db {
 }
 
 function openPool(
-  { keepsPlans, givesWay, ...config }: pg.PoolConfig & { keepsPlans?: boolean; givesWay?: boolean },
+  { keepsPlans, givesWay, ...config }: pg.PoolConfig & { keepsPlans: boolean; givesWay: boolean },
   preparations: OnConnect[] = [],
-  rightOfWay = createRightOfWay(),
 ): Pool & Pick<pg.Pool, 'end'> {
   const pool = new pg.Pool({
     ...config,
@@ -80,7 +79,7 @@ function openPool(
   // Node.
   pool.on('error', () => undefined)
   pool.on('connect', (client) => client.on('error', () => undefined))
-  if (givesWay) rightOfWay.add(pool)
+  if (givesWay) giveWay(pool)
 
   const handles = new WeakMap<pg.PoolClient, Db>()
 
@@ -114,7 +113,7 @@ function openPool(
   const orm = drizzle(keepsPlans ? keepPlans(pool) : pool, ormOptions)
   return Object.assign(createHandle(orm, runOn(pool), atomically), {
     commitWith,
-    goFirst: rightOfWay.goFirst,
+    size: pool.options.max,
     pools: {} as Pool['pools'],
     end: (): Promise<void> => pool.end(),
   })
@@ -126,21 +125,18 @@ export function connectPostgres(
   { queryTimeoutMs = 0, connections = 3 * minConnections } = {},
 ): Postgres {
   const preparations: OnConnect[] = []
-  const rightOfWay = createRightOfWay()
   const pools = forEachPool((name) =>
     openPool(
       {
+        ...poolRules[name],
         connectionString: url,
         application_name: `snp_${name}`,
-        keepsPlans: poolRules[name].keepsPlans,
-        givesWay: poolRules[name].givesWay,
         max: Math.floor((connections * poolRules[name].shares) / minConnections),
         connectionTimeoutMillis: poolRules[name].waitSeconds * 1000,
         query_timeout: queryTimeoutMs,
         statement_timeout: queryTimeoutMs,
       },
       preparations,
-      rightOfWay,
     ),
   )
   for (const pool of Object.values(pools)) pool.pools = pools
@@ -170,5 +166,11 @@ export function connectPostgres(
 /** Its waits are short, since the primary can answer instead. */
 export function connectReplica(url: string): Db & Pick<pg.Pool, 'end'> {
   const waits = { connectionTimeoutMillis: 1_000, query_timeout: 3_000, statement_timeout: 3_000 }
-  return openPool({ connectionString: url, application_name: 'snp_replica', max: 3, ...waits })
+  return openPool({
+    ...poolRules.social,
+    connectionString: url,
+    application_name: 'snp_replica',
+    max: 3,
+    ...waits,
+  })
 }

@@ -1,3 +1,4 @@
+import type { Pool } from '@snp/db'
 import type { FastifyRequest } from 'fastify'
 import { limitKeyOf } from '../callers'
 import { onNode } from '../node-limits'
@@ -7,10 +8,13 @@ import { inTurn, type Queue } from '../turns'
 /** Social work is the heaviest and matters least, so it gets the least room and is refused first. */
 export type Tier = 'social' | 'general'
 
-const readQueues: Record<Tier, Queue> = {
-  social: { name: 'social reads', atOnce: 3, maxLength: 250 },
-  // Long enough for every phone to catch up after a restart.
-  general: { name: 'general reads', atOnce: 8, maxLength: 10_000 },
+/** Long enough for every phone to catch up after a restart. */
+const generalReads: Queue = { name: 'general reads', atOnce: 8, maxLength: 10_000 }
+
+/** Slow feeds always leave a connection for likes, follows and posts. */
+function socialReads({ pools }: Pool): Queue {
+  const atOnce = Math.max(1, Math.min(3, pools.social.size - 1))
+  return { name: 'social reads', atOnce, maxLength: 250 }
 }
 
 const atOnceForMember: Record<Tier, number> = { social: 1, general: 3 }
@@ -21,6 +25,7 @@ const maxUnansweredForMember = 100
  * others.
  */
 export function inRequestsTurn<Result>(
+  db: Pool,
   tier: Tier,
   { caller, method, socket }: FastifyRequest,
   work: () => Promise<Result>,
@@ -37,5 +42,6 @@ export function inRequestsTurn<Result>(
   if (!isRead) return inOwnTurn(own, work)
   const readIfAwaited = (): Promise<Result> =>
     socket.destroyed ? Promise.reject(refuse('busy')) : work()
-  return inOwnTurn(own, () => inTurn(readQueues[tier], readIfAwaited))
+  const allReads = tier === 'social' ? socialReads(db) : generalReads
+  return inOwnTurn(own, () => inTurn(allReads, readIfAwaited))
 }

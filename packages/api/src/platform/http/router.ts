@@ -9,6 +9,7 @@ import {
   refusalSchema,
   roleBeforePin,
 } from '@snp/contract'
+import { goFirst } from '@snp/db'
 import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from 'fastify'
 import { z } from 'zod'
 import { type Caller, type Gate, type Operator, viewerIdOf } from '../callers'
@@ -88,12 +89,18 @@ export function createRouter(
   ) => {
     const role = roleBeforePin(route)
 
-    async function identify(request: FastifyRequest, reply: FastifyReply): Promise<void> {
-      // Only routes that move or ask for money take a key.
-      if (route.isIdempotent) reply.raw.once('close', db.goFirst())
+    async function identify(request: FastifyRequest): Promise<void> {
       const token = bearerTokenOf(request)
       if (route.access === 'operator') request.operator = await gate.findOperator(token)
       else request.caller = await gate.findSession(token)
+    }
+
+    async function identifyPayer(request: FastifyRequest, reply: FastifyReply): Promise<void> {
+      const leave = goFirst()
+      reply.raw.once('close', leave)
+      await identify(request)
+      // Other work waits neither for a stranger nor for a body that is still on its way.
+      if (!request.caller || !request.raw.complete) leave()
     }
 
     /** Runs after the rate limit, so that what it refuses has been counted. */
@@ -110,6 +117,8 @@ export function createRouter(
       if (route.method !== 'GET' && route.access !== 'session') requireActive(caller)
     }
 
+    // Only routes that move or ask for money take a key.
+    const onRequest = [route.isIdempotent ? identifyPayer : identify]
     app.route({
       method: route.method,
       url: route.path,
@@ -118,7 +127,7 @@ export function createRouter(
       config: route.rate
         ? { rateLimit: { max: route.rate.max, timeWindow: route.rate.perSeconds * 1000 } }
         : {},
-      ...(route.access !== 'public' && { onRequest: [identify], preValidation: [admit] }),
+      ...(route.access !== 'public' && { onRequest, preValidation: [admit] }),
       async handler(request, reply) {
         const { params, query, body, caller, operator, headers } = request
         const key = headers['idempotency-key']
@@ -135,7 +144,7 @@ export function createRouter(
         }
         reply.code(statusOf(route))
         const work = (): Promise<RouteReply<R>> => handle(call as Call<R>)
-        return tier && isRateLimited ? inRequestsTurn(tier, request, work) : work()
+        return tier && isRateLimited ? inRequestsTurn(db, tier, request, work) : work()
       },
     })
   }
