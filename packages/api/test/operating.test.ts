@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm'
 import { describe, expect, test } from 'vitest'
 import { scheduleAudits } from '../src/ops/audits'
 import { createMonitor } from '../src/ops/metrics'
+import { toRefusalBody } from '../src/platform/http/errors'
 import { createLocalBus } from '../src/platform/live/bus'
 import { createLogger } from '../src/platform/log'
 import { buildServer } from '../src/server'
@@ -50,6 +51,15 @@ test('large JSON is compressed and never cached, and files are sent as stored', 
   expect((await headersOf(`/media/${key}`)).get('content-length')).toBe('5000')
   const small = await headersOf('/wallet')
   expect([small.get('content-encoding'), small.get('cache-control')]).toEqual([null, 'no-store'])
+})
+
+test('a request that its phone dropped is not taken for a database outage', () => {
+  const reset = () => Object.assign(new Error('aborted'), { code: 'ECONNRESET' })
+  const errors = [reset(), Object.assign(reset(), { statusCode: 400 })]
+  expect(errors.map((error) => toRefusalBody(error, 'en').code)).toEqual([
+    'busy',
+    'invalid_request',
+  ])
 })
 
 test('a logged error keeps its kind and place, and none of its values', async () => {

@@ -22,9 +22,10 @@ export function toRefusalBody(error: unknown, language: Language): RefusalBody {
     details,
   })
   if (isRefusal(error)) return body(error.refusal, error.details)
-  if (isUnavailable(error)) return body('busy')
 
   const { validation: [issue] = [], statusCode = 500, code } = error as FastifyError
+  // A phone that drops its request has the same error code as a database that drops ours.
+  if (statusCode >= 500 && isUnavailable(error)) return body('busy')
   if (issue) {
     return {
       code: 'invalid_request',
