@@ -4,7 +4,7 @@ import { request } from 'node:https'
 import { uncommonPin as pin } from '@snp/api/testing'
 import { openSocket } from '@snp/api/testing/client'
 import { drawPhoto } from '@snp/api/testing/media'
-import { expect, test, vi } from 'vitest'
+import { expect, onTestFinished, test, vi } from 'vitest'
 import { runCommand } from './launch'
 import { patience, startCluster } from './support/cluster'
 
@@ -24,7 +24,8 @@ const { main, extra } = await findProcesses()
 const isStopped = (pid) => readFileSync(`/proc/${pid}/status`, 'utf8').includes('(stopped)')
 
 /** Freezes the other process until the request that `connect` sends has reached this one. */
-async function connectTo(pid: number, connect) {
+async function connectTo(pid: number | null, connect) {
+  if (!pid) return connect((request) => request)
   const other = pid === main ? extra : main
   process.kill(other, 'SIGSTOP')
   await vi.waitUntil(() => isStopped(other), patience)
@@ -32,7 +33,7 @@ async function connectTo(pid: number, connect) {
   return connect((request) => request.on('socket', (socket) => socket.on('secureConnect', thaw)))
 }
 
-async function ask(pid: number, { token }, path: string, body?: unknown) {
+async function ask(pid: number | null, { token }, path: string, body?: unknown) {
   const encoded = body instanceof FormData ? new Response(body) : Response.json(body ?? null)
   const bytes = body && Buffer.from(await encoded.arrayBuffer())
   const headers = {
@@ -90,6 +91,14 @@ test('work that queues across the node is served by either process', async () =>
       201, 200,
     ])
   }
+})
+
+test('the extra process pays while the main one does not answer', async () => {
+  const payer = await signUp(1_000)
+  process.kill(main, 'SIGSTOP')
+  onTestFinished(() => void process.kill(main, 'SIGCONT'))
+  await vi.waitUntil(() => isStopped(main), patience)
+  expect(await ask(null, payer, '/sends', { recipientId: kofi.id, amount: 100, pin })).toBe(201)
 })
 
 test('a reload reaches both processes', async () => {

@@ -7,7 +7,7 @@ export const poolRules = {
   sessions: { shares: 1, waitSeconds: 5, keepsPlans: false, givesWay: false },
   /** Whatever changes a balance. */
   payments: { shares: 3, waitSeconds: 5, keepsPlans: false, givesWay: false },
-  /** People, posts and stories. */
+  /** People, posts, stories and statements. */
   social: { shares: 2, waitSeconds: 5, keepsPlans: true, givesWay: true },
   /** Work that nobody is watching. */
   background: { shares: 1, waitSeconds: 60, keepsPlans: false, givesWay: true },

@@ -9,7 +9,7 @@ export interface Count {
 
 export interface NodeLimits {
   inTurn: InTurn
-  count(key: string, windowMs: number): Promise<Count>
+  count(key: string, windowMs: number, max: number): Promise<Count>
 }
 
 const maxCountedKeys = 200_000

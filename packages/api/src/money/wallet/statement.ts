@@ -35,7 +35,7 @@ async function readLines(
   after?: Line,
 ): Promise<Line[]> {
   const { id, walletId, createdAt } = ledgerEntries
-  const rows = await db
+  const rows = await db.pools.social
     .select({ entry: ledgerEntries, row: transactions, counterparty: personColumns })
     .from(ledgerEntries)
     .innerJoin(transactions, eq(transactions.id, ledgerEntries.transactionId))

@@ -8,8 +8,8 @@ interface ChildOptions {
 
 function createStore(name: string): FastifyRateLimitStore {
   return {
-    incr(key, done, windowMs) {
-      onNode.count(`${name} ${key}`, windowMs).then((count) => done(null, count), done)
+    incr(key, done, windowMs, max) {
+      onNode.count(`${name} ${key}`, windowMs, max).then((count) => done(null, count), done)
     },
     child(options) {
       const { routeInfo } = options as ChildOptions

@@ -3,6 +3,9 @@ import { onNode } from '../node-limits'
 import { refuse } from '../refusal'
 import { type ExtraCalls, link, type MainCalls } from './link'
 
+/** So much of a rate is let through before a busy main process has answered, as most payments are. */
+const unaskedShare = 0.02
+
 /** Makes this process share the limits and live events of the main process that forked it. */
 export function joinMain(readMetrics: ExtraCalls['readMetrics']): {
   live: LiveBus & { close(): Promise<void> }
@@ -13,7 +16,12 @@ export function joinMain(readMetrics: ExtraCalls['readMetrics']): {
   const main = link<MainCalls, ExtraCalls>(process, { publish, announceGap, readMetrics })
   let lastTurnId = 0
 
-  onNode.count = main.count
+  const countHere = onNode.count
+  onNode.count = async (key, windowMs, max) => {
+    const ofNode = main.count(key, windowMs, max)
+    const here = await countHere(key, windowMs, max)
+    return here.current <= max * unaskedShare ? here : ofNode
+  }
   onNode.inTurn = async (queue, work) => {
     const id = ++lastTurnId
     if (!(await main.takeTurn(id, queue))) throw refuse('busy')
