@@ -1,4 +1,11 @@
-import { dayOf, moneyLimits, printTime, refundableOf, type Transaction, type Wallet } from '@snp/contract'
+import {
+  dayOf,
+  moneyLimits,
+  printTime,
+  refundableOf,
+  type Transaction,
+  type Wallet,
+} from '@snp/contract'
 import type { TransactionRow, WalletRow } from '@snp/db'
 import { type PersonRow, toPerson } from '../../members/person'
 import type { Vault } from '../../platform/vault'
