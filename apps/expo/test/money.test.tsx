@@ -77,6 +77,9 @@ test('a top-up goes from pending to completed, with an alert', async () => {
   const [{ id }] = (await a.get('/transactions')).body.items
   await tap('Back to wallet')
   await a.post(`/stand-in/transactions/${id}`, { outcome: 'SUCCESSFUL' })
+  const toast = await screen.findByRole('button', { name: '5,000 XOF was added to your wallet' })
+  // A toast takes taps only once it is measured, and nothing is measured here.
+  fireEvent(toast, 'layout', { nativeEvent: { layout: { height: 44 } } })
   await tap('5,000 XOF was added to your wallet')
   await screen.findByText('Top-up complete')
   await tap('Done')
